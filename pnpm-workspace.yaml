@@ -1,0 +1,9 @@
+packages:
+  - apps/*
+  - packages/*
+nodeLinker: hoisted
+optimisticRepeatInstall: true
+ignoredBuiltDependencies:
+  - esbuild
+  - sharp
+  - unrs-resolver
