@@ -1,0 +1,3 @@
+export { ApiError } from './api-error'
+export { createClient, type Client } from './client'
+export type { CallInput, ClientOptions } from './transport'

@@ -1,0 +1,6 @@
+export { accountEndpoints as accounts } from '@coop/contracts'
+export { authEndpoints as auth } from '@coop/contracts'
+export { healthEndpoints as health } from '@coop/contracts'
+export { ledgerEndpoints as ledger } from '@coop/contracts'
+export { memberEndpoints as members } from '@coop/contracts'
+export { societyEndpoints as societies } from '@coop/contracts'

@@ -1,0 +1,78 @@
+import { isCalendarDate, isMonth, MAX_MONEY, parseDecimal } from '@coop/domain'
+import { z } from 'zod'
+
+// Control characters and half surrogate pairs cannot be stored alike by both databases.
+const NOT_IN_A_LINE = /[\p{Cc}\p{Cs}]/u
+const NOT_IN_PROSE = /[^\P{Cc}\t\n\r]|\p{Cs}/u
+
+function boundedText(label: string, max: number, forbidden: RegExp): z.ZodString {
+  return z
+    .string(`${label} is required`)
+    .trim()
+    .max(max, `${label} can have at most ${max} characters`)
+    .refine((text) => !forbidden.test(text), `${label} has a character that can't be saved`)
+}
+
+/** One required line of text, trimmed. */
+export function line(label: string, max: number): z.ZodString {
+  return boundedText(label, max, NOT_IN_A_LINE).min(1, `${label} is required`)
+}
+
+/** Required text that may have line breaks. */
+export function prose(label: string, max: number): z.ZodString {
+  return boundedText(label, max, NOT_IN_PROSE).min(1, `${label} is required`)
+}
+
+/** Lets a field be left out (no change), or be null or blank (both mean none). */
+export function clearable(
+  field: z.ZodType<string, string>
+): z.ZodOptional<z.ZodType<string | null, string | null>> {
+  return z
+    .string('Expected text')
+    .nullable()
+    .transform((text) => text?.trim() || null)
+    .pipe(field.nullable())
+    .optional()
+}
+
+export function choice<const Values extends readonly [string, ...string[]]>(
+  values: Values
+): z.ZodEnum<{ [Value in Values[number]]: Value }> {
+  return z.enum(values, `Choose one of: ${values.join(', ')}`)
+}
+
+export const idField = z.guid('Choose one from the list').toLowerCase()
+export const dateField = z.string('Enter a date').refine(isCalendarDate, 'Enter a real date')
+export const monthField = z.string('Choose a month').refine(isMonth, 'Give the month as YYYY-MM')
+export const versionField = z.int('Give the version that this change started from').min(1)
+export const emailField = z.email('Enter an e-mail address such as name@example.org').max(254)
+export const phoneField = z
+  .string()
+  .regex(/^\+?[\d ().-]{3,25}$/, 'Enter a phone number with digits, such as +91 98765 43210')
+
+/** A switch in a query string. */
+export const flagField = z.union([z.boolean(), z.stringbool()], 'Give true or false').default(false)
+
+export const amountField = z
+  .string('Give the amount as text, such as "1234.50"')
+  .superRefine((text, context) => {
+    const units = parseDecimal(text)
+    if (units === null) context.addIssue('Enter an amount with at most two decimals')
+    else if (units <= 0) context.addIssue('The amount must be more than zero')
+    else if (units > MAX_MONEY) context.addIssue('An amount can be at most 999,999,999,999.99')
+  })
+
+export const searchField = boundedText('A search', 100, NOT_IN_A_LINE).optional()
+
+/** In replies: "1234.50", "2026-03-31", and an ISO 8601 instant. */
+export const moneyValue = z.string().regex(/^-?\d+\.\d\d$/)
+export const dateValue = z.string()
+export const instantValue = z.string()
+
+export const dateRangeFields = { from: dateField.optional(), to: dateField.optional() }
+
+/** Use as `.check(datesInOrder)` on any shape that has `dateRangeFields`. */
+export const datesInOrder = z.refine<{ from?: string; to?: string }>(
+  ({ from, to }) => !from || !to || from <= to,
+  { path: ['to'], message: 'The end date is before the start date' }
+)

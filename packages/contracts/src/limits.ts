@@ -1,0 +1,16 @@
+const KB = 1000
+const MB = 1024 * 1024
+
+export const limits = {
+  jsonBodyBytes: 100 * KB,
+  pageRows: 50,
+  maxPageRows: 200,
+  tableBytes: 20 * MB,
+  tableUnpackedBytes: 100 * MB,
+  tableRows: 200_000,
+  attachments: 3,
+  attachmentBytes: 10 * MB,
+  documentBytes: 25 * MB,
+  pdfStatementRows: 20_000,
+  linkMinutes: 5,
+} as const

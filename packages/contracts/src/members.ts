@@ -1,0 +1,109 @@
+import { memberStatuses, roles } from '@coop/domain'
+import { z } from 'zod'
+import { defineEndpoints } from './endpoint'
+import {
+  choice,
+  clearable,
+  emailField,
+  instantValue,
+  line,
+  phoneField,
+  searchField,
+} from './fields'
+import { pageOf, pageQuerySchema } from './paging'
+
+export const memberSchema = z.object({
+  id: z.string(),
+  societyId: z.string(),
+  membershipNo: z.string(),
+  fullName: z.string(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+  username: z.string().nullable(),
+  role: z.enum(roles),
+  status: z.enum(memberStatuses),
+  createdAt: instantValue,
+})
+export type Member = z.infer<typeof memberSchema>
+
+/** The code is stored hashed, so this reply is the only time that it can be read. */
+export const invitedMemberSchema = memberSchema.extend({ activationCode: z.string() })
+export type InvitedMember = z.infer<typeof invitedMemberSchema>
+
+export const membershipNoField = line('Membership number', 40)
+
+const detailsSchema = z.object({
+  membershipNo: membershipNoField,
+  fullName: line('Full name', 120),
+  email: clearable(emailField),
+  phone: clearable(phoneField),
+})
+
+export const newMemberSchema = detailsSchema.extend({ role: choice(roles).default('member') })
+export type NewMember = z.infer<typeof newMemberSchema>
+
+export const memberChangesSchema = detailsSchema
+  .extend({ role: choice(roles), status: choice(memberStatuses) })
+  .partial()
+export type MemberChanges = z.infer<typeof memberChangesSchema>
+
+export const memberSearchSchema = pageQuerySchema.extend({
+  q: searchField,
+  status: choice(memberStatuses).optional(),
+})
+export type MemberSearch = z.infer<typeof memberSearchSchema>
+
+export const memberEndpoints = defineEndpoints({
+  list: {
+    method: 'GET',
+    path: '/admin/members',
+    summary: 'Find members by name, number, username, e-mail or phone',
+    access: 'admin',
+    query: memberSearchSchema,
+    reply: pageOf(memberSchema),
+  },
+  get: {
+    method: 'GET',
+    path: '/admin/members/:id',
+    summary: 'One member',
+    access: 'admin',
+    reply: memberSchema,
+  },
+  create: {
+    method: 'POST',
+    path: '/admin/members',
+    summary: 'Add a pending member',
+    access: 'admin',
+    body: newMemberSchema,
+    reply: invitedMemberSchema,
+    status: 201,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/admin/members/:id',
+    summary: "Change a member's details, role or status",
+    access: 'admin',
+    body: memberChangesSchema,
+    reply: memberSchema,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/admin/members/:id',
+    summary: 'Delete a member who holds no accounts or other history',
+    access: 'admin',
+  },
+  resetSignIn: {
+    method: 'POST',
+    path: '/admin/members/:id/reset-sign-in',
+    summary: 'Return a member to pending, end their sessions, and make a new activation code',
+    access: 'admin',
+    reply: invitedMemberSchema,
+  },
+  reissueCode: {
+    method: 'POST',
+    path: '/admin/members/:id/activation-code',
+    summary: "Replace a pending member's activation code",
+    access: 'admin',
+    reply: invitedMemberSchema,
+  },
+})

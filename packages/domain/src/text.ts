@@ -1,0 +1,14 @@
+/** The form in which codes, usernames, numbers and searches are compared. */
+export function fold(text: string): string {
+  return text.trim().normalize('NFKC').toLowerCase()
+}
+
+/** What a search looks through. A line break keeps a match from spanning two fields. */
+export function searchTextOf(...fields: (string | null | undefined)[]): string {
+  return fold(fields.filter(Boolean).join('\n'))
+}
+
+/** "1 row", "3,000 rows". */
+export function countOf(count: number, noun: string, plural = `${noun}s`): string {
+  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? noun : plural}`
+}
