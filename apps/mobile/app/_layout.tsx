@@ -1,0 +1,4 @@
+import '../global.css'
+
+export { CrashScreen as ErrorBoundary } from '@/components/layout/CrashScreen'
+export { RootLayout as default } from '@/components/layout/RootLayout'

@@ -1,0 +1,43 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+import { use, type ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+import { messages } from '@coop/contracts'
+import { Text } from '@/components/ui'
+import { useFormat } from '@/hooks/useFormat'
+import { ScreenDataContext } from '@/hooks/useScreenData'
+import { colors } from '@/lib/theme'
+import { useOnline } from '@/store/connectivity'
+
+function LastUpdated({ at }: { at: number }): string {
+  return ` · ${messages.lastUpdated(useFormat().when(at))}`
+}
+
+/** Says when what is on the screen may be out of date: offline, or after a failed refresh. */
+export function DataBanner(): ReactNode {
+  const online = useOnline()
+  const data = use(ScreenDataContext)
+  if (!data || (online && !data.failed)) return null
+  const Glyph = online ? CloudAlert : WifiOff
+  return (
+    <View className="flex-row items-center gap-2 bg-warning px-4">
+      <Glyph size={16} color={colors.page} />
+      <Text role="status" aria-live="polite" variant="caption" tone="page" strong className="flex-1 py-2">
+        {online ? messages.loadFailed : 'Offline'}
+        {data.updatedAt !== null && <LastUpdated at={data.updatedAt} />}
+      </Text>
+      {online && (
+        <Pressable
+          role="button"
+          disabled={data.refreshing}
+          onPress={data.refresh}
+          className="min-h-11 justify-center px-1 active:opacity-70"
+        >
+          <Text tone="page" strong className="underline">
+            {data.refreshing ? 'Trying…' : 'Try again'}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,77 @@
+import { router, useNavigation } from 'expo-router'
+import ArrowLeft from 'lucide-react-native/icons/arrow-left'
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import { use, type ReactElement, type ReactNode } from 'react'
+import { Platform, View } from 'react-native'
+import { IconButton, Text } from '@/components/ui'
+import { usePane } from '@/hooks/usePane'
+import { ScreenDataContext } from '@/hooks/useScreenData'
+
+export interface HeaderProps {
+  title: string
+  subtitle?: string
+  /** A small line above the title. */
+  overline?: string
+  /** The parent's address. Back goes there when a deep link left nothing to go back to. */
+  back?: string
+  actions?: ReactNode
+}
+
+function BackButton({ parent }: { parent: string }): ReactNode {
+  const navigation = useNavigation()
+  const pane = usePane()
+  const toList = pane?.side === 'detail' && pane.base === parent
+  if (toList && pane.split) return null
+  const goBack = (): void => {
+    const state = navigation.getState()
+    const hasPrevious = state?.type === 'stack' ? state.index > 0 : navigation.canGoBack()
+    if (toList) router.dismissTo(parent)
+    else if (hasPrevious) navigation.goBack()
+    else router.replace(parent)
+  }
+  return <IconButton icon={ArrowLeft} label="Back" tone="ink" onPress={goBack} className="-ml-3" />
+}
+
+/** A browser has no pull to refresh. A list's button refreshes the detail beside it too. */
+function RefreshButton({ crowded }: { crowded: boolean }): ReactNode {
+  const data = use(ScreenDataContext)
+  const pane = usePane()
+  if (Platform.OS !== 'web' || !data?.hasSources) return null
+  if (pane?.side === 'detail' && (pane.split || crowded)) return null
+  return (
+    <IconButton
+      icon={RefreshCw}
+      label="Refresh"
+      needsInternet
+      busy={data.refreshing}
+      onPress={data.refresh}
+    />
+  )
+}
+
+export function Header({ title, subtitle, overline, back, actions }: HeaderProps): ReactElement {
+  const caption = (text: string | undefined): ReactNode =>
+    text !== undefined && (
+      <Text variant="caption" tone="muted">
+        {text}
+      </Text>
+    )
+  return (
+    <View className="flex-row flex-wrap items-center gap-2 px-4 py-3">
+      <View className="min-h-11 shrink grow basis-[8rem] flex-row items-center">
+        {back !== undefined && <BackButton parent={back} />}
+        <View className="flex-1">
+          {caption(overline)}
+          <Text role="heading" aria-level={1} variant="title" numberOfLines={3}>
+            {title}
+          </Text>
+          {caption(subtitle)}
+        </View>
+      </View>
+      <View className="ml-auto max-w-full flex-row flex-wrap items-center justify-end gap-1">
+        <RefreshButton crowded={!!actions} />
+        {actions}
+      </View>
+    </View>
+  )
+}

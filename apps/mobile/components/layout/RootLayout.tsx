@@ -1,0 +1,44 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import { Stack, ThemeProvider } from 'expo-router'
+import { StatusBar } from 'expo-status-bar'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { EmptyState, Overlays } from '@/components/ui'
+import { useStartUp } from '@/hooks/useStartUp'
+import { serverProblem } from '@/lib/serverUrl'
+import { useSession } from '@/store/session'
+import { navigationTheme, stackOptions } from './navigation'
+
+function Routes(): ReactElement {
+  const signedIn = useSession((state) => state.session !== null)
+  const problem = serverProblem()
+  if (problem) return <EmptyState title="Can't connect safely" message={problem} tone="warning" />
+  return (
+    <Stack screenOptions={{ ...stackOptions, animation: 'none' }}>
+      <Stack.Protected guard={signedIn}>
+        <Stack.Screen name="(signed-in)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!signedIn}>
+        <Stack.Screen name="(signed-out)" />
+      </Stack.Protected>
+    </Stack>
+  )
+}
+
+export function RootLayout(): ReactElement {
+  const ready = useStartUp()
+  const queryClient = useSession((state) => state.queryClient)
+  const { left, right } = useSafeAreaInsets()
+  return (
+    <QueryClientProvider client={queryClient}>
+      <ThemeProvider value={navigationTheme}>
+        <View className="flex-1 justify-center bg-page" style={{ paddingLeft: left, paddingRight: right }}>
+          <StatusBar style="light" />
+          {ready && <Routes />}
+          <Overlays />
+        </View>
+      </ThemeProvider>
+    </QueryClientProvider>
+  )
+}

@@ -1,0 +1,48 @@
+import { useIsFocused } from 'expo-router'
+import { Tabs } from 'expo-router/js-tabs'
+import type { ReactElement, ReactNode } from 'react'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import type { Identity } from '@coop/contracts'
+import { useBreakpoint } from '@/hooks/useBreakpoint'
+import { IdentityContext, useIdentityRefresh } from '@/hooks/useIdentity'
+import { PaneWidthContext } from '@/hooks/usePane'
+import { useSession } from '@/store/session'
+import { Covered } from './Covered'
+import { RAIL_WIDTH, TabBar } from './TabBar'
+
+function TabScene({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Covered when={!useIsFocused()} className="flex-1 bg-page">
+      {children}
+    </Covered>
+  )
+}
+
+function Sections({ identity }: { identity: Identity }): ReactElement {
+  const { isWide, width } = useBreakpoint()
+  const { left, right } = useSafeAreaInsets()
+  useIdentityRefresh(identity)
+  return (
+    <IdentityContext value={identity}>
+      <PaneWidthContext value={width - left - right - (isWide ? RAIL_WIDTH : 0)}>
+        <Tabs
+          backBehavior="history"
+          tabBar={(props) => <TabBar {...props} />}
+          screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+          screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+        >
+          <Tabs.Screen name="index" />
+          <Tabs.Protected guard={identity.member.role === 'admin'}>
+            <Tabs.Screen name="admin" />
+          </Tabs.Protected>
+        </Tabs>
+      </PaneWidthContext>
+    </IdentityContext>
+  )
+}
+
+/** Every file or folder beside this layout is a section that keeps its own place. */
+export function SignedInLayout(): ReactNode {
+  const session = useSession((state) => state.session)
+  return session && <Sections identity={session} />
+}

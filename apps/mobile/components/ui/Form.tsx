@@ -1,0 +1,97 @@
+import { createContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'
+import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form'
+import { View } from 'react-native'
+import { ApiError } from '@coop/client'
+import { useUnsavedGuard } from '@/hooks/useUnsavedGuard'
+import { messageOf } from '@/lib/errors'
+import { useOnline } from '@/store/connectivity'
+import { Button, type ButtonProps } from './Button'
+import { Notice } from './Notice'
+
+interface FormLink {
+  submit: () => void
+  /** The fields on show, in order, each with a way to focus it if it takes typing. */
+  fields: Map<string, (() => void) | undefined>
+}
+
+export const FormContext = createContext<FormLink | null>(null)
+
+interface FormProps<Input extends FieldValues, Output> {
+  form: UseFormReturn<Input, unknown, Output>
+  /** If it rejects, the server's messages go to their fields, and any other above the button. */
+  onSubmit: (values: Output) => Promise<unknown> | void
+  submitLabel: string
+  submitVariant?: ButtonProps['variant']
+  /** Turn off for a form that sends nothing, such as a filter. */
+  needsInternet?: boolean
+  /** Turn off where nothing worth keeping is typed. */
+  askBeforeLeaving?: boolean
+  children?: ReactNode
+  /** Under the submit button. */
+  footer?: ReactNode
+}
+
+export function Form<Input extends FieldValues, Output>(
+  props: FormProps<Input, Output>
+): ReactElement {
+  const { form, needsInternet = true, askBeforeLeaving = true } = props
+  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control })
+  const [fields] = useState<FormLink['fields']>(() => new Map())
+  const [failure, setFailure] = useState<string>()
+  const [saved, setSaved] = useState(false)
+  const sending = useRef(false)
+  const blocked = !useOnline() && needsInternet
+
+  useUnsavedGuard(askBeforeLeaving && isDirty && !isSubmitting && !saved)
+  useEffect(
+    () => form.watch((_, { type }) => type === 'change' && setSaved(false)).unsubscribe,
+    [form]
+  )
+
+  const showFailure = (error: unknown): void => {
+    const faults = Object.entries(error instanceof ApiError ? error.fields : {})
+    const onShow = faults.filter(([name]) => fields.has(name))
+    onShow.forEach(([name, message], index) =>
+      form.setError(name as Path<Input>, { message }, { shouldFocus: index === 0 })
+    )
+    if (onShow.length === 0) setFailure(faults[0]?.[1] ?? messageOf(error))
+  }
+
+  const send = async (values: Output): Promise<void> => {
+    try {
+      await props.onSubmit(values)
+      setSaved(true)
+    } catch (error) {
+      showFailure(error)
+    }
+  }
+
+  const submit = (): void => {
+    if (blocked || sending.current) return
+    sending.current = true
+    setFailure(undefined)
+    void form
+      .handleSubmit(send)()
+      .finally(() => (sending.current = false))
+  }
+
+  const unplaced = Object.entries(errors).find(([name]) => !fields.has(name))?.[1]?.message
+  const message = failure ?? (typeof unplaced === 'string' ? unplaced : undefined)
+  return (
+    <FormContext value={{ submit, fields }}>
+      <View className="w-full max-w-form gap-4">
+        {props.children}
+        {message !== undefined && <Notice kind="error" message={message} />}
+        <Button
+          label={props.submitLabel}
+          variant={props.submitVariant}
+          busy={isSubmitting}
+          needsInternet={needsInternet}
+          onPress={submit}
+          className="min-h-12"
+        />
+        {props.footer}
+      </View>
+    </FormContext>
+  )
+}

@@ -1,0 +1,79 @@
+import { LinearGradient } from 'expo-linear-gradient'
+import { useState, type ReactElement, type ReactNode } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useFormat } from '@/hooks/useFormat'
+import { usePaneWidth } from '@/hooks/usePane'
+import { colors } from '@/lib/theme'
+import { Money } from './Money'
+import { Text, type TextProps } from './Text'
+
+const PADDING = 20
+const DIGIT_WIDTH_EM = 0.6
+
+interface HeroProps {
+  label: string
+  /** A decimal string, as the server sends it. */
+  amount: string
+  badge?: string
+  caption?: string
+  figures?: { label: string; amount: string }[]
+  children?: ReactNode
+  className?: string
+}
+
+/** The largest type in which the amount stays on one line. */
+function sizeToFit(text: string, room: number): TextProps['variant'] {
+  const size = room / (text.length * DIGIT_WIDTH_EM)
+  if (size >= 30) return 'display'
+  return size >= 24 ? 'headline' : 'title'
+}
+
+export function Hero(props: HeroProps): ReactElement {
+  const { label, amount, badge, caption, figures, children, className = '' } = props
+  const [width, setWidth] = useState(usePaneWidth() - 32)
+  const { fontScale } = useWindowDimensions()
+  const variant = sizeToFit(useFormat().money(amount), (width - 2 * PADDING) / fontScale)
+  return (
+    <View
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      className={`justify-center gap-1 overflow-hidden rounded-card bg-heroFrom px-5 py-4 ${className}`}
+    >
+      <LinearGradient
+        colors={[colors.heroFrom, colors.heroTo]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
+      <View className="absolute -right-14 -top-16 h-36 w-36 rounded-full bg-ink/10" />
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="caption" tone="heroCaption" className="shrink">
+          {label}
+        </Text>
+        {badge !== undefined && (
+          <View className="rounded-full bg-ink/10 px-2 py-0.5">
+            <Text variant="caption">{badge}</Text>
+          </View>
+        )}
+      </View>
+      <Money amount={amount} variant={variant} />
+      {caption !== undefined && (
+        <Text variant="caption" tone="heroCaption">
+          {caption}
+        </Text>
+      )}
+      {figures && (
+        <View className="mt-1.5 flex-row flex-wrap justify-between gap-x-4 gap-y-2">
+          {figures.map((figure) => (
+            <View key={figure.label} accessible className="max-w-full">
+              <Text variant="caption" tone="heroCaption">
+                {figure.label}
+              </Text>
+              <Money amount={figure.amount} strong />
+            </View>
+          ))}
+        </View>
+      )}
+      {children}
+    </View>
+  )
+}

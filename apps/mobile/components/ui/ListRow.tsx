@@ -1,0 +1,70 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import type { ReactElement, ReactNode } from 'react'
+import { View } from 'react-native'
+import { colors, type Tone } from '@/lib/theme'
+import { Badge } from './Badge'
+import type { Icon } from './icon'
+import { IconTile } from './IconTile'
+import { RowFrame, type RowAction } from './RowFrame'
+import { Text } from './Text'
+
+interface ListRowProps extends RowAction {
+  title: string
+  subtitle?: string
+  icon?: Icon
+  tone?: Tone
+  /** In place of the icon: an avatar or a photo. */
+  leading?: ReactNode
+  badge?: { label: string; tone?: Tone }
+  /** On the right, in place of the chevron: usually `<Money strong />`. */
+  value?: ReactNode
+  /** A small line under the value. */
+  note?: string
+  /** Buttons of their own, beside the row and outside its press target. */
+  actions?: ReactNode
+}
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const { title, subtitle, icon, tone, leading, badge, value, note, actions, ...action } = props
+  const hasValue = value !== undefined || note !== undefined
+  const leadsOn = action.href !== undefined || action.onPress !== undefined
+  const row = (
+    <RowFrame {...action} className="min-h-14 flex-row items-center gap-3 px-3.5 py-3">
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {/* Wraps, so that a long amount drops to its own line and is never cut short. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow basis-[6rem] gap-0.5">
+          <Text strong={action.selected}>{title}</Text>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            {subtitle !== undefined && (
+              <Text variant="caption" tone="muted" className="shrink">
+                {subtitle}
+              </Text>
+            )}
+            {badge && <Badge {...badge} />}
+          </View>
+        </View>
+        {hasValue && (
+          <View className="ml-auto max-w-full items-end gap-0.5">
+            {typeof value === 'string' ? <Text strong>{value}</Text> : value}
+            {note !== undefined && (
+              <Text variant="caption" tone="muted" style={{ fontVariant: ['tabular-nums'] }}>
+                {note}
+              </Text>
+            )}
+          </View>
+        )}
+      </View>
+      {leadsOn && !hasValue && !actions && <ChevronRight size={18} color={colors.muted} />}
+    </RowFrame>
+  )
+  if (!actions) return row
+  return (
+    <View className="flex-row flex-wrap items-center">
+      <View className="shrink grow basis-[11rem]">{row}</View>
+      <View className="ml-auto max-w-full flex-row flex-wrap items-center gap-1 py-1.5 pr-2.5">
+        {actions}
+      </View>
+    </View>
+  )
+}

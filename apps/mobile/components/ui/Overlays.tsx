@@ -1,0 +1,84 @@
+import { useEffect, useId, type ReactElement, type ReactNode } from 'react'
+import { Modal, ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { colors } from '@/lib/theme'
+import { addHost, useOverlays, type OpenQuestion, type Toast } from '@/store/overlays'
+import { Button } from './Button'
+import { noticeLooks } from './Notice'
+import { Text } from './Text'
+
+const ABOVE_TABS = 80
+
+function Dialog({ question }: { question: OpenQuestion }): ReactElement {
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, answer } = question
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={() => answer(false)}
+    >
+      <View className="flex-1 items-center justify-center bg-scrim/70 p-6">
+        <View className="max-h-full w-full max-w-sm rounded-sheet border border-line bg-bar">
+          <ScrollView contentContainerClassName="gap-2 p-5">
+            <Text role="heading" aria-level={2} variant="title">
+              {title}
+            </Text>
+            {message !== undefined && <Text tone="muted">{message}</Text>}
+            <View className="mt-3 flex-row flex-wrap gap-3">
+              <Button
+                label={cancelLabel}
+                variant="secondary"
+                onPress={() => answer(false)}
+                className="grow"
+              />
+              <Button
+                label={confirmLabel}
+                variant={destructive ? 'danger' : 'primary'}
+                onPress={() => answer(true)}
+                className="grow"
+              />
+            </View>
+          </ScrollView>
+        </View>
+      </View>
+    </Modal>
+  )
+}
+
+function ToastBar({ toast }: { toast: Toast }): ReactElement {
+  const { tone, Glyph } = noticeLooks[toast.kind]
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <View
+      className="absolute inset-x-4 items-center"
+      style={{ bottom: bottom + ABOVE_TABS, pointerEvents: 'none' }}
+    >
+      <View className="max-w-full flex-row items-center gap-2.5 rounded-control border border-outline bg-selected px-4 py-3">
+        <Glyph size={20} color={colors[tone]} />
+        <Text role="alert" className="shrink">
+          {toast.message}
+        </Text>
+      </View>
+    </View>
+  )
+}
+
+/**
+ * Shows `confirm` questions and `toast` messages. The app has one and each open sheet another;
+ * only the newest draws, because iOS presents a modal only from the topmost one.
+ */
+export function Overlays(): ReactNode {
+  const id = useId()
+  const { hosts, question, toast } = useOverlays()
+  useEffect(() => addHost(id), [id])
+  if (hosts.at(-1) !== id) return null
+  return (
+    <>
+      {toast && <ToastBar toast={toast} />}
+      {question && <Dialog question={question} />}
+    </>
+  )
+}

@@ -1,0 +1,80 @@
+import X from 'lucide-react-native/icons/x'
+import { useState, type ReactElement, type ReactNode } from 'react'
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useBreakpoint } from '@/hooks/useBreakpoint'
+import { confirmDiscard, UnsavedContext } from '@/hooks/useUnsavedGuard'
+import { IconButton } from './IconButton'
+import { Overlays } from './Overlays'
+import { Text } from './Text'
+
+interface SheetProps {
+  title: string
+  visible: boolean
+  onClose: () => void
+  /** Turn off when the content is a list that scrolls itself. */
+  scroll?: boolean
+  children: ReactNode
+}
+
+function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): ReactElement {
+  const { isWide } = useBreakpoint()
+  const insets = useSafeAreaInsets()
+  const [unsaved, setUnsaved] = useState(false)
+  const close = async (): Promise<void> => {
+    if (!unsaved || (await confirmDiscard())) onClose()
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={() => void close()}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View
+          className={`flex-1 items-center bg-scrim/70 ${isWide ? 'justify-center pb-6' : 'justify-end'}`}
+          style={{ paddingTop: insets.top + 24 }}
+        >
+          <View
+            aria-hidden
+            className="absolute inset-0"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={() => void close()}
+          />
+          <View
+            className={`w-full max-w-form shrink border border-line bg-bar ${isWide ? 'rounded-sheet' : 'rounded-t-sheet'} ${scroll ? '' : 'h-[640px]'}`}
+            style={{ paddingBottom: isWide ? 0 : insets.bottom }}
+          >
+            <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
+              <Text role="heading" aria-level={2} variant="title" className="flex-1">
+                {title}
+              </Text>
+              <IconButton icon={X} label="Close" tone="muted" onPress={() => void close()} />
+            </View>
+            <UnsavedContext value={setUnsaved}>
+              {scroll ? (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerClassName="gap-3 px-4 pb-5"
+                >
+                  {children}
+                </ScrollView>
+              ) : (
+                <View className="flex-1">{children}</View>
+              )}
+            </UnsavedContext>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+      <Overlays />
+    </Modal>
+  )
+}
+
+/** From the bottom on a phone, centred on a tablet. Its content starts afresh at each opening. */
+export function Sheet(props: SheetProps): ReactNode {
+  return props.visible ? <OpenSheet {...props} /> : null
+}

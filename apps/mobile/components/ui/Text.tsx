@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react'
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
+import { colors, type Tone } from '@/lib/theme'
+
+const variants = {
+  display: 'text-3xl',
+  headline: 'text-2xl',
+  title: 'text-lg leading-[1.5rem]',
+  large: 'text-base',
+  body: 'text-sm',
+  caption: 'text-xs',
+}
+
+export interface TextProps extends NativeTextProps {
+  /** display 30, headline 24, title 18, large 16, body 14, caption 12. */
+  variant?: keyof typeof variants
+  tone?: Tone | 'heroCaption' | 'page'
+  strong?: boolean
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  strong = variant === 'display' || variant === 'headline' || variant === 'title',
+  className = '',
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      className={`${variants[variant]} ${strong ? 'font-strong' : 'font-regular'} ${className}`}
+      style={[{ color: colors[tone] }, style]}
+      {...rest}
+    />
+  )
+}

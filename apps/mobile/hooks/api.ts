@@ -1,0 +1,14 @@
+import { createClient } from '@coop/client'
+import { serverUrl } from '@/lib/serverUrl'
+import { endSession, useSession } from '@/store/session'
+
+const currentToken = (): string | null => useSession.getState().session?.token ?? null
+
+export const api = createClient({
+  serverUrl,
+  getToken: currentToken,
+  onSessionEnded: ({ token, disabled }) => {
+    // A late answer to the previous member's request must not sign the next one out.
+    if (token === currentToken()) void endSession(disabled ? 'disabled' : 'ended')
+  },
+})

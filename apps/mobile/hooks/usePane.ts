@@ -1,0 +1,63 @@
+import { router, useIsFocused, usePathname } from 'expo-router'
+import { createContext, use, useEffect, useRef } from 'react'
+import { useBreakpoint } from './useBreakpoint'
+
+export interface Pane {
+  side: 'list' | 'detail'
+  /** The list's own address. */
+  base: string
+  /** Whether list and detail are side by side. */
+  split: boolean
+  detailOpen: boolean
+  open: (href: string) => void
+}
+
+export const PaneContext = createContext<Pane | null>(null)
+export const PaneWidthContext = createContext<number | null>(null)
+
+export function usePane(): Pane | null {
+  return use(PaneContext)
+}
+
+/** The width of the pane that this component is in; on a phone, the window's. */
+export function usePaneWidth(): number {
+  const { width } = useBreakpoint()
+  return use(PaneWidthContext) ?? width
+}
+
+/** Opens an address: beside the list where called from a list pane, otherwise as a new screen. */
+export function useOpen(): (href: string) => void {
+  const pane = usePane()
+  return (href) => {
+    if (pane?.side === 'list' && href.startsWith(`${pane.base}/`)) pane.open(href)
+    else router.push(href)
+  }
+}
+
+export function useOpenLink(href: string | undefined): { isOpen: boolean; open: () => void } {
+  const pane = usePane()
+  const pathname = usePathname()
+  const open = useOpen()
+  const besideDetail = pane?.side === 'list' && pane.split && href !== undefined
+  return {
+    isOpen: besideDetail && `${pathname}/`.startsWith(`${href}/`),
+    open: () => href !== undefined && pathname !== href && open(href),
+  }
+}
+
+/**
+ * In two panes, opens a list's first item while nothing else is open. Once a detail has closed it
+ * waits for the list to be `settled`, since the first item may be the one just deleted.
+ */
+export function useOpenFirst(href: string | undefined, settled = true): void {
+  const pane = usePane()
+  const atList = usePathname() === pane?.base
+  const focused = useIsFocused()
+  const hadDetail = useRef(false)
+  const detailOpen = pane?.detailOpen === true
+  const vacant = pane?.side === 'list' && pane.split && !detailOpen && atList && focused
+  useEffect(() => {
+    hadDetail.current ||= detailOpen
+    if (vacant && href !== undefined && (settled || !hadDetail.current)) router.replace(href)
+  }, [vacant, detailOpen, href, settled])
+}

@@ -1,0 +1,41 @@
+import { useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query'
+import { messageOf } from '@/lib/errors'
+import { toast } from '@/store/overlays'
+
+interface WriteOptions {
+  /** Shown in a toast once the server has answered. */
+  done?: string
+  /** The queries that it changes, by the start of their keys. By default, all of them. */
+  changes?: readonly QueryKey[]
+}
+
+export interface Write<Input, Result> {
+  /** For a `Form`, which shows the failure itself: rejects when the write fails. */
+  save: (input: Input) => Promise<Result>
+  /** For a button: shows a failure in a toast, and resolves to whether the write worked. */
+  run: (input: Input) => Promise<boolean>
+  busy: boolean
+}
+
+export function useWrite<Input = void, Result = unknown>(
+  write: (input: Input) => Promise<Result>,
+  { done, changes = [[]] }: WriteOptions = {}
+): Write<Input, Result> {
+  const client = useQueryClient()
+  const { mutateAsync, isPending } = useMutation({
+    mutationFn: (input: Input) => write(input),
+    onSuccess: () => done !== undefined && toast(done),
+    // After a failure too: a write that got no answer may have been saved all the same.
+    onSettled: () => changes.forEach((queryKey) => void client.invalidateQueries({ queryKey })),
+  })
+  const run = async (input: Input): Promise<boolean> => {
+    try {
+      await mutateAsync(input)
+      return true
+    } catch (error) {
+      toast(messageOf(error), 'error')
+      return false
+    }
+  }
+  return { save: (input) => mutateAsync(input), run, busy: isPending }
+}

@@ -1,0 +1,9 @@
+import { warn } from '../errors'
+
+/** Each thing that is kept on the device for a member, beside the session and the cache. */
+const erasers: ((memberId: string) => Promise<void>)[] = []
+
+/** Runs at a chosen sign-out and when a member is disabled, but not when a session merely ends. */
+export async function wipeMemberData(memberId: string): Promise<void> {
+  await Promise.all(erasers.map((erase) => erase(memberId).catch(warn)))
+}

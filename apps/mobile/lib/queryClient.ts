@@ -1,0 +1,30 @@
+import { QueryClient } from '@tanstack/react-query'
+import { ApiError } from '@coop/client'
+
+export const FRESH_FOR_MS = 30_000
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { persist?: boolean }
+  }
+}
+
+/** Spread into a query's options to keep its answer on the device, encrypted, for offline use. */
+export const keptOffline = { meta: { persist: true }, gcTime: Infinity } as const
+
+const isPassing = (error: Error): boolean =>
+  error instanceof ApiError && (error.status === 0 || error.status >= 500)
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: FRESH_FOR_MS,
+        retry: (failures, error) => failures < 1 && isPassing(error),
+        retryDelay: 500,
+      },
+      // A write is never queued to go out later, when nobody is watching for its answer.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  })
+}

@@ -1,0 +1,108 @@
+import type { QueryClient } from '@tanstack/react-query'
+import { z } from 'zod'
+import { create } from 'zustand'
+import { sessionSchema, type Identity, type Session } from '@coop/contracts'
+import { randomHex } from '@/lib/device/random'
+import { deviceStorage } from '@/lib/device/storage'
+import { vault } from '@/lib/device/vault'
+import { wipeMemberData } from '@/lib/device/wipe'
+import { warn } from '@/lib/errors'
+import { parseStored } from '@/lib/json'
+import { eraseCache, keepCacheSaved, restoreCache } from '@/lib/offlineCache'
+import { createQueryClient } from '@/lib/queryClient'
+import { dismissOverlays } from './overlays'
+
+const SESSION_KEY = 'session'
+const SOCIETY_CODE_KEY = 'societyCode'
+
+const storedSchema = sessionSchema.extend({
+  cacheKey: z.string().regex(/^[\da-f]{64}$/),
+  appLock: z.boolean().default(false),
+})
+type StoredSession = z.infer<typeof storedSchema>
+
+export type SignOutReason = 'chosen' | 'ended' | 'disabled'
+
+interface SessionState {
+  restored: boolean
+  session: StoredSession | null
+  /** When the server last confirmed the member and society; 0 if they came from the device. */
+  confirmedAt: number
+  /** Each session has its own, so an answer that arrives late never reaches the next member. */
+  queryClient: QueryClient
+  signOutReason: SignOutReason | null
+  lastSocietyCode: string
+}
+
+export const useSession = create<SessionState>(() => ({
+  restored: false,
+  session: null,
+  confirmedAt: 0,
+  queryClient: createQueryClient(),
+  signOutReason: null,
+  lastSocietyCode: '',
+}))
+
+let stopSavingCache: (() => Promise<void>) | undefined
+let deviceWork = Promise.resolve()
+
+/** Writes to the device run in order, so that none can undo a sign-out that came after it. */
+function inTurn(work: () => Promise<unknown>): Promise<void> {
+  deviceWork = deviceWork.then(work).then(undefined, warn) as Promise<void>
+  return deviceWork
+}
+
+const store = (session: StoredSession): Promise<void> =>
+  inTurn(() => vault.setItem(SESSION_KEY, JSON.stringify(session)))
+
+export async function restoreSession(): Promise<void> {
+  const [stored, code] = await Promise.all([
+    vault.getItem(SESSION_KEY).catch(warn),
+    deviceStorage.getItem(SOCIETY_CODE_KEY).catch(warn),
+  ])
+  const session = parseStored(stored ?? null, storedSchema)
+  const queryClient = createQueryClient()
+  await stopSavingCache?.()
+  if (session) {
+    await restoreCache(queryClient, session.cacheKey).catch(warn)
+    stopSavingCache = keepCacheSaved(queryClient, session.cacheKey)
+  }
+  useSession.setState({ restored: true, session, queryClient, lastSocietyCode: code ?? '' })
+}
+
+export function rememberSocietyCode(code: string): void {
+  useSession.setState({ lastSocietyCode: code })
+  void inTurn(() => deviceStorage.setItem(SOCIETY_CODE_KEY, code))
+}
+
+export async function startSession(signedIn: Session): Promise<void> {
+  const session = { ...signedIn, cacheKey: randomHex(32), appLock: false }
+  const queryClient = createQueryClient()
+  rememberSocietyCode(session.society.code)
+  void inTurn(eraseCache)
+  await store(session)
+  stopSavingCache = keepCacheSaved(queryClient, session.cacheKey)
+  useSession.setState({ session, queryClient, confirmedAt: Date.now(), signOutReason: null })
+}
+
+export function updateSession(changes: Partial<Identity> | { appLock: boolean }): void {
+  const current = useSession.getState().session
+  if (!current) return
+  const session = { ...current, ...changes }
+  if (JSON.stringify(session) === JSON.stringify(current)) return
+  useSession.setState({ session })
+  void store(session)
+}
+
+/** A session that merely ended keeps the member's downloads for their next sign-in. */
+export async function endSession(reason: SignOutReason): Promise<void> {
+  const { session, queryClient } = useSession.getState()
+  if (!session) return
+  const lastSave = stopSavingCache?.()
+  useSession.setState({ session: null, queryClient: createQueryClient(), signOutReason: reason })
+  queryClient.clear()
+  dismissOverlays()
+  void inTurn(() => vault.removeItem(SESSION_KEY))
+  void inTurn(() => Promise.resolve(lastSave).then(eraseCache))
+  await inTurn(async () => reason !== 'ended' && wipeMemberData(session.member.id))
+}

@@ -1,0 +1,33 @@
+const { spacing } = require('tailwindcss/defaultTheme')
+const { colors, fonts } = require('./lib/theme')
+
+// Only text is in rem, so that large text grows the words and not the gaps between them.
+const inPixels = (size) => (size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size)
+
+const browserPage = {
+  'html, body, #root': { height: '100%' },
+  html: { colorScheme: 'dark', scrollbarColor: `${colors.outline} transparent` },
+  body: { overflow: 'hidden', backgroundColor: colors.page },
+  '#root': { display: 'flex' },
+  ':focus-visible': { outline: `2px solid ${colors.ink}`, outlineOffset: '-2px' },
+}
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  presets: [require('nativewind/preset')],
+  content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
+  darkMode: 'class',
+  plugins: process.env.NATIVEWIND_OS === 'web' ? [({ addBase }) => addBase(browserPage)] : [],
+  theme: {
+    colors: { ...colors, transparent: 'transparent' },
+    spacing: Object.fromEntries(Object.entries(spacing).map(([key, v]) => [key, inPixels(v)])),
+    extend: {
+      borderRadius: { control: '12px', card: '16px', sheet: '24px' },
+      maxWidth: { form: '560px' },
+      fontFamily: {
+        regular: [fonts.regular, 'system-ui', 'sans-serif'],
+        strong: [fonts.strong, 'system-ui', 'sans-serif'],
+      },
+    },
+  },
+}
