@@ -37,7 +37,8 @@ export function pagedOptions<Reply extends Page<unknown>>(
 ): UseInfiniteQueryOptions<Reply, Error, InfiniteData<Reply>, QueryKey, Cursor> {
   return infiniteQueryOptions({
     queryKey: source.queryKey,
-    queryFn: ({ pageParam, signal }) => source.fetchPage({ cursor: pageParam ?? undefined, signal }),
+    queryFn: ({ pageParam, signal }) =>
+      source.fetchPage({ cursor: pageParam ?? undefined, signal }),
     initialPageParam: undefined as Cursor,
     getNextPageParam: (page) => page.nextCursor ?? undefined,
     enabled: source.enabled,

@@ -6,7 +6,9 @@ export function isGone(error: unknown): boolean {
 }
 
 export function messageOf(error: unknown): string {
-  return error instanceof Error && error.message ? error.message : 'Something went wrong. Try again.'
+  return error instanceof Error && error.message
+    ? error.message
+    : 'Something went wrong. Try again.'
 }
 
 /** For work that the app can do without, such as keeping a cache. */

@@ -22,7 +22,10 @@ const snapshotSchema = z.object({ version: z.literal(version), entries: z.array(
 function firstPages(data: unknown): unknown {
   const paged = pagedSchema.safeParse(data).data
   if (!paged) return data
-  return { pages: paged.pages.slice(0, PAGES_KEPT), pageParams: paged.pageParams.slice(0, PAGES_KEPT) }
+  return {
+    pages: paged.pages.slice(0, PAGES_KEPT),
+    pageParams: paged.pageParams.slice(0, PAGES_KEPT),
+  }
 }
 
 const isKept = ({ meta, state }: Query): boolean =>

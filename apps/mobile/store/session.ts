@@ -30,6 +30,8 @@ interface SessionState {
   confirmedAt: number
   /** Each session has its own, so an answer that arrives late never reaches the next member. */
   queryClient: QueryClient
+  /** The app lock is waiting for a fingerprint or a face. */
+  locked: boolean
   signOutReason: SignOutReason | null
   lastSocietyCode: string
 }
@@ -39,6 +41,7 @@ export const useSession = create<SessionState>(() => ({
   session: null,
   confirmedAt: 0,
   queryClient: createQueryClient(),
+  locked: false,
   signOutReason: null,
   lastSocietyCode: '',
 }))
@@ -48,7 +51,7 @@ let deviceWork = Promise.resolve()
 
 /** Writes to the device run in order, so that none can undo a sign-out that came after it. */
 function inTurn(work: () => Promise<unknown>): Promise<void> {
-  deviceWork = deviceWork.then(work).then(undefined, warn) as Promise<void>
+  deviceWork = deviceWork.then(work).then(() => undefined, warn)
   return deviceWork
 }
 
@@ -67,7 +70,8 @@ export async function restoreSession(): Promise<void> {
     await restoreCache(queryClient, session.cacheKey).catch(warn)
     stopSavingCache = keepCacheSaved(queryClient, session.cacheKey)
   }
-  useSession.setState({ restored: true, session, queryClient, lastSocietyCode: code ?? '' })
+  const locked = session?.appLock === true
+  useSession.setState({ restored: true, session, locked, queryClient, lastSocietyCode: code ?? '' })
 }
 
 export function rememberSocietyCode(code: string): void {
@@ -99,7 +103,12 @@ export async function endSession(reason: SignOutReason): Promise<void> {
   const { session, queryClient } = useSession.getState()
   if (!session) return
   const lastSave = stopSavingCache?.()
-  useSession.setState({ session: null, queryClient: createQueryClient(), signOutReason: reason })
+  useSession.setState({
+    session: null,
+    locked: false,
+    queryClient: createQueryClient(),
+    signOutReason: reason,
+  })
   queryClient.clear()
   dismissOverlays()
   void inTurn(() => vault.removeItem(SESSION_KEY))

@@ -9,7 +9,10 @@ import { restart } from '@/lib/routeChunks'
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   // The cache goes first, in case something in it is what the screen could not draw.
-  const startAgain = (): void => void eraseCache().catch(warn).then(() => restart(retry))
+  const startAgain = (): void =>
+    void eraseCache()
+      .catch(warn)
+      .then(() => restart(retry))
   return (
     <View className="flex-1 justify-center bg-page">
       <EmptyState

@@ -22,7 +22,14 @@ export function DataBanner(): ReactNode {
   return (
     <View className="flex-row items-center gap-2 bg-warning px-4">
       <Glyph size={16} color={colors.page} />
-      <Text role="status" aria-live="polite" variant="caption" tone="page" strong className="flex-1 py-2">
+      <Text
+        role="status"
+        aria-live="polite"
+        variant="caption"
+        tone="page"
+        strong
+        className="flex-1 py-2"
+      >
         {online ? messages.loadFailed : 'Offline'}
         {data.updatedAt !== null && <LastUpdated at={data.updatedAt} />}
       </Text>

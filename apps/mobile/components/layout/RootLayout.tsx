@@ -5,9 +5,11 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { EmptyState, Overlays } from '@/components/ui'
+import { useAutoLock } from '@/hooks/useAppLock'
 import { useStartUp } from '@/hooks/useStartUp'
 import { serverProblem } from '@/lib/serverUrl'
 import { useSession } from '@/store/session'
+import { Covered } from './Covered'
 import { navigationTheme, stackOptions } from './navigation'
 
 function Routes(): ReactElement {
@@ -29,13 +31,20 @@ function Routes(): ReactElement {
 export function RootLayout(): ReactElement {
   const ready = useStartUp()
   const queryClient = useSession((state) => state.queryClient)
+  const locked = useAutoLock()
   const { left, right } = useSafeAreaInsets()
   return (
     <QueryClientProvider client={queryClient}>
       <ThemeProvider value={navigationTheme}>
-        <View className="flex-1 justify-center bg-page" style={{ paddingLeft: left, paddingRight: right }}>
+        <View className="flex-1 bg-page" style={{ paddingLeft: left, paddingRight: right }}>
           <StatusBar style="light" />
-          {ready && <Routes />}
+          <Covered
+            when={locked}
+            className="flex-1 justify-center"
+            style={{ opacity: locked ? 0 : 1 }}
+          >
+            {ready && <Routes />}
+          </Covered>
           <Overlays />
         </View>
       </ThemeProvider>

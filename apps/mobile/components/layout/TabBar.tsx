@@ -73,7 +73,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       role="tablist"
       aria-label="Sections"
       className={`border-line bg-bar ${isWide ? 'flex-col gap-1 border-r' : 'flex-row border-t'}`}
-      style={{ paddingBottom: insets.bottom, ...(isWide && { width: RAIL_WIDTH, paddingTop: insets.top + 12 }) }}
+      style={{
+        paddingBottom: insets.bottom,
+        ...(isWide && { width: RAIL_WIDTH, paddingTop: insets.top + 12 }),
+      }}
     >
       {shown.map((tab) => (
         <TabButton

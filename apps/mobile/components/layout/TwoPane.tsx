@@ -27,14 +27,21 @@ function replaceDetail(navigation: StackLayout['navigation'], href: string): voi
   router.replace(href)
 }
 
-function Panes({ base, list, state, navigation, children }: TwoPaneProps & StackLayout): ReactElement {
+function Panes({
+  base,
+  list,
+  state,
+  navigation,
+  children,
+}: TwoPaneProps & StackLayout): ReactElement {
   const { isWide: split } = useBreakpoint()
   const width = usePaneWidth()
   const { least, most, share } = LIST_WIDTH
   const listWidth = split ? Math.round(Math.min(most, Math.max(least, width * share))) : width
   const detailOpen = state.routes[state.index]?.name !== 'index'
   const panes = useMemo((): Record<Pane['side'], Pane> => {
-    const open = (href: string): void => (split ? replaceDetail(navigation, href) : router.push(href))
+    const open = (href: string): void =>
+      split ? replaceDetail(navigation, href) : router.push(href)
     const pane = { base, split, detailOpen, open }
     return { list: { ...pane, side: 'list' }, detail: { ...pane, side: 'detail' } }
   }, [base, split, detailOpen, navigation])

@@ -2,9 +2,7 @@ import { Children, Fragment, type ReactElement, type ReactNode } from 'react'
 import { View, type ViewProps } from 'react-native'
 
 export function Card({ className = '', ...rest }: ViewProps): ReactElement {
-  return (
-    <View className={`rounded-card border border-line bg-card p-3.5 ${className}`} {...rest} />
-  )
+  return <View className={`rounded-card border border-line bg-card p-3.5 ${className}`} {...rest} />
 }
 
 export function Divider(): ReactElement {

@@ -17,7 +17,8 @@ const modes = {
   date: {
     Glyph: Calendar,
     toPicker: (date: string): Date => new Date(`${date}T12:00:00`),
-    fromPicker: (at: Date): string => calendarDate(at.getFullYear(), at.getMonth() + 1, at.getDate()),
+    fromPicker: (at: Date): string =>
+      calendarDate(at.getFullYear(), at.getMonth() + 1, at.getDate()),
   },
   time: {
     Glyph: Clock,

@@ -1,4 +1,11 @@
-import { createContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'
+import {
+  createContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react'
 import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form'
 import { View } from 'react-native'
 import { ApiError } from '@coop/client'

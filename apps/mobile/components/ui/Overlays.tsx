@@ -1,9 +1,12 @@
 import { useEffect, useId, type ReactElement, type ReactNode } from 'react'
-import { Modal, ScrollView, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors } from '@/lib/theme'
 import { addHost, useOverlays, type OpenQuestion, type Toast } from '@/store/overlays'
+import { useSession } from '@/store/session'
 import { Button } from './Button'
+import { FullModal } from './FullModal'
+import { LockScreen } from './LockScreen'
 import { noticeLooks } from './Notice'
 import { Text } from './Text'
 
@@ -12,14 +15,7 @@ const ABOVE_TABS = 80
 function Dialog({ question }: { question: OpenQuestion }): ReactElement {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, answer } = question
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <FullModal aria-label={title} onRequestClose={() => answer(false)}>
       <View className="flex-1 items-center justify-center bg-scrim/70 p-6">
         <View className="max-h-full w-full max-w-sm rounded-sheet border border-line bg-bar">
           <ScrollView contentContainerClassName="gap-2 p-5">
@@ -44,7 +40,7 @@ function Dialog({ question }: { question: OpenQuestion }): ReactElement {
           </ScrollView>
         </View>
       </View>
-    </Modal>
+    </FullModal>
   )
 }
 
@@ -67,14 +63,16 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
 }
 
 /**
- * Shows `confirm` questions and `toast` messages. The app has one and each open sheet another;
+ * Shows `confirm` questions, toasts and the app lock. The app has one and each open sheet another;
  * only the newest draws, because iOS presents a modal only from the topmost one.
  */
 export function Overlays(): ReactNode {
   const id = useId()
   const { hosts, question, toast } = useOverlays()
+  const locked = useSession((state) => state.locked)
   useEffect(() => addHost(id), [id])
   if (hosts.at(-1) !== id) return null
+  if (locked) return <LockScreen />
   return (
     <>
       {toast && <ToastBar toast={toast} />}

@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x'
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { confirmDiscard, UnsavedContext } from '@/hooks/useUnsavedGuard'
+import { FullModal } from './FullModal'
 import { IconButton } from './IconButton'
 import { Overlays } from './Overlays'
 import { Text } from './Text'
@@ -25,14 +26,7 @@ function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): Rea
     if (!unsaved || (await confirmDiscard())) onClose()
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={() => void close()}
-    >
+    <FullModal aria-label={title} onRequestClose={() => void close()}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
           className={`flex-1 items-center bg-scrim/70 ${isWide ? 'justify-center pb-6' : 'justify-end'}`}
@@ -70,7 +64,7 @@ function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): Rea
         </View>
       </KeyboardAvoidingView>
       <Overlays />
-    </Modal>
+    </FullModal>
   )
 }
 

@@ -15,7 +15,9 @@ export function createCipher(hexKey: string): Cipher {
       return sealed.combined('base64')
     },
     open: async (sealed) => {
-      const bytes = await aesDecryptAsync(AESSealedData.fromCombined(sealed), await key())
+      // The types allow base64 here, but the Android module takes only bytes.
+      const combined = Uint8Array.from(atob(sealed), (character) => character.charCodeAt(0))
+      const bytes = await aesDecryptAsync(AESSealedData.fromCombined(combined), await key())
       return new TextDecoder().decode(bytes)
     },
   }

@@ -1,0 +1,7 @@
+export async function hasBiometrics(): Promise<boolean> {
+  return false
+}
+
+export async function verifyOwner(): Promise<boolean> {
+  return false
+}
