@@ -4,12 +4,9 @@ import { useFonts } from 'expo-font'
 import { SplashScreen } from 'expo-router'
 import { useEffect } from 'react'
 import { Platform } from 'react-native'
-import { fetchRouteChunks } from '@/lib/routeChunks'
 import { fonts } from '@/lib/theme'
-import { useOnline, watchConnectivity } from '@/store/connectivity'
+import { watchConnectivity } from '@/store/connectivity'
 import { restoreSession, useSession } from '@/store/session'
-
-const AFTER_FIRST_PAINT_MS = 1000
 
 void SplashScreen.preventAutoHideAsync()
 
@@ -19,7 +16,6 @@ export function useStartUp(): boolean {
     [fonts.regular]: Inter_400Regular,
     [fonts.strong]: Inter_600SemiBold,
   })
-  const online = useOnline()
   const restored = useSession((state) => state.restored)
   // A browser draws with its own font until ours arrives.
   const ready = restored && (fontsLoaded || fontError !== null || Platform.OS === 'web')
@@ -30,9 +26,6 @@ export function useStartUp(): boolean {
   }, [])
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync()
-    if (!ready || !online) return undefined
-    const timer = setTimeout(fetchRouteChunks, AFTER_FIRST_PAINT_MS)
-    return () => clearTimeout(timer)
-  }, [ready, online])
+  }, [ready])
   return ready
 }

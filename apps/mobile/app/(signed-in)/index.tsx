@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Screen } from '@/components/layout'
+import { Screen } from '@/components/layout/Screen'
 import { useIdentity } from '@/hooks/useIdentity'
 
 export default function HomeRoute(): ReactElement {

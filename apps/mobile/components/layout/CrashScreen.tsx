@@ -2,10 +2,10 @@ import type { ErrorBoundaryProps } from 'expo-router'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { EmptyState } from '@/components/ui'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { restart } from '@/lib/device/restart'
 import { warn } from '@/lib/errors'
 import { eraseCache } from '@/lib/offlineCache'
-import { restart } from '@/lib/routeChunks'
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   // The cache goes first, in case something in it is what the screen could not draw.

@@ -1,7 +1,7 @@
 import { use, type ReactElement, type ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { usePullToRefresh } from '@/components/ui'
+import { usePullToRefresh } from '@/components/ui/usePullToRefresh'
 import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { IdentityContext } from '@/hooks/useIdentity'
 import { usePane } from '@/hooks/usePane'

@@ -6,7 +6,7 @@ import { PaneContext, PaneWidthContext, usePaneWidth, type Pane } from '@/hooks/
 import { Covered } from './Covered'
 import { stackOptions } from './navigation'
 
-const LIST_WIDTH = { least: 300, most: 360, share: 0.35 }
+const LIST_WIDTH = { least: 300, most: 380, share: 0.35 }
 
 type StackLayout = Parameters<NonNullable<ComponentProps<typeof Stack>['layout']>>[0]
 

@@ -33,7 +33,7 @@ export function ListRow(props: ListRowProps): ReactElement {
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       {/* Wraps, so that a long amount drops to its own line and is never cut short. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className="shrink grow basis-[6rem] gap-0.5">
+        <View className="shrink grow basis-[5rem] gap-0.5">
           <Text strong={action.selected}>{title}</Text>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             {subtitle !== undefined && (

@@ -1,0 +1,3 @@
+export function restart(redraw: () => Promise<void>): Promise<void> {
+  return redraw()
+}
