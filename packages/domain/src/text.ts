@@ -12,3 +12,16 @@ export function searchTextOf(...fields: (string | null | undefined)[]): string {
 export function countOf(count: number, noun: string, plural = `${noun}s`): string {
   return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? noun : plural}`
 }
+
+/**
+ * What a membership or account number is looked up and sorted by. Letter case is ignored, "9"
+ * sorts before "10", and "0073" still differs from "73".
+ */
+export function numberKeyOf(number: string): string {
+  const folded = fold(number)
+  const sortable = folded.replace(/\d+/g, (digits) => {
+    const value = digits.replace(/^0+/, '')
+    return String(value.length).padStart(2, '0') + value
+  })
+  return `${sortable}\t${folded}`
+}

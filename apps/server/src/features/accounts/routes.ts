@@ -1,0 +1,14 @@
+import { accountEndpoints as endpoints } from '@coop/contracts'
+import { route, type Route } from '../../http/route'
+import * as accounts from './service'
+
+export const accountRoutes: Route[] = [
+  route(endpoints.mine, (context, { query }) => accounts.listOwnAccounts(context, query)),
+  route(endpoints.get, (context, { params }) => accounts.getAccount(context, params.id)),
+  route(endpoints.search, (context, { query }) => accounts.searchAccounts(context, query)),
+  route(endpoints.create, (context, { body }) => accounts.openAccount(context, body)),
+  route(endpoints.update, (context, { params, body }) =>
+    accounts.updateAccount(context, params.id, body)
+  ),
+  route(endpoints.remove, (context, { params }) => accounts.deleteAccount(context, params.id)),
+]

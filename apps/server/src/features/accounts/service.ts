@@ -1,0 +1,126 @@
+import type {
+  Account,
+  AccountChanges,
+  AccountSearch,
+  HeldAccount,
+  NewAccount,
+  Page,
+  PageQuery,
+} from '@coop/contracts'
+import { dateAt, formatDate, numberKeyOf } from '@coop/domain'
+import { z } from 'zod'
+import { withChanges } from '../../platform/changes'
+import { todayFor, type Context } from '../../platform/context'
+import type { Tx } from '../../platform/database/database'
+import { isStillReferenced } from '../../platform/database/failures'
+import type { AccountRow } from '../../platform/database/migrations/002-ledger'
+import { readCursor, toPage } from '../../platform/paging'
+import { fieldRefusal, found, Refusal } from '../../platform/refusal'
+import { findMemberById } from '../members/service'
+import * as queries from './queries'
+import { addAccounts, keysOf, requireAccount, toAccount, toHeldAccount } from './records'
+
+export type { HeldAccountRow } from './queries'
+export { addAccounts, requireAccount, toAccount, toHeldAccount } from './records'
+
+async function checkDetails(
+  tx: Tx,
+  context: Context,
+  account: NewAccount & { id?: string }
+): Promise<void> {
+  const { caller } = context
+  found(await findMemberById(tx, caller, account.memberId), 'member')
+  if (account.openedOn > todayFor(context)) {
+    throw fieldRefusal('date_out_of_range', 'openedOn', "The opening date can't be after today")
+  }
+  const twin = await queries.selectAccountByNumber(tx, caller, numberKeyOf(account.accountNo))
+  if (twin && twin.id !== account.id) {
+    const message = `${twin.accountNo} is already the number of an account of ${twin.memberName}`
+    throw fieldRefusal('already_exists', 'accountNo', message)
+  }
+}
+
+/** An edit must leave the rows that are already there within the ledger's rules. */
+async function checkAgainstHistory(
+  tx: Tx,
+  { caller }: Context,
+  current: AccountRow,
+  row: AccountRow
+): Promise<void> {
+  const { dateOrder } = caller.society
+  const first = await queries.selectFirstPosition(tx, row, 'any')
+  if (first === undefined) return
+  if (row.memberId !== current.memberId) {
+    throw fieldRefusal('refused', 'memberId', "An account with transactions can't change hands")
+  }
+  for (const field of ['openedOn', 'balanceDate'] as const) {
+    if ((row[field] ?? '') <= dateAt(first)) continue
+    const message = `The first transaction is on ${formatDate(dateAt(first), dateOrder)}`
+    throw fieldRefusal('date_out_of_range', field, `${message}, so this can't be later`)
+  }
+  if (row.type !== 'deposit' || current.type === 'deposit') return
+  const negative = await queries.selectFirstPosition(tx, row, 'negative')
+  if (negative !== undefined) {
+    const message = `This account was below zero on ${formatDate(dateAt(negative), dateOrder)}`
+    throw fieldRefusal('overdraft', 'type', `${message}, which a deposit can't be`)
+  }
+}
+
+export async function listOwnAccounts(context: Context, page: PageQuery): Promise<Page<Account>> {
+  const { societyId, member } = context.caller
+  const rows = await queries.selectOwnAccounts(context.db.read, {
+    societyId,
+    memberId: member.id,
+    afterId: readCursor(page.cursor, z.string()) ?? '',
+    limit: page.limit + 1,
+  })
+  return toPage(rows, page.limit, (row) => row.id, toAccount)
+}
+
+export async function getAccount({ db, caller }: Context, id: string): Promise<HeldAccount> {
+  return toHeldAccount(await requireAccount(db.read, caller, id))
+}
+
+export async function searchAccounts(
+  { db, caller }: Context,
+  search: AccountSearch
+): Promise<Page<HeldAccount>> {
+  const after = readCursor(search.cursor, z.string())
+  const rows = await queries.searchAccountRows(db.read, caller, search, after)
+  return toPage(rows, search.limit, (row) => row.numberKey, toHeldAccount)
+}
+
+export function openAccount(context: Context, input: NewAccount): Promise<HeldAccount> {
+  const { db, caller } = context
+  return db.write(caller.societyId, async (tx) => {
+    await checkDetails(tx, context, input)
+    const [id = ''] = await addAccounts(tx, caller, [input])
+    return toHeldAccount(await requireAccount(tx, caller, id))
+  })
+}
+
+export function updateAccount(
+  context: Context,
+  id: string,
+  changes: AccountChanges
+): Promise<HeldAccount> {
+  const { db, caller } = context
+  return db.write(caller.societyId, async (tx) => {
+    const current = await requireAccount(tx, caller, id)
+    const row = withChanges(current, { ...changes, importId: null })
+    await checkDetails(tx, context, row)
+    await checkAgainstHistory(tx, context, current, row)
+    await queries.updateAccountRow(tx, { ...row, ...keysOf(row) })
+    return toHeldAccount(await requireAccount(tx, caller, id))
+  })
+}
+
+export function deleteAccount({ db, caller }: Context, id: string): Promise<void> {
+  return db.write(caller.societyId, async (tx) => {
+    const { accountNo } = await requireAccount(tx, caller, id)
+    await queries.deleteAccountRow(tx, caller, id).catch((error: unknown) => {
+      if (!isStillReferenced(error)) throw error
+      throw new Refusal('has_history', `${accountNo} has transactions. Close the account instead.`)
+    })
+  })
+}

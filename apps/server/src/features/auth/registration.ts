@@ -1,0 +1,61 @@
+import type { Member, Registration, Society } from '@coop/contracts'
+import type { Platform } from '../../platform/context'
+import type { Db } from '../../platform/database/database'
+import type { MemberRow } from '../../platform/database/migrations/001-people'
+import { hashPassword } from '../../platform/passwords'
+import { fieldRefusal, Refusal } from '../../platform/refusal'
+import { forgiveGuesses } from '../attempts/service'
+import * as members from '../members/service'
+import { toMember } from '../sessions/service'
+import { findSociety } from '../societies/service'
+
+/** One message for a wrong code, an unknown number and one that is already registered. */
+function mismatch(gaveCode: boolean): Refusal {
+  const [field, subject] = gaveCode
+    ? ['activationCode', 'This membership number and activation code do']
+    : ['membershipNo', 'This membership number does']
+  const message = `${subject} not match a member who is waiting to register. Ask the office.`
+  return fieldRefusal('registration_refused', field, message)
+}
+
+async function pendingMember(
+  db: Db,
+  platform: Platform,
+  society: Society,
+  { membershipNo, activationCode }: Registration
+): Promise<MemberRow> {
+  const row = await members.findMemberByNumber(db, { societyId: society.id }, membershipNo)
+  const pending = row?.status === 'pending' ? row : undefined
+  if (activationCode) {
+    if (pending && members.activationCodeMatches(platform, pending, activationCode)) return pending
+    throw mismatch(true)
+  }
+  const alwaysNeedsCode = pending && (pending.role !== 'member' || pending.signInWasReset === 1)
+  if (society.activationRequired || alwaysNeedsCode) {
+    throw new Refusal('activation_code_required', 'Enter the activation code from the office')
+  }
+  if (!pending) throw mismatch(false)
+  return pending
+}
+
+export async function register(platform: Platform, input: Registration): Promise<Member> {
+  const { db } = platform
+  const society = await findSociety(db.read, input.societyCode)
+  if (!society) {
+    throw fieldRefusal('registration_refused', 'societyCode', 'No society has this code')
+  }
+  // Once before the costly hash, and again where it counts.
+  await pendingMember(db.read, platform, society, input)
+  const passwordHash = await hashPassword(input.password)
+
+  return db.write(society.id, async (tx) => {
+    const row = await pendingMember(tx, platform, society, input)
+    const { username } = input
+    const holder = await members.findMemberByUsername(tx, row, username)
+    if (holder && holder.id !== row.id) {
+      throw fieldRefusal('already_exists', 'username', 'This username is taken. Choose another.')
+    }
+    await forgiveGuesses(tx, platform, input)
+    return toMember(await members.activateMember(tx, row, { username, passwordHash }))
+  })
+}

@@ -1,0 +1,11 @@
+import { healthEndpoints } from '@coop/contracts'
+import { route, type Route } from '../../http/route'
+import { hasSocieties } from '../societies/service'
+
+export const healthRoutes: Route[] = [
+  route(healthEndpoints.check, async (platform) => {
+    // Any read shows that the database answers.
+    await hasSocieties(platform.db.read)
+    return { status: 'ready' as const }
+  }),
+]

@@ -1,0 +1,71 @@
+import type { Correction, Page, PageQuery } from '@coop/contracts'
+import { z } from 'zod'
+import type { Context } from '../../platform/context'
+import type { Tx } from '../../platform/database/database'
+import type { CorrectionRow } from '../../platform/database/migrations/002-ledger'
+import { insertRows } from '../../platform/database/row-sets'
+import { newId } from '../../platform/ids'
+import { forEachPaced } from '../../platform/pacing'
+import { readCursor, toPage } from '../../platform/paging'
+import type { LedgerChange } from './changes'
+import { selectCorrections, type CorrectionFilter } from './correction-queries'
+import type { Draft } from './draft'
+import { entryOf, toCorrection, toEntry } from './view'
+
+function correctionBy(
+  { caller, clock }: Context,
+  action: CorrectionRow['action'],
+  reason: string | null
+): CorrectionRow {
+  return {
+    id: newId(),
+    societyId: caller.societyId,
+    action,
+    accountId: null,
+    accountNo: null,
+    transactionId: null,
+    oldEntry: null,
+    newEntry: null,
+    reason,
+    correctedById: caller.member.id,
+    correctedBy: caller.member.fullName,
+    correctedAt: clock.now(),
+  }
+}
+
+export async function recordCorrections(
+  tx: Tx,
+  context: Context,
+  made: { changes: readonly LedgerChange[]; accounts: Draft['accounts']; reason: string | null }
+): Promise<void> {
+  const rows: CorrectionRow[] = []
+  await forEachPaced(made.changes, (change) => {
+    if (change.action === 'post') return
+    const { accountId, id } = change.row
+    rows.push({
+      ...correctionBy(context, change.action, made.reason),
+      accountId,
+      accountNo: made.accounts.get(accountId)?.account.accountNo ?? null,
+      transactionId: id,
+      oldEntry: JSON.stringify(toEntry(entryOf(change.row))),
+      newEntry: change.action === 'edit' ? JSON.stringify(toEntry(change.entry)) : null,
+    })
+  })
+  await insertRows(tx, 'corrections', rows)
+}
+
+/** Keeps the undoing of a whole import in the society's corrections. */
+export function recordUndoneImport(tx: Tx, context: Context, description: string): Promise<void> {
+  return insertRows(tx, 'corrections', [correctionBy(context, 'undo_import', description)])
+}
+
+/** The caller has checked that the account or transaction in `filter` may be seen. */
+export async function listCorrections(
+  { db, caller }: Context,
+  filter: CorrectionFilter,
+  { cursor, limit }: PageQuery
+): Promise<Page<Correction>> {
+  const beforeId = readCursor(cursor, z.string())
+  const rows = await selectCorrections(db.read, caller, filter, { beforeId, limit: limit + 1 })
+  return toPage(rows, limit, (row) => row.id, toCorrection)
+}

@@ -1,0 +1,21 @@
+import { ledgerEndpoints as endpoints } from '@coop/contracts'
+import { route, type Route } from '../../http/route'
+import * as ledger from './service'
+
+export const ledgerRoutes: Route[] = [
+  route(endpoints.post, (context, { params, body, idempotencyKey }) =>
+    ledger.postTransaction(context, params.id, body, idempotencyKey)
+  ),
+  route(endpoints.edit, (context, { params, body }) =>
+    ledger.editTransaction(context, params.id, body)
+  ),
+  route(endpoints.remove, (context, { params, query }) =>
+    ledger.deleteTransaction(context, params.id, query)
+  ),
+  route(endpoints.accountCorrections, (context, { params, query }) =>
+    ledger.listAccountCorrections(context, params.id, query)
+  ),
+  route(endpoints.societyCorrections, (context, { query }) =>
+    ledger.listCorrections(context, {}, query)
+  ),
+]

@@ -1,0 +1,52 @@
+import type { Correction, Entry, Transaction } from '@coop/contracts'
+import { dateAt, toDecimal } from '@coop/domain'
+import { toInstant } from '../../platform/clock'
+import type { CorrectionRow, TransactionRow } from '../../platform/database/migrations/002-ledger'
+import type { LedgerEntry } from './changes'
+
+/** The columns that `toTransaction` needs. */
+export const transactionColumns = [
+  ...['id', 'accountId', 'position', 'kind', 'amount', 'balanceAfter'],
+  ...['reference', 'description', 'version', 'sheetId'],
+] as const
+
+export type ShownTransactionRow = Pick<TransactionRow, (typeof transactionColumns)[number]>
+
+export function entryOf(row: ShownTransactionRow): LedgerEntry {
+  const { kind, amount, reference, description } = row
+  return { date: dateAt(row.position), kind, amount, reference, description }
+}
+
+export function toEntry({ date, kind, amount, reference, description }: LedgerEntry): Entry {
+  return { date, kind, amount: toDecimal(amount), reference, description }
+}
+
+export function toTransaction(row: ShownTransactionRow): Transaction {
+  return {
+    id: row.id,
+    accountId: row.accountId,
+    date: dateAt(row.position),
+    kind: row.kind,
+    amount: toDecimal(row.amount),
+    balanceAfter: toDecimal(row.balanceAfter),
+    reference: row.reference,
+    description: row.description,
+    version: row.version,
+    sheetId: row.sheetId,
+  }
+}
+
+export function toCorrection(row: CorrectionRow): Correction {
+  return {
+    id: row.id,
+    action: row.action,
+    accountId: row.accountId,
+    accountNo: row.accountNo,
+    transactionId: row.transactionId,
+    before: JSON.parse(row.oldEntry ?? 'null') as Entry | null,
+    after: JSON.parse(row.newEntry ?? 'null') as Entry | null,
+    reason: row.reason,
+    correctedBy: row.correctedBy,
+    correctedAt: toInstant(row.correctedAt),
+  }
+}

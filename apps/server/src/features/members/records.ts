@@ -1,0 +1,96 @@
+import type { InvitedMember, NewMember } from '@coop/contracts'
+import { fold, numberKeyOf, searchTextOf } from '@coop/domain'
+import type { Platform, Scope } from '../../platform/context'
+import type { Db, Tx } from '../../platform/database/database'
+import type { MemberRow } from '../../platform/database/migrations/001-people'
+import { insertRows } from '../../platform/database/row-sets'
+import { newId } from '../../platform/ids'
+import { forEachPaced } from '../../platform/pacing'
+import { toMember } from '../sessions/service'
+import { withNewCode, type Invitation } from './activation'
+import { selectMemberBy, updateMemberRow } from './queries'
+
+function withKeys(row: MemberRow): MemberRow {
+  const { membershipNo, fullName, username, email, phone } = row
+  return {
+    ...row,
+    numberKey: numberKeyOf(membershipNo),
+    usernameKey: username && fold(username),
+    searchText: searchTextOf(membershipNo, fullName, username, email, phone),
+  }
+}
+
+export function toInvitedMember({ row, activationCode }: Invitation): InvitedMember {
+  return { ...toMember(row), activationCode }
+}
+
+/** Adds pending members, each with a code. The caller has checked that the numbers are free. */
+export async function addMembers(
+  tx: Tx,
+  platform: Platform,
+  origin: Scope & { importId?: string },
+  members: readonly NewMember[]
+): Promise<Invitation[]> {
+  const invitations: Invitation[] = []
+  await forEachPaced(members, ({ membershipNo, fullName, role, email = null, phone = null }) => {
+    const row = withKeys({
+      id: newId(),
+      societyId: origin.societyId,
+      membershipNo,
+      numberKey: '',
+      fullName,
+      email,
+      phone,
+      username: null,
+      usernameKey: null,
+      searchText: '',
+      role,
+      status: 'pending',
+      passwordHash: null,
+      activationHash: null,
+      activationExpiresAt: null,
+      signInWasReset: 0,
+      importId: origin.importId ?? null,
+      createdAt: platform.clock.now(),
+    })
+    invitations.push(withNewCode(platform, row))
+  })
+  const rows = invitations.map(({ row }) => row)
+  await insertRows(tx, 'members', rows)
+  return invitations
+}
+
+export function saveMember(tx: Tx, row: MemberRow): Promise<void> {
+  return updateMemberRow(tx, withKeys(row))
+}
+
+export async function activateMember(
+  tx: Tx,
+  pending: MemberRow,
+  signIn: { username: string; passwordHash: string }
+): Promise<MemberRow> {
+  const spentCode = { activationHash: null, activationExpiresAt: null }
+  const row: MemberRow = { ...pending, ...signIn, ...spentCode, status: 'active' }
+  await saveMember(tx, row)
+  return row
+}
+
+export function findMemberById(db: Db, scope: Scope, id: string): Promise<MemberRow | undefined> {
+  return selectMemberBy(db, scope, 'id', id)
+}
+
+export function findMemberByNumber(
+  db: Db,
+  scope: Scope,
+  membershipNo: string
+): Promise<MemberRow | undefined> {
+  return selectMemberBy(db, scope, 'numberKey', numberKeyOf(membershipNo))
+}
+
+export function findMemberByUsername(
+  db: Db,
+  scope: Scope,
+  username: string
+): Promise<MemberRow | undefined> {
+  return selectMemberBy(db, scope, 'usernameKey', fold(username))
+}

@@ -1,0 +1,15 @@
+import { memberEndpoints as endpoints } from '@coop/contracts'
+import { route, type Route } from '../../http/route'
+import * as members from './service'
+
+export const memberRoutes: Route[] = [
+  route(endpoints.list, (context, { query }) => members.listMembers(context, query)),
+  route(endpoints.get, (context, { params }) => members.getMember(context, params.id)),
+  route(endpoints.create, (context, { body }) => members.createMember(context, body)),
+  route(endpoints.update, (context, { params, body }) =>
+    members.updateMember(context, params.id, body)
+  ),
+  route(endpoints.remove, (context, { params }) => members.deleteMember(context, params.id)),
+  route(endpoints.resetSignIn, (context, { params }) => members.resetSignIn(context, params.id)),
+  route(endpoints.reissueCode, (context, { params }) => members.reissueCode(context, params.id)),
+]

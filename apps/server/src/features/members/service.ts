@@ -1,0 +1,155 @@
+import type {
+  InvitedMember,
+  Member,
+  MemberChanges,
+  MemberSearch,
+  NewMember,
+  Page,
+} from '@coop/contracts'
+import type { MemberStatus } from '@coop/domain'
+import { z } from 'zod'
+import { withChanges } from '../../platform/changes'
+import type { Context, Platform, Scope } from '../../platform/context'
+import type { Db, Tx } from '../../platform/database/database'
+import { isStillReferenced } from '../../platform/database/failures'
+import type { MemberRow } from '../../platform/database/migrations/001-people'
+import { readCursor, toPage } from '../../platform/paging'
+import { fieldRefusal, found, Refusal } from '../../platform/refusal'
+import { endSessions, endSessionsByDisabling, toMember } from '../sessions/service'
+import { mailActivationCodes, withNewCode, type Invitation } from './activation'
+import { deleteMemberRow, hasOtherActiveAdmin, searchMembers } from './queries'
+import {
+  addMembers,
+  findMemberById,
+  findMemberByNumber,
+  saveMember,
+  toInvitedMember,
+} from './records'
+
+export * from './activation'
+export * from './records'
+
+const isActiveAdmin = (row: MemberRow): boolean => row.role === 'admin' && row.status === 'active'
+
+async function requireMember(db: Db, scope: Scope, id: string): Promise<MemberRow> {
+  return found(await findMemberById(db, scope, id), 'member')
+}
+
+async function requireFreeNumber(tx: Tx, scope: Scope, number: string, ownId = ''): Promise<void> {
+  const holder = await findMemberByNumber(tx, scope, number)
+  if (holder && holder.id !== ownId) {
+    const message = `${holder.fullName} already has the number ${holder.membershipNo}`
+    throw fieldRefusal('already_exists', 'membershipNo', message)
+  }
+}
+
+async function keepAnAdministrator(tx: Tx, leaving: MemberRow): Promise<void> {
+  if (isActiveAdmin(leaving) && !(await hasOtherActiveAdmin(tx, leaving, leaving.id))) {
+    throw new Refusal(
+      'last_administrator',
+      'This is the only active administrator. Make someone else an administrator first.'
+    )
+  }
+}
+
+/** Only registering makes a member active, and only a reset makes them pending again. */
+function statusAfter(row: MemberRow, wanted: MemberStatus = row.status): MemberStatus {
+  if (wanted === 'disabled') return wanted
+  if (wanted === 'pending' && row.passwordHash) {
+    throw fieldRefusal('refused', 'status', 'Use "Reset sign-in" to return a member to pending')
+  }
+  return row.passwordHash ? 'active' : 'pending'
+}
+
+async function invite(
+  context: Context,
+  prepare: (tx: Tx) => Promise<Invitation>
+): Promise<InvitedMember> {
+  const member = toInvitedMember(await context.db.write(context.caller.societyId, prepare))
+  mailActivationCodes(context, context.caller.society, [member])
+  return member
+}
+
+export async function listMembers(context: Context, search: MemberSearch): Promise<Page<Member>> {
+  const after = readCursor(search.cursor, z.string())
+  const rows = await searchMembers(context.db.read, context.caller, search, after)
+  return toPage(rows, search.limit, (row) => row.numberKey, toMember)
+}
+
+export async function getMember({ db, caller }: Context, id: string): Promise<Member> {
+  return toMember(await requireMember(db.read, caller, id))
+}
+
+export function createMember(context: Context, input: NewMember): Promise<InvitedMember> {
+  return invite(context, async (tx) => {
+    await requireFreeNumber(tx, context.caller, input.membershipNo)
+    const [invitation] = await addMembers(tx, context, context.caller, [input])
+    return found(invitation, 'member')
+  })
+}
+
+export function updateMember(
+  context: Context,
+  id: string,
+  changes: MemberChanges
+): Promise<Member> {
+  const { db, caller } = context
+  return db.write(caller.societyId, async (tx) => {
+    const current = await requireMember(tx, caller, id)
+    const status = statusAfter(current, changes.status)
+    const row = withChanges(current, { ...changes, status, importId: null })
+    await requireFreeNumber(tx, caller, row.membershipNo, id)
+    if (!isActiveAdmin(row)) await keepAnAdministrator(tx, current)
+    if (status === 'disabled') await endSessionsByDisabling(tx, { ...caller, memberId: id })
+    await saveMember(tx, row)
+    return toMember(row)
+  })
+}
+
+export function deleteMember({ db, caller }: Context, id: string): Promise<void> {
+  return db.write(caller.societyId, async (tx) => {
+    const row = await requireMember(tx, caller, id)
+    await keepAnAdministrator(tx, row)
+    await deleteMemberRow(tx, caller, id).catch((error: unknown) => {
+      if (!isStillReferenced(error)) throw error
+      throw new Refusal(
+        'has_history',
+        `${row.fullName} still has accounts or other records. Disable the member instead.`
+      )
+    })
+  })
+}
+
+/** The username stays theirs, so that nobody else takes it before they register again. */
+export async function returnToPending(
+  tx: Tx,
+  platform: Platform,
+  row: MemberRow
+): Promise<Invitation> {
+  const pending: MemberRow = { ...row, status: 'pending', passwordHash: null, signInWasReset: 1 }
+  const invitation = withNewCode(platform, pending)
+  await saveMember(tx, invitation.row)
+  await endSessions(tx, { societyId: row.societyId, memberId: row.id })
+  return invitation
+}
+
+export function resetSignIn(context: Context, id: string): Promise<InvitedMember> {
+  return invite(context, async (tx) => {
+    const row = await requireMember(tx, context.caller, id)
+    if (row.status === 'disabled') throw new Refusal('refused', 'Enable this member first')
+    await keepAnAdministrator(tx, row)
+    return returnToPending(tx, context, row)
+  })
+}
+
+export function reissueCode(context: Context, id: string): Promise<InvitedMember> {
+  return invite(context, async (tx) => {
+    const row = await requireMember(tx, context.caller, id)
+    if (row.status !== 'pending') {
+      throw new Refusal('refused', 'Only a pending member needs an activation code')
+    }
+    const invitation = withNewCode(context, row)
+    await saveMember(tx, invitation.row)
+    return invitation
+  })
+}

@@ -1,0 +1,8 @@
+export { accountRoutes } from './accounts/routes'
+export { authRoutes } from './auth/routes'
+export { healthRoutes } from './health/routes'
+export { ledgerRoutes } from './ledger/routes'
+export { mailRoutes } from './mail/routes'
+export { memberRoutes } from './members/routes'
+export { setupRoutes } from './setup/routes'
+export { societyRoutes } from './societies/routes'

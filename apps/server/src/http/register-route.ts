@@ -1,0 +1,72 @@
+import { errorReplySchema, idField, type Endpoint } from '@coop/contracts'
+import { hasRole, type Role } from '@coop/domain'
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify'
+import { z } from 'zod'
+import { authenticate } from '../features/sessions/service'
+import type { Caller, Platform } from '../platform/context'
+import { Refusal } from '../platform/refusal'
+import type { Route, RouteInput } from './route'
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null
+  }
+  interface FastifyContextConfig {
+    endpoint?: Endpoint
+  }
+}
+
+const idempotencyHeaders = z.looseObject({ 'idempotency-key': z.string().max(200).optional() })
+
+function statusOf(endpoint: Endpoint): number {
+  return endpoint.status ?? (endpoint.reply ? 200 : 204)
+}
+
+function schemaOf(endpoint: Endpoint): FastifySchema {
+  const names = [...endpoint.path.matchAll(/:(\w+)/g)].map(([, name]) => name)
+  return {
+    summary: endpoint.summary,
+    description: `Least role: ${endpoint.access}.`,
+    security: endpoint.access === 'public' ? [] : [{ bearer: [] }],
+    ...(names.length > 0 && {
+      params: z.object(Object.fromEntries(names.map((name) => [name, idField]))),
+    }),
+    ...(endpoint.query && { querystring: endpoint.query }),
+    ...(endpoint.body && { body: endpoint.body }),
+    ...(endpoint.idempotent && { headers: idempotencyHeaders }),
+    ...(endpoint.upload && { consumes: ['multipart/form-data'] }),
+    response: { [statusOf(endpoint)]: endpoint.reply ?? z.null(), default: errorReplySchema },
+  }
+}
+
+async function admit(platform: Platform, request: FastifyRequest, needed: Role): Promise<void> {
+  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
+  request.caller = await authenticate(platform, token)
+  if (!hasRole(request.caller.member.role, needed)) {
+    throw new Refusal('forbidden', 'Your role does not allow this')
+  }
+}
+
+export function registerRoute(app: FastifyInstance, platform: Platform, route: Route): void {
+  const { endpoint } = route
+  const { access } = endpoint
+  const status = statusOf(endpoint)
+  app.route({
+    method: endpoint.method,
+    url: `/api${endpoint.path}`,
+    schema: schemaOf(endpoint),
+    config: { endpoint },
+    // Before the body is read, so that a stranger cannot make the server take an upload.
+    onRequest: access === 'public' ? [] : [(request) => admit(platform, request, access)],
+    handler(request, reply) {
+      const { caller, params, query, body, headers } = request
+      reply.code(status).header('cache-control', 'no-store')
+      const idempotencyKey = headers['idempotency-key']
+      const input = { params, query, body, idempotencyKey, request, reply }
+      return route.handle(
+        caller ? { ...platform, caller } : platform,
+        input as RouteInput<Endpoint>
+      )
+    },
+  })
+}

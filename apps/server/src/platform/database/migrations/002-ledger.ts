@@ -1,0 +1,160 @@
+import type { Correction } from '@coop/contracts'
+import type {
+  AccountStatus,
+  AccountType,
+  CalendarDate,
+  MinorUnits,
+  Position,
+  TransactionKind,
+} from '@coop/domain'
+
+export const script = `
+create table accounts (
+  id text primary key,
+  "societyId" text not null,
+  "memberId" text not null,
+  "accountNo" text not null,
+  "numberKey" text not null,
+  "schemeName" text not null,
+  "searchText" text not null,
+  type text not null,
+  "openedOn" text not null,
+  "balanceDate" text,
+  status text not null,
+  balance integer not null,
+  credits integer not null,
+  postings integer not null,
+  "lastPosition" integer not null,
+  revision integer not null,
+  "importId" text,
+  unique ("societyId", id),
+  unique ("societyId", "numberKey"),
+  foreign key ("societyId", "memberId") references members ("societyId", id)
+) strict;
+create index accounts_by_member on accounts ("societyId", "memberId", id);
+create index accounts_by_status on accounts ("societyId", status, "numberKey");
+create index accounts_search on accounts ("societyId", "numberKey", "searchText", "memberId");
+
+-- Stored in key order, so that a page of history is one stretch of the file.
+create table transactions (
+  "accountId" text not null,
+  position integer not null,
+  id text not null unique,
+  "societyId" text not null,
+  kind text not null,
+  amount integer not null check (amount > 0),
+  "balanceAfter" integer not null,
+  "creditsAfter" integer not null,
+  reference text,
+  description text,
+  "searchText" text not null,
+  version integer not null,
+  "importId" text,
+  "sheetId" text,
+  "postedBy" text not null,
+  "postedAt" integer not null,
+  primary key ("accountId", position),
+  foreign key ("societyId", "accountId") references accounts ("societyId", id)
+) strict, without rowid;
+create index transactions_by_import on transactions ("importId") where "importId" is not null;
+create unique index transactions_by_sheet on transactions ("sheetId", "accountId")
+  where "sheetId" is not null;
+
+-- A correction outlives its transaction, its account and its author.
+create table corrections (
+  id text primary key,
+  "societyId" text not null references societies (id),
+  action text not null,
+  "accountId" text,
+  "accountNo" text,
+  "transactionId" text,
+  "oldEntry" text,
+  "newEntry" text,
+  reason text,
+  "correctedById" text not null,
+  "correctedBy" text not null,
+  "correctedAt" integer not null
+) strict;
+create index corrections_by_society on corrections ("societyId", id);
+create index corrections_by_account on corrections ("societyId", "accountId", id);
+create index corrections_by_transaction on corrections ("societyId", "transactionId", id);
+
+create table "idempotencyKeys" (
+  "societyId" text not null references societies (id),
+  "keyHash" text not null,
+  "requestHash" text not null,
+  "resultId" text not null,
+  primary key ("societyId", "keyHash")
+) strict, without rowid;
+`
+
+export interface AccountRow {
+  id: string
+  societyId: string
+  memberId: string
+  accountNo: string
+  /** `numberKeyOf(accountNo)`. */
+  numberKey: string
+  schemeName: string
+  searchText: string
+  type: AccountType
+  openedOn: CalendarDate
+  balanceDate: CalendarDate | null
+  status: AccountStatus
+  balance: MinorUnits
+  /** The total of all its credits. */
+  credits: MinorUnits
+  /** How many posting numbers have been handed out. */
+  postings: number
+  /** No row lies beyond it, though a deletion can leave none at it. */
+  lastPosition: Position
+  revision: number
+  /** The import that made the row, until the row is edited. */
+  importId: string | null
+}
+
+export interface TransactionRow {
+  accountId: string
+  /** Holds the date too: see `dateAt`. */
+  position: Position
+  id: string
+  societyId: string
+  kind: TransactionKind
+  amount: MinorUnits
+  balanceAfter: MinorUnits
+  /** The total of credits up to and including this row. */
+  creditsAfter: MinorUnits
+  reference: string | null
+  description: string | null
+  searchText: string
+  version: number
+  importId: string | null
+  sheetId: string | null
+  postedBy: string
+  postedAt: number
+}
+
+export interface CorrectionRow {
+  id: string
+  societyId: string
+  action: Correction['action']
+  accountId: string | null
+  accountNo: string | null
+  transactionId: string | null
+  /** An `Entry` as JSON. */
+  oldEntry: string | null
+  newEntry: string | null
+  reason: string | null
+  correctedById: string
+  correctedBy: string
+  correctedAt: number
+}
+
+declare module '../tables' {
+  interface Tables {
+    accounts: AccountRow
+    transactions: TransactionRow
+    corrections: CorrectionRow
+    idempotencyKeys: { societyId: string; keyHash: string; requestHash: string; resultId: string }
+  }
+}

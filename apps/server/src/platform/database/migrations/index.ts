@@ -1,0 +1,2 @@
+export { script as m001People } from './001-people'
+export { script as m002Ledger } from './002-ledger'

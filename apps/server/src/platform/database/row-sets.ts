@@ -1,0 +1,64 @@
+import { chunks } from '@coop/domain'
+import { sql, type Insertable, type RawBuilder } from 'kysely'
+import type { Db, Tx } from './database'
+import type { Tables } from './tables'
+
+type Cell = string | number | null
+type Cells<Row> = { [Column in keyof Row]: Cell }
+
+/** Few enough that building one statement never holds the request thread for long. */
+export const BATCH_ROWS = 2000
+
+/**
+ * Rows from memory as a table to select from or join to: `rowSet(db, rows).as('given')`. They
+ * travel as one JSON value, so the statement's text is the same for one row or a batch.
+ * There must be at least one row. A column that is null throughout counts as text.
+ */
+export function rowSet<Row extends Cells<Row>>(db: Db, rows: readonly Row[]): RawBuilder<Row> {
+  const names = Object.keys(rows[0] ?? {}) as (keyof Row & string)[]
+  const columns = names.map((name, index) => {
+    const type = rows.some((row) => typeof row[name] === 'number') ? 'bigint' : 'text'
+    return `cast(value ->> ${index} as ${type}) as "${name}"`
+  })
+  const json = JSON.stringify(rows.map((row) => names.map((name) => row[name])))
+  const source =
+    db.engine === 'sqlite' ? sql`json_each(${json})` : sql`jsonb_array_elements(${json}::jsonb)`
+  return sql<Row>`(select ${sql.raw(columns.join(', '))} from ${source})`
+}
+
+/** For `where(column, 'in', textSet(db, values))`, with any number of values. */
+export function textSet(db: Db, values: readonly string[]): RawBuilder<string> {
+  const json = JSON.stringify(values)
+  return db.engine === 'sqlite'
+    ? sql`(select value from json_each(${json}))`
+    : sql`(select jsonb_array_elements_text(${json}::jsonb))`
+}
+
+/** Inserts any number of rows that have the same fields, yielding between batches. */
+export async function insertRows<Table extends keyof Tables>(
+  tx: Tx,
+  table: Table,
+  rows: readonly Insertable<Tables[Table]>[]
+): Promise<void> {
+  for (const batch of chunks(rows as readonly Record<string, Cell>[], BATCH_ROWS)) {
+    // A column that is null throughout has no type to cast to, and needs none.
+    const filled = Object.keys(batch[0] ?? {}).filter((name) =>
+      batch.some((row) => row[name] !== null)
+    )
+    const columns = sql.raw(filled.map((name) => `"${name}"`).join(', '))
+    const given = rowSet(tx, batch)
+    await sql`insert into ${sql.table(table)} (${columns}) select ${columns} from ${given} as given`.execute(
+      tx
+    )
+  }
+}
+
+/** Runs a query once for each batch of `items`, and joins the results. */
+export async function inBatches<Item, Row>(
+  items: readonly Item[],
+  query: (batch: Item[]) => Promise<Row[]>
+): Promise<Row[]> {
+  const results: Row[][] = []
+  for (const batch of chunks(items, BATCH_ROWS)) results.push(await query(batch))
+  return results.flat()
+}

@@ -1,0 +1,84 @@
+import Libsql from 'libsql'
+
+export interface SqliteFile {
+  path: string
+  encryptionKey: string
+  writable: boolean
+}
+
+export interface StatementResult {
+  rows: unknown[]
+  numAffectedRows?: bigint
+}
+
+interface Prepared {
+  statement: Libsql.Statement<unknown[]>
+  /** Null for a statement that returns no rows. */
+  columns: string[] | null
+}
+
+const CACHED_STATEMENTS = 400
+const BUSY_TIMEOUT_MS = 5000
+const PAGE_CACHE_KIB = 32_000
+const KEPT_LOG_BYTES = 64 * 1024 * 1024
+
+/** libsql binds every number as a float and panics on a boolean. */
+function toBinding(value: unknown): unknown {
+  if (typeof value === 'string' || value === null) return value
+  if (typeof value === 'number' || typeof value === 'bigint') return BigInt(value)
+  throw new TypeError(`Only text, whole numbers and null are stored, not ${typeof value}`)
+}
+
+/** One synchronous connection to the embedded database, which keeps its statements prepared. */
+export class SqliteConnection {
+  readonly #db: Libsql.Database
+  readonly #statements = new Map<string, Prepared>()
+
+  constructor({ path, encryptionKey, writable }: SqliteFile) {
+    this.#db = new Libsql(path, { encryptionKey } as Libsql.Options)
+    this.#db.exec(`
+      pragma busy_timeout = ${BUSY_TIMEOUT_MS};
+      pragma cache_size = -${PAGE_CACHE_KIB};
+      pragma temp_store = memory;
+    `)
+    this.#db.exec(
+      writable
+        ? `pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on;
+           pragma journal_size_limit = ${KEPT_LOG_BYTES};`
+        : 'pragma query_only = on;'
+    )
+  }
+
+  execute(sql: string, parameters: readonly unknown[]): StatementResult {
+    // A full disk rolls the transaction back by itself.
+    if (sql === 'rollback' && !this.#db.inTransaction) return { rows: [] }
+    const { statement, columns } = this.#prepare(sql)
+    const bindings = parameters.map(toBinding)
+    if (!columns) return { rows: [], numAffectedRows: BigInt(statement.run(bindings).changes) }
+
+    // Naming the columns here is faster than having the driver name them for each row.
+    const rows = (statement.all(bindings) as unknown[][]).map((values) => {
+      const row: Record<string, unknown> = {}
+      columns.forEach((column, index) => (row[column] = values[index]))
+      return row
+    })
+    return { rows }
+  }
+
+  close(): void {
+    this.#statements.clear()
+    this.#db.close()
+  }
+
+  #prepare(sql: string): Prepared {
+    let prepared = this.#statements.get(sql)
+    if (!prepared) {
+      if (this.#statements.size >= CACHED_STATEMENTS) this.#statements.clear()
+      const statement = this.#db.prepare(sql)
+      const columns = statement.reader ? statement.columns().map((column) => column.name) : null
+      prepared = { statement: columns ? statement.raw() : statement, columns }
+      this.#statements.set(sql, prepared)
+    }
+    return prepared
+  }
+}

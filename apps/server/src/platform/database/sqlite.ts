@@ -1,0 +1,62 @@
+import { dirname, join } from 'node:path'
+import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely'
+import Libsql from 'libsql'
+import { OperatorError } from '../refusal'
+import { asDb, asTx, type Database, type Db } from './database'
+import { codeOf } from './failures'
+import { SqliteConnection, type SqliteFile } from './sqlite-connection'
+import { SqlitePoolDriver, type SqliteLink } from './sqlite-driver'
+import { SqliteThreadLink } from './sqlite-thread-link'
+import type { Tables } from './tables'
+
+const SCAN_THREADS = 2
+
+/** The system drops this lock when its process dies, so a crash leaves nothing to clean up. */
+function lockOutOtherWriters(dataDir: string): Libsql.Database {
+  const lock = new Libsql(join(dataDir, 'writer.lock'))
+  try {
+    lock.exec('pragma journal_mode = off; begin exclusive')
+    return lock
+  } catch (error) {
+    lock.close()
+    if (codeOf(error) !== 'SQLITE_BUSY') throw error
+    throw new OperatorError(`A server is already using ${dataDir}. Stop it first.`)
+  }
+}
+
+function pool(size: number, connect: () => SqliteLink): Kysely<Tables> {
+  return new Kysely<Tables>({
+    dialect: {
+      createDriver: () => new SqlitePoolDriver(size, connect),
+      createAdapter: () => new SqliteAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (db) => new SqliteIntrospector(db),
+    },
+  })
+}
+
+function snapshotsOf(kysely: Kysely<Tables>): Database['snapshot'] {
+  return <Result>(work: (db: Db) => Promise<Result>) =>
+    kysely.transaction().execute((db) => work(asDb(db, 'sqlite')))
+}
+
+/** Only one connection ever writes: this SQLite can corrupt a log that two write and checkpoint. */
+export function openSqlite(file: SqliteFile): Database {
+  const lock = file.writable ? lockOutOtherWriters(dirname(file.path)) : null
+  const readOnly = { ...file, writable: false }
+  const reader = pool(1, () => new SqliteConnection(readOnly))
+  const scanners = pool(SCAN_THREADS, () => new SqliteThreadLink(readOnly))
+  const writer = pool(1, () => new SqliteThreadLink(file))
+
+  return {
+    read: asDb(reader, 'sqlite'),
+    snapshot: snapshotsOf(reader),
+    scan: snapshotsOf(scanners),
+    write: (_lock, work) => writer.transaction().execute((tx) => work(asTx(tx, 'sqlite'))),
+    async close() {
+      await Promise.all([reader.destroy(), scanners.destroy()])
+      await writer.destroy()
+      lock?.close()
+    },
+  }
+}
