@@ -1,0 +1,29 @@
+import { expect, test } from 'vitest'
+import { createClient } from '@coop/client'
+import { PASSWORD, signIn } from '../../test/society'
+import { useServer } from '../../test/use-server'
+import { DAY_MS } from '../platform/clock'
+import { seedDemo } from './seed'
+
+const server = await useServer()
+
+test('the printed sign-ins work, and a later start adds only the days since', async () => {
+  const { societyCode, password, people } = await seedDemo(server.platform)
+  const accountsOf = async (username: string) =>
+    (await (await signIn(server.url, societyCode, username, password)).api.accounts.mine()).items
+  for (const { username, role } of people) {
+    expect((await signIn(server.url, societyCode, username, password)).member.role).toBe(role)
+  }
+  const first = await accountsOf('member')
+  expect(first.map((account) => account.status)).toEqual(['active', 'active', 'active', 'closed'])
+
+  await seedDemo(server.platform)
+  expect(await accountsOf('member')).toEqual(first)
+
+  server.clock.advance(200 * DAY_MS)
+  const { pending } = await seedDemo(server.platform)
+  expect((await accountsOf('member'))[0]?.revision).toBeGreaterThan(first[0]!.revision)
+  const body = { societyCode, ...pending!, username: 'newcomer', password: PASSWORD }
+  const registered = await createClient({ serverUrl: server.url }).auth.register({ body })
+  expect(registered.status).toBe('active')
+})
