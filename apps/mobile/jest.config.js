@@ -1,0 +1,36 @@
+const { dirname, join } = require('node:path')
+
+const packageDir = (name) => dirname(require.resolve(`${name}/package.json`))
+const modulesDir = dirname(packageDir('react'))
+
+function project(platform) {
+  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`)
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transformIgnorePatterns: [
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|gifted-charts-core))',
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    moduleNameMapper: {
+      '\\.css$|^react-native-reanimated$': '<rootDir>/test/fakes/nothing.ts',
+      '^@/(.*)$': '<rootDir>/$1',
+      '^lucide-react-native/icons/(.*)$': join(
+        modulesDir,
+        'lucide-react-native/dist/cjs/icons/$1.js'
+      ),
+      // Only its Node build makes real requests here.
+      '^axios$': join(packageDir('axios'), 'dist/node/axios.cjs'),
+      ...preset.moduleNameMapper,
+    },
+  }
+}
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/test/globalSetup.ts',
+  globalTeardown: '<rootDir>/test/globalTeardown.ts',
+  testTimeout: 120_000,
+  maxWorkers: 2,
+}

@@ -1,0 +1,5 @@
+import { View } from 'react-native'
+
+export default function DateTimePicker(props: object) {
+  return <View testID="date-picker" {...props} />
+}

@@ -1,0 +1,45 @@
+import { configure } from '@testing-library/react-native'
+import { stored } from './fakes/asyncStorage'
+import { finger } from './fakes/biometrics'
+import { resetNetwork } from './fakes/network'
+import { secrets } from './fakes/secureStore'
+
+jest.mock('@react-native-async-storage/async-storage', () => require('./fakes/asyncStorage'))
+jest.mock('@react-native-community/datetimepicker', () => require('./fakes/dateTimePicker'))
+jest.mock('@react-native-community/netinfo', () => require('./fakes/network'))
+jest.mock('expo-crypto', () => require('./fakes/crypto'))
+jest.mock('expo-local-authentication', () => require('./fakes/biometrics'))
+jest.mock('expo-secure-store', () => require('./fakes/secureStore'))
+
+// There is no layout here, so a list is told that it is tall enough for some 30 rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 1600 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 1600 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
+}))
+
+jest.mock('@/hooks/api', () => {
+  const axios = require('axios')
+  const create = jest.spyOn(axios, 'create')
+  const actual = jest.requireActual('@/hooks/api')
+  require('./fakes/network').throughNetwork(create.mock.results[0]!.value)
+  create.mockRestore()
+  return actual
+})
+
+configure({ asyncUtilTimeout: 20_000 })
+
+// Answers come from a real server at their own time, so no test can wrap them in act().
+const logError = console.error
+console.error = (...parts) =>
+  void (
+    /not wrapped in act|not configured to support act/.test(String(parts[0])) || logError(...parts)
+  )
+
+beforeEach(() => {
+  stored.clear()
+  secrets.clear()
+  resetNetwork()
+  finger.matches = true
+})

@@ -1,0 +1,40 @@
+import { test as base, expect } from '@playwright/test'
+import { launchServer, reachServer } from '../../apps/server/test/app-server'
+import type { TestSociety } from '../../apps/server/test/society'
+import { driveApp, type App } from './app'
+import { serverDir } from './global-setup'
+
+export { PASSWORD } from '../../apps/server/test/society'
+export { expect, type App }
+
+interface Fixtures {
+  /** A new society, with its administrator signed in to the API. */
+  society: TestSociety
+  app: App
+  /** The app in a second browser, for another person or device. */
+  otherApp: App
+}
+
+export const test = base.extend<Fixtures, { server: ReturnType<typeof reachServer> }>({
+  server: [
+    async ({}, provide) => {
+      const { address, stop } = await launchServer(serverDir)
+      await provide(reachServer(address))
+      await stop()
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ server }, provide) => provide(server.url),
+  society: async ({ server }, provide) => provide(await server.addSociety()),
+  app: async ({ page }, provide) => {
+    const crashes: Error[] = []
+    page.on('pageerror', (error) => crashes.push(error))
+    await provide(driveApp(page))
+    expect(crashes).toEqual([])
+  },
+  otherApp: async ({ browser }, provide) => {
+    const context = await browser.newContext()
+    await provide(driveApp(await context.newPage()))
+    await context.close()
+  },
+})
