@@ -67,7 +67,7 @@ test('check 1, Register: with the activation step off', async ({ app, society })
 
 test('check 2, Wrong code, and check 3, Lockout', async ({ app, society }) => {
   await society.addMember({ username: 'asha' })
-  await app.page.goto('/accounts')
+  await app.page.goto('/profile')
   await logIn(app, 'WRONG99', 'asha')
   await expect(app.text(WRONG_LOGIN)).toBeVisible()
   expect((await storedText(app)).tab).toEqual({})

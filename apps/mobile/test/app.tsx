@@ -96,6 +96,12 @@ export async function see(text: string | RegExp) {
   expect(await screen.findAllByText(text)).not.toHaveLength(0)
 }
 
+/** Waits until no button is busy. */
+export function settled() {
+  // A count, since printing an element into each failed try takes seconds.
+  return waitFor(() => expect(screen.queryAllByRole('button', { busy: true }).length).toBe(0))
+}
+
 export async function pullToRefresh() {
   const lists = screen.root.findAll(
     (node) => node.type === 'RCTScrollView' && !!node.props.refreshControl

@@ -1,4 +1,4 @@
-import { fill, openApp, PASSWORD, press, screen, secrets, see, server, waitFor } from '@/test/app'
+import { fill, openApp, PASSWORD, press, secrets, see, server, settled } from '@/test/app'
 import { signIn } from '../../../server/test/society'
 
 const WRONG_LOGIN = 'Incorrect society code, username or password'
@@ -6,7 +6,7 @@ const WRONG_LOGIN = 'Incorrect society code, username or password'
 async function logIn(code: string, username: string, password = PASSWORD) {
   await fill({ 'Society code': code, Username: username, Password: password })
   await press('Sign in')
-  await waitFor(() => expect(screen.queryByRole('button', { busy: true })).toBeNull())
+  await settled()
 }
 
 test.each([true, false])(

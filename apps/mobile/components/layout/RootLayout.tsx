@@ -46,7 +46,7 @@ export function RootLayout(): ReactElement {
           >
             {ready && <Routes />}
           </Covered>
-          <Overlays />
+          <Overlays id="app" />
         </View>
       </ThemeProvider>
     </QueryClientProvider>

@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactElement, type ReactNode } from 'react'
+import { useEffect, type ReactElement, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors } from '@/lib/theme'
@@ -66,8 +66,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
  * Shows `confirm` questions, toasts and the app lock. The app has one and each open sheet another;
  * only the newest draws, because iOS presents a modal only from the topmost one.
  */
-export function Overlays(): ReactNode {
-  const id = useId()
+export function Overlays({ id }: { id: string }): ReactNode {
   const { hosts, question, toast } = useOverlays()
   const locked = useSession((state) => state.locked)
   useEffect(() => addHost(id), [id])

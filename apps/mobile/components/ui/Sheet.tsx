@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x'
-import { useState, type ReactElement, type ReactNode } from 'react'
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { useId, useState, type ReactElement, type ReactNode } from 'react'
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { confirmDiscard, UnsavedContext } from '@/hooks/useUnsavedGuard'
+import { useOverlays } from '@/store/overlays'
 import { FullModal } from './FullModal'
 import { IconButton } from './IconButton'
 import { Overlays } from './Overlays'
@@ -22,11 +23,19 @@ function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): Rea
   const { isWide } = useBreakpoint()
   const insets = useSafeAreaInsets()
   const [unsaved, setUnsaved] = useState(false)
+  const id = useId()
+  const covered = useOverlays(
+    ({ hosts, question }) => question !== null || hosts.slice(0, -1).includes(id)
+  )
   const close = async (): Promise<void> => {
     if (!unsaved || (await confirmDiscard())) onClose()
   }
   return (
-    <FullModal aria-label={title} onRequestClose={() => void close()}>
+    <FullModal
+      aria-label={title}
+      aria-hidden={covered && Platform.OS === 'web'}
+      onRequestClose={() => void close()}
+    >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
           className={`flex-1 items-center bg-scrim/70 ${isWide ? 'justify-center pb-6' : 'justify-end'}`}
@@ -63,7 +72,7 @@ function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): Rea
           </View>
         </View>
       </KeyboardAvoidingView>
-      <Overlays />
+      <Overlays id={id} />
     </FullModal>
   )
 }
