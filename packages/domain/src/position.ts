@@ -6,7 +6,7 @@ import { calendarDate, type CalendarDate } from './calendar'
  */
 export type Position = number
 
-const POSTINGS_PER_ACCOUNT = 100_000_000
+export const POSTINGS_PER_ACCOUNT = 100_000_000
 
 /** After every row. */
 export const LAST_POSITION: Position = Number.MAX_SAFE_INTEGER

@@ -20,7 +20,7 @@ import { findMemberById } from '../members/service'
 import * as queries from './queries'
 import { addAccounts, keysOf, requireAccount, toAccount, toHeldAccount } from './records'
 
-export type { HeldAccountRow } from './queries'
+export { selectOwnAccounts, type HeldAccountRow } from './queries'
 export { addAccounts, requireAccount, toAccount, toHeldAccount } from './records'
 
 async function checkDetails(

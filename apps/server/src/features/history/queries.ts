@@ -1,0 +1,102 @@
+import type { HistorySearch, MinorUnits, Position, Totals, TransactionKind } from '@coop/domain'
+import { sql } from 'kysely'
+import type { Scope } from '../../platform/context'
+import type { Db } from '../../platform/database/database'
+import { contains } from '../../platform/database/expressions'
+import { prepared } from '../../platform/database/prepared'
+import { rowSet } from '../../platform/database/row-sets'
+import { transactionColumns, type ShownTransactionRow } from '../ledger/service'
+
+export type AccountScope = Scope & { accountId: string }
+
+/** Up to `limit` rows strictly between two positions. */
+export type Stretch = AccountScope & { after: Position; before: Position; limit: number }
+
+type StretchQuery<Args> = (db: Db, args: Args) => Promise<ShownTransactionRow[]>
+type KindStretch = Stretch & { kind: TransactionKind }
+
+const rowsOf = (db: Db, { societyId, accountId }: AccountScope) =>
+  db
+    .selectFrom('transactions')
+    .where('societyId', '=', societyId)
+    .where('accountId', '=', accountId)
+
+const rowsIn = (db: Db, stretch: Stretch) =>
+  rowsOf(db, stretch)
+    .select(transactionColumns)
+    .where('position', '>', stretch.after)
+    .where('position', '<', stretch.before)
+    .limit(stretch.limit)
+
+export const selectOldest: StretchQuery<Stretch> = prepared((db, stretch: Stretch) =>
+  rowsIn(db, stretch).orderBy('position')
+)
+
+export const selectNewest: StretchQuery<Stretch> = prepared((db, stretch: Stretch) =>
+  rowsIn(db, stretch).orderBy('position', 'desc')
+)
+
+// The positions come from a subquery that the kind's index covers. Asked directly, SQLite prefers
+// to walk the whole account.
+export const selectNewestOfKind: StretchQuery<KindStretch> = prepared((db, stretch: KindStretch) =>
+  rowsOf(db, stretch)
+    .select(transactionColumns)
+    .where(
+      'position',
+      'in',
+      db
+        .selectFrom('transactions')
+        .select('position')
+        .where('accountId', '=', stretch.accountId)
+        .where('kind', '=', stretch.kind)
+        .where('position', '>', stretch.after)
+        .where('position', '<', stretch.before)
+        .orderBy('position', 'desc')
+        .limit(stretch.limit)
+    )
+    .orderBy('position', 'desc')
+)
+
+export function selectNewestFound(
+  db: Db,
+  stretch: Stretch,
+  { words, amounts }: HistorySearch,
+  kind: TransactionKind | undefined
+): Promise<ShownTransactionRow[]> {
+  let query = rowsIn(db, stretch).where((any) => {
+    const byWords = any.and(words.map((word) => contains('searchText', word)))
+    return amounts ? any.or([any.between('amount', amounts.least, amounts.most), byWords]) : byWords
+  })
+  if (kind) query = query.where('kind', '=', kind)
+  return query.orderBy('position', 'desc').execute()
+}
+
+type Place = AccountScope & { position: Position }
+
+/** The running totals of the last row before a place, if there is one. */
+export const selectTotalsBefore: (db: Db, place: Place) => Promise<Totals[]> = prepared(
+  (db, place: Place) =>
+    rowsOf(db, place)
+      .select(['balanceAfter as balance', 'creditsAfter as credits'])
+      .where('position', '<', place.position)
+      .orderBy('position', 'desc')
+      .limit(1)
+)
+
+/** One index probe for each position, however long the account. The answers are in order. */
+export async function selectBalancesBefore(
+  db: Db,
+  scope: AccountScope,
+  positions: Position[]
+): Promise<MinorUnits[]> {
+  if (positions.length === 0) return []
+  const balance = rowsOf(db, scope)
+    .select('balanceAfter')
+    .where('position', '<', sql.ref<Position>('place.at'))
+    .orderBy('position', 'desc')
+    .limit(1)
+  const places = positions.map((at) => ({ at }))
+  const { rows } = await sql<{ balance: MinorUnits | null }>`
+    select ${balance} as balance from ${rowSet(db, places)} as place order by place.at`.execute(db)
+  return rows.map((row) => row.balance ?? 0)
+}

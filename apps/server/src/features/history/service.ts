@@ -1,0 +1,128 @@
+import {
+  limits,
+  type HistoryPage,
+  type HistoryQuery,
+  type Page,
+  type RecentHistory,
+  type Summary,
+  type Transaction,
+  type TransactionDetail,
+} from '@coop/contracts'
+import {
+  readHistorySearch,
+  signedAmount,
+  toDecimal,
+  type DateRange,
+  type Position,
+} from '@coop/domain'
+import { z } from 'zod'
+import { toInstant } from '../../platform/clock'
+import { todayFor, type Context } from '../../platform/context'
+import type { Db } from '../../platform/database/database'
+import { readCursor, toPage } from '../../platform/paging'
+import { Refusal } from '../../platform/refusal'
+import { requireAccount, toHeldAccount } from '../accounts/service'
+import {
+  listCorrections,
+  requireTransaction,
+  toTransaction,
+  type ShownTransactionRow,
+} from '../ledger/service'
+import { findMemberById } from '../members/service'
+import * as queries from './queries'
+import { boundsOf, scopeOf, summarise, type AccountKey } from './summary'
+
+export { periodTotals } from './summary'
+
+/** What a phone keeps of each account for use offline: years, for a monthly saver. */
+const RECENT_ROWS = 100
+
+/** A search of more rows than this leaves the request thread. */
+const QUICK_SEARCH_ROWS = 2000
+
+function pageOfRows(rows: ShownTransactionRow[], limit: number): Page<Transaction> {
+  return toPage(rows, limit, (row) => row.position, toTransaction)
+}
+
+function stretchOf(account: AccountKey, query: HistoryQuery): queries.Stretch {
+  const { after, before } = boundsOf(query)
+  const cursor = readCursor(query.cursor, z.int()) ?? before
+  return { ...scopeOf(account), after, before: Math.min(before, cursor), limit: query.limit + 1 }
+}
+
+export async function listTransactions(
+  { db, caller }: Context,
+  accountId: string,
+  query: HistoryQuery
+): Promise<HistoryPage> {
+  // Read before the rows, the revision can only be too old, which makes a client ask again.
+  const account = await requireAccount(db.read, caller, accountId)
+  const stretch = stretchOf(account, query)
+  const search = readHistorySearch(query.q ?? '', caller.society.moneyStyle)
+  const { kind } = query
+
+  function select(reader: Db): Promise<ShownTransactionRow[]> {
+    if (search) return queries.selectNewestFound(reader, stretch, search, kind)
+    if (kind) return queries.selectNewestOfKind(reader, { ...stretch, kind })
+    return queries.selectNewest(reader, stretch)
+  }
+
+  const isLong = search && account.postings > QUICK_SEARCH_ROWS
+  const rows = await (isLong ? db.scan(select) : select(db.read))
+  return { ...pageOfRows(rows, query.limit), revision: account.revision }
+}
+
+export function getSummary(context: Context, id: string, range: DateRange): Promise<Summary> {
+  return context.db.snapshot(async (db) =>
+    summarise(db, await requireAccount(db, context.caller, id), range, todayFor(context))
+  )
+}
+
+export function getRecentHistory(context: Context, id: string): Promise<RecentHistory> {
+  return context.db.snapshot(async (db) => {
+    const account = await requireAccount(db, context.caller, id)
+    const rows = await queries.selectNewest(db, stretchOf(account, { limit: RECENT_ROWS }))
+    return {
+      ...pageOfRows(rows, RECENT_ROWS),
+      account: toHeldAccount(account),
+      summary: await summarise(db, account, {}, todayFor(context)),
+    }
+  })
+}
+
+/** Another member's transaction must get the very answer that a missing one does. */
+function asMissingTransaction(error: unknown): never {
+  const isMissing = error instanceof Refusal && error.code === 'not_found'
+  throw isMissing ? new Refusal('not_found', 'No such transaction') : error
+}
+
+export async function getTransaction(context: Context, id: string): Promise<TransactionDetail> {
+  const { db, caller } = context
+  const row = await requireTransaction(db.read, caller, id)
+  const account = await requireAccount(db.read, caller, row.accountId).catch(asMissingTransaction)
+  const poster = await findMemberById(db.read, caller, row.postedBy)
+  const page = { limit: limits.maxPageRows }
+  return {
+    ...toTransaction(row),
+    balanceBefore: toDecimal(row.balanceAfter - signedAmount(row)),
+    postedByName: poster?.fullName ?? null,
+    postedAt: toInstant(row.postedAt),
+    account: toHeldAccount(account),
+    corrections: (await listCorrections(context, { transactionId: id }, page)).items,
+  }
+}
+
+/**
+ * A range's rows oldest first, a page at a time: pass each page's `next` as the next one's `after`.
+ * `account` must come from `requireAccount`. Pages agree if they share a snapshot or a revision.
+ */
+export async function readOldestFirst(
+  db: Db,
+  account: AccountKey,
+  range: DateRange,
+  { after, limit }: { after?: Position; limit: number }
+): Promise<{ items: Transaction[]; next: Position | null }> {
+  const stretch = { ...scopeOf(account), ...boundsOf(range), limit }
+  const rows = await queries.selectOldest(db, { ...stretch, after: after ?? stretch.after })
+  return { items: rows.map(toTransaction), next: rows[limit - 1]?.position ?? null }
+}

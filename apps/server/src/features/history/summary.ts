@@ -1,0 +1,65 @@
+import type { PeriodTotals, Summary } from '@coop/contracts'
+import {
+  chartDates,
+  endOfDay,
+  LAST_POSITION,
+  lifetimeOf,
+  startOfDay,
+  toDecimal,
+  type CalendarDate,
+  type DateRange,
+  type Position,
+  type Totals,
+} from '@coop/domain'
+import type { Db } from '../../platform/database/database'
+import type { AccountRow } from '../../platform/database/migrations/002-ledger'
+import { selectBalancesBefore, selectTotalsBefore, type AccountScope } from './queries'
+
+export type AccountKey = Pick<AccountRow, 'societyId' | 'id'>
+
+export function scopeOf({ societyId, id }: AccountKey): AccountScope {
+  return { societyId, accountId: id }
+}
+
+/** A range's rows lie strictly between these. */
+export function boundsOf({ from, to }: DateRange): { after: Position; before: Position } {
+  return { after: from ? startOfDay(from) : 0, before: to ? endOfDay(to) : LAST_POSITION }
+}
+
+async function totalsBefore(db: Db, account: AccountKey, position: Position): Promise<Totals> {
+  const [totals] = await selectTotalsBefore(db, { ...scopeOf(account), position })
+  return totals ?? { balance: 0, credits: 0 }
+}
+
+/** Two index probes. `db` must be a snapshot, and `account` must come from `requireAccount`. */
+export async function periodTotals(
+  db: Db,
+  account: AccountKey,
+  range: DateRange
+): Promise<PeriodTotals> {
+  const { after, before } = boundsOf(range)
+  const opening = await totalsBefore(db, account, after)
+  const closing = await totalsBefore(db, account, before)
+  const credits = closing.credits - opening.credits
+  return {
+    opening: toDecimal(opening.balance),
+    credits: toDecimal(credits),
+    debits: toDecimal(credits - (closing.balance - opening.balance)),
+    closing: toDecimal(closing.balance),
+  }
+}
+
+export async function summarise(
+  db: Db,
+  account: AccountRow,
+  range: DateRange,
+  today: CalendarDate
+): Promise<Summary> {
+  const dates = chartDates(range, lifetimeOf(account, today))
+  const balances = await selectBalancesBefore(db, scopeOf(account), dates.map(endOfDay))
+  return {
+    ...(await periodTotals(db, account, range)),
+    points: dates.map((date, index) => ({ date, balance: toDecimal(balances[index] ?? 0) })),
+    revision: account.revision,
+  }
+}

@@ -1,0 +1,33 @@
+import { expect, test } from 'vitest'
+import { useServer } from '../../../test/use-server'
+
+const server = await useServer()
+const society = await server.addSociety()
+const { admin, post, openAccount } = society
+
+test('Home totals the active accounts by type, and lists the newest rows across accounts', async () => {
+  const { member, api } = await society.addMember()
+  const thrift = await openAccount(member.id)
+  const shares = await openAccount(member.id, { type: 'contribution' })
+  const closed = await openAccount(member.id, { type: 'extra' })
+  for (const day of [1, 2, 3, 4, 5, 6, 7]) await post(thrift.id, `2026-03-0${day}`, `${day}00`)
+  await post(shares.id, '2026-03-06', '-0.50')
+  await post(closed.id, '2026-01-01', '99')
+  await admin.api.accounts.update({ params: { id: closed.id }, body: { status: 'closed' } })
+  await post((await openAccount(admin.member.id)).id, '2026-04-01', '1')
+
+  const home = await api.home.get({})
+  expect(home).toMatchObject({
+    member: { id: member.id },
+    total: '2799.50',
+    totalsByType: { deposit: '2800.00', contribution: '-0.50', extra: '0.00' },
+    accounts: [{ id: thrift.id }, { id: shares.id }, { id: closed.id, balance: '99.00' }],
+  })
+  const amounts = home.activity.map((row) => row.amount)
+  expect(amounts).toEqual(['700.00', '0.50', '600.00', '500.00', '400.00'])
+})
+
+test('a member with no accounts has an empty Home', async () => {
+  const { api } = await society.addMember()
+  expect(await api.home.get({})).toMatchObject({ total: '0.00', accounts: [], activity: [] })
+})

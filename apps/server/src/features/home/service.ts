@@ -1,0 +1,38 @@
+import type { Home } from '@coop/contracts'
+import { sumMoney, toDecimal, type AccountType, type Decimal } from '@coop/domain'
+import type { Context } from '../../platform/context'
+import { selectOwnAccounts, toAccount } from '../accounts/service'
+import { toTransaction } from '../ledger/service'
+import { selectActivity } from './queries'
+
+/** The total must count every account, so they are not paged. */
+const EVERY_ACCOUNT = { afterId: '', limit: Number.MAX_SAFE_INTEGER }
+
+export async function getHome({ db, caller }: Context): Promise<Home> {
+  const { societyId, member, society } = caller
+  const holder = { societyId, memberId: member.id }
+  const { accounts, activity } = await db.snapshot(async (reader) => ({
+    accounts: await selectOwnAccounts(reader, { ...holder, ...EVERY_ACCOUNT }),
+    activity: await selectActivity(reader, holder),
+  }))
+
+  function totalOf(type?: AccountType): Decimal {
+    const counted = accounts.filter(
+      (account) => account.status === 'active' && (!type || account.type === type)
+    )
+    return toDecimal(sumMoney(counted.map((account) => account.balance)))
+  }
+
+  return {
+    member,
+    society,
+    total: totalOf(),
+    totalsByType: {
+      deposit: totalOf('deposit'),
+      contribution: totalOf('contribution'),
+      extra: totalOf('extra'),
+    },
+    accounts: accounts.map(toAccount),
+    activity: activity.map(toTransaction),
+  }
+}

@@ -1,0 +1,95 @@
+import { transactionKinds } from '@coop/domain'
+import { z } from 'zod'
+import { heldAccountSchema } from './accounts'
+import { defineEndpoints } from './endpoint'
+import {
+  choice,
+  dateRangeFields,
+  datesInOrder,
+  dateValue,
+  instantValue,
+  moneyValue,
+  searchField,
+} from './fields'
+import { correctionSchema, transactionSchema } from './ledger'
+import { pageOf, pageQuerySchema } from './paging'
+
+export const dateRangeSchema = z.object(dateRangeFields).check(datesInOrder)
+
+export const historyQuerySchema = pageQuerySchema
+  .extend({ ...dateRangeFields, kind: choice(transactionKinds).optional(), q: searchField })
+  .check(datesInOrder)
+export type HistoryQuery = z.output<typeof historyQuerySchema>
+export type HistoryFilter = Pick<HistoryQuery, 'from' | 'to' | 'kind' | 'q'>
+
+/** The account's revision that a reply was read at. Replies with the same one agree. */
+const revision = z.int()
+
+export const historyPageSchema = pageOf(transactionSchema).extend({ revision })
+export type HistoryPage = z.infer<typeof historyPageSchema>
+
+export const periodTotalsSchema = z.object({
+  opening: moneyValue,
+  credits: moneyValue,
+  debits: moneyValue,
+  closing: moneyValue,
+})
+export type PeriodTotals = z.infer<typeof periodTotalsSchema>
+
+export const summarySchema = periodTotalsSchema.extend({
+  /** The balance at the end of evenly spaced days, oldest first. */
+  points: z.array(z.object({ date: dateValue, balance: moneyValue })),
+  revision,
+})
+export type Summary = z.infer<typeof summarySchema>
+
+export const recentHistorySchema = pageOf(transactionSchema).extend({
+  account: heldAccountSchema,
+  /** For all time. */
+  summary: summarySchema,
+})
+export type RecentHistory = z.infer<typeof recentHistorySchema>
+
+export const transactionDetailSchema = transactionSchema.extend({
+  balanceBefore: moneyValue,
+  /** Null once that administrator has been deleted. */
+  postedByName: z.string().nullable(),
+  postedAt: instantValue,
+  account: heldAccountSchema,
+  /** Newest first. */
+  corrections: z.array(correctionSchema),
+})
+export type TransactionDetail = z.infer<typeof transactionDetailSchema>
+
+export const historyEndpoints = defineEndpoints({
+  transactions: {
+    method: 'GET',
+    path: '/accounts/:id/transactions',
+    summary: "An account's transactions, newest first, with true balances under any filter",
+    access: 'member',
+    query: historyQuerySchema,
+    reply: historyPageSchema,
+  },
+  summary: {
+    method: 'GET',
+    path: '/accounts/:id/summary',
+    summary: "A period's opening, money in, money out and closing, and the chart's points",
+    access: 'member',
+    query: dateRangeSchema,
+    reply: summarySchema,
+  },
+  recent: {
+    method: 'GET',
+    path: '/accounts/:id/recent',
+    summary: 'An account, its all-time summary and its newest transactions, all of one moment',
+    access: 'member',
+    reply: recentHistorySchema,
+  },
+  transaction: {
+    method: 'GET',
+    path: '/transactions/:id',
+    summary: 'A transaction with its balance before and after, who posted it, and its corrections',
+    access: 'member',
+    reply: transactionDetailSchema,
+  },
+})

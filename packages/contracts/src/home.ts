@@ -1,0 +1,28 @@
+import { accountTypes } from '@coop/domain'
+import { z } from 'zod'
+import { accountSchema } from './accounts'
+import { identitySchema } from './auth'
+import { defineEndpoints } from './endpoint'
+import { moneyValue } from './fields'
+import { transactionSchema } from './ledger'
+
+export const homeSchema = identitySchema.extend({
+  /** Across active accounts, as are `totalsByType`. */
+  total: moneyValue,
+  totalsByType: z.record(z.enum(accountTypes), moneyValue),
+  /** All of the member's accounts, closed ones too, oldest first. */
+  accounts: z.array(accountSchema),
+  /** The newest transactions across those accounts. */
+  activity: z.array(transactionSchema),
+})
+export type Home = z.infer<typeof homeSchema>
+
+export const homeEndpoints = defineEndpoints({
+  get: {
+    method: 'GET',
+    path: '/home',
+    summary: 'All that Home shows',
+    access: 'member',
+    reply: homeSchema,
+  },
+})
