@@ -15,6 +15,8 @@ export interface Endpoint {
   upload?: true
   /** Takes an `Idempotency-Key` header, which makes a retry safe. */
   idempotent?: true
+  /** Is reached by a signed link, in place of a bearer token, and answers with a file. */
+  signed?: true
   reply?: z.ZodType
   /** By default 200 with a reply and 204 without. */
   status?: 200 | 201 | 202

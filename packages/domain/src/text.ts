@@ -25,3 +25,14 @@ export function numberKeyOf(number: string): string {
   })
   return `${sortable}\t${folded}`
 }
+
+const MAX_FILE_STEM = 60
+
+/** A name that every system can store: no folders, no hidden or direction-changing characters. */
+export function safeFileName(stem: string, extension: string): string {
+  const words = stem.replace(/[\s\p{Cc}\p{Cf}\p{Cs}\\/:*?"<>|%#[\]^`{}]+/gu, ' ')
+  const short = Array.from(words.replace(/^[ .]+/, ''))
+    .slice(0, MAX_FILE_STEM)
+    .join('')
+  return `${short.replace(/[ .]+$/, '') || 'File'}.${extension}`
+}

@@ -5,6 +5,7 @@ import * as routesByFeature from '../features/routes'
 import type { Platform } from '../platform/context'
 import { webAppDir } from '../platform/paths'
 import { sendError } from './errors'
+import { sweepFilesRegularly } from './file-sweeping'
 import { speakJson } from './json'
 import { describeApi } from './openapi'
 import { registerRoute } from './register-route'
@@ -21,6 +22,7 @@ export async function buildApp(platform: Platform): Promise<FastifyInstance> {
   )
   speakJson(app)
   await app.register(multipart)
+  sweepFilesRegularly(app, platform)
   await describeApi(app)
   for (const route of Object.values(routesByFeature).flat()) registerRoute(app, platform, route)
   await app.register((web) => serveWebApp(web, webAppDir))

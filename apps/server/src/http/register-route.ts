@@ -2,9 +2,10 @@ import { errorReplySchema, idField, type Endpoint } from '@coop/contracts'
 import { hasRole, type Role } from '@coop/domain'
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify'
 import { z } from 'zod'
-import { authenticate } from '../features/sessions/service'
+import { authenticate, resumeSession } from '../features/sessions/service'
 import type { Caller, Platform } from '../platform/context'
 import { Refusal } from '../platform/refusal'
+import { sessionOfLink } from '../platform/signed-links'
 import type { Route, RouteInput } from './route'
 
 declare module 'fastify' {
@@ -27,7 +28,7 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
   return {
     summary: endpoint.summary,
     description: `Least role: ${endpoint.access}.`,
-    security: endpoint.access === 'public' ? [] : [{ bearer: [] }],
+    security: endpoint.access === 'public' || endpoint.signed ? [] : [{ bearer: [] }],
     ...(names.length > 0 && {
       params: z.object(Object.fromEntries(names.map((name) => [name, idField]))),
     }),
@@ -41,7 +42,9 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
 
 async function admit(platform: Platform, request: FastifyRequest, needed: Role): Promise<void> {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
-  request.caller = await authenticate(platform, token)
+  request.caller = request.routeOptions.config.endpoint?.signed
+    ? await resumeSession(platform, sessionOfLink(platform, request.url))
+    : await authenticate(platform, token)
   if (!hasRole(request.caller.member.role, needed)) {
     throw new Refusal('forbidden', 'Your role does not allow this')
   }

@@ -1,0 +1,123 @@
+import { randomBytes } from 'node:crypto'
+import { parse } from 'node:path'
+import { Readable } from 'node:stream'
+import { HOUR_MS } from '../clock'
+import type { Context, Platform } from '../context'
+import type { Tx } from '../database/database'
+import type { StoredFileRow } from '../database/migrations/003-files'
+import type { Download } from '../download'
+import type { CheckedFile } from '../file-kinds'
+import { found } from '../refusal'
+import { readDecrypted, removeFromFolder, writeEncrypted } from './folder'
+
+// A file's row is written before the file and deleted after it. So whatever a crash leaves behind
+// has a row that says when it may go, and nothing is ever removed for merely being unknown.
+
+/** How long a file may wait for its record, here or on another server. */
+const GRACE_MS = HOUR_MS
+const AT_ONCE = 0
+
+function sweepSociety(platform: Platform, societyId: string): Promise<void> {
+  return platform.db.write(societyId, async (tx) => {
+    const due = await tx
+      .deleteFrom('storedFiles')
+      .where('societyId', '=', societyId)
+      .where('discardAfter', '<=', platform.clock.now())
+      .returning('key')
+      .execute()
+    for (const { key } of due) await removeFromFolder(platform, key)
+  })
+}
+
+/** Removes the files that a crash left without a record. */
+export async function sweepFiles(platform: Platform): Promise<void> {
+  const societies = await platform.db.read
+    .selectFrom('storedFiles')
+    .select('societyId')
+    .distinct()
+    .where('discardAfter', '<=', platform.clock.now())
+    .execute()
+  for (const { societyId } of societies) await sweepSociety(platform, societyId)
+}
+
+const changeOf = (tx: Tx, { caller }: Context, key: string) =>
+  tx.updateTable('storedFiles').where('societyId', '=', caller.societyId).where('key', '=', key)
+
+/** Call it in the write that lets go of the file. The file goes only if that write commits. */
+export async function discardFile(tx: Tx, context: Context, key: string): Promise<void> {
+  await changeOf(tx, context, key).set({ discardAfter: AT_ONCE }).execute()
+  // This queues behind the caller's write.
+  context.background.run('remove a file', () => sweepSociety(context, context.caller.societyId))
+}
+
+async function keep(tx: Tx, context: Context, key: string): Promise<string> {
+  await changeOf(tx, context, key)
+    .set({ discardAfter: null })
+    .where('discardAfter', '>', context.clock.now())
+    .returning('key')
+    .executeTakeFirstOrThrow()
+  return key
+}
+
+/** Asks the database, since a write whose answer was lost may still have been committed. */
+function discardUnlessKept(context: Context, key: string): void {
+  const { background, caller, db } = context
+  background.run('remove an unused file', async () => {
+    await db.write(caller.societyId, (tx) =>
+      changeOf(tx, context, key)
+        .set({ discardAfter: AT_ONCE })
+        .where('discardAfter', 'is not', null)
+        .execute()
+    )
+    await sweepSociety(context, caller.societyId)
+  })
+}
+
+/**
+ * Puts a file safely on disk, then runs `work` as one write. `keepFile` gives the key for the
+ * record to hold. If `work` fails, or never calls it, the file is removed.
+ */
+export async function writeWithFile<Result>(
+  context: Context,
+  { name, extension, bytes }: CheckedFile,
+  work: (tx: Tx, keepFile: () => Promise<string>) => Promise<Result>
+): Promise<Result> {
+  const { db, clock } = context
+  const { societyId } = context.caller
+  const key = randomBytes(16).toString('hex')
+  const row = { key, societyId, name, extension, sizeBytes: bytes.length }
+  await db.write(societyId, (tx) =>
+    tx
+      .insertInto('storedFiles')
+      .values({ ...row, discardAfter: clock.now() + GRACE_MS })
+      .execute()
+  )
+  try {
+    await writeEncrypted(context, key, bytes).catch(async (error: unknown) => {
+      // On a full disk, the database can record nothing until this room is back.
+      await removeFromFolder(context, key)
+      throw error
+    })
+    return await db.write(societyId, (tx) => work(tx, () => keep(tx, context, key)))
+  } finally {
+    discardUnlessKept(context, key)
+  }
+}
+
+async function requireFile({ db, caller }: Context, key: string): Promise<StoredFileRow> {
+  const row = await db.read
+    .selectFrom('storedFiles')
+    .selectAll()
+    .where('societyId', '=', caller.societyId)
+    .where('key', '=', key)
+    .where('discardAfter', 'is', null)
+    .executeTakeFirst()
+  return found(row, 'file')
+}
+
+/** For a file whose record the caller has been allowed to see. */
+export async function storedDownload(context: Context, key: string): Promise<Download> {
+  const { name, extension, sizeBytes } = await requireFile(context, key)
+  const content = (): Readable => Readable.from(readDecrypted(context, key), { objectMode: false })
+  return { name: parse(name).name, extension, sizeBytes, content }
+}
