@@ -8,6 +8,7 @@ export const limits = {
   tableBytes: 20 * MB,
   tableUnpackedBytes: 100 * MB,
   tableRows: 200_000,
+  listedRowErrors: 10_000,
   attachments: 3,
   attachmentBytes: 10 * MB,
   documentBytes: 25 * MB,

@@ -1,0 +1,128 @@
+import { limits } from '@coop/contracts'
+import { readCell, textOf, type CellHabits, type DecimalMark } from '@coop/domain'
+import { Refusal } from '../../platform/refusal'
+import type { PlainLayout } from './columns'
+import { isBlank, tooManyRows, type Grid } from './grid'
+import type { Header } from './header'
+import { RowProblems } from './problems'
+import { findSplitCells, type Line } from './split-cells'
+import { readTextGrid } from './text-grid'
+import { isWorkbook, readWorkbookGrid } from './workbook-grid'
+
+/** A line number, then a value for each of the layout's columns; false where it is unreadable. */
+export type Values = [line: number, ...(string | number | null | false)[]]
+
+export interface ParsedTable {
+  rows: Values[]
+  problems: RowProblems
+  notes: string[]
+}
+
+const MARK_NAMES = { '.': 'a decimal point', ',': 'a decimal comma' }
+const LISTED_HEADINGS = 12
+
+/** A last row that says "Total" and lacks something that every real row has. */
+function isTotal({ cells }: Line, header: Header, { columns }: PlainLayout): boolean {
+  return (
+    cells.some((cell) => /^(grand )?totals?:?$/i.test(textOf(cell))) &&
+    [...header.places].some(([name, at]) => !columns[name]?.optional && !textOf(cells[at]))
+  )
+}
+
+function linesOf({ rows, header }: Grid): Line[] {
+  const places = [...header.places.values()]
+  return rows.flatMap((cells, index) => {
+    if (index < header.line || isBlank(cells)) return []
+    const repeatsHeader = places.every((at) => cells[at] === header.cells[at])
+    return repeatsHeader ? [] : [{ line: index + 1, cells }]
+  })
+}
+
+function unreadColumnsNote({ cells, places }: Header): string[] {
+  const read = new Set(places.values())
+  const unread = cells.filter((cell, at) => cell && !read.has(at)).map((cell) => cell.slice(0, 40))
+  if (unread.length === 0) return []
+  const more = unread.length > LISTED_HEADINGS ? ' and more' : ''
+  return [`These columns are not read: ${unread.slice(0, LISTED_HEADINGS).join(', ')}${more}.`]
+}
+
+function readLines(
+  lines: Line[],
+  { header, layout, habits }: { header: Header; layout: PlainLayout; habits: CellHabits },
+  problems: RowProblems
+): Values[] {
+  const columns = Object.entries(layout.columns)
+  const marked: Record<DecimalMark, (() => void)[]> = { '.': [], ',': [] }
+
+  const rows = lines.map(({ line, cells }) => {
+    const values: Values = [line]
+    for (const [name, column] of columns) {
+      const cell = cells[header.places.get(name) ?? -1] ?? null
+      const reading = readCell(cell, column, habits)
+      const missing = reading.ok && reading.value === null && !column.optional
+      const at = values.push(reading.ok && !missing && reading.value) - 1
+      if (!reading.ok) problems.add(line, name, reading.message)
+      else if (missing) problems.add(line, name, "This cell can't be empty")
+      else if (reading.decimalMark) {
+        const others = MARK_NAMES[reading.decimalMark === '.' ? ',' : '.']
+        marked[reading.decimalMark].push(() => {
+          values[at] = false
+          problems.add(
+            line,
+            name,
+            `"${textOf(cell)}" disagrees with other amounts, which use ${others}`
+          )
+        })
+      }
+    }
+    return values
+  })
+
+  // One file has one decimal mark: that of most cells, or in a tie the society's.
+  const lead = marked['.'].length - marked[','].length
+  const pointWins = lead === 0 ? habits.moneyStyle.decimalMark !== ',' : lead > 0
+  for (const refuse of marked[pointWins ? ',' : '.']) refuse()
+  return rows
+}
+
+function refuseBadHeader({ problems, cells }: Header): void {
+  if (problems.length === 0) return
+  const found = cells.filter(Boolean).slice(0, LISTED_HEADINGS).join(', ').slice(0, 200)
+  const message = found
+    ? `The headings are not as expected. The file has: ${found}`
+    : 'This file has no headings. Start from the template.'
+  throw new Refusal('file_refused', message, { rows: problems })
+}
+
+export async function parseTable(
+  bytes: Buffer,
+  layout: PlainLayout,
+  habits: CellHabits
+): Promise<ParsedTable> {
+  const grid = isWorkbook(bytes)
+    ? await readWorkbookGrid(bytes, layout)
+    : readTextGrid(bytes, layout)
+  const { header } = grid
+  refuseBadHeader(header)
+
+  const notes = unreadColumnsNote(header)
+  const lines = linesOf(grid)
+  const last = lines.at(-1)
+  if (last && isTotal(last, header, layout)) {
+    notes.push(`Line ${last.line} is a total, and is left out.`)
+    lines.pop()
+  }
+  if (lines.length > limits.tableRows) throw tooManyRows()
+  if (lines.length + grid.problems.length === 0) {
+    throw new Refusal('file_refused', 'This file has headings but no rows')
+  }
+
+  const problems = new RowProblems()
+  const broken = [...grid.problems, ...findSplitCells(grid, lines, layout)]
+  for (const { line, column, message } of broken) problems.add(line, column, message)
+  const brokenLines = new Set(broken.map(({ line }) => line))
+  const whole = lines.filter(({ line }) => !brokenLines.has(line))
+  const rows = readLines(whole, { header, layout, habits }, problems)
+  for (const line of brokenLines) rows.push([line, false])
+  return { rows, problems, notes }
+}

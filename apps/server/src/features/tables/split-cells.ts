@@ -1,0 +1,53 @@
+import type { RowError } from '@coop/contracts'
+import { textOf, type Cell } from '@coop/domain'
+import type { PlainLayout } from './columns'
+import { isBlank, type Grid } from './grid'
+
+export interface Line {
+  line: number
+  cells: Cell[]
+}
+
+const BEFORE_COMMA = /^\D{0,6}(\d{1,3}(\.\d{3})*|\d+)$/
+const AFTER_COMMA = /^\d{1,3}(\.\d+)?\D{0,6}$/
+const THOUSANDS = /^000(\.\d+)?$/
+
+/**
+ * Finds the rows of a text file in which an unquoted separator, as in 12,000, split one cell in
+ * two. Read as they stand, they would give a wrong amount with no sign of it.
+ */
+export function findSplitCells(grid: Grid, lines: Line[], layout: PlainLayout): RowError[] {
+  const { header, separator } = grid
+  if (separator === null) return []
+  const amounts = [...header.places].filter(
+    ([name]) => separator === ',' && layout.columns[name]?.type === 'amount'
+  )
+  const suspectIn = (cells: Cell[]): [string, number] | undefined =>
+    amounts.find(
+      ([, at]) => AFTER_COMMA.test(String(cells[at + 1])) && BEFORE_COMMA.test(textOf(cells[at]))
+    )
+  const overflows = (cells: Cell[]): boolean => !isBlank(cells.slice(header.cells.length))
+
+  // Rows beyond suspicion show how long a row is in this file, trailing separators and all.
+  let width = 0
+  for (const { cells } of lines) {
+    if (cells.length > width && !suspectIn(cells) && !overflows(cells)) width = cells.length
+  }
+  width ||= header.cells.length
+
+  return lines.flatMap(({ line, cells }): RowError[] => {
+    const [column, at = 0] = suspectIn(cells) ?? []
+    if (column && (cells.length > width || THOUSANDS.test(String(cells[at + 1])))) {
+      const amount = `${textOf(cells[at])},${textOf(cells[at + 1])}`
+      const message =
+        `${amount} seems to be one amount, split at its comma into two columns. ` +
+        'Put it in quotation marks, or write it without the comma and with two decimals.'
+      return [{ line, column, message }]
+    }
+    if (!overflows(cells)) return []
+    const message =
+      `This row has ${cells.length} cells but there are ${header.cells.length} headings. ` +
+      `Put any cell that holds a "${separator}" in quotation marks.`
+    return [{ line, column: null, message }]
+  })
+}

@@ -1,0 +1,45 @@
+import { createHash } from 'node:crypto'
+import type { RowError } from '@coop/contracts'
+import { chunks, type CellHabits } from '@coop/domain'
+import { Refusal } from '../../platform/refusal'
+import type { PlainLayout } from './columns'
+import { parseTable, type Values } from './parse-table'
+
+export interface TableTask {
+  bytes: Uint8Array
+  layout: PlainLayout
+  habits: CellHabits
+}
+
+export type TableResult =
+  | { refusal: Pick<Refusal, 'code' | 'message' | 'details'> }
+  | {
+      /** `Values[]` as JSON, in pieces that the request thread can take in one at a time. */
+      batches: string[]
+      problems: { listed: RowError[]; count: number }
+      notes: string[]
+      fingerprint: string
+    }
+
+const BATCH_ROWS = 1000
+
+/** Of the values alone, so that neither encoding, spelling nor row order changes it. */
+function fingerprintOf(rows: Values[]): string {
+  const hash = createHash('sha256')
+  const texts = rows.map((values) => JSON.stringify(values.slice(1))).sort()
+  for (const batch of chunks(texts, BATCH_ROWS)) hash.update(batch.join(''))
+  return hash.digest('base64url')
+}
+
+export default async function readInThread(task: TableTask): Promise<TableResult> {
+  const { buffer, byteOffset, byteLength } = task.bytes
+  try {
+    const bytes = Buffer.from(buffer, byteOffset, byteLength)
+    const { rows, ...rest } = await parseTable(bytes, task.layout, task.habits)
+    const batches = [...chunks(rows, BATCH_ROWS)].map((batch) => JSON.stringify(batch))
+    return { ...rest, batches, fingerprint: fingerprintOf(rows) }
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error
+    return { refusal: { code: error.code, message: error.message, details: error.details } }
+  }
+}

@@ -1,0 +1,41 @@
+import { limits } from '@coop/contracts'
+import chardet from 'chardet'
+import iconv from 'iconv-lite'
+import Papa from 'papaparse'
+import type { PlainLayout } from './columns'
+import { isBlank, tooManyRows, unreadable, type Grid } from './grid'
+import { bestOf, findHeader, TITLE_ROWS } from './header'
+
+const SEPARATORS = [',', ';', '\t', '|']
+const HEAD_CHARACTERS = 100_000
+const NO_CELLS: string[] = []
+const QUOTE_PROBLEM = 'A quotation mark here is never closed, or has text right after it'
+
+/** CSV or TSV. The separator is the one under which the headings appear, whatever a title holds. */
+export function readTextGrid(bytes: Buffer, layout: PlainLayout): Grid {
+  const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8').replace(/\r\n?/g, '\n')
+  const head = text.slice(0, HEAD_CHARACTERS)
+  const best = bestOf(
+    SEPARATORS.map((separator) => {
+      const options = { delimiter: separator, newline: '\n', preview: TITLE_ROWS } as const
+      return { separator, header: findHeader(Papa.parse<string[]>(head, options).data, layout) }
+    })
+  )
+  if (!best || (best.header.places.size === 0 && head.includes('\0'))) throw unreadable()
+
+  const grid: Grid = { ...best, rows: [], problems: [] }
+  let filled = 0
+  Papa.parse<string[]>(text, {
+    delimiter: best.separator,
+    newline: '\n',
+    fastMode: false,
+    step({ data, errors }) {
+      const line = grid.rows.length + 1
+      if (errors.length > 0) grid.problems.push({ line, column: null, message: QUOTE_PROBLEM })
+      const skipped = errors.length > 0 || isBlank(data)
+      if (!skipped && ++filled > limits.tableRows + TITLE_ROWS) throw tooManyRows()
+      grid.rows.push(skipped ? NO_CELLS : data)
+    },
+  })
+  return grid
+}

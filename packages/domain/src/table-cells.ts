@@ -1,0 +1,110 @@
+import { readAmount, type DecimalMark } from './amount-text'
+import { isCalendarDate } from './calendar'
+import { readDate, type DateHabits } from './date-text'
+import { MAX_MONEY, parseDecimal } from './money'
+import type { MoneyStyle } from './money-style'
+
+/** A cell as a file holds it. Only a workbook has numbers, switches and dates. */
+export type Cell = string | number | boolean | Date | null
+
+export type CellKind =
+  /** `number` is a membership or account number: text that spreadsheets like to damage. */
+  | { type: 'text' | 'number' | 'amount' | 'date' }
+  /** Each value, with the other words that mean it. */
+  | { type: 'choice'; choices: Readonly<Record<string, readonly string[]>> }
+
+export interface CellHabits extends DateHabits {
+  moneyStyle: MoneyStyle
+}
+
+/** The value of an empty cell is null, and that of an amount is in minor units. */
+export type CellReading =
+  | { ok: true; value: string | number | null; decimalMark?: DecimalMark | null }
+  | { ok: false; message: string }
+
+const SPREADSHEET_DIGITS = 15
+const FORMULA_ERROR = /^(#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!)|Err:\d{3})$/
+const SHORTENED = /^\d([.,]\d+)?e\+\d+$/i
+const RETYPE = 'Format the column as text and type it again.'
+
+const accept = (value: string | number | null): CellReading => ({ ok: true, value })
+const refuse = (message: string): CellReading => ({ ok: false, message })
+
+/** One line of text, without the marks that keep a spreadsheet from computing a cell. */
+export function textOf(cell: Cell | undefined): string {
+  if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '?'
+  return String(cell ?? '')
+    .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
+    .replace(/^'(?='*[=+\-@\t\r\n])/, '')
+    .replace(/^="([^"]*)"$/, '$1')
+    .replace(/[\t\r\n\u00a0]+/g, ' ')
+    .trim()
+}
+
+/** The form in which headings and choices are compared: letters and digits alone. */
+export function wordKeyOf(text: string): string {
+  return text.toLowerCase().replace(/[^\p{L}\p{M}\p{N}]/gu, '')
+}
+
+function readNumber(cell: Cell, text: string): CellReading {
+  if (cell instanceof Date) return refuse(`The spreadsheet turned this into a date. ${RETYPE}`)
+  if (SHORTENED.test(text) || (typeof cell === 'number' && cell >= 10 ** SPREADSHEET_DIGITS)) {
+    return refuse(`The spreadsheet shortened a long number to ${text} and lost digits. ${RETYPE}`)
+  }
+  return accept(text.replace(/^'(?=\d)/, ''))
+}
+
+/** A workbook holds floats, so the noise that formulas leave far behind the cents is dropped. */
+function readFloat(float: number): CellReading {
+  if (!(Math.abs(float) * 100 < MAX_MONEY + 1)) return refuse('This is too large to be an amount')
+  const wholeDigits = String(Math.trunc(Math.abs(float))).length
+  const text = float.toFixed(Math.min(6, SPREADSHEET_DIGITS - wholeDigits)).replace(/\.?0+$/, '')
+  const units = parseDecimal(text)
+  return units === null ? refuse(`${text} has more than two decimals. Round it.`) : accept(units)
+}
+
+function readAmountCell(cell: Cell, text: string, style: MoneyStyle): CellReading {
+  if (typeof cell === 'number') return readFloat(cell)
+  if (cell instanceof Date) return refuse('The spreadsheet turned this amount into a date')
+  if (SHORTENED.test(text)) {
+    return refuse(`The spreadsheet shortened this to ${text}. Format the column as numbers.`)
+  }
+  // The accounting format shows zero as a dash.
+  const reading = readAmount(
+    /^\D{0,4}[-–]\D{0,4}$/.test(text) ? text.replace(/[-–]/, '0') : text,
+    style
+  )
+  return reading.ok ? { ok: true, value: reading.units, decimalMark: reading.decimalMark } : reading
+}
+
+function readDateCell(cell: Cell, text: string, habits: DateHabits): CellReading {
+  if (cell instanceof Date && !isCalendarDate(text)) return refuse('This is not a real date')
+  const reading = readDate(text, habits)
+  return reading.ok ? accept(reading.date) : reading
+}
+
+function readChoice(text: string, choices: Record<string, readonly string[]>): CellReading {
+  const key = wordKeyOf(text)
+  const values = Object.keys(choices)
+  const value = values.find((each) => each === key || choices[each]?.includes(key))
+  if (value) return accept(value)
+  return refuse(`"${text.slice(0, 40)}" is not one of: ${values.join(', ')}`)
+}
+
+export function readCell(cell: Cell, kind: CellKind, habits: CellHabits): CellReading {
+  const text = textOf(cell)
+  if (text === '') return accept(null)
+  if (FORMULA_ERROR.test(text)) return refuse(`The formula in this cell failed with ${text}`)
+  switch (kind.type) {
+    case 'text':
+      return accept(text)
+    case 'number':
+      return readNumber(cell, text)
+    case 'amount':
+      return readAmountCell(cell, text, habits.moneyStyle)
+    case 'date':
+      return readDateCell(cell, text, habits)
+    case 'choice':
+      return readChoice(text, kind.choices)
+  }
+}
