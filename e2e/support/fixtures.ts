@@ -17,6 +17,7 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures, { server: ReturnType<typeof reachServer> }>({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
     async ({}, provide) => {
       const { address, stop } = await launchServer(serverDir)
       await provide(reachServer(address))

@@ -66,6 +66,7 @@ export function usePagedQuery<Reply extends Page<unknown>>(
     firstPage: data?.pages[0],
     error,
     isFetching,
+    isEnabled: query.isEnabled,
     dataUpdatedAt,
     refetch,
     hasMore: hasNextPage,

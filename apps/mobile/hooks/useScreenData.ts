@@ -9,6 +9,7 @@ import { useOnline } from '@/store/connectivity'
 export interface Loadable {
   error: Error | null
   isFetching: boolean
+  isEnabled?: boolean
   dataUpdatedAt: number
   refetch: (options?: { cancelRefetch: boolean }) => Promise<unknown>
 }
@@ -36,7 +37,8 @@ interface ScreenData extends ScreenRefresh {
 export const ScreenDataContext = createContext<ScreenData | null>(null)
 
 /** Ties a query to the screen around it, for "Last updated" and for refreshing. */
-export function useScreenData({ dataUpdatedAt, error, refetch }: Loadable): void {
+export function useScreenData(query: Loadable): void {
+  const { dataUpdatedAt, error, refetch, isEnabled = true } = query
   const id = useId()
   const report = use(ScreenDataContext)?.report
   const failed = error !== null && !isGone(error) && dataUpdatedAt > 0
@@ -45,9 +47,10 @@ export function useScreenData({ dataUpdatedAt, error, refetch }: Loadable): void
     latestRefetch.current = refetch
   })
   useEffect(() => {
+    if (!isEnabled) return undefined
     report?.(id, { updatedAt: dataUpdatedAt, failed, refetch: (how) => latestRefetch.current(how) })
     return () => report?.(id, null)
-  }, [report, id, dataUpdatedAt, failed])
+  }, [report, id, dataUpdatedAt, failed, isEnabled])
 }
 
 export function useScreenRefresh(): ScreenRefresh {

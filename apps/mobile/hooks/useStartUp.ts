@@ -1,6 +1,6 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular'
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold'
-import { useFonts } from 'expo-font'
+import { FontDisplay, useFonts } from 'expo-font'
 import { SplashScreen } from 'expo-router'
 import { useEffect } from 'react'
 import { Platform } from 'react-native'
@@ -13,8 +13,8 @@ void SplashScreen.preventAutoHideAsync()
 /** Reads the session and the cache from the device, with no request. True once screens can draw. */
 export function useStartUp(): boolean {
   const [fontsLoaded, fontError] = useFonts({
-    [fonts.regular]: Inter_400Regular,
-    [fonts.strong]: Inter_600SemiBold,
+    [fonts.regular]: { uri: Inter_400Regular, display: FontDisplay.SWAP },
+    [fonts.strong]: { uri: Inter_600SemiBold, display: FontDisplay.SWAP },
   })
   const restored = useSession((state) => state.restored)
   // A browser draws with its own font until ours arrives.

@@ -9,6 +9,7 @@ import { enterSociety, societyDetails } from './society'
 export interface ServerAddress {
   url: string
   controlUrl: string
+  setupUrl?: string
 }
 
 export function buildServerIn(serverDir: string) {

@@ -2,14 +2,15 @@ import { createServer } from 'node:http'
 import type { AddressInfo } from 'node:net'
 import { json } from 'node:stream/consumers'
 import type { NewSociety } from '@coop/contracts'
-import { createSociety } from '../src/features/setup/service'
+import { createSociety, setupToken } from '../src/features/setup/service'
 import { startServer } from './server'
 
 // The app's tests run this as a child process (`node --import tsx`), after a server build. It
-// prints {url, controlUrl} on one line, and stops when its input closes. The control port does
+// prints its addresses on one line, and stops when its input closes. The control port does
 // what the API cannot: POST /societies with a NewSociety, and GET /mails.
 
 const server = await startServer()
+const setupUrl = `${server.url}/setup?token=${await setupToken(server.platform)}`
 
 const control = createServer(async (request, response) => {
   const result =
@@ -21,7 +22,7 @@ const control = createServer(async (request, response) => {
 
 control.listen(0, '127.0.0.1', () => {
   const controlUrl = `http://127.0.0.1:${(control.address() as AddressInfo).port}`
-  console.log(JSON.stringify({ url: server.url, controlUrl }))
+  console.log(JSON.stringify({ url: server.url, controlUrl, setupUrl }))
 })
 
 process.stdin.resume().on('close', () => void server.stop().then(() => process.exit()))

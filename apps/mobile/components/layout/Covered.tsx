@@ -8,6 +8,11 @@ import { View, type ViewProps } from 'react-native'
 export function Covered(props: ViewProps & { when: boolean }): ReactElement {
   const { when, className = '', ...rest } = props
   return (
-    <View aria-hidden={when} className={`${className} ${when ? 'web:invisible' : ''}`} {...rest} />
+    <View
+      collapsable={false}
+      aria-hidden={when}
+      className={`${className} ${when ? 'web:invisible' : ''}`}
+      {...rest}
+    />
   )
 }

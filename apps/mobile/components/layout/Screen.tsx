@@ -1,5 +1,5 @@
 import { use, type ReactElement, type ReactNode } from 'react'
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { usePullToRefresh } from '@/components/ui/usePullToRefresh'
 import { useBreakpoint } from '@/hooks/useBreakpoint'
@@ -27,6 +27,7 @@ function Scroller({ narrow, children }: Pick<ScreenProps, 'narrow' | 'children'>
     <ScrollView
       refreshControl={signedIn ? refreshControl : undefined}
       keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
       tabIndex={0}
       contentContainerClassName={`grow gap-3 px-4 pb-6 ${narrow ? NARROW : ''}`}
     >
@@ -44,7 +45,12 @@ export function Screen(props: ScreenProps): ReactElement {
   const aboveTabs = use(IdentityContext) !== null && !isWide
   return (
     <ScreenDataContext value={data}>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      {/* On iOS the scroll view makes room for the keyboard, and brings the field into view. */}
+      <KeyboardAvoidingView
+        enabled={Platform.OS !== 'ios' || !scroll}
+        behavior="padding"
+        style={{ flex: 1 }}
+      >
         <View
           className="flex-1 overflow-hidden bg-page"
           style={{ paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom }}

@@ -50,7 +50,7 @@ export function Hero(props: HeroProps): ReactElement {
           {label}
         </Text>
         {badge !== undefined && (
-          <View className="rounded-full bg-ink/10 px-2 py-0.5">
+          <View className="rounded-full bg-heroTo px-2 py-0.5">
             <Text variant="caption">{badge}</Text>
           </View>
         )}
