@@ -6,6 +6,7 @@ const everywhere = [
   'zod/v4/core/(compile|serialize|to-json-schema|json-schema-processors|json-schema-generator)',
   'zod/v4/classic/(from-json-schema|deserialize)',
   'axios/lib/adapters/fetch',
+  '@expo-google-fonts/material-symbols/.*',
 ]
 
 const router = [

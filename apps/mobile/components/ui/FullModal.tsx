@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react'
-import { Modal, type ModalProps } from 'react-native'
+import { createContext, use, useEffect, type ReactElement } from 'react'
+import { Keyboard, Modal, Platform, View, type ModalProps } from 'react-native'
 
 /** A see-through layer over the whole window, system bars included, in either orientation. */
 export function FullModal(props: ModalProps): ReactElement {
@@ -11,5 +11,22 @@ export function FullModal(props: ModalProps): ReactElement {
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       {...props}
     />
+  )
+}
+
+/** True at the root of a sheet, where a layer can fill the window without a modal of its own. */
+export const SheetRootContext = createContext(false)
+
+/** Over everything. iOS can leave a modal stuck when it closes together with one above it. */
+export function TopLayer(props: ModalProps): ReactElement {
+  const inline = use(SheetRootContext) && Platform.OS !== 'web'
+  useEffect(() => {
+    if (inline) Keyboard.dismiss()
+  }, [inline])
+  if (!inline) return <FullModal {...props} />
+  return (
+    <View aria-modal className="absolute inset-0">
+      {props.children}
+    </View>
   )
 }

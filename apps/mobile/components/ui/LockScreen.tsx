@@ -5,12 +5,12 @@ import { unlock } from '@/hooks/useAppLock'
 import { signOut } from '@/hooks/useAuth'
 import { Button } from './Button'
 import { EmptyState } from './EmptyState'
-import { FullModal } from './FullModal'
+import { TopLayer } from './FullModal'
 
 export function LockScreen(): ReactElement {
   useEffect(() => void unlock(), [])
   return (
-    <FullModal onRequestClose={() => BackHandler.exitApp()}>
+    <TopLayer onRequestClose={() => BackHandler.exitApp()}>
       <ScrollView className="bg-page" contentContainerClassName="grow justify-center p-4">
         <EmptyState
           icon={Lock}
@@ -25,6 +25,6 @@ export function LockScreen(): ReactElement {
           onPress={() => void signOut('ended')}
         />
       </ScrollView>
-    </FullModal>
+    </TopLayer>
   )
 }

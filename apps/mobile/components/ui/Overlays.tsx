@@ -5,7 +5,7 @@ import { colors } from '@/lib/theme'
 import { addHost, useOverlays, type OpenQuestion, type Toast } from '@/store/overlays'
 import { useSession } from '@/store/session'
 import { Button } from './Button'
-import { FullModal } from './FullModal'
+import { TopLayer } from './FullModal'
 import { LockScreen } from './LockScreen'
 import { noticeLooks } from './Notice'
 import { Text } from './Text'
@@ -15,7 +15,7 @@ const ABOVE_TABS = 80
 function Dialog({ question }: { question: OpenQuestion }): ReactElement {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, answer } = question
   return (
-    <FullModal aria-label={title} onRequestClose={() => answer(false)}>
+    <TopLayer aria-label={title} onRequestClose={() => answer(false)}>
       <View className="flex-1 items-center justify-center bg-scrim/70 p-6">
         <View className="max-h-full w-full max-w-sm rounded-sheet border border-line bg-bar">
           <ScrollView contentContainerClassName="gap-2 p-5">
@@ -40,7 +40,7 @@ function Dialog({ question }: { question: OpenQuestion }): ReactElement {
           </ScrollView>
         </View>
       </View>
-    </FullModal>
+    </TopLayer>
   )
 }
 

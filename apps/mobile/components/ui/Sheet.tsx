@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { confirmDiscard, UnsavedContext } from '@/hooks/useUnsavedGuard'
 import { useOverlays } from '@/store/overlays'
-import { FullModal } from './FullModal'
+import { FullModal, SheetRootContext } from './FullModal'
 import { IconButton } from './IconButton'
 import { Overlays } from './Overlays'
 import { Text } from './Text'
@@ -28,7 +28,9 @@ function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): Rea
     ({ hosts, question }) => question !== null || hosts.slice(0, -1).includes(id)
   )
   const close = async (): Promise<void> => {
-    if (!unsaved || (await confirmDiscard())) onClose()
+    const { question } = useOverlays.getState()
+    if (question) question.answer(false)
+    else if (!unsaved || (await confirmDiscard())) onClose()
   }
   return (
     <FullModal
@@ -72,7 +74,9 @@ function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): Rea
           </View>
         </View>
       </KeyboardAvoidingView>
-      <Overlays id={id} />
+      <SheetRootContext value>
+        <Overlays id={id} />
+      </SheetRootContext>
     </FullModal>
   )
 }
