@@ -5,6 +5,7 @@ import { identitySchema } from './auth'
 import { defineEndpoints } from './endpoint'
 import { moneyValue } from './fields'
 import { transactionSchema } from './ledger'
+import { headlineSchema } from './news'
 
 export const homeSchema = identitySchema.extend({
   /** Across active accounts, as are `totalsByType`. */
@@ -14,6 +15,8 @@ export const homeSchema = identitySchema.extend({
   accounts: z.array(accountSchema),
   /** The newest transactions across those accounts. */
   activity: z.array(transactionSchema),
+  /** The latest three items. */
+  news: z.array(headlineSchema),
 })
 export type Home = z.infer<typeof homeSchema>
 

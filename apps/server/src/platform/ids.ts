@@ -4,3 +4,6 @@ import { v7 } from 'uuid'
 export function newId(): string {
   return v7()
 }
+
+/** Where a newest-first list starts. */
+export const AFTER_EVERY_ID = '~'

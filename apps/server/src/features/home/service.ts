@@ -3,6 +3,7 @@ import { sumMoney, toDecimal, type AccountType, type Decimal } from '@coop/domai
 import type { Context } from '../../platform/context'
 import { selectOwnAccounts, toAccount } from '../accounts/service'
 import { toTransaction } from '../ledger/service'
+import { latestHeadlines } from '../news/service'
 import { selectActivity } from './queries'
 
 /** The total must count every account, so they are not paged. */
@@ -11,9 +12,10 @@ const EVERY_ACCOUNT = { afterId: '', limit: Number.MAX_SAFE_INTEGER }
 export async function getHome({ db, caller }: Context): Promise<Home> {
   const { societyId, member, society } = caller
   const holder = { societyId, memberId: member.id }
-  const { accounts, activity } = await db.snapshot(async (reader) => ({
+  const { accounts, activity, news } = await db.snapshot(async (reader) => ({
     accounts: await selectOwnAccounts(reader, { ...holder, ...EVERY_ACCOUNT }),
     activity: await selectActivity(reader, holder),
+    news: await latestHeadlines(reader, caller),
   }))
 
   function totalOf(type?: AccountType): Decimal {
@@ -34,5 +36,6 @@ export async function getHome({ db, caller }: Context): Promise<Home> {
     },
     accounts: accounts.map(toAccount),
     activity: activity.map(toTransaction),
+    news,
   }
 }

@@ -1,3 +1,6 @@
 export { script as m001People } from './001-people'
 export { script as m002Ledger } from './002-ledger'
 export { script as m003Files } from './003-files'
+export { script as m006News } from './006-news'
+export { script as m007Board } from './007-board'
+export { script as m008Applications } from './008-applications'

@@ -1,0 +1,93 @@
+import type {
+  Application,
+  ApplicationChanges,
+  NewApplication,
+  Page,
+  PageQuery,
+  ReviewQuery,
+} from '@coop/contracts'
+import { z } from 'zod'
+import type { Context } from '../../platform/context'
+import { createOnce } from '../../platform/idempotency'
+import { newId } from '../../platform/ids'
+import { readCursor, toPage } from '../../platform/paging'
+import * as queries from './queries'
+import {
+  changeApplication,
+  checkChangeable,
+  presenterFor,
+  readApplication,
+  recordStatus,
+  requireOwn,
+} from './records'
+
+export { addAttachment, attachmentFile, removeAttachment } from './attachments'
+export { decideApplication, deleteApplication, editRemark } from './decisions'
+export { countWaiting as countApplicationsToDecide } from './queries'
+
+export function listApplications(
+  { db, caller }: Context,
+  { cursor, limit, ...filter }: ReviewQuery & { memberId?: string }
+): Promise<Page<Application>> {
+  const page = { ...filter, beforeId: readCursor(cursor, z.string()), limit: limit + 1 }
+  return db.snapshot(async (snapshot) => {
+    const rows = await queries.selectApplications(snapshot, caller, page)
+    return toPage(rows, limit, (row) => row.id, await presenterFor(snapshot, caller, rows))
+  })
+}
+
+export function listOwnApplications(context: Context, page: PageQuery): Promise<Page<Application>> {
+  return listApplications(context, { ...page, memberId: context.caller.member.id })
+}
+
+export function getApplication({ db, caller }: Context, id: string): Promise<Application> {
+  return db.snapshot((snapshot) => readApplication(snapshot, caller, id))
+}
+
+export function submitApplication(
+  context: Context,
+  input: NewApplication,
+  key?: string
+): Promise<Application> {
+  const { db, caller, clock } = context
+  const { societyId, member } = caller
+  // Keys are kept by society, and one member's must never stand in another's way.
+  const attempt = { key: key && `${member.id} ${key}`, request: input }
+  return db.write(societyId, async (tx) => {
+    const id = await createOnce(tx, caller, attempt, async () => {
+      const now = clock.now()
+      const start = { status: 'submitted', version: 1, submittedAt: now, updatedAt: now } as const
+      const row = { ...input, ...start, id: newId(), societyId, memberId: member.id }
+      await queries.insertApplication(tx, row)
+      await recordStatus(tx, context, row)
+      return row.id
+    })
+    return readApplication(tx, caller, id)
+  })
+}
+
+export function editApplication(
+  context: Context,
+  id: string,
+  changes: ApplicationChanges
+): Promise<Application> {
+  const { db, caller } = context
+  return db.write(caller.societyId, async (tx) => {
+    const row = await requireOwn(tx, caller, id)
+    checkChangeable(row)
+    await changeApplication(tx, context, row, { ...changes, status: 'submitted' })
+    return readApplication(tx, caller, id)
+  })
+}
+
+export function withdrawApplication(context: Context, id: string): Promise<Application> {
+  const { db, caller } = context
+  return db.write(caller.societyId, async (tx) => {
+    const row = await requireOwn(tx, caller, id)
+    if (row.status !== 'withdrawn') {
+      checkChangeable(row)
+      await changeApplication(tx, context, row, { status: 'withdrawn' })
+    }
+    return readApplication(tx, caller, id)
+  })
+}

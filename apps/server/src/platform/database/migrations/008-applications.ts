@@ -1,0 +1,90 @@
+import type { ApplicationStatus, ApplicationType } from '@coop/domain'
+
+export const script = `
+create table applications (
+  id text primary key,
+  "societyId" text not null,
+  "memberId" text not null,
+  type text not null,
+  subject text not null,
+  status text not null,
+  waiting integer not null,
+  version integer not null,
+  "submittedAt" integer not null,
+  "updatedAt" integer not null,
+  details text not null,
+  unique ("societyId", id),
+  foreign key ("societyId", "memberId") references members ("societyId", id)
+) strict;
+create index applications_by_member on applications ("societyId", "memberId", id);
+create index applications_by_status on applications ("societyId", status, id);
+create index applications_waiting on applications ("societyId", waiting, id);
+
+create table "statusChanges" (
+  "societyId" text not null,
+  "applicationId" text not null,
+  version integer not null,
+  status text not null,
+  remark text,
+  "changedBy" text not null,
+  "changedAt" integer not null,
+  primary key ("societyId", "applicationId", version),
+  foreign key ("societyId", "applicationId") references applications ("societyId", id)
+    on delete cascade
+) strict, without rowid;
+
+create table attachments (
+  "societyId" text not null,
+  "applicationId" text not null,
+  "uploadKey" text not null,
+  id text not null,
+  "fileKey" text not null unique,
+  primary key ("societyId", "applicationId", "uploadKey"),
+  foreign key ("societyId", "applicationId") references applications ("societyId", id)
+    on delete cascade,
+  foreign key ("societyId", "fileKey") references "storedFiles" ("societyId", key)
+) strict, without rowid;
+`
+
+export interface ApplicationRow {
+  id: string
+  societyId: string
+  memberId: string
+  type: ApplicationType
+  subject: string
+  status: ApplicationStatus
+  /** `isWaiting(status)`, stored so that the office's queue is one stretch of an index. */
+  waiting: 0 | 1
+  version: number
+  submittedAt: number
+  updatedAt: number
+  details: string
+}
+
+export interface StatusChangeRow {
+  societyId: string
+  applicationId: string
+  /** The version that the application reached by this change. */
+  version: number
+  status: ApplicationStatus
+  remark: string | null
+  /** A name, so that the history outlives an administrator. */
+  changedBy: string
+  changedAt: number
+}
+
+export interface AttachmentRow {
+  societyId: string
+  applicationId: string
+  uploadKey: string
+  id: string
+  fileKey: string
+}
+
+declare module '../tables' {
+  interface Tables {
+    applications: ApplicationRow
+    statusChanges: StatusChangeRow
+    attachments: AttachmentRow
+  }
+}
