@@ -7,6 +7,7 @@ import {
   clearable,
   dateField,
   dateValue,
+  idField,
   instantValue,
   line,
   moneyValue,
@@ -76,7 +77,31 @@ export const transactionRemovalSchema = z.object({
 })
 export type TransactionRemoval = z.infer<typeof transactionRemovalSchema>
 
+export const outlookQuerySchema = z.object({
+  date: dateField,
+  /** The transaction that is being edited or deleted. */
+  replacing: idField.optional(),
+})
+export type OutlookQuery = z.infer<typeof outlookQuerySchema>
+
+const datedBalanceSchema = z.object({ date: dateValue, balance: moneyValue })
+
+export const outlookSchema = z.object({
+  balance: moneyValue,
+  before: moneyValue,
+  lowestPassed: datedBalanceSchema.nullable(),
+  lowestLater: datedBalanceSchema.nullable(),
+})
+
 export const ledgerEndpoints = defineEndpoints({
+  outlook: {
+    method: 'GET',
+    path: '/admin/accounts/:id/outlook',
+    summary: 'The balances around a date, from which a form works out what a posting would do',
+    access: 'admin',
+    query: outlookQuerySchema,
+    reply: outlookSchema,
+  },
   post: {
     method: 'POST',
     path: '/admin/accounts/:id/transactions',
@@ -109,6 +134,13 @@ export const ledgerEndpoints = defineEndpoints({
     access: 'member',
     query: pageQuerySchema,
     reply: pageOf(correctionSchema),
+  },
+  correction: {
+    method: 'GET',
+    path: '/admin/corrections/:id',
+    summary: 'One correction',
+    access: 'admin',
+    reply: correctionSchema,
   },
   societyCorrections: {
     method: 'GET',

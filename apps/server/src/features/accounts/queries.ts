@@ -1,10 +1,13 @@
 import type { Account, AccountSearch } from '@coop/contracts'
 import type { Position } from '@coop/domain'
+import { sql, type SqlBool } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import { contains, searchWords } from '../../platform/database/expressions'
+import { contains } from '../../platform/database/expressions'
 import type { AccountRow } from '../../platform/database/migrations/002-ledger'
 import { prepared } from '../../platform/database/prepared'
+import { inBatches, textSet } from '../../platform/database/row-sets'
+import { selectHits, type Hit, type TermSearch } from '../../platform/database/term-search'
 
 export type HeldAccountRow = AccountRow & { memberName: string; membershipNo: string }
 
@@ -47,29 +50,49 @@ export function selectAccountByNumber(
   return heldAccounts(db, scope).where('accounts.numberKey', '=', numberKey).executeTakeFirst()
 }
 
-export function searchAccountRows(
+export function selectAccounts(
   db: Db,
   scope: Scope,
-  { q, status, memberId, limit }: AccountSearch,
+  { status, memberId, limit }: AccountSearch,
   afterKey = ''
 ): Promise<HeldAccountRow[]> {
   let query = heldAccounts(db, scope).where('accounts.numberKey', '>', afterKey)
   if (status) query = query.where('accounts.status', '=', status)
   if (memberId) query = query.where('accounts.memberId', '=', memberId)
-  for (const word of searchWords(q)) {
-    const holders = db
-      .selectFrom('members as holders')
-      .select('holders.id')
-      .where('holders.societyId', '=', scope.societyId)
-      .where(contains('holders.searchText', word))
-    query = query.where((any) =>
-      any.or([contains('accounts.searchText', word), any('accounts.memberId', 'in', holders)])
-    )
-  }
+  // Sorting one member's few by an expression keeps SQLite from walking all in number order.
   return query
-    .orderBy('accounts.numberKey')
+    .orderBy(memberId ? sql`accounts."numberKey" || ''` : 'accounts.numberKey')
     .limit(limit + 1)
     .execute()
+}
+
+export function searchAccountRows(
+  db: Db,
+  scope: Scope,
+  { status, memberId, limit }: AccountSearch,
+  search: TermSearch
+): Promise<Hit<HeldAccountRow>[]> {
+  const wanted = [
+    sql<SqlBool>`members."societyId" = accounts."societyId" and members.id = accounts."memberId"`,
+  ]
+  if (status) wanted.push(sql`accounts.status = ${status}`)
+  if (memberId) wanted.push(sql`accounts."memberId" = ${memberId}`)
+  for (const word of search.otherWords) {
+    const own = contains('accounts.searchText', word)
+    wanted.push(sql`(${own} or ${contains('members.searchText', word)})`)
+  }
+  const from = sql`accounts cross join members`
+  return selectHits(db, scope, search, {
+    columns: sql`accounts.*, members."fullName" as "memberName", members."membershipNo"`,
+    table: 'accounts',
+    from,
+    wanted,
+    limit: limit + 1,
+    sources: [
+      { terms: 'accountTerms', owner: 'accounts', from },
+      { terms: 'memberTerms', owner: 'members', from: sql`members cross join accounts` },
+    ],
+  })
 }
 
 /** The position of the account's oldest row, or of its oldest row below zero. */
@@ -103,6 +126,12 @@ export async function updateAccountRow(tx: Tx, row: AccountRow): Promise<void> {
     .execute()
 }
 
-export async function deleteAccountRow(tx: Tx, { societyId }: Scope, id: string): Promise<void> {
-  await tx.deleteFrom('accounts').where('societyId', '=', societyId).where('id', '=', id).execute()
+export async function deleteAccountRows(tx: Tx, scope: Scope, ids: string[]): Promise<void> {
+  await inBatches(ids, (batch) =>
+    tx
+      .deleteFrom('accounts')
+      .where('societyId', '=', scope.societyId)
+      .where('id', 'in', textSet(tx, batch))
+      .execute()
+  )
 }

@@ -4,10 +4,12 @@ import type { Caller, Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
 import type { AccountRow } from '../../platform/database/migrations/002-ledger'
 import { insertRows } from '../../platform/database/row-sets'
+import { addTerms, replaceTerms } from '../../platform/database/terms'
 import { newId } from '../../platform/ids'
 import { forEachPaced } from '../../platform/pacing'
 import { found } from '../../platform/refusal'
-import { selectAccount, type HeldAccountRow } from './queries'
+import { deleteAccountRows, selectAccount, updateAccountRow, type HeldAccountRow } from './queries'
+import { countInTotals } from './total-queries'
 
 export function toAccount(row: Pick<AccountRow, keyof Account>): Account {
   return {
@@ -28,7 +30,7 @@ export function toHeldAccount(row: HeldAccountRow): HeldAccount {
   return { ...toAccount(row), memberName: row.memberName, membershipNo: row.membershipNo }
 }
 
-export function keysOf(account: NewAccount): Pick<AccountRow, 'numberKey' | 'searchText'> {
+function keysOf(account: NewAccount): Pick<AccountRow, 'numberKey' | 'searchText'> {
   const { accountNo, schemeName } = account
   return { numberKey: numberKeyOf(accountNo), searchText: searchTextOf(accountNo, schemeName) }
 }
@@ -68,5 +70,22 @@ export async function addAccounts(
     })
   })
   await insertRows(tx, 'accounts', rows)
-  return rows.map((row) => row.id)
+  await addTerms(tx, 'accountTerms', rows)
+  const ids = rows.map((row) => row.id)
+  await countInTotals(tx, origin, ids, 1)
+  return ids
+}
+
+export async function saveAccount(tx: Tx, account: AccountRow): Promise<void> {
+  const row = { ...account, ...keysOf(account) }
+  await countInTotals(tx, row, [row.id], -1)
+  await updateAccountRow(tx, row)
+  await countInTotals(tx, row, [row.id], 1)
+  await replaceTerms(tx, 'accountTerms', row)
+}
+
+/** The one way that accounts are deleted. It fails on one that still has transactions. */
+export async function removeAccounts(tx: Tx, scope: Scope, ids: string[]): Promise<void> {
+  await countInTotals(tx, scope, ids, -1)
+  await deleteAccountRows(tx, scope, ids)
 }

@@ -14,14 +14,23 @@ import { todayFor, type Context } from '../../platform/context'
 import type { Tx } from '../../platform/database/database'
 import { isStillReferenced } from '../../platform/database/failures'
 import type { AccountRow } from '../../platform/database/migrations/002-ledger'
+import { placeOf, termSearchOf } from '../../platform/database/term-search'
 import { readCursor, toPage } from '../../platform/paging'
 import { fieldRefusal, found, Refusal } from '../../platform/refusal'
 import { findMemberById } from '../members/service'
 import * as queries from './queries'
-import { addAccounts, keysOf, requireAccount, toAccount, toHeldAccount } from './records'
+import {
+  addAccounts,
+  removeAccounts,
+  requireAccount,
+  saveAccount,
+  toAccount,
+  toHeldAccount,
+} from './records'
 
 export { selectOwnAccounts, type HeldAccountRow } from './queries'
-export { addAccounts, requireAccount, toAccount, toHeldAccount } from './records'
+export { addAccounts, removeAccounts, requireAccount, toAccount, toHeldAccount } from './records'
+export { moveTotals, selectSchemeTotals, type BalanceMove } from './total-queries'
 
 async function checkDetails(
   tx: Tx,
@@ -83,11 +92,16 @@ export async function getAccount({ db, caller }: Context, id: string): Promise<H
 
 export async function searchAccounts(
   { db, caller }: Context,
-  search: AccountSearch
+  query: AccountSearch
 ): Promise<Page<HeldAccount>> {
-  const after = readCursor(search.cursor, z.string())
-  const rows = await queries.searchAccountRows(db.read, caller, search, after)
-  return toPage(rows, search.limit, (row) => row.numberKey, toHeldAccount)
+  const search = termSearchOf(query)
+  if (search) {
+    const hits = await queries.searchAccountRows(db.read, caller, query, search)
+    return toPage(hits, query.limit, placeOf, toHeldAccount)
+  }
+  const after = readCursor(query.cursor, z.string())
+  const rows = await queries.selectAccounts(db.read, caller, query, after)
+  return toPage(rows, query.limit, (row) => row.numberKey, toHeldAccount)
 }
 
 export function openAccount(context: Context, input: NewAccount): Promise<HeldAccount> {
@@ -110,7 +124,7 @@ export function updateAccount(
     const row = withChanges(current, { ...changes, importId: null })
     await checkDetails(tx, context, row)
     await checkAgainstHistory(tx, context, current, row)
-    await queries.updateAccountRow(tx, { ...row, ...keysOf(row) })
+    await saveAccount(tx, row)
     return toHeldAccount(await requireAccount(tx, caller, id))
   })
 }
@@ -118,7 +132,7 @@ export function updateAccount(
 export function deleteAccount({ db, caller }: Context, id: string): Promise<void> {
   return db.write(caller.societyId, async (tx) => {
     const { accountNo } = await requireAccount(tx, caller, id)
-    await queries.deleteAccountRow(tx, caller, id).catch((error: unknown) => {
+    await removeAccounts(tx, caller, [id]).catch((error: unknown) => {
       if (!isStillReferenced(error)) throw error
       throw new Refusal('has_history', `${accountNo} has transactions. Close the account instead.`)
     })

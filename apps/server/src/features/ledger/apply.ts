@@ -14,6 +14,7 @@ import type { TransactionRow } from '../../platform/database/migrations/002-ledg
 import { insertRows } from '../../platform/database/row-sets'
 import { forEachPaced } from '../../platform/pacing'
 import { found } from '../../platform/refusal'
+import { moveTotals, type BalanceMove } from '../accounts/service'
 import { LedgerRefusal, type LedgerChange } from './changes'
 import { recordCorrections } from './corrections'
 import { draftChanges, type AccountDraft, type Draft } from './draft'
@@ -25,6 +26,7 @@ interface Writes {
   shifts: (Shift & { accountId: string })[]
   added: TransactionRow[]
   counters: queries.AccountCounters[]
+  moves: BalanceMove[]
   /** Where rows that were already there have moved, and so need checking. */
   stretches: (queries.Place & { lowest: number })[]
   badBalances: Map<string, BadBalance>
@@ -76,6 +78,7 @@ function planAccount(share: AccountDraft, totalsAt: TotalsAt, writes: Writes): b
   for (const shift of plan.shifts) writes.shifts.push({ accountId, ...shift })
   if (plan.shifts[0]) writes.stretches.push({ accountId, position: plan.shifts[0].after, lowest })
   writes.counters.push({ id: accountId, ...totals, postings, lastPosition })
+  writes.moves.push({ accountId, by: plan.change.balance })
   return true
 }
 
@@ -87,6 +90,7 @@ async function planWrites(tx: Tx, { caller }: Context, draft: Draft): Promise<Wr
     shifts: [],
     added: [],
     counters: [],
+    moves: [],
     stretches: [],
     badBalances: new Map(),
   }
@@ -134,6 +138,7 @@ export async function applyChanges(
   await queries.shiftBalances(tx, writes.shifts)
   await refuseIfFaulty(tx, context, draft, writes)
   await insertRows(tx, 'transactions', writes.added)
+  await moveTotals(tx, context.caller, writes.moves)
   await queries.saveCounters(tx, writes.counters)
   await recordCorrections(tx, context, { changes, accounts: draft.accounts, reason })
   return draft.ids

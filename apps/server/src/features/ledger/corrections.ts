@@ -7,6 +7,7 @@ import { insertRows } from '../../platform/database/row-sets'
 import { newId } from '../../platform/ids'
 import { forEachPaced } from '../../platform/pacing'
 import { readCursor, toPage } from '../../platform/paging'
+import { found } from '../../platform/refusal'
 import type { LedgerChange } from './changes'
 import { selectCorrections, type CorrectionFilter } from './correction-queries'
 import type { Draft } from './draft'
@@ -68,4 +69,9 @@ export async function listCorrections(
   const beforeId = readCursor(cursor, z.string())
   const rows = await selectCorrections(db.read, caller, filter, { beforeId, limit: limit + 1 })
   return toPage(rows, limit, (row) => row.id, toCorrection)
+}
+
+export async function getCorrection(context: Context, id: string): Promise<Correction> {
+  const { items } = await listCorrections(context, { id }, { limit: 1 })
+  return found(items[0], 'correction')
 }

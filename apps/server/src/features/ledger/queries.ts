@@ -119,3 +119,23 @@ export async function saveCounters(tx: Tx, counters: AccountCounters[]): Promise
     return rows
   })
 }
+
+/** The first of the lowest rows strictly between two positions. */
+export function selectLowestBetween(
+  db: Db,
+  account: Scope & { id: string },
+  after: Position,
+  before: Position
+): Promise<Pick<TransactionRow, 'position' | 'balanceAfter'> | undefined> {
+  return db
+    .selectFrom('transactions')
+    .select(['position', 'balanceAfter'])
+    .where('societyId', '=', account.societyId)
+    .where('accountId', '=', account.id)
+    .where('position', '>', after)
+    .where('position', '<', before)
+    .orderBy('balanceAfter')
+    .orderBy('position')
+    .limit(1)
+    .executeTakeFirst()
+}

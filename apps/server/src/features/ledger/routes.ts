@@ -3,6 +3,10 @@ import { route, type Route } from '../../http/route'
 import * as ledger from './service'
 
 export const ledgerRoutes: Route[] = [
+  route(endpoints.outlook, (context, { params, query }) =>
+    ledger.getOutlook(context, params.id, query)
+  ),
+  route(endpoints.correction, (context, { params }) => ledger.getCorrection(context, params.id)),
   route(endpoints.post, (context, { params, body, idempotencyKey }) =>
     ledger.postTransaction(context, params.id, body, idempotencyKey)
   ),

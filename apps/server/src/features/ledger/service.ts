@@ -24,7 +24,8 @@ import { entryOf, toEntry, toTransaction } from './view'
 
 export { applyChanges } from './apply'
 export { LedgerRefusal, type LedgerChange, type LedgerEntry, type LedgerProblem } from './changes'
-export { listCorrections, recordUndoneImport } from './corrections'
+export { getCorrection, listCorrections, recordUndoneImport } from './corrections'
+export { getOutlook } from './outlook'
 export { entryOf, toTransaction, transactionColumns, type ShownTransactionRow } from './view'
 
 function ledgerEntry(input: NewTransaction): LedgerEntry {

@@ -1,8 +1,10 @@
 import type { MemberSearch } from '@coop/contracts'
+import { sql } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import { contains, searchWords } from '../../platform/database/expressions'
+import { contains } from '../../platform/database/expressions'
 import type { MemberRow } from '../../platform/database/migrations/001-people'
+import { selectHits, type Hit, type TermSearch } from '../../platform/database/term-search'
 
 export function selectMemberBy(
   db: Db,
@@ -18,10 +20,10 @@ export function selectMemberBy(
     .executeTakeFirst()
 }
 
-export function searchMembers(
+export function selectMembers(
   db: Db,
   { societyId }: Scope,
-  { q, status, limit }: MemberSearch,
+  { status, limit }: MemberSearch,
   afterKey = ''
 ): Promise<MemberRow[]> {
   let query = db
@@ -30,11 +32,28 @@ export function searchMembers(
     .where('societyId', '=', societyId)
     .where('numberKey', '>', afterKey)
   if (status) query = query.where('status', '=', status)
-  for (const word of searchWords(q)) query = query.where(contains('searchText', word))
   return query
     .orderBy('numberKey')
     .limit(limit + 1)
     .execute()
+}
+
+export function searchMembers(
+  db: Db,
+  scope: Scope,
+  { status, limit }: MemberSearch,
+  search: TermSearch
+): Promise<Hit<MemberRow>[]> {
+  const wanted = search.otherWords.map((word) => contains('members.searchText', word))
+  if (status) wanted.push(sql`members.status = ${status}`)
+  return selectHits(db, scope, search, {
+    columns: sql`members.*`,
+    table: 'members',
+    from: sql`members`,
+    wanted,
+    limit: limit + 1,
+    sources: [{ terms: 'memberTerms', owner: 'members', from: sql`members` }],
+  })
 }
 
 export async function hasOtherActiveAdmin(db: Db, scope: Scope, id: string): Promise<boolean> {

@@ -13,11 +13,12 @@ import type { Context, Platform, Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
 import { isStillReferenced } from '../../platform/database/failures'
 import type { MemberRow } from '../../platform/database/migrations/001-people'
+import { placeOf, termSearchOf } from '../../platform/database/term-search'
 import { readCursor, toPage } from '../../platform/paging'
 import { fieldRefusal, found, Refusal } from '../../platform/refusal'
 import { endSessions, endSessionsByDisabling, toMember } from '../sessions/service'
 import { mailActivationCodes, withNewCode, type Invitation } from './activation'
-import { deleteMemberRow, hasOtherActiveAdmin, searchMembers } from './queries'
+import { deleteMemberRow, hasOtherActiveAdmin, searchMembers, selectMembers } from './queries'
 import {
   addMembers,
   findMemberById,
@@ -70,10 +71,17 @@ async function invite(
   return member
 }
 
-export async function listMembers(context: Context, search: MemberSearch): Promise<Page<Member>> {
-  const after = readCursor(search.cursor, z.string())
-  const rows = await searchMembers(context.db.read, context.caller, search, after)
-  return toPage(rows, search.limit, (row) => row.numberKey, toMember)
+export async function listMembers(
+  { db, caller }: Context,
+  query: MemberSearch
+): Promise<Page<Member>> {
+  const search = termSearchOf(query)
+  if (search) {
+    const hits = await searchMembers(db.read, caller, query, search)
+    return toPage(hits, query.limit, placeOf, toMember)
+  }
+  const rows = await selectMembers(db.read, caller, query, readCursor(query.cursor, z.string()))
+  return toPage(rows, query.limit, (row) => row.numberKey, toMember)
 }
 
 export async function getMember({ db, caller }: Context, id: string): Promise<Member> {

@@ -39,7 +39,17 @@ create table members (
   unique ("societyId", "usernameKey")
 ) strict;
 create index members_by_status on members ("societyId", status, "numberKey");
-create index members_search on members ("societyId", "numberKey", "searchText", id);
+
+create table "memberTerms" (
+  "societyId" text not null,
+  term text not null,
+  "numberKey" text not null,
+  "previousTerm" text not null,
+  primary key ("societyId", term, "numberKey"),
+  foreign key ("societyId", "numberKey") references members ("societyId", "numberKey")
+    on update cascade on delete cascade
+) strict, without rowid;
+create index terms_by_member on "memberTerms" ("societyId", "numberKey", term);
 
 create table sessions (
   id text primary key,
@@ -118,6 +128,15 @@ export interface MemberRow {
   createdAt: number
 }
 
+/** One word by which a member or an account is found. */
+export interface TermRow {
+  societyId: string
+  term: string
+  numberKey: string
+  /** The same owner's term that sorts just before this one, or the empty text. */
+  previousTerm: string
+}
+
 export interface SessionRow {
   id: string
   societyId: string
@@ -150,6 +169,7 @@ declare module '../tables' {
     serverKey: { fingerprint: string }
     societies: SocietyRow
     members: MemberRow
+    memberTerms: TermRow
     sessions: SessionRow
     resetCodes: ResetCodeRow
     attempts: { id: string; subject: string; madeAt: number }

@@ -7,6 +7,7 @@ import type {
   Position,
   TransactionKind,
 } from '@coop/domain'
+import type { TermRow } from './001-people'
 
 export const script = `
 create table accounts (
@@ -33,7 +34,28 @@ create table accounts (
 ) strict;
 create index accounts_by_member on accounts ("societyId", "memberId", id);
 create index accounts_by_status on accounts ("societyId", status, "numberKey");
-create index accounts_search on accounts ("societyId", "numberKey", "searchText", "memberId");
+
+create table "accountTerms" (
+  "societyId" text not null,
+  term text not null,
+  "numberKey" text not null,
+  "previousTerm" text not null,
+  primary key ("societyId", term, "numberKey"),
+  foreign key ("societyId", "numberKey") references accounts ("societyId", "numberKey")
+    on update cascade on delete cascade
+) strict, without rowid;
+create index terms_by_account on "accountTerms" ("societyId", "numberKey", term);
+
+-- Moved in the same write as the accounts, so that reading it costs the same for any number of them.
+create table "schemeTotals" (
+  "societyId" text not null references societies (id),
+  "schemeName" text not null,
+  type text not null,
+  "activeAccounts" integer not null,
+  "closedAccounts" integer not null,
+  balance integer not null,
+  primary key ("societyId", "schemeName", type)
+) strict, without rowid;
 
 -- Stored in key order, so that a page of history is one stretch of the file.
 create table transactions (
@@ -114,6 +136,16 @@ export interface AccountRow {
   importId: string | null
 }
 
+export interface SchemeTotalRow {
+  societyId: string
+  schemeName: string
+  type: AccountType
+  activeAccounts: number
+  closedAccounts: number
+  /** It can outgrow a safe integer, so it is read as text. */
+  balance: MinorUnits
+}
+
 export interface TransactionRow {
   accountId: string
   /** Holds the date too: see `dateAt`. */
@@ -154,6 +186,8 @@ export interface CorrectionRow {
 declare module '../tables' {
   interface Tables {
     accounts: AccountRow
+    accountTerms: TermRow
+    schemeTotals: SchemeTotalRow
     transactions: TransactionRow
     corrections: CorrectionRow
     idempotencyKeys: { societyId: string; keyHash: string; requestHash: string; resultId: string }

@@ -1,0 +1,67 @@
+import type { Overview } from '@coop/contracts'
+import { toDecimal, type CalendarDate, type DateRange } from '@coop/domain'
+import { DAY_MS } from '../../platform/clock'
+import { todayFor, type Context } from '../../platform/context'
+import { csvStream, type CsvTable } from '../../platform/csv'
+import type { Db } from '../../platform/database/database'
+import type { Download } from '../../platform/download'
+import { fieldRefusal } from '../../platform/refusal'
+import { spooled } from '../../platform/spool'
+import { Turns } from '../../platform/turns'
+import { selectSchemeTotals } from '../accounts/service'
+import { mailStatus } from '../mail/service'
+import { countPendingMembers } from './queries'
+import { balancesTable, transactionsTable } from './tables'
+
+const MAIL_FAILURE_SHOWN_MS = 7 * DAY_MS
+
+// One report is read at a time, so that reports never take every connection for long reads.
+const turns = new Turns()
+
+async function mailState(context: Context): Promise<Overview['mail']> {
+  const { configured, failures } = await mailStatus(context)
+  const since = context.clock.now() - MAIL_FAILURE_SHOWN_MS
+  if (failures.some(({ failedAt }) => Date.parse(failedAt) > since)) return 'failing'
+  return configured ? 'working' : 'not_set_up'
+}
+
+export async function getOverview(context: Context): Promise<Overview> {
+  const { db, caller } = context
+  const schemes = await selectSchemeTotals(db.read, caller)
+  return {
+    total: toDecimal(schemes.reduce((sum, { balance }) => sum + BigInt(balance), 0n)),
+    schemes: schemes.map((row) => ({ ...row, balance: toDecimal(BigInt(row.balance)) })),
+    pendingMembers: await countPendingMembers(db.read, caller),
+    applicationsToDecide: 0,
+    sheetsToPost: 0,
+    mail: await mailState(context),
+  }
+}
+
+/** The whole file comes from one snapshot, whatever is posted while it downloads. */
+function csvReport(context: Context, title: string, table: (db: Db) => CsvTable): Download {
+  const { db, caller, settings } = context
+  const { code, moneyStyle } = caller.society
+  return {
+    name: `${code} ${title}`,
+    extension: 'csv',
+    content: () =>
+      spooled(settings.dataDir, (drain) =>
+        turns.take('report', () =>
+          db.scan((snapshot) => drain(csvStream(table(snapshot), moneyStyle)))
+        )
+      ),
+  }
+}
+
+export function balancesReport(context: Context, date: CalendarDate): Download {
+  if (date > todayFor(context)) {
+    throw fieldRefusal('date_out_of_range', 'date', "The date can't be after today")
+  }
+  return csvReport(context, `balances ${date}`, (db) => balancesTable(db, context.caller, date))
+}
+
+export function transactionsReport(context: Context, range: DateRange): Download {
+  const title = `transactions ${range.from ?? 'start'} to ${range.to ?? todayFor(context)}`
+  return csvReport(context, title, (db) => transactionsTable(db, context.caller, range))
+}
