@@ -13,6 +13,7 @@ import type { TableResult, TableTask } from './table.thread'
 
 export type { Column, Layout, RowOf } from './columns'
 export type { RowProblems } from './problems'
+export { indexAccounts, indexMembers, type IndexedAccount, type IndexedMember } from './queries'
 
 export interface Table<Row> {
   /** The rows whose every cell was read, in the file's order. */

@@ -1,5 +1,5 @@
 import { chunks } from '@coop/domain'
-import { sql, type Insertable, type RawBuilder } from 'kysely'
+import { sql, type Insertable, type RawBuilder, type SelectQueryBuilder } from 'kysely'
 import type { Db, Tx } from './database'
 import type { Tables } from './tables'
 
@@ -61,4 +61,17 @@ export async function inBatches<Item, Row>(
   const results: Row[][] = []
   for (const batch of chunks(items, BATCH_ROWS)) results.push(await query(batch))
   return results.flat()
+}
+
+/** All of a query's rows a batch at a time, in the order of a unique text column that it selects. */
+export async function* inPages<Table extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  key: keyof Row & string
+): AsyncGenerator<Row[]> {
+  const ordered = query.orderBy(sql.ref(key)).limit(BATCH_ROWS)
+  for (let after: unknown = ''; after !== undefined;) {
+    const rows: Row[] = await ordered.where(sql.ref(key), '>', after).execute()
+    yield rows
+    after = rows[BATCH_ROWS - 1]?.[key]
+  }
 }
