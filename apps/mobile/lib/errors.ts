@@ -15,3 +15,7 @@ export function messageOf(error: unknown): string {
 export function warn(error: unknown): void {
   console.warn(error)
 }
+
+export function isRefusal(error: unknown, code: ApiError['code']): error is ApiError {
+  return error instanceof ApiError && error.code === code
+}

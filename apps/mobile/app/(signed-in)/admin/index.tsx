@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react'
-import { Screen } from '@/components/layout'
-
-export default function AdminRoute(): ReactElement {
-  return <Screen title="Admin" />
-}
+export { AdminScreen as default } from '@/components/admin/AdminScreen'

@@ -1,0 +1,1 @@
+export { MembersLayout as default } from '@/components/members/MembersLayout'

@@ -1,0 +1,65 @@
+import { router } from 'expo-router'
+import Plus from 'lucide-react-native/icons/plus'
+import { Fragment, type ReactElement } from 'react'
+import type { Overview } from '@coop/contracts'
+import { countOf } from '@coop/domain'
+import { Screen } from '@/components/layout'
+import { Button, Hero, ListRow, QueryState, RowGroup, SectionLabel } from '@/components/ui'
+import { useBreakpoint } from '@/hooks/useBreakpoint'
+import { useIdentity } from '@/hooks/useIdentity'
+import { useOverview } from '@/hooks/useOffice'
+import { Columns } from './Columns'
+import { SchemeTotals } from './SchemeTotals'
+import { adminSections } from './sections'
+import { Waiting } from './Waiting'
+
+function Figures({ overview }: { overview: Overview }): ReactElement {
+  const { total, schemes } = overview
+  const active = schemes.reduce((sum, scheme) => sum + scheme.activeAccounts, 0)
+  return (
+    <>
+      <Hero
+        label="Total in all accounts"
+        amount={total}
+        caption={countOf(active, 'active account')}
+      />
+      <Waiting overview={overview} />
+      <SchemeTotals schemes={schemes} />
+    </>
+  )
+}
+
+export function AdminScreen(): ReactElement {
+  const { society } = useIdentity()
+  const { isWide } = useBreakpoint()
+  const overview = useOverview()
+  return (
+    <Screen
+      title="Admin"
+      subtitle={society.name}
+      back={isWide ? undefined : '/more'}
+      actions={
+        <Button
+          icon={Plus}
+          label={isWide ? 'Post transactions' : 'Post'}
+          accessibilityLabel="Post transactions"
+          onPress={() => router.push('/admin/post')}
+        />
+      }
+    >
+      <Columns
+        left={<QueryState query={overview}>{(data) => <Figures overview={data} />}</QueryState>}
+        right={Object.entries(adminSections).map(([title, links]) => (
+          <Fragment key={title}>
+            <SectionLabel title={title} />
+            <RowGroup>
+              {links.map((link) => (
+                <ListRow key={link.href} {...link} />
+              ))}
+            </RowGroup>
+          </Fragment>
+        ))}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,31 @@
+import { router } from 'expo-router'
+import { confirm, toast } from '@/components/ui'
+import type { Write } from '@/hooks/useWrite'
+import { isRefusal, messageOf } from '@/lib/errors'
+
+interface Removal {
+  name: string
+  remove: Write<void, void>
+  /** The list to go back to. */
+  list: string
+  /** What can be done with something that has history, unless it has been done already. */
+  instead?: { label: string; run: () => Promise<void> }
+}
+
+/** Asks, deletes, and where history forbids that, offers the gentler way. */
+export async function deleteOrOffer({ name, remove, list, instead }: Removal): Promise<void> {
+  const question = { title: `Delete ${name}?`, message: 'This can’t be undone.' }
+  if (!(await confirm({ ...question, confirmLabel: 'Delete', destructive: true }))) return
+  try {
+    await remove.save()
+    toast(`${name} deleted`)
+    router.dismissTo(list)
+  } catch (error) {
+    const title = `${name} can’t be deleted`
+    if (!isRefusal(error, 'has_history')) toast(messageOf(error), 'error')
+    else if (!instead) toast(`${title}, because the history must be kept`, 'error')
+    else if (await confirm({ title, message: error.message, confirmLabel: instead.label })) {
+      await instead.run()
+    }
+  }
+}

@@ -1,0 +1,50 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check'
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet'
+import FileText from 'lucide-react-native/icons/file-text'
+import FileUp from 'lucide-react-native/icons/file-up'
+import Landmark from 'lucide-react-native/icons/landmark'
+import Mail from 'lucide-react-native/icons/mail'
+import Newspaper from 'lucide-react-native/icons/newspaper'
+import PencilLine from 'lucide-react-native/icons/pencil-line'
+import Send from 'lucide-react-native/icons/send'
+import Settings from 'lucide-react-native/icons/settings'
+import Users from 'lucide-react-native/icons/users'
+import Wallet from 'lucide-react-native/icons/wallet'
+import type { Icon } from '@/components/ui'
+
+interface AdminLink {
+  href: string
+  icon: Icon
+  title: string
+  subtitle: string
+}
+
+const link = (path: string, icon: Icon, title: string, subtitle: string): AdminLink => ({
+  href: `/admin/${path}`,
+  icon,
+  title,
+  subtitle,
+})
+
+export const adminSections: Record<string, AdminLink[]> = {
+  'The books': [
+    link('members', Users, 'Members', 'Add, edit and let in'),
+    link('accounts', Wallet, 'Accounts', 'Open, close and correct'),
+    link('recovery', CalendarCheck, 'Recovery sheets', 'Upload a month and post it'),
+    link('imports', FileUp, 'Imports', 'Bring in your spreadsheets'),
+  ],
+  'For members': [
+    link('applications', Send, 'Applications', 'Approve, reject or ask for more'),
+    link('news', Newspaper, 'News', 'Announcements and events'),
+    link('documents', FileText, 'Documents', 'Reports, receipts and forms'),
+    link('board', Landmark, 'Board', 'Directors and their terms'),
+  ],
+  'For the auditor': [
+    link('reports', FileSpreadsheet, 'Reports', 'Balances and transactions as CSV'),
+    link('corrections', PencilLine, 'Corrections', 'Every edit and deletion'),
+  ],
+  Society: [
+    link('settings', Settings, 'Settings', 'Name, currency and registration'),
+    link('mail', Mail, 'Mail', 'Whether codes are being sent'),
+  ],
+}

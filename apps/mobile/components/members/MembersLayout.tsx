@@ -1,0 +1,46 @@
+import { useLocalSearchParams } from 'expo-router'
+import Plus from 'lucide-react-native/icons/plus'
+import { useState, type ReactElement } from 'react'
+import { memberStatuses } from '@coop/domain'
+import { Screen, TwoPane } from '@/components/layout'
+import { Button, Chips } from '@/components/ui'
+import { useOpen } from '@/hooks/usePane'
+import { memberBadges } from './memberLooks'
+import { MemberResults } from './MemberResults'
+
+const filters = [
+  { value: undefined, label: 'All' },
+  ...memberStatuses.map((value) => ({ value, label: memberBadges[value].label })),
+]
+
+function MemberList({ asked }: { asked: unknown }): ReactElement {
+  const [status, setStatus] = useState(memberStatuses.find((each) => each === asked))
+  const open = useOpen()
+  return (
+    <Screen
+      title="Members"
+      back="/admin"
+      scroll={false}
+      actions={
+        <Button
+          icon={Plus}
+          label="Add"
+          accessibilityLabel="Add member"
+          needsInternet
+          onPress={() => open('/admin/members/new')}
+        />
+      }
+    >
+      <MemberResults
+        status={status}
+        filters={<Chips label="Status" options={filters} value={status} onChange={setStatus} />}
+        hrefOf={({ id }) => `/admin/members/${id}`}
+      />
+    </Screen>
+  )
+}
+
+export function MembersLayout(): ReactElement {
+  const { status } = useLocalSearchParams()
+  return <TwoPane base="/admin/members" list={<MemberList asked={status} />} />
+}

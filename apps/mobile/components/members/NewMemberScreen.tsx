@@ -1,0 +1,30 @@
+import { router } from 'expo-router'
+import { useState, type ReactElement } from 'react'
+import type { InvitedMember } from '@coop/contracts'
+import { Screen } from '@/components/layout'
+import { Button } from '@/components/ui'
+import { useAddMember } from '@/hooks/useMembers'
+import { ActivationCode } from './ActivationCode'
+import { MemberForm } from './MemberForm'
+
+export function NewMemberScreen(): ReactElement {
+  const add = useAddMember()
+  const [added, setAdded] = useState<InvitedMember>()
+  return (
+    <Screen title={added ? 'Member added' : 'New member'} back="/admin/members" narrow>
+      {added ? (
+        <>
+          <ActivationCode member={added} />
+          <Button label="Done" onPress={() => router.replace(`/admin/members/${added.id}`)} />
+          <Button
+            variant="secondary"
+            label="Add another member"
+            onPress={() => setAdded(undefined)}
+          />
+        </>
+      ) : (
+        <MemberForm onSubmit={(values) => add.save(values).then(setAdded)} />
+      )}
+    </Screen>
+  )
+}

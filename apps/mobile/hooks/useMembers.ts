@@ -1,0 +1,42 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import type { InvitedMember, Member, MemberChanges, NewMember } from '@coop/contracts'
+import type { MemberStatus } from '@coop/domain'
+import { keptOffline } from '@/lib/queryClient'
+import { api } from './api'
+import { usePagedQuery, type Paged } from './usePagedQuery'
+import { useWrite, type Write } from './useWrite'
+
+export function useMembers(q: string, status?: MemberStatus): Paged<Member> {
+  return usePagedQuery({
+    queryKey: ['members', 'list', q, status],
+    persist: q === '',
+    keepPrevious: true,
+    fetchPage: ({ cursor, signal }) => api.members.list({ query: { q, status, cursor }, signal }),
+  })
+}
+
+export function useMember(id: string): UseQueryResult<Member> {
+  return useQuery({
+    queryKey: ['members', id],
+    queryFn: ({ signal }) => api.members.get({ params: { id }, signal }),
+    ...keptOffline,
+  })
+}
+
+export function useAddMember(): Write<NewMember, InvitedMember> {
+  return useWrite((body: NewMember) => api.members.create({ body }))
+}
+
+export function useChangeMember(id: string): Write<MemberChanges, Member> {
+  return useWrite((body: MemberChanges) => api.members.update({ params: { id }, body }))
+}
+
+export function useDeleteMember(id: string): Write<void, void> {
+  return useWrite(() => api.members.remove({ params: { id } }))
+}
+
+export function useNewActivationCode(
+  id: string
+): Write<'resetSignIn' | 'reissueCode', InvitedMember> {
+  return useWrite((how: 'resetSignIn' | 'reissueCode') => api.members[how]({ params: { id } }))
+}

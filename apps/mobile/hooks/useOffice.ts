@@ -1,0 +1,58 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
+import type {
+  Correction,
+  Identity,
+  MailStatus,
+  Overview,
+  Society,
+  SocietyChanges,
+} from '@coop/contracts'
+import { keptOffline } from '@/lib/queryClient'
+import { api } from './api'
+import { usePagedQuery, type Paged } from './usePagedQuery'
+import { useWrite, type Write } from './useWrite'
+
+export function useOverview(): UseQueryResult<Overview> {
+  return useQuery({
+    queryKey: ['overview'],
+    queryFn: ({ signal }) => api.reports.overview({ signal }),
+    ...keptOffline,
+  })
+}
+
+export function useMailStatus(): UseQueryResult<MailStatus> {
+  return useQuery({
+    queryKey: ['mail'],
+    queryFn: ({ signal }) => api.societies.mailStatus({ signal }),
+    ...keptOffline,
+    staleTime: 0,
+  })
+}
+
+export function useChangeSociety(): Write<SocietyChanges, Society> {
+  const client = useQueryClient()
+  return useWrite(
+    async (body: SocietyChanges) => {
+      const society = await api.societies.update({ body })
+      client.setQueryData<Identity>(['me'], (identity) => identity && { ...identity, society })
+      return society
+    },
+    { done: 'Settings saved' }
+  )
+}
+
+export function useSocietyCorrections(): Paged<Correction> {
+  return usePagedQuery({
+    queryKey: ['society-corrections'],
+    persist: true,
+    fetchPage: ({ cursor, signal }) => api.ledger.societyCorrections({ query: { cursor }, signal }),
+  })
+}
+
+export function useCorrection(id: string): UseQueryResult<Correction> {
+  return useQuery({
+    queryKey: ['society-corrections', id],
+    queryFn: ({ signal }) => api.ledger.correction({ params: { id }, signal }),
+    ...keptOffline,
+  })
+}
