@@ -1,7 +1,10 @@
 packages:
   - apps/*
   - packages/*
+  - bench
+  - e2e
 nodeLinker: hoisted
+managePackageManagerVersions: false
 optimisticRepeatInstall: true
 ignoredBuiltDependencies:
   - esbuild

@@ -1,12 +1,86 @@
 #!/usr/bin/env node
 import { program } from 'commander'
-import { serve } from './commands/serve'
-import { readSettings } from './platform/settings'
+import { version } from '../package.json'
+import type { SocietyOptions } from './commands/society-create'
 
-program.name('coop-portal')
+// Each command is loaded only when it runs, so that none waits for another's libraries.
+
+program
+  .name('coop-portal')
+  .description('Savings accounts for the members of a cooperative society.')
+  .version(version)
+  .showHelpAfterError('Add --help to see what a command takes.')
+  .addHelpText(
+    'after',
+    `
+Settings are environment variables: HOST, PORT, COOP_DATA_DIR, COOP_KEY_FILE, DATABASE_URL,
+SMTP_URL, MAIL_FROM, TLS_CERT_FILE, TLS_KEY_FILE, TRUST_PROXY, LOG_LEVEL. See docs/operator.md.`
+  )
+
 program
   .command('serve')
   .description('serve the API and the web app')
-  .action(() => serve(readSettings(process.env)))
+  .action(async () => (await import('./commands/serve')).serve())
 
-await program.parseAsync()
+program
+  .command('demo')
+  .description('serve a sample society, from a folder of its own')
+  .action(async () => (await import('./commands/demo')).demo())
+
+program
+  .command('society')
+  .description('manage societies')
+  .command('create')
+  .description('create a society and its first administrator')
+  .requiredOption('--code <code>', 'what members type to sign in: 6 to 10 letters or digits')
+  .requiredOption('--name <name>', "the society's name")
+  .requiredOption('--currency <code>', 'such as INR')
+  .requiredOption('--locale <locale>', 'how amounts and dates are written, such as en-IN')
+  .requiredOption('--time-zone <zone>', 'such as Asia/Kolkata')
+  .requiredOption('--admin-name <name>', "the administrator's full name")
+  .requiredOption('--admin-username <name>', 'what the administrator signs in with')
+  .option('--admin-email <address>', 'where to send a code for a forgotten password')
+  .option('--year-starts <month>', 'the first month of the financial year, 1 to 12', '1')
+  .option('--password-stdin', 'read the password from standard input instead of asking')
+  .action(async (options: SocietyOptions) =>
+    (await import('./commands/society-create')).societyCreate(options)
+  )
+
+program
+  .command('admin')
+  .description('manage administrators')
+  .command('reset')
+  .description("end an administrator's sign-in and print a new activation code")
+  .requiredOption('--code <code>', "the society's code")
+  .requiredOption('--username <name>', "the administrator's username")
+  .action(async (options: { code: string; username: string }) =>
+    (await import('./commands/admin-reset')).adminReset(options)
+  )
+
+program
+  .command('backup <file>')
+  .description('write the database, the stored files and the key to one encrypted file')
+  .option('--passphrase-stdin', 'read the passphrase from standard input instead of asking')
+  .action(async (file: string, options: { passphraseStdin?: boolean }) =>
+    (await import('./commands/backup')).backup(file, options)
+  )
+
+program
+  .command('restore <file>')
+  .description('bring a backup back into an empty data folder or database')
+  .option('--passphrase-stdin', 'read the passphrase from standard input instead of asking')
+  .action(async (file: string, options: { passphraseStdin?: boolean }) =>
+    (await import('./commands/restore')).restore(file, options)
+  )
+
+program
+  .command('verify')
+  .description('recompute every balance, and exit with 0 if all agree')
+  .action(async () => (await import('./commands/verify')).verify())
+
+try {
+  await program.parseAsync()
+} catch (error) {
+  console.error((await import('./commands/support/explain')).explain(error))
+  process.exitCode = 1
+}

@@ -1,16 +1,28 @@
-import { buildApp } from '../http/app'
+import { sep } from 'node:path'
 import { setupToken } from '../features/setup/service'
-import { closePlatform, openPlatform } from '../platform/open-platform'
-import type { Settings } from '../platform/settings'
+import { buildApp } from '../http/app'
+import { requireEncryptedTransit } from '../http/transport'
+import { readSettings, type Settings } from '../platform/settings'
+import { listenUntilStopped } from './support/listening'
+import { withPlatform } from './support/with-platform'
 
-export async function serve(settings: Settings): Promise<void> {
-  const platform = await openPlatform(settings)
-  const app = await buildApp(platform)
-  app.addHook('onClose', () => closePlatform(platform))
-  const url = await app.listen({ host: settings.host, port: settings.port })
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close())
+function describeStorage({ dataDir, keyFile, databaseUrl, smtpUrl }: Settings): void {
+  console.log(databaseUrl ? `Data: PostgreSQL, with files in ${dataDir}` : `Data: ${dataDir}`)
+  console.log(`Key:  ${keyFile} (the data cannot be read without it)`)
+  if (!smtpUrl) console.log("Mail: not set up, so letters go to the data folder's outbox")
+  if (keyFile.startsWith(dataDir + sep)) {
+    console.warn('The key is inside the data folder, so a copy of that folder is not protected.')
+  }
+}
 
-  console.log(`Coop Portal is running at ${url}`)
-  const token = await setupToken(platform)
-  if (token) console.log(`Set up your society at ${url}/setup?token=${token}`)
+export async function serve(): Promise<void> {
+  const settings = readSettings(process.env)
+  requireEncryptedTransit(settings)
+  await withPlatform(settings, 'write', async (platform) => {
+    const token = await setupToken(platform)
+    await listenUntilStopped(await buildApp(platform), settings, (url) => {
+      describeStorage(settings)
+      if (token) console.log(`\nSet up your society at ${url}/setup?token=${token}\n`)
+    })
+  })
 }

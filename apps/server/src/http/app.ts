@@ -4,15 +4,18 @@ import { fastify, type FastifyError, type FastifyInstance } from 'fastify'
 import * as routesByFeature from '../features/routes'
 import type { Platform } from '../platform/context'
 import { webAppDir } from '../platform/paths'
+import { compressReplies } from './compression'
 import { sendError } from './errors'
 import { sweepFilesRegularly } from './file-sweeping'
 import { speakJson } from './json'
 import { describeApi } from './openapi'
 import { registerRoute } from './register-route'
+import { insistOnHttps, transportOptions } from './transport'
 import { serveWebApp } from './web-app'
 
 export async function buildApp(platform: Platform): Promise<FastifyInstance> {
   const app = fastify({
+    ...transportOptions(platform.settings),
     bodyLimit: limits.jsonBodyBytes,
     frameworkErrors: (error, request, reply) => sendError(platform, error, request, reply),
   })
@@ -20,7 +23,9 @@ export async function buildApp(platform: Platform): Promise<FastifyInstance> {
   app.setErrorHandler<FastifyError>((error, request, reply) =>
     sendError(platform, error, request, reply)
   )
+  insistOnHttps(app, platform.settings)
   speakJson(app)
+  await compressReplies(app)
   await app.register(multipart)
   sweepFilesRegularly(app, platform)
   await describeApi(app)

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs'
 import { join } from 'node:path'
+import helmet from '@fastify/helmet'
 import fastifyStatic from '@fastify/static'
 import type { FastifyInstance } from 'fastify'
 import { Refusal } from '../platform/refusal'
@@ -8,8 +9,25 @@ import { Refusal } from '../platform/refusal'
 const HASHED_FILE = /[.-][\da-f]{32}[.@]/
 const API_OR_FILE = /^\/api(\/|$)|\.\w+$/
 
+const contentSecurityPolicy = {
+  useDefaults: false,
+  directives: {
+    defaultSrc: ["'self'"],
+    // react-native-web writes its styles into the page.
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    imgSrc: ["'self'", 'data:', 'blob:'],
+    connectSrc: ["'self'", 'blob:'],
+    objectSrc: ["'none'"],
+    baseUri: ["'none'"],
+    formAction: ["'self'"],
+    frameAncestors: ["'none'"],
+  },
+}
+
 /** Serves the web build. Any address that is not the API's or a file's is a screen of the app. */
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
+  // Only here, so that the API pays nothing for headers that concern pages. HSTS is in transport.ts.
+  await app.register(helmet, { contentSecurityPolicy, strictTransportSecurity: false })
   await app.register(fastifyStatic, {
     root,
     preCompressed: true,

@@ -11,13 +11,31 @@ export interface Settings {
   databaseUrl?: string
   smtpUrl?: string
   mailFrom?: string
-  tlsCertFile?: string
-  tlsKeyFile?: string
-  trustProxy?: string
+  tls?: { certFile: string; keyFile: string }
+  /** The addresses of the proxies in front, or true for one on this machine or network. */
+  trustProxy: boolean | string[]
   logLevel: string
 }
 
 const PORT_MESSAGE = 'must be a number from 0 to 65535'
+
+function proxiesIn(text: string): Settings['trustProxy'] {
+  if (/^(true|1)$/i.test(text)) return true
+  if (/^(false|0)$/i.test(text)) return false
+  return text.split(',').map((address) => address.trim())
+}
+
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')])
+
+const trustProxySchema = z
+  .string()
+  .transform(proxiesIn)
+  .refine(
+    (proxies) =>
+      typeof proxies === 'boolean' ||
+      proxies.every((address) => proxyAddress.safeParse(address).success && !/\/0$/.test(address)),
+    "must be true, or the proxy's addresses, such as 127.0.0.1 or 10.0.0.0/24"
+  )
 
 const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -37,9 +55,17 @@ const environmentSchema = z.object({
   MAIL_FROM: z.email('must be an e-mail address').optional(),
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
-  TRUST_PROXY: z.string().optional(),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+  TRUST_PROXY: trustProxySchema.default(false),
+  LOG_LEVEL: z
+    .enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info')
+    .default('info'),
 })
+
+function tlsFiles(certFile?: string, keyFile?: string): Settings['tls'] {
+  if (certFile && keyFile) return { certFile, keyFile }
+  if (certFile || keyFile) throw new OperatorError('Set TLS_CERT_FILE and TLS_KEY_FILE together.')
+  return undefined
+}
 
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value))
@@ -58,8 +84,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     databaseUrl: values.DATABASE_URL,
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM,
-    tlsCertFile: values.TLS_CERT_FILE,
-    tlsKeyFile: values.TLS_KEY_FILE,
+    tls: tlsFiles(values.TLS_CERT_FILE, values.TLS_KEY_FILE),
     trustProxy: values.TRUST_PROXY,
     logLevel: values.LOG_LEVEL,
   }

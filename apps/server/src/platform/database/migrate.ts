@@ -4,7 +4,7 @@ import type { Db, Engine, Tx } from './database'
 import * as migrationsByName from './migrations'
 
 /** In name order, which is the order that they run in. */
-const migrations = Object.entries(migrationsByName).sort(([a], [b]) => (a < b ? -1 : 1))
+export const migrations = Object.entries(migrationsByName).sort(([a], [b]) => (a < b ? -1 : 1))
 
 /** Migrations are written once, for SQLite. Text sorts by its bytes on both engines. */
 function forEngine(statement: string, engine: Engine): string {
@@ -33,9 +33,11 @@ export async function pendingMigrations(db: Db): Promise<[name: string, script: 
   return migrations.filter(([name]) => !applied.has(name))
 }
 
-export async function migrate(tx: Tx): Promise<void> {
+/** `only` stops at an earlier schema, which is what an older backup's rows fit. */
+export async function migrate(tx: Tx, only?: string[]): Promise<void> {
   await run(tx, 'create table if not exists migrations (name text primary key) strict')
   for (const [name, script] of await pendingMigrations(tx)) {
+    if (only && !only.includes(name)) continue
     await run(tx, script)
     await tx.insertInto('migrations').values({ name }).execute()
   }

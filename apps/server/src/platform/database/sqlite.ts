@@ -12,7 +12,7 @@ import type { Tables } from './tables'
 const SCAN_THREADS = 2
 
 /** The system drops this lock when its process dies, so a crash leaves nothing to clean up. */
-function lockOutOtherWriters(dataDir: string): Libsql.Database {
+export function lockOutOtherWriters(dataDir: string): Libsql.Database {
   const lock = new Libsql(join(dataDir, 'writer.lock'))
   try {
     lock.exec('pragma journal_mode = off; begin exclusive')

@@ -19,7 +19,7 @@ export function filesDir(dataDir: string): string {
 const pathOf = ({ settings }: Place, key: string): string => join(filesDir(settings.dataDir), key)
 
 /** A new name survives a power cut only once its folder is synced, which Windows does by itself. */
-async function syncFolder(path: string): Promise<void> {
+export async function syncFolder(path: string): Promise<void> {
   if (process.platform === 'win32') return
   const folder = await open(path)
   await folder.sync().finally(() => folder.close())

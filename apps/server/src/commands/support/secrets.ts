@@ -1,0 +1,34 @@
+import { text } from 'node:stream/consumers'
+import password from '@inquirer/password'
+import type { z } from 'zod'
+import { OperatorError } from '../../platform/refusal'
+
+interface SecretRequest {
+  name: 'password' | 'passphrase'
+  fromStdin: boolean | undefined
+  /** Given for a secret that is being chosen, which is then asked for twice. */
+  rules?: z.ZodType<string>
+}
+
+async function ask({ name, rules }: SecretRequest): Promise<string> {
+  if (!process.stdin.isTTY) {
+    throw new OperatorError(`There is no terminal to ask on. Pipe it in, with --${name}-stdin.`)
+  }
+  const secret = await password({
+    message: rules ? `Choose a ${name}:` : `Enter the ${name}:`,
+    validate: (typed) => rules?.safeParse(typed).error?.issues[0]?.message ?? true,
+  })
+  if (rules && secret !== (await password({ message: 'Type it again:' }))) {
+    throw new OperatorError(`The two ${name}s differ. Nothing was changed.`)
+  }
+  return secret
+}
+
+/** Never an argument, since other users of the machine can read those. */
+export async function readSecret(request: SecretRequest): Promise<string> {
+  if (!request.fromStdin) return ask(request)
+  const secret = (await text(process.stdin)).replace(/\r?\n$/, '')
+  const fault = request.rules?.safeParse(secret).error?.issues[0]
+  if (fault) throw new OperatorError(fault.message)
+  return secret
+}

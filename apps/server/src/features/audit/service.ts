@@ -1,0 +1,31 @@
+import { countOf, dateAt } from '@coop/domain'
+import type { Db } from '../../platform/database/database'
+import { OperatorError } from '../../platform/refusal'
+import { auditAccounts, type AccountAudit } from './queries'
+
+const FAULTS_SHOWN = 50
+
+function faultOf(account: AccountAudit): string | null {
+  const { firstWrongRow: wrong, firstOverdrawnRow: overdrawn } = account
+  if (wrong !== null) return `its running totals are wrong from ${dateAt(wrong)}`
+  if (!account.totalsAgree) return 'its totals are not the sums of its transactions'
+  if (!account.countersAgree) return 'its posting counters are behind its transactions'
+  if (overdrawn !== null) return `it is a deposit that is below zero on ${dateAt(overdrawn)}`
+  return null
+}
+
+/** Says what was checked, or throws with the accounts that are wrong. */
+export async function auditLedger(db: Db): Promise<string> {
+  const accounts = await auditAccounts(db)
+  const faults = accounts.flatMap((account) => {
+    const fault = faultOf(account)
+    return fault ? [`  ${account.societyCode} ${account.accountNo}: ${fault}`] : []
+  })
+  const checked = countOf(accounts.length, 'account')
+  if (faults.length > 0) {
+    const heading = `The books do not agree in ${faults.length} of ${checked}:`
+    throw new OperatorError([heading, ...faults.slice(0, FAULTS_SHOWN)].join('\n'))
+  }
+  const rows = accounts.reduce((sum, account) => sum + account.rows, 0)
+  return `Every balance agrees: ${checked}, ${countOf(rows, 'transaction')}.`
+}

@@ -1,0 +1,84 @@
+import type { Insertable } from 'kysely'
+import type { Db, Tx } from '../database/database'
+import { codeOf } from '../database/failures'
+import { migrate, migrations } from '../database/migrate'
+import { insertRows } from '../database/row-sets'
+import type { Tables } from '../database/tables'
+import { Keys } from '../keys'
+import { OperatorError } from '../refusal'
+import type { Settings } from '../settings'
+import { readArchive, type Archive, type Entry } from './archive'
+import { FILE_ENTRY, MANIFEST, manifestSchema, TABLE_ENTRY, type Manifest } from './contents'
+import { RestoreTarget } from './restore-target'
+
+function readManifest(entry: Entry | void): Manifest {
+  if (entry?.name !== MANIFEST) throw new OperatorError('This is not a Coop Portal backup.')
+  const { data } = manifestSchema.safeParse(JSON.parse(entry.bytes.toString()))
+  const known = new Set(migrations.map(([name]) => name))
+  if (!data?.migrations.every((name) => known.has(name))) {
+    throw new OperatorError(
+      'This backup was made by a newer version of Coop Portal. Upgrade first.'
+    )
+  }
+  return data
+}
+
+function holdsData({ databaseUrl, dataDir }: Settings): OperatorError {
+  return new OperatorError(
+    databaseUrl
+      ? 'That database already holds data, which is never overwritten. Use an empty one.'
+      : `${dataDir} already holds data, which is never overwritten. ` +
+          'Point COOP_DATA_DIR at an empty folder.'
+  )
+}
+
+/** The schema as the backup knew it, and empty. A server may have started here, but no more. */
+async function prepareSchema(tx: Tx, settings: Settings, manifest: Manifest): Promise<void> {
+  await migrate(tx, manifest.migrations)
+  const societies = await tx.selectFrom('societies').select('id').limit(1).execute()
+  const applied = await tx.selectFrom('migrations').select('name').execute()
+  if (societies.length > 0 || applied.length > manifest.migrations.length) throw holdsData(settings)
+  const bound = await tx.deleteFrom('serverKey').returning('fingerprint').executeTakeFirst()
+  if (bound && bound.fingerprint !== keysOf(manifest).fingerprint) throw holdsData(settings)
+}
+
+const keysOf = ({ key }: Manifest): Keys => new Keys(Buffer.from(key, 'hex'))
+
+async function load(tx: Tx, target: RestoreTarget, { name, bytes }: Entry): Promise<void> {
+  const fileKey = FILE_ENTRY.exec(name)?.[1]
+  const table = TABLE_ENTRY.exec(name)?.[1] as keyof Tables | undefined
+  if (fileKey) return target.stageFile(fileKey, bytes)
+  if (!table) throw new OperatorError(`This backup holds something unknown: ${name}`)
+  await insertRows(tx, table, JSON.parse(bytes.toString()) as Insertable<Tables[keyof Tables]>[])
+}
+
+/** One transaction, which commits only if the whole file was read and `check` has passed. */
+export async function restoreBackup<Verdict>(
+  settings: Settings,
+  archive: Archive,
+  check: (db: Db) => Promise<Verdict>
+): Promise<{ madeAt: string; verdict: Verdict }> {
+  const entries = readArchive(archive)
+  const manifest = readManifest((await entries.next()).value)
+  const target = new RestoreTarget(settings, keysOf(manifest))
+  let committing = false
+  try {
+    return await target.db
+      .write('migrations', async (tx) => {
+        await prepareSchema(tx, settings, manifest)
+        target.refuseAnotherKey()
+        await target.startStaging()
+        for await (const entry of entries) await load(tx, target, entry)
+        await migrate(tx)
+        const verdict = await check(tx)
+        await target.placeFilesAndKey()
+        committing = true
+        return { madeAt: manifest.madeAt, verdict }
+      })
+      .finally(() => target.db.close())
+  } catch (error) {
+    // A commit whose answer was lost may have gone through, and then it needs its files.
+    if (!committing) await target.takeBack()
+    throw codeOf(error) === 'SQLITE_NOTADB' ? holdsData(settings) : error
+  }
+}

@@ -1,0 +1,93 @@
+import { readFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { toInstant } from '../clock'
+import type { Platform } from '../context'
+import type { Db } from '../database/database'
+import { codeOf } from '../database/failures'
+import { migrations } from '../database/migrate'
+import { filesDir } from '../files/folder'
+import { OperatorError } from '../refusal'
+import { writeArchive, type AddEntry } from './archive'
+import { FORMAT, MANIFEST, type Manifest } from './contents'
+import { ourTables, rowBatches } from './tables'
+
+export interface BackupSummary {
+  rows: number
+  files: number
+  /** Files that the database lists but the folder lacks. */
+  lost: string[]
+}
+
+const ATTEMPTS = 3
+
+/** The server deleted a file that the snapshot still lists. */
+class FileDeletedMeanwhile extends OperatorError {}
+
+async function heldFiles(db: Db): Promise<string[]> {
+  const query = db.selectFrom('storedFiles').select('key').where('discardAfter', 'is', null)
+  return (await query.execute()).map((row) => row.key)
+}
+
+async function addFiles(
+  { db, settings }: Platform,
+  snapshot: Db,
+  add: AddEntry
+): Promise<Omit<BackupSummary, 'rows'>> {
+  const keys = await heldFiles(snapshot)
+  const missing: string[] = []
+  const pathOf = (key: string): string => join(filesDir(settings.dataDir), key)
+  for (const key of keys) {
+    const bytes = await readFile(pathOf(key)).catch((error: unknown) => {
+      if (codeOf(error) !== 'ENOENT') throw error
+    })
+    if (bytes) await add({ name: `files/${key}`, bytes })
+    else missing.push(key)
+  }
+  const stillHeld = new Set(await heldFiles(db.read))
+  if (missing.some((key) => !stillHeld.has(key))) {
+    throw new FileDeletedMeanwhile('Files keep being deleted during the backup. Try again later.')
+  }
+  return { files: keys.length - missing.length, lost: missing.map(pathOf) }
+}
+
+async function addTables(snapshot: Db, add: AddEntry): Promise<number> {
+  let count = 0
+  for (const table of ourTables()) {
+    for await (const rows of rowBatches(snapshot, table)) {
+      const bytes = Buffer.from(JSON.stringify(rows))
+      await add({ name: `tables/${table.name}/${count}.json`, bytes })
+      count += rows.length
+    }
+  }
+  return count
+}
+
+async function addEverything(platform: Platform, add: AddEntry): Promise<BackupSummary> {
+  const manifest: Manifest = {
+    format: FORMAT,
+    madeAt: toInstant(platform.clock.now()),
+    key: platform.keys.secret.toString('hex'),
+    migrations: migrations.map(([name]) => name),
+  }
+  await add({ name: MANIFEST, bytes: Buffer.from(JSON.stringify(manifest)) })
+  return platform.db.scan(async (snapshot) => ({
+    // Files go first, since the snapshot does not keep them from being deleted.
+    ...(await addFiles(platform, snapshot, add)),
+    rows: await addTables(snapshot, add),
+  }))
+}
+
+/** Everything as it stood at one moment, whatever a running server does meanwhile. */
+export async function writeBackup(
+  platform: Platform,
+  path: string,
+  passphrase: string
+): Promise<BackupSummary> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await writeArchive({ path, passphrase }, (add) => addEverything(platform, add))
+    } catch (error) {
+      if (!(error instanceof FileDeletedMeanwhile) || attempt === ATTEMPTS) throw error
+    }
+  }
+}
