@@ -47,6 +47,7 @@ export const recentHistorySchema = pageOf(transactionSchema).extend({
   account: heldAccountSchema,
   /** For all time. */
   summary: summarySchema,
+  hasCorrections: z.boolean(),
 })
 export type RecentHistory = z.infer<typeof recentHistorySchema>
 

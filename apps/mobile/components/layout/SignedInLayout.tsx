@@ -6,6 +6,7 @@ import type { Identity } from '@coop/contracts'
 import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { IdentityContext, useIdentityRefresh } from '@/hooks/useIdentity'
 import { PaneWidthContext } from '@/hooks/usePane'
+import { useHistoryPrefetch } from '@/hooks/useRecentHistory'
 import { useSession } from '@/store/session'
 import { Covered } from './Covered'
 import { RAIL_WIDTH, TabBar } from './TabBar'
@@ -22,6 +23,7 @@ function Sections({ identity }: { identity: Identity }): ReactElement {
   const { isWide, width } = useBreakpoint()
   const { left, right } = useSafeAreaInsets()
   useIdentityRefresh(identity)
+  useHistoryPrefetch()
   return (
     <IdentityContext value={identity}>
       <PaneWidthContext value={width - left - right - (isWide ? RAIL_WIDTH : 0)}>

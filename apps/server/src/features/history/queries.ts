@@ -100,3 +100,13 @@ export async function selectBalancesBefore(
     select ${balance} as balance from ${rowSet(db, places)} as place order by place.at`.execute(db)
   return rows.map((row) => row.balance ?? 0)
 }
+
+export const selectAnyCorrection: (db: Db, scope: AccountScope) => Promise<{ id: string }[]> =
+  prepared((db, { societyId, accountId }: AccountScope) =>
+    db
+      .selectFrom('corrections')
+      .select('id')
+      .where('societyId', '=', societyId)
+      .where('accountId', '=', accountId)
+      .limit(1)
+  )

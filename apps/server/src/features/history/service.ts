@@ -86,6 +86,7 @@ export function getRecentHistory(context: Context, id: string): Promise<RecentHi
       ...pageOfRows(rows, RECENT_ROWS),
       account: toHeldAccount(account),
       summary: await summarise(db, account, {}, todayFor(context)),
+      hasCorrections: (await queries.selectAnyCorrection(db, scopeOf(account))).length > 0,
     }
   })
 }

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react'
+import type { Account } from '@coop/contracts'
+import { ListRow } from '@/components/ui/ListRow'
+import { Money } from '@/components/ui/Money'
+import { accountCaption, accountLooks, isActive } from './accountLooks'
+
+export const accountHref = ({ id }: Account): string => `/accounts/${id}`
+
+export function AccountRow({ account }: { account: Account }): ReactElement {
+  const active = isActive(account)
+  return (
+    <ListRow
+      href={accountHref(account)}
+      icon={accountLooks[account.type].icon}
+      tone={active ? 'link' : 'muted'}
+      title={account.schemeName}
+      subtitle={accountCaption(account)}
+      badge={active ? undefined : { label: 'Closed', tone: 'muted' }}
+      value={<Money strong amount={account.balance} />}
+    />
+  )
+}

@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react'
+import { View, type GestureResponderEvent } from 'react-native'
+import type { Summary } from '@coop/contracts'
+import { Money, Text } from '@/components/ui'
+import { useFormat } from '@/hooks/useFormat'
+import type { Plot } from './StepLine'
+
+const DOT = 10
+
+/** Lies over the plot, and names the day and balance under a finger or the mouse. */
+export function ChartPointer(props: Plot & Pick<Summary, 'points'>): ReactElement {
+  const { width, heights, points } = props
+  const format = useFormat()
+  const [index, setIndex] = useState(-1)
+  const step = width / points.length
+  const pointAt = (x: number): void =>
+    setIndex(Math.max(0, Math.min(points.length - 1, Math.floor(x / step))))
+  const follow = (event: GestureResponderEvent): void => pointAt(event.nativeEvent.locationX)
+  const point = points[index]
+  const x = (index + 0.5) * step
+  return (
+    <View
+      testID="chart-pointer"
+      className="absolute inset-0"
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={follow}
+      onResponderMove={follow}
+      onResponderTerminate={() => setIndex(-1)}
+      onPointerMove={(event) => pointAt(event.nativeEvent.offsetX)}
+      // A touch keeps its reading, which the finger was covering.
+      onPointerLeave={(event) => event.nativeEvent.pointerType === 'mouse' && setIndex(-1)}
+    >
+      {point && (
+        <View className="absolute inset-0" style={{ pointerEvents: 'none' }}>
+          <View className="absolute inset-y-0 w-px bg-outline" style={{ left: x }} />
+          <View
+            className="absolute rounded-full border-2 border-card bg-ink"
+            style={{
+              left: x - DOT / 2,
+              bottom: (heights[index] ?? 0) - DOT / 2,
+              width: DOT,
+              height: DOT,
+            }}
+          />
+          <View
+            className="absolute top-0 rounded-control border border-line bg-page px-2.5 py-1"
+            style={x > width / 2 ? { right: width - x + DOT } : { left: x + DOT }}
+          >
+            <Text variant="caption" tone="muted">
+              {format.date(point.date)}
+            </Text>
+            <Money strong amount={point.balance} />
+          </View>
+        </View>
+      )}
+    </View>
+  )
+}

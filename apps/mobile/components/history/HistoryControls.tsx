@@ -1,0 +1,101 @@
+import Search from 'lucide-react-native/icons/search'
+import X from 'lucide-react-native/icons/x'
+import { useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+import type { DateRange } from '@coop/domain'
+import { Card, Chips, IconButton, SearchField } from '@/components/ui'
+import { usePaneWidth } from '@/hooks/usePane'
+import type { PeriodSummary } from '@/hooks/usePeriodSummary'
+import { PeriodPicker } from './PeriodPicker'
+import { CARD_INSET, GUTTER, SummaryChart, SummaryFigures } from './SummaryParts'
+import type { Filters } from './useFilters'
+
+const kinds = [
+  { value: undefined, label: 'All' },
+  { value: 'credit', label: 'Credits' },
+  { value: 'debit', label: 'Debits' },
+] as const
+
+interface ControlsProps {
+  filters: Filters
+  lifetime: Required<DateRange>
+  summary: PeriodSummary
+}
+
+function partsOf({ filters, lifetime }: ControlsProps): Record<'period' | 'chips', ReactElement> {
+  const { choose } = filters
+  return {
+    period: (
+      <PeriodPicker
+        period={filters.period}
+        lifetime={lifetime}
+        onChange={(period) => choose({ period })}
+      />
+    ),
+    chips: (
+      <Chips label="Show" options={kinds} value={filters.kind} onChange={(kind) => choose({ kind })} />
+    ),
+  }
+}
+
+export function WideControls(props: ControlsProps): ReactElement {
+  const { filters, summary } = props
+  const { period, chips } = partsOf(props)
+  return (
+    <>
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="max-w-full grow flex-row">{period}</View>
+        {chips}
+        <SearchField
+          label="Search history"
+          value={filters.q}
+          onChange={(q) => filters.choose({ q })}
+          className="grow basis-[10.5rem]"
+        />
+      </View>
+      <Card>
+        <SummaryFigures {...summary} inOneLine />
+      </Card>
+    </>
+  )
+}
+
+/** A search takes the summary's place, so that its results show above the keyboard. */
+export function NarrowControls(props: ControlsProps): ReactElement {
+  const { filters, summary } = props
+  const { period, chips } = partsOf(props)
+  const [opened, setOpened] = useState(false)
+  const searching = opened || filters.q !== ''
+  const chartWidth = usePaneWidth() - 2 * (GUTTER + CARD_INSET)
+  const toggleSearch = (): void => {
+    setOpened(!searching)
+    filters.choose({ q: '' })
+  }
+  return (
+    <>
+      <View className="-my-2 flex-row items-center justify-between">
+        {period}
+        <IconButton
+          icon={searching ? X : Search}
+          label={searching ? 'Close search' : 'Search'}
+          onPress={toggleSearch}
+          className="-mr-2"
+        />
+      </View>
+      {searching ? (
+        <SearchField
+          label="Search history"
+          value={filters.q}
+          onChange={(q) => filters.choose({ q })}
+          autoFocus={opened}
+        />
+      ) : (
+        <Card className="gap-3">
+          <SummaryChart {...summary} width={chartWidth} />
+          <SummaryFigures {...summary} inOneLine={false} />
+        </Card>
+      )}
+      <View className="-my-1">{chips}</View>
+    </>
+  )
+}

@@ -1,0 +1,77 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text'
+import SearchX from 'lucide-react-native/icons/search-x'
+import { useMemo, type ReactElement, type ReactNode } from 'react'
+import { useWindowDimensions } from 'react-native'
+import type { Transaction } from '@coop/contracts'
+import { monthOf } from '@coop/domain'
+import { Button, PagedList, TableHeader, type EmptyStateProps } from '@/components/ui'
+import { useFormat } from '@/hooks/useFormat'
+import type { HistoryRows } from '@/hooks/useHistoryRows'
+import { usePaneWidth } from '@/hooks/usePane'
+import { ledgerColumns, LedgerRow } from './LedgerRow'
+import type { Filters } from './useFilters'
+
+export const WIDE_PANE = 600
+
+function emptyStateOf({ filter, clear }: Filters): EmptyStateProps {
+  const action = { label: 'Show all transactions', variant: 'secondary', onPress: clear } as const
+  if (filter.q || filter.kind) {
+    const message = 'Try other words, another amount or a longer period.'
+    return { icon: SearchX, title: 'No transactions match', message, action }
+  }
+  if (filter.from || filter.to) {
+    return { icon: ReceiptText, title: 'No transactions in this period', action }
+  }
+  const message = 'Money in and out will show here once the office posts it.'
+  return { icon: ReceiptText, title: 'No transactions yet', message }
+}
+
+function firstOfEachMonth(rows: Transaction[]): Set<Transaction> {
+  return new Set(rows.filter((row, at) => monthOf(row.date) !== monthOf(rows[at - 1]?.date ?? '')))
+}
+
+interface HistoryListProps {
+  rows: HistoryRows
+  filters: Filters
+  base: string
+  header: ReactNode
+}
+
+export function HistoryList({ rows, filters, base, header }: HistoryListProps): ReactElement {
+  const { items, stretch, showEarlier, showNewest } = rows
+  const format = useFormat()
+  const room = usePaneWidth() / useWindowDimensions().fontScale
+  const monthOpeners = useMemo(() => firstOfEachMonth(items ?? []), [items])
+  const columns = useMemo(
+    () => (room >= WIDE_PANE ? ledgerColumns(items ?? [], room, format) : null),
+    [items, room, format]
+  )
+  return (
+    <PagedList
+      key={stretch}
+      query={rows}
+      keyOf={(row) => row.id}
+      empty={emptyStateOf(filters)}
+      header={
+        <>
+          {header}
+          {stretch && <Button variant="secondary" label="Back to the newest" onPress={showNewest} />}
+        </>
+      }
+      tableHeader={columns && <TableHeader columns={columns} />}
+      renderRow={(row) => (
+        <LedgerRow row={row} base={base} opensMonth={monthOpeners.has(row)} columns={columns} />
+      )}
+      footer={
+        showEarlier && (
+          <Button
+            variant="secondary"
+            label="Show earlier transactions"
+            needsInternet
+            onPress={showEarlier}
+          />
+        )
+      }
+    />
+  )
+}

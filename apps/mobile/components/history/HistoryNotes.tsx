@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react'
+import { messages, type Account } from '@coop/contracts'
+import { Button, Notice } from '@/components/ui'
+import { useFormat } from '@/hooks/useFormat'
+import type { HistoryRows } from '@/hooks/useHistoryRows'
+import type { PeriodSummary } from '@/hooks/usePeriodSummary'
+import type { AccountState } from '@/hooks/useRecentHistory'
+import { savedFrom } from '@/lib/savedHistory'
+import { useOnline } from '@/store/connectivity'
+
+interface HistoryNotesProps {
+  account: Account
+  recent: AccountState['recent']
+  rows: HistoryRows
+  summary: PeriodSummary
+}
+
+/** Says so whenever the history on show is older than the balance, or is only a part. */
+export function HistoryNotes({ account, recent, rows, summary }: HistoryNotesProps): ReactNode {
+  const format = useFormat()
+  const online = useOnline()
+  if (!recent.data) return null
+
+  if (account.revision > recent.data.account.revision) {
+    const saved = `This history is from ${format.when(recent.dataUpdatedAt)}, and has changed since.`
+    const advice = recent.isFetching ? 'Updating it…' : 'The balance above is newer.'
+    return <Notice kind={recent.isFetching ? 'info' : 'warning'} message={`${saved} ${advice}`} />
+  }
+
+  const from = savedFrom(recent.data)
+  const rowsArePartial = rows.savedOnly && (!online || rows.error !== null)
+  if (!from || !(rowsArePartial || summary.partialFrom)) return null
+  const lines = [
+    `Only history from ${format.date(from)} on is saved in full on this device.`,
+    summary.partialFrom && summary.summary && 'The chart and figures start there.',
+    online ? `${messages.loadFailed}.` : 'Connect to see anything earlier.',
+  ]
+  return (
+    <Notice kind="warning" message={lines.filter(Boolean).join(' ')}>
+      {online && summary.retry && (
+        <Button variant="secondary" label="Load the whole period" onPress={summary.retry} />
+      )}
+    </Notice>
+  )
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+// The package's index would bring in its eight other kinds of chart.
+import { LineChart } from 'react-native-gifted-charts/dist/LineChart'
+import { colors } from '@/lib/theme'
+
+export interface Plot {
+  width: number
+  height: number
+  /** Above the bottom edge, one for each of the equally wide steps. */
+  heights: number[]
+}
+
+/** Room for the line's own thickness at the top and the bottom. */
+const EDGE = 2
+/** The library leaves this much above its highest value. */
+const HEADROOM = 10
+
+export function StepLine({ width, height, heights }: Plot): ReactElement {
+  // A step runs from its point to the next, so the last needs one more to have any width.
+  const data = [...heights, ...heights.slice(-1)].map((value) => ({ value: value + EDGE }))
+  return (
+    <View className="absolute" style={{ top: -HEADROOM - EDGE, width, pointerEvents: 'none' }}>
+      <LineChart
+        data={data}
+        stepChart
+        areaChart
+        width={width}
+        height={height + 2 * EDGE}
+        maxValue={height + 2 * EDGE}
+        spacing={width / heights.length}
+        initialSpacing={0}
+        endSpacing={0}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        yAxisExtraHeight={0}
+        hideAxesAndRules
+        hideDataPoints
+        disableScroll
+        color={colors.link}
+        thickness={2}
+        startFillColor={colors.link}
+        endFillColor={colors.link}
+        startOpacity={0.28}
+        endOpacity={0.04}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,115 @@
+import type { ReactElement, ReactNode } from 'react'
+import { View } from 'react-native'
+import { messages, type Account, type Transaction, type TransactionDetail } from '@coop/contracts'
+import { Screen } from '@/components/layout'
+import {
+  Badge,
+  Card,
+  DetailRow,
+  IconTile,
+  Money,
+  QueryState,
+  RowGroup,
+  SectionLabel,
+  Text,
+} from '@/components/ui'
+import { useFormat } from '@/hooks/useFormat'
+import { useRecentHistory } from '@/hooks/useRecentHistory'
+import { useListedTransaction, useTransaction } from '@/hooks/useTransaction'
+import { balanceBefore } from '@/lib/savedHistory'
+import { useOnline } from '@/store/connectivity'
+import type { AccountAddress } from './AccountCorrections'
+import { CorrectionRow } from './CorrectionRow'
+import { CORRECTED, isCorrected, kindLooks } from './TransactionRow'
+
+function Headline({ row }: { row: Transaction }): ReactElement {
+  const { name, icon } = kindLooks[row.kind]
+  return (
+    <Card className="items-center gap-1.5 py-5">
+      <IconTile icon={icon} tone={row.kind} size={48} />
+      <Money amount={row.amount} kind={row.kind} variant={row.amount.length > 11 ? 'title' : 'display'} />
+      <Text selectable variant="large" className="text-center">
+        {row.description ?? name}
+      </Text>
+      {isCorrected(row) && <Badge {...CORRECTED} />}
+    </Card>
+  )
+}
+
+function Facts({ row, account }: { row: Transaction; account?: Account }): ReactElement {
+  const format = useFormat()
+  return (
+    <>
+      <RowGroup>
+        <DetailRow label="Date" value={format.date(row.date)} />
+        <DetailRow label="Kind" value={kindLooks[row.kind].name} />
+        {account && <DetailRow label="Account" value={`${account.schemeName} · ${account.accountNo}`} />}
+        {row.reference !== null && <DetailRow label="Reference" value={row.reference} />}
+        {row.sheetId !== null && <DetailRow label="Source" value="Recovery sheet" />}
+      </RowGroup>
+      <RowGroup>
+        <DetailRow label="Balance before" value={<Money amount={balanceBefore(row)} />} />
+        <DetailRow label="Balance after" value={<Money strong amount={row.balanceAfter} />} />
+      </RowGroup>
+    </>
+  )
+}
+
+function Trail({ detail }: { detail: TransactionDetail | undefined }): ReactNode {
+  const format = useFormat()
+  const online = useOnline()
+  if (!detail) {
+    const note = `${messages.needsInternet} to show who posted this, and any corrections.`
+    return !online && <Text tone="muted">{note}</Text>
+  }
+  return (
+    <>
+      <RowGroup>
+        <DetailRow label="Posted by" value={detail.postedByName ?? 'A former administrator'} />
+        <DetailRow label="Posted on" value={format.dateTime(detail.postedAt)} />
+      </RowGroup>
+      {detail.corrections.length > 0 && (
+        <View className="gap-3">
+          <SectionLabel title="Corrections" />
+          <RowGroup>
+            {detail.corrections.map((correction) => (
+              <CorrectionRow key={correction.id} correction={correction} />
+            ))}
+          </RowGroup>
+        </View>
+      )}
+    </>
+  )
+}
+
+export interface TransactionViewProps extends AccountAddress {
+  transactionId: string
+  /** Drawn under the amount, once the server has answered: the office's buttons. */
+  children?: (detail: TransactionDetail) => ReactNode
+}
+
+export function TransactionView(props: TransactionViewProps): ReactElement {
+  const { base, accountId, transactionId, children } = props
+  const { data: detail, error, isFetching, refetch, dataUpdatedAt } = useTransaction(transactionId)
+  const listed = useListedTransaction(accountId, transactionId)
+  const { account } = useRecentHistory(accountId)
+  const query = {
+    ...{ error, isFetching, refetch },
+    data: detail ?? listed?.row,
+    dataUpdatedAt: detail ? dataUpdatedAt : (listed?.updatedAt ?? 0),
+  }
+  return (
+    <Screen title="Transaction" back={`${base}/${accountId}`} narrow>
+      <QueryState query={query}>
+        {(row) => (
+          <>
+            <Headline row={row} />
+            {detail && children?.(detail)}
+            <Facts row={row} account={detail?.account ?? account} />
+            <Trail detail={detail} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  )
+}

@@ -1,0 +1,86 @@
+import { router } from 'expo-router'
+import type { ReactElement, ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+import type { Home } from '@coop/contracts'
+import { countOf } from '@coop/domain'
+import { isActive } from '@/components/accounts/accountLooks'
+import { AccountRow } from '@/components/accounts/AccountRow'
+import { Screen } from '@/components/layout/Screen'
+import { Avatar } from '@/components/ui/Avatar'
+import { RowGroup } from '@/components/ui/Card'
+import { Hero } from '@/components/ui/Hero'
+import { QueryState } from '@/components/ui/QueryState'
+import { SectionLabel } from '@/components/ui/SectionLabel'
+import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton'
+import { useBreakpoint } from '@/hooks/useBreakpoint'
+import { useHome } from '@/hooks/useHome'
+import { useIdentity } from '@/hooks/useIdentity'
+import { RecentActivity } from './RecentActivity'
+import { SectionTiles } from './SectionTiles'
+
+function Total({ home: { accounts, total, totalsByType } }: { home: Home }): ReactElement {
+  return (
+    <Hero
+      label={`Total across ${countOf(accounts.filter(isActive).length, 'active account')}`}
+      amount={total}
+      figures={[
+        { label: 'Deposits', amount: totalsByType.deposit },
+        { label: 'Contributions', amount: totalsByType.contribution },
+        { label: 'Extras', amount: totalsByType.extra },
+      ]}
+    />
+  )
+}
+
+function ActiveAccounts({ home }: { home: Home }): ReactNode {
+  const active = home.accounts.filter(isActive)
+  if (active.length === 0) return null
+  return (
+    <>
+      <SectionLabel title="Your accounts" />
+      <RowGroup>
+        {active.map((account) => (
+          <AccountRow key={account.id} account={account} />
+        ))}
+      </RowGroup>
+    </>
+  )
+}
+
+export function HomeScreen(): ReactElement {
+  const { member, society } = useIdentity()
+  const { isWide } = useBreakpoint()
+  const query = useHome()
+  const home = query.data
+  const column = isWide ? 'flex-1 gap-3' : 'gap-3'
+  return (
+    <Screen
+      overline={society.name}
+      title={member.fullName}
+      actions={
+        <Pressable
+          role="button"
+          aria-label="Profile"
+          onPress={() => router.navigate('/profile')}
+          className="rounded-full active:opacity-70"
+        >
+          <Avatar name={member.fullName} />
+        </Pressable>
+      }
+    >
+      <View className={isWide ? 'flex-row items-start gap-4' : 'gap-3'}>
+        <View className={column}>
+          <QueryState query={query} skeleton={<Skeleton className="h-36" />}>
+            {(loaded) => <Total home={loaded} />}
+          </QueryState>
+          <SectionTiles />
+          {home && isWide && <ActiveAccounts home={home} />}
+        </View>
+        <View className={column}>
+          {query.isLoading && <SkeletonRows count={3} />}
+          {home && <RecentActivity home={home} rows={isWide ? 5 : 3} />}
+        </View>
+      </View>
+    </Screen>
+  )
+}

@@ -1,0 +1,83 @@
+import {
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query'
+import { useEffect } from 'react'
+import type { Account, RecentHistory } from '@coop/contracts'
+import { keptOffline } from '@/lib/queryClient'
+import { api } from './api'
+import { homeKey, useHome } from './useHome'
+
+/** Lets Home finish drawing before a slow connection is given more to do. */
+const PREFETCH_DELAY_MS = 300
+
+export const recentKey = (accountId: string): QueryKey => ['history', accountId, 'recent']
+
+function recentOptions(id: string): {
+  queryKey: QueryKey
+  queryFn: (request: { signal: AbortSignal }) => Promise<RecentHistory>
+} {
+  return {
+    queryKey: recentKey(id),
+    queryFn: ({ signal }) => api.history.recent({ params: { id }, signal }),
+  }
+}
+
+/** Fetches a query again once something else shows that the account has moved on without it. */
+export function useCatchUp(queryKey: QueryKey, has?: number, known?: number): void {
+  const client = useQueryClient()
+  const key = JSON.stringify(queryKey)
+  useEffect(() => {
+    if (has === undefined || known === undefined || has >= known) return
+    void client.invalidateQueries({ queryKey: JSON.parse(key) as QueryKey })
+  }, [client, key, has, known])
+}
+
+export interface AccountState {
+  recent: UseQueryResult<RecentHistory>
+  /** The newest that is known of the account, which Home may know before its history does. */
+  account: Account | undefined
+  isOwn: boolean
+}
+
+export function useRecentHistory(accountId: string): AccountState {
+  const home = useHome()
+  const listed = home.data?.accounts.find(({ id }) => id === accountId)
+  const isOwn = listed !== undefined
+  // What an administrator opens of other members is not kept on the device.
+  const recent = useQuery({ ...recentOptions(accountId), ...(isOwn && keptOffline) })
+  const opened = recent.data?.account
+  useCatchUp(recentKey(accountId), opened?.revision, listed?.revision)
+  useCatchUp(homeKey, listed?.revision, opened?.revision)
+  const homeIsNewer =
+    listed &&
+    (!opened ||
+      listed.revision > opened.revision ||
+      (listed.revision === opened.revision && home.dataUpdatedAt > recent.dataUpdatedAt))
+  return { recent, account: homeIsNewer ? listed : opened, isOwn }
+}
+
+async function saveAccount(client: QueryClient, { id, revision }: Account): Promise<void> {
+  const saved = client.getQueryData<RecentHistory>(recentKey(id))
+  const staleTime = saved && saved.account.revision >= revision ? 'static' : 0
+  await client.prefetchQuery({ ...recentOptions(id), ...keptOffline, staleTime })
+}
+
+/** Keeps each account's recent history on the device, fetching only those that have changed. */
+export function useHistoryPrefetch(): void {
+  const client = useQueryClient()
+  const { data, dataUpdatedAt } = useHome()
+  useEffect(() => {
+    let wanted = true
+    const timer = setTimeout(async () => {
+      for (const account of data?.accounts ?? []) if (wanted) await saveAccount(client, account)
+    }, PREFETCH_DELAY_MS)
+    return () => {
+      wanted = false
+      clearTimeout(timer)
+    }
+  }, [client, data, dataUpdatedAt])
+}

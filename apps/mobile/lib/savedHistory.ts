@@ -1,0 +1,75 @@
+import type { HistoryFilter, RecentHistory, Summary, Transaction } from '@coop/contracts'
+import {
+  addDays,
+  chartDates,
+  isFound,
+  isInRange,
+  lifetimeOf,
+  readHistorySearch,
+  searchTextOf,
+  signedAmount,
+  sumMoney,
+  toDecimal,
+  toMinor,
+  type CalendarDate,
+  type DateRange,
+  type Decimal,
+  type MoneyStyle,
+  type TransactionKind,
+} from '@coop/domain'
+
+// What can be answered from the rows on the device, with the same results as the server gives.
+
+/** The first day of which every row is saved, or null if the whole history is. */
+export function savedFrom({ items, nextCursor }: RecentHistory): CalendarDate | null {
+  const oldest = items.at(-1)
+  return nextCursor && oldest ? addDays(oldest.date, 1) : null
+}
+
+export function isSaved(recent: RecentHistory, { from }: DateRange): boolean {
+  const first = savedFrom(recent)
+  return first === null || (from !== undefined && from >= first)
+}
+
+export function filterRows(
+  rows: Transaction[],
+  filter: HistoryFilter,
+  style: MoneyStyle
+): Transaction[] {
+  const search = readHistorySearch(filter.q ?? '', style)
+  return rows.filter(({ date, kind, amount, reference, description }) => {
+    if (!isInRange(date, filter) || (filter.kind && kind !== filter.kind)) return false
+    if (!search) return true
+    const searchText = searchTextOf(description, reference)
+    return isFound(search, { searchText, amount: toMinor(amount) })
+  })
+}
+
+export function balanceBefore({ kind, amount, balanceAfter }: Transaction): Decimal {
+  return toDecimal(toMinor(balanceAfter) - signedAmount({ kind, amount: toMinor(amount) }))
+}
+
+/** For a range that `isSaved`. */
+export function summariseSaved(
+  { account, items }: RecentHistory,
+  range: DateRange,
+  today: CalendarDate
+): Summary {
+  const oldest = items.at(-1)
+  const earliest = oldest ? balanceBefore(oldest) : toDecimal(0)
+  const balanceOn = (to: CalendarDate | undefined): Decimal =>
+    items.find((row) => isInRange(row.date, { to }))?.balanceAfter ?? earliest
+  const totalOf = (kind: TransactionKind): Decimal => {
+    const rows = items.filter((row) => row.kind === kind && isInRange(row.date, range))
+    return toDecimal(sumMoney(rows.map((row) => toMinor(row.amount))))
+  }
+  const dates = chartDates(range, lifetimeOf(account, today))
+  return {
+    opening: range.from ? balanceOn(addDays(range.from, -1)) : earliest,
+    credits: totalOf('credit'),
+    debits: totalOf('debit'),
+    closing: balanceOn(range.to),
+    points: dates.map((date) => ({ date, balance: balanceOn(date) })),
+    revision: account.revision,
+  }
+}
