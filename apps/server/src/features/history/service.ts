@@ -32,7 +32,7 @@ import { findMemberById } from '../members/service'
 import * as queries from './queries'
 import { boundsOf, scopeOf, summarise, type AccountKey } from './summary'
 
-export { periodTotals } from './summary'
+export { boundsOf, periodTotals } from './summary'
 
 /** What a phone keeps of each account for use offline: years, for a monthly saver. */
 const RECENT_ROWS = 100

@@ -1,5 +1,6 @@
 import { fold } from '@coop/domain'
 import { sql, type RawBuilder, type SqlBool } from 'kysely'
+import type { Db } from './database'
 
 /** A sum of money as digits, for `BigInt`: across accounts it can outgrow a safe integer. */
 export function exactSum(column: string): RawBuilder<string> {
@@ -15,4 +16,12 @@ export function searchWords(search: string | undefined): string[] {
 /** Whether a column of folded text holds this folded text, taken literally. */
 export function contains(column: string, text: string): RawBuilder<SqlBool> {
   return sql`${sql.ref(column)} like ${`%${text.replace(/[!%_]/g, '!$&')}%`} escape '!'`
+}
+
+/** An aggregate: the rows in order, each a list of these columns, as one JSON text. */
+export function jsonRows(db: Db, columns: readonly string[], orderBy: string): RawBuilder<string> {
+  const cells = sql.join(columns.map((column) => sql.ref(column)))
+  return db.engine === 'sqlite'
+    ? sql`json_group_array(json_array(${cells}) order by ${sql.ref(orderBy)})`
+    : sql`json_agg(json_build_array(${cells}) order by ${sql.ref(orderBy)})::text`
 }

@@ -1,0 +1,27 @@
+import { documentEndpoints as endpoints, limits, newDocumentSchema } from '@coop/contracts'
+import { downloadRoutes } from '../../http/download'
+import { route, type Route } from '../../http/route'
+import { readFields, readUpload } from '../../http/upload'
+import * as service from './service'
+
+export const documentRoutes: Route[] = [
+  route(endpoints.list, (context, { query }) => service.listDocuments(context, query)),
+  route(endpoints.get, (context, { params }) => service.getDocument(context, params.id)),
+  ...downloadRoutes(endpoints.link, (context, { params }) =>
+    service.describeDocument(context, params.id)
+  ),
+  route(endpoints.search, (context, { query }) => service.searchDocuments(context, query)),
+  route(endpoints.upload, async (context, { request, idempotencyKey }) => {
+    const upload = await readUpload(request, limits.documentBytes)
+    const details = readFields(upload, newDocumentSchema)
+    return service.addDocument(context, details, upload.file, idempotencyKey)
+  }),
+  route(endpoints.update, (context, { params, body }) =>
+    service.updateDocument(context, params.id, body)
+  ),
+  route(endpoints.replaceFile, async (context, { params, request }) => {
+    const { file } = await readUpload(request, limits.documentBytes)
+    return service.replaceDocumentFile(context, params.id, file)
+  }),
+  route(endpoints.remove, (context, { params }) => service.deleteDocument(context, params.id)),
+]

@@ -1,0 +1,109 @@
+import type { Readable } from 'node:stream'
+import { limits, type StatementQuery } from '@coop/contracts'
+import { countOf, type CalendarDate, type DateRange, type Decimal } from '@coop/domain'
+import { withBacklog } from '../../platform/backlog'
+import { todayFor, type Context } from '../../platform/context'
+import { csvStream, type CsvCell, type CsvRow } from '../../platform/csv'
+import type { Download } from '../../platform/download'
+import { renderPdf } from '../../platform/pdf/render'
+import { Refusal } from '../../platform/refusal'
+import { requireAccount, toHeldAccount, type HeldAccountRow } from '../accounts/service'
+import { boundsOf, getTransaction, periodTotals } from '../history/service'
+import * as queries from './queries'
+import type { ReceiptInput } from './receipt.thread'
+import { toStatementRow, type StoredRow } from './rows'
+import type { StatementInput } from './statement.thread'
+
+const CSV_HEADER = ['Date', 'Description', 'Reference', 'Debit', 'Credit', 'Balance']
+
+/** The dates that are printed. A period that is still running ends today. */
+function periodOf(
+  account: HeldAccountRow,
+  range: DateRange,
+  today: CalendarDate
+): Required<DateRange> {
+  const to = range.to && range.to < today ? range.to : today
+  const first = account.balanceDate ?? account.openedOn
+  const from = range.from ?? (first < to ? first : to)
+  return { from, to: from <= to ? to : (range.to ?? from) }
+}
+
+function stretchOf({ societyId, id }: HeldAccountRow, range: DateRange): queries.Stretch {
+  return { societyId, accountId: id, ...boundsOf(range) }
+}
+
+async function checkPdfLimit({ db }: Context, stretch: queries.Stretch): Promise<void> {
+  const most = limits.pdfStatementRows
+  if (await db.scan((reader) => queries.hasMoreRowsThan(reader, stretch, most))) {
+    const message = `A PDF holds at most ${countOf(most, 'transaction')}`
+    throw new Refusal('limit_exceeded', `${message}. Choose a shorter period, or CSV.`)
+  }
+}
+
+/** Everything is read in one snapshot, so the rows and the totals agree whoever is posting. */
+async function statementPdf(context: Context, id: string, range: DateRange): Promise<Buffer> {
+  const { db, caller, clock } = context
+  const input = await db.scan(async (reader): Promise<StatementInput> => {
+    const account = await requireAccount(reader, caller, id)
+    const period = periodOf(account, range, todayFor(context))
+    const batches: string[] = []
+    for await (const batch of queries.selectBatches(reader, stretchOf(account, range))) {
+      batches.push(batch)
+    }
+    const totals = await periodTotals(reader, account, range)
+    const issue = { society: caller.society, account: toHeldAccount(account) }
+    return { ...issue, issuedAt: clock.now(), period, totals, batches }
+  })
+  return renderPdf('statement', input)
+}
+
+const amountCell = (amount: Decimal | null): CsvCell => (amount === null ? null : { amount })
+
+async function* csvRows(batches: AsyncIterable<string>): AsyncGenerator<CsvRow[]> {
+  for await (const batch of batches) {
+    yield (JSON.parse(batch) as StoredRow[]).map((stored) => {
+      const { date, description, reference, debit, credit, balance } = toStatementRow(stored)
+      return [{ date }, description, reference, ...[debit, credit, balance].map(amountCell)]
+    })
+  }
+}
+
+function statementCsv({ db, caller }: Context, stretch: queries.Stretch): Readable {
+  return withBacklog((pour) =>
+    db.scan((reader) => {
+      const batches = csvRows(queries.selectBatches(reader, stretch))
+      return pour(csvStream({ header: CSV_HEADER, batches }, caller.society.moneyStyle))
+    })
+  )
+}
+
+export async function describeStatement(
+  context: Context,
+  id: string,
+  { format, ...range }: StatementQuery
+): Promise<Download> {
+  const account = await requireAccount(context.db.read, context.caller, id)
+  const { from, to } = periodOf(account, range, todayFor(context))
+  const stretch = stretchOf(account, range)
+  if (format === 'pdf' && account.postings > limits.pdfStatementRows) {
+    await checkPdfLimit(context, stretch)
+  }
+  return {
+    name: `Statement ${account.accountNo} ${from} to ${to}`,
+    extension: format,
+    content: () =>
+      format === 'pdf' ? statementPdf(context, id, range) : statementCsv(context, stretch),
+  }
+}
+
+export async function describeReceipt(context: Context, id: string): Promise<Download> {
+  const transaction = await getTransaction(context, id)
+  const { account } = transaction
+  const { society } = context.caller
+  const input: ReceiptInput = { society, account, transaction, issuedAt: context.clock.now() }
+  return {
+    name: `Receipt ${account.accountNo} ${transaction.date}`,
+    extension: 'pdf',
+    content: () => renderPdf('receipt', input),
+  }
+}
