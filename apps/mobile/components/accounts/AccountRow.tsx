@@ -2,16 +2,18 @@ import type { ReactElement } from 'react'
 import type { Account } from '@coop/contracts'
 import { ListRow } from '@/components/ui/ListRow'
 import { Money } from '@/components/ui/Money'
-import { accountCaption, accountLooks, isActive } from './accountLooks'
+import { usePaneWidth } from '@/hooks/usePane'
+import { ROOM_FOR_ICONS, accountCaption, accountLooks, isActive } from './accountLooks'
 
 export const accountHref = ({ id }: Account): string => `/accounts/${id}`
 
 export function AccountRow({ account }: { account: Account }): ReactElement {
   const active = isActive(account)
+  const hasRoom = usePaneWidth() >= ROOM_FOR_ICONS
   return (
     <ListRow
       href={accountHref(account)}
-      icon={accountLooks[account.type].icon}
+      icon={hasRoom ? accountLooks[account.type].icon : undefined}
       tone={active ? 'link' : 'muted'}
       title={account.schemeName}
       subtitle={accountCaption(account)}

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import type { ReactElement } from 'react'
 import { Screen } from '@/components/layout'
-import { PagedList, SectionLabel } from '@/components/ui'
+import { Button, PagedList } from '@/components/ui'
 import { useRecentHistory } from '@/hooks/useRecentHistory'
 import { useAccountCorrections } from '@/hooks/useTransaction'
 import { CorrectionRow } from './CorrectionRow'
@@ -15,7 +15,7 @@ export interface AccountAddress {
 
 export function CorrectionsLink({ base, accountId }: AccountAddress): ReactElement {
   const onPress = (): void => router.push(`${base}/${accountId}/corrections`)
-  return <SectionLabel title="Transactions" action={{ label: 'Corrections', onPress }} />
+  return <Button variant="quiet" label="Corrections" onPress={onPress} className="-mr-3" />
 }
 
 export function AccountCorrections({ base, accountId }: AccountAddress): ReactElement {

@@ -63,6 +63,9 @@ function AccountBody({ account, recent, filters, base, above }: AccountBodyProps
   const summary = usePeriodSummary(account.id, recent.data, filters.range)
   // With no history and none on its way, the list's own message says why.
   const hasHistory = recent.data !== undefined || recent.isFetching
+  const corrections = recent.data?.hasCorrections && (
+    <CorrectionsLink base={base} accountId={account.id} />
+  )
   const Controls = isWide ? WideControls : NarrowControls
 
   const top = (
@@ -76,8 +79,7 @@ function AccountBody({ account, recent, filters, base, above }: AccountBodyProps
     <>
       {top}
       <HistoryNotes account={account} recent={recent} rows={rows} summary={summary} />
-      {hasHistory && <Controls filters={filters} lifetime={lifetime} summary={summary} />}
-      {recent.data?.hasCorrections && <CorrectionsLink base={base} accountId={account.id} />}
+      {hasHistory && <Controls {...{ filters, lifetime, summary, corrections }} />}
     </>
   )
   return <HistoryList rows={rows} filters={filters} base={base} header={header} />

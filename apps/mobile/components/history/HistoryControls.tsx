@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
-import { useState, type ReactElement } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import type { DateRange } from '@coop/domain'
 import { Card, Chips, IconButton, SearchField } from '@/components/ui'
@@ -20,6 +20,8 @@ interface ControlsProps {
   filters: Filters
   lifetime: Required<DateRange>
   summary: PeriodSummary
+  /** A link to the account's corrections, if it has any. */
+  corrections: ReactNode
 }
 
 function partsOf({ filters, lifetime }: ControlsProps): Record<'period' | 'chips', ReactElement> {
@@ -33,7 +35,12 @@ function partsOf({ filters, lifetime }: ControlsProps): Record<'period' | 'chips
       />
     ),
     chips: (
-      <Chips label="Show" options={kinds} value={filters.kind} onChange={(kind) => choose({ kind })} />
+      <Chips
+        label="Show"
+        options={kinds}
+        value={filters.kind}
+        onChange={(kind) => choose({ kind })}
+      />
     ),
   }
 }
@@ -53,8 +60,9 @@ export function WideControls(props: ControlsProps): ReactElement {
           className="grow basis-[10.5rem]"
         />
       </View>
-      <Card>
+      <Card className="flex-row items-center">
         <SummaryFigures {...summary} inOneLine />
+        {props.corrections}
       </Card>
     </>
   )
@@ -95,7 +103,10 @@ export function NarrowControls(props: ControlsProps): ReactElement {
           <SummaryFigures {...summary} inOneLine={false} />
         </Card>
       )}
-      <View className="-my-1">{chips}</View>
+      <View className="-my-1 flex-row flex-wrap items-center justify-between">
+        {chips}
+        {props.corrections}
+      </View>
     </>
   )
 }

@@ -13,14 +13,14 @@ export interface Plot {
 
 /** Room for the line's own thickness at the top and the bottom. */
 const EDGE = 2
-/** The library leaves this much above its highest value. */
-const HEADROOM = 10
+/** The library draws this far above its own box. */
+const LIFT = 1
 
 export function StepLine({ width, height, heights }: Plot): ReactElement {
   // A step runs from its point to the next, so the last needs one more to have any width.
   const data = [...heights, ...heights.slice(-1)].map((value) => ({ value: value + EDGE }))
   return (
-    <View className="absolute" style={{ top: -HEADROOM - EDGE, width, pointerEvents: 'none' }}>
+    <View className="absolute" style={{ top: LIFT - EDGE, width, pointerEvents: 'none' }}>
       <LineChart
         data={data}
         stepChart

@@ -31,14 +31,14 @@ export function SummaryFigures(props: PeriodSummary & { inOneLine: boolean }): R
       />
     )
   }
+  // Each takes an equal share, unless its amount needs more; then the line wraps.
   return (
-    <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+    <View className="shrink grow flex-row flex-wrap gap-y-2">
       {figures.map((figure) => (
         <View
           key={figure.field}
           accessible
-          className={`max-w-full grow ${inOneLine ? 'min-w-[20%]' : 'min-w-[45%]'}`}
-          style={{ flexBasis: 'auto' }}
+          className={`max-w-full pr-2 ${inOneLine ? 'min-w-[25%]' : 'min-w-[50%]'}`}
         >
           <Text variant="caption" tone="muted">
             {figure.label}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { Divider } from './Card'
 import { SectionLabel } from './SectionLabel'
+import { useKeptPlace } from './useKeptPlace'
 import { usePullToRefresh } from './usePullToRefresh'
 
 export interface CardListProps<Item> {
@@ -25,6 +26,7 @@ export interface CardListProps<Item> {
 export function CardList<Item>(props: CardListProps<Item>): ReactElement {
   const { items, renderRow, headingOf, header, tableHeader } = props
   const refreshControl = usePullToRefresh()
+  const keptPlace = useKeptPlace<Item>()
   const sharesCard = (item: Item, other: Item | undefined): boolean =>
     other !== undefined && headingOf?.(item) === headingOf?.(other)
 
@@ -48,6 +50,7 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
 
   return (
     <FlashList
+      {...keptPlace}
       data={items}
       keyExtractor={props.keyOf}
       renderItem={renderItem}
