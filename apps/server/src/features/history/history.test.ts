@@ -4,7 +4,6 @@ import { describe, expect, test } from 'vitest'
 import { refusalOf, useServer } from '../../../test/use-server'
 import { applyChanges } from '../ledger/service'
 import { authenticate } from '../sessions/service'
-import { readOldestFirst } from './service'
 
 const server = await useServer()
 server.clock.set('2026-08-15T06:00:00Z')
@@ -143,16 +142,6 @@ describe('periods', async () => {
   test('a search keeps to the period and the kind', async () => {
     expect(await balancesOf(id, { q: '500', to: '2026-04-30' })).toEqual(['5500.00'])
     expect(await balancesOf(id, { q: '500', kind: 'debit' })).toEqual([])
-  })
-
-  test('statements read a range oldest first', async () => {
-    const account = { id, societyId: holder.society.id }
-    const read = (after?: number) =>
-      readOldestFirst(server.platform.db.read, account, { from: '2026-04-30' }, { after, limit: 2 })
-    const first = await read()
-    const second = await read(first.next ?? undefined)
-    const balances = [...first.items, ...second.items].map((row) => row.balanceAfter)
-    expect([balances, second.next]).toEqual([['5500.00', '6000.00', '5800.00'], null])
   })
 })
 

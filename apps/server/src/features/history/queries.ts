@@ -28,10 +28,6 @@ const rowsIn = (db: Db, stretch: Stretch) =>
     .where('position', '<', stretch.before)
     .limit(stretch.limit)
 
-export const selectOldest: StretchQuery<Stretch> = prepared((db, stretch: Stretch) =>
-  rowsIn(db, stretch).orderBy('position')
-)
-
 export const selectNewest: StretchQuery<Stretch> = prepared((db, stretch: Stretch) =>
   rowsIn(db, stretch).orderBy('position', 'desc')
 )

@@ -8,13 +8,7 @@ import {
   type Transaction,
   type TransactionDetail,
 } from '@coop/contracts'
-import {
-  readHistorySearch,
-  signedAmount,
-  toDecimal,
-  type DateRange,
-  type Position,
-} from '@coop/domain'
+import { readHistorySearch, signedAmount, toDecimal, type DateRange } from '@coop/domain'
 import { z } from 'zod'
 import { toInstant } from '../../platform/clock'
 import { todayFor, type Context } from '../../platform/context'
@@ -111,19 +105,4 @@ export async function getTransaction(context: Context, id: string): Promise<Tran
     account: toHeldAccount(account),
     corrections: (await listCorrections(context, { transactionId: id }, page)).items,
   }
-}
-
-/**
- * A range's rows oldest first, a page at a time: pass each page's `next` as the next one's `after`.
- * `account` must come from `requireAccount`. Pages agree if they share a snapshot or a revision.
- */
-export async function readOldestFirst(
-  db: Db,
-  account: AccountKey,
-  range: DateRange,
-  { after, limit }: { after?: Position; limit: number }
-): Promise<{ items: Transaction[]; next: Position | null }> {
-  const stretch = { ...scopeOf(account), ...boundsOf(range), limit }
-  const rows = await queries.selectOldest(db, { ...stretch, after: after ?? stretch.after })
-  return { items: rows.map(toTransaction), next: rows[limit - 1]?.position ?? null }
 }
