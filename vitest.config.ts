@@ -2,7 +2,11 @@ import { defineConfig } from 'vitest/config'
 
 export default defineConfig({
   test: {
-    include: ['packages/*/src/**/*.test.ts', 'apps/server/{src,test}/**/*.test.ts'],
+    include: [
+      'packages/*/src/**/*.test.ts',
+      'apps/server/{src,test}/**/*.test.ts',
+      'apps/mobile/test/native/*.spec.ts',
+    ],
     globalSetup: 'apps/server/test/build-server.ts',
     // Generous, so that a busy machine fails no test.
     testTimeout: 60_000,

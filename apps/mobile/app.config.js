@@ -55,7 +55,10 @@ module.exports = {
     // First, because the first plugin has the last word.
     './bundling/leastPermissions',
     ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
-    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 120, backgroundColor: PAGE }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 120, backgroundColor: PAGE },
+    ],
     ['expo-notifications', { icon: './assets/notification.png', color: PRIMARY }],
     [
       'expo-image-picker',

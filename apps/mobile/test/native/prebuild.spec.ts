@@ -35,7 +35,9 @@ afterAll(() => rmSync(scratch, { recursive: true }))
 
 async function readManifest(project: string) {
   const path = join(project, 'src/main/AndroidManifest.xml')
-  return existsSync(path) ? (await AndroidConfig.Manifest.readAndroidManifestAsync(path)).manifest : {}
+  return existsSync(path)
+    ? (await AndroidConfig.Manifest.readAndroidManifestAsync(path)).manifest
+    : {}
 }
 
 const permissionsOf = (manifest: any): any[] =>
