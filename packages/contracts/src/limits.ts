@@ -13,5 +13,6 @@ export const limits = {
   attachmentBytes: 10 * MB,
   documentBytes: 25 * MB,
   pdfStatementRows: 20_000,
+  printedSlips: 20_000,
   linkMinutes: 5,
 } as const

@@ -35,8 +35,8 @@ export function textOf(cell: Cell | undefined): string {
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '?'
   return String(cell ?? '')
     .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
-    .replace(/^'(?='*[=+\-@\t\r\n])/, '')
     .replace(/^="([^"]*)"$/, '$1')
+    .replace(/^'(?='*\s*[=+\-@＝＋－＠])/, '')
     .replace(/[\t\r\n\u00a0]+/g, ' ')
     .trim()
 }

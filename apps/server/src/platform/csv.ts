@@ -17,7 +17,7 @@ export interface CsvTable {
 const BYTE_ORDER_MARK = '\ufeff'
 const ROWS_PER_WRITE = 1000
 
-const READS_AS_FORMULA = /^\s*[=+\-@＝＋－＠]/
+const READS_AS_FORMULA = /^'*\s*[=+\-@＝＋－＠]/
 // Figures alone, but for short whole numbers: 0073 would lose its zeros, and 3/12 become a date.
 const READS_AS_ANOTHER_VALUE = /^(?![1-9]\d{0,10}$)[(.]?\d[\d\s.,/:%()Ee+-]*$/
 

@@ -121,6 +121,20 @@ async function refuseIfFaulty(
   if (first) throw new LedgerRefusal([first, ...rest])
 }
 
+/** The first half of `applyChanges`. Called by itself, for a preview, its write must roll back. */
+export async function checkChanges(
+  tx: Tx,
+  context: Context,
+  changes: readonly LedgerChange[]
+): Promise<{ draft: Draft; writes: Writes }> {
+  const draft = await draftChanges(tx, context, changes)
+  const writes = await planWrites(tx, context, draft)
+  await queries.deleteTransactions(tx, writes.removedIds)
+  await queries.shiftBalances(tx, writes.shifts)
+  await refuseIfFaulty(tx, context, draft, writes)
+  return { draft, writes }
+}
+
 /**
  * The one way that transactions and balances change: any mix of postings, edits and deletions,
  * over any accounts. Postings on one day keep the order given. It gives each change's transaction
@@ -132,11 +146,7 @@ export async function applyChanges(
   changes: readonly LedgerChange[],
   reason: string | null = null
 ): Promise<string[]> {
-  const draft = await draftChanges(tx, context, changes)
-  const writes = await planWrites(tx, context, draft)
-  await queries.deleteTransactions(tx, writes.removedIds)
-  await queries.shiftBalances(tx, writes.shifts)
-  await refuseIfFaulty(tx, context, draft, writes)
+  const { draft, writes } = await checkChanges(tx, context, changes)
   await insertRows(tx, 'transactions', writes.added)
   await moveTotals(tx, context.caller, writes.moves)
   await queries.saveCounters(tx, writes.counters)

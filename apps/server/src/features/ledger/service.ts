@@ -22,7 +22,7 @@ import { listCorrections } from './corrections'
 import { selectTransaction } from './queries'
 import { entryOf, toEntry, toTransaction } from './view'
 
-export { applyChanges } from './apply'
+export { applyChanges, checkChanges } from './apply'
 export { LedgerRefusal, type LedgerChange, type LedgerEntry, type LedgerProblem } from './changes'
 export { getCorrection, listCorrections, recordUndoneImport } from './corrections'
 export { getOutlook } from './outlook'

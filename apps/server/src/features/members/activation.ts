@@ -1,10 +1,10 @@
-import { randomInt } from 'node:crypto'
-import type { InvitedMember, Society } from '@coop/contracts'
+import { randomUUID } from 'node:crypto'
+import type { Society } from '@coop/contracts'
 import { DAY_MS } from '../../platform/clock'
 import type { Platform } from '../../platform/context'
 import type { MemberRow } from '../../platform/database/migrations/001-people'
 import { sameSecret } from '../../platform/keys'
-import { sendMail } from '../mail/service'
+import { sendMail, type SocietyLetter } from '../mail/service'
 
 // No 0, O, 1, I or L, which are mistaken for each other on a paper slip.
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ'
@@ -20,13 +20,29 @@ function hashOf({ keys }: Platform, memberId: string, code: string): string {
   return keys.sign('activation', `${memberId} ${code.replace(/[\s-]/g, '').toUpperCase()}`)
 }
 
-/** The row with a new code in place of any earlier one. The caller saves it. */
-export function withNewCode(platform: Platform, row: MemberRow): Invitation {
-  const letters = Array.from({ length: CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)])
-  const activationCode = letters.join('')
+/** Nobody without the server's key can tell it from the member's id and the seed. */
+function codeFrom({ keys }: Platform, memberId: string, seed: string): string {
+  const bytes = Buffer.from(keys.sign('activation code', `${memberId} ${seed}`), 'base64url')
+  let code = ''
+  for (let at = 0; at < CODE_LENGTH; at++) code += ALPHABET[bytes.readUInt32BE(at * 4) % ALPHABET.length]
+  return code
+}
+
+/**
+ * The row with a new code in place of any earlier one. The caller saves it. A code made with a
+ * batch's id can be worked out again by `batchCodeOf`, though only its hash is stored.
+ */
+export function withNewCode(platform: Platform, row: MemberRow, batchId?: string): Invitation {
+  const activationCode = codeFrom(platform, row.id, batchId ?? randomUUID())
   const activationHash = hashOf(platform, row.id, activationCode)
   const activationExpiresAt = platform.clock.now() + VALID_DAYS * DAY_MS
   return { row: { ...row, activationHash, activationExpiresAt }, activationCode }
+}
+
+/** Null unless the member's live code is from that batch. */
+export function batchCodeOf(platform: Platform, row: MemberRow, batchId: string): string | null {
+  const code = codeFrom(platform, row.id, batchId)
+  return activationCodeMatches(platform, row, code) ? code : null
 }
 
 export function activationCodeMatches(platform: Platform, row: MemberRow, code: string): boolean {
@@ -34,22 +50,21 @@ export function activationCodeMatches(platform: Platform, row: MemberRow, code: 
   return live && sameSecret(hashOf(platform, row.id, code), row.activationHash ?? '')
 }
 
-/** Call it once the codes are saved. Members with no address are passed over. */
-export function mailActivationCodes(
-  platform: Platform,
-  society: Society,
-  members: InvitedMember[]
-): void {
-  const letters = members.flatMap(({ email, fullName, membershipNo, activationCode }) => {
-    if (!email) return []
+function* lettersTo(society: Society, invitations: Invitation[]): Generator<SocietyLetter> {
+  for (const { row, activationCode } of invitations) {
+    if (!row.email) continue
     const text = [
-      `Dear ${fullName},`,
+      `Dear ${row.fullName},`,
       `To follow your accounts with ${society.name}, open Coop Portal, choose Register, and enter:`,
-      `Society code: ${society.code}\nMembership number: ${membershipNo}\n` +
+      `Society code: ${society.code}\nMembership number: ${row.membershipNo}\n` +
         `Activation code: ${activationCode}`,
       `The activation code works once and lasts ${VALID_DAYS} days. Keep it to yourself.`,
     ].join('\n\n')
-    return [{ to: email, subject: `Your activation code for ${society.name}`, text }]
-  })
-  sendMail(platform, society, letters)
+    yield { to: row.email, subject: `Your activation code for ${society.name}`, text }
+  }
+}
+
+/** Call it once the codes are saved. Members with no address are passed over. */
+export function mailInvitations(platform: Platform, society: Society, invitations: Invitation[]): void {
+  sendMail(platform, society, lettersTo(society, invitations))
 }

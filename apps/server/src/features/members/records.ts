@@ -54,7 +54,7 @@ export async function addMembers(
       importId: origin.importId ?? null,
       createdAt: platform.clock.now(),
     })
-    invitations.push(withNewCode(platform, row))
+    invitations.push(withNewCode(platform, row, origin.importId))
   })
   const rows = invitations.map(({ row }) => row)
   await insertRows(tx, 'members', rows)

@@ -17,7 +17,7 @@ import { placeOf, termSearchOf } from '../../platform/database/term-search'
 import { readCursor, toPage } from '../../platform/paging'
 import { fieldRefusal, found, Refusal } from '../../platform/refusal'
 import { endSessions, endSessionsByDisabling, toMember } from '../sessions/service'
-import { mailActivationCodes, withNewCode, type Invitation } from './activation'
+import { mailInvitations, withNewCode, type Invitation } from './activation'
 import { deleteMemberRow, hasOtherActiveAdmin, searchMembers, selectMembers } from './queries'
 import {
   addMembers,
@@ -66,9 +66,9 @@ async function invite(
   context: Context,
   prepare: (tx: Tx) => Promise<Invitation>
 ): Promise<InvitedMember> {
-  const member = toInvitedMember(await context.db.write(context.caller.societyId, prepare))
-  mailActivationCodes(context, context.caller.society, [member])
-  return member
+  const invitation = await context.db.write(context.caller.societyId, prepare)
+  mailInvitations(context, context.caller.society, [invitation])
+  return toInvitedMember(invitation)
 }
 
 export async function listMembers(

@@ -16,6 +16,7 @@ export interface ParsedTable {
   rows: Values[]
   problems: RowProblems
   notes: string[]
+  columns: string[]
 }
 
 const MARK_NAMES = { '.': 'a decimal point', ',': 'a decimal comma' }
@@ -124,5 +125,5 @@ export async function parseTable(
   const whole = lines.filter(({ line }) => !brokenLines.has(line))
   const rows = readLines(whole, { header, layout, habits }, problems)
   for (const line of brokenLines) rows.push([line, false])
-  return { rows, problems, notes }
+  return { rows, problems, notes, columns: [...header.places.keys()] }
 }

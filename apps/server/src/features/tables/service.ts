@@ -22,6 +22,8 @@ export interface Table<Row> {
   faultyRows: (Partial<Row> & { line: number })[]
   /** Add what is wrong beyond single cells, then call `refuseIfAny`. */
   problems: RowProblems
+  /** Those of the layout that the file has. */
+  columns: string[]
   /** For the preview: what was left out, and why. */
   notes: string[]
   /** The same for the same rows, however the file was saved. */
@@ -39,6 +41,9 @@ export const accountNoColumn = {
   aliases: ['scheme account no', 'account id', 'account'],
   rule: accountNoField,
 } as const satisfies Column
+
+/** What people write for "has no e-mail". */
+const NOTHING = /^(-+|0|n\/?a|nil|none|null)$/i
 
 // One file at a time and a bounded heap keep the largest upload within a small server's memory.
 const reader = new Piscina<TableTask, TableResult>({
@@ -76,9 +81,10 @@ function addRow(table: Table<object>, columns: [string, Column][], values: Value
   const [line] = values
   const row: { line: number } & Record<string, unknown> = { line }
   let faulty = false
-  columns.forEach(([name, { rule }], index) => {
+  columns.forEach(([name, { rule, optional }], index) => {
     const value = values[index + 1]
     const issue = value && rule ? rule.safeParse(value).error?.issues[0] : undefined
+    if (issue && optional && NOTHING.test(String(value))) return void (row[name] = null)
     if (issue) table.problems.add(line, name, issue.message)
     if (issue || value === false || value === undefined) faulty = true
     else row[name] = value
@@ -101,9 +107,9 @@ export async function readTable<const L extends Layout>(
     const { code, message, details } = result.refusal
     throw new Refusal(code, message, details)
   }
-  const { batches, notes, fingerprint } = result
+  const { batches, ...about } = result
   const problems = new RowProblems(result.problems.listed, result.problems.count)
-  const table: Table<RowOf<L>> = { rows: [], faultyRows: [], problems, notes, fingerprint }
+  const table: Table<RowOf<L>> = { ...about, rows: [], faultyRows: [], problems }
   const columns = Object.entries(layout.columns)
   for (const batch of batches) {
     for (const values of JSON.parse(batch) as Values[]) addRow(table, columns, values)

@@ -18,6 +18,7 @@ export type TableResult =
       batches: string[]
       problems: { listed: RowError[]; count: number }
       notes: string[]
+      columns: string[]
       fingerprint: string
     }
 

@@ -79,7 +79,8 @@ create table transactions (
   foreign key ("societyId", "accountId") references accounts ("societyId", id)
 ) strict, without rowid;
 create index transactions_by_kind on transactions ("accountId", kind, position);
-create index transactions_by_import on transactions ("importId") where "importId" is not null;
+create index transactions_by_import on transactions ("importId", "accountId", position)
+  where "importId" is not null;
 create unique index transactions_by_sheet on transactions ("sheetId", "accountId")
   where "sheetId" is not null;
 

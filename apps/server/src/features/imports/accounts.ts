@@ -1,0 +1,161 @@
+import { newAccountSchema, type ImportTotals, type SampleRow } from '@coop/contracts'
+import { formatDate, fold, lowestBalanceFor, toDecimal, type DateOrder } from '@coop/domain'
+import { todayFor } from '../../platform/context'
+import { isStillReferenced } from '../../platform/database/failures'
+import { forEachPaced } from '../../platform/pacing'
+import { addAccounts, removeAccounts } from '../accounts/service'
+import { applyChanges, type LedgerChange, type LedgerEntry } from '../ledger/service'
+import { accountNoColumn, indexAccounts, indexMembers, membershipNoColumn } from '../tables/service'
+import type { Layout, RowOf, RowProblems } from '../tables/service'
+import { cannotUndo, onceOnly, requireUntouched, sampleOf, Tally } from './plan'
+import type { Importer, Job, Plan } from './plan'
+import * as queries from './queries'
+import { removePostings } from './remove-postings'
+
+const layout = {
+  columns: {
+    membershipNo: membershipNoColumn,
+    accountNo: accountNoColumn,
+    schemeName: { type: 'text', aliases: ['scheme'], rule: newAccountSchema.shape.schemeName },
+    type: {
+      type: 'choice',
+      aliases: ['account type', 'scheme type'],
+      choices: { deposit: ['deposits'], contribution: ['contributions'], extra: ['extras'] },
+    },
+    openedOn: { type: 'date', aliases: ['opening date', 'date opened', 'date of opening', 'opened'] },
+    openingBalance: { type: 'amount', optional: true, aliases: ['opening bal', 'op bal', 'balance'] },
+    balanceDate: {
+      type: 'date',
+      optional: true,
+      aliases: ['opening balance date', 'balance as on', 'balance as of', 'as on', 'as of'],
+    },
+  },
+} as const satisfies Layout
+
+type Row = RowOf<typeof layout>
+type HeldRow = Row & { memberId: string }
+
+const LISTED_SCHEMES = 30
+
+function checkRow(row: Partial<Row> & { line: number }, today: string, problems: RowProblems): void {
+  const { line, type, openedOn, openingBalance, balanceDate } = row
+  for (const column of ['openedOn', 'balanceDate'] as const) {
+    if ((row[column] ?? '') > today) problems.add(line, column, "The date can't be after today")
+  }
+  if (balanceDate && openedOn && balanceDate < openedOn) {
+    problems.add(line, 'balanceDate', 'This is before the account was opened')
+  }
+  if (type && (openingBalance ?? 0) < lowestBalanceFor(type)) {
+    problems.add(line, 'openingBalance', "A deposit account can't be below zero")
+  }
+}
+
+async function checkRows(job: Job<Row>): Promise<{ held: HeldRow[]; lookalikes: number[] }> {
+  const { tx, context, table } = job
+  const { problems } = table
+  const members = await indexMembers(tx, context.caller)
+  const accounts = await indexAccounts(tx, context.caller)
+  const checkOnce = onceOnly(problems, 'accountNo')
+  const today = todayFor(context)
+  const lookalikes: number[] = []
+  await forEachPaced([...table.rows, ...table.faultyRows], (row) => {
+    const { line, membershipNo = '', accountNo } = row
+    const member = members.get(membershipNo)
+    if (membershipNo && !member) {
+      problems.add(line, 'membershipNo', members.explainUnknown(membershipNo, 'member'))
+    }
+    checkRow(row, today, problems)
+    if (!accountNo) return
+    checkOnce(line, accountNo)
+    if (accounts.get(accountNo)) {
+      problems.add(line, 'accountNo', `There is already an account ${accountNo}`)
+    } else if (member && accounts.get(accounts.nearMiss(accountNo) ?? '')?.memberId === member.id) {
+      lookalikes.push(line)
+    }
+  })
+
+  const held: HeldRow[] = []
+  await forEachPaced(table.rows, (row) => {
+    const memberId = members.get(row.membershipNo)?.id
+    const balanceDate = row.balanceDate ?? (row.openingBalance === null ? null : row.openedOn)
+    if (memberId) held.push({ ...row, memberId, balanceDate })
+  })
+  return { held, lookalikes }
+}
+
+function openingEntry({ openingBalance, balanceDate }: Row): LedgerEntry | null {
+  if (!openingBalance || !balanceDate) return null
+  const kind = openingBalance > 0 ? 'credit' : 'debit'
+  const amount = Math.abs(openingBalance)
+  return { date: balanceDate, kind, amount, reference: null, description: 'Opening balance' }
+}
+
+async function totalsOf(rows: HeldRow[]): Promise<ImportTotals> {
+  const tally = new Tally()
+  const schemes = new Map<string, { name: string; accounts: number; sum: bigint }>()
+  await forEachPaced(rows, (row) => {
+    tally.add(row.memberId, row.openedOn, openingEntry(row))
+    const key = fold(row.schemeName)
+    const { name, accounts, sum } = schemes.get(key) ?? { name: row.schemeName, accounts: 0, sum: 0n }
+    schemes.set(key, { name, accounts: accounts + 1, sum: sum + BigInt(row.openingBalance ?? 0) })
+  })
+  const listed = schemes.size > LISTED_SCHEMES ? [] : [...schemes.values()]
+  return tally.totals(
+    rows.length,
+    listed.map(({ name, accounts, sum }) => ({ name, accounts, balance: toDecimal(sum) }))
+  )
+}
+
+function toSample(row: Row, order: DateOrder): SampleRow {
+  const asOf = row.balanceDate ? ` · balance on ${formatDate(row.balanceDate, order)}` : ''
+  return {
+    line: row.line,
+    title: `${row.accountNo} · ${row.schemeName}`,
+    detail: `${row.membershipNo} · ${row.type} · opened ${formatDate(row.openedOn, order)}${asOf}`,
+    kind: null,
+    amount: toDecimal(row.openingBalance ?? 0),
+  }
+}
+
+async function save({ tx, context, importId }: Job<Row>, rows: HeldRow[]): Promise<void> {
+  const ids = await addAccounts(tx, { societyId: context.caller.societyId, importId }, rows)
+  const changes: LedgerChange[] = []
+  await forEachPaced(rows, (row, index) => {
+    const [entry, accountId] = [openingEntry(row), ids[index]]
+    if (entry && accountId) changes.push({ action: 'post', accountId, entry, importId })
+  })
+  await applyChanges(tx, context, changes)
+}
+
+async function plan(job: Job<Row>): Promise<Plan> {
+  const { held, lookalikes } = await checkRows(job)
+  const dated = held.some((row) => row.balanceDate !== null && row.balanceDate > row.openedOn)
+  return {
+    totals: await totalsOf(held),
+    sample: sampleOf(held).map((row) => toSample(row, job.context.caller.society.dateOrder)),
+    notes: dated ? ["Transactions dated before an account's balance date will be refused."] : [],
+    matches: {
+      lines: lookalikes,
+      because: 'the member has an account with the same number, but for zeros or punctuation',
+    },
+    postings: held.reduce((sum, row) => sum + Number(Boolean(row.openingBalance)), 0),
+    save: () => save(job, held),
+  }
+}
+
+export const accountsImporter: Importer<typeof layout> = {
+  layout,
+  template: Object.keys(layout.columns),
+  plan,
+  async undo(tx, context, past, rowCount) {
+    const { caller } = context
+    const used = await queries.selectAccountPostedTo(tx, caller, past.id)
+    if (used) throw cannotUndo(`${used.accountNo} has been posted to. Undo that first.`)
+    const ids = await queries.selectImportedAccountIds(tx, caller, past.id)
+    requireUntouched(ids.length, rowCount, 'accounts')
+    await removePostings(tx, context, past)
+    await removeAccounts(tx, caller, ids).catch((error: unknown) => {
+      throw isStillReferenced(error) ? cannotUndo('a recovery sheet names its accounts.') : error
+    })
+  },
+}

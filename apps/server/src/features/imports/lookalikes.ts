@@ -1,0 +1,46 @@
+import { endOfDay, signedAmount, startOfDay } from '@coop/domain'
+import type { Db } from '../../platform/database/database'
+import { forEachPaced } from '../../platform/pacing'
+import type { LedgerChange } from '../ledger/service'
+import type { IndexedAccount } from '../tables/service'
+import { countTwins, type Probe } from './queries'
+
+export type Posting = Extract<LedgerChange, { action: 'post' }> & {
+  line: number
+  account: IndexedAccount
+}
+
+/**
+ * The lines that repeat an earlier line in every cell, and those that match a transaction already
+ * there. A match ignores the wording, and one transaction is the match of one line at most.
+ */
+export async function findLookalikes(
+  db: Db,
+  postings: Posting[]
+): Promise<{ repeats: number[]; matches: number[] }> {
+  const repeats: number[] = []
+  const seen = new Set<string>()
+  const groups = new Map<string, { probe: Probe; lines: number[] }>()
+  await forEachPaced(postings, ({ line, account, entry }) => {
+    const { date, kind, amount } = entry
+    const key = [account.accountNo, date, signedAmount(entry)].join('\n')
+    const whole = [key, entry.reference, entry.description].join('\n')
+    if (seen.size === seen.add(whole).size) repeats.push(line)
+
+    const from = startOfDay(date)
+    if (from > account.lastPosition) return
+    const probe = { line, accountId: account.id, from, to: endOfDay(date), kind, amount }
+    const group = groups.get(key)
+    if (group) group.lines.push(line)
+    else groups.set(key, { probe, lines: [line] })
+  })
+
+  const probes = Array.from(groups.values(), ({ probe }) => probe)
+  const twins = new Map<number, number>()
+  await forEachPaced(await countTwins(db, probes), ({ line, count }) => twins.set(line, count))
+  const matches: number[] = []
+  await forEachPaced(groups.values(), ({ probe, lines }) => {
+    for (const line of lines.slice(0, twins.get(probe.line) ?? 0)) matches.push(line)
+  })
+  return { repeats, matches }
+}

@@ -1,0 +1,104 @@
+import type { ImportTotals, SampleRow } from '@coop/contracts'
+import { countOf, fold, toDecimal, type CalendarDate, type Movement } from '@coop/domain'
+import type { Context } from '../../platform/context'
+import type { Tx } from '../../platform/database/database'
+import type { ImportRow } from '../../platform/database/migrations/004-imports'
+import { Refusal } from '../../platform/refusal'
+import type { Layout, RowOf, RowProblems, Table } from '../tables/service'
+
+/** What a file would do, worked out inside the write that may then do it. */
+export interface Plan {
+  totals: ImportTotals
+  sample: SampleRow[]
+  notes: string[]
+  /** The lines that seem to be there already, and what to say of them. */
+  matches: { lines: number[]; because: string }
+  /** How many transactions it makes. */
+  postings: number
+  /** Finds what only the ledger can tell. The write must be rolled back afterwards. */
+  rehearse?(): Promise<void>
+  /** It may give back something to do once the write is committed. */
+  save(): Promise<(() => void) | void>
+}
+
+export interface Job<Row> {
+  tx: Tx
+  context: Context
+  importId: string
+  table: Table<Row>
+}
+
+/** One kind of import. `plan` adds what is wrong with the rows to `table.problems`. */
+export interface Importer<L extends Layout = Layout> {
+  layout: L
+  /** The headings of its template. */
+  template: readonly string[]
+  plan(job: Job<RowOf<L>>): Promise<Plan>
+  undo(tx: Tx, context: Context, past: ImportRow, rowCount: number): Promise<void>
+}
+
+const SAMPLE_ENDS = 3
+const NAMED_LINES = 5
+
+/** The first and last few rows, which shows that the whole file was read. */
+export function sampleOf<Row>(rows: Row[]): Row[] {
+  if (rows.length <= 2 * SAMPLE_ENDS) return rows
+  return [...rows.slice(0, SAMPLE_ENDS), ...rows.slice(-SAMPLE_ENDS)]
+}
+
+/** "line 4", "lines 4, 9, 12, 13, 20 and 7 more". */
+export function nameLines(lines: number[]): string {
+  const more = lines.length - NAMED_LINES
+  const named = lines.slice(0, NAMED_LINES).join(', ')
+  return `line${lines.length > 1 ? 's' : ''} ${named}${more > 0 ? ` and ${more} more` : ''}`
+}
+
+/** Gives a check that refuses a number which an earlier line has. */
+export function onceOnly(
+  problems: RowProblems,
+  column: string
+): (line: number, number: string) => void {
+  const firstLines = new Map<string, number>()
+  return (line, number) => {
+    const other = firstLines.get(fold(number))
+    if (other === undefined) return void firstLines.set(fold(number), line)
+    const [first, second] = [Math.min(line, other), Math.max(line, other)]
+    problems.add(second, column, `${number} is also on line ${first}`)
+  }
+}
+
+export function cannotUndo(why: string): Refusal {
+  return new Refusal('has_history', `This import can't be undone: ${why}`)
+}
+
+export function requireUntouched(untouched: number, made: number, noun: string): void {
+  if (untouched >= made) return
+  const changed = countOf(made - untouched, `of its ${noun} has`, `of its ${noun} have`)
+  throw cannotUndo(`${changed} since been edited or deleted.`)
+}
+
+export class Tally {
+  readonly #sums = { credit: 0n, debit: 0n }
+  readonly #holders = new Set<string>()
+  #from: CalendarDate | null = null
+  #to: CalendarDate | null = null
+
+  add(holderId: string, date: CalendarDate, movement: Movement | null): void {
+    this.#holders.add(holderId)
+    if (movement) this.#sums[movement.kind] += BigInt(movement.amount)
+    if (!this.#from || date < this.#from) this.#from = date
+    if (!this.#to || date > this.#to) this.#to = date
+  }
+
+  totals(rowCount: number, schemes: ImportTotals['schemes'] = []): ImportTotals {
+    return {
+      rowCount,
+      holders: this.#holders.size,
+      credits: toDecimal(this.#sums.credit),
+      debits: toDecimal(this.#sums.debit),
+      from: this.#from,
+      to: this.#to,
+      schemes,
+    }
+  }
+}

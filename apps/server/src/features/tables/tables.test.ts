@@ -1,0 +1,171 @@
+import { buffer } from 'node:stream/consumers'
+import { limits } from '@coop/contracts'
+import { addDays, moneyStyleFor, monthWordsFor, toDecimal } from '@coop/domain'
+import fc from 'fast-check'
+import iconv from 'iconv-lite'
+import { describe, expect, test } from 'vitest'
+import { claimingSize, paddedCell, workbookOf } from '../../../test/tables'
+import { csvStream } from '../../platform/csv'
+import { Refusal } from '../../platform/refusal'
+import { parseTable } from './parse-table'
+
+const seeded = { seed: 20260304, numRuns: 200 }
+const layout = {
+  columns: {
+    accountNo: { type: 'number' },
+    amount: { type: 'amount' },
+    note: { type: 'text', optional: true, aliases: ['remarks'] },
+    date: { type: 'date', optional: true },
+  },
+} as const
+const habits = {
+  moneyStyle: moneyStyleFor('en-IN', 'INR'),
+  order: 'dmy',
+  timeZone: 'Asia/Kolkata',
+  today: '2026-06-01',
+  monthWords: monthWordsFor('en-IN'),
+} as const
+
+async function read(file: string | Buffer) {
+  const { rows, problems, notes } = await parseTable(Buffer.from(file), layout, habits)
+  const errors = problems.listed.map(({ line, column, message }) => `${line} ${column}: ${message}`)
+  return { values: rows.map((row) => row.slice(1)), errors, notes }
+}
+const amountsIn = (...cells: string[]) =>
+  read(['accountNo,amount', ...cells.map((cell) => `A,"${cell}"`)].join('\n'))
+
+describe('one sheet, however it is saved', () => {
+  const rows = [
+    ['Account No.', 'AMOUNT (Rs)', 'Remarks', 'Date'],
+    ['0073', '12000', 'Zoë Müller’s café bill', '04/03/2026'],
+    ['TD-9', '80.5', 'José, René and Françoise', '4-Mar-26'],
+  ]
+  const text = (separator: string, end = '\r\n') =>
+    rows.map((row) => row.map((cell) => `"${cell}"`).join(separator)).join(end)
+  const [header = [], first = [], second = []] = rows
+  const day = new Date('2026-03-04')
+
+  test.each<[string, string | Buffer]>([
+    ['UTF-8', text(',')],
+    ['with a byte-order mark', `\ufeff${text(',')}`],
+    ['UTF-16 with tabs', iconv.encode(text('\t'), 'utf16le', { addBOM: true })],
+    ['Windows-1252', iconv.encode(text(';'), 'windows-1252')],
+    ['old Mac line ends', text('|', '\r')],
+    ['under a title', `Ledger, March, 2026\n\n${text(';', '\n;;;\n')}\nTotal;;12080.5`],
+    [
+      'as a workbook',
+      workbookOf(
+        [['Read me']],
+        [
+          ['Ledger'],
+          header,
+          [paddedCell(73), 12000, first[2] ?? '', day],
+          [],
+          ['TD-9', 80.5, second[2] ?? '', day],
+        ]
+      ),
+    ],
+  ])('%s', async (name, file) => {
+    const { values, errors } = await read(file)
+    expect(errors).toEqual([])
+    expect(values).toEqual([
+      ['0073', 1_200_000, first[2], '2026-03-04'],
+      ['TD-9', 8050, second[2], '2026-03-04'],
+    ])
+  })
+})
+
+test('a file has one decimal mark', async () => {
+  expect((await amountsIn('12,000', '1,25,000.50', 'Rs. 750', ' 80.5 ', '12,50')).errors).toEqual([
+    '6 amount: "12,50" disagrees with other amounts, which use a decimal point',
+  ])
+  const commas = await amountsIn('12,50', '1.234,5', '7')
+  expect(commas.values.map((row) => row[1])).toEqual([1250, 123_450, 700])
+})
+
+test('an amount split at its comma is never read as its first half', async () => {
+  for (const rows of ['A,12,000', 'A,12,500,', 'A,12,500,rent', 'A,1,25,000.50,x', 'B,5,\nA,12,5,']) {
+    const { errors } = await read(`accountNo,amount,note\n${rows}`)
+    expect(errors).toEqual([expect.stringMatching(/^[23] amount: .* split at its comma/)])
+  }
+  expect((await read('accountNo,amount,note\nA,500,101,\nB,6000,102,')).errors).toEqual([])
+})
+
+test('every fault is listed at once, by the line that a spreadsheet shows', async () => {
+  const file = 'accountNo,amount,note,date\n\nA,2.500,"two\nlines",31/04/2026\n,5\nA,5,a,b,c\nA,5,"open'
+  expect((await read(file)).errors.sort()).toEqual([
+    expect.stringMatching(/^3 amount: .*thousands/),
+    expect.stringMatching(/^3 date: .*not a real date/),
+    "4 accountNo: This cell can't be empty",
+    expect.stringMatching(/^5 null: This row has 5 cells/),
+    expect.stringMatching(/^6 null: A quotation mark/),
+  ])
+})
+
+test('a failed formula is not taken for an empty cell', async () => {
+  const rows = [
+    ['accountNo', 'amount', 'date'],
+    ['A', 5, { xml: ' t="e"><f>X1</f><v>#N/A</v>' }],
+  ]
+  expect((await read(workbookOf(rows))).errors).toEqual([expect.stringMatching(/^2 date: .*#N\/A/)])
+})
+
+describe('a file that is refused whole', () => {
+  const sheet = [
+    ['accountNo', 'amount'],
+    ['A', 5],
+  ]
+  const rowsOf = (count: number) => `accountNo,amount\n${'A,5\n'.repeat(count)}`
+
+  test.each<[string, string | Buffer, string]>([
+    ['empty', '', 'no headings'],
+    ['without rows', rowsOf(0), 'no rows'],
+    ['with other headings', 'account,sum\nA,5', 'The file has: account, sum'],
+    ['with a heading twice', 'accountNo,amount,Amount\nA,5,6', 'not as expected'],
+    ['an old .xls', Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex'), 'Save it as .xlsx'],
+    ['a cut-off workbook', workbookOf(sheet).subarray(0, 300), "can't be read"],
+    ['with two such sheets', workbookOf(sheet, sheet), '"Sheet1" and "Sheet2"'],
+    ['one row too long', rowsOf(limits.tableRows + 1), 'at most 200,000 rows'],
+    ['too large unpacked', claimingSize(workbookOf(sheet), limits.tableUnpackedBytes), '100 MB'],
+    ['larger than it claims', claimingSize(workbookOf(sheet), 10), "can't be read"],
+  ])('%s', async (name, file, words) => {
+    await expect(read(file)).rejects.toThrow(words)
+  })
+})
+
+test('what our own writer saves reads back the same', async () => {
+  const text = fc
+    .string({ unit: fc.constantFrom(...'=+-@\'",;|0137 /<>bé₹क'), minLength: 1 })
+    .filter((each) => each === each.trim())
+  const row = fc.tuple(fc.stringMatching(/^[0-9A-D/-]{1,14}$/), fc.integer(), text, fc.nat(9000))
+  const style = fc.constantFrom(habits.moneyStyle, moneyStyleFor('de-DE', 'EUR'))
+  await fc.assert(
+    fc.asyncProperty(fc.array(row, { minLength: 1 }), style, async (drawn, moneyStyle) => {
+      const rows = drawn.map(([no, units, note, days]) => {
+        return [no, units, note, addDays('2000-01-01', days)] as const
+      })
+      const cells = rows.map(([no, units, note, date]) => [no, { amount: toDecimal(units) }, note, { date }])
+      const file = csvStream({ header: Object.keys(layout.columns), batches: [cells] }, moneyStyle)
+      expect((await read(await buffer(file))).values).toEqual(rows)
+    }),
+    seeded
+  )
+})
+
+test('a damaged file is read or refused, and never crashes the reader', async () => {
+  const rows = [
+    ['accountNo', 'amount', 'note'],
+    ['A', '1,200.50', 'x'],
+  ]
+  const files = [Buffer.from('accountNo,amount,note\nA,"1,200.50",x\nB,7,"y"\n'), workbookOf(rows)]
+  const edits = fc.array(fc.tuple(fc.nat(), fc.nat(255)), { maxLength: 6 })
+  await fc.assert(
+    fc.asyncProperty(fc.constantFrom(...files), edits, async (whole, changes) => {
+      const file = Buffer.from(whole)
+      for (const [at, byte] of changes) file[at % file.length] = byte
+      const outcome = await read(file).catch((error: unknown) => error)
+      if (outcome instanceof Error) expect(outcome).toBeInstanceOf(Refusal)
+    }),
+    { ...seeded, numRuns: 600 }
+  )
+})

@@ -1,0 +1,56 @@
+import { strToU8, zipSync } from 'fflate'
+
+// Tables for tests and benchmarks.
+
+/** `xml` is the rest of a cell's tag and its content, as in ` t="e"><v>#N/A</v>`. */
+export type SheetCell = string | number | Date | null | { xml: string }
+
+export const paddedCell = (number: number) => ({ xml: ` s="2"><v>${number}</v>` })
+
+const SCHEMAS = 'http://schemas.openxmlformats.org'
+const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`
+const STYLES =
+  '<styleSheet><numFmts><numFmt numFmtId="164" formatCode="0000"/></numFmts>' +
+  '<cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="164"/></cellXfs></styleSheet>'
+
+function cellXml(cell: Exclude<SheetCell, null>) {
+  if (typeof cell === 'number') return `><v>${cell}</v>`
+  if (cell instanceof Date) return ` s="1"><v>${cell.getTime() / 86_400_000 + 25_569}</v>`
+  if (typeof cell !== 'string') return cell.xml
+  return ` t="inlineStr"><is><t>${cell.replace(/&/g, '&amp;').replace(/</g, '&lt;')}</t></is>`
+}
+
+function sheetXml(rows: SheetCell[][]) {
+  const lines = rows.map((cells, row) => {
+    const xml = cells.map((cell, at) =>
+      cell === null ? '' : `<c r="${String.fromCharCode(65 + at)}${row + 1}"${cellXml(cell)}</c>`
+    )
+    return `<row r="${row + 1}">${xml.join('')}</row>`
+  })
+  return `<worksheet><sheetData>${lines.join('')}</sheetData></worksheet>`
+}
+
+/** The least .xlsx file that holds these sheets. */
+export function workbookOf(...sheets: SheetCell[][][]) {
+  const each = (xml: (no: number) => string) => sheets.map((_, at) => xml(at + 1)).join('')
+  const parts = {
+    'xl/workbook.xml': `<workbook xmlns:r="${RELATIONS}"><sheets>${each(
+      (no) => `<sheet name="Sheet${no}" sheetId="${no}" r:id="s${no}"/>`
+    )}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${each(
+      (no) =>
+        `<Relationship Id="s${no}" Type="${RELATIONS}/worksheet" Target="worksheets/${no}.xml"/>`
+    )}</Relationships>`,
+    'xl/styles.xml': STYLES,
+    ...Object.fromEntries(sheets.map((rows, at) => [`xl/worksheets/${at + 1}.xml`, sheetXml(rows)])),
+  }
+  const files = Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)] as const)
+  return Buffer.from(zipSync(Object.fromEntries(files), { level: 1 }))
+}
+
+/** A workbook whose directory claims that its sheet unpacks to this many bytes. */
+export function claimingSize(workbook: Buffer, bytes: number) {
+  const copy = Buffer.from(workbook)
+  copy.writeUInt32LE(bytes, copy.lastIndexOf('PK\x01\x02') + 24)
+  return copy
+}
