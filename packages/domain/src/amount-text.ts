@@ -52,6 +52,11 @@ export function readAmount(text: string, style: MoneyStyle): AmountReading {
     return refuse(`"${typed}" is not an amount`)
   }
 
+  // People write "₹.50" for fifty rupees, after the fashion of "Rs.50".
+  if (/^[.,]/.test(figure) && /[^\d.,\s()+−-]/.test(typed)) {
+    return refuse(`"${typed}" has a separator before its first digit`)
+  }
+
   const decimalMark = decimalMarkOf(figure, style)
   if (decimalMark === undefined) {
     return refuse(

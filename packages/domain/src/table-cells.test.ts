@@ -47,6 +47,7 @@ describe('amounts', () => {
     [1200, 120_000],
     [0, 0],
     ['2.500', refused('thousands')],
+    ['₹.50', refused('before its first digit')],
     ['$5', refused('not an amount')],
     ['1.23E+11', refused('shortened')],
     ['#N/A', refused('formula')],
@@ -179,6 +180,8 @@ test.each([
   ['A1 A3 B1 B2', false],
   ['A3 A1 A2', false],
 ])('%s runs newest first: %s', (file, expected) => {
-  const rows = file.split(' ').map(([accountId = '', date = '']) => ({ accountId, entry: { date } }))
+  const rows = file
+    .split(' ')
+    .map(([accountId = '', date = '']) => ({ accountId, entry: { date } }))
   expect(runsNewestFirst(rows)).toBe(expected)
 })
