@@ -1,0 +1,94 @@
+import { POSTINGS_PER_ACCOUNT, type MinorUnits, type Position } from '@coop/domain'
+import { sql } from 'kysely'
+import type { Db } from '../../platform/database/database'
+import { exactSum } from '../../platform/database/expressions'
+import type { TransactionRow } from '../../platform/database/migrations/002-ledger'
+import type { SheetRecord } from '../../platform/database/migrations/005-recovery'
+import { BATCH_ROWS, inBatches, rowSet } from '../../platform/database/row-sets'
+
+// Every sheet and account id here has come through a query that took the caller's scope.
+
+/** The credits that a sheet has made, by account id. */
+export async function selectCredits(
+  db: Db,
+  sheet: SheetRecord
+): Promise<Map<string, TransactionRow>> {
+  const credits = new Map<string, TransactionRow>()
+  for (let after: string | undefined = ''; after !== undefined; ) {
+    const batch: TransactionRow[] = await db
+      .selectFrom('transactions')
+      .selectAll()
+      .where('sheetId', '=', sheet.id)
+      .where('accountId', '>', after)
+      .orderBy('accountId')
+      .limit(BATCH_ROWS)
+      .execute()
+    for (const credit of batch) credits.set(credit.accountId, credit)
+    after = batch[BATCH_ROWS - 1]?.accountId
+  }
+  return credits
+}
+
+export interface Stretch {
+  accountId: string
+  after: Position
+  before: Position
+}
+
+/** For each stretch, its last credit of that amount which came from no sheet. */
+export function selectLookalikes(
+  db: Db,
+  wanted: (Stretch & { amount: MinorUnits })[]
+): Promise<{ accountId: string; position: Position }[]> {
+  return inBatches(wanted, async (batch) => {
+    const { rows } = await sql<{ accountId: string; position: Position }>`
+      select wanted."accountId", (
+        select max(position) from transactions
+        where "accountId" = wanted."accountId"
+          and position > wanted."after" and position < wanted."before"
+          and kind = 'credit' and amount = wanted.amount and "sheetId" is null
+      ) as position
+      from ${rowSet(db, batch)} as wanted`.execute(db)
+    return rows.filter((row) => row.position !== null)
+  })
+}
+
+export interface MoneyIn {
+  amount: MinorUnits
+  firstId: string
+  lastId: string
+  position: Position
+}
+
+/** Two probes a stretch: the running totals at its first and last credits give all between. */
+export async function selectMoneyIn(db: Db, stretches: Stretch[]): Promise<MoneyIn[]> {
+  const creditAt = (table: string, end: 'asc' | 'desc') => sql`
+    ${sql.table(table)}."accountId" = stretch."accountId" and ${sql.table(table)}.position = (
+      select position from transactions
+      where "accountId" = stretch."accountId"
+        and position > stretch."after" and position < stretch."before" and kind = 'credit'
+      order by position ${sql.raw(end)} limit 1
+    )`
+  const { rows } = await sql<MoneyIn>`
+    select newest."creditsAfter" - oldest."creditsAfter" + oldest.amount as amount,
+      oldest.id as "firstId", newest.id as "lastId", newest.position
+    from ${rowSet(db, stretches)} as stretch
+    cross join transactions as oldest cross join transactions as newest
+    where ${creditAt('oldest', 'asc')} and ${creditAt('newest', 'desc')}`.execute(db)
+  return rows
+}
+
+/** A sheet's credits, added up by their date. */
+export function selectPostings(
+  db: Db,
+  sheet: SheetRecord
+): Promise<{ day: Position; credits: number; amount: string }[]> {
+  return db
+    .selectFrom('transactions')
+    .select(sql<Position>`min(position)`.as('day'))
+    .select([sql<number>`count(*)`.as('credits'), exactSum('amount').as('amount')])
+    .where('sheetId', '=', sheet.id)
+    .groupBy(sql`position / ${sql.lit(POSTINGS_PER_ACCOUNT)}`)
+    .orderBy('day')
+    .execute()
+}

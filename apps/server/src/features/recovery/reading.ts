@@ -1,0 +1,114 @@
+import type {
+  OfficeSheet,
+  OfficeSheetDetail,
+  OwnSheet,
+  Page,
+  PageQuery,
+  RecoveryRow,
+  RowSearch,
+} from '@coop/contracts'
+import { monthField } from '@coop/contracts'
+import { dateAt, groupBy, hasRole, toDecimal } from '@coop/domain'
+import { z } from 'zod'
+import type { Caller, Context, Scope } from '../../platform/context'
+import type { Db } from '../../platform/database/database'
+import type { SheetRecord } from '../../platform/database/migrations/005-recovery'
+import { readCursor, toPage } from '../../platform/paging'
+import { found } from '../../platform/refusal'
+import { selectPostings } from './credit-queries'
+import { selectLines, selectOwnLines, selectWaitingSheetIds } from './row-queries'
+import { selectSheetBy, selectSheets } from './sheet-queries'
+import { toRow, toSheet, totalsOf } from './view'
+
+const seesAllRows = ({ member }: Caller): boolean => hasRole(member.role, 'board')
+
+export async function requireSheet(db: Db, scope: Scope, id: string): Promise<SheetRecord> {
+  return found(await selectSheetBy(db, scope, 'id', id), 'recovery sheet')
+}
+
+function sheetsOnPage(db: Db, scope: Scope, { cursor, limit }: PageQuery): Promise<SheetRecord[]> {
+  return selectSheets(db, scope, { before: readCursor(cursor, monthField), limit: limit + 1 })
+}
+
+/** Gives the way to show each of `sheets`, which run newest first, to this caller. */
+async function ownViewOf(
+  db: Db,
+  caller: Caller,
+  sheets: SheetRecord[]
+): Promise<(sheet: SheetRecord) => OwnSheet> {
+  const lines = await selectOwnLines(db, {
+    societyId: caller.societyId,
+    memberId: caller.member.id,
+    from: sheets.at(-1)?.month ?? '',
+    to: sheets[0]?.month ?? '',
+  })
+  lines.sort((left, right) => left.line - right.line)
+  const bySheet = groupBy(lines, (line) => line.sheetId)
+  return (sheet) => {
+    const own = bySheet.get(sheet.id) ?? []
+    const totals = seesAllRows(caller) ? {} : totalsOf(own)
+    return { ...toSheet(sheet), ...totals, ownRows: own.map(toRow) }
+  }
+}
+
+export function listSheets({ db, caller }: Context, page: PageQuery): Promise<Page<OwnSheet>> {
+  return db.snapshot(async (read) => {
+    const sheets = await sheetsOnPage(read, caller, page)
+    return toPage(sheets, page.limit, (row) => row.month, await ownViewOf(read, caller, sheets))
+  })
+}
+
+export function getSheet({ db, caller }: Context, id: string): Promise<OwnSheet> {
+  return db.snapshot(async (read) => {
+    const sheet = await requireSheet(read, caller, id)
+    return (await ownViewOf(read, caller, [sheet]))(sheet)
+  })
+}
+
+export function listRows(
+  { db, caller }: Context,
+  id: string,
+  { cursor, limit, ...search }: RowSearch
+): Promise<Page<RecoveryRow>> {
+  const memberId = seesAllRows(caller) ? undefined : caller.member.id
+  const page = { after: readCursor(cursor, z.int()), limit: limit + 1 }
+  const mayReadAll = !memberId && (search.q || search.outstandingOnly)
+  return db[mayReadAll ? 'scan' : 'snapshot'](async (read) => {
+    const sheet = await requireSheet(read, caller, id)
+    const lines = await selectLines(read, sheet, { ...search, memberId }, page)
+    return toPage(lines, limit, (row) => row.line, toRow)
+  })
+}
+
+/** Sheets never posted, and posted ones with a row that has got an account since. A long read. */
+export async function countSheetsToPost(db: Db, scope: Scope): Promise<number> {
+  return (await selectWaitingSheetIds(db, scope)).size
+}
+
+export function listOfficeSheets(
+  { db, caller }: Context,
+  page: PageQuery
+): Promise<Page<OfficeSheet>> {
+  return db.scan(async (read) => {
+    const sheets = await sheetsOnPage(read, caller, page)
+    const waiting = await selectWaitingSheetIds(read, caller)
+    const show = (row: SheetRecord): OfficeSheet => ({
+      ...toSheet(row),
+      waiting: waiting.has(row.id),
+    })
+    return toPage(sheets, page.limit, (row) => row.month, show)
+  })
+}
+
+export function getOfficeSheet({ db, caller }: Context, id: string): Promise<OfficeSheetDetail> {
+  return db.scan(async (read) => {
+    const sheet = await requireSheet(read, caller, id)
+    const waiting = (await selectWaitingSheetIds(read, caller)).has(id)
+    const postings = (await selectPostings(read, sheet)).map(({ day, credits, amount }) => ({
+      date: dateAt(day),
+      credits,
+      amount: toDecimal(BigInt(amount)),
+    }))
+    return { ...toSheet(sheet), waiting, postings }
+  })
+}

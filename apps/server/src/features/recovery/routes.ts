@@ -1,0 +1,38 @@
+import { limits, paymentEndpoints, recoveryEndpoints as endpoints } from '@coop/contracts'
+import { downloadRoutes } from '../../http/download'
+import { route, type Route } from '../../http/route'
+import { readUpload } from '../../http/upload'
+import * as recovery from './service'
+
+export const recoveryRoutes: Route[] = [
+  route(paymentEndpoints.list, (context, { params, query }) =>
+    recovery.listPayments(context, params.id, query)
+  ),
+  route(endpoints.list, (context, { query }) => recovery.listSheets(context, query)),
+  route(endpoints.get, (context, { params }) => recovery.getSheet(context, params.id)),
+  route(endpoints.rows, (context, { params, query }) =>
+    recovery.listRows(context, params.id, query)
+  ),
+  route(endpoints.officeList, (context, { query }) => recovery.listOfficeSheets(context, query)),
+  route(endpoints.officeGet, (context, { params }) => recovery.getOfficeSheet(context, params.id)),
+  route(endpoints.upload, async (context, { query, request, reply }) => {
+    const { file } = await readUpload(request, limits.tableBytes)
+    if (query.dryRun) reply.code(200)
+    return recovery.uploadSheet(context, file.bytes, query)
+  }),
+  route(endpoints.post, (context, { params, query, body }) =>
+    recovery.postSheet(context, params.id, body.date, query)
+  ),
+  route(endpoints.redate, (context, { params, query, body }) =>
+    recovery.redateSheet(context, params.id, body, query)
+  ),
+  route(endpoints.previewRemoval, (context, { params }) =>
+    recovery.deleteSheet(context, params.id, { dryRun: true })
+  ),
+  route(endpoints.remove, async (context, { params, query }) => {
+    await recovery.deleteSheet(context, params.id, query)
+  }),
+  ...downloadRoutes(endpoints.nextSheetLink, (context, { params }) =>
+    recovery.nextSheetOf(context, params.id)
+  ),
+]

@@ -1,0 +1,156 @@
+import type { RowSearch } from '@coop/contracts'
+import type { AccountStatus, Month, Position, Recovery } from '@coop/domain'
+import { sql, type RawBuilder } from 'kysely'
+import type { Scope } from '../../platform/context'
+import type { Db, Tx } from '../../platform/database/database'
+import { contains, searchWords } from '../../platform/database/expressions'
+import type { SheetRecord } from '../../platform/database/migrations/005-recovery'
+import { prepared } from '../../platform/database/prepared'
+import { BATCH_ROWS, inBatches, rowSet } from '../../platform/database/row-sets'
+
+/** A row of a sheet or of a file, with its member and account as they are today. */
+export interface SheetLine extends Recovery {
+  line: number
+  memberId: string
+  membershipNo: string
+  fullName: string
+  accountId: string | null
+  accountNo: string
+}
+
+export interface SavedLine extends SheetLine {
+  id: string
+  sheetId: string
+  month: Month
+  /** What is stored, where `accountId` and `accountNo` are what that leads to today. */
+  linkedId: string | null
+  numberKey: string
+  schemeName: string | null
+  accountStatus: AccountStatus | null
+  transactionId: string | null
+  position: Position | null
+}
+
+/** An account that has come by a row's number since, unless it has a row of its own that month. */
+const takesUnlinkedRow = sql<boolean>`
+  named."memberId" = "recoveryRows"."memberId" and named."numberKey" = "recoveryRows"."numberKey"
+  and not exists (
+    select 1 from "recoveryRows" as own
+    where own."accountId" = named.id and own.month = "recoveryRows".month
+  )`
+
+const accountIdToday = sql<string>`coalesce("recoveryRows"."accountId", (
+  select id from accounts as named
+  where named."societyId" = "recoveryRows"."societyId" and ${takesUnlinkedRow}
+))`
+
+/** An account that has changed hands is no longer the row's, so nothing crosses between members. */
+const savedLines = (db: Db, { societyId }: Scope) =>
+  db
+    .selectFrom('recoveryRows')
+    // Left joins keep the planner from starting anywhere but at the rows.
+    .leftJoin('members', 'members.id', 'recoveryRows.memberId')
+    .leftJoin('accounts', (join) =>
+      join.on('accounts.id', '=', accountIdToday).on(sql`accounts."memberId" || '' = members.id`)
+    )
+    .leftJoin('transactions', (join) =>
+      join
+        .onRef('transactions.sheetId', '=', 'recoveryRows.sheetId')
+        .onRef('transactions.accountId', '=', 'accounts.id')
+    )
+    .select(['recoveryRows.id', 'recoveryRows.sheetId', 'recoveryRows.memberId', 'line', 'month'])
+    .select(['due', 'recovered', 'recoveryRows.accountId as linkedId', 'recoveryRows.numberKey'])
+    .select(['membershipNo', 'fullName', 'accounts.id as accountId', 'schemeName'])
+    .select(sql<string>`coalesce(accounts."accountNo", "recoveryRows"."accountNo")`.as('accountNo'))
+    .select(['accounts.status as accountStatus', 'transactions.id as transactionId', 'position'])
+    .where('recoveryRows.societyId', '=', societyId)
+    .$castTo<SavedLine>()
+
+type OwnMonths = Scope & { memberId: string; from: Month; to: Month }
+
+/** In no order. */
+export const selectOwnLines: (db: Db, months: OwnMonths) => Promise<SavedLine[]> = prepared(
+  (db, months: OwnMonths) =>
+    savedLines(db, months)
+      .where('recoveryRows.memberId', '=', months.memberId)
+      .where('month', '>=', months.from)
+      .where('month', '<=', months.to)
+)
+
+// A member's search text goes on to their contact details, which are not the board's to probe.
+const rowText: RawBuilder<string> = sql`(
+  substr(members."searchText", 1, length("membershipNo") + 1 + length("fullName"))
+  || ' ' || coalesce(accounts."searchText", "recoveryRows"."searchText"))`
+
+type LineFilter = Partial<Pick<RowSearch, 'q' | 'outstandingOnly'>> & { memberId?: string }
+
+export function selectLines(
+  db: Db,
+  sheet: SheetRecord,
+  { q, outstandingOnly, memberId }: LineFilter,
+  { after = 0, limit }: { after?: number; limit: number }
+): Promise<SavedLine[]> {
+  let query = savedLines(db, sheet).where('line', '>', after)
+  query = memberId
+    ? query.where('recoveryRows.memberId', '=', memberId).where('month', '=', sheet.month)
+    : query.where('recoveryRows.sheetId', '=', sheet.id)
+  if (outstandingOnly) query = query.whereRef('due', '>', 'recovered')
+  for (const word of searchWords(q)) query = query.where(contains(rowText, word))
+  return query.orderBy('line').limit(limit).execute()
+}
+
+export async function selectAllLines(db: Db, sheet: SheetRecord): Promise<SavedLine[]> {
+  const lines: SavedLine[] = []
+  for (;;) {
+    const batch = await selectLines(db, sheet, {}, { after: lines.at(-1)?.line, limit: BATCH_ROWS })
+    lines.push(...batch)
+    if (batch.length < BATCH_ROWS) return lines
+  }
+}
+
+/** Stores the account that each row leads to today, so that it survives renumbering. */
+export async function linkLines(tx: Tx, sheet: SheetRecord, lines: SavedLine[]): Promise<void> {
+  const links = lines
+    .filter((line) => line.accountId !== line.linkedId)
+    .map(({ line, accountId }) => ({ line, accountId }))
+  await inBatches(links, async (batch) => {
+    const { rows } = await sql`
+      update "recoveryRows" set "accountId" = link."accountId"
+      from ${rowSet(tx, batch)} as link
+      where "sheetId" = ${sheet.id} and "recoveryRows".line = link.line`.execute(tx)
+    return rows
+  })
+}
+
+/** It starts from the accounts, so it costs the same however many sheets there are. */
+export async function selectWaitingSheetIds(db: Db, { societyId }: Scope): Promise<Set<string>> {
+  const { rows } = await sql<{ id: string }>`
+    select id from "recoverySheets" where "societyId" = ${societyId} and "postedOn" is null
+    union
+    select "sheetId" from accounts as named cross join "recoveryRows"
+    where named."societyId" = ${societyId} and "recoveryRows"."accountId" is null
+      and recovered > 0 and ${takesUnlinkedRow}`.execute(db)
+  return new Set(rows.map((row) => row.id))
+}
+
+export interface MonthSpan {
+  first: Month | null
+  last: Month | null
+}
+
+type NamedAccount = Scope & { id: string; memberId: string; numberKey: string }
+
+/** The first and last months that name an account: one span by its id, and one by its number. */
+export const selectNamedSpans: (db: Db, account: NamedAccount) => Promise<MonthSpan[]> = prepared(
+  (db, { id, memberId, numberKey }: NamedAccount) => {
+    const own = db.selectFrom('recoveryRows').select('month').where('memberId', '=', memberId)
+    const spanOf = (rows: typeof own) =>
+      db.selectNoFrom([
+        rows.orderBy('month').limit(1).as('first'),
+        rows.orderBy('month', 'desc').limit(1).as('last'),
+      ])
+    return spanOf(own.where('accountId', '=', id)).unionAll(
+      spanOf(own.where('accountId', 'is', null).where('numberKey', '=', numberKey))
+    )
+  }
+)
