@@ -1,0 +1,1 @@
+export { OfficeSheetScreen as default } from '@/components/recovery/OfficeSheetScreen'

@@ -1,0 +1,1 @@
+export { OfficeSheetsLayout as default } from '@/components/recovery/OfficeSheetList'

@@ -1,0 +1,1 @@
+export { RecoveryLayout as default } from '@/components/recovery/RecoveryList'

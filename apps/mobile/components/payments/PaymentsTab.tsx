@@ -1,0 +1,68 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check'
+import type { ReactElement, ReactNode } from 'react'
+import type { Payment } from '@coop/contracts'
+import { formatMonth } from '@coop/domain'
+import { ListRow, Money, PagedList, Text } from '@/components/ui'
+import { useFormat } from '@/hooks/useFormat'
+import { usePayments } from '@/hooks/usePayments'
+import { isZero, lookOf } from './paymentLooks'
+
+interface PaymentsTabProps {
+  accountId: string
+  /** Above the months, scrolling with them. */
+  header?: ReactNode
+  /** The address of one of the account's transactions. */
+  hrefOf: (transactionId: string) => string
+}
+
+function PaymentRow({ payment, href }: { payment: Payment; href?: string }): ReactElement {
+  const format = useFormat()
+  const { month, due, recovered } = payment
+  const { icon, tone, words } = lookOf(payment, format)
+  const amount = due === null && isZero(recovered) ? null : recovered
+  const note = due === null ? undefined : `of ${format.money(due)}`
+  const figures = [amount && format.money(amount), note].filter(Boolean).join(' ')
+  return (
+    <ListRow
+      {...{ icon, tone, note, href }}
+      title={formatMonth(month)}
+      subtitle={words}
+      value={amount === null ? undefined : <Money strong amount={amount} />}
+      label={[formatMonth(month), words, figures].filter(Boolean).join(', ')}
+    />
+  )
+}
+
+/** Answers "did my March deduction arrive?". It scrolls itself. */
+export function PaymentsTab({ accountId, header, hrefOf }: PaymentsTabProps): ReactElement {
+  const payments = usePayments(accountId)
+  const [newest] = payments.items ?? []
+  return (
+    <PagedList
+      query={payments}
+      header={header}
+      keyOf={(payment) => payment.month}
+      renderRow={(payment) => (
+        <PaymentRow
+          payment={payment}
+          href={payment.transactionId ? hrefOf(payment.transactionId) : undefined}
+        />
+      )}
+      empty={{
+        icon: CalendarCheck,
+        title: 'No payments yet',
+        message: "Each month's deduction or deposit will show here once the office has entered it.",
+      }}
+      footer={
+        newest &&
+        !payments.hasMore && (
+          <Text variant="caption" tone="muted" className="text-center">
+            {newest.status === 'money_in'
+              ? "No recovery sheet names this account, so this is each month's money in."
+              : 'By salary month. Other deposits and earlier payments are under History.'}
+          </Text>
+        )
+      }
+    />
+  )
+}

@@ -1,0 +1,56 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check'
+import Upload from 'lucide-react-native/icons/upload'
+import type { ReactElement } from 'react'
+import type { OfficeSheet } from '@coop/contracts'
+import { Screen, TwoPane } from '@/components/layout'
+import { Button, PagedList } from '@/components/ui'
+import { useFormat } from '@/hooks/useFormat'
+import { useOfficeSheets } from '@/hooks/useOfficeSheets'
+import { useOpen } from '@/hooks/usePane'
+import { SheetListRow } from './SheetListRow'
+
+const hrefOf = (sheet: OfficeSheet): string => `/admin/recovery/${sheet.id}`
+
+function OfficeSheetRow({ sheet }: { sheet: OfficeSheet }): ReactElement {
+  const format = useFormat()
+  const { postedOn, waiting } = sheet
+  return (
+    <SheetListRow
+      sheet={sheet}
+      href={hrefOf(sheet)}
+      tone={waiting ? 'warning' : 'link'}
+      subtitle={postedOn ? `Posted ${format.day(postedOn)}` : undefined}
+      badge={waiting ? { label: postedOn ? 'More to post' : 'To post', tone: 'warning' } : undefined}
+    />
+  )
+}
+
+function OfficeSheetList(): ReactElement {
+  const sheets = useOfficeSheets()
+  const open = useOpen()
+  const upload = (): void => open('/admin/recovery/new')
+  return (
+    <Screen
+      title="Recovery"
+      scroll={false}
+      back="/admin"
+      actions={<Button label="Upload" icon={Upload} needsInternet onPress={upload} />}
+    >
+      <PagedList
+        query={sheets}
+        keyOf={(sheet) => sheet.id}
+        hrefOf={hrefOf}
+        renderRow={(sheet) => <OfficeSheetRow sheet={sheet} />}
+        empty={{
+          icon: CalendarCheck,
+          title: 'No recovery sheets yet',
+          message: "Upload a month's salary deductions, check them, then post them to accounts.",
+        }}
+      />
+    </Screen>
+  )
+}
+
+export function OfficeSheetsLayout(): ReactElement {
+  return <TwoPane base="/admin/recovery" list={<OfficeSheetList />} />
+}

@@ -1,0 +1,49 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check'
+import type { ReactElement } from 'react'
+import type { OwnSheet } from '@coop/contracts'
+import { Screen, TwoPane } from '@/components/layout'
+import { isZero, outstandingWords } from '@/components/payments/paymentLooks'
+import { PagedList } from '@/components/ui'
+import { useFormat } from '@/hooks/useFormat'
+import { useSheets } from '@/hooks/useRecovery'
+import type { Formats } from '@/lib/format'
+import { SheetListRow } from './SheetListRow'
+
+const hrefOf = (sheet: OwnSheet): string => `/recovery/${sheet.id}`
+
+function summaryOf(sheet: OwnSheet, format: Formats): string {
+  if (sheet.rowCount === 0) return 'You are not on this sheet'
+  if (!isZero(sheet.outstanding)) return outstandingWords(sheet.outstanding, format)
+  return sheet.outstandingRows > 0 ? 'Some short, some in advance' : 'Recovered in full'
+}
+
+function RecoveryList(): ReactElement {
+  const sheets = useSheets()
+  const format = useFormat()
+  return (
+    <Screen title="Recovery sheets" scroll={false} back="/more">
+      <PagedList
+        query={sheets}
+        keyOf={(sheet) => sheet.id}
+        hrefOf={hrefOf}
+        renderRow={(sheet) => (
+          <SheetListRow
+            sheet={sheet}
+            href={hrefOf(sheet)}
+            subtitle={summaryOf(sheet, format)}
+            tone={sheet.outstandingRows > 0 ? 'warning' : 'link'}
+          />
+        )}
+        empty={{
+          icon: CalendarCheck,
+          title: 'No recovery sheets yet',
+          message: "Each month's salary deductions will show here once the office uploads them.",
+        }}
+      />
+    </Screen>
+  )
+}
+
+export function RecoveryLayout(): ReactElement {
+  return <TwoPane base="/recovery" list={<RecoveryList />} />
+}

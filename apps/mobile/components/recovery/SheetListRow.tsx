@@ -1,0 +1,28 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check'
+import type { ComponentProps, ReactElement } from 'react'
+import type { RecoverySheet } from '@coop/contracts'
+import { formatMonth } from '@coop/domain'
+import { ListRow, Money } from '@/components/ui'
+import { useFormat } from '@/hooks/useFormat'
+import { usePaneWidth } from '@/hooks/usePane'
+
+const ROOM_FOR_ICON = 340
+
+type SheetListRowProps = { sheet: RecoverySheet } & Pick<
+  ComponentProps<typeof ListRow>,
+  'href' | 'subtitle' | 'badge' | 'tone'
+>
+
+export function SheetListRow({ sheet, ...rest }: SheetListRowProps): ReactElement {
+  const format = useFormat()
+  const hasRows = sheet.rowCount > 0
+  return (
+    <ListRow
+      {...rest}
+      icon={usePaneWidth() > ROOM_FOR_ICON ? CalendarCheck : undefined}
+      title={formatMonth(sheet.month)}
+      value={hasRows ? <Money strong amount={sheet.recoveredAmount} /> : undefined}
+      note={hasRows ? `of ${format.money(sheet.dueAmount)}` : undefined}
+    />
+  )
+}
