@@ -65,7 +65,11 @@ export function useSheetUpload(): SheetUploadFlow {
   const check = useMutation({ mutationFn: (upload: SheetFile) => send(upload, { dryRun: true }) })
   const write = useWrite(
     ({ upload, seen }: { upload: SheetFile; seen: UploadOutcome }) =>
-      send(upload, { ...consentTo(seen), replace: !!seen.replaces, version: seen.replaces?.version }),
+      send(upload, {
+        ...consentTo(seen),
+        replace: !!seen.replaces,
+        version: seen.replaces?.version,
+      }),
     { done: 'Sheet saved' }
   )
   const { variables: upload, data: seen } = check

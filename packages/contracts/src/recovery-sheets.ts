@@ -49,7 +49,11 @@ export type OwnSheet = z.infer<typeof ownSheetSchema>
 export const officeSheetSchema = recoverySheetSchema.extend({ waiting: z.boolean() })
 export type OfficeSheet = z.infer<typeof officeSheetSchema>
 
-export const sheetPostingSchema = z.object({ date: dateValue, credits: z.int(), amount: moneyValue })
+export const sheetPostingSchema = z.object({
+  date: dateValue,
+  credits: z.int(),
+  amount: moneyValue,
+})
 export type SheetPosting = z.infer<typeof sheetPostingSchema>
 
 export const officeSheetDetailSchema = officeSheetSchema.extend({

@@ -34,6 +34,10 @@ export class NumberIndex<Item> {
     return this.#items.get(fold(number))
   }
 
+  values(): Iterable<Item> {
+    return this.#items.values()
+  }
+
   nearMiss(number: string): string | undefined {
     return looseKeysOf(number)
       .map((key) => this.#numbers.get(key))

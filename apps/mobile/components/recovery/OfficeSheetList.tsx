@@ -20,7 +20,9 @@ function OfficeSheetRow({ sheet }: { sheet: OfficeSheet }): ReactElement {
       href={hrefOf(sheet)}
       tone={waiting ? 'warning' : 'link'}
       subtitle={postedOn ? `Posted ${format.day(postedOn)}` : undefined}
-      badge={waiting ? { label: postedOn ? 'More to post' : 'To post', tone: 'warning' } : undefined}
+      badge={
+        waiting ? { label: postedOn ? 'More to post' : 'To post', tone: 'warning' } : undefined
+      }
     />
   )
 }

@@ -106,7 +106,11 @@ function StepSheet({ sheet, step, onStep }: PartProps & { step: Step }): ReactEl
       {step.name === 'delete' ? (
         <RemovalForm sheetId={sheet.id} onDone={leave} />
       ) : (
-        <PostingForm sheetId={sheet.id} from={'from' in step ? step.from : undefined} onDone={close} />
+        <PostingForm
+          sheetId={sheet.id}
+          from={'from' in step ? step.from : undefined}
+          onDone={close}
+        />
       )}
     </Sheet>
   )

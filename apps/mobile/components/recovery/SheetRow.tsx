@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import type { RecoveryRow } from '@coop/contracts'
-import {
-  isZero,
-  outstandingFigure,
-  outstandingWords,
-} from '@/components/payments/paymentLooks'
+import { isZero, outstandingFigure, outstandingWords } from '@/components/payments/paymentLooks'
 import { ListRow, Money, TableRow, Text, type Column } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import type { Formats } from '@/lib/format'

@@ -58,7 +58,11 @@ export function OwnRows(props: { rows: RecoveryRow[]; header: ReactNode }): Reac
 
 function emptyFor({ q }: RowFilter): EmptyStateProps {
   return q
-    ? { icon: SearchX, title: 'No rows match', message: 'Try a name, a member or an account number.' }
+    ? {
+        icon: SearchX,
+        title: 'No rows match',
+        message: 'Try a name, a member or an account number.',
+      }
     : { title: 'Nothing outstanding', message: 'Every row was recovered in full.' }
 }
 

@@ -14,7 +14,13 @@ const changeBadges = {
   removed: { label: 'Removed', tone: 'debit' },
 } as const
 
-function DifferenceRow({ change, accountNo, fullName, before, after }: RowDifference): ReactElement {
+function DifferenceRow({
+  change,
+  accountNo,
+  fullName,
+  before,
+  after,
+}: RowDifference): ReactElement {
   const { money } = useFormat()
   const words = (row: RowDifference['after']): string | null =>
     row && `${money(row.recoveredAmount)} of ${money(row.dueAmount)}`
@@ -31,12 +37,16 @@ function DifferenceRow({ change, accountNo, fullName, before, after }: RowDiffer
 function Differences({ preview }: { preview: UploadOutcome }): ReactElement {
   const { differences, month } = preview
   if (differences.count === 0) {
-    return <Notice message={`This file has the same rows as the saved ${formatMonth(month)} sheet.`} />
+    return (
+      <Notice message={`This file has the same rows as the saved ${formatMonth(month)} sheet.`} />
+    )
   }
   return (
     <ShortList
       listing={differences}
-      heading={<SectionLabel title={`${countOf(differences.count, 'difference')} from the saved sheet`} />}
+      heading={
+        <SectionLabel title={`${countOf(differences.count, 'difference')} from the saved sheet`} />
+      }
       renderRow={(difference, index) => <DifferenceRow key={index} {...difference} />}
     />
   )

@@ -61,7 +61,12 @@ function Choices({ month, file, busy, onChange }: ChoicesProps): ReactElement {
     <>
       <FieldFrame label="Salary month" hint={hint}>
         <Card className="px-1 py-0.5">
-          <Stepper label={formatMonth(month)} unit="month" onPrevious={stepBy(-1)} onNext={stepBy(1)} />
+          <Stepper
+            label={formatMonth(month)}
+            unit="month"
+            onPrevious={stepBy(-1)}
+            onNext={stepBy(1)}
+          />
         </Card>
       </FieldFrame>
       {file && (

@@ -28,7 +28,7 @@ import {
   toHeldAccount,
 } from './records'
 
-export { selectOwnAccounts, type HeldAccountRow } from './queries'
+export { selectFirstPosition, selectOwnAccounts, type HeldAccountRow } from './queries'
 export { addAccounts, removeAccounts, requireAccount, toAccount, toHeldAccount } from './records'
 export { moveTotals, selectSchemeTotals, type BalanceMove } from './total-queries'
 

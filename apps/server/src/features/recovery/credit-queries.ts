@@ -14,7 +14,7 @@ export async function selectCredits(
   sheet: SheetRecord
 ): Promise<Map<string, TransactionRow>> {
   const credits = new Map<string, TransactionRow>()
-  for (let after: string | undefined = ''; after !== undefined; ) {
+  for (let after: string | undefined = ''; after !== undefined;) {
     const batch: TransactionRow[] = await db
       .selectFrom('transactions')
       .selectAll()

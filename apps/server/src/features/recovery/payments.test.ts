@@ -11,7 +11,7 @@ const holder = await society.addMember({ membershipNo: '1' })
 
 async function paymentsOf({ id }: { id: string }, limit = 50) {
   const months = []
-  for (let cursor: string | undefined | null; cursor !== null; ) {
+  for (let cursor: string | undefined | null; cursor !== null;) {
     const page = await holder.api.payments.list({ params: { id }, query: { cursor, limit } })
     months.push(...page.items)
     cursor = page.nextCursor

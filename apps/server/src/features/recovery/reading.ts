@@ -1,13 +1,13 @@
-import type {
-  OfficeSheet,
-  OfficeSheetDetail,
-  OwnSheet,
-  Page,
-  PageQuery,
-  RecoveryRow,
-  RowSearch,
+import {
+  monthField,
+  type OfficeSheet,
+  type OfficeSheetDetail,
+  type OwnSheet,
+  type Page,
+  type PageQuery,
+  type RecoveryRow,
+  type RowSearch,
 } from '@coop/contracts'
-import { monthField } from '@coop/contracts'
 import { dateAt, groupBy, hasRole, toDecimal } from '@coop/domain'
 import { z } from 'zod'
 import type { Caller, Context, Scope } from '../../platform/context'
@@ -78,11 +78,6 @@ export function listRows(
     const lines = await selectLines(read, sheet, { ...search, memberId }, page)
     return toPage(lines, limit, (row) => row.line, toRow)
   })
-}
-
-/** Sheets never posted, and posted ones with a row that has got an account since. A long read. */
-export async function countSheetsToPost(db: Db, scope: Scope): Promise<number> {
-  return (await selectWaitingSheetIds(db, scope)).size
 }
 
 export function listOfficeSheets(

@@ -29,7 +29,7 @@ async function setUp() {
     rowsOf: async ({ id }: { id: string }, query = {}) =>
       (await api.recovery.rows({ params: { id }, query })).items,
     change: ({ id }: { id: string }, body: object) => api.accounts.update({ params: { id }, body }),
-    waiting: async () => (await api.reports.overview()).sheetsToPost,
+    waiting: async () => (await api.recovery.officeList()).items.filter((s) => s.waiting).length,
   }
 }
 
@@ -53,18 +53,20 @@ describe('uploading', () => {
       ])
     )
     expect(refusal.status).toBe(422)
-    expect(refusal.rows.map(({ line, column, message }) => `${line} ${column} ${message}`)).toEqual([
-      '3 membershipNo No member has the number 9999.',
-      expect.stringMatching(/^4 membershipNo .*Did you mean 0073\?/),
-      '5 accountNo TD-74 belongs to another member.',
-      '6 accountNo td-0073 is also on line 2',
-      '7 accountNo This member has no account SC73. Did you mean SC-0073?',
-      "8 due The amount due can't be negative",
-      "8 recovered The amount recovered can't be negative",
-      '10 accountNo loan-1 is also on line 9',
-      expect.stringMatching(/^11 recovered /),
-      '11 membershipNo No member has the number 8888.',
-    ])
+    expect(refusal.rows.map(({ line, column, message }) => `${line} ${column} ${message}`)).toEqual(
+      [
+        '3 membershipNo No member has the number 9999.',
+        expect.stringMatching(/^4 membershipNo .*Did you mean 0073\?/),
+        '5 accountNo TD-74 belongs to another member.',
+        '6 accountNo td-0073 is also on line 2',
+        '7 accountNo This member has no account SC73. Did you mean SC-0073?',
+        "8 due The amount due can't be negative",
+        "8 recovered The amount recovered can't be negative",
+        '10 accountNo loan-1 is also on line 9',
+        expect.stringMatching(/^11 recovered /),
+        '11 membershipNo No member has the number 8888.',
+      ]
+    )
     expect((await api.recovery.list()).items).toEqual([])
   })
 
@@ -86,7 +88,11 @@ describe('uploading', () => {
     expect(await rowsOf(sheet)).toHaveLength(4)
 
     expect(await replace('2026-03', march)).toMatchObject({ id: sheet.id, creditsAdded: 0 })
-    expect((await rowsOf(sheet)).map((row) => row.outstanding)).toEqual(['0.00', '200.00', '-200.00'])
+    expect((await rowsOf(sheet)).map((row) => row.outstanding)).toEqual([
+      '0.00',
+      '200.00',
+      '-200.00',
+    ])
   })
 
   test('totals stay exact where a number could not hold them', async () => {
@@ -104,7 +110,9 @@ describe('uploading', () => {
     expect(link.fileName).toMatch(/2026-04\.csv$/)
     const bytes = new Uint8Array(await (await fetch(server.url + link.url)).arrayBuffer())
     const form = fileForm(link.fileName, bytes)
-    expect(await rowsOf(await api.recovery.upload({ query: { month: '2026-04' }, form }))).toMatchObject([
+    expect(
+      await rowsOf(await api.recovery.upload({ query: { month: '2026-04' }, form }))
+    ).toMatchObject([
       { membershipNo: '0073', accountNo: 'TD-0073', dueAmount: '2500.00' },
       { accountId: bens.id, accountNo: '00740', dueAmount: '1000.00', recoveredAmount: '1000.00' },
     ])
@@ -152,6 +160,7 @@ describe('posting', () => {
     const preview = await post(sheet, '2026-04-05', { dryRun: true })
     expect(preview).toMatchObject({ creditsAdded: 2, netAmount: '2800.00', postedOn: null })
     expect([await credits(thrift), await waiting()]).toEqual([[], 1])
+    expect((await api.reports.overview()).sheetsToPost).toBe(1)
     expect((await refusalOf(post(sheet, '2026-06-16'))).fields).toHaveProperty('date')
 
     const presses = [1, 2, 3].map(() => post(sheet, '2026-04-05', { version: preview.version }))
@@ -205,7 +214,8 @@ describe('posting', () => {
   })
 
   test('posting again credits rows that have an account by then, on a date of their own', async () => {
-    const { society, api, ben, asha, post, replace, uploadAndPost, credits, thrift, waiting } = await setUp()
+    const { society, api, ben, asha, post, replace, uploadAndPost, credits, thrift, waiting } =
+      await setUp()
     const lines = [...march, '74,RD-74,400,400', '74,RD-75,50,50']
     const sheet = await uploadAndPost('2026-03', lines, '2026-04-05')
     expect(sheet.notPosted.count).toBe(2)
@@ -236,7 +246,8 @@ describe('posting', () => {
 
 describe('correcting a posted sheet', () => {
   test('replacing applies just the differences, as corrections', async () => {
-    const { society, api, ben, replace, uploadAndPost, credits, thrift, shares, bens } = await setUp()
+    const { society, api, ben, replace, uploadAndPost, credits, thrift, shares, bens } =
+      await setUp()
     const extra = await society.openAccount(ben.id, { accountNo: 'FF-74' })
     await uploadAndPost('2026-03', march, '2026-04-05')
     const lines = ['74,FF-74,50,50', '0073,SC-0073,500,500', '0073,TD-0073,2600,2500']
@@ -244,9 +255,12 @@ describe('correcting a posted sheet', () => {
     const preview = await replace('2026-03', lines, { dryRun: true })
     const effect = { creditsAdded: 1, creditsChanged: 1, creditsRemoved: 1, netAmount: '-950.00' }
     expect(preview).toMatchObject(effect)
-    expect(preview.differences.items.map((row) => `${row.change} ${row.accountNo}`)).toEqual(
-      ['added FF-74', 'changed SC-0073', 'changed TD-0073', 'removed TD-74']
-    )
+    expect(preview.differences.items.map((row) => `${row.change} ${row.accountNo}`)).toEqual([
+      'added FF-74',
+      'changed SC-0073',
+      'changed TD-0073',
+      'removed TD-74',
+    ])
     expect(await credits(bens)).toHaveLength(1)
 
     expect(await replace('2026-03', lines, { reason: 'Payroll slip' })).toMatchObject(effect)
@@ -269,7 +283,10 @@ describe('correcting a posted sheet', () => {
     const debit = await society.post(bens.id, '2026-04-20', '-1100')
     const params = { id: sheet.id }
     expect((await api.recovery.previewRemoval({ params })).blocked.items).toMatchObject([
-      { accountNo: 'TD-74', message: expect.stringMatching(/20 Apr 2026.*Correct the later debit/) },
+      {
+        accountNo: 'TD-74',
+        message: expect.stringMatching(/20 Apr 2026.*Correct the later debit/),
+      },
     ])
     const refusals = await Promise.all([
       refusalOf(replace('2026-03', ['0073,TD-0073,1,1', '74,TD-74,1000,1000'])),
@@ -302,17 +319,25 @@ describe('members and accounts that change later', () => {
     expect(both.rows).toMatchObject([{ line: 5, message: 'NEW-1 is also on line 2' }])
 
     await api.members.update({ params: { id: ben.id }, body: { membershipNo: '7400' } })
-    expect(await rowsOf(sheet)).toMatchObject([{ accountNo: 'NEW-1' }, {}, { membershipNo: '7400' }])
+    expect(await rowsOf(sheet)).toMatchObject([
+      { accountNo: 'NEW-1' },
+      {},
+      { membershipNo: '7400' },
+    ])
   })
 
   test('no row is credited to a deleted account, a new holder, or an account twice', async () => {
-    const { society, api, ben, upload, post, change, credits, rowsOf, thrift, shares, bens } = await setUp()
+    const { society, api, ben, upload, post, change, credits, rowsOf, thrift, shares, bens } =
+      await setUp()
     const borrower = await society.addPendingMember({ membershipNo: '90' })
     const sheet = await upload('2026-03', [...march, '74,LOAN-1,9,9', '90,LOAN-2,9,9'])
     await api.accounts.remove({ params: { id: thrift.id } })
     await change(shares, { memberId: ben.id })
     await change(bens, { accountNo: 'LOAN-1' })
-    expect(await post(sheet, '2026-04-05')).toMatchObject({ creditsAdded: 1, notPosted: { count: 4 } })
+    expect(await post(sheet, '2026-04-05')).toMatchObject({
+      creditsAdded: 1,
+      notPosted: { count: 4 },
+    })
     expect([await credits(shares), await credits(bens)]).toEqual([[], ['2026-04-05 1200.00 v1']])
     expect((await api.payments.list({ params: { id: shares.id } })).items).toEqual([])
     expect((await rowsOf(sheet))[0]).toMatchObject({ accountNo: 'TD-0073', accountId: null })

@@ -51,7 +51,9 @@ const savedLines = (db: Db, { societyId }: Scope) =>
     // Left joins keep the planner from starting anywhere but at the rows.
     .leftJoin('members', 'members.id', 'recoveryRows.memberId')
     .leftJoin('accounts', (join) =>
-      join.on('accounts.id', '=', accountIdToday).on(sql`accounts."memberId" || '' = members.id`)
+      join
+        .on('accounts.id', '=', accountIdToday)
+        .onRef('accounts.memberId', '=', 'recoveryRows.memberId')
     )
     .leftJoin('transactions', (join) =>
       join

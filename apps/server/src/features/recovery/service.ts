@@ -1,12 +1,6 @@
 export { nextSheetOf } from './next-sheet'
 export { listPayments } from './payments'
 export { deleteSheet, postSheet, redateSheet } from './posting'
-export {
-  countSheetsToPost,
-  getOfficeSheet,
-  getSheet,
-  listOfficeSheets,
-  listRows,
-  listSheets,
-} from './reading'
+export { getOfficeSheet, getSheet, listOfficeSheets, listRows, listSheets } from './reading'
+export { countSheetsToPost } from './sheet-queries'
 export { uploadSheet } from './upload'

@@ -1,4 +1,11 @@
-import { fold, groupBy, isNearMiss, nearMissHint, numberKeyOf, type CalendarDate } from '@coop/domain'
+import {
+  fold,
+  groupBy,
+  isNearMiss,
+  nearMissHint,
+  numberKeyOf,
+  type CalendarDate,
+} from '@coop/domain'
 import type { Scope } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import { forEachPaced } from '../../platform/pacing'

@@ -33,6 +33,17 @@ export function selectSheets(
     .execute()
 }
 
+/** Those that have never been posted. */
+export async function countSheetsToPost(db: Db, { societyId }: Scope): Promise<number> {
+  const { count } = await db
+    .selectFrom('recoverySheets')
+    .select((rows) => rows.fn.countAll<number>().as('count'))
+    .where('societyId', '=', societyId)
+    .where('postedOn', 'is', null)
+    .executeTakeFirstOrThrow()
+  return count
+}
+
 export async function saveSheetRecord(tx: Tx, sheet: SheetRecord): Promise<void> {
   const { id: _id, societyId: _societyId, month: _month, ...changeable } = sheet
   await tx

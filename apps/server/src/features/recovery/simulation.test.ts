@@ -16,10 +16,15 @@ const date = fc.constantFrom('2025-03-01', '2025-03-10', '2025-03-20')
 const amount = fc.constantFrom(0, 100, 100, 250)
 // The fourth number is a loan, which has no account.
 const rows = fc.uniqueArray(fc.tuple(fc.nat(3), amount), { minLength: 1, selector: ([at]) => at })
-const stepOf = <const Name, Rest>(name: Name, rest: { [Key in keyof Rest]: fc.Arbitrary<Rest[Key]> }) =>
-  fc.record(rest).map((values) => ({ name, ...(values as Rest) }))
+const stepOf = <const Name, Rest>(
+  name: Name,
+  rest: { [Key in keyof Rest]: fc.Arbitrary<Rest[Key]> }
+) => fc.record(rest).map((values) => ({ name, ...(values as Rest) }))
 const step = fc.oneof(
-  { weight: 5, arbitrary: stepOf('upload', { month, rows, dryRun: fc.constantFrom(false, false, true) }) },
+  {
+    weight: 5,
+    arbitrary: stepOf('upload', { month, rows, dryRun: fc.constantFrom(false, false, true) }),
+  },
   { weight: 4, arbitrary: stepOf('post', { month, date }) },
   { weight: 1, arbitrary: stepOf('redate', { month, date }) },
   { weight: 1, arbitrary: stepOf('delete', { month }) },
@@ -45,7 +50,9 @@ async function simulate(steps: Step[]) {
     const sheet = model.get(step.month)
     if (step.name === 'upload') {
       const lines = step.rows.map(([at, recovered]) => `1,${prefix}${at},100,${recovered}`)
-      const { id, creditsChanged } = await sheets.replace(step.month, lines, { dryRun: step.dryRun })
+      const { id, creditsChanged } = await sheets.replace(step.month, lines, {
+        dryRun: step.dryRun,
+      })
       tally.corrected += creditsChanged
       if (!step.dryRun) model.set(step.month, { ...sheet, id, rows: step.rows })
     } else if (sheet && step.name === 'post') {
@@ -66,7 +73,9 @@ async function simulate(steps: Step[]) {
         .filter(([at, recovered]) => postedOn && recovered > 0 && accounts[at])
         .map(([at, recovered]) => `${id} ${accounts[at]!.id} ${postedOn} ${recovered}.00`)
     )
-    const pages = await Promise.all(accounts.map(({ id }) => api.history.transactions({ params: { id } })))
+    const pages = await Promise.all(
+      accounts.map(({ id }) => api.history.transactions({ params: { id } }))
+    )
     const actual = pages
       .flatMap((page) => page.items.filter((row) => row.kind === 'credit'))
       .map((row) => `${row.sheetId} ${row.accountId} ${row.date} ${row.amount}`)
@@ -90,7 +99,11 @@ async function simulate(steps: Step[]) {
 
 test('after any uploads, postings, replacements and deletions the ledger equals the sheets', async () => {
   const steps = fc.array(step, { minLength: 20, maxLength: 30 })
-  await fc.assert(fc.asyncProperty(steps, simulate), { seed: 2026, numRuns: 10, endOnFailure: true })
+  await fc.assert(fc.asyncProperty(steps, simulate), {
+    seed: 2026,
+    numRuns: 10,
+    endOnFailure: true,
+  })
   expect(tally.corrected).toBeGreaterThan(0)
   expect(tally.refused).toBeGreaterThan(0)
 }, 120_000)

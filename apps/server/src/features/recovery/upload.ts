@@ -73,7 +73,8 @@ async function correctionsFor(
     const row = credits.get(accountId)
     credits.delete(accountId)
     if (row?.amount === amount) return
-    if (row) moves.push({ line, change: { action: 'edit', row, entry: { ...entryOf(row), amount } } })
+    if (row)
+      moves.push({ line, change: { action: 'edit', row, entry: { ...entryOf(row), amount } } })
     else if (openFrom && openFrom > date) heldBack.add(line)
     else moves.push({ line, change: creditFor(sheet, accountId, { date, amount }) })
   })

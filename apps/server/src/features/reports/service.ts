@@ -10,6 +10,7 @@ import { spooled } from '../../platform/spool'
 import { Turns } from '../../platform/turns'
 import { selectSchemeTotals } from '../accounts/service'
 import { mailStatus } from '../mail/service'
+import { countSheetsToPost } from '../recovery/service'
 import { countPendingMembers } from './queries'
 import { balancesTable, transactionsTable } from './tables'
 
@@ -33,7 +34,7 @@ export async function getOverview(context: Context): Promise<Overview> {
     schemes: schemes.map((row) => ({ ...row, balance: toDecimal(BigInt(row.balance)) })),
     pendingMembers: await countPendingMembers(db.read, caller),
     applicationsToDecide: 0,
-    sheetsToPost: 0,
+    sheetsToPost: await countSheetsToPost(db.read, caller),
     mail: await mailState(context),
   }
 }

@@ -6,7 +6,10 @@ import type { AccountRow } from '../../platform/database/migrations/002-ledger'
 import { inPages } from '../../platform/database/row-sets'
 
 const memberColumns = ['id', 'membershipNo', 'fullName', 'status'] as const
-const accountColumns = ['id', 'accountNo', 'memberId', 'status', 'lastPosition'] as const
+const accountColumns = [
+  ...['id', 'accountNo', 'memberId', 'status'],
+  ...['openedOn', 'balanceDate', 'lastPosition'],
+] as const
 
 export type IndexedMember = Pick<MemberRow, (typeof memberColumns)[number]>
 export type IndexedAccount = Pick<AccountRow, (typeof accountColumns)[number]>

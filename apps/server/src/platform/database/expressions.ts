@@ -14,8 +14,9 @@ export function searchWords(search: string | undefined): string[] {
 }
 
 /** Whether a column of folded text holds this folded text, taken literally. */
-export function contains(column: string, text: string): RawBuilder<SqlBool> {
-  return sql`${sql.ref(column)} like ${`%${text.replace(/[!%_]/g, '!$&')}%`} escape '!'`
+export function contains(column: string | RawBuilder<string>, text: string): RawBuilder<SqlBool> {
+  const folded = typeof column === 'string' ? sql.ref(column) : column
+  return sql`${folded} like ${`%${text.replace(/[!%_]/g, '!$&')}%`} escape '!'`
 }
 
 /** An aggregate: the rows in order, each a list of these columns, as one JSON text. */
