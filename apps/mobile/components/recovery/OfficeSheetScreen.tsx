@@ -6,12 +6,11 @@ import Trash from 'lucide-react-native/icons/trash'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import type { OfficeSheetDetail } from '@coop/contracts'
-import { addMonths, countOf, formatMonth, monthName, type CalendarDate } from '@coop/domain'
-import { DownloadButton } from '@/components/files/DownloadButton'
+import { countOf, formatMonth, type CalendarDate } from '@coop/domain'
 import { Screen } from '@/components/layout'
 import { Button, IconButton, ListRow, Notice, QueryState, RowGroup, Sheet } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
-import { nextSheetLink, useOfficeSheet } from '@/hooks/useOfficeSheets'
+import { useOfficeSheet } from '@/hooks/useOfficeSheets'
 import { AllRows } from './SheetRows'
 import { SheetTotalsCard } from './SheetTotalsCard'
 import { PostingForm, RemovalForm } from './StepForms'
@@ -67,14 +66,9 @@ function Postings({ sheet, onStep }: PartProps): ReactNode {
 }
 
 function Actions({ sheet, onStep }: PartProps): ReactElement {
-  const { id, month } = sheet
+  const { month } = sheet
   return (
     <View className="flex-row flex-wrap gap-2">
-      <DownloadButton
-        label={`Sheet for ${monthName(addMonths(month, 1))}`}
-        variant="secondary"
-        file={{ key: `next-sheet-${id}`, getLink: () => nextSheetLink(id) }}
-      />
       <Button
         label="Replace"
         icon={Replace}

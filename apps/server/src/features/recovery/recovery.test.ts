@@ -311,9 +311,8 @@ describe('members and accounts that change later', () => {
     const { api, ben, replace, uploadAndPost, change, rowsOf, credits, thrift } = await setUp()
     const sheet = await uploadAndPost('2026-03', march, '2026-04-05')
     await change(thrift, { accountNo: 'NEW-1' })
-    for (const _ of ['once', 'again']) {
-      expect((await replace('2026-03', march)).differences.count).toBe(0)
-    }
+    expect((await replace('2026-03', march)).differences.count).toBe(0)
+    expect((await replace('2026-03', march)).differences.count).toBe(0)
     expect(await credits(thrift)).toEqual(['2026-04-05 2500.00 v1'])
     const both = await refusalOf(replace('2026-03', [...march, '0073,NEW-1,5,5']))
     expect(both.rows).toMatchObject([{ line: 5, message: 'NEW-1 is also on line 2' }])
