@@ -4,10 +4,11 @@ import type { NewSociety } from '@coop/contracts'
 import { serverPackageDir } from '../src/platform/paths'
 
 // The built command line, in a process of its own. `env` is usually `freshStorage().env`.
+// TEST_CLI in it names another copy of the command line to run.
 
 type Env = Record<string, string>
 
-export const cliFile = join(serverPackageDir, 'dist', 'cli.mjs')
+const builtCli = join(serverPackageDir, 'dist', 'cli.mjs')
 
 const NO_SETTINGS = { HOST: '', TLS_CERT_FILE: '', TLS_KEY_FILE: '', TRUST_PROXY: '' }
 
@@ -20,7 +21,7 @@ export function killCommands() {
 process.on('exit', killCommands)
 
 function start(args: string[], env: Env) {
-  const child = spawn(process.execPath, [cliFile, ...args], {
+  const child = spawn(process.execPath, [env.TEST_CLI ?? builtCli, ...args], {
     env: { ...process.env, ...NO_SETTINGS, ...env },
   })
   running.add(child)
