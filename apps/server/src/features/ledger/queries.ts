@@ -73,10 +73,30 @@ export async function deleteTransactions(tx: Tx, ids: string[]): Promise<void> {
   )
 }
 
-export async function shiftBalances(
-  tx: Tx,
-  shifts: (Shift & { accountId: string })[]
-): Promise<void> {
+type AccountShift = Shift & { accountId: string }
+
+/** The most that one edit makes. */
+const FEW_SHIFTS = 2
+
+function shiftOne(tx: Tx, shift: AccountShift): Promise<unknown> {
+  return tx
+    .updateTable('transactions')
+    .set((column) => ({
+      balanceAfter: column('balanceAfter', '+', shift.balance),
+      creditsAfter: column('creditsAfter', '+', shift.credits),
+    }))
+    .where('accountId', '=', shift.accountId)
+    .where('position', '>', shift.after)
+    .where('position', '<', shift.before)
+    .execute()
+}
+
+/** A join suits many shifts, but SQLite moves a long stretch much faster without one. */
+export async function shiftBalances(tx: Tx, shifts: AccountShift[]): Promise<void> {
+  if (shifts.length <= FEW_SHIFTS) {
+    for (const shift of shifts) await shiftOne(tx, shift)
+    return
+  }
   await inBatches(shifts, async (batch) => {
     const { rows } = await sql`
       update transactions

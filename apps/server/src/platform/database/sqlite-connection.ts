@@ -20,6 +20,8 @@ interface Prepared {
 const CACHED_STATEMENTS = 400
 const BUSY_TIMEOUT_MS = 5000
 const PAGE_CACHE_KIB = 32_000
+// Ten times the default: a page that is changed again and again is copied from the log once.
+const CHECKPOINT_PAGES = 10_000
 const KEPT_LOG_BYTES = 64 * 1024 * 1024
 
 /** libsql binds every number as a float and panics on a boolean. */
@@ -44,7 +46,7 @@ export class SqliteConnection {
     this.#db.exec(
       writable
         ? `pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on;
-           pragma journal_size_limit = ${KEPT_LOG_BYTES};`
+           pragma wal_autocheckpoint = ${CHECKPOINT_PAGES}; pragma journal_size_limit = ${KEPT_LOG_BYTES};`
         : 'pragma query_only = on;'
     )
   }
