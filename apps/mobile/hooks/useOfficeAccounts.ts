@@ -1,4 +1,11 @@
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query'
 import type { AccountChanges, AccountSearch, HeldAccount, NewAccount } from '@coop/contracts'
+import { fold } from '@coop/domain'
 import { api } from './api'
 import { usePagedQuery, type Paged } from './usePagedQuery'
 import { useWrite, type Write } from './useWrite'
@@ -13,6 +20,31 @@ export function useAccountSearch(
     fetchPage: ({ cursor, signal }) =>
       api.accounts.search({ query: { ...filter, cursor }, signal }),
   })
+}
+
+const SUGGESTIONS = 5
+
+function suggestionOptions(q: string): {
+  queryKey: string[]
+  queryFn: () => Promise<HeldAccount[]>
+} {
+  return {
+    queryKey: ['office-accounts', 'suggestions', q],
+    queryFn: async () => (await api.accounts.search({ query: { q, limit: SUGGESTIONS } })).items,
+  }
+}
+
+export function useAccountSuggestions(q: string): UseQueryResult<HeldAccount[]> {
+  return useQuery({ ...suggestionOptions(q), enabled: q !== '', placeholderData: keepPreviousData })
+}
+
+/** Finds the account that has exactly this number, which a search gives first. */
+export function useAccountLookUp(): (number: string) => Promise<HeldAccount | undefined> {
+  const client = useQueryClient()
+  return async (number) => {
+    const [first] = await client.fetchQuery(suggestionOptions(number)).catch(() => [])
+    return first && fold(first.accountNo) === fold(number) ? first : undefined
+  }
 }
 
 export function useOpenAccount(): Write<NewAccount, HeldAccount> {

@@ -19,3 +19,8 @@ export function warn(error: unknown): void {
 export function isRefusal(error: unknown, code: ApiError['code']): error is ApiError {
   return error instanceof ApiError && error.code === code
 }
+
+/** No answer came, or the server failed: trying again may work. */
+export function isPassing(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 0 || error.status >= 500)
+}

@@ -1,5 +1,5 @@
 import { QueryClient } from '@tanstack/react-query'
-import { ApiError } from '@coop/client'
+import { isPassing } from './errors'
 
 export const FRESH_FOR_MS = 30_000
 
@@ -11,9 +11,6 @@ declare module '@tanstack/react-query' {
 
 /** Spread into a query's options to keep its answer on the device, encrypted, for offline use. */
 export const keptOffline = { meta: { persist: true }, gcTime: Infinity } as const
-
-const isPassing = (error: Error): boolean =>
-  error instanceof ApiError && (error.status === 0 || error.status >= 500)
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

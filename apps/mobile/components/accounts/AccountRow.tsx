@@ -7,12 +7,12 @@ import { ROOM_FOR_ICONS, accountCaption, accountLooks, isActive } from './accoun
 
 export const accountHref = ({ id }: Account): string => `/accounts/${id}`
 
-export function AccountRow({ account }: { account: Account }): ReactElement {
+export function AccountRow({ account, href }: { account: Account; href?: string }): ReactElement {
   const active = isActive(account)
   const hasRoom = usePaneWidth() >= ROOM_FOR_ICONS
   return (
     <ListRow
-      href={accountHref(account)}
+      href={href ?? accountHref(account)}
       icon={hasRoom ? accountLooks[account.type].icon : undefined}
       tone={active ? 'link' : 'muted'}
       title={account.schemeName}

@@ -9,7 +9,7 @@ interface Removal {
   /** The list to go back to. */
   list: string
   /** What can be done with something that has history, unless it has been done already. */
-  instead?: { label: string; run: () => Promise<void> }
+  instead?: { label: string; run: () => Promise<void>; note?: string }
 }
 
 /** Asks, deletes, and where history forbids that, offers the gentler way. */
@@ -24,8 +24,9 @@ export async function deleteOrOffer({ name, remove, list, instead }: Removal): P
     const title = `${name} can’t be deleted`
     if (!isRefusal(error, 'has_history')) toast(messageOf(error), 'error')
     else if (!instead) toast(`${title}, because the history must be kept`, 'error')
-    else if (await confirm({ title, message: error.message, confirmLabel: instead.label })) {
-      await instead.run()
+    else {
+      const message = error.message + (instead.note ?? '')
+      if (await confirm({ title, message, confirmLabel: instead.label })) await instead.run()
     }
   }
 }

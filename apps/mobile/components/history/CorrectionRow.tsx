@@ -15,7 +15,7 @@ const actionLooks = {
   undo_import: { name: 'Import undone', icon: FileX, tone: 'debit' },
 } as const
 
-function fieldsOf(entry: Entry, format: Formats): Record<string, string> {
+export function fieldsOf(entry: Entry, format: Formats): Record<string, string> {
   const quoted = (text: string | null): string => (text === null ? 'none' : `“${text}”`)
   return {
     Date: format.date(entry.date),

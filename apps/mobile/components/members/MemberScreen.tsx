@@ -1,47 +1,30 @@
 import { useLocalSearchParams } from 'expo-router'
 import Pencil from 'lucide-react-native/icons/pencil'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import type { Member, MemberChanges } from '@coop/contracts'
+import { SheetButton } from '@/components/admin/SheetButton'
 import { Screen } from '@/components/layout'
 import { roleNames } from '@/components/profile/roleNames'
-import {
-  Badge,
-  Button,
-  DetailRow,
-  QueryState,
-  RowGroup,
-  SectionLabel,
-  Sheet,
-  toast,
-} from '@/components/ui'
+import { Badge, DetailRow, QueryState, RowGroup, SectionLabel, toast } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useChangeMember, useMember } from '@/hooks/useMembers'
+import { MemberAccounts } from './MemberAccounts'
 import { MemberActions } from './MemberActions'
 import { MemberForm } from './MemberForm'
 import { memberBadges } from './memberLooks'
 
 function EditMember({ member }: { member: Member }): ReactElement {
-  const [editing, setEditing] = useState(false)
   const change = useChangeMember(member.id)
   const save = async (changes: MemberChanges): Promise<void> => {
     await change.save(changes)
-    setEditing(false)
     toast('Member saved')
   }
   return (
-    <>
-      <Button
-        variant="secondary"
-        icon={Pencil}
-        label="Edit"
-        accessibilityLabel="Edit member"
-        needsInternet
-        onPress={() => setEditing(true)}
-      />
-      <Sheet title="Edit member" visible={editing} onClose={() => setEditing(false)}>
-        <MemberForm member={member} onSubmit={(_, changes) => save(changes)} />
-      </Sheet>
-    </>
+    <SheetButton title="Edit member" label="Edit" icon={Pencil}>
+      {(close) => (
+        <MemberForm member={member} onSubmit={(_, changes) => save(changes).then(close)} />
+      )}
+    </SheetButton>
   )
 }
 
@@ -57,6 +40,7 @@ function MemberDetails({ member }: { member: Member }): ReactElement {
         <DetailRow label="Phone" value={member.phone ?? 'None'} />
         <DetailRow label="Added" value={format.dateOf(member.createdAt)} />
       </RowGroup>
+      <MemberAccounts member={member} />
       <SectionLabel title="Access" />
       <MemberActions member={member} />
     </>

@@ -33,7 +33,18 @@ function MemberList({ asked }: { asked: unknown }): ReactElement {
     >
       <MemberResults
         status={status}
-        filters={<Chips label="Status" options={filters} value={status} onChange={setStatus} />}
+        filters={
+          <>
+            <Chips label="Status" options={filters} value={status} onChange={setStatus} />
+            {status === 'pending' && (
+              <Button
+                variant="secondary"
+                label="New codes for all pending"
+                onPress={() => open('/admin/imports/codes')}
+              />
+            )}
+          </>
+        }
         hrefOf={({ id }) => `/admin/members/${id}`}
       />
     </Screen>

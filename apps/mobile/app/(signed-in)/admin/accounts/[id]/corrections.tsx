@@ -1,0 +1,1 @@
+export { OfficeCorrectionsScreen as default } from '@/components/office-accounts/officeScreens'

@@ -1,0 +1,1 @@
+export { OfficeTransactionScreen as default } from '@/components/office-accounts/officeScreens'

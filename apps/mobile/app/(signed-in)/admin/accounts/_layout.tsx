@@ -1,0 +1,1 @@
+export { OfficeAccountsLayout as default } from '@/components/office-accounts/OfficeAccountsLayout'

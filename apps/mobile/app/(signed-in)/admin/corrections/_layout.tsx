@@ -1,0 +1,1 @@
+export { CorrectionsLayout as default } from '@/components/reports/corrections'

@@ -1,0 +1,74 @@
+import { router, useLocalSearchParams } from 'expo-router'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import type { HeldAccount } from '@coop/contracts'
+import { isActive } from '@/components/accounts/accountLooks'
+import { AccountCorrections } from '@/components/history/AccountCorrections'
+import { AccountView } from '@/components/history/AccountView'
+import { TransactionView } from '@/components/history/TransactionView'
+import { Screen } from '@/components/layout'
+import { PostButton } from '@/components/posting/PostButton'
+import { TransactionActions } from '@/components/posting/TransactionActions'
+import { Avatar, ListRow, RowGroup } from '@/components/ui'
+import { useOpenAccount } from '@/hooks/useOfficeAccounts'
+import { AccountForm } from './AccountForm'
+import { ManageAccount } from './ManageAccount'
+import { OFFICE_ACCOUNTS as base, officeAccountHref } from './OfficeAccountRow'
+
+export function NewAccountScreen(): ReactElement {
+  const open = useOpenAccount()
+  return (
+    <Screen title="New account" back={base} narrow>
+      <AccountForm
+        onSubmit={async (values) => router.replace(officeAccountHref(await open.save(values)))}
+      />
+    </Screen>
+  )
+}
+
+function OfficeBar({ account }: { account: HeldAccount }): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-center gap-3">
+      <View className="shrink grow-[3] basis-[16rem]">
+        <RowGroup>
+          <ListRow
+            href={`/admin/members/${account.memberId}`}
+            leading={<Avatar name={account.memberName} size={36} />}
+            title={account.memberName}
+            subtitle={`Member ${account.membershipNo}`}
+          />
+        </RowGroup>
+      </View>
+      <View className="max-w-full grow">
+        <ManageAccount account={account} />
+      </View>
+    </View>
+  )
+}
+
+export function OfficeAccountScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>()
+  return (
+    <AccountView
+      key={id}
+      base={base}
+      accountId={id}
+      actions={(account) => isActive(account) && <PostButton account={account} />}
+      above={(account) => <OfficeBar account={account} />}
+    />
+  )
+}
+
+export function OfficeTransactionScreen(): ReactElement {
+  const { id, transactionId } = useLocalSearchParams<{ id: string; transactionId: string }>()
+  return (
+    <TransactionView base={base} accountId={id} transactionId={transactionId}>
+      {(detail) => <TransactionActions detail={detail} />}
+    </TransactionView>
+  )
+}
+
+export function OfficeCorrectionsScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>()
+  return <AccountCorrections base={base} accountId={id} />
+}

@@ -1,0 +1,107 @@
+import Search from 'lucide-react-native/icons/search'
+import { useRef, useState, type ReactElement, type ReactNode } from 'react'
+import type { TextInput, TextInputKeyPressEvent } from 'react-native'
+import type { HeldAccount } from '@coop/contracts'
+import { OfficeAccountRow } from '@/components/office-accounts/OfficeAccountRow'
+import { FieldFrame, Input, NoData, RowGroup, Text, useField, verbatim } from '@/components/ui'
+import { useAccountLookUp, useAccountSuggestions } from '@/hooks/useOfficeAccounts'
+import { colors } from '@/lib/theme'
+import type { EntryFormState } from './entryValues'
+import { Holder } from './Holder'
+
+const LONGEST_SEARCH = 100
+const ARROW_STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 }
+
+interface AccountFinderProps {
+  form: EntryFormState
+  account: HeldAccount | undefined
+  onChange: (account: HeldAccount | undefined) => void
+}
+
+/** Enter takes the account with the typed number, the only match, or the one marked by the arrows. */
+export function AccountFinder({ form, account, onChange }: AccountFinderProps): ReactElement {
+  const input = useRef<TextInput>(null)
+  const typed = useRef('')
+  const { field, error } = useField({ control: form.control, name: 'accountId' })
+  const [text, setText] = useState('')
+  const [marked, setMarked] = useState(-1)
+  const search = account ? '' : text.trim()
+  const query = useAccountSuggestions(search)
+  const lookUp = useAccountLookUp()
+  const current = search !== '' && !query.isPlaceholderData ? (query.data ?? []) : []
+
+  const put = (next: string, chosen?: HeldAccount): void => {
+    typed.current = next
+    setText(next)
+    setMarked(-1)
+    if (chosen || account) field.onChange(chosen?.id ?? '')
+    onChange(chosen)
+  }
+  const choose = (chosen: HeldAccount): void => {
+    put(chosen.accountNo, chosen)
+    form.setFocus('amount')
+  }
+  const onEnter = async (): Promise<void> => {
+    const chosen = account ?? current[current.length === 1 ? 0 : marked]
+    if (chosen) return choose(chosen)
+    if (search === '') return
+    // At once, so that an amount typed ahead of the answer lands in its own field.
+    form.setFocus('amount')
+    const exact = await lookUp(search)
+    if (typed.current !== text) return
+    if (exact) put(exact.accountNo, exact)
+    else input.current?.focus()
+  }
+  const onKeyPress = (event: TextInputKeyPressEvent): void => {
+    const step = ARROW_STEPS[event.nativeEvent.key]
+    if (!step) return
+    event.preventDefault()
+    setMarked(Math.max(0, Math.min(current.length - 1, marked + step)))
+  }
+
+  const suggestions = (): ReactNode => {
+    if (!query.data || query.isPaused) return <NoData query={query} skeleton={null} />
+    if (query.data.length === 0) return <Text tone="muted">No account matches.</Text>
+    return (
+      <RowGroup>
+        {query.data.map((each, index) => (
+          <OfficeAccountRow
+            key={each.id}
+            account={each}
+            selected={index === marked}
+            onPress={() => choose(each)}
+          />
+        ))}
+      </RowGroup>
+    )
+  }
+
+  return (
+    <>
+      <FieldFrame label="Account" error={error}>
+        <Input
+          {...verbatim}
+          inputRef={(node) => {
+            input.current = node
+            field.ref(node)
+          }}
+          aria-label="Account"
+          placeholder="Account number, name or member number"
+          value={text}
+          onChangeText={(next) => put(next)}
+          onKeyPress={onKeyPress}
+          onSubmitEditing={() => void onEnter()}
+          blurOnSubmit={false}
+          maxLength={LONGEST_SEARCH}
+          autoComplete="off"
+          autoFocus
+          enterKeyHint="next"
+          invalid={error !== undefined}
+          leading={<Search size={18} color={colors.muted} />}
+        />
+      </FieldFrame>
+      {account && <Holder account={account} />}
+      {search !== '' && suggestions()}
+    </>
+  )
+}

@@ -1,0 +1,88 @@
+import { useState, type ReactElement, type ReactNode } from 'react'
+import { transactionChangesSchema, type Transaction, type TransactionDetail } from '@coop/contracts'
+import { Button, Form, Notice, Text, TextField } from '@/components/ui'
+import { useFormat } from '@/hooks/useFormat'
+import { useDeleteTransaction, useEditTransaction } from '@/hooks/usePosting'
+import { useZodForm } from '@/hooks/useZodForm'
+import { changedFields } from '@/lib/changedFields'
+import type { Formats } from '@/lib/format'
+import { EntryForm, reasonProps } from './EntryForm'
+import { entryFormSchema, entryFrom, type EntryValues } from './entryValues'
+import { ForecastCard } from './ForecastCard'
+import { Holder } from './Holder'
+
+const removalSchema = transactionChangesSchema.pick({ reason: true })
+
+function inWords({ kind, amount, date }: Transaction, format: Formats): string {
+  return `${kind} of ${format.money(amount)} on ${format.date(date)}`
+}
+
+interface NewerVersionProps {
+  opened: Transaction
+  latest: Transaction
+  onReload: () => void
+}
+
+/** A form saves against the version that it opened with, until its user has seen the newer one. */
+function NewerVersion({ opened, latest, onReload }: NewerVersionProps): ReactNode {
+  const format = useFormat()
+  if (latest.version === opened.version) return null
+  const message = `This has changed since you opened it. It is now a ${inWords(latest, format)}.`
+  return (
+    <Notice kind="warning" message={message}>
+      <Button variant="secondary" label="Reload" onPress={onReload} />
+    </Notice>
+  )
+}
+
+interface CorrectionFormProps {
+  latest: TransactionDetail
+  onDone: () => void
+}
+
+export function EditForm({ latest, onDone }: CorrectionFormProps): ReactElement {
+  const [opened, setOpened] = useState(latest)
+  const form = useZodForm(entryFormSchema, entryFrom(opened))
+  const edit = useEditTransaction(opened.id)
+  const save = async ({ accountId: _, ...changes }: EntryValues): Promise<void> => {
+    await edit.save({ ...changes, version: opened.version })
+    onDone()
+  }
+  const reload = (): void => {
+    const typed = changedFields(entryFrom(opened), form.getValues())
+    form.reset(entryFrom(latest))
+    form.reset({ ...entryFrom(latest), ...typed }, { keepDefaultValues: true })
+    setOpened(latest)
+  }
+  return (
+    <EntryForm key={opened.version} form={form} account={latest.account} old={opened} onSave={save}>
+      <NewerVersion opened={opened} latest={latest} onReload={reload} />
+      <Holder account={latest.account} />
+    </EntryForm>
+  )
+}
+
+export function DeleteForm({ latest, onDone }: CorrectionFormProps): ReactElement {
+  const [opened, setOpened] = useState(latest)
+  const format = useFormat()
+  const form = useZodForm(removalSchema, { reason: '' })
+  const remove = useDeleteTransaction(opened.id)
+  const { account } = latest
+  return (
+    <Form
+      key={opened.version}
+      form={form}
+      submitLabel="Delete"
+      submitVariant="danger"
+      onSubmit={({ reason }) => remove.save({ reason, version: opened.version }).then(onDone)}
+    >
+      <NewerVersion opened={opened} latest={latest} onReload={() => setOpened(latest)} />
+      <Holder account={account} />
+      <Text>
+        The {inWords(opened, format)} will leave the history, and be kept as a correction.
+      </Text>
+      <ForecastCard complete change={{ account, date: opened.date, old: opened }} />
+      <TextField control={form.control} {...reasonProps} />
+    </Form>
+  )
+}

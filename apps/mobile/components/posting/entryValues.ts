@@ -1,0 +1,24 @@
+import type { UseFormReturn } from 'react-hook-form'
+import { z } from 'zod'
+import { newTransactionSchema, reasonField, type Transaction } from '@coop/contracts'
+import type { CalendarDate } from '@coop/domain'
+
+export const entryFormSchema = z.object({
+  accountId: z.string().min(1, 'Choose an account'),
+  ...newTransactionSchema.shape,
+  reason: reasonField,
+})
+
+export type EntryInput = z.input<typeof entryFormSchema>
+export type EntryValues = z.output<typeof entryFormSchema>
+export type EntryFormState = UseFormReturn<EntryInput, unknown, EntryValues>
+
+export function blankEntry(date: CalendarDate, accountId = ''): EntryInput {
+  return { accountId, date, kind: 'credit', amount: '', reference: '', description: '', reason: '' }
+}
+
+export function entryFrom(row: Transaction): EntryInput {
+  const { accountId, date, kind, amount } = row
+  const texts = { reference: row.reference ?? '', description: row.description ?? '' }
+  return { accountId, date, kind, amount, ...texts, reason: '' }
+}

@@ -1,0 +1,78 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
+import { useRef, useState } from 'react'
+import type {
+  NewTransaction,
+  OutlookQuery,
+  Transaction,
+  TransactionChanges,
+  TransactionRemoval,
+} from '@coop/contracts'
+import { isCalendarDate, type Outlook } from '@coop/domain'
+import { randomId } from '@/lib/device/random'
+import { isPassing, isRefusal } from '@/lib/errors'
+import { api } from './api'
+import { useWrite, type Write } from './useWrite'
+
+export type Place = OutlookQuery & { accountId: string }
+
+function outlookOptions({ accountId: id, ...query }: Place): {
+  queryKey: unknown[]
+  queryFn: (request: { signal: AbortSignal }) => Promise<Outlook>
+  gcTime: number
+} {
+  return {
+    queryKey: ['outlook', id, query],
+    queryFn: ({ signal }) => api.ledger.outlook({ params: { id }, query, signal }),
+    // Each form starts from the server's figures, never from those of an earlier one.
+    gcTime: 0,
+  }
+}
+
+export function useOutlook(place: Place): UseQueryResult<Outlook> {
+  return useQuery({ ...outlookOptions(place), enabled: isCalendarDate(place.date) })
+}
+
+/** For a form that is submitted before its outlook has arrived. It fails rather than waits offline. */
+export function useOutlookReader(): (place: Place) => Promise<Outlook> {
+  const client = useQueryClient()
+  return (place) => client.fetchQuery({ ...outlookOptions(place), networkMode: 'always' })
+}
+
+export interface Posting {
+  post: (accountId: string, entry: NewTransaction) => Promise<Transaction>
+  /** The last try got no answer, so it may or may not have been saved. */
+  unanswered: boolean
+}
+
+/** One form's postings. Its key lasts through every retry, so that a retry never posts twice. */
+export function usePosting(): Posting {
+  const key = useRef<string>(undefined)
+  const [unanswered, setUnanswered] = useState(false)
+  const { save } = useWrite(async ({ id, body }: { id: string; body: NewTransaction }) => {
+    const idempotencyKey = (key.current ??= randomId())
+    try {
+      const row = await api.ledger.post({ params: { id }, body, idempotencyKey })
+      key.current = undefined
+      setUnanswered(false)
+      return row
+    } catch (error) {
+      // The key is spent, and the form has now said so.
+      if (isRefusal(error, 'idempotency_key_reused')) key.current = undefined
+      setUnanswered(isPassing(error))
+      throw error
+    }
+  })
+  return { post: (id, body) => save({ id, body }), unanswered }
+}
+
+export function useEditTransaction(id: string): Write<TransactionChanges, Transaction> {
+  return useWrite((body: TransactionChanges) => api.ledger.edit({ params: { id }, body }), {
+    done: 'Transaction saved',
+  })
+}
+
+export function useDeleteTransaction(id: string): Write<TransactionRemoval, void> {
+  return useWrite((query: TransactionRemoval) => api.ledger.remove({ params: { id }, query }), {
+    done: 'Transaction deleted',
+  })
+}
