@@ -63,7 +63,10 @@ const bans = [
   {
     files: [`${SERVER}/features/*/**/*routes.ts`],
     patterns: [
-      { regex: '/http/(?!(route|upload)$)', message: 'Routes use http/route and http/upload.' },
+      {
+        regex: '/http/(?!(route|upload|download)$)',
+        message: 'Routes use route, upload and download.',
+      },
       { regex: 'queries$', message: 'Routes call the service, which calls the queries.' },
     ],
   },

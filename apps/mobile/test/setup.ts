@@ -1,14 +1,19 @@
 import { configure } from '@testing-library/react-native'
 import { stored } from './fakes/asyncStorage'
 import { finger } from './fakes/biometrics'
+import './fakes/fileSystem'
 import { resetNetwork } from './fakes/network'
 import { secrets } from './fakes/secureStore'
+import './fakes/viewer'
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./fakes/asyncStorage'))
 jest.mock('@react-native-community/datetimepicker', () => require('./fakes/dateTimePicker'))
 jest.mock('@react-native-community/netinfo', () => require('./fakes/network'))
 jest.mock('expo-crypto', () => require('./fakes/crypto'))
+jest.mock('expo-file-system', () => require('./fakes/fileSystem'))
+jest.mock('expo-intent-launcher', () => require('./fakes/viewer'))
 jest.mock('expo-local-authentication', () => require('./fakes/biometrics'))
+jest.mock('expo-sharing', () => require('./fakes/viewer'))
 jest.mock('expo-secure-store', () => require('./fakes/secureStore'))
 
 // There is no layout here, so a list is told that it is tall enough for some 30 rows.

@@ -108,7 +108,7 @@ export const documentEndpoints = defineEndpoints({
   replaceFile: {
     method: 'PUT',
     path: '/admin/documents/:id/file',
-    summary: "Replace a document's file",
+    summary: "Replace a document's file, and with it any details that are given as form fields",
     access: 'admin',
     upload: true,
     reply: documentSchema,

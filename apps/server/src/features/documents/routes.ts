@@ -1,4 +1,9 @@
-import { documentEndpoints as endpoints, limits, newDocumentSchema } from '@coop/contracts'
+import {
+  documentChangesSchema,
+  documentEndpoints as endpoints,
+  limits,
+  newDocumentSchema,
+} from '@coop/contracts'
 import { downloadRoutes } from '../../http/download'
 import { route, type Route } from '../../http/route'
 import { readFields, readUpload } from '../../http/upload'
@@ -20,8 +25,9 @@ export const documentRoutes: Route[] = [
     service.updateDocument(context, params.id, body)
   ),
   route(endpoints.replaceFile, async (context, { params, request }) => {
-    const { file } = await readUpload(request, limits.documentBytes)
-    return service.replaceDocumentFile(context, params.id, file)
+    const upload = await readUpload(request, limits.documentBytes)
+    const changes = readFields(upload, documentChangesSchema)
+    return service.replaceDocumentFile(context, params.id, changes, upload.file)
   }),
   route(endpoints.remove, (context, { params }) => service.deleteDocument(context, params.id)),
 ]

@@ -130,15 +130,19 @@ export function updateDocument(
   })
 }
 
+/** The details change with the file, so that neither file is ever shown to the other's readers. */
 export async function replaceDocumentFile(
   context: Context,
   id: string,
+  changes: DocumentChanges,
   upload: UploadedFile
 ): Promise<SocietyDocument> {
   const { caller, clock } = context
   return writeWithFile(context, await checkFile(upload, documentKinds), async (tx, keepFile) => {
-    const row = await requireDocument(tx, caller, id)
-    await queries.updateDocumentRow(tx, row, { fileKey: await keepFile(), uploadedAt: clock.now() })
+    const row = withChanges(await requireDocument(tx, caller, id), changes)
+    const details = await checkedDetails(tx, caller, row)
+    const stored = { fileKey: await keepFile(), uploadedAt: clock.now() }
+    await queries.updateDocumentRow(tx, row, { ...details, ...stored })
     await discardFile(tx, context, row.fileKey)
     return toDocument(await requireDocument(tx, caller, id))
   })

@@ -1,10 +1,12 @@
 import { randomBytes } from 'node:crypto'
 import { parse } from 'node:path'
 import { Readable } from 'node:stream'
+import type { UpdateQueryBuilder, UpdateResult } from 'kysely'
 import { HOUR_MS } from '../clock'
 import type { Context, Platform } from '../context'
 import type { Tx } from '../database/database'
 import type { StoredFileRow } from '../database/migrations/003-files'
+import type { Tables } from '../database/tables'
 import type { Download } from '../download'
 import type { CheckedFile } from '../file-kinds'
 import { found } from '../refusal'
@@ -40,7 +42,9 @@ export async function sweepFiles(platform: Platform): Promise<void> {
   for (const { societyId } of societies) await sweepSociety(platform, societyId)
 }
 
-const changeOf = (tx: Tx, { caller }: Context, key: string) =>
+type FileChange = UpdateQueryBuilder<Tables, 'storedFiles', 'storedFiles', UpdateResult>
+
+const changeOf = (tx: Tx, { caller }: Context, key: string): FileChange =>
   tx.updateTable('storedFiles').where('societyId', '=', caller.societyId).where('key', '=', key)
 
 /** Call it in the write that lets go of the file. The file goes only if that write commits. */

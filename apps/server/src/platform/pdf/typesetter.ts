@@ -16,8 +16,7 @@ interface Glyph {
 
 export const MISSING_MARK = '□'
 
-const DEVANAGARI_WORD =
-  /([\u0900-\u097f\ua8e0-\ua8ff](?:[\u0900-\u097f\ua8e0-\ua8ff]|\u200c|\u200d)*)/
+const DEVANAGARI_WORD = /(\p{scx=Devanagari}(?:\p{scx=Devanagari}|\p{Join_Control})*)/u
 const PLAIN = /^[ -~₹−]*$/
 const EM = 1000
 

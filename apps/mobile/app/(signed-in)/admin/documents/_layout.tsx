@@ -1,0 +1,1 @@
+export { OfficeDocumentsLayout as default } from '@/components/documents/OfficeDocumentsLayout'

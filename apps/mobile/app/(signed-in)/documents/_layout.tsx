@@ -1,0 +1,1 @@
+export { DocumentsLayout as default } from '@/components/documents/DocumentsLayout'

@@ -1,0 +1,54 @@
+import Download from 'lucide-react-native/icons/download'
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet'
+import { useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+import type { Account } from '@coop/contracts'
+import { formatRange, type DateRange } from '@coop/domain'
+import { DownloadCard } from '@/components/files/DownloadCard'
+import { Button, IconButton, Sheet, Text } from '@/components/ui'
+import { useIdentity } from '@/hooks/useIdentity'
+import { useStatementFiles } from '@/hooks/useStatements'
+
+interface StatementProps {
+  account: Account
+  range: DateRange
+}
+
+function StatementChoices({ account, range }: StatementProps): ReactElement {
+  const { dateOrder } = useIdentity().society
+  const files = useStatementFiles(account, range)
+  return (
+    <>
+      <View className="gap-0.5">
+        <Text variant="large" strong>
+          {formatRange(range, dateOrder)}
+        </Text>
+        <Text tone="muted">{`${account.schemeName} · ${account.accountNo}`}</Text>
+      </View>
+      <DownloadCard file={files.pdf} title="PDF" subtitle="To print, or give to a bank" />
+      <DownloadCard
+        file={files.csv}
+        title="CSV"
+        subtitle="For a spreadsheet"
+        icon={FileSpreadsheet}
+      />
+      <Text variant="caption" tone="muted">
+        A statement has every transaction of the period chosen in History.
+      </Text>
+    </>
+  )
+}
+
+/** Works offline too, for the statements that are saved. */
+export function StatementButton(props: StatementProps & { compact?: boolean }): ReactElement {
+  const [open, setOpen] = useState(false)
+  const Opener = props.compact ? IconButton : Button
+  return (
+    <>
+      <Opener icon={Download} label="Statement" onPress={() => setOpen(true)} />
+      <Sheet title="Statement" visible={open} onClose={() => setOpen(false)}>
+        <StatementChoices {...props} />
+      </Sheet>
+    </>
+  )
+}
