@@ -7,6 +7,7 @@ import { readSettings } from '../../src/platform/settings'
 import { killCommands, type runCommand } from '../command'
 import type { Person } from '../society'
 import { freshStorage } from '../storage'
+import { fileForm } from '../uploads'
 
 /** Gives empty places for data, all removed after the file's tests. */
 export function useStorages() {
@@ -42,10 +43,9 @@ export async function filesUnder(folder: string) {
 }
 
 export function uploadNotice(admin: Person, bytes: Buffer) {
-  const form = new FormData()
+  const form = fileForm('notice.pdf', bytes)
   form.set('title', 'Annual meeting')
   form.set('category', 'notice')
-  form.set('file', new Blob([bytes]), 'notice.pdf')
   return admin.api.documents.upload({ form })
 }
 

@@ -24,6 +24,9 @@ export function explain(error: unknown): string {
     const cause = error.message || codeOf(error)
     return `Could not use the database (${cause}). Check DATABASE_URL, and that PostgreSQL is running.`
   }
+  if ('syscall' in error || /^SQLITE_(IOERR|CANTOPEN|READONLY)/.test(codeOf(error))) {
+    return `Could not read or write (${error.message}). Check the disk, and this user's rights.`
+  }
   if (codeOf(error) === 'SQLITE_CORRUPT') return 'The database is damaged. Restore a backup.'
   return error.stack ?? error.message
 }
