@@ -1,7 +1,7 @@
 // Files for upload tests, in Vitest, Jest and Playwright alike.
 
 const PIXEL =
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkUH39HwAD+gIRyUD0YAAAAABJRU5ErkJggg=='
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAADElEQVQImWNQTX4NAAIkAXTPB2xiAAAAAElFTkSuQmCC'
 
 /** A real picture, padded after its end to the size asked for. */
 export function samplePhoto(sizeBytes?: number) {
