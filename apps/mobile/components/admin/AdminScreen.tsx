@@ -36,7 +36,7 @@ export function AdminScreen(): ReactElement {
   return (
     <Screen
       title="Admin"
-      subtitle={society.name}
+      subtitle={isWide ? society.name : undefined}
       back={isWide ? undefined : '/more'}
       actions={
         <Button

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router'
+import { useGlobalSearchParams, useLocalSearchParams } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState, type ReactElement } from 'react'
 import { memberStatuses } from '@coop/domain'
@@ -52,6 +52,7 @@ function MemberList({ asked }: { asked: unknown }): ReactElement {
 }
 
 export function MembersLayout(): ReactElement {
-  const { status } = useLocalSearchParams()
+  // A link within the app gives its query to the layout, and a typed address to the route under it.
+  const { status } = { ...useGlobalSearchParams(), ...useLocalSearchParams() }
   return <TwoPane base="/admin/members" list={<MemberList asked={status} />} />
 }

@@ -1,9 +1,10 @@
 import Search from 'lucide-react-native/icons/search'
-import { useRef, useState, type ReactElement, type ReactNode } from 'react'
+import { use, useRef, useState, type ReactElement, type ReactNode } from 'react'
 import type { TextInput, TextInputKeyPressEvent } from 'react-native'
 import type { HeldAccount } from '@coop/contracts'
 import { OfficeAccountRow } from '@/components/office-accounts/OfficeAccountRow'
 import { FieldFrame, Input, NoData, RowGroup, Text, useField, verbatim } from '@/components/ui'
+import { FormContext } from '@/components/ui/Form'
 import { useAccountLookUp, useAccountSuggestions } from '@/hooks/useOfficeAccounts'
 import { colors } from '@/lib/theme'
 import type { EntryFormState } from './entryValues'
@@ -23,6 +24,7 @@ export function AccountFinder({ form, account, onChange }: AccountFinderProps): 
   const input = useRef<TextInput>(null)
   const typed = useRef('')
   const { field, error } = useField({ control: form.control, name: 'accountId' })
+  const fields = use(FormContext)?.fields
   const [text, setText] = useState('')
   const [marked, setMarked] = useState(-1)
   const search = account ? '' : text.trim()
@@ -30,6 +32,8 @@ export function AccountFinder({ form, account, onChange }: AccountFinderProps): 
   const lookUp = useAccountLookUp()
   const current = search !== '' && !query.isPlaceholderData ? (query.data ?? []) : []
 
+  // The form's own setFocus waits a turn, and a quick typist's first digit would come before it.
+  const focusAmount = (): void => fields?.get('amount')?.()
   const put = (next: string, chosen?: HeldAccount): void => {
     typed.current = next
     setText(next)
@@ -39,14 +43,14 @@ export function AccountFinder({ form, account, onChange }: AccountFinderProps): 
   }
   const choose = (chosen: HeldAccount): void => {
     put(chosen.accountNo, chosen)
-    form.setFocus('amount')
+    focusAmount()
   }
   const onEnter = async (): Promise<void> => {
     const chosen = account ?? current[current.length === 1 ? 0 : marked]
     if (chosen) return choose(chosen)
     if (search === '') return
     // At once, so that an amount typed ahead of the answer lands in its own field.
-    form.setFocus('amount')
+    focusAmount()
     const exact = await lookUp(search)
     if (typed.current !== text) return
     if (exact) put(exact.accountNo, exact)

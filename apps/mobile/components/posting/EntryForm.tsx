@@ -59,7 +59,7 @@ export function EntryForm(props: EntryFormProps): ReactElement {
   const { control } = form
   const format = useFormat()
   const readOutlook = useOutlookReader()
-  const { errors } = useFormState({ control, name: 'amount' })
+  const { errors, isSubmitting } = useFormState({ control, name: 'amount' })
   const [date, kind, amount] = useWatch({ control, name: ['date', 'kind', 'amount'] })
   const change = account && changeOf(account, { date, kind, amount }, old)
 
@@ -85,7 +85,7 @@ export function EntryForm(props: EntryFormProps): ReactElement {
             name="amount"
             label="Amount"
             autoFocus={!!account}
-            selectTextOnFocus
+            readOnly={isSubmitting}
           />
         </View>
       </View>

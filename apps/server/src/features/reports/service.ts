@@ -9,6 +9,7 @@ import { fieldRefusal } from '../../platform/refusal'
 import { spooled } from '../../platform/spool'
 import { Turns } from '../../platform/turns'
 import { selectSchemeTotals } from '../accounts/service'
+import { countApplicationsToDecide } from '../applications/service'
 import { mailStatus } from '../mail/service'
 import { countSheetsToPost } from '../recovery/service'
 import { countPendingMembers } from './queries'
@@ -33,7 +34,7 @@ export async function getOverview(context: Context): Promise<Overview> {
     total: toDecimal(schemes.reduce((sum, { balance }) => sum + BigInt(balance), 0n)),
     schemes: schemes.map((row) => ({ ...row, balance: toDecimal(BigInt(row.balance)) })),
     pendingMembers: await countPendingMembers(db.read, caller),
-    applicationsToDecide: 0,
+    applicationsToDecide: await countApplicationsToDecide(db.read, caller),
     sheetsToPost: await countSheetsToPost(db.read, caller),
     mail: await mailState(context),
   }
