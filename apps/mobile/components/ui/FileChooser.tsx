@@ -16,6 +16,9 @@ interface FileChooserProps {
   /** On a phone, also offers the camera and the photo library. */
   withPhotos?: boolean
   disabled?: boolean
+  /** Where choosing a file sends it at once. */
+  needsInternet?: boolean
+  variant?: 'primary' | 'secondary'
 }
 
 const sourceLooks = {
@@ -26,7 +29,7 @@ const sourceLooks = {
 
 /** The buttons that choose a file, and under them the reason when a choice won't do. */
 export function FileChooser(props: FileChooserProps): ReactElement {
-  const { rules, onPick, label, withPhotos, disabled } = props
+  const { rules, onPick, label, withPhotos, disabled, needsInternet, variant = 'secondary' } = props
   const [problem, setProblem] = useState<string>()
   const sources: FileSource[] = [...(withPhotos ? photoSources : []), 'files']
   const pick = async (source: FileSource): Promise<void> => {
@@ -44,7 +47,8 @@ export function FileChooser(props: FileChooserProps): ReactElement {
         {sources.map((source) => (
           <Button
             key={source}
-            variant="secondary"
+            variant={variant}
+            needsInternet={needsInternet}
             icon={sourceLooks[source].icon}
             label={(source === 'files' && label) || sourceLooks[source].label}
             disabled={disabled}

@@ -9,19 +9,14 @@ import { insertRows } from '../../platform/database/row-sets'
 import type { Download } from '../../platform/download'
 import { newId } from '../../platform/ids'
 import { forEachPaced } from '../../platform/pacing'
+import { renderPdf } from '../../platform/pdf/render'
 import { Refusal } from '../../platform/refusal'
 import { batchCodeOf, mailInvitations, withNewCode, type Invitation } from '../members/service'
 import * as queries from './queries'
+import type { Slip, SlipsInput } from './slips.thread'
 
 /** Long enough to outlast a lost reply or a jammed printer. After it, codes can only be replaced. */
 const AVAILABLE_MS = DAY_MS
-
-export interface Slip {
-  membershipNo: string
-  fullName: string
-  activationCode: string
-  validUntil: string
-}
 
 function toBatch({ id, members, madeAt }: CodeBatchRow): CodeBatch {
   return { id, members, madeAt: toInstant(madeAt), availableUntil: toInstant(madeAt + AVAILABLE_MS) }
@@ -95,7 +90,7 @@ async function* csvRowsOf(context: Context, batch: CodeBatchRow): AsyncGenerator
 async function printSlips(context: Context, batch: CodeBatchRow): Promise<Buffer> {
   const slips: Slip[] = []
   for await (const some of slipsOf(context, batch)) slips.push(...some)
-  throw new Refusal('refused', `Use the CSV for these ${slips.length} codes`)
+  return renderPdf('slips', { society: context.caller.society, slips } satisfies SlipsInput)
 }
 
 export async function codesDownload(

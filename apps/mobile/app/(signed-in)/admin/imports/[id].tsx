@@ -1,0 +1,1 @@
+export { PastImportScreen as default } from '@/components/imports/PastImportScreen'

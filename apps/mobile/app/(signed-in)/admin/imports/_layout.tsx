@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react'
+import { ImportList } from '@/components/imports/ImportList'
+import { TwoPane } from '@/components/layout'
+
+export default function ImportsLayout(): ReactElement {
+  return <TwoPane base="/admin/imports" list={<ImportList />} />
+}

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react'
+import { ImportScreen } from '@/components/imports/ImportScreen'
+
+export default function ImportAccounts(): ReactElement {
+  return <ImportScreen kind="accounts" />
+}

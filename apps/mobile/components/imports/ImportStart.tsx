@@ -1,0 +1,40 @@
+import { limits, type ImportKind } from '@coop/contracts'
+import { countOf } from '@coop/domain'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { DownloadButton } from '@/components/files/DownloadButton'
+import { ColumnGuide } from '@/components/tables/ColumnGuide'
+import { Card, FileChooser, SectionLabel, Text } from '@/components/ui'
+import { templateLink } from '@/hooks/useImports'
+import { formatFileSize } from '@/lib/fileSize'
+import { fileRules, type PickedFile } from '@/lib/pickedFile'
+import { importGuides } from './importGuides'
+
+interface ImportStartProps {
+  kind: ImportKind
+  onPick: (file: PickedFile) => void
+}
+
+export function ImportStart({ kind, onPick }: ImportStartProps): ReactElement {
+  const { advice, columns } = importGuides[kind]
+  const most = `${countOf(limits.tableRows, 'row')} and ${formatFileSize(limits.tableBytes)}`
+  return (
+    <>
+      <Card className="gap-3">
+        <Text>{advice}</Text>
+        <View className="flex-row flex-wrap items-start gap-2">
+          <FileChooser rules={fileRules.table} onPick={onPick} variant="primary" needsInternet />
+          <DownloadButton
+            label="Template"
+            file={{ key: `import-template-${kind}`, getLink: () => templateLink(kind) }}
+          />
+        </View>
+        <Text variant="caption" tone="muted">
+          Excel (.xlsx) or CSV, up to {most}. You see a preview before anything is saved.
+        </Text>
+      </Card>
+      <SectionLabel title="Columns, in any order" />
+      <ColumnGuide columns={columns} />
+    </>
+  )
+}
