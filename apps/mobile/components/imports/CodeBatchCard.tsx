@@ -10,7 +10,10 @@ import { codesLink } from '@/hooks/useImports'
 export function CodeBatchCard({ batch }: { batch: CodeBatch }): ReactElement {
   const format = useFormat()
   const button = (label: string, as: 'csv' | 'pdf'): ReactElement => (
-    <DownloadButton label={label} file={{ key: `codes-${batch.id}-${as}`, getLink: () => codesLink(batch.id, as) }} />
+    <DownloadButton
+      label={label}
+      file={{ key: `activation-codes/${batch.id}/${as}`, getLink: () => codesLink(batch.id, as) }}
+    />
   )
   return (
     <Card className="gap-2">

@@ -26,7 +26,7 @@ export function ImportStart({ kind, onPick }: ImportStartProps): ReactElement {
           <FileChooser rules={fileRules.table} onPick={onPick} variant="primary" needsInternet />
           <DownloadButton
             label="Template"
-            file={{ key: `import-template-${kind}`, getLink: () => templateLink(kind) }}
+            file={{ key: `import-template/${kind}`, getLink: () => templateLink(kind) }}
           />
         </View>
         <Text variant="caption" tone="muted">
