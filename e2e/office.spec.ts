@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises'
 import { PASSWORD } from '../apps/server/test/society'
 import type { App } from './support/app'
 import { expect, test } from './support/fixtures'
@@ -142,4 +143,29 @@ test('Admin shows totals and what is waiting, and its settings take effect @phon
   await app.row('Settings').click()
   await app.goOffline()
   await expect(app.button('Needs internet')).toBeDisabled()
+})
+
+test('the auditor’s files download, and dates out of order do not @tablet', async ({
+  app,
+  society,
+}) => {
+  const { id } = await society.openAccount(society.admin.member.id)
+  await society.post(id, '2026-03-31', '100')
+  await society.post(id, '2026-04-01', '25')
+  const download = async (name: string) => {
+    const [file] = await Promise.all([app.page.waitForEvent('download'), app.button(name).click()])
+    return (await readFile(await file.path(), 'utf8')).trim().split('\n').slice(1)
+  }
+  await app.signIn(society.admin, '/admin/reports')
+  await app.fill({ 'As of': '2026-03-31', From: '2026-04-01', To: '2026-03-01' })
+  await expect(app.text('The end date is before the start date')).toBeVisible()
+  await expect(app.button('Download transactions')).toBeDisabled()
+  await app.expectAccessible()
+  await app.fill({ To: '2026-04-30' })
+  expect(await download('Download balances')).toEqual([
+    expect.stringContaining('2026-03-31,100.00'),
+  ])
+  expect(await download('Download transactions')).toEqual([
+    expect.stringContaining(',25.00,125.00'),
+  ])
 })

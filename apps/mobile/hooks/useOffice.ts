@@ -7,6 +7,8 @@ import type {
   Society,
   SocietyChanges,
 } from '@coop/contracts'
+import type { CalendarDate, DateRange } from '@coop/domain'
+import type { RemoteFile } from '@/lib/downloads'
 import { keptOffline } from '@/lib/queryClient'
 import { api } from './api'
 import { usePagedQuery, type Paged } from './usePagedQuery'
@@ -55,4 +57,12 @@ export function useCorrection(id: string): UseQueryResult<Correction> {
     queryFn: ({ signal }) => api.ledger.correction({ params: { id }, signal }),
     ...keptOffline,
   })
+}
+
+export function balancesFile(date: CalendarDate): RemoteFile {
+  return { key: 'report/balances', getLink: () => api.reports.balancesLink({ query: { date } }) }
+}
+
+export function transactionsFile(query: DateRange): RemoteFile {
+  return { key: 'report/transactions', getLink: () => api.reports.transactionsLink({ query }) }
 }

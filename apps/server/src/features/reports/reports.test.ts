@@ -111,10 +111,17 @@ test("the auditor's files are right at the edges of their dates, and keep text a
   ])
   expect(balances[0]?.Member).toBe("'=1+1")
 
-  const march = await download(transactionsLink({ query: { from: '2026-03-01', to: '2026-03-31' } }))
+  const march = await download(
+    transactionsLink({ query: { from: '2026-03-01', to: '2026-03-31' } })
+  )
   expect(march).toMatchObject([
     { 'Account No': 'A9', Date: '2026-03-01', Debit: '', Credit: '5.00', Balance: '5.00' },
-    { Description: '\'@cmd, "x"', Debit: '250.50', Balance: '749.50', 'Posted By': 'Sample Secretary' },
+    {
+      Description: '\'@cmd, "x"',
+      Debit: '250.50',
+      Balance: '749.50',
+      'Posted By': 'Sample Secretary',
+    },
   ])
 
   const refusals = await Promise.all(
@@ -145,4 +152,12 @@ test('a long file holds every row once, as of one moment, and leaves nothing beh
   expect(rows.map((row) => `${row['Account No']} ${row.Balance}`)).toEqual(expected)
   const names = await readdir(server.platform.settings.dataDir)
   expect(names.filter((name) => name.startsWith('spool'))).toEqual([])
+})
+
+test('a new application is counted as waiting', async () => {
+  const { admin } = await server.addSociety()
+  const { applications, reports } = admin.api
+  const body = { type: 'other', subject: 'A request', details: 'Please see to it.' } as const
+  await applications.create({ body })
+  expect((await reports.overview({})).applicationsToDecide).toBe(1)
 })
