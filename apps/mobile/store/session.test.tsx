@@ -1,0 +1,154 @@
+import { AppState } from 'react-native'
+import {
+  act,
+  fill,
+  network,
+  openApp,
+  PASSWORD,
+  press,
+  pullToRefresh,
+  screen,
+  secrets,
+  see,
+  server,
+  setOnline,
+  stored,
+  waitFor,
+} from '@/test/app'
+import { finger } from '@/test/fakes/biometrics'
+
+const ASHAS_BALANCE = '₹7,531.00'
+
+async function societyWithSavers() {
+  const society = await server.addSociety()
+  async function saver(fullName: string, username: string, balance: string) {
+    const person = await society.addMember({ fullName, username })
+    const account = await society.openAccount(person.member.id)
+    await society.post(account.id, '2026-03-05', balance)
+    return person
+  }
+  return { society, asha: await saver('Asha Rao', 'asha', '7531'), saver }
+}
+
+const cacheSaved = () => waitFor(() => expect(stored.has('cache')).toBe(true))
+const timesShown = (text: string | RegExp) =>
+  screen.queryAllByText(text, { includeHiddenElements: true }).length
+
+async function signOut() {
+  await press('More')
+  await press('Sign out')
+  await see('Sign out?')
+  await press('Sign out')
+  await see('Forgot password')
+}
+
+test('a cold start with no network opens on the cached Home, kept as ciphertext', async () => {
+  const { asha, society } = await societyWithSavers()
+  await openApp({ as: asha })
+  await see(ASHAS_BALANCE)
+  await cacheSaved()
+  expect(network.reachabilityUrl).toBe(`${server.url}/api/health`)
+  expect([...secrets.values()].join()).toContain(asha.token)
+  const plain = [...stored].flat().join() + atob(stored.get('cache')!)
+  for (const secret of [asha.token, 'Asha', '7531.00', 'Thrift'])
+    expect(plain).not.toContain(secret)
+  expect(stored.get('societyCode')).toBe(society.code)
+
+  setOnline(false)
+  await openApp()
+  await see(ASHAS_BALANCE)
+  await see(/^Offline · Last updated \d+:\d\d [ap]m$/)
+})
+
+test('a cache that has been tampered with is dropped, and the member stays signed in', async () => {
+  const { asha } = await societyWithSavers()
+  await openApp({ as: asha })
+  await cacheSaved()
+  const warned = jest.spyOn(console, 'warn').mockImplementation()
+  setOnline(false)
+  stored.set('cache', btoa(`x${atob(stored.get('cache')!)}`))
+  await openApp()
+  await see('Needs internet')
+  await see('Asha Rao')
+  expect(timesShown(/₹/)).toBe(0)
+  warned.mockRestore()
+})
+
+test('H6: nothing of one member reaches the next, even from a request in flight', async () => {
+  const { asha, saver } = await societyWithSavers()
+  await saver('Binod Sen', 'binod', '42')
+  await openApp({ as: asha })
+  await see(ASHAS_BALANCE)
+  await cacheSaved()
+
+  const heldUp: (() => void)[] = []
+  network.onReply = () => new Promise<void>((release) => heldUp.push(release))
+  await pullToRefresh()
+  await waitFor(() => expect(heldUp.length).toBeGreaterThan(0))
+  await signOut()
+  await waitFor(() => expect([...secrets.keys(), ...stored.keys()]).toEqual(['societyCode']))
+  await waitFor(() => expect(asha.api.auth.me()).rejects.toMatchObject({ status: 401 }))
+
+  network.onReply = undefined
+  await fill({ Username: 'binod', Password: PASSWORD })
+  await press('Sign in')
+  await see('₹42.00')
+  await act(async () => heldUp.forEach((release) => release()))
+  await cacheSaved()
+  expect(timesShown(/Asha|7,531/)).toBe(0)
+
+  setOnline(false)
+  await openApp()
+  await see('₹42.00')
+  expect(timesShown(/Asha|7,531/)).toBe(0)
+  expect([...secrets, ...stored].join()).not.toContain(asha.member.id)
+})
+
+test('H7: a failing server leaves the cached figure with its time; being disabled wipes it', async () => {
+  const { asha, society } = await societyWithSavers()
+  await openApp({ as: asha })
+  await see(ASHAS_BALANCE)
+  await cacheSaved()
+
+  network.onReply = (reply) => void (reply.status = 500)
+  await openApp()
+  await see(/^Couldn't load — try again · Last updated /)
+  await see(ASHAS_BALANCE)
+
+  network.onReply = undefined
+  const params = { id: asha.member.id }
+  await society.admin.api.members.update({ params, body: { status: 'disabled' } })
+  await press('Try again')
+  await see(/Your sign-in has been disabled/)
+  await waitFor(() => expect([...secrets.keys(), ...stored.keys()]).toEqual(['societyCode']))
+})
+
+test('the app lock hides everything at start and after a while away, until a finger matches', async () => {
+  const society = await server.addSociety()
+  await openApp({ as: society.admin, path: '/profile' })
+  await press('Fingerprint or face lock')
+  await screen.findByRole('switch', { checked: true })
+
+  finger.matches = false
+  const listen = jest.mocked(AppState.addEventListener)
+  listen.mockClear()
+  await openApp()
+  await see('Coop Portal is locked')
+  expect(screen.queryAllByText('Sample Secretary').length).toBe(0)
+  finger.matches = true
+  await press('Unlock')
+  await see('Sample Secretary')
+
+  finger.matches = false
+  function stayAway(milliseconds: number) {
+    listen.mock.calls.forEach(([, listener]) => listener('background'))
+    const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + milliseconds)
+    act(() => listen.mock.calls.forEach(([, listener]) => listener('active')))
+    later.mockRestore()
+  }
+  stayAway(10_000)
+  expect(timesShown('Coop Portal is locked')).toBe(0)
+  stayAway(120_000)
+  await press('Sign in with password')
+  await see('Forgot password')
+})
