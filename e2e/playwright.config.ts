@@ -1,14 +1,5 @@
-import { existsSync } from 'node:fs'
-import { delimiter, join } from 'node:path'
 import { defineConfig } from '@playwright/test'
-
-const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
-
-// With neither CHROMIUM_PATH nor one of these on PATH, Playwright looks for its own download.
-const browserOnPath = (process.env.PATH ?? '')
-  .split(delimiter)
-  .flatMap((folder) => BROWSER_NAMES.map((name) => join(folder, name)))
-  .find((file) => existsSync(file))
+import { launchOptions } from './support/browser'
 
 export default defineConfig({
   globalSetup: './support/global-setup.ts',
@@ -25,10 +16,7 @@ export default defineConfig({
     // Not the society's language or zone, so that nothing passes by leaning on the browser's.
     locale: 'en-US',
     timezoneId: 'America/Chicago',
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? browserOnPath,
-      args: ['--disable-background-networking', '--disable-component-update'],
-    },
+    launchOptions,
   },
   // A test tagged @phone or @tablet runs at that one size. Any other runs at all three.
   projects: [

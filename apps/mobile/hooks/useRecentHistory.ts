@@ -10,9 +10,13 @@ import type { Account, RecentHistory } from '@coop/contracts'
 import { keptOffline } from '@/lib/queryClient'
 import { api } from './api'
 import { homeKey, useHome } from './useHome'
+import { paymentsOptions } from './usePayments'
 
 /** Lets Home finish drawing before a slow connection is given more to do. */
 const PREFETCH_DELAY_MS = 300
+
+/** A new recovery sheet changes Payments without changing the account. */
+const PAYMENTS_SAVED_FOR_MS = 60 * 60_000
 
 export const recentKey = (accountId: string): QueryKey => ['history', accountId, 'recent']
 
@@ -62,11 +66,13 @@ export function useRecentHistory(accountId: string): AccountState {
 
 async function saveAccount(client: QueryClient, { id, revision }: Account): Promise<void> {
   const saved = client.getQueryData<RecentHistory>(recentKey(id))
-  const staleTime = saved && saved.account.revision >= revision ? 'static' : 0
-  await client.prefetchQuery({ ...recentOptions(id), ...keptOffline, staleTime })
+  const changed = !saved || saved.account.revision < revision
+  if (changed) await client.prefetchQuery({ ...recentOptions(id), ...keptOffline, staleTime: 0 })
+  const staleTime = changed ? 0 : PAYMENTS_SAVED_FOR_MS
+  await client.prefetchInfiniteQuery({ ...paymentsOptions(id), staleTime })
 }
 
-/** Keeps each account's recent history on the device, fetching only those that have changed. */
+/** Keeps each account's recent history and payments on the device, fetching what has changed. */
 export function useHistoryPrefetch(): void {
   const client = useQueryClient()
   const { data, dataUpdatedAt } = useHome()

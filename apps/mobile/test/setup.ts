@@ -48,3 +48,6 @@ beforeEach(() => {
   resetNetwork()
   finger.matches = true
 })
+
+// The chart library starts a half-second fade as it mounts, and does not stop it when it unmounts.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 600)))

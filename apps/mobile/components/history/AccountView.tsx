@@ -4,6 +4,7 @@ import type { Account, HeldAccount } from '@coop/contracts'
 import { lifetimeOf } from '@coop/domain'
 import { accountCaption, accountStatusNames } from '@/components/accounts/accountLooks'
 import { Screen } from '@/components/layout'
+import { PaymentsTab } from '@/components/payments/PaymentsTab'
 import { Card, Hero, QueryState, SegmentedTabs, Skeleton, SkeletonRows } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useHistoryRows } from '@/hooks/useHistoryRows'
@@ -16,6 +17,7 @@ import { NarrowControls, WideControls } from './HistoryControls'
 import { HistoryList, WIDE_PANE } from './HistoryList'
 import { HistoryNotes } from './HistoryNotes'
 import { CARD_INSET, GUTTER, SummaryChart } from './SummaryParts'
+import { transactionHref } from './TransactionRow'
 import { useFilters, type Filters } from './useFilters'
 
 const CHART_SHARE = 0.56
@@ -75,6 +77,10 @@ function AccountBody({ account, recent, filters, base, above }: AccountBodyProps
       <SegmentedTabs label="Account" options={tabs} value={tab} onChange={setTab} />
     </>
   )
+  if (tab === 'payments') {
+    const hrefOf = (id: string): string => transactionHref(base, account.id, id)
+    return <PaymentsTab accountId={account.id} header={top} hrefOf={hrefOf} />
+  }
   const header = (
     <>
       {top}

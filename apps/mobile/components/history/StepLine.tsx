@@ -38,6 +38,8 @@ export function StepLine({ width, height, heights }: Plot): ReactElement {
         hideAxesAndRules
         hideDataPoints
         disableScroll
+        // Even when it is not animated, it would keep timers running for seconds.
+        animationDuration={0}
         color={colors.link}
         thickness={2}
         startFillColor={colors.link}
