@@ -9,6 +9,11 @@ export interface PickedFile {
   content: Blob | { uri: string; name: string; type: string }
 }
 
+/** A form's file: one just picked, or the name and size of one that is already saved. */
+export type FormFile = PickedFile | Pick<PickedFile, 'name' | 'sizeBytes'>
+
+export const isPicked = (file: FormFile): file is PickedFile => 'content' in file
+
 export type FileSource = 'camera' | 'photos' | 'files'
 
 /** What may be chosen for one purpose. The server checks again, by content. */

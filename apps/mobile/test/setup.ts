@@ -3,6 +3,8 @@ import { stored } from './fakes/asyncStorage'
 import { finger } from './fakes/biometrics'
 import './fakes/fileSystem'
 import { resetNetwork } from './fakes/network'
+import { resetTray } from './fakes/notifications'
+import { PhoneFormData, resetPickers } from './fakes/pickers'
 import { secrets } from './fakes/secureStore'
 import './fakes/viewer'
 
@@ -12,6 +14,9 @@ jest.mock('@react-native-community/netinfo', () => require('./fakes/network'))
 jest.mock('expo-crypto', () => require('./fakes/crypto'))
 jest.mock('expo-file-system', () => require('./fakes/fileSystem'))
 jest.mock('expo-intent-launcher', () => require('./fakes/viewer'))
+jest.mock('expo-document-picker', () => require('./fakes/pickers'))
+jest.mock('expo-image-picker', () => require('./fakes/pickers'))
+jest.mock('expo-notifications', () => require('./fakes/notifications'))
 jest.mock('expo-local-authentication', () => require('./fakes/biometrics'))
 jest.mock('expo-sharing', () => require('./fakes/viewer'))
 jest.mock('expo-secure-store', () => require('./fakes/secureStore'))
@@ -33,6 +38,8 @@ jest.mock('@/hooks/api', () => {
   return actual
 })
 
+Object.assign(globalThis, { FormData: PhoneFormData })
+
 configure({ asyncUtilTimeout: 20_000 })
 
 // Answers come from a real server at their own time, so no test can wrap them in act().
@@ -46,6 +53,8 @@ beforeEach(() => {
   stored.clear()
   secrets.clear()
   resetNetwork()
+  resetTray()
+  resetPickers()
   finger.matches = true
 })
 

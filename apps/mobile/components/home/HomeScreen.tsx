@@ -6,6 +6,7 @@ import { countOf } from '@coop/domain'
 import { isActive } from '@/components/accounts/accountLooks'
 import { AccountRow } from '@/components/accounts/AccountRow'
 import { Screen } from '@/components/layout/Screen'
+import { LatestNews } from '@/components/news/LatestNews'
 import { Avatar } from '@/components/ui/Avatar'
 import { RowGroup } from '@/components/ui/Card'
 import { Hero } from '@/components/ui/Hero'
@@ -79,6 +80,7 @@ export function HomeScreen(): ReactElement {
         <View className={column}>
           {query.isLoading && <SkeletonRows count={3} />}
           {home && <RecentActivity home={home} rows={isWide ? 5 : 3} />}
+          {home && <LatestNews news={home.news} />}
         </View>
       </View>
     </Screen>

@@ -3,17 +3,15 @@ import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
 import type { FieldValues } from 'react-hook-form'
 import { formatFileSize } from '@/lib/fileSize'
-import type { FileRules, PickedFile } from '@/lib/pickedFile'
+import type { FileRules, FormFile } from '@/lib/pickedFile'
 import { RowGroup } from './Card'
 import { FieldFrame, useField, type FieldProps } from './Field'
 import { FileChooser } from './FileChooser'
 import { IconButton } from './IconButton'
 import { ListRow } from './ListRow'
 
-type NamedFile = Pick<PickedFile, 'name' | 'sizeBytes'>
-
 interface FileRowProps {
-  file: NamedFile
+  file: FormFile
   onRemove: () => void
 }
 
@@ -33,11 +31,11 @@ interface FileFieldProps<Values extends FieldValues> extends FieldProps<Values> 
   withPhotos?: boolean
 }
 
-/** One file. Its value is a `PickedFile` or null; it may start as the name and size of a saved one. */
+/** One file. Its value is a `FormFile` or null. */
 export function FileField<Values extends FieldValues>(props: FileFieldProps<Values>): ReactElement {
   const { label, hint, optional, rules, withPhotos } = props
   const { field, error } = useField(props)
-  const file: NamedFile | null = field.value
+  const file: FormFile | null = field.value
   return (
     <FieldFrame label={label} hint={hint} optional={optional} error={error}>
       {file ? (

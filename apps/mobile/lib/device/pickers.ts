@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker'
-import { File } from 'expo-file-system'
+import { Directory, File, Paths } from 'expo-file-system'
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -52,4 +52,12 @@ export async function pickFile(
   // Android reports a photo's size from before it was compressed, so the copy is measured.
   const sizeBytes = new File(uri).size
   return checkFile({ name, mimeType, sizeBytes, content: { uri, name, type: mimeType } }, rules)
+}
+
+/** Each picker copies what is chosen into a cache folder under its own name. */
+export async function erasePickedCopies(): Promise<void> {
+  for (const picker of ['ImagePicker', 'DocumentPicker']) {
+    const folder = new Directory(Paths.cache, picker)
+    if (folder.exists) folder.delete()
+  }
 }

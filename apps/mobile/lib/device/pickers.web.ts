@@ -30,3 +30,6 @@ export async function pickFile(rules: FileRules): Promise<PickedFile | null> {
     rules
   )
 }
+
+/** A browser reads the chosen file where it is, and keeps no copy. */
+export async function erasePickedCopies(): Promise<void> {}

@@ -92,6 +92,9 @@ export const Paths = {
   get document() {
     return new Directory(pathToFileURL(root).href)
   },
+  get cache() {
+    return new Directory(this.document, 'cache')
+  },
   get availableDiskSpace() {
     return disk.freeBytes
   },

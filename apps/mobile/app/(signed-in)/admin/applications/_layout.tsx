@@ -1,0 +1,1 @@
+export { AdminApplicationsLayout as default } from '@/components/applications/ApplicationList'

@@ -1,0 +1,1 @@
+export { EditDirectorScreen as default } from '@/components/board/DirectorForm'

@@ -1,0 +1,1 @@
+export { AdminDirectorScreen as default } from '@/components/board/DirectorDetail'

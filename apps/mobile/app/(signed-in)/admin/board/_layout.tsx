@@ -1,0 +1,1 @@
+export { AdminBoardLayout as default } from '@/components/board/BoardList'

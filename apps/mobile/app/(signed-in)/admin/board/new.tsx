@@ -1,0 +1,1 @@
+export { NewDirectorScreen as default } from '@/components/board/DirectorForm'

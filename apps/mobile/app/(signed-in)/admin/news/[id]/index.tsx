@@ -1,0 +1,1 @@
+export { AdminNewsScreen as default } from '@/components/news/NewsDetail'

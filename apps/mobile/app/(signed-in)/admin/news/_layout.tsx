@@ -1,0 +1,1 @@
+export { AdminNewsLayout as default } from '@/components/news/NewsList'

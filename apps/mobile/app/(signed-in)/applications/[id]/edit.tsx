@@ -1,0 +1,1 @@
+export { EditApplicationScreen as default } from '@/components/applications/ApplicationForm'

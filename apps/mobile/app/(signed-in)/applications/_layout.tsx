@@ -1,0 +1,1 @@
+export { ApplicationsLayout as default } from '@/components/applications/ApplicationList'

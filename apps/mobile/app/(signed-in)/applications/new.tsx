@@ -1,0 +1,1 @@
+export { NewApplicationScreen as default } from '@/components/applications/ApplicationForm'

@@ -1,0 +1,1 @@
+export { DirectorScreen as default } from '@/components/board/DirectorDetail'

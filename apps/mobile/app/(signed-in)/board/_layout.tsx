@@ -1,0 +1,1 @@
+export { BoardLayout as default } from '@/components/board/BoardList'

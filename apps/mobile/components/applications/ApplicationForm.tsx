@@ -1,0 +1,91 @@
+import { router, useLocalSearchParams } from 'expo-router'
+import { useState, type ReactElement } from 'react'
+import { useFormState, useWatch } from 'react-hook-form'
+import { z } from 'zod'
+import { MAX_DETAILS_LENGTH, newApplicationSchema, type Application } from '@coop/contracts'
+import { applicationTypes, countOf } from '@coop/domain'
+import { Screen } from '@/components/layout'
+import { UploadProgress } from '@/components/tables/UploadProgress'
+import { ChoiceField, Form, Notice, QueryState, TextField } from '@/components/ui'
+import { useApplication } from '@/hooks/useApplications'
+import { UnsentFileError } from '@/hooks/useRecordSaver'
+import { useSubmitApplication, type AttachmentsDraft } from '@/hooks/useSubmitApplication'
+import { useZodForm } from '@/hooks/useZodForm'
+import { applicationTypeNames } from './applicationLooks'
+import { AttachmentsField } from './AttachmentsField'
+
+const typeOptions = applicationTypes.map((value) => ({ value, label: applicationTypeNames[value] }))
+
+const formSchema = newApplicationSchema.extend({ attachments: z.custom<AttachmentsDraft>() })
+
+function roomLeft(details: string): string {
+  const left = MAX_DETAILS_LENGTH - details.length
+  return `${countOf(Math.abs(left), 'character')} ${left < 0 ? 'too many' : 'left'}`
+}
+
+function ApplicationForm({ application }: { application?: Application }): ReactElement {
+  const { type = 'loan', subject = '', details = '', attachments: files = [] } = application ?? {}
+  const form = useZodForm(formSchema, {
+    type,
+    subject,
+    details,
+    attachments: { files, dropped: [] },
+  })
+  const { control } = form
+  const { isSubmitting } = useFormState({ control })
+  const { submit, sending } = useSubmitApplication(application?.id)
+  const [mayRetry, setMayRetry] = useState(false)
+
+  const send = async (values: z.output<typeof formSchema>): Promise<void> => {
+    const id = await submit(values).catch((error: unknown) => {
+      if (error instanceof UnsentFileError) setMayRetry(!error.refused)
+      throw error
+    })
+    if (application) router.dismissTo(`/applications/${id}`)
+    else router.replace(`/applications/${id}`)
+  }
+
+  const label = application ? 'Send changes' : 'Submit'
+  return (
+    <Form form={form} submitLabel={mayRetry ? 'Retry upload' : label} onSubmit={send}>
+      {application?.status === 'info_requested' && (
+        <Notice kind="warning" message={`The office asks: ${application.adminRemark}`} />
+      )}
+      <ChoiceField control={control} name="type" label="Type" options={typeOptions} />
+      <TextField control={control} name="subject" label="Subject" />
+      <TextField
+        control={control}
+        name="details"
+        label="Details"
+        hint={roomLeft(useWatch({ control, name: 'details' }))}
+        multiline
+      />
+      <AttachmentsField
+        control={control}
+        name="attachments"
+        label="Attachments"
+        disabled={isSubmitting}
+      />
+      {sending && <UploadProgress fraction={sending.share} label={`Checking ${sending.name}…`} />}
+    </Form>
+  )
+}
+
+export function NewApplicationScreen(): ReactElement {
+  return (
+    <Screen title="New application" back="/applications" narrow>
+      <ApplicationForm />
+    </Screen>
+  )
+}
+
+export function EditApplicationScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>()
+  return (
+    <Screen title="Edit application" back={`/applications/${id}`} narrow>
+      <QueryState query={useApplication(id)}>
+        {(application) => <ApplicationForm application={application} />}
+      </QueryState>
+    </Screen>
+  )
+}

@@ -1,0 +1,26 @@
+import Check from 'lucide-react-native/icons/check'
+import CircleQuestion from 'lucide-react-native/icons/circle-question-mark'
+import Eye from 'lucide-react-native/icons/eye'
+import Send from 'lucide-react-native/icons/send'
+import Undo from 'lucide-react-native/icons/undo-2'
+import X from 'lucide-react-native/icons/x'
+import type { ApplicationStatus, ApplicationType } from '@coop/domain'
+import type { Icon } from '@/components/ui'
+import type { Tone } from '@/lib/theme'
+
+export const applicationTypeNames: Record<ApplicationType, string> = {
+  loan: 'Loan',
+  withdrawal: 'Withdrawal',
+  address_change: 'Address change',
+  nominee_change: 'Nominee change',
+  other: 'Other',
+}
+
+export const statusLooks: Record<ApplicationStatus, { label: string; tone: Tone; icon: Icon }> = {
+  submitted: { label: 'Submitted', tone: 'link', icon: Send },
+  under_review: { label: 'Under review', tone: 'link', icon: Eye },
+  info_requested: { label: 'Info requested', tone: 'warning', icon: CircleQuestion },
+  approved: { label: 'Approved', tone: 'credit', icon: Check },
+  rejected: { label: 'Rejected', tone: 'debit', icon: X },
+  withdrawn: { label: 'Withdrawn', tone: 'muted', icon: Undo },
+}

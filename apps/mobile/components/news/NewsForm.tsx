@@ -1,0 +1,83 @@
+import { router, useLocalSearchParams } from 'expo-router'
+import type { ReactElement } from 'react'
+import { z } from 'zod'
+import { clearable, dateField, newNewsItemSchema, newsTypes, type NewsItem } from '@coop/contracts'
+import { Screen } from '@/components/layout'
+import { ChoiceField, DateField, FileField, Form, QueryState, TextField } from '@/components/ui'
+import { useIdentity } from '@/hooks/useIdentity'
+import { useNewsItem, useSaveNews } from '@/hooks/useNews'
+import { useZodForm } from '@/hooks/useZodForm'
+import { fileRules, type FormFile } from '@/lib/pickedFile'
+import { eventClock, newsTypeNames } from './newsLooks'
+
+const typeOptions = newsTypes.map((value) => ({ value, label: newsTypeNames[value] }))
+
+const formSchema = newNewsItemSchema
+  .extend({ eventDate: clearable(dateField), time: z.string(), file: z.custom<FormFile | null>() })
+  .refine(({ eventDate, time }) => !time || !!eventDate, {
+    path: ['eventDate'],
+    message: 'Choose the date too, or clear the time',
+  })
+  .transform(({ eventDate, time, ...rest }) => ({
+    ...rest,
+    eventDate: time ? `${eventDate}T${time}` : eventDate,
+  }))
+
+function NewsForm({ item }: { item?: NewsItem }): ReactElement {
+  const { timeZone } = useIdentity().society
+  const { type = 'news', title = '', body = '', attachment: file = null } = item ?? {}
+  const { date = '', time = '' } = item?.eventDate ? eventClock(item.eventDate, timeZone) : {}
+  const form = useZodForm(formSchema, { type, title, body, eventDate: date, time, file })
+  const { control } = form
+  const { save } = useSaveNews(item?.id)
+  return (
+    <Form
+      form={form}
+      submitLabel={item ? 'Save' : 'Publish'}
+      onSubmit={async (values) => {
+        const href = `/admin/news/${await save(values)}`
+        if (item) router.dismissTo(href)
+        else router.replace(href)
+      }}
+    >
+      <ChoiceField control={control} name="type" label="Type" options={typeOptions} />
+      <TextField control={control} name="title" label="Title" />
+      <TextField control={control} name="body" label="Text" multiline />
+      <DateField control={control} name="eventDate" label="Event date" optional />
+      <DateField
+        control={control}
+        name="time"
+        label="Event time"
+        mode="time"
+        hint={`In the society's time zone, ${timeZone}`}
+        optional
+      />
+      <FileField
+        control={control}
+        name="file"
+        label="Attachment"
+        hint="A photo or a PDF, up to 10 MB"
+        rules={fileRules.attachment}
+        withPhotos
+        optional
+      />
+    </Form>
+  )
+}
+
+export function NewPostScreen(): ReactElement {
+  return (
+    <Screen title="New post" back="/admin/news" narrow>
+      <NewsForm />
+    </Screen>
+  )
+}
+
+export function EditPostScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>()
+  return (
+    <Screen title="Edit post" back={`/admin/news/${id}`} narrow>
+      <QueryState query={useNewsItem(id)}>{(item) => <NewsForm item={item} />}</QueryState>
+    </Screen>
+  )
+}

@@ -1,0 +1,49 @@
+import type { UseQueryResult } from '@tanstack/react-query'
+import type { Director, DirectorMove, NewDirector } from '@coop/contracts'
+import { formOf, isPicked, type FormFile } from '@/lib/pickedFile'
+import { api } from './api'
+import { useListedItem } from './useListedItem'
+import { usePagedQuery, type Paged } from './usePagedQuery'
+import { unsent, useRecordSaver } from './useRecordSaver'
+import { useWrite, type Write } from './useWrite'
+
+const changes = [['board']]
+
+export function useBoard(): Paged<Director> {
+  return usePagedQuery({
+    queryKey: ['board', 'list'],
+    persist: true,
+    fetchPage: ({ cursor, signal }) => api.board.list({ query: { cursor }, signal }),
+  })
+}
+
+export function useDirector(id: string): UseQueryResult<Director> {
+  return useListedItem('board', id, api.board.get)
+}
+
+type DirectorDraft = NewDirector & { file: FormFile | null }
+
+/** Resolves to the director's id. */
+export function useSaveDirector(existingId?: string): Write<DirectorDraft, string> {
+  const saveText = useRecordSaver<NewDirector, Director>(api.board, existingId)
+  return useWrite(
+    async ({ file, ...body }: DirectorDraft) => {
+      const { id, photo } = await saveText(body)
+      const params = { id }
+      if (!file && photo) await api.board.removePhoto({ params })
+      if (file && isPicked(file)) {
+        await api.board.setPhoto({ params, form: formOf(file) }).catch(unsent(file.name))
+      }
+      return id
+    },
+    { done: 'Saved', changes }
+  )
+}
+
+export function useMoveDirector(id: string): Write<DirectorMove, void> {
+  return useWrite((body: DirectorMove) => api.board.move({ params: { id }, body }), { changes })
+}
+
+export function useDeleteDirector(id: string): Write<void, void> {
+  return useWrite(() => api.board.remove({ params: { id } }), { done: 'Deleted', changes })
+}

@@ -1,0 +1,46 @@
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query'
+import type { NewNewsItem, NewsItem } from '@coop/contracts'
+import type { RemoteFile } from '@/lib/downloads'
+import { formOf, isPicked, type FormFile } from '@/lib/pickedFile'
+import { api } from './api'
+import { useListedItem } from './useListedItem'
+import { newsSource } from './useNewsAlerts'
+import { usePagedQuery, type Paged } from './usePagedQuery'
+import { unsent, useRecordSaver } from './useRecordSaver'
+import { useWrite, type Write } from './useWrite'
+
+export function useNewsList(): Paged<NewsItem> {
+  return usePagedQuery(newsSource(useQueryClient()))
+}
+
+export function useNewsItem(id: string): UseQueryResult<NewsItem> {
+  return useListedItem('news', id, api.news.get)
+}
+
+export function newsFile(id: string, attachmentId: string): RemoteFile {
+  const getLink: RemoteFile['getLink'] = () => api.news.attachmentLink({ params: { id } })
+  return { key: `news/${id}`, version: attachmentId, getLink }
+}
+
+type NewsDraft = NewNewsItem & { file: FormFile | null }
+
+/** Resolves to the item's id. */
+export function useSaveNews(existingId?: string): Write<NewsDraft, string> {
+  const saveText = useRecordSaver<NewNewsItem, NewsItem>(api.news, existingId)
+  return useWrite(
+    async ({ file, ...body }: NewsDraft) => {
+      const { id, attachment } = await saveText(body)
+      const params = { id }
+      if (!file && attachment) await api.news.detach({ params })
+      if (file && isPicked(file)) {
+        await api.news.attach({ params, form: formOf(file) }).catch(unsent(file.name))
+      }
+      return id
+    },
+    { done: existingId ? 'Saved' : 'Published' }
+  )
+}
+
+export function useDeleteNews(id: string): Write<void, void> {
+  return useWrite(() => api.news.remove({ params: { id } }), { done: 'Deleted' })
+}
