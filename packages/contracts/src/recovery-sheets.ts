@@ -27,7 +27,10 @@ export const sheetTotalsSchema = z.object({
   /** How many rows were not recovered in full. */
   outstandingRows: z.int(),
   ...amounts,
+  /** `shortfall` less `advance`, which are kept apart so that neither hides the other. */
   outstanding: moneyValue,
+  shortfall: moneyValue,
+  advance: moneyValue,
 })
 export type SheetTotals = z.infer<typeof sheetTotalsSchema>
 

@@ -6,11 +6,13 @@ import Trash from 'lucide-react-native/icons/trash'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import type { OfficeSheetDetail } from '@coop/contracts'
-import { countOf, formatMonth, type CalendarDate } from '@coop/domain'
+import { addMonths, countOf, formatMonth, monthName, type CalendarDate } from '@coop/domain'
+import { DownloadButton } from '@/components/files/DownloadButton'
 import { Screen } from '@/components/layout'
 import { Button, IconButton, ListRow, Notice, QueryState, RowGroup, Sheet } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
-import { useOfficeSheet } from '@/hooks/useOfficeSheets'
+import { nextSheetLink, useOfficeSheet } from '@/hooks/useOfficeSheets'
+import { isGone } from '@/lib/errors'
 import { AllRows } from './SheetRows'
 import { SheetTotalsCard } from './SheetTotalsCard'
 import { PostingForm, RemovalForm } from './StepForms'
@@ -66,15 +68,21 @@ function Postings({ sheet, onStep }: PartProps): ReactNode {
 }
 
 function Actions({ sheet, onStep }: PartProps): ReactElement {
-  const { month } = sheet
+  const { id, month } = sheet
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap items-start gap-2">
+      <DownloadButton
+        label={`Sheet for ${monthName(addMonths(month, 1))}`}
+        className="grow basis-[15rem]"
+        file={{ key: `next-sheet-${id}`, getLink: () => nextSheetLink(id) }}
+      />
       <Button
         label="Replace"
         icon={Replace}
         variant="secondary"
         needsInternet
         onPress={() => router.push(`/admin/recovery/new?month=${month}`)}
+        className="grow basis-[8rem]"
       />
       <Button
         label="Delete"
@@ -82,6 +90,7 @@ function Actions({ sheet, onStep }: PartProps): ReactElement {
         variant="caution"
         needsInternet
         onPress={() => onStep({ name: 'delete' })}
+        className="grow basis-[8rem]"
       />
     </View>
   )
@@ -143,7 +152,7 @@ export function OfficeSheetScreen(): ReactElement {
       title={data ? formatMonth(data.month) : 'Recovery sheet'}
       subtitle={data && `Uploaded ${format.dateOf(data.uploadedAt)} by ${data.uploadedBy}`}
       back="/admin/recovery"
-      scroll={false}
+      scroll={!data || isGone(query.error)}
     >
       <QueryState query={query}>{(sheet) => <OfficeSheetView sheet={sheet} />}</QueryState>
     </Screen>

@@ -13,8 +13,8 @@ const hrefOf = (sheet: OwnSheet): string => `/recovery/${sheet.id}`
 
 function summaryOf(sheet: OwnSheet, format: Formats): string {
   if (sheet.rowCount === 0) return 'You are not on this sheet'
-  if (!isZero(sheet.outstanding)) return outstandingWords(sheet.outstanding, format)
-  return sheet.outstandingRows > 0 ? 'Some short, some in advance' : 'Recovered in full'
+  if (!isZero(sheet.shortfall)) return outstandingWords(sheet.shortfall, format)
+  return isZero(sheet.advance) ? 'Recovered in full' : outstandingWords(sheet.outstanding, format)
 }
 
 function RecoveryList(): ReactElement {

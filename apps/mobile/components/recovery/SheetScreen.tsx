@@ -6,6 +6,7 @@ import { Screen } from '@/components/layout'
 import { QueryState, SegmentedTabs, Stepper } from '@/components/ui'
 import { useIdentity } from '@/hooks/useIdentity'
 import { useSheet, useSheets } from '@/hooks/useRecovery'
+import { isGone } from '@/lib/errors'
 import { AllRows, OwnRows } from './SheetRows'
 import { SheetTotalsCard } from './SheetTotalsCard'
 
@@ -53,9 +54,10 @@ function SheetView({ sheet }: { sheet: OwnSheet }): ReactElement {
 
 export function SheetScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>()
+  const query = useSheet(id)
   return (
-    <Screen title="Recovery sheet" back="/recovery" scroll={false}>
-      <QueryState query={useSheet(id)}>{(sheet) => <SheetView sheet={sheet} />}</QueryState>
+    <Screen title="Recovery sheet" back="/recovery" scroll={!query.data || isGone(query.error)}>
+      <QueryState query={query}>{(sheet) => <SheetView sheet={sheet} />}</QueryState>
     </Screen>
   )
 }

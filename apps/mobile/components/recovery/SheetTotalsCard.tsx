@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import type { SheetTotals } from '@coop/contracts'
 import { countOf } from '@coop/domain'
-import { outstandingFigure } from '@/components/payments/paymentLooks'
+import { isZero } from '@/components/payments/paymentLooks'
 import { Hero } from '@/components/ui'
 
 interface SheetTotalsCardProps {
@@ -11,14 +11,18 @@ interface SheetTotalsCardProps {
 }
 
 export function SheetTotalsCard({ totals, label, badge }: SheetTotalsCardProps): ReactElement {
-  const { rowCount, outstandingRows } = totals
+  const { rowCount, outstandingRows, shortfall, advance } = totals
   const short = outstandingRows > 0 ? `, ${countOf(outstandingRows, 'is', 'are')} short` : ''
   return (
     <Hero
       {...{ label, badge }}
       amount={totals.recoveredAmount}
       caption={countOf(rowCount, 'row') + short}
-      figures={[{ label: 'Due', amount: totals.dueAmount }, outstandingFigure(totals.outstanding)]}
+      figures={[
+        { label: 'Due', amount: totals.dueAmount },
+        { label: 'Outstanding', amount: shortfall },
+        ...(isZero(advance) ? [] : [{ label: 'Advance', amount: advance }]),
+      ]}
     />
   )
 }

@@ -76,6 +76,7 @@ describe('uploading', () => {
     const totals = { rowCount: 4, dueAmount: '4900.00', recoveredAmount: '4900.00' }
     const preview = await upload('2026-03', lines, { dryRun: true })
     expect(preview).toMatchObject({ ...totals, outstandingRows: 1, replaces: null })
+    expect(preview).toMatchObject({ outstanding: '0.00', shortfall: '200.00', advance: '200.00' })
     expect(preview.notPosted.items).toMatchObject([{ line: 5, accountNo: 'LOAN-1' }])
     expect((await api.recovery.list()).items).toEqual([])
 

@@ -25,12 +25,16 @@ export function toNote(row: SheetLine, message: string): RowNote {
 export function totalsOf(rows: readonly Recovery[]): SheetTotals {
   const due = sumMoney(rows.map((row) => row.due))
   const recovered = sumMoney(rows.map((row) => row.recovered))
+  const short = rows.map(outstandingOf).filter((amount) => amount > 0)
+  const shortfall = sumMoney(short)
   return {
     rowCount: rows.length,
-    outstandingRows: rows.filter((row) => outstandingOf(row) > 0).length,
+    outstandingRows: short.length,
     dueAmount: toDecimal(due),
     recoveredAmount: toDecimal(recovered),
     outstanding: toDecimal(due - recovered),
+    shortfall: toDecimal(shortfall),
+    advance: toDecimal(shortfall - (due - recovered)),
   }
 }
 

@@ -11,6 +11,8 @@ create table "recoverySheets" (
   "dueAmount" text not null,
   "recoveredAmount" text not null,
   outstanding text not null,
+  shortfall text not null,
+  advance text not null,
   "uploadedBy" text not null,
   "uploadedAt" integer not null,
   "postedOn" text,
@@ -55,6 +57,8 @@ export interface SheetRecord {
   dueAmount: Decimal
   recoveredAmount: Decimal
   outstanding: Decimal
+  shortfall: Decimal
+  advance: Decimal
   /** A name, which outlives the member. */
   uploadedBy: string
   uploadedAt: number
