@@ -11,8 +11,9 @@ export function samplePhoto(sizeBytes?: number) {
 
 export const samplePdf = (text = 'Sample') => Buffer.from(`%PDF-1.4\n% ${text}\n%%EOF\n`)
 
-export function fileForm(name: string, bytes: Uint8Array | string) {
+export function fileForm(name: string, bytes: Uint8Array | string, fields: object = {}) {
   const form = new FormData()
   form.append('file', new Blob([Buffer.from(bytes)]), name)
+  for (const [field, value] of Object.entries(fields)) form.append(field, value)
   return form
 }

@@ -43,7 +43,7 @@ function OfficeDocumentList(): ReactElement {
             href={officeHrefOf(document)}
             icon={categoryLooks[document.category].icon}
             title={document.title}
-            subtitle={`${readerOf(document)}\n${documentCaption(document, format)}`}
+            subtitle={`${readerOf(document)} · ${documentCaption(document, format)}`}
           />
         )}
       />

@@ -27,10 +27,9 @@ export function readerOf({ memberName, membershipNo }: SocietyDocument): string 
   return memberName === null ? WHOLE_SOCIETY : `${memberName} · ${membershipNo}`
 }
 
-/** "Receipt · 5 Mar 2026 · 64 KB". A line breaks only between the parts. */
+/** The category, and under it "5 Mar 2026 · 64 KB". */
 export function documentCaption(document: SocietyDocument, format: Formats): string {
   const { category, uploadedAt, sizeBytes } = document
-  return [categoryLooks[category].name, format.dateOf(uploadedAt), formatFileSize(sizeBytes)]
-    .map((part) => part.replace(/ /g, '\u00a0'))
-    .join(' · ')
+  const facts = `${format.dateOf(uploadedAt)} · ${formatFileSize(sizeBytes)}`
+  return `${categoryLooks[category].name}\n${facts}`
 }

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
+import { useOpenLink } from '@/hooks/usePane'
 import { colors, type Tone } from '@/lib/theme'
 import { Badge } from './Badge'
 import type { Icon } from './icon'
@@ -27,6 +28,7 @@ interface ListRowProps extends RowAction {
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, icon, tone, leading, badge, value, note, actions, ...action } = props
   const hasValue = value !== undefined || note !== undefined
+  const { isOpen } = useOpenLink(action.href)
   const leadsOn = action.href !== undefined || action.onPress !== undefined
   const row = (
     <RowFrame {...action} className="min-h-14 flex-row items-center gap-3 px-3.5 py-3">
@@ -60,7 +62,9 @@ export function ListRow(props: ListRowProps): ReactElement {
   )
   if (!actions) return row
   return (
-    <View className="flex-row flex-wrap items-center">
+    <View
+      className={`flex-row flex-wrap items-center ${isOpen ? 'bg-selected' : 'bg-transparent'}`}
+    >
       <View className="shrink grow basis-[11rem]">{row}</View>
       <View className="ml-auto max-w-full flex-row flex-wrap items-center gap-1 py-1.5 pr-2.5">
         {actions}

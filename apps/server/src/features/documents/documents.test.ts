@@ -4,8 +4,9 @@ import { request } from 'node:http'
 import { join } from 'node:path'
 import { limits } from '@coop/contracts'
 import { describe, expect, it } from 'vitest'
-import { download, formWith, pdfBytes } from '../../../test/files'
+import { download } from '../../../test/files'
 import { signIn } from '../../../test/society'
+import { fileForm, samplePdf } from '../../../test/uploads'
 import { refusalOf, useServer } from '../../../test/use-server'
 import { HOUR_MS, MINUTE_MS } from '../../platform/clock'
 import { checkFile } from '../../platform/file-kinds'
@@ -20,8 +21,8 @@ const asha = await society.addMember({ fullName: 'Sample Saver' })
 const folder = filesDir(server.platform.settings.dataDir)
 
 const usual = { title: 'Annual report', category: 'financial_report' }
-const upload = (fields = {}, bytes: Buffer | string = pdfBytes(), name = 'a.pdf') =>
-  admin.api.documents.upload({ form: formWith(bytes, name, { ...usual, ...fields }) })
+const upload = (fields = {}, bytes: Buffer | string = samplePdf(), name = 'a.pdf') =>
+  admin.api.documents.upload({ form: fileForm(name, bytes, { ...usual, ...fields }) })
 const linkTo = (id: string, { api } = asha) => api.documents.link({ params: { id } })
 const statusOf = async (url: string) => (await fetch(server.url + url)).status
 
@@ -35,7 +36,7 @@ it('lists by tab what is the society’s or the member’s own, newest first, pa
   const [member, director] = [await own.addMember(), await own.addMember({ role: 'board' })]
   const add = (title: string, category: string, memberId = '') =>
     own.admin.api.documents.upload({
-      form: formWith(pdfBytes(), 'a.pdf', { title, category, memberId }),
+      form: fileForm('a.pdf', samplePdf(), { title, category, memberId }),
     })
   await add('Report', 'financial_report')
   const receipt = await add('Receipt', 'receipt', member.member.id)
@@ -61,7 +62,7 @@ it('lists by tab what is the society’s or the member’s own, newest first, pa
 
 describe('a signed link', () => {
   it('gives the bytes as an attachment with a safe name, and holds no token', async () => {
-    const bytes = pdfBytes(randomBytes(300_000))
+    const bytes = Buffer.concat([samplePdf(), randomBytes(300_000)])
     const { id } = await upload({ title: '../वार्षिक "report" (1)' }, bytes)
     const link = await linkTo(id)
     expect(link.url).toMatch(/^\/api\//)
@@ -135,7 +136,7 @@ describe('an upload', () => {
   })
 
   it('may have 25 MB and not a byte more', async () => {
-    const full = Buffer.concat([pdfBytes()], limits.documentBytes)
+    const full = Buffer.concat([samplePdf()], limits.documentBytes)
     expect((await upload({}, full)).sizeBytes).toBe(limits.documentBytes)
     expect(await refusalOf(upload({}, Buffer.concat([full], full.length + 1)))).toMatchObject({
       status: 413,
@@ -165,7 +166,7 @@ describe('an upload', () => {
 describe('the file store', () => {
   it('holds only ciphertext, and never gives a damaged file as whole', async () => {
     for (const padding of [0, 200_000]) {
-      const { id, fileKey } = await upload({}, pdfBytes('a secret figure'.padEnd(padding)))
+      const { id, fileKey } = await upload({}, samplePdf('a secret figure'.padEnd(padding)))
       const stored = await readFile(join(folder, fileKey))
       expect(stored.includes('a secret figure') || stored.includes('%PDF')).toBe(false)
       stored[40]! ^= 1
@@ -178,7 +179,7 @@ describe('the file store', () => {
     const before = await storedKeys()
     const send = () =>
       admin.api.documents.upload({
-        form: formWith(pdfBytes(), 'a.pdf', usual),
+        form: fileForm('a.pdf', samplePdf(), usual),
         idempotencyKey: 'k',
       })
     const [first, retry] = await Promise.all([send(), send()])
@@ -187,9 +188,10 @@ describe('the file store', () => {
     expect(await storedKeys()).toEqual([...before, first.fileKey].sort())
 
     const params = { id: first.id }
-    const form = formWith(pdfBytes('second'), 'b.pdf')
-    const { fileKey } = await admin.api.documents.replaceFile({ params, form })
-    expect(await download(server.url, linkTo(first.id))).toEqual(pdfBytes('second'))
+    const form = fileForm('b.pdf', samplePdf('second'), { title: 'Second' })
+    const { fileKey, title } = await admin.api.documents.replaceFile({ params, form })
+    expect(title).toBe('Second')
+    expect(await download(server.url, linkTo(first.id))).toEqual(samplePdf('second'))
     expect(await storedKeys()).toEqual([...before, fileKey].sort())
     await admin.api.documents.remove({ params })
     expect(await storedKeys()).toEqual(before)
@@ -197,13 +199,13 @@ describe('the file store', () => {
 
   it('clears up after a crash, once no server can still be saving the file', async () => {
     const { platform } = server
-    await writeEncrypted(platform, 'unknown', pdfBytes())
+    await writeEncrypted(platform, 'unknown', samplePdf())
     const before = await storedKeys()
     // A server that dies between the file and its record runs none of its own clearing up.
     const background = { run: () => undefined } as never
     const dying = { ...platform, background, caller: await authenticate(platform, admin.token) }
     const file = await checkFile(
-      { name: 'a', bytes: pdfBytes() },
+      { name: 'a', bytes: samplePdf() },
       { extensions: ['pdf'], refusal: '' }
     )
     await expect(writeWithFile(dying, file, () => Promise.reject(new Error()))).rejects.toThrow()

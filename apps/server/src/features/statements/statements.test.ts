@@ -82,6 +82,13 @@ describe('a PDF statement', () => {
     expect(marked).toContain('□ stands for a character that cannot be printed')
   })
 
+  it('names a currency whose sign the font lacks by its code', async () => {
+    const bengali = await server.addSociety({ currency: 'BDT', locale: 'bn-BD' })
+    const { id } = await bengali.openAccount(bengali.admin.member.id)
+    await bengali.post(id, '2026-03-01', '1200')
+    expect((await pagesOf(id, {}, bengali.admin))[0]).toContain('Closing balance BDT 1,200.00')
+  })
+
   it('repeats the headings and carries the balance over each page, losing no row', async () => {
     const pages = await pagesOf(await accountWithRows(150))
     expect(pages.length).toBeGreaterThan(3)

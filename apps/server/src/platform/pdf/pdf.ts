@@ -45,8 +45,11 @@ export class Pdf {
   readonly #document: PDFKit.PDFDocument
   readonly #regular: Typesetter
   readonly #strong: Typesetter
-  readonly #pages: string[][] = []
-  #page: string[] = []
+  readonly #pages: Buffer[][] = []
+  #page: Buffer[] = []
+  /** What has been drawn since the page was turned to. */
+  #operators = ''
+  #ink: Ink | undefined
 
   constructor({ title, author }: { title: string; author: string }) {
     const document = new PDFDocument({
@@ -72,13 +75,28 @@ export class Pdf {
   }
 
   addPage(): void {
-    this.#pages.push((this.#page = []))
+    this.#turnTo([])
+    this.#pages.push(this.#page)
+  }
+
+  /** A page that is left becomes bytes: as many small strings it would keep the collector busy. */
+  #turnTo(page: Buffer[]): void {
+    this.#page.push(Buffer.from(this.#operators, 'latin1'))
+    this.#page = page
+    this.#operators = ''
+    this.#ink = undefined
+  }
+
+  #paint(ink: Ink, operators: string): void {
+    if (ink !== this.#ink) this.#operators += `${inks[ink]} rg `
+    this.#ink = ink
+    this.#operators += `${operators}\n`
   }
 
   /** Goes back over the pages, for what needs their count. */
   onEachPage(draw: (number: number, count: number) => void): void {
     this.#pages.forEach((page, index) => {
-      this.#page = page
+      this.#turnTo(page)
       draw(index + 1, this.#pages.length)
     })
   }
@@ -125,7 +143,7 @@ export class Pdf {
     if (!run.operators) return
     const size = round(style.size)
     const matrix = `${size} 0 0 -${size} ${round(x)} ${round(y)} Tm`
-    this.#page.push(`${inks[style.ink ?? 'text']} rg BT ${matrix}${run.operators}ET`)
+    this.#paint(style.ink ?? 'text', `BT ${matrix}${run.operators}ET`)
   }
 
   placeEndingAt(line: Line, right: number, y: number): void {
@@ -141,21 +159,22 @@ export class Pdf {
   }
 
   fill({ x, y, width, height }: Area, ink: Ink): void {
-    this.#page.push(`${inks[ink]} rg ${[x, y, width, height].map(round).join(' ')} re f`)
+    this.#paint(ink, `${[x, y, width, height].map(round).join(' ')} re f`)
   }
 
   outline({ x, y, width, height }: Area, { dashed = false } = {}): void {
     const box = [x, y, width, height].map(round).join(' ')
-    this.#page.push(`${inks.rule} RG 0.75 w [${dashed ? 3 : ''}] 0 d ${box} re S`)
+    this.#operators += `${inks.rule} RG 0.75 w [${dashed ? 3 : ''}] 0 d ${box} re S\n`
   }
 
   finish(): Promise<Buffer> {
+    this.#turnTo([])
     const fonts = [...this.#regular.fonts.values(), ...this.#strong.fonts.values()]
     for (const page of this.#pages) {
       this.#document.addPage()
       const pageFonts = this.#document.page.fonts as Record<string, unknown>
       for (const font of fonts) pageFonts[font.id] = font.ref()
-      this.#document.page.write(Buffer.from(page.join('\n'), 'latin1'))
+      this.#document.page.write(Buffer.concat(page))
     }
     this.#document.end()
     return buffer(this.#document)

@@ -1,7 +1,7 @@
 import { embedFont, openFont, type EmbeddedFont, type FontName } from './fonts'
 
 // pdfkit shapes every word anew and has no font fallback. Here Latin, Greek and Cyrillic are set
-// from a table of glyphs, which is many times faster, and only Devanagari is shaped, a word once.
+// from a table of glyphs, which is many times faster, and only what needs it is shaped, a word once.
 
 /** Text as PDF operators for a font size of 1, with its width in ems. */
 export interface Run {
@@ -16,7 +16,9 @@ interface Glyph {
 
 export const MISSING_MARK = '□'
 
-const DEVANAGARI_WORD = /(\p{scx=Devanagari}(?:\p{scx=Devanagari}|\p{Join_Control})*)/u
+const DEVANAGARI = /^\p{scx=Devanagari}/u
+/** A Devanagari word, or any other letter with marks of its own, as in Yoruba. */
+const NEEDS_SHAPING = /(\p{scx=Devanagari}(?:\p{scx=Devanagari}|\p{Join_Control})*|\P{M}\p{M}+)/u
 const PLAIN = /^[ -~₹−]*$/
 const EM = 1000
 
@@ -51,7 +53,7 @@ export class Typesetter {
     if (PLAIN.test(text)) return this.#setLetters(text)
     const runs = text
       .normalize('NFC')
-      .split(DEVANAGARI_WORD)
+      .split(NEEDS_SHAPING)
       .map((piece, index) => (index % 2 ? this.#setWord(piece) : this.#setLetters(piece)))
     return {
       operators: runs.map((run) => run.operators).join(''),
@@ -96,7 +98,9 @@ export class Typesetter {
   }
 
   #shape(word: string): Run {
-    const font = this.#font(this.faces.devanagari)
+    const isDevanagari = DEVANAGARI.test(word)
+    if (!isDevanagari && !canPrint(word)) return this.#setLetters(word)
+    const font = this.#font(isDevanagari ? this.faces.devanagari : this.faces.latin)
     const [codes, places] = font.encode(word)
     const glyphs = places.map(({ xAdvance, xOffset, yOffset, advanceWidth }, index) => {
       const [before, after] = [-xOffset, xOffset + advanceWidth - xAdvance].map(Math.round)
