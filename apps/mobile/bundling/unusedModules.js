@@ -4,7 +4,7 @@
 const everywhere = [
   'zod/v4/locales/index',
   'zod/v4/core/(compile|serialize|to-json-schema|json-schema-processors|json-schema-generator)',
-  'zod/v4/classic/(from-json-schema|deserialize)',
+  'zod/v4/classic/(from-json-schema|deserialize|deep-partial|in-out)',
   'axios/lib/adapters/fetch',
   '@expo-google-fonts/material-symbols/.*',
 ]
@@ -19,13 +19,14 @@ const router = [
   'react-navigation/elements/Header/Header(BackButton|Background|Button|Title)?',
   'react-navigation/bottom-tabs/views/BottomTabItem',
   // expo-router has its own versions of these.
-  'react-navigation/core/StaticNavigation',
+  'react-navigation/core/(StaticNavigation|getStateFromPath|getPathFromState)',
+  'react-navigation/native-stack/navigators/createNativeStackNavigator',
   'react-navigation/native/(NavigationContainer|createStaticNavigation|ServerContainer|Link)',
 ]
 
 const inBrowsers = [
   'react-native-reanimated/.*',
-  'react-native-svg/lib/module/(xml|deprecated)',
+  'react-native-svg/lib/module/(xml|deprecated|lib/extract/transform|lib/extract/transformToRn)',
   'react-native-web/dist/(exports|vendor/react-native)/(Flat|Section|Virtualized)List/index',
   'react-native-web/dist/exports/(CheckBox|Picker|ProgressBar|Switch|TouchableHighlight)/index',
   ...router.map((path) => `expo-router/build/${path}`),
