@@ -6,7 +6,7 @@ import { Screen, TwoPane } from '@/components/layout'
 import { ListRow, PagedList, SegmentedTabs } from '@/components/ui'
 import { documentFile, useDocuments } from '@/hooks/useDocuments'
 import { useFormat } from '@/hooks/useFormat'
-import { categoryLooks, documentCaption, tabNames } from './documentLooks'
+import { documentCaption, tabNames } from './documentLooks'
 
 const tabs = documentTabs.map((value) => ({ value, label: tabNames[value] }))
 
@@ -39,7 +39,6 @@ function DocumentList(): ReactElement {
         renderRow={(document) => (
           <ListRow
             href={hrefOf(document)}
-            icon={categoryLooks[document.category].icon}
             title={document.title}
             subtitle={documentCaption(document, format)}
             actions={<DownloadButton file={documentFile(document)} name={document.title} />}

@@ -7,7 +7,7 @@ import { jsonRows } from '../../platform/database/expressions'
 /** An account's rows strictly between two positions. */
 export type Stretch = Scope & { accountId: string; after: Position; before: Position }
 
-const BATCH_ROWS = 5000
+const BATCH_ROWS = 2000
 
 const rowsIn = (db: Db, stretch: Stretch) =>
   db
