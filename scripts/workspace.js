@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process'
-import { readFileSync } from 'node:fs'
-import { dirname, join } from 'node:path'
+import { existsSync, readFileSync } from 'node:fs'
+import { delimiter, dirname, join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 
 // This runs before anything is installed, so it may use only what comes with Node.
@@ -15,7 +15,10 @@ if (process.versions.node.localeCompare(leastNode, 'en', { numeric: true }) < 0)
   process.exit(1)
 }
 
+const tools = join(root, 'node_modules', '.bin')
+
 Object.assign(process.env, {
+  PATH: tools + delimiter + process.env.PATH,
   DO_NOT_TRACK: '1',
   TURBO_TELEMETRY_DISABLED: '1',
   EXPO_NO_TELEMETRY: '1',
@@ -31,27 +34,26 @@ for (const name of Object.keys(process.env)) {
   }
 }
 
-/** Ends this process if the command fails. The shell is for Windows, where npx is a batch file. */
+/** Ends this process if the command fails. The shell is for Windows, where tools are batch files. */
 export function run(command, options = {}) {
   const { status } = spawnSync(command, { cwd: root, shell: true, stdio: 'inherit', ...options })
   if (status !== 0) process.exit(status ?? 1)
 }
 
-/** npx fetches the pinned pnpm once, so that npm is all that anyone needs. */
-export function pnpm(args, options) {
-  run(`npx --yes --prefer-offline --loglevel=error ${packageManager} ${args}`, options)
-}
-
 // Progress goes to standard error, which leaves standard output to the command that was asked for.
 const asProgress = { stdio: ['inherit', 2, 2] }
 
+/** npx fetches pnpm the first time, so that npm is all that anyone needs. */
 export function install() {
-  pnpm('install --ignore-scripts --config.confirm-modules-purge=false', asProgress)
+  const pnpm = existsSync(join(tools, 'pnpm'))
+    ? 'pnpm'
+    : `npx --yes --prefer-offline --loglevel=error ${packageManager}`
+  run(`${pnpm} install --ignore-scripts --config.confirm-modules-purge=false`, asProgress)
 }
 
 /** Turborepo builds only what has changed. */
 export function build() {
   install()
   console.error('Building what has changed. The first time takes a minute or two.')
-  pnpm('exec turbo run build', asProgress)
+  run('turbo run build', asProgress)
 }
