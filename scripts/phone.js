@@ -1,10 +1,12 @@
 import { spawn } from 'node:child_process'
 import { createRequire } from 'node:module'
 import { join } from 'node:path'
-import { lanNetwork } from 'lan-network'
 import { root } from './workspace.js'
 
 // Serves the demo to this network, and starts Expo's dev server with the app pointed at it.
+
+const require = createRequire(import.meta.url)
+const { lanNetwork } = require('lan-network')
 
 const port = process.env.PORT || '3100'
 const address = process.env.REACT_NATIVE_PACKAGER_HOSTNAME || (await lanNetwork()).address
@@ -18,7 +20,7 @@ let expo
 
 function startExpo() {
   console.log(`\nThe app will use ${serverUrl}. Put the phone on this computer's network.\n`)
-  const cli = createRequire(import.meta.url).resolve('expo/bin/cli')
+  const cli = require.resolve('expo/bin/cli')
   expo = spawn(process.execPath, [cli, 'start', ...process.argv.slice(3)], {
     cwd: join(root, 'apps/mobile'),
     env: {
