@@ -17,6 +17,7 @@ export interface Loadable {
 interface Source {
   updatedAt: number
   failed: boolean
+  slow: boolean
   refetch: Loadable['refetch']
 }
 
@@ -32,9 +33,23 @@ interface ScreenData extends ScreenRefresh {
   updatedAt: number | null
   /** Some of it could not be refreshed. */
   failed: boolean
+  /** Some of it has been waiting a while for its refresh. */
+  slow: boolean
 }
 
+const SLOW_AFTER_MS = 5000
+
 export const ScreenDataContext = createContext<ScreenData | null>(null)
+
+function useSlowRefresh({ isFetching, dataUpdatedAt }: Loadable): boolean {
+  const [slowAt, setSlowAt] = useState<number>()
+  useEffect(() => {
+    if (!isFetching || dataUpdatedAt === 0) return undefined
+    const timer = setTimeout(() => setSlowAt(dataUpdatedAt), SLOW_AFTER_MS)
+    return () => clearTimeout(timer)
+  }, [isFetching, dataUpdatedAt])
+  return isFetching && slowAt === dataUpdatedAt
+}
 
 /** Ties a query to the screen around it, for "Last updated" and for refreshing. */
 export function useScreenData(query: Loadable): void {
@@ -42,15 +57,21 @@ export function useScreenData(query: Loadable): void {
   const id = useId()
   const report = use(ScreenDataContext)?.report
   const failed = error !== null && !isGone(error) && dataUpdatedAt > 0
+  const slow = useSlowRefresh(query)
   const latestRefetch = useRef(refetch)
   useEffect(() => {
     latestRefetch.current = refetch
   })
   useEffect(() => {
     if (!isEnabled) return undefined
-    report?.(id, { updatedAt: dataUpdatedAt, failed, refetch: (how) => latestRefetch.current(how) })
+    report?.(id, {
+      updatedAt: dataUpdatedAt,
+      failed,
+      slow,
+      refetch: (how) => latestRefetch.current(how),
+    })
     return () => report?.(id, null)
-  }, [report, id, dataUpdatedAt, failed, isEnabled])
+  }, [report, id, dataUpdatedAt, failed, slow, isEnabled])
 }
 
 export function useScreenRefresh(): ScreenRefresh {
@@ -99,6 +120,7 @@ export function useScreenSources(): ScreenData {
       hasSources: sources.length > 0,
       updatedAt: times.length > 0 ? Math.min(...times) : null,
       failed: sources.some((source) => source.failed),
+      slow: sources.some((source) => source.slow),
     }
   }, [byId, client, online, report, waiting])
 }

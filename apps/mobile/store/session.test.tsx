@@ -104,11 +104,16 @@ test('H6: nothing of one member reaches the next, even from a request in flight'
   expect([...secrets, ...stored].join()).not.toContain(asha.member.id)
 })
 
-test('H7: a failing server leaves the cached figure with its time; being disabled wipes it', async () => {
+test('H7: a hung or failing server leaves the cached figure with its time; being disabled wipes it', async () => {
   const { asha, society } = await societyWithSavers()
   await openApp({ as: asha })
   await see(ASHAS_BALANCE)
   await cacheSaved()
+
+  network.onReply = () => new Promise(() => undefined)
+  await openApp()
+  await see(/^Slow connection · Last updated /)
+  await see(ASHAS_BALANCE)
 
   network.onReply = (reply) => void (reply.status = 500)
   await openApp()

@@ -1,13 +1,13 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useMemo, type ReactElement, type ReactNode } from 'react'
-import { useWindowDimensions } from 'react-native'
 import type { Transaction } from '@coop/contracts'
 import { monthOf } from '@coop/domain'
 import { Button, PagedList, TableHeader, type EmptyStateProps } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import type { HistoryRows } from '@/hooks/useHistoryRows'
 import { usePaneWidth } from '@/hooks/usePane'
+import { useTextScale } from '@/hooks/useTextScale'
 import { ledgerColumns, LedgerRow } from './LedgerRow'
 import type { Filters } from './useFilters'
 
@@ -40,7 +40,7 @@ interface HistoryListProps {
 export function HistoryList({ rows, filters, base, header }: HistoryListProps): ReactElement {
   const { items, stretch, showEarlier, showNewest } = rows
   const format = useFormat()
-  const room = usePaneWidth() / useWindowDimensions().fontScale
+  const room = usePaneWidth() / useTextScale()
   const monthOpeners = useMemo(() => firstOfEachMonth(items ?? []), [items])
   const columns = useMemo(
     () => (room >= WIDE_PANE ? ledgerColumns(items ?? [], room, format) : null),
@@ -55,7 +55,9 @@ export function HistoryList({ rows, filters, base, header }: HistoryListProps): 
       header={
         <>
           {header}
-          {stretch && <Button variant="secondary" label="Back to the newest" onPress={showNewest} />}
+          {stretch && (
+            <Button variant="secondary" label="Back to the newest" onPress={showNewest} />
+          )}
         </>
       }
       tableHeader={columns && <TableHeader columns={columns} />}

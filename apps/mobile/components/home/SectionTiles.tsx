@@ -7,9 +7,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import Users from 'lucide-react-native/icons/users'
 import Wallet from 'lucide-react-native/icons/wallet'
 import type { ReactElement } from 'react'
-import { Pressable, useWindowDimensions, View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { Text } from '@/components/ui/Text'
 import { useIdentity } from '@/hooks/useIdentity'
+import { useTextScale } from '@/hooks/useTextScale'
 import { colors } from '@/lib/theme'
 
 const sections = [
@@ -25,7 +26,7 @@ const admin = { href: '/admin', label: 'Admin', Glyph: ShieldCheck }
 /** Three across, or fewer where large text needs the room. */
 export function SectionTiles(): ReactElement {
   const { member } = useIdentity()
-  const largeText = useWindowDimensions().fontScale > 1.15
+  const largeText = useTextScale() > 1.15
   return (
     <View className="flex-row flex-wrap gap-2">
       {(member.role === 'admin' ? [...sections, admin] : sections).map(({ href, label, Glyph }) => (

@@ -13,11 +13,12 @@ function LastUpdated({ at }: { at: number }): string {
   return ` · ${messages.lastUpdated(useFormat().when(at))}`
 }
 
-/** Says when what is on the screen may be out of date: offline, or after a failed refresh. */
+/** Says when the screen may be out of date: offline, or a refresh is slow or has failed. */
 export function DataBanner(): ReactNode {
   const online = useOnline()
   const data = use(ScreenDataContext)
-  if (!data || (online && !data.failed)) return null
+  if (!data || (online && !data.failed && !data.slow)) return null
+  const trouble = data.failed ? messages.loadFailed : 'Slow connection'
   const Glyph = online ? CloudAlert : WifiOff
   return (
     <View className="flex-row items-center gap-2 bg-warning px-4">
@@ -30,10 +31,10 @@ export function DataBanner(): ReactNode {
         strong
         className="flex-1 py-2"
       >
-        {online ? messages.loadFailed : 'Offline'}
+        {online ? trouble : 'Offline'}
         {data.updatedAt !== null && <LastUpdated at={data.updatedAt} />}
       </Text>
-      {online && (
+      {online && data.failed && (
         <Pressable
           role="button"
           disabled={data.refreshing}

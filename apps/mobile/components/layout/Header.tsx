@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
 import { usePane } from '@/hooks/usePane'
 import { ScreenDataContext } from '@/hooks/useScreenData'
+import { useTextScale } from '@/hooks/useTextScale'
 
 export interface HeaderProps {
   title: string
@@ -51,6 +52,7 @@ function RefreshButton({ crowded }: { crowded: boolean }): ReactNode {
 }
 
 export function Header({ title, subtitle, overline, back, actions }: HeaderProps): ReactElement {
+  const textScale = useTextScale()
   const caption = (text: string | undefined): ReactNode =>
     text !== undefined && (
       <Text variant="caption" tone="muted">
@@ -59,7 +61,10 @@ export function Header({ title, subtitle, overline, back, actions }: HeaderProps
     )
   return (
     <View className="flex-row flex-wrap items-center gap-2 px-4 py-3">
-      <View className="min-h-11 shrink grow basis-[8rem] flex-row items-center">
+      <View
+        className="min-h-11 shrink grow flex-row items-center"
+        style={{ flexBasis: 32 + 88 * textScale }}
+      >
         {back !== undefined && <BackButton parent={back} />}
         <View className="flex-1">
           {caption(overline)}

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { Text } from './Text'
 
 function initialsOf(name: string): string {
-  const letters = name.split(/\s+/).flatMap((word) => [...word].slice(0, 1))
+  const letters = name.split(/\s+/).flatMap((word) => /\p{L}/u.exec(word) ?? [])
   return [letters[0], letters.slice(1).at(-1)].join('').toUpperCase()
 }
 

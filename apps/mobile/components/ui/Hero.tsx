@@ -1,14 +1,16 @@
 import { LinearGradient } from 'expo-linear-gradient'
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useFormat } from '@/hooks/useFormat'
 import { usePaneWidth } from '@/hooks/usePane'
+import { useTextScale } from '@/hooks/useTextScale'
 import { colors } from '@/lib/theme'
 import { Money } from './Money'
-import { Text, type TextProps } from './Text'
+import { Text } from './Text'
 
 const PADDING = 20
-const DIGIT_WIDTH_EM = 0.6
+const AMOUNT_SIZE = 30
+const DIGIT_WIDTH_EM = 0.62
 
 interface HeroProps {
   label: string
@@ -21,18 +23,13 @@ interface HeroProps {
   className?: string
 }
 
-/** The largest type in which the amount stays on one line. */
-function sizeToFit(text: string, room: number): TextProps['variant'] {
-  const size = room / (text.length * DIGIT_WIDTH_EM)
-  if (size >= 30) return 'display'
-  return size >= 24 ? 'headline' : 'title'
-}
-
 export function Hero(props: HeroProps): ReactElement {
   const { label, amount, badge, caption, figures, children, className = '' } = props
   const [width, setWidth] = useState(usePaneWidth() - 32)
-  const { fontScale } = useWindowDimensions()
-  const variant = sizeToFit(useFormat().money(amount), (width - 2 * PADDING) / fontScale)
+  const textScale = useTextScale()
+  // As large as it can be while it stays on one line.
+  const fitting = (width - 2 * PADDING) / (useFormat().money(amount).length * DIGIT_WIDTH_EM)
+  const fontSize = Math.floor(Math.min(AMOUNT_SIZE * textScale, fitting))
   return (
     <View
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
@@ -55,7 +52,12 @@ export function Hero(props: HeroProps): ReactElement {
           </View>
         )}
       </View>
-      <Money amount={amount} variant={variant} />
+      <Money
+        amount={amount}
+        strong
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.2 }}
+      />
       {caption !== undefined && (
         <Text variant="caption" tone="heroCaption">
           {caption}

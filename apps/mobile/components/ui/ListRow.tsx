@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { useOpenLink } from '@/hooks/usePane'
+import { useTextScale } from '@/hooks/useTextScale'
 import { colors, type Tone } from '@/lib/theme'
 import { Badge } from './Badge'
 import type { Icon } from './icon'
@@ -27,6 +28,7 @@ interface ListRowProps extends RowAction {
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, icon, tone, leading, badge, value, note, actions, ...action } = props
+  const textScale = useTextScale()
   const hasValue = value !== undefined || note !== undefined
   const { isOpen } = useOpenLink(action.href)
   const leadsOn = action.href !== undefined || action.onPress !== undefined
@@ -35,7 +37,7 @@ export function ListRow(props: ListRowProps): ReactElement {
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       {/* Wraps, so that a long amount drops to its own line and is never cut short. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className="shrink grow basis-[5rem] gap-0.5">
+        <View className="shrink grow gap-0.5" style={{ flexBasis: 80 * textScale }}>
           <Text strong={action.selected}>{title}</Text>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             {subtitle !== undefined && (
@@ -65,7 +67,9 @@ export function ListRow(props: ListRowProps): ReactElement {
     <View
       className={`flex-row flex-wrap items-center ${isOpen ? 'bg-selected' : 'bg-transparent'}`}
     >
-      <View className="shrink grow basis-[11rem]">{row}</View>
+      <View className="shrink grow" style={{ flexBasis: 176 * textScale }}>
+        {row}
+      </View>
       <View className="ml-auto max-w-full flex-row flex-wrap items-center gap-1 py-1.5 pr-2.5">
         {actions}
       </View>

@@ -37,7 +37,7 @@ export function RowFrame(props: RowFrameProps): ReactElement {
       accessibilityState={{ selected }}
       disabled={props.disabled}
       onPress={() => (onPress ?? link.open)()}
-      className={`active:bg-selected web:hover:bg-selected ${selected ? 'bg-selected' : 'bg-transparent'} ${className}`}
+      className={`active:bg-selected ${selected ? 'bg-selected' : 'bg-transparent web:hover:bg-selected/40'} ${className}`}
     >
       {children}
     </Pressable>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
+import { useTextScale } from '@/hooks/useTextScale'
 import { RowFrame, type RowAction } from './RowFrame'
 import { Text } from './Text'
 
@@ -11,11 +12,11 @@ export interface Column {
 }
 
 function Cell({ column, children }: { column: Column; children: ReactNode }): ReactElement {
-  const { fontScale } = useWindowDimensions()
+  const textScale = useTextScale()
   return (
     <View
       className={`flex-row flex-wrap items-center gap-x-2 ${column.align ? 'justify-end' : ''}`}
-      style={column.width ? { minWidth: column.width * fontScale } : { flex: 1 }}
+      style={column.width ? { minWidth: column.width * textScale } : { flex: 1 }}
     >
       {typeof children === 'string' ? <Text className="shrink">{children}</Text> : children}
     </View>

@@ -1,0 +1,58 @@
+import { expect, test, type App } from './support/fixtures'
+
+/** Texts that run off the side of the window, and amounts that are broken over two lines. */
+function lostTexts({ page }: App) {
+  return page.evaluate(() => {
+    const lost: string[] = []
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT)
+    while (texts.nextNode()) {
+      const text = texts.currentNode as Text
+      if (!text.parentElement?.checkVisibility({ visibilityProperty: true })) continue
+      const range = document.createRange()
+      range.selectNode(text)
+      const lines = [...range.getClientRects()]
+      const cutOff = lines.some(({ left, right }) => left < 0 || right > innerWidth)
+      if (cutOff || (/^[+−]?₹[\d,.]+$/.test(text.data) && lines.length > 1)) lost.push(text.data)
+    }
+    return lost
+  })
+}
+
+const cases = [
+  { name: '200% text', width: 390, textSize: '200%', amount: '1234567.50' },
+  {
+    name: 'the largest amount at 320 wide',
+    width: 320,
+    textSize: '100%',
+    amount: '999999999999.99',
+  },
+]
+
+for (const { name, width, textSize, amount } of cases) {
+  test(`nothing is lost with ${name} @phone`, async ({ app, society }) => {
+    const fullName = 'Venkatanarasimharajuvaripeta Lakshminarayana Subramaniam'
+    const member = await society.addMember({ fullName })
+    const account = await society.openAccount(member.member.id)
+    await society.post(account.id, '2026-03-05', amount, { description: 'Salary recovery, March' })
+    await app.page.setViewportSize({ width, height: 844 })
+    await app.page.addInitScript((size) => {
+      addEventListener(
+        'readystatechange',
+        () => (document.documentElement.style.fontSize = size),
+        true
+      )
+    }, textSize)
+
+    const screens = {
+      '/': 'Salary recovery',
+      '/accounts': 'Thrift Deposit',
+      [`/accounts/${account.id}`]: 'Money in',
+      '/profile': 'Change password',
+    }
+    for (const [path, shown] of Object.entries(screens)) {
+      await app.signIn(member, path)
+      await expect(app.text(shown)).toBeVisible()
+      await expect.poll(() => lostTexts(app), path).toEqual([])
+    }
+  })
+}
