@@ -1,8 +1,7 @@
-import { useQuery } from '@tanstack/react-query'
 import { createContext, use, useEffect } from 'react'
 import type { Identity } from '@coop/contracts'
-import { updateSession, useSession } from '@/store/session'
-import { api } from './api'
+import { updateSession } from '@/store/session'
+import { useHome } from './useHome'
 
 export const IdentityContext = createContext<Identity | null>(null)
 
@@ -14,12 +13,9 @@ export function useIdentity(): Identity {
 }
 
 /** Follows changes that the office makes to the member's name or role, or to the society. */
-export function useIdentityRefresh({ member, society }: Identity): void {
-  const { data } = useQuery({
-    queryKey: ['me'],
-    queryFn: ({ signal }) => api.auth.me({ signal }),
-    initialData: { member, society },
-    initialDataUpdatedAt: useSession.getState().confirmedAt,
-  })
-  useEffect(() => updateSession(data), [data])
+export function useIdentityRefresh(): void {
+  const { member, society } = useHome().data ?? {}
+  useEffect(() => {
+    if (member && society) updateSession({ member, society })
+  }, [member, society])
 }

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
 import type {
   Correction,
-  Identity,
+  Home,
   MailStatus,
   Overview,
   Society,
@@ -11,6 +11,7 @@ import type { CalendarDate, DateRange } from '@coop/domain'
 import type { RemoteFile } from '@/lib/downloads'
 import { keptOffline } from '@/lib/queryClient'
 import { api } from './api'
+import { homeKey } from './useHome'
 import { usePagedQuery, type Paged } from './usePagedQuery'
 import { useWrite, type Write } from './useWrite'
 
@@ -36,7 +37,7 @@ export function useChangeSociety(): Write<SocietyChanges, Society> {
   return useWrite(
     async (body: SocietyChanges) => {
       const society = await api.societies.update({ body })
-      client.setQueryData<Identity>(['me'], (identity) => identity && { ...identity, society })
+      client.setQueryData<Home>(homeKey, (home) => home && { ...home, society })
       return society
     },
     { done: 'Settings saved' }

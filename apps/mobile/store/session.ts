@@ -26,8 +26,6 @@ export type SignOutReason = 'chosen' | 'ended' | 'disabled'
 interface SessionState {
   restored: boolean
   session: StoredSession | null
-  /** When the server last confirmed the member and society; 0 if they came from the device. */
-  confirmedAt: number
   /** Each session has its own, so an answer that arrives late never reaches the next member. */
   queryClient: QueryClient
   /** The app lock is waiting for a fingerprint or a face. */
@@ -39,7 +37,6 @@ interface SessionState {
 export const useSession = create<SessionState>(() => ({
   restored: false,
   session: null,
-  confirmedAt: 0,
   queryClient: createQueryClient(),
   locked: false,
   signOutReason: null,
@@ -86,7 +83,7 @@ export async function startSession(signedIn: Session): Promise<void> {
   void inTurn(eraseCache)
   await store(session)
   stopSavingCache = keepCacheSaved(queryClient, session.cacheKey)
-  useSession.setState({ session, queryClient, confirmedAt: Date.now(), signOutReason: null })
+  useSession.setState({ session, queryClient, signOutReason: null })
 }
 
 export function updateSession(changes: Partial<Identity> | { appLock: boolean }): void {

@@ -2,9 +2,14 @@ import { useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import type { Account, HeldAccount } from '@coop/contracts'
 import { lifetimeOf } from '@coop/domain'
-import { accountCaption, accountStatusNames } from '@/components/accounts/accountLooks'
+import {
+  accountCaption,
+  accountStatusNames,
+  ROOM_FOR_ICONS,
+} from '@/components/accounts/accountLooks'
 import { Screen } from '@/components/layout'
 import { PaymentsTab } from '@/components/payments/PaymentsTab'
+import { StatementButton } from '@/components/statements/StatementButton'
 import { Card, Hero, QueryState, SegmentedTabs, Skeleton, SkeletonRows } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useHistoryRows } from '@/hooks/useHistoryRows'
@@ -106,6 +111,7 @@ export function AccountView({ accountId, base, actions, above }: AccountViewProp
   const { recent, account: known } = useRecentHistory(accountId)
   const filters = useFilters()
   const account = isGone(recent.error) ? undefined : known
+  const isCrowded = usePaneWidth() < (actions ? WIDE_PANE : ROOM_FOR_ICONS)
   const held = account && recent.data?.account
   return (
     <Screen
@@ -113,7 +119,14 @@ export function AccountView({ accountId, base, actions, above }: AccountViewProp
       subtitle={account && accountCaption(account)}
       back={base}
       scroll={!account}
-      actions={account && <>{held && actions?.(held)}</>}
+      actions={
+        account && (
+          <>
+            <StatementButton account={account} range={filters.range} compact={isCrowded} />
+            {held && actions?.(held)}
+          </>
+        )
+      }
     >
       {account ? (
         <AccountBody {...{ account, recent, filters, base }} above={held && above?.(held)} />

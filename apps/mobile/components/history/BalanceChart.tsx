@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react'
+import { memo, useDeferredValue, type ReactElement } from 'react'
 import { View } from 'react-native'
 import type { Summary } from '@coop/contracts'
 import { toDecimal, toMinor } from '@coop/domain'
@@ -33,7 +33,8 @@ function AxisLabel({ text, ...place }: { text: string; left: number; top: number
 }
 
 function describe(first: Point, last: Point, balances: number[], format: Formats): string {
-  const on = ({ date, balance }: Point): string => `${format.money(balance)} on ${format.date(date)}`
+  const on = ({ date, balance }: Point): string =>
+    `${format.money(balance)} on ${format.date(date)}`
   if (first === last) return `Balance chart: ${on(first)}.`
   const [lowest, highest] = [Math.min(...balances), Math.max(...balances)].map((units) =>
     format.money(toDecimal(units))
@@ -50,6 +51,8 @@ export const BalanceChart = memo(function BalanceChart(props: BalanceChartProps)
   const { points, width } = props
   const format = useFormat()
   const { moneyStyle, dateOrder } = useIdentity().society
+  // The rows are what is waited for, so the line follows them.
+  const drawsLine = useDeferredValue(true, false)
   const [first, last] = [points[0], points.at(-1)]
   if (!first || !last) {
     return (
@@ -97,7 +100,7 @@ export const BalanceChart = memo(function BalanceChart(props: BalanceChartProps)
             style={{ bottom: heightOf(rule) }}
           />
         ))}
-        <StepLine {...plot} />
+        {drawsLine && <StepLine {...plot} />}
         <ChartPointer key={first.date + last.date} {...plot} points={points} />
       </View>
     </View>

@@ -22,7 +22,9 @@ export function StepLine({ width, height, heights }: Plot): ReactElement {
   return (
     <View className="absolute" style={{ top: LIFT - EDGE, width, pointerEvents: 'none' }}>
       <LineChart
-        data={data}
+        // It makes three empty label views for each point of its first series, and none for its second.
+        data={data.slice(0, 1)}
+        data2={data}
         stepChart
         areaChart
         width={width}

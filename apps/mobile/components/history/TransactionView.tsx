@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { messages, type Account, type Transaction, type TransactionDetail } from '@coop/contracts'
 import { Screen } from '@/components/layout'
+import { ReceiptButton } from '@/components/statements/ReceiptButton'
 import {
   Badge,
   Card,
@@ -27,7 +28,11 @@ function Headline({ row }: { row: Transaction }): ReactElement {
   return (
     <Card className="items-center gap-1.5 py-5">
       <IconTile icon={icon} tone={row.kind} size={48} />
-      <Money amount={row.amount} kind={row.kind} variant={row.amount.length > 11 ? 'title' : 'display'} />
+      <Money
+        amount={row.amount}
+        kind={row.kind}
+        variant={row.amount.length > 11 ? 'title' : 'display'}
+      />
       <Text selectable variant="large" className="text-center">
         {row.description ?? name}
       </Text>
@@ -43,7 +48,9 @@ function Facts({ row, account }: { row: Transaction; account?: Account }): React
       <RowGroup>
         <DetailRow label="Date" value={format.date(row.date)} />
         <DetailRow label="Kind" value={kindLooks[row.kind].name} />
-        {account && <DetailRow label="Account" value={`${account.schemeName} · ${account.accountNo}`} />}
+        {account && (
+          <DetailRow label="Account" value={`${account.schemeName} · ${account.accountNo}`} />
+        )}
         {row.reference !== null && <DetailRow label="Reference" value={row.reference} />}
         {row.sheetId !== null && <DetailRow label="Source" value="Recovery sheet" />}
       </RowGroup>
@@ -106,6 +113,7 @@ export function TransactionView(props: TransactionViewProps): ReactElement {
             <Headline row={row} />
             {detail && children?.(detail)}
             <Facts row={row} account={detail?.account ?? account} />
+            <ReceiptButton transaction={row} />
             <Trail detail={detail} />
           </>
         )}

@@ -22,7 +22,7 @@ function TabScene({ children }: { children: ReactNode }): ReactElement {
 function Sections({ identity }: { identity: Identity }): ReactElement {
   const { isWide, width } = useBreakpoint()
   const { left, right } = useSafeAreaInsets()
-  useIdentityRefresh(identity)
+  useIdentityRefresh()
   useHistoryPrefetch()
   return (
     <IdentityContext value={identity}>
