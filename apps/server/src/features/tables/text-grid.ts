@@ -11,8 +11,18 @@ const HEAD_CHARACTERS = 100_000
 const NO_CELLS: string[] = []
 const QUOTE_PROBLEM = 'A quotation mark here is never closed, or has text right after it'
 
+/** A rough count, so that a file far too long is refused before the slow work on it. */
+function refuseIfTooLong(bytes: Buffer): void {
+  const unquoted = bytes.toString('latin1').replace(/"[^"]*"/g, (cell) => cell.slice(1, 2))
+  const filledLine = /[^\s\0,;|"].*/g
+  for (let count = 1; filledLine.test(unquoted); count++) {
+    if (count > limits.tableRows + TITLE_ROWS) throw tooManyRows()
+  }
+}
+
 /** CSV or TSV. The separator is the one under which the headings appear, whatever a title holds. */
 export function readTextGrid(bytes: Buffer, layout: PlainLayout): Grid {
+  refuseIfTooLong(bytes)
   const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8').replace(/\r\n?/g, '\n')
   const head = text.slice(0, HEAD_CHARACTERS)
   const best = bestOf(
@@ -24,7 +34,6 @@ export function readTextGrid(bytes: Buffer, layout: PlainLayout): Grid {
   if (!best || (best.header.places.size === 0 && head.includes('\0'))) throw unreadable()
 
   const grid: Grid = { ...best, rows: [], problems: [] }
-  let filled = 0
   Papa.parse<string[]>(text, {
     delimiter: best.separator,
     newline: '\n',
@@ -33,7 +42,6 @@ export function readTextGrid(bytes: Buffer, layout: PlainLayout): Grid {
       const line = grid.rows.length + 1
       if (errors.length > 0) grid.problems.push({ line, column: null, message: QUOTE_PROBLEM })
       const skipped = errors.length > 0 || isBlank(data)
-      if (!skipped && ++filled > limits.tableRows + TITLE_ROWS) throw tooManyRows()
       grid.rows.push(skipped ? NO_CELLS : data)
     },
   })
