@@ -22,7 +22,7 @@ test('a secretary brings in members, accounts and history, and undoes a file', a
 }) => {
   await app.signIn(society.admin, '/admin/imports')
   await expect(app.text('Nothing imported yet')).toBeVisible()
-  await app.row('First: who belongs').click()
+  await app.row('Step 1').click()
   const template = await download(app, 'Template')
   await choose(app, 'register.csv', `${template}0073,Zoë Rao,zoe@example.org\n0074,Imran Khan`)
   await app.button('Import 2 members').click()

@@ -156,6 +156,7 @@ test('a number that a spreadsheet has damaged is explained', () => {
   )
   expect(read('number', '1.23E+11')).toEqual(refused('shortened a long number'))
   expect(read('number', 1234567890123450000)).toEqual(refused('lost digits'))
+  expect(read('text', 'Jos\ufffd')).toEqual(refused('damaged'))
   expect(read('number', new Date(0))).toEqual(refused('into a date'))
 })
 

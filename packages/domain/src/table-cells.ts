@@ -95,6 +95,8 @@ export function readCell(cell: Cell, kind: CellKind, habits: CellHabits): CellRe
   const text = textOf(cell)
   if (text === '') return accept(null)
   if (FORMULA_ERROR.test(text)) return refuse(`The formula in this cell failed with ${text}`)
+  if (text.includes('\ufffd'))
+    return refuse('A letter here is damaged. Type it again, and save as .xlsx.')
   switch (kind.type) {
     case 'text':
       return accept(text)

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react'
 import { Screen } from '@/components/layout'
 import { RowErrorList } from '@/components/tables/RowErrorList'
 import { UploadProgress } from '@/components/tables/UploadProgress'
-import { Button, ChosenFileRow, confirm, FileChooser, Notice, RowGroup, toast } from '@/components/ui'
+import { Button, ChosenFileRow, confirm, FileChooser, Notice, RowGroup } from '@/components/ui'
 import { useSendImport, type Sending } from '@/hooks/useImports'
 import { messageOf } from '@/lib/errors'
 import { fileRules, type PickedFile } from '@/lib/pickedFile'
@@ -30,10 +30,7 @@ function SaveImport({ file, preview, saving }: SaveProps): ReactElement {
     const { warning } = preview
     const question = { title: 'Import them anyway?', confirmLabel: 'Import anyway' }
     if (warning && !(await confirm({ ...question, message: warning }))) return
-    const onSuccess = ({ id }: ImportOutcome): void => {
-      toast(`Imported ${rows}`)
-      router.replace(`${IMPORTS}/${id}`)
-    }
+    const onSuccess = ({ id }: ImportOutcome): void => router.replace(`${IMPORTS}/${id}`)
     saving.mutate({ file, confirm: warning !== null }, { onSuccess })
   }
   if (saving.isPending || saving.isSuccess) {
@@ -73,10 +70,21 @@ export function ImportScreen({ kind }: { kind: ImportKind }): ReactElement {
   )
   const refusal = [checking.error, saving.error].find(isAboutFile)
   if (refusal) {
-    const again = <FileChooser label="Choose file again" rules={fileRules.table} onPick={check} needsInternet />
+    const again = (
+      <FileChooser label="Choose file again" rules={fileRules.table} onPick={check} needsInternet />
+    )
     return (
       <Screen {...frame} scroll={false}>
-        <RowErrorList message={refusal.message} rows={refusal.rows} header={<>{chosen}{again}</>} />
+        <RowErrorList
+          message={refusal.message}
+          rows={refusal.rows}
+          header={
+            <>
+              {chosen}
+              {again}
+            </>
+          }
+        />
       </Screen>
     )
   }
@@ -84,7 +92,9 @@ export function ImportScreen({ kind }: { kind: ImportKind }): ReactElement {
   return (
     <Screen {...frame} subtitle={saving.isIdle ? 'Nothing is saved yet' : undefined}>
       {!saving.isPending && chosen}
-      {checking.isPending && <UploadProgress fraction={checking.sent} label="Checking every row…" />}
+      {checking.isPending && (
+        <UploadProgress fraction={checking.sent} label="Checking every row…" />
+      )}
       {checking.error && (
         <Notice kind="error" message={messageOf(checking.error)}>
           <Button variant="secondary" label="Try again" needsInternet onPress={() => check(file)} />

@@ -6,7 +6,6 @@ import { DownloadButton } from '@/components/files/DownloadButton'
 import { ColumnGuide } from '@/components/tables/ColumnGuide'
 import { Card, FileChooser, SectionLabel, Text } from '@/components/ui'
 import { templateLink } from '@/hooks/useImports'
-import { formatFileSize } from '@/lib/fileSize'
 import { fileRules, type PickedFile } from '@/lib/pickedFile'
 import { importGuides } from './importGuides'
 
@@ -17,7 +16,7 @@ interface ImportStartProps {
 
 export function ImportStart({ kind, onPick }: ImportStartProps): ReactElement {
   const { advice, columns } = importGuides[kind]
-  const most = `${countOf(limits.tableRows, 'row')} and ${formatFileSize(limits.tableBytes)}`
+  const most = `${countOf(limits.tableRows, 'row')} and ${limits.tableBytes / 2 ** 20} MB`
   return (
     <>
       <Card className="gap-3">

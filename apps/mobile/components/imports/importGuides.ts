@@ -22,7 +22,7 @@ export const importGuides: Record<ImportKind, ImportGuide> = {
     title: 'Members',
     noun: 'member',
     icon: Users,
-    summary: 'First: who belongs',
+    summary: 'Step 1 · names and numbers',
     advice: 'One row for each new member. Each gets an activation code to register with.',
     columns: [
       { name: 'membershipNo', hint: 'As in your register. 0073 is not 73.' },
@@ -36,7 +36,7 @@ export const importGuides: Record<ImportKind, ImportGuide> = {
     title: 'Accounts',
     noun: 'account',
     icon: Wallet,
-    summary: 'Then: with opening balances',
+    summary: 'Step 2 · with opening balances',
     advice:
       'One row for each account. If its history will follow, give the balance from just before that history starts.',
     columns: [
@@ -54,7 +54,7 @@ export const importGuides: Record<ImportKind, ImportGuide> = {
     title: 'Transactions',
     noun: 'transaction',
     icon: ArrowLeftRight,
-    summary: 'Last: history, oldest first',
+    summary: 'Step 3 · history, oldest first',
     advice: 'One row for each credit or debit. With several files, start with the oldest.',
     columns: [
       { name: 'accountNo', hint: 'An account that is already here' },

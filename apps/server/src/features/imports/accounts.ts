@@ -1,7 +1,6 @@
 import { newAccountSchema, type ImportTotals, type SampleRow } from '@coop/contracts'
 import { formatDate, fold, lowestBalanceFor, toDecimal, type DateOrder } from '@coop/domain'
 import { todayFor } from '../../platform/context'
-import { isStillReferenced } from '../../platform/database/failures'
 import { forEachPaced } from '../../platform/pacing'
 import { addAccounts, removeAccounts } from '../accounts/service'
 import { applyChanges, type LedgerChange, type LedgerEntry } from '../ledger/service'
@@ -22,8 +21,15 @@ const layout = {
       aliases: ['account type', 'scheme type'],
       choices: { deposit: ['deposits'], contribution: ['contributions'], extra: ['extras'] },
     },
-    openedOn: { type: 'date', aliases: ['opening date', 'date opened', 'date of opening', 'opened'] },
-    openingBalance: { type: 'amount', optional: true, aliases: ['opening bal', 'op bal', 'balance'] },
+    openedOn: {
+      type: 'date',
+      aliases: ['opening date', 'date opened', 'date of opening', 'opened'],
+    },
+    openingBalance: {
+      type: 'amount',
+      optional: true,
+      aliases: ['opening bal', 'op bal', 'balance'],
+    },
     balanceDate: {
       type: 'date',
       optional: true,
@@ -37,7 +43,11 @@ type HeldRow = Row & { memberId: string }
 
 const LISTED_SCHEMES = 30
 
-function checkRow(row: Partial<Row> & { line: number }, today: string, problems: RowProblems): void {
+function checkRow(
+  row: Partial<Row> & { line: number },
+  today: string,
+  problems: RowProblems
+): void {
   const { line, type, openedOn, openingBalance, balanceDate } = row
   for (const column of ['openedOn', 'balanceDate'] as const) {
     if ((row[column] ?? '') > today) problems.add(line, column, "The date can't be after today")
@@ -78,7 +88,7 @@ async function checkRows(job: Job<Row>): Promise<{ held: HeldRow[]; lookalikes: 
   await forEachPaced(table.rows, (row) => {
     const memberId = members.get(row.membershipNo)?.id
     const balanceDate = row.balanceDate ?? (row.openingBalance === null ? null : row.openedOn)
-    if (memberId) held.push({ ...row, memberId, balanceDate })
+    if (memberId) held.push(Object.assign(row, { memberId, balanceDate }))
   })
   return { held, lookalikes }
 }
@@ -96,7 +106,11 @@ async function totalsOf(rows: HeldRow[]): Promise<ImportTotals> {
   await forEachPaced(rows, (row) => {
     tally.add(row.memberId, row.openedOn, openingEntry(row))
     const key = fold(row.schemeName)
-    const { name, accounts, sum } = schemes.get(key) ?? { name: row.schemeName, accounts: 0, sum: 0n }
+    const { name, accounts, sum } = schemes.get(key) ?? {
+      name: row.schemeName,
+      accounts: 0,
+      sum: 0n,
+    }
     schemes.set(key, { name, accounts: accounts + 1, sum: sum + BigInt(row.openingBalance ?? 0) })
   })
   const listed = schemes.size > LISTED_SCHEMES ? [] : [...schemes.values()]
@@ -107,7 +121,9 @@ async function totalsOf(rows: HeldRow[]): Promise<ImportTotals> {
 }
 
 function toSample(row: Row, order: DateOrder): SampleRow {
-  const asOf = row.balanceDate ? ` · balance on ${formatDate(row.balanceDate, order)}` : ''
+  const { balanceDate, openedOn } = row
+  const asOf =
+    balanceDate && balanceDate > openedOn ? ` · balance on ${formatDate(balanceDate, order)}` : ''
   return {
     line: row.line,
     title: `${row.accountNo} · ${row.schemeName}`,
@@ -129,7 +145,7 @@ async function save({ tx, context, importId }: Job<Row>, rows: HeldRow[]): Promi
 
 async function plan(job: Job<Row>): Promise<Plan> {
   const { held, lookalikes } = await checkRows(job)
-  const dated = held.some((row) => row.balanceDate !== null && row.balanceDate > row.openedOn)
+  const dated = held.some((row) => row.balanceDate !== null && row.balanceDate !== row.openedOn)
   return {
     totals: await totalsOf(held),
     sample: sampleOf(held).map((row) => toSample(row, job.context.caller.society.dateOrder)),
@@ -154,8 +170,6 @@ export const accountsImporter: Importer<typeof layout> = {
     const ids = await queries.selectImportedAccountIds(tx, caller, past.id)
     requireUntouched(ids.length, rowCount, 'accounts')
     await removePostings(tx, context, past)
-    await removeAccounts(tx, caller, ids).catch((error: unknown) => {
-      throw isStillReferenced(error) ? cannotUndo('a recovery sheet names its accounts.') : error
-    })
+    await removeAccounts(tx, caller, ids)
   },
 }

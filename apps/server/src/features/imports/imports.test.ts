@@ -1,6 +1,7 @@
 import { limits, type ImportKind, type ImportOptions, type NewSociety } from '@coop/contracts'
 import iconv from 'iconv-lite'
 import { describe, expect, test } from 'vitest'
+import { pdfPages } from '../../../test/files'
 import { PASSWORD } from '../../../test/society'
 import { workbookOf } from '../../../test/tables'
 import { fileForm } from '../../../test/uploads'
@@ -130,7 +131,8 @@ describe('transactions', () => {
   test('rows that match transactions already there need a confirmation', async () => {
     const { send, post, accountOf, balancesOf } = await officeWithAccount()
     await post((await accountOf('TD-0073')).id, '2026-03-05', '250')
-    const file = MOVES + 'TD-0073,5/3/26,credit,250,a\nTD-0073,5/3/26,credit,250,b\nTD-0073,4/3/26,debit,1,'
+    const file =
+      MOVES + 'TD-0073,5/3/26,credit,250,a\nTD-0073,5/3/26,credit,250,b\nTD-0073,4/3/26,debit,1,'
     expect(await send('transactions', file, { dryRun: true })).toMatchObject({
       matches: 1,
       warning: expect.stringContaining('(line 2)'),
@@ -228,12 +230,18 @@ describe('activation codes', () => {
     }
     const register = (membershipNo: string, activationCode?: string) => {
       const signIn = { username: `user${membershipNo}`, password: PASSWORD }
-      return visitor.auth.register({ body: { societyCode: code, membershipNo, activationCode, ...signIn } })
+      return visitor.auth.register({
+        body: { societyCode: code, membershipNo, activationCode, ...signIn },
+      })
     }
 
     const [zoe, formula] = await codesIn(imported.id!)
     expect(formula?.[1]).toBe("'=1+1")
     expect((await server.mails()).join()).toContain(`Activation code: ${zoe?.[3]}`)
+    const [page] = await pdfPages(
+      Buffer.from(await (await download(imported.id!, 'pdf')).arrayBuffer())
+    )
+    expect(page).toMatch(new RegExp(`Zoë Rao .* 0073 Activation code ${zoe?.[3]} .* =1\\+1 `))
     await register('0073', zoe?.[3])
     expect(await codesIn(imported.id!)).toEqual([formula])
     expect((await refusalOf(undo(imported))).message).toContain('Zoë Rao has registered')
@@ -250,7 +258,11 @@ describe('activation codes', () => {
 
 test('each template, once filled in, imports', async () => {
   const { api, send } = await office()
-  const rows = { members: '1,A,,', accounts: '1,A1,S,extra,1/1/20,,', transactions: 'A1,1/1/21,debit,5,,' }
+  const rows = {
+    members: '1,A,,',
+    accounts: '1,A1,S,extra,1/1/20,,',
+    transactions: 'A1,1/1/21,debit,5,,',
+  }
   for (const kind of ['members', 'accounts', 'transactions'] as const) {
     const { url } = await api.imports.templateLink({ query: { kind } })
     const template = await (await fetch(server.url + url)).text()

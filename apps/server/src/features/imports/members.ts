@@ -17,7 +17,12 @@ const layout = {
       aliases: ['member name', 'name of member', 'name of the member', 'name'],
       rule: newMemberSchema.shape.fullName,
     },
-    email: { type: 'text', optional: true, aliases: ['email address', 'email id'], rule: emailField },
+    email: {
+      type: 'text',
+      optional: true,
+      aliases: ['email address', 'email id'],
+      rule: emailField,
+    },
     phone: {
       type: 'number',
       optional: true,
@@ -71,7 +76,9 @@ async function plan(job: Job<Row>): Promise<Plan> {
     postings: 0,
     async save() {
       const members: NewMember[] = []
-      await forEachPaced(table.rows, (row) => members.push({ ...row, role: 'member' }))
+      await forEachPaced(table.rows, (row) =>
+        members.push(Object.assign(row, { role: 'member' } as const))
+      )
       const invitations = await addMembers(tx, context, { societyId, importId }, members)
       await keepCodeBatch(tx, context, importId, members.length)
       return () => mailInvitations(context, society, invitations)

@@ -72,15 +72,16 @@ export async function draftChanges(
 ): Promise<Draft> {
   const { caller } = context
   const draft: Draft = { accounts: new Map(), ids: [], problems: [] }
-  const accountIds = [...new Set(changes.map(accountIdOf))]
-  for (const account of await selectLedgerAccounts(tx, caller, accountIds)) {
+  const accountIds = new Set<string>()
+  await forEachPaced(changes, (change) => accountIds.add(accountIdOf(change)))
+  await forEachPaced(await selectLedgerAccounts(tx, caller, [...accountIds]), (account) => {
     draft.accounts.set(account.id, {
       account,
       steps: [],
       postings: account.postings,
       faulty: false,
     })
-  }
+  })
 
   const today = todayFor(context)
   await forEachPaced(changes, (change, index) => {

@@ -75,6 +75,14 @@ describe('one sheet, however it is saved', () => {
   })
 })
 
+test.each(['utf8', 'windows-1252'])(
+  'a lone accent far down a file in %s is kept',
+  async (encoding) => {
+    const file = `accountNo,amount,note\n${'A,5,a plain English note\n'.repeat(20_000)}A,5,Zoë\n`
+    expect((await read(iconv.encode(file, encoding))).values.at(-1)?.[2]).toBe('Zoë')
+  }
+)
+
 test('a file has one decimal mark', async () => {
   expect((await amountsIn('12,000', '1,25,000.50', 'Rs. 750', ' 80.5 ', '12,50')).errors).toEqual([
     '6 amount: "12,50" disagrees with other amounts, which use a decimal point',

@@ -1,11 +1,12 @@
 import { limits } from '@coop/contracts'
-import chardet from 'chardet'
 import iconv from 'iconv-lite'
+import { chardet } from 'jschardet'
 import Papa from 'papaparse'
 import type { PlainLayout } from './columns'
 import { isBlank, tooManyRows, unreadable, type Grid } from './grid'
 import { bestOf, findHeader, TITLE_ROWS } from './header'
 
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252']
 const SEPARATORS = [',', ';', '\t', '|']
 const HEAD_CHARACTERS = 100_000
 const NO_CELLS: string[] = []
@@ -23,7 +24,12 @@ function refuseIfTooLong(bytes: Buffer): void {
 /** CSV or TSV. The separator is the one under which the headings appear, whatever a title holds. */
 export function readTextGrid(bytes: Buffer, layout: PlainLayout): Grid {
   refuseIfTooLong(bytes)
-  const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8').replace(/\r\n?/g, '\n')
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: limits.tableBytes,
+  })
+  if (!encoding) throw unreadable()
+  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n')
   const head = text.slice(0, HEAD_CHARACTERS)
   const best = bestOf(
     SEPARATORS.map((separator) => {

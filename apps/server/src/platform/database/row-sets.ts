@@ -60,7 +60,7 @@ export async function inBatches<Item, Row>(
 ): Promise<Row[]> {
   const results: Row[][] = []
   for (const batch of chunks(items, BATCH_ROWS)) results.push(await query(batch))
-  return results.flat()
+  return ([] as Row[]).concat(...results)
 }
 
 /** All of a query's rows a batch at a time, in the order of a unique text column that it selects. */
