@@ -5,7 +5,6 @@ import {
   dismissAllNotificationsAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
-  PermissionStatus,
   requestPermissionsAsync,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
@@ -26,11 +25,11 @@ const whileOpen = {
   shouldSetBadge: false,
 }
 
-/** Asks when there is first something to tell, and takes no for an answer. */
+/** Asks only when there is something to tell. */
 async function isAllowed(): Promise<boolean> {
-  const current = await getPermissionsAsync()
-  const unasked = current.status === PermissionStatus.UNDETERMINED
-  return (unasked ? await requestPermissionsAsync() : current).granted
+  // Android's status is "denied" even before it has asked, so it cannot be used here.
+  const { granted, canAskAgain } = await getPermissionsAsync()
+  return granted || (canAskAgain && (await requestPermissionsAsync()).granted)
 }
 
 /** Resolves to whether the system showed them. */

@@ -25,7 +25,6 @@ export function resetTray() {
 }
 
 export const AndroidImportance = { HIGH: 6 }
-export const PermissionStatus = { UNDETERMINED: 'undetermined' }
 
 export const setNotificationChannelAsync = async (id: string) => void channels.add(id)
 export const setNotificationHandler = (given: typeof handler) => void (handler = given)
@@ -34,7 +33,10 @@ export const getLastNotificationResponse = () => null
 export const clearLastNotificationResponse = () => undefined
 
 export async function getPermissionsAsync() {
-  return { status: tray.status, granted: tray.status === 'granted' }
+  const granted = tray.status === 'granted'
+  // As Android does, it says "denied" until the person has agreed.
+  const status = granted ? 'granted' : 'denied'
+  return { status, granted, canAskAgain: tray.status === 'undetermined' }
 }
 
 export function requestPermissionsAsync() {
