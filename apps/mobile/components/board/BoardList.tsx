@@ -8,9 +8,12 @@ import { Screen, TwoPane } from '@/components/layout'
 import { AddButton, IconButton, PagedList, RowFrame, Text } from '@/components/ui'
 import { useBoard, useMoveDirector } from '@/hooks/useBoard'
 import { useFormat } from '@/hooks/useFormat'
-import { useOpenLink } from '@/hooks/usePane'
+import { useOpenLink, usePaneWidth } from '@/hooks/usePane'
 import { contactsOf, termText } from './directorFacts'
 import { Portrait } from './Portrait'
+
+/** In a narrower pane a row's two buttons stand one above the other. */
+const ROOM_FOR_BUTTONS = 360
 
 interface ButtonsProps {
   director: Director
@@ -48,13 +51,12 @@ interface DirectorRowProps {
 function DirectorRow({ director, href, children }: DirectorRowProps): ReactElement {
   const format = useFormat()
   const { isOpen } = useOpenLink(href)
+  const direction = usePaneWidth() >= ROOM_FOR_BUTTONS ? 'flex-row' : 'flex-col'
   return (
-    <View
-      className={`flex-row flex-wrap items-center ${isOpen ? 'bg-selected' : 'bg-transparent'}`}
-    >
+    <View className={`flex-row items-center ${isOpen ? 'bg-selected' : 'bg-transparent'}`}>
       <RowFrame
         href={href}
-        className="shrink grow basis-[13rem] flex-row items-center gap-3 py-3 pl-3.5 pr-1"
+        className="flex-1 flex-row items-center gap-3 self-stretch py-3 pl-3.5 pr-1"
       >
         <Portrait director={director} size={48} />
         <View className="flex-1 gap-0.5">
@@ -65,7 +67,7 @@ function DirectorRow({ director, href, children }: DirectorRowProps): ReactEleme
           </Text>
         </View>
       </RowFrame>
-      <View className="ml-auto flex-row pr-1">{children}</View>
+      <View className={`pr-1 ${direction}`}>{children}</View>
     </View>
   )
 }

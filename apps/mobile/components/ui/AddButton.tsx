@@ -1,7 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
-import { useOpen } from '@/hooks/usePane'
+import { useOpen, usePaneWidth } from '@/hooks/usePane'
 import { Button } from './Button'
+
+/** In a narrower pane the icon would push the button under the title. */
+const ROOM_FOR_ICON = 340
 
 interface AddButtonProps {
   label: string
@@ -13,9 +16,10 @@ interface AddButtonProps {
 /** In a list's header: opens the form for a new item. */
 export function AddButton({ label, name, href }: AddButtonProps): ReactElement {
   const open = useOpen()
+  const icon = usePaneWidth() >= ROOM_FOR_ICON ? Plus : undefined
   return (
     <Button
-      icon={Plus}
+      icon={icon}
       label={label}
       accessibilityLabel={name}
       needsInternet
