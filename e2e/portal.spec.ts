@@ -1,0 +1,233 @@
+import { samplePdf, samplePhoto } from '../apps/server/test/uploads'
+import { expect, test, type App } from './support/fixtures'
+
+const chip = (app: App, name: string) => app.page.getByRole('radio', { name, exact: true })
+
+async function choose(app: App, name: string, buffer: Buffer) {
+  const chooser = app.page.waitForEvent('filechooser')
+  await app.button('Choose file').click()
+  await (await chooser).setFiles({ name, mimeType: '', buffer })
+}
+
+/** On a tablet the first item has opened by itself. */
+async function openFirst(app: App, name: string) {
+  if (!app.isWide()) await app.row(name).click()
+  await expect(app.heading(name)).toBeVisible()
+}
+
+test('8. Application review: a rejection needs a remark, which the member then sees', async ({
+  app,
+  society,
+}) => {
+  const member = await society.addMember()
+  await app.signIn(member, '/applications')
+  await app.button('New application').click()
+  await app.fill({ Subject: 'Roof repair', Details: '<b>Over two years.</b>' })
+  await choose(app, 'roof.png', samplePhoto(3 * 2 ** 20))
+  await app.button('Submit').click()
+  await expect(app.heading('Status history')).toBeVisible()
+
+  await app.signIn(society.admin, '/admin/applications')
+  await openFirst(app, 'Roof repair')
+  await expect(app.text('<b>Over two years.</b>')).toBeVisible()
+  await expect(app.text('3.0 MB')).toBeVisible()
+  await chip(app, 'Reject').click()
+  await app.button('Save decision').click()
+  await expect(app.text('Add a remark that tells the member why')).toBeVisible()
+  expect((await member.api.applications.mine()).items[0]?.status).toBe('submitted')
+  await app.expectAccessible()
+  await app.fill({ Remark: 'A loan is already running' })
+  await app.button('Save decision').click()
+  await expect(app.button('Change decision')).toBeVisible()
+
+  await app.signIn(member, '/applications')
+  await openFirst(app, 'Roof repair')
+  await expect(app.text('Remark from the office: A loan is already running')).toBeVisible()
+  await expect(app.button('Withdraw')).toHaveCount(0)
+})
+
+test('10. Isolation: nothing of another society is in the news', async ({
+  app,
+  society,
+  server,
+}) => {
+  const body = { type: 'news', body: 'Text' } as const
+  await society.admin.api.news.create({ body: { ...body, title: 'Our picnic' } })
+  const other = await server.addSociety()
+  const { id } = await other.admin.api.news.create({ body: { ...body, title: 'Their picnic' } })
+  await app.signIn(await society.addMember(), '/news')
+  await expect(app.page.getByRole('button', { name: /picnic/ })).toHaveText([/^Our picnic/])
+  await app.page.goto(`/news/${id}`)
+  await expect(app.text('Not found')).toBeVisible()
+  await expect(app.page.getByText('Their picnic')).toHaveCount(0)
+})
+
+test('11. New news item: a refresh raises a notification, and the item tops the list', async ({
+  app,
+  otherApp: office,
+  society,
+}) => {
+  await society.admin.api.news.create({ body: { type: 'news', title: 'Old item', body: 'Text' } })
+  // A browser without a screen shows no notifications, so they are collected instead.
+  const notified: string[] = []
+  await app.page.exposeFunction('collect', (text: string) => notified.push(text))
+  await app.page.addInitScript(`window.Notification = class {
+    static permission = 'granted'
+    constructor(title, { body }) { collect(title + ': ' + body) }
+  }`)
+  await app.signIn(await society.addMember())
+  await expect(app.row('Old item')).toBeVisible()
+  await app.tab('News').click()
+
+  await office.signIn(society.admin, '/admin/news/new')
+  await chip(office, 'Event').click()
+  await office.fill({ Title: 'New item', Text: 'All are welcome', 'Event time': '10:30' })
+  await office.button('Publish').click()
+  await expect(office.text('Choose the date too, or clear the time')).toBeVisible()
+  await office.fill({ 'Event date': '2031-01-24' })
+  await office.button('Publish').click()
+  await expect(office.heading('New item')).toBeVisible()
+
+  expect(notified).toEqual([])
+  await app.button('Refresh').click()
+  await expect(app.page.getByRole('button', { name: / item/ })).toHaveText([
+    /^New item.*On 24 Jan 2031, 10:30 am/,
+    /^Old item/,
+  ])
+  await expect.poll(() => notified).toEqual(['New event: New item'])
+  await app.goOffline()
+  await app.row('New item').click()
+  await expect(app.text('All are welcome')).toBeVisible()
+  await app.expectAccessible()
+})
+
+test('a member retries an upload, answers a request and withdraws @phone', async ({
+  app,
+  society,
+}) => {
+  const member = await society.addMember()
+  await app.signIn(member, '/applications/new')
+  await app.fill({ Subject: 'New address', Details: 'I have moved.' })
+  await choose(app, 'notes.txt', Buffer.from('Text'))
+  await expect(app.text("notes.txt can't be used. Choose a photo or a PDF.")).toBeVisible()
+  for (const name of ['a.pdf', 'b.pdf', 'c.pdf']) await choose(app, name, samplePdf(name))
+  await expect(app.button('Choose file')).toHaveCount(0)
+  await app.page.route('**/attachments', (route) => route.abort(), { times: 1 })
+  await app.button('Submit').click()
+  await expect(app.text(/The text is saved, but a.pdf was not sent/)).toBeVisible()
+  await app.expectAccessible()
+  await app.button('Retry upload').click()
+  await expect(app.heading('Status history')).toBeVisible()
+
+  const [params, second] = (await member.api.applications.mine()).items
+  expect([params?.attachments.length, second]).toEqual([3, undefined])
+  const body = { status: 'info_requested', remark: 'Send the lease' } as const
+  await society.admin.api.applications.decide({ params: params!, body })
+  await app.button('Refresh').click()
+  await app.button('Edit').click()
+  await expect(app.text('The office asks: Send the lease')).toBeVisible()
+  await app.button('Remove b.pdf').click()
+  await choose(app, 'lease.pdf', samplePdf('lease'))
+  await app.button('Send changes').click()
+  await expect(app.text('Review by the office')).toBeVisible()
+  const { attachments } = await member.api.applications.get({ params: params! })
+  expect(attachments.map(({ name }) => name)).toEqual(['a.pdf', 'c.pdf', 'lease.pdf'])
+  await app.expectAccessible()
+
+  await app.button('Withdraw').click()
+  await app.answer('Withdraw')
+  await expect(app.button('Edit')).toHaveCount(0)
+  await app.button('Back').click()
+  await expect(app.row('New address')).toContainText('Withdrawn')
+})
+
+test('the board only reads an application; the office rewords and deletes it @tablet', async ({
+  app,
+  society,
+}) => {
+  const { api } = await society.addMember()
+  const params = await api.applications.create({
+    body: { type: 'loan', subject: 'School fees', details: 'For June.' },
+  })
+  await app.signIn(await society.addMember({ role: 'board' }), '/applications')
+  await expect(app.text('No applications yet')).toBeVisible()
+  await app.tab('All members').click()
+  await expect(app.text('For June.')).toBeVisible()
+  await expect(app.button(/^(Edit|Withdraw|Save decision|Delete)$/)).toHaveCount(0)
+  await app.expectAccessible()
+
+  await society.admin.api.applications.decide({ params, body: { status: 'approved' } })
+  await app.signIn(society.admin, '/admin/applications')
+  await expect(app.text('Nothing is waiting')).toBeVisible()
+  await chip(app, 'Approved').click()
+  await app.button('Edit remark').click()
+  await app.fill({ Remark: 'Paid on Friday' })
+  await app.answer('Save remark')
+  await expect(app.text('Remark from the office: Paid on Friday')).toBeVisible()
+  await app.button('Delete').click()
+  await app.answer('Delete')
+  await expect(app.text('None with this status')).toBeVisible()
+})
+
+test('the office edits a post and its attachment, and deletes it @tablet', async ({
+  app,
+  society,
+}) => {
+  const body = {
+    type: 'event',
+    title: 'Meeting',
+    body: 'Text',
+    eventDate: '2031-01-24T18:30',
+  } as const
+  await society.admin.api.news.create({ body })
+  await app.signIn(society.admin, '/admin/news')
+  await app.button('Edit').click()
+  await expect(app.field('Event time')).toHaveValue('18:30')
+  await app.fill({ Title: 'General meeting', 'Event time': '' })
+  await choose(app, 'Agenda.pdf', samplePdf())
+  await app.expectAccessible()
+  await app.button('Save').click()
+  await expect(app.row('General meeting')).toHaveText(/On 24 Jan 2031$/)
+  const download = app.page.waitForEvent('download')
+  await app.button(/^Download/).click()
+  expect((await download).suggestedFilename()).toBe('Agenda.pdf')
+  await app.button('Delete').click()
+  await app.answer('Delete')
+  await expect(app.text('No news yet')).toBeVisible()
+})
+
+test('the office adds, orders, edits and deletes directors @tablet', async ({ app, society }) => {
+  const body = { name: 'Sample Treasurer', position: 'Treasurer', termFrom: '2024-04-01' }
+  await society.admin.api.board.create({ body })
+  await app.signIn(society.admin, '/admin/board')
+  await app.button('Add director').click()
+  await app.fill({ Name: 'Sample Chair', Position: 'Chair', Phone: '+91 00000 00001' })
+  await app.fill({ 'Term starts': '2025-04-01', 'Term ends': '2025-03-31' })
+  await choose(app, 'chair.png', samplePhoto())
+  await app.button('Save').click()
+  await expect(app.text('The term ends before it starts')).toBeVisible()
+  await app.expectAccessible()
+  await app.fill({ 'Term ends': '2028-03-31' })
+  await app.button('Save').click()
+  await app.button('Move Sample Chair up').click()
+  const rows = app.page.getByRole('button', { name: /^Sample (Chair|Treasurer)/ })
+  await expect(rows).toHaveText([/Chair.*1 Apr 2025 to 31 Mar 2028/, /Treasurer/])
+  await app.button('Edit').click()
+  await app.fill({ Position: 'President' })
+  await app.button('Save').click()
+  await expect(rows.first()).toContainText('President')
+  await rows.last().click()
+  await expect(app.heading('Sample Treasurer')).toBeVisible()
+  await app.button('Delete').click()
+  await app.answer('Delete')
+  await expect(app.heading('Sample Chair')).toBeVisible()
+  await app.expectAccessible()
+
+  await app.signIn(await society.addMember(), '/board')
+  await expect(app.button('Call Sample Chair')).toBeVisible()
+  await expect(app.page.getByTestId('portrait').first().locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    224
+  )
+  await app.expectAccessible()
+})
