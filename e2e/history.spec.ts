@@ -28,6 +28,24 @@ const chartOf = (app: App) => app.page.getByRole('img', { name: /^Balance chart/
 const figure = (app: App, label: string) => app.text(new RegExp(`^${label}$`)).locator('..')
 const scrollerOf = (app: App) => chartOf(app).locator('xpath=ancestor::div[@tabindex="0"][1]')
 
+/** The line and the area under it fill the plot, and have only level and upright edges. */
+async function expectSteps(app: App) {
+  const paths = chartOf(app).locator('path')
+  await expect(paths).toHaveCount(2)
+  const plot = (await app.page.getByTestId('chart-pointer').boundingBox())!
+  const area = (await paths.first().boundingBox())!
+  expect(Math.abs(area.width - plot.width)).toBeLessThan(3)
+  expect(Math.abs(area.y + area.height - (plot.y + plot.height))).toBeLessThan(4)
+  for (const path of await paths.all()) {
+    const corners = [...(await path.getAttribute('d'))!.matchAll(/[ML]\s*([\d.]+)\s+([\d.]+)/g)]
+    const slopes = corners.slice(1).filter(([, x, y], at) => {
+      const [, lastX, lastY] = corners[at]!
+      return Math.abs(+x! - +lastX!) > 0.1 && Math.abs(+y! - +lastY!) > 0.1
+    })
+    expect([corners.length > 30, slopes.length]).toEqual([true, 0])
+  }
+}
+
 async function chooseDates(app: App, From: string, To: string) {
   await app.row(/^Period|^[A-Z][a-z]+ \d{4}$|^Financial year/).click()
   await app.fill({ From, To })
@@ -79,12 +97,16 @@ test('a period drives the summary, the chart and the list together', async ({ ap
   await app.page.getByTestId('chart-pointer').hover({ position: { x: 1, y: 30 } })
   await expect(chartOf(app)).toContainText('1 May 2025₹1,23,46,178.50')
 
+  await expectSteps(app)
+
   await app.button('Next month').click()
   await app.page.getByRole('radio', { name: 'Debits' }).click()
   await expect(rowsOf(app)).toHaveAccessibleName(/^Withdrawal.*balance ₹1,23,46,478.50$/)
   await app.button('Next month').click()
-  await app.button('Show all transactions').click()
+  await app.page.getByRole('radio', { name: 'All' }).click()
+  await expect(app.text('No transactions in this period')).toBeVisible()
   await search(app, '500')
+  await app.button('Search all time').click()
   await expect(rowsOf(app)).toHaveCount(2)
 })
 

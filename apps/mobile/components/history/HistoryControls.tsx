@@ -1,9 +1,8 @@
 import Search from 'lucide-react-native/icons/search'
-import X from 'lucide-react-native/icons/x'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import type { DateRange } from '@coop/domain'
-import { Card, Chips, IconButton, SearchField } from '@/components/ui'
+import { Button, Card, Chips, IconButton, SearchField } from '@/components/ui'
 import { usePaneWidth } from '@/hooks/usePane'
 import type { PeriodSummary } from '@/hooks/usePeriodSummary'
 import { PeriodPicker } from './PeriodPicker'
@@ -83,12 +82,17 @@ export function NarrowControls(props: ControlsProps): ReactElement {
     <>
       <View className="-my-2 flex-row items-center justify-between">
         {period}
-        <IconButton
-          icon={searching ? X : Search}
-          label={searching ? 'Close search' : 'Search'}
-          onPress={toggleSearch}
-          className="-mr-2"
-        />
+        {searching ? (
+          <Button
+            variant="quiet"
+            label="Cancel"
+            accessibilityLabel="Cancel search"
+            onPress={toggleSearch}
+            className="-mr-3"
+          />
+        ) : (
+          <IconButton icon={Search} label="Search" onPress={toggleSearch} className="-mr-2" />
+        )}
       </View>
       {searching ? (
         <SearchField

@@ -2,7 +2,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useMemo, type ReactElement, type ReactNode } from 'react'
 import type { Transaction } from '@coop/contracts'
-import { monthOf } from '@coop/domain'
+import { ALL_TIME, monthOf } from '@coop/domain'
 import { Button, PagedList, TableHeader, type EmptyStateProps } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import type { HistoryRows } from '@/hooks/useHistoryRows'
@@ -13,13 +13,22 @@ import type { Filters } from './useFilters'
 
 export const WIDE_PANE = 600
 
-function emptyStateOf({ filter, clear }: Filters): EmptyStateProps {
+function emptyStateOf({ filter, choose, clear }: Filters): EmptyStateProps {
   const action = { label: 'Show all transactions', variant: 'secondary', onPress: clear } as const
+  const hasPeriod = filter.from !== undefined || filter.to !== undefined
+  if (filter.q && hasPeriod) {
+    const wider = {
+      ...action,
+      label: 'Search all time',
+      onPress: () => choose({ period: ALL_TIME }),
+    }
+    return { icon: SearchX, title: 'Nothing matches in this period', action: wider }
+  }
   if (filter.q || filter.kind) {
-    const message = 'Try other words, another amount or a longer period.'
+    const message = 'Try other words, another amount, or All.'
     return { icon: SearchX, title: 'No transactions match', message, action }
   }
-  if (filter.from || filter.to) {
+  if (hasPeriod) {
     return { icon: ReceiptText, title: 'No transactions in this period', action }
   }
   const message = 'Money in and out will show here once the office posts it.'

@@ -18,13 +18,12 @@ const LIFT = 1
 
 export function StepLine({ width, height, heights }: Plot): ReactElement {
   // A step runs from its point to the next, so the last needs one more to have any width.
+  // Equal points are not merged: the library draws steps rightly only at an even spacing.
   const data = [...heights, ...heights.slice(-1)].map((value) => ({ value: value + EDGE }))
   return (
     <View className="absolute" style={{ top: LIFT - EDGE, width, pointerEvents: 'none' }}>
       <LineChart
-        // It makes three empty label views for each point of its first series, and none for its second.
-        data={data.slice(0, 1)}
-        data2={data}
+        data={data}
         stepChart
         areaChart
         width={width}
