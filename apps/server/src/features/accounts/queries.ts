@@ -2,7 +2,7 @@ import type { Account, AccountSearch } from '@coop/contracts'
 import type { Position } from '@coop/domain'
 import { sql, type SqlBool } from 'kysely'
 import type { Scope } from '../../platform/context'
-import type { Db, Tx } from '../../platform/database/database'
+import type { Database, Db, Tx } from '../../platform/database/database'
 import { contains } from '../../platform/database/expressions'
 import type { AccountRow } from '../../platform/database/migrations/002-ledger'
 import { prepared } from '../../platform/database/prepared'
@@ -56,36 +56,40 @@ export function selectAccounts(
   { status, memberId, limit }: AccountSearch,
   afterKey = ''
 ): Promise<HeldAccountRow[]> {
-  let query = heldAccounts(db, scope).where('accounts.numberKey', '>', afterKey)
+  // For one member's few, an expression keeps SQLite from walking all accounts in number order.
+  const key = memberId
+    ? sql<string>`(accounts."numberKey" || '')`
+    : sql.ref<string>('accounts.numberKey')
+  let query = heldAccounts(db, scope).where(key, '>', afterKey)
   if (status) query = query.where('accounts.status', '=', status)
   if (memberId) query = query.where('accounts.memberId', '=', memberId)
-  // Sorting one member's few by an expression keeps SQLite from walking all in number order.
   return query
-    .orderBy(memberId ? sql`accounts."numberKey" || ''` : 'accounts.numberKey')
+    .orderBy(key)
     .limit(limit + 1)
     .execute()
 }
 
 export function searchAccountRows(
-  db: Db,
+  db: Database,
   scope: Scope,
   { status, memberId, limit }: AccountSearch,
   search: TermSearch
 ): Promise<Hit<HeldAccountRow>[]> {
-  const wanted = [
+  const joins = [
     sql<SqlBool>`members."societyId" = accounts."societyId" and members.id = accounts."memberId"`,
   ]
+  const wanted = search.otherWords.map((word) => {
+    const own = contains('accounts.searchText', word)
+    return sql<SqlBool>`(${own} or ${contains('members.searchText', word)})`
+  })
   if (status) wanted.push(sql`accounts.status = ${status}`)
   if (memberId) wanted.push(sql`accounts."memberId" = ${memberId}`)
-  for (const word of search.otherWords) {
-    const own = contains('accounts.searchText', word)
-    wanted.push(sql`(${own} or ${contains('members.searchText', word)})`)
-  }
   const from = sql`accounts cross join members`
   return selectHits(db, scope, search, {
     columns: sql`accounts.*, members."fullName" as "memberName", members."membershipNo"`,
     table: 'accounts',
     from,
+    joins,
     wanted,
     limit: limit + 1,
     sources: [

@@ -96,7 +96,7 @@ export async function searchAccounts(
 ): Promise<Page<HeldAccount>> {
   const search = termSearchOf(query)
   if (search) {
-    const hits = await queries.searchAccountRows(db.read, caller, query, search)
+    const hits = await queries.searchAccountRows(db, caller, query, search)
     return toPage(hits, query.limit, placeOf, toHeldAccount)
   }
   const after = readCursor(query.cursor, z.string())

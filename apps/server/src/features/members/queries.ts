@@ -1,7 +1,7 @@
 import type { MemberSearch } from '@coop/contracts'
 import { sql } from 'kysely'
 import type { Scope } from '../../platform/context'
-import type { Db, Tx } from '../../platform/database/database'
+import type { Database, Db, Tx } from '../../platform/database/database'
 import { contains } from '../../platform/database/expressions'
 import type { MemberRow } from '../../platform/database/migrations/001-people'
 import { selectHits, type Hit, type TermSearch } from '../../platform/database/term-search'
@@ -39,7 +39,7 @@ export function selectMembers(
 }
 
 export function searchMembers(
-  db: Db,
+  db: Database,
   scope: Scope,
   { status, limit }: MemberSearch,
   search: TermSearch
@@ -50,6 +50,7 @@ export function searchMembers(
     columns: sql`members.*`,
     table: 'members',
     from: sql`members`,
+    joins: [],
     wanted,
     limit: limit + 1,
     sources: [{ terms: 'memberTerms', owner: 'members', from: sql`members` }],

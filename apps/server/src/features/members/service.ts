@@ -77,7 +77,7 @@ export async function listMembers(
 ): Promise<Page<Member>> {
   const search = termSearchOf(query)
   if (search) {
-    const hits = await searchMembers(db.read, caller, query, search)
+    const hits = await searchMembers(db, caller, query, search)
     return toPage(hits, query.limit, placeOf, toMember)
   }
   const rows = await selectMembers(db.read, caller, query, readCursor(query.cursor, z.string()))

@@ -3,7 +3,7 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely'
 import { z } from 'zod'
 import type { Scope } from '../context'
 import { readCursor } from '../paging'
-import type { Db } from './database'
+import type { Database } from './database'
 import { searchWords } from './expressions'
 import type { TermTable } from './terms'
 
@@ -39,6 +39,8 @@ interface HitQuery {
   table: string
   from: RawBuilder<unknown>
   columns: RawBuilder<unknown>
+  /** What ties the tables in `from` together. */
+  joins: RawBuilder<SqlBool>[]
   wanted: RawBuilder<SqlBool>[]
   /** The table's own terms, and then those of anything else that its rows are found by. */
   sources: [own: TermSource, ...others: TermSource[]]
@@ -72,7 +74,7 @@ function exactHit(scope: Scope, search: TermSearch, query: HitQuery): RawBuilder
   const isExact = sql`${table}."societyId" = ${scope.societyId}
     and ${table}."numberKey" = ${search.exactKey}`
   return sql`select ${query.columns}, cast(${search.lead} as text) as "hitTerm", '' as "hitKey"
-    from ${query.from} where ${all([isExact, ...query.wanted])}`
+    from ${query.from} where ${all([isExact, ...query.joins, ...query.wanted])}`
 }
 
 function termHits(
@@ -90,8 +92,10 @@ function termHits(
     // An owner with several terms that match is given once, for the first of them.
     sql`hit."previousTerm" < ${lead}`,
     sql`${owner}."societyId" = hit."societyId" and ${owner}."numberKey" = hit."numberKey"`,
+    // As an expression, so that the index is entered by the condition above and not by this one.
     sql`(hit.term || '', hit."numberKey", ${table}.id) > (${sql.join(after)})`,
     sql`${table}."numberKey" != ${exactKey}`,
+    ...query.joins,
     ...query.wanted,
   ]
   if (source !== own) {
@@ -100,22 +104,27 @@ function termHits(
       where own."societyId" = ${table}."societyId" and own."numberKey" = ${table}."numberKey"
         and own.term >= ${lead} and own.term < ${end}) is null`)
   }
+  // An own term has one row. Sorting by its id too would tempt SQLite to walk the table by id.
+  const thenById = source === own ? sql`` : sql`, ${table}.id`
   return sql`select * from (
     select ${query.columns}, hit.term as "hitTerm", hit."numberKey" as "hitKey"
     from ${sql.table(source.terms)} as hit cross join ${source.from} where ${all(conditions)}
-    order by hit.term, hit."numberKey", ${table}.id limit ${query.limit}) as found`
+    order by hit.term, hit."numberKey" ${thenById} limit ${query.limit}) as found`
 }
 
 export async function selectHits<Row>(
-  db: Db,
+  db: Database,
   scope: Scope,
   search: TermSearch,
   query: HitQuery
 ): Promise<Hit<Row>[]> {
   const parts = query.sources.map((source) => termHits(scope, search, query, source))
   if (!search.after) parts.push(exactHit(scope, search, query))
-  const { rows } = await sql<Hit<Row>>`
+  const hits = sql<Hit<Row>>`
     select * from (${sql.join(parts, sql` union all `)}) as hits
-    order by "hitTerm", "hitKey", id limit ${query.limit}`.execute(db)
+    order by "hitTerm", "hitKey", id limit ${query.limit}`
+  // A filter can reject thousands of a common word's rows before a page is full.
+  const filtered = query.wanted.length > 0
+  const { rows } = await (filtered ? db.scan((scan) => hits.execute(scan)) : hits.execute(db.read))
   return rows
 }
