@@ -43,7 +43,12 @@ function SavedCopy({ download, name }: { download: Download; name: string }): Re
       >
         {copy.isCurrent ? `${saved}. Opens offline.` : `${saved}. It may be out of date.`}
       </Text>
-      <Button variant="quiet" accessibilityLabel={`${action.label}: ${name}`} {...action} />
+      <Button
+        variant="quiet"
+        className="ml-auto"
+        accessibilityLabel={`${action.label}: ${name}`}
+        {...action}
+      />
     </View>
   )
 }

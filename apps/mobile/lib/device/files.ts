@@ -9,6 +9,8 @@ import { messageOf } from '../errors'
 // Each file has a folder to itself, so that another app is shown the file's real name.
 
 const GRANT_READ_URI_PERMISSION = 1
+// What a second tap gets while the first is still starting the viewer.
+const ALREADY_OPENING = /already started/i
 const NO_SPACE = /ENOSPC|no space left|enough space/i
 // iOS words its errors in the phone's language, so the disk is asked too.
 const NEARLY_FULL_BYTES = 5 * 2 ** 20
@@ -71,7 +73,9 @@ export async function openFile(place: FilePlace, mimeType: string): Promise<bool
   // Android's share sheet only sends a file, so it is for when no app can show this kind.
   if (Platform.OS === 'android') {
     const intent = { data: file.contentUri, type: mimeType, flags: GRANT_READ_URI_PERMISSION }
-    await startActivityAsync('android.intent.action.VIEW', intent).catch(share)
+    await startActivityAsync('android.intent.action.VIEW', intent).catch(async (error: unknown) => {
+      if (!ALREADY_OPENING.test(messageOf(error))) await share()
+    })
   } else await share()
   return true
 }
