@@ -18,7 +18,7 @@ test('acceptance 7, recovery CSV: an unknown number is listed and no sheet is sa
   const { id } = await society.addPendingMember({ membershipNo: '0042' })
   await society.openAccount(id, { accountNo: 'TD-0042' })
   await app.signIn(society.admin, '/admin/recovery')
-  await app.button('Upload').click()
+  await app.button('Upload a sheet').click()
   await chooseSheet(app, ['0042,TD-0042,2500,2500', '9999,TD-9999,2500,2500'])
 
   await expect(app.text('Line 3 · membershipNo')).toBeVisible()
@@ -48,6 +48,10 @@ test('a secretary uploads, posts, corrects, redates and deletes a month @tablet'
   await app.expectAccessible()
   await app.answer('Post')
   await expect(app.text('1 credit · ₹1,500.00')).toBeVisible()
+
+  const download = app.page.waitForEvent('download')
+  await app.button(/^Sheet for /).click()
+  expect((await download).suggestedFilename()).toBe(`Recovery sheet ${monthsAgo(0)}.csv`)
 
   await app.button('Replace').click()
   await chooseSheet(app, ['0042,TD-0042,2500,2500', '0042,LOAN-7,900,900'])
@@ -113,7 +117,6 @@ test('Payments opens offline, unvisited, and a month leads to its credit', async
   const prefetched = app.page.waitForResponse(/\/payments/)
   await app.signIn(member, '/')
   await (await prefetched).finished()
-  await app.page.waitForLoadState('networkidle')
   await app.goOffline()
   await app.tab('Accounts').click()
   await app.row('Thrift Deposit').click()

@@ -1,12 +1,10 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
-import Upload from 'lucide-react-native/icons/upload'
 import type { ReactElement } from 'react'
 import type { OfficeSheet } from '@coop/contracts'
 import { Screen, TwoPane } from '@/components/layout'
-import { Button, PagedList } from '@/components/ui'
+import { AddButton, PagedList } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useOfficeSheets } from '@/hooks/useOfficeSheets'
-import { useOpen } from '@/hooks/usePane'
 import { SheetListRow } from './SheetListRow'
 
 const hrefOf = (sheet: OfficeSheet): string => `/admin/recovery/${sheet.id}`
@@ -29,14 +27,12 @@ function OfficeSheetRow({ sheet }: { sheet: OfficeSheet }): ReactElement {
 
 function OfficeSheetList(): ReactElement {
   const sheets = useOfficeSheets()
-  const open = useOpen()
-  const upload = (): void => open('/admin/recovery/new')
   return (
     <Screen
       title="Recovery"
       scroll={false}
       back="/admin"
-      actions={<Button label="Upload" icon={Upload} needsInternet onPress={upload} />}
+      actions={<AddButton label="Upload" name="Upload a sheet" href="/admin/recovery/new" />}
     >
       <PagedList
         query={sheets}

@@ -1,9 +1,17 @@
 import { sheetsOf, sheetText } from '../../../server/test/sheets'
-import { openApp, press, screen, see, server, setOnline, stored, waitFor } from '@/test/app'
+import { createCipher } from '@/lib/device/cipher'
+import { memberStorage } from '@/lib/device/storage'
+import { useSession } from '@/store/session'
+import { openApp, press, screen, see, server, setOnline, waitFor } from '@/test/app'
 import { willPick } from '@/test/fakes/pickers'
 
 const pickSheet = (lines: string[]) =>
   willPick({ name: 'sheet.csv', mimeType: 'text/csv', bytes: sheetText(lines) })
+
+async function savedCache() {
+  const cipher = createCipher(useSession.getState().session!.cacheKey)
+  return cipher.open((await memberStorage.getItem('cache')) ?? '')
+}
 
 test('acceptance 7, recovery CSV: an unknown number is listed and no sheet is saved', async () => {
   const society = await server.addSociety()
@@ -36,7 +44,7 @@ test('Payments is still there after a restart offline', async () => {
   await openApp({ as: member, path: `/accounts/${id}` })
   await press('Payments')
   await see('Part paid · ₹1,000.00 outstanding')
-  await cacheSaved()
+  await waitFor(async () => expect(await savedCache()).toContain('part_paid'))
 
   setOnline(false)
   await openApp({ path: `/accounts/${id}` })
