@@ -48,3 +48,21 @@ export async function auditAccounts(db: Db): Promise<AccountAudit[]> {
   `.execute(db)
   return rows
 }
+
+/** The schemes whose kept totals are not the sums of their accounts. */
+export async function selectWrongSchemes(db: Db): Promise<{ code: string; schemeName: string }[]> {
+  const { rows } = await sql<{ code: string; schemeName: string }>`
+    select code, "schemeName" from (
+      select "societyId", "schemeName", type, "activeAccounts", "closedAccounts", balance
+      from "schemeTotals"
+      union all
+      select "societyId", "schemeName", type, case status when 'active' then -1 else 0 end,
+        case status when 'closed' then -1 else 0 end, -balance
+      from accounts
+    ) as parts
+    join societies on societies.id = parts."societyId"
+    group by code, "schemeName", type
+    having sum("activeAccounts") <> 0 or sum("closedAccounts") <> 0 or sum(balance) <> 0
+  `.execute(db)
+  return rows
+}

@@ -1,7 +1,7 @@
 import { countOf, dateAt } from '@coop/domain'
 import type { Db } from '../../platform/database/database'
 import { OperatorError } from '../../platform/refusal'
-import { auditAccounts, type AccountAudit } from './queries'
+import { auditAccounts, selectWrongSchemes, type AccountAudit } from './queries'
 
 const FAULTS_SHOWN = 50
 
@@ -25,6 +25,12 @@ export async function auditLedger(db: Db): Promise<string> {
   if (faults.length > 0) {
     const heading = `The books do not agree in ${faults.length} of ${checked}:`
     throw new OperatorError([heading, ...faults.slice(0, FAULTS_SHOWN)].join('\n'))
+  }
+  const schemes = (await selectWrongSchemes(db)).map((row) => `${row.code} ${row.schemeName}`)
+  if (schemes.length > 0) {
+    throw new OperatorError(
+      `These totals are not the sums of their accounts: ${schemes.join(', ')}`
+    )
   }
   const rows = accounts.reduce((sum, account) => sum + account.rows, 0)
   return `Every balance agrees: ${checked}, ${countOf(rows, 'transaction')}.`

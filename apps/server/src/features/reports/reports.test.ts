@@ -5,6 +5,7 @@ import { expect, test } from 'vitest'
 import type { Person } from '../../../test/society'
 import { refusalOf, useServer } from '../../../test/use-server'
 import { addAccounts } from '../accounts/service'
+import { auditLedger } from '../audit/service'
 import { applyChanges } from '../ledger/service'
 import { authenticate } from '../sessions/service'
 
@@ -160,4 +161,19 @@ test('a new application is counted as waiting', async () => {
   const body = { type: 'other', subject: 'A request', details: 'Please see to it.' } as const
   await applications.create({ body })
   expect((await reports.overview({})).applicationsToDecide).toBe(1)
+})
+
+test('verifying the books finds a kept total that has drifted', async () => {
+  const { admin, code, openAccount } = await server.addSociety()
+  await openAccount(admin.member.id)
+  const { db } = server.platform
+  expect(await db.scan(auditLedger)).toContain('Every balance agrees')
+  await db.write(admin.society.id, (tx) =>
+    tx
+      .updateTable('schemeTotals')
+      .set({ balance: 1 })
+      .where('societyId', '=', admin.society.id)
+      .execute()
+  )
+  await expect(db.scan(auditLedger)).rejects.toThrow(`${code} Thrift Deposit`)
 })

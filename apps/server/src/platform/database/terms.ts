@@ -1,9 +1,12 @@
 import { chunks } from '@coop/domain'
+import { sql } from 'kysely'
 import type { Tx } from './database'
 import type { TermRow } from './migrations/001-people'
 import { insertRows } from './row-sets'
 
-export type TermTable = 'memberTerms' | 'accountTerms'
+const ownerTables = { memberTerms: 'members', accountTerms: 'accounts' } as const
+
+export type TermTable = keyof typeof ownerTables
 
 interface TermOwner {
   societyId: string
@@ -33,6 +36,10 @@ function termRows({ societyId, numberKey, searchText }: TermOwner): TermRow[] {
 
 /** Makes new rows findable. Their terms go when they do. */
 export async function addTerms(tx: Tx, table: TermTable, owners: TermOwner[]): Promise<void> {
+  // PostgreSQL would check each term's foreign key by a plan made while the table was small.
+  if (tx.engine === 'postgres' && owners.length > OWNERS_PER_BATCH) {
+    await sql`analyze (skip_locked) ${sql.table(ownerTables[table])}`.execute(tx)
+  }
   for (const batch of chunks(owners, OWNERS_PER_BATCH)) {
     await insertRows(tx, table, batch.flatMap(termRows))
   }
