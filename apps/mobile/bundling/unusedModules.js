@@ -6,6 +6,8 @@ const everywhere = [
   'zod/v4/core/(compile|serialize|to-json-schema|json-schema-processors|json-schema-generator)',
   'zod/v4/classic/(from-json-schema|deserialize|deep-partial|in-out)',
   'axios/lib/adapters/fetch',
+  // NativeWind needs it only for `transition-` and `animate-` classes.
+  'react-native-reanimated/.*',
   '@expo-google-fonts/material-symbols/.*',
 ]
 
@@ -25,14 +27,13 @@ const router = [
 ]
 
 const inBrowsers = [
-  'react-native-reanimated/.*',
   'react-native-svg/lib/module/(xml|deprecated|lib/extract/transform|lib/extract/transformToRn)',
   'react-native-web/dist/(exports|vendor/react-native)/(Flat|Section|Virtualized)List/index',
   'react-native-web/dist/exports/(CheckBox|Picker|ProgressBar|Switch|TouchableHighlight)/index',
   ...router.map((path) => `expo-router/build/${path}`),
 ]
 
-const matcher = (paths) => new RegExp(`/node_modules/(${paths.join('|')})\\.[cm]?js$`)
+const matcher = (paths) => new RegExp(`/node_modules/(${paths.join('|')})\\.[cm]?[jt]sx?$`)
 const onPhones = matcher(everywhere)
 const onWeb = matcher([...everywhere, ...inBrowsers])
 
