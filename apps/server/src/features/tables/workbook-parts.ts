@@ -1,6 +1,5 @@
 import { limits } from '@coop/contracts'
 import { zipSync } from 'fflate'
-import { buffer } from 'node:stream/consumers'
 import { fromBufferPromise } from 'yauzl'
 import { Refusal } from '../../platform/refusal'
 import { tooManyRows } from './grid'
@@ -27,7 +26,13 @@ async function unpack(bytes: Buffer): Promise<Record<string, Buffer>> {
   }
   const parts: Record<string, Buffer> = {}
   for (const entry of entries) {
-    parts[entry.fileName] = await buffer(await zip.openReadStreamPromise(entry))
+    // Filled in place, since joining pieces would hold the largest sheet several times over.
+    const part = Buffer.alloc(entry.uncompressedSize)
+    let filled = 0
+    for await (const piece of await zip.openReadStreamPromise(entry)) {
+      filled += (piece as Buffer).copy(part, filled)
+    }
+    parts[entry.fileName] = part
   }
   return parts
 }
