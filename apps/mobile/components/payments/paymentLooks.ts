@@ -54,7 +54,7 @@ export function lookOf(payment: Omit<Payment, 'month'>, format: Formats): Paymen
     case 'not_recovered':
       if (due === null) return quiet("Not recovered · not on this month's sheet")
       if (isZero(due)) return quiet('Nothing was due')
-      return { icon: X, tone: 'debit', words: `Not recovered · ${rest}` }
+      return { icon: X, tone: 'debit', words: 'Not recovered' }
     case 'no_sheet':
       return { icon: Clock, tone: 'link', words: 'No sheet yet' }
     case 'money_in':

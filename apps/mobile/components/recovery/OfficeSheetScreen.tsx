@@ -73,25 +73,27 @@ function Actions({ sheet, onStep }: PartProps): ReactElement {
     <View className="flex-row flex-wrap items-start gap-2">
       <DownloadButton
         label={`Sheet for ${monthName(addMonths(month, 1))}`}
-        className="grow basis-[15rem]"
+        className="grow"
         file={{ key: `next-sheet-${id}`, getLink: () => nextSheetLink(id) }}
       />
-      <Button
-        label="Replace"
-        icon={Replace}
-        variant="secondary"
-        needsInternet
-        onPress={() => router.push(`/admin/recovery/new?month=${month}`)}
-        className="grow basis-[8rem]"
-      />
-      <Button
-        label="Delete"
-        icon={Trash}
-        variant="caution"
-        needsInternet
-        onPress={() => onStep({ name: 'delete' })}
-        className="grow basis-[8rem]"
-      />
+      <View className="max-w-full grow flex-row flex-wrap gap-2">
+        <Button
+          label="Replace"
+          icon={Replace}
+          variant="secondary"
+          needsInternet
+          onPress={() => router.push(`/admin/recovery/new?month=${month}`)}
+          className="grow"
+        />
+        <Button
+          label="Delete"
+          icon={Trash}
+          variant="caution"
+          needsInternet
+          onPress={() => onStep({ name: 'delete' })}
+          className="grow"
+        />
+      </View>
     </View>
   )
 }

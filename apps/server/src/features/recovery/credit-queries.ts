@@ -1,30 +1,26 @@
-import { POSTINGS_PER_ACCOUNT, type MinorUnits, type Position } from '@coop/domain'
+import { chunks, POSTINGS_PER_ACCOUNT, type MinorUnits, type Position } from '@coop/domain'
 import { sql } from 'kysely'
 import type { Db } from '../../platform/database/database'
 import { exactSum } from '../../platform/database/expressions'
 import type { TransactionRow } from '../../platform/database/migrations/002-ledger'
 import type { SheetRecord } from '../../platform/database/migrations/005-recovery'
-import { BATCH_ROWS, inBatches, rowSet } from '../../platform/database/row-sets'
+import { BATCH_ROWS, inBatches, rowSet, textSet } from '../../platform/database/row-sets'
 
-// Every sheet and account id here has come through a query that took the caller's scope.
+// Every id here has come through a query that took the caller's scope.
 
-/** The credits that a sheet has made, by account id. */
+/** The credits of these rows, by transaction id. */
 export async function selectCredits(
   db: Db,
-  sheet: SheetRecord
-): Promise<Map<string, TransactionRow>> {
-  const credits = new Map<string, TransactionRow>()
-  for (let after: string | undefined = ''; after !== undefined;) {
-    const batch: TransactionRow[] = await db
-      .selectFrom('transactions')
-      .selectAll()
-      .where('sheetId', '=', sheet.id)
-      .where('accountId', '>', after)
-      .orderBy('accountId')
-      .limit(BATCH_ROWS)
-      .execute()
-    for (const credit of batch) credits.set(credit.accountId, credit)
-    after = batch[BATCH_ROWS - 1]?.accountId
+  lines: readonly { transactionId: string | null }[]
+): Promise<Map<string | null, TransactionRow>> {
+  const credits = new Map<string | null, TransactionRow>()
+  for (const batch of chunks(lines, BATCH_ROWS)) {
+    const ids = textSet(
+      db,
+      batch.flatMap((line) => line.transactionId ?? [])
+    )
+    const rows = await db.selectFrom('transactions').selectAll().where('id', 'in', ids).execute()
+    for (const row of rows) credits.set(row.id, row)
   }
   return credits
 }

@@ -38,10 +38,11 @@ async function movesOfCredits(
   sheet: SheetRecord,
   changeOf: (credit: TransactionRow) => LedgerChange | null
 ): Promise<Move[]> {
-  const credits = await selectCredits(tx, sheet)
+  const lines = await selectAllLines(tx, sheet)
+  const credits = await selectCredits(tx, lines)
   const moves: Move[] = []
-  await forEachPaced(await selectAllLines(tx, sheet), (line) => {
-    const credit = credits.get(line.accountId ?? '')
+  await forEachPaced(lines, (line) => {
+    const credit = credits.get(line.transactionId)
     const change = credit && changeOf(credit)
     if (change) moves.push({ line, change })
   })

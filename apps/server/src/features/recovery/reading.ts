@@ -42,7 +42,7 @@ async function ownViewOf(
     from: sheets.at(-1)?.month ?? '',
     to: sheets[0]?.month ?? '',
   })
-  lines.sort((left, right) => left.line - right.line)
+  lines.sort((left, right) => left.place - right.place)
   const bySheet = groupBy(lines, (line) => line.sheetId)
   return (sheet) => {
     const own = bySheet.get(sheet.id) ?? []
@@ -76,7 +76,7 @@ export function listRows(
   return db[mayReadAll ? 'scan' : 'snapshot'](async (read) => {
     const sheet = await requireSheet(read, caller, id)
     const lines = await selectLines(read, sheet, { ...search, memberId }, page)
-    return toPage(lines, limit, (row) => row.line, toRow)
+    return toPage(lines, limit, (row) => row.place, toRow)
   })
 }
 

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest'
 import { sheetsOf } from '../../../test/sheets'
 import { fileForm } from '../../../test/uploads'
 import { refusalOf, useServer } from '../../../test/use-server'
+import { BATCH_ROWS } from '../../platform/database/row-sets'
 
 const server = await useServer()
 server.clock.set('2026-06-15T06:00:00Z')
@@ -94,6 +95,18 @@ describe('uploading', () => {
       '200.00',
       '-200.00',
     ])
+  })
+
+  test('a sheet longer than one batch is posted, corrected and deleted whole', async () => {
+    const { api, replace, uploadAndPost, credits, bens } = await setUp()
+    const loans = Array.from({ length: BATCH_ROWS }, (_, at) => `74,L${at},1,1`)
+    const sheet = await uploadAndPost('2026-03', [...loans, '', ...march], '2026-04-05')
+    expect(sheet).toMatchObject({ creditsAdded: 3, notPosted: { count: BATCH_ROWS } })
+    expect(sheet.notPosted.items).toHaveLength(200)
+    await replace('2026-03', [...loans, '74,TD-74,1000,900'])
+    expect(await credits(bens)).toEqual(['2026-04-05 900.00 v2'])
+    await api.recovery.remove({ params: { id: sheet.id } })
+    expect(await credits(bens)).toEqual([])
   })
 
   test('totals stay exact where a number could not hold them', async () => {

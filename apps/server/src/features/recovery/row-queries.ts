@@ -21,6 +21,7 @@ export interface SheetLine extends Recovery {
 export interface SavedLine extends SheetLine {
   id: string
   sheetId: string
+  place: number
   month: Month
   /** What is stored, where `accountId` and `accountNo` are what that leads to today. */
   linkedId: string | null
@@ -60,7 +61,8 @@ const savedLines = (db: Db, { societyId }: Scope) =>
         .onRef('transactions.sheetId', '=', 'recoveryRows.sheetId')
         .onRef('transactions.accountId', '=', 'accounts.id')
     )
-    .select(['recoveryRows.id', 'recoveryRows.sheetId', 'recoveryRows.memberId', 'line', 'month'])
+    .select(['recoveryRows.id', 'recoveryRows.sheetId', 'recoveryRows.memberId', 'month'])
+    .select(['place', 'line'])
     .select(['due', 'recovered', 'recoveryRows.accountId as linkedId', 'recoveryRows.numberKey'])
     .select(['membershipNo', 'fullName', 'accounts.id as accountId', 'schemeName'])
     .select(sql<string>`coalesce(accounts."accountNo", "recoveryRows"."accountNo")`.as('accountNo'))
@@ -92,34 +94,35 @@ export function selectLines(
   { q, outstandingOnly, memberId }: LineFilter,
   { after = 0, limit }: { after?: number; limit: number }
 ): Promise<SavedLine[]> {
-  let query = savedLines(db, sheet).where('line', '>', after)
+  let query = savedLines(db, sheet).where('place', '>', after)
   query = memberId
     ? query.where('recoveryRows.memberId', '=', memberId).where('month', '=', sheet.month)
     : query.where('recoveryRows.sheetId', '=', sheet.id)
+  // Without this bound, PostgreSQL joins the whole of a newly uploaded sheet for each page.
+  if (!memberId && !q && !outstandingOnly) query = query.where('place', '<=', after + limit)
   if (outstandingOnly) query = query.whereRef('due', '>', 'recovered')
   for (const word of searchWords(q)) query = query.where(contains(rowText, word))
-  return query.orderBy('line').limit(limit).execute()
+  return query.orderBy('place').limit(limit).execute()
 }
 
 export async function selectAllLines(db: Db, sheet: SheetRecord): Promise<SavedLine[]> {
   const lines: SavedLine[] = []
-  for (;;) {
-    const batch = await selectLines(db, sheet, {}, { after: lines.at(-1)?.line, limit: BATCH_ROWS })
-    lines.push(...batch)
-    if (batch.length < BATCH_ROWS) return lines
+  for (let after = 0; after < sheet.rowCount; after += BATCH_ROWS) {
+    lines.push(...(await selectLines(db, sheet, {}, { after, limit: BATCH_ROWS })))
   }
+  return lines
 }
 
 /** Stores the account that each row leads to today, so that it survives renumbering. */
 export async function linkLines(tx: Tx, sheet: SheetRecord, lines: SavedLine[]): Promise<void> {
   const links = lines
     .filter((line) => line.accountId !== line.linkedId)
-    .map(({ line, accountId }) => ({ line, accountId }))
+    .map(({ place, accountId }) => ({ place, accountId }))
   await inBatches(links, async (batch) => {
     const { rows } = await sql`
       update "recoveryRows" set "accountId" = link."accountId"
       from ${rowSet(tx, batch)} as link
-      where "sheetId" = ${sheet.id} and "recoveryRows".line = link.line`.execute(tx)
+      where "sheetId" = ${sheet.id} and "recoveryRows".place = link.place`.execute(tx)
     return rows
   })
 }

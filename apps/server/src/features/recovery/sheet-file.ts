@@ -1,10 +1,10 @@
 import {
   fold,
-  groupBy,
   isNearMiss,
   nearMissHint,
   numberKeyOf,
   type CalendarDate,
+  type NumberIndex,
 } from '@coop/domain'
 import type { Scope } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
@@ -14,6 +14,8 @@ import {
   indexAccounts,
   indexMembers,
   membershipNoColumn,
+  type IndexedAccount,
+  type IndexedMember,
   type Layout,
   type RowOf,
   type RowProblems,
@@ -40,14 +42,10 @@ export interface FileLine extends SheetLine {
   openFrom: CalendarDate | null
 }
 
-type Members = Awaited<ReturnType<typeof indexMembers>>
-type Accounts = Awaited<ReturnType<typeof indexAccounts>>
-type Account = NonNullable<ReturnType<Accounts['get']>>
-
 interface Books {
-  members: Members
-  accounts: Accounts
-  byHolder: Map<string, Account[]>
+  members: NumberIndex<IndexedMember>
+  accounts: NumberIndex<IndexedAccount>
+  byHolder: Map<string, IndexedAccount[]>
   /** Today's number of each account that the earlier sheet names by an old one. */
   renumbered: Map<string, string>
   /** The line on which each account has been met. */
@@ -61,7 +59,11 @@ export function lineKeyOf(line: Pick<SheetLine, 'accountId' | 'memberId' | 'acco
 }
 
 /** The member's account, null for a number that is no scheme account, or what is wrong. */
-function accountFor(books: Books, memberId: string, accountNo: string): Account | null | string {
+function accountFor(
+  books: Books,
+  memberId: string,
+  accountNo: string
+): IndexedAccount | null | string {
   const today = books.renumbered.get(memberId + numberKeyOf(accountNo))
   const account = books.accounts.get(accountNo) ?? (today ? books.accounts.get(today) : undefined)
   if (account?.memberId === memberId) return account
@@ -104,11 +106,16 @@ export async function checkSheet(
   const books: Books = {
     members: await indexMembers(db, scope),
     accounts,
-    byHolder: groupBy(accounts.values(), (account) => account.memberId),
+    byHolder: new Map(),
     renumbered: new Map(),
     seen: new Map(),
     problems,
   }
+  await forEachPaced(accounts.values(), (account) => {
+    const held = books.byHolder.get(account.memberId)
+    if (held) held.push(account)
+    else books.byHolder.set(account.memberId, [account])
+  })
   await forEachPaced(earlier, ({ memberId, accountId, accountNo, numberKey }) => {
     if (!accountId || numberKeyOf(accountNo) === numberKey) return
     books.renumbered.set(memberId + numberKey, accountNo)

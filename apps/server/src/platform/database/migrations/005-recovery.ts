@@ -23,6 +23,7 @@ create table "recoverySheets" (
 -- Stored in the file's order. A row outlives an empty account, and keeps its member from deletion.
 create table "recoveryRows" (
   "sheetId" text not null,
+  place integer not null,
   line integer not null,
   id text not null,
   "societyId" text not null,
@@ -34,7 +35,7 @@ create table "recoveryRows" (
   "searchText" text not null,
   due integer not null check (due >= 0),
   recovered integer not null check (recovered >= 0),
-  primary key ("sheetId", line),
+  primary key ("sheetId", place),
   foreign key ("societyId", "sheetId") references "recoverySheets" ("societyId", id),
   foreign key ("societyId", "memberId") references members ("societyId", id)
 ) strict, without rowid;
@@ -68,6 +69,8 @@ export interface SheetRecord {
 
 export interface SheetRowRecord {
   sheetId: string
+  /** Counts from 1 without gaps, so that a page is a known stretch of the key. */
+  place: number
   /** In the uploaded file. */
   line: number
   id: string
