@@ -143,13 +143,23 @@ async function save({ tx, context, importId }: Job<Row>, rows: HeldRow[]): Promi
   await applyChanges(tx, context, changes)
 }
 
+function balanceNote(rows: Row[]): string[] {
+  if (rows.some(({ balanceDate, openedOn }) => balanceDate && balanceDate !== openedOn)) {
+    return ["Transactions dated before an account's balance date will be refused."]
+  }
+  if (!rows.some((row) => row.openingBalance)) return []
+  return [
+    'Each balance is dated the day its account was opened. If these are later balances, ' +
+      'add a balanceDate column, so that earlier history is not counted twice.',
+  ]
+}
+
 async function plan(job: Job<Row>): Promise<Plan> {
   const { held, lookalikes } = await checkRows(job)
-  const dated = held.some((row) => row.balanceDate !== null && row.balanceDate !== row.openedOn)
   return {
     totals: await totalsOf(held),
     sample: sampleOf(held).map((row) => toSample(row, job.context.caller.society.dateOrder)),
-    notes: dated ? ["Transactions dated before an account's balance date will be refused."] : [],
+    notes: balanceNote(held),
     matches: {
       lines: lookalikes,
       because: 'the member has an account with the same number, but for zeros or punctuation',

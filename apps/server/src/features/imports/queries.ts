@@ -68,7 +68,10 @@ export async function* importedTransactions(
   { societyId }: Scope,
   importId: string
 ): AsyncGenerator<TransactionRow[]> {
-  let last: Pick<TransactionRow, 'accountId' | 'position'> | undefined = { accountId: '', position: 0 }
+  let last: Pick<TransactionRow, 'accountId' | 'position'> | undefined = {
+    accountId: '',
+    position: 0,
+  }
   while (last) {
     const rows: TransactionRow[] = await db
       .selectFrom('transactions')

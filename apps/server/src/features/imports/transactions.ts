@@ -9,7 +9,9 @@ import { nameLines, sampleOf, Tally, type Importer, type Job, type Plan } from '
 import { removePostings } from './remove-postings'
 
 const { reference, description } = newTransactionSchema.shape
-const amountColumn = (...aliases: string[]): { type: 'amount'; optional: true; aliases: string[] } => ({
+const amountColumn = (
+  ...aliases: string[]
+): { type: 'amount'; optional: true; aliases: string[] } => ({
   type: 'amount',
   optional: true,
   aliases,
@@ -37,7 +39,14 @@ const layout = {
     description: {
       type: 'text',
       optional: true,
-      aliases: ['transaction description', 'narration', 'particulars', 'details', 'remarks', 'memo'],
+      aliases: [
+        'transaction description',
+        'narration',
+        'particulars',
+        'details',
+        'remarks',
+        'memo',
+      ],
       rule: description,
     },
   },
@@ -70,7 +79,8 @@ async function readPostings(job: Job<Row>): Promise<{ postings: Posting[]; unsur
   const leaveOut = ({ line, accountNo }: { line: number; accountNo?: string }): void => {
     if (!accountNo) return
     const account = accounts.get(accountNo)
-    if (!account) table.problems.add(line, 'accountNo', accounts.explainUnknown(accountNo, 'account'))
+    if (!account)
+      table.problems.add(line, 'accountNo', accounts.explainUnknown(accountNo, 'account'))
     unsure.add((account ?? accounts.get(accounts.nearMiss(accountNo) ?? ''))?.id ?? '')
   }
 
@@ -98,7 +108,11 @@ async function blameLines(
     const posting = postings[index]
     if (!posting || (field === 'amount' && unsure.has(posting.accountId))) return
     const amountColumn = table.columns.includes('amount') ? 'amount' : posting.entry.kind
-    table.problems.add(posting.line, field === 'amount' ? amountColumn : (field ?? 'accountNo'), message)
+    table.problems.add(
+      posting.line,
+      field === 'amount' ? amountColumn : (field ?? 'accountNo'),
+      message
+    )
   })
   table.problems.refuseIfAny()
   throw error
