@@ -103,7 +103,7 @@ test('slips are posted by keyboard alone, and a lost reply posts once @tablet', 
   await expect(app.text('Just posted: 4')).toBeVisible()
 })
 
-test('a row is back-dated, edited past a colleague’s edit, and deleted, all on record', async ({
+test('a row is back-dated, edited past a colleague’s edit, and deleted, all on record @phone', async ({
   app,
   society,
 }) => {

@@ -1,7 +1,14 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { balancesReportSchema, transactionsReportSchema } from '@coop/contracts'
-import { addDays, formatPeriod, rangeOf, yearPeriod, type CalendarDate } from '@coop/domain'
+import {
+  addDays,
+  financialYearName,
+  monthOf,
+  rangeOf,
+  yearPeriod,
+  type CalendarDate,
+} from '@coop/domain'
 import { DownloadButton } from '@/components/files/DownloadButton'
 import { Screen } from '@/components/layout'
 import { Button, Card, Chips, DateInput, FieldFrame, Text } from '@/components/ui'
@@ -18,10 +25,10 @@ interface Year {
 
 /** This financial year up to today, and the whole of the last. */
 function useYears(): [Year, Year] {
-  const { yearStarts, dateOrder } = useIdentity().society
+  const { yearStarts } = useIdentity().society
   const endingOn = (to: CalendarDate): Year => {
-    const period = yearPeriod(to, yearStarts)
-    return { name: formatPeriod(period, dateOrder), from: rangeOf(period).from ?? to, to }
+    const { from = to } = rangeOf(yearPeriod(to, yearStarts))
+    return { name: financialYearName(monthOf(from)), from, to }
   }
   const current = endingOn(useFormat().today())
   return [current, endingOn(addDays(current.from, -1))]
