@@ -188,6 +188,7 @@ test('the office edits a post and its attachment, and deletes it @tablet', async
   await app.expectAccessible()
   await app.button('Save').click()
   await expect(app.row('General meeting')).toHaveText(/On 24 Jan 2031$/)
+  await app.expectAccessible()
   const download = app.page.waitForEvent('download')
   await app.button(/^Download/).click()
   expect((await download).suggestedFilename()).toBe('Agenda.pdf')
