@@ -21,7 +21,8 @@ function subjectOf({ keys }: Platform, ...parts: string[]): string {
 }
 
 function nameSubject(platform: Platform, { societyCode, username }: SignInName): string {
-  return subjectOf(platform, 'password', societyCode, username)
+  // In capitals, as the society is looked up, or "ı" for "i" would earn five more guesses.
+  return subjectOf(platform, 'password', societyCode.toUpperCase(), username)
 }
 
 /** Too many failures within the window block the subject for one window from the last. */

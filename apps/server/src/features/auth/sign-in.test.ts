@@ -50,6 +50,14 @@ describe('lockout', () => {
     await expect(login('locked')).resolves.toHaveProperty('token')
   })
 
+  test('no other spelling of the society code escapes the lock', async () => {
+    await server.addSociety({ code: 'MISSION1' })
+    for (let made = 0; made < 5; made++) await refusalOf(login('secretary', 'wrong', 'MISSION1'))
+    for (const spelling of ['mıssion1', 'mißion1']) {
+      expect(await refusalOf(login('secretary', PASSWORD, spelling))).toMatchObject({ status: 423 })
+    }
+  })
+
   test('failures that are old, or followed by a success, do not count', async () => {
     await society.addMember({ username: 'slow' })
     await failLogins('slow', 4)
