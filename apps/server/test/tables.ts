@@ -9,9 +9,14 @@ export const paddedCell = (number: number) => ({ xml: ` s="2"><v>${number}</v>` 
 
 const SCHEMAS = 'http://schemas.openxmlformats.org'
 const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`
+/** The cell styles from 2 on. */
+const FORMATS = ['0000', '&quot;TD-&quot;00\\/00', '&quot;&quot;0.00&quot; Dr&quot;']
+const eachFormat = (xml: (id: number, code: string) => string) =>
+  FORMATS.map((code, at) => xml(164 + at, code)).join('')
 const STYLES =
-  '<styleSheet><numFmts><numFmt numFmtId="164" formatCode="0000"/></numFmts>' +
-  '<cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="164"/></cellXfs></styleSheet>'
+  `<styleSheet><numFmts>${eachFormat((id, code) => `<numFmt numFmtId="${id}" formatCode="${code}"/>`)}` +
+  '</numFmts><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/>' +
+  `${eachFormat((id) => `<xf numFmtId="${id}"/>`)}</cellXfs></styleSheet>`
 
 function cellXml(cell: Exclude<SheetCell, null>) {
   if (typeof cell === 'number') return `><v>${cell}</v>`
@@ -42,7 +47,9 @@ export function workbookOf(...sheets: SheetCell[][][]) {
         `<Relationship Id="s${no}" Type="${RELATIONS}/worksheet" Target="worksheets/${no}.xml"/>`
     )}</Relationships>`,
     'xl/styles.xml': STYLES,
-    ...Object.fromEntries(sheets.map((rows, at) => [`xl/worksheets/${at + 1}.xml`, sheetXml(rows)])),
+    ...Object.fromEntries(
+      sheets.map((rows, at) => [`xl/worksheets/${at + 1}.xml`, sheetXml(rows)])
+    ),
   }
   const files = Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)] as const)
   return Buffer.from(zipSync(Object.fromEntries(files), { level: 1 }))

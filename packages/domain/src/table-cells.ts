@@ -22,6 +22,9 @@ export type CellReading =
   | { ok: true; value: string | number | null; decimalMark?: DecimalMark | null }
   | { ok: false; message: string }
 
+/** Stands in for a formula that a program wrote and no spreadsheet has worked out. */
+export const UNCOMPUTED_FORMULA = '#UNCOMPUTED!'
+
 const SPREADSHEET_DIGITS = 15
 const FORMULA_ERROR = /^(#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!)|Err:\d{3})$/
 const SHORTENED = /^\d([.,]\d+)?e\+\d+$/i
@@ -69,6 +72,7 @@ function readAmountCell(cell: Cell, text: string, style: MoneyStyle): CellReadin
   if (SHORTENED.test(text)) {
     return refuse(`The spreadsheet shortened this to ${text}. Format the column as numbers.`)
   }
+  if (/^nil$/i.test(text)) return accept(0)
   // The accounting format shows zero as a dash.
   const reading = readAmount(
     /^\D{0,4}[-–]\D{0,4}$/.test(text) ? text.replace(/[-–]/, '0') : text,
@@ -94,6 +98,11 @@ function readChoice(text: string, choices: Record<string, readonly string[]>): C
 export function readCell(cell: Cell, kind: CellKind, habits: CellHabits): CellReading {
   const text = textOf(cell)
   if (text === '') return accept(null)
+  if (text === UNCOMPUTED_FORMULA) {
+    return refuse(
+      'This formula has no result yet. Open the file in a spreadsheet and save it again.'
+    )
+  }
   if (FORMULA_ERROR.test(text)) return refuse(`The formula in this cell failed with ${text}`)
   if (text.includes('\ufffd'))
     return refuse('A letter here is damaged. Type it again, and save as .xlsx.')

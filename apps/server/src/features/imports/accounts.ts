@@ -28,7 +28,7 @@ const layout = {
     openingBalance: {
       type: 'amount',
       optional: true,
-      aliases: ['opening bal', 'op bal', 'balance'],
+      aliases: ['opening bal', 'op bal', 'op balance', 'balance b/f', 'balance'],
     },
     balanceDate: {
       type: 'date',
@@ -36,6 +36,18 @@ const layout = {
       aliases: ['opening balance date', 'balance as on', 'balance as of', 'as on', 'as of'],
     },
   },
+  doubts: [
+    {
+      heading: /^op(ening|\b).*(bal|amount)|^bal\w*\W+(as |brought)/i,
+      unless: 'openingBalance',
+      advice: 'looks like the opening balance. Head it openingBalance, or remove the column.',
+    },
+    {
+      heading: /^(op\w*\W*)?bal.*\d\W.*\d\d/i,
+      unless: 'balanceDate',
+      advice: 'names a date. Put that date on each row, in a column headed balanceDate.',
+    },
+  ],
 } as const satisfies Layout
 
 type Row = RowOf<typeof layout>

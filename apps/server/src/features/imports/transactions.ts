@@ -28,12 +28,36 @@ const layout = {
       choices: { credit: ['cr', 'deposit'], debit: ['dr', 'withdrawal'] },
     },
     amount: amountColumn('transaction amount', 'txn amount'),
-    debit: amountColumn('debit amount', 'debits', 'dr', 'withdrawal', 'withdrawals', 'money out'),
-    credit: amountColumn('credit amount', 'credits', 'cr', 'deposit', 'deposits', 'money in'),
+    debit: amountColumn(
+      'debit amount',
+      'debits',
+      'dr',
+      'withdrawal',
+      'withdrawals',
+      'withdrawal amount',
+      'money out'
+    ),
+    credit: amountColumn(
+      'credit amount',
+      'credits',
+      'cr',
+      'deposit',
+      'deposits',
+      'deposit amount',
+      'money in'
+    ),
     reference: {
       type: 'text',
       optional: true,
-      aliases: ['reference no', 'ref', 'ref no', 'voucher no', 'receipt no', 'cheque no'],
+      aliases: [
+        'reference no',
+        'ref',
+        'ref no',
+        'voucher no',
+        'receipt no',
+        'cheque no',
+        'chq/ref no',
+      ],
       rule: reference,
     },
     description: {

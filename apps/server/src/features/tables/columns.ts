@@ -16,6 +16,8 @@ export interface Layout<Columns = Record<string, Column>> {
   columns: Columns
   /** Sets of optional columns of which the file needs one. Only the first that it has is read. */
   either?: readonly (readonly string[])[]
+  /** Headings that would lose something if passed over, unless the file also has that column. */
+  doubts?: readonly { heading: RegExp; unless: string; advice: string }[]
 }
 
 export type PlainLayout = Layout<Record<string, PlainColumn>>

@@ -20,14 +20,17 @@ function headingKeyOf(heading: string): string {
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
     .replace(/_/g, ' ')
+    .replace(/^(?:amount|amt)\W*\((dr|cr)\.?\)$/, '$1')
     .replace(/\(.*\)|\[.*\]/g, '')
     .replace(/\b(a\/c|acc|acct)\b/g, 'account')
     .replace(/\bamt\b/g, 'amount')
+    .replace(/ (in )?(rs|inr|rupees)\W*$/, '')
     .replace(/(number|\bnum|\bnr|#)\W*$/, 'no')
   return wordKeyOf(spelledOut)
 }
 
-function headerAt(line: number, row: Cell[], { columns, either = [] }: PlainLayout): Header {
+function headerAt(line: number, row: Cell[], layout: PlainLayout): Header {
+  const { columns, either = [], doubts = [] } = layout
   const cells = row.map(textOf)
   const keys = cells.map(headingKeyOf)
   const places = new Map<string, number>()
@@ -54,6 +57,15 @@ function headerAt(line: number, row: Cell[], { columns, either = [] }: PlainLayo
   if (either.length > 0 && !chosen) {
     const sets = either.map((names) => names.join(' and ')).join(', or ')
     problems.push({ line, column: null, message: `The file needs the columns ${sets}` })
+  }
+  for (const { heading, unless, advice } of doubts) {
+    const cell = cells.find((each) => heading.test(each.slice(0, LONGEST_HEADING)))
+    if (!cell || places.has(unless)) continue
+    problems.push({
+      line,
+      column: unless,
+      message: `"${cell.slice(0, LONGEST_HEADING)}" ${advice}`,
+    })
   }
   return { line, cells, places, problems }
 }

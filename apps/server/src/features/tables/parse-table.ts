@@ -1,7 +1,15 @@
 import { limits } from '@coop/contracts'
-import { readCell, textOf, type CellHabits, type DecimalMark } from '@coop/domain'
+import {
+  countOf,
+  readCell,
+  textOf,
+  type Cell,
+  type CellHabits,
+  type CellReading,
+  type DecimalMark,
+} from '@coop/domain'
 import { Refusal } from '../../platform/refusal'
-import type { PlainLayout } from './columns'
+import type { PlainColumn, PlainLayout } from './columns'
 import { isBlank, tooManyRows, type Grid } from './grid'
 import type { Header } from './header'
 import { RowProblems } from './problems'
@@ -21,13 +29,38 @@ export interface ParsedTable {
 
 const MARK_NAMES = { '.': 'a decimal point', ',': 'a decimal comma' }
 const LISTED_HEADINGS = 12
+const TOTAL = /^(grand )?totals?( rs| amount)?\W{0,3}$/i
 
-/** A last row that says "Total" and lacks something that every real row has. */
+/** A last row that says "Total" in place of a number, or lacks something that every real row has. */
 function isTotal({ cells }: Line, header: Header, { columns }: PlainLayout): boolean {
+  const saysTotal = (cell: Cell | undefined): boolean => TOTAL.test(textOf(cell))
   return (
-    cells.some((cell) => /^(grand )?totals?:?$/i.test(textOf(cell))) &&
-    [...header.places].some(([name, at]) => !columns[name]?.optional && !textOf(cells[at]))
+    cells.some(saysTotal) &&
+    [...header.places].some(([name, at]) => {
+      if (columns[name]?.optional) return false
+      return !textOf(cells[at]) || (columns[name]?.type === 'number' && saysTotal(cells[at]))
+    })
   )
+}
+
+/** A heading such as "Date (MM/DD/YYYY)" casts doubt on the dates that it would read otherwise. */
+function readerOf(
+  column: PlainColumn,
+  heading: string,
+  habits: CellHabits
+): (cell: Cell) => CellReading {
+  const named = /\b(?:(mm\W?dd)|dd\W?mm)\W?yy/i.exec(heading)
+  const order = named?.[1] ? 'mdy' : 'dmy'
+  if (!named || order === habits.order) return (cell) => readCell(cell, column, habits)
+  return (cell) => {
+    const [ours, theirs] = [
+      readCell(cell, column, habits),
+      readCell(cell, column, { ...habits, order }),
+    ]
+    if (!ours.ok || !theirs.ok || ours.value === theirs.value) return ours
+    const message = `The heading and the society's settings read "${textOf(cell)}" as different days.`
+    return { ok: false, message: `${message} Write it as 4 Mar 2026 or 2026-03-04.` }
+  }
 }
 
 function linesOf({ rows, header }: Grid): Line[] {
@@ -52,14 +85,17 @@ function readLines(
   { header, layout, habits }: { header: Header; layout: PlainLayout; habits: CellHabits },
   problems: RowProblems
 ): Values[] {
-  const columns = Object.entries(layout.columns)
+  const columns = Object.entries(layout.columns).map(([name, column]) => {
+    const place = header.places.get(name) ?? -1
+    return { name, column, place, read: readerOf(column, header.cells[place] ?? '', habits) }
+  })
   const marked: Record<DecimalMark, (() => void)[]> = { '.': [], ',': [] }
 
   const rows = lines.map(({ line, cells }) => {
     const values: Values = [line]
-    for (const [name, column] of columns) {
-      const cell = cells[header.places.get(name) ?? -1] ?? null
-      const reading = readCell(cell, column, habits)
+    for (const { name, column, place, read } of columns) {
+      const cell = cells[place] ?? null
+      const reading = read(cell)
       const missing = reading.ok && reading.value === null && !column.optional
       const at = values.push(reading.ok && !missing && reading.value) - 1
       if (!reading.ok) problems.add(line, name, reading.message)
@@ -107,7 +143,14 @@ export async function parseTable(
   refuseBadHeader(header)
 
   const notes = unreadColumnsNote(header)
-  const lines = linesOf(grid)
+  const filled = linesOf(grid)
+  // Such as the rest of a column of serial numbers, or a signature.
+  const places = [...header.places.values()]
+  const lines = filled.filter(({ cells }) => places.some((at) => textOf(cells[at])))
+  if (lines.length < filled.length) {
+    const count = countOf(filled.length - lines.length, 'line')
+    notes.push(`Left out: ${count} with nothing in the columns that are read.`)
+  }
   const last = lines.at(-1)
   if (last && isTotal(last, header, layout)) {
     notes.push(`Line ${last.line} is a total, and is left out.`)

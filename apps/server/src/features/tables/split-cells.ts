@@ -11,6 +11,7 @@ export interface Line {
 const BEFORE_COMMA = /^\D{0,6}(\d{1,3}(\.\d{3})*|\d+)$/
 const AFTER_COMMA = /^\d{1,3}(\.\d+)?\D{0,6}$/
 const THOUSANDS = /^000(\.\d+)?$/
+const GROUPED = /^\D{0,6}[1-9]\d{0,2}(,\d\d)*,\d{3}(\.\d\d?)?(,|$)/
 
 /**
  * Finds the rows of a text file in which an unquoted separator, as in 12,000, split one cell in
@@ -29,15 +30,25 @@ export function findSplitCells(grid: Grid, lines: Line[], layout: PlainLayout): 
   const overflows = (cells: Cell[]): boolean => !isBlank(cells.slice(header.cells.length))
 
   // Rows beyond suspicion show how long a row is in this file, trailing separators and all.
-  let width = 0
-  for (const { cells } of lines) {
-    if (cells.length > width && !suspectIn(cells) && !overflows(cells)) width = cells.length
+  const lengths = new Set<number>()
+  for (const { cells } of lines)
+    if (!suspectIn(cells) && !overflows(cells)) lengths.add(cells.length)
+  const width = lengths.size > 0 ? Math.max(...lengths) : header.cells.length
+  const columnAt = new Map([...header.places].map(([name, at]) => [at, layout.columns[name]]))
+
+  /** Where the row has room for the second half, something else must give it away. */
+  function isSplit(cells: Cell[], at: number): boolean {
+    const [next, nextColumn] = [String(cells[at + 1]), columnAt.get(at + 1)]
+    if (cells.length > width || THOUSANDS.test(next)) return true
+    if (nextColumn?.type === 'amount' || !GROUPED.test(cells.slice(at).join(','))) return false
+    const isRagged = cells.length < header.cells.length && !lengths.has(cells.length)
+    const centsInText = nextColumn?.type === 'text' && /\.\d\d$/.test(next)
+    return isRagged || centsInText || !header.cells[at + 1]
   }
-  width ||= header.cells.length
 
   return lines.flatMap(({ line, cells }): RowError[] => {
     const [column, at = 0] = suspectIn(cells) ?? []
-    if (column && (cells.length > width || THOUSANDS.test(String(cells[at + 1])))) {
+    if (column && isSplit(cells, at)) {
       const amount = `${textOf(cells[at])},${textOf(cells[at + 1])}`
       const message =
         `${amount} seems to be one amount, split at its comma into two columns. ` +

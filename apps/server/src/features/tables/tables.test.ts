@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers'
 import { limits } from '@coop/contracts'
 import { addDays, moneyStyleFor, monthWordsFor, toDecimal } from '@coop/domain'
 import fc from 'fast-check'
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import iconv from 'iconv-lite'
 import { describe, expect, test } from 'vitest'
 import { claimingSize, paddedCell, workbookOf } from '../../../test/tables'
@@ -102,6 +103,16 @@ test('an amount split at its comma is never read as its first half', async () =>
     const { errors } = await read(`accountNo,amount,note\n${rows}`)
     expect(errors).toEqual([expect.stringMatching(/^[23] amount: .* split at its comma/)])
   }
+  for (const file of [
+    'accountNo,amount,note,date\nA,12,500',
+    'accountNo,amount,note,date\nB,5,rent,\nA,12,500',
+    'accountNo,amount,note,date\nA,12,500.50,',
+    'accountNo,amount,\nB,5,\nA,12,500',
+  ]) {
+    expect((await read(file)).errors).toEqual([expect.stringMatching(/split at its comma/)])
+  }
+  expect((await read('accountNo,amount,note,date\nA,500,101\nB,60,rent')).errors).toEqual([])
+  expect((await read('accountNo,amount,balance\nA,500,750.50')).errors).toEqual([])
   expect((await read('accountNo,amount,note\nA,500,101,\nB,6000,rent,')).errors).toEqual([])
 })
 
@@ -123,6 +134,57 @@ test('a failed formula is not taken for an empty cell', async () => {
     ['A', 5, { xml: ' t="e"><f>X1</f><v>#N/A</v>' }],
   ]
   expect((await read(workbookOf(rows))).errors).toEqual([expect.stringMatching(/^2 date: .*#N\/A/)])
+})
+
+test('a workbook cell is read as its author saw it', async () => {
+  const { values, errors } = await read(
+    workbookOf([
+      ['accountNo', 'amount', 'note'],
+      [{ xml: ' s="2"><f>A1+1</f><v>74</v>' }, 5, { xml: ' t="str"><f>""</f><v></v>' }],
+      [{ xml: ' s="2"><v>75.0</v>' }, 5],
+      [{ xml: ' s="3"><v>726</v>' }, 5],
+      [{ xml: ' s="3"><v>12326</v>' }, { xml: ' s="4"><v>500</v>' }],
+      ['A', 5, { xml: '><f>X1</f><v></v>' }],
+    ])
+  )
+  expect(values.map(([number]) => number)).toEqual(['0074', '0075', 'TD-07/26', 'TD-123/26', 'A'])
+  expect(errors).toEqual([
+    '5 amount: "500 Dr" is not an amount',
+    expect.stringMatching(/^6 note: This formula has no result/),
+  ])
+})
+
+test.each(['1', 'true'])(
+  'a workbook with date1904="%s" counts its days from 1904',
+  async (flag) => {
+    const day = { xml: ' s="1"><v>44623</v>' }
+    const parts = unzipSync(
+      workbookOf([
+        ['accountNo', 'amount', 'date'],
+        ['A', 5, day],
+      ])
+    )
+    const book = strFromU8(parts['xl/workbook.xml']!)
+    parts['xl/workbook.xml'] = strToU8(
+      book.replace('<sheets>', `<workbookPr date1904="${flag}"/>$&`)
+    )
+    expect((await read(Buffer.from(zipSync(parts)))).values[0]?.[3]).toBe('2026-03-04')
+  }
+)
+
+test("a heading's own order of day and month is not passed over", async () => {
+  const file = 'accountNo,amount,Date (MM/DD/YYYY)\nA,5,04/01/2026\nA,5,2026-04-01'
+  expect((await read(file)).errors).toEqual([expect.stringMatching(/^2 date: .*different days/)])
+})
+
+test('spare serial numbers and a total are left out, and the preview says so', async () => {
+  const file = 'Sr,A/c No,Amount in Rs.\n1,A,5\n2,B,Nil\n3,,\n4,,\n,Total,5'
+  const { values, notes } = await read(file)
+  expect(values.map((row) => row.slice(0, 2))).toEqual([
+    ['A', 500],
+    ['B', 0],
+  ])
+  expect(notes.join(' ')).toMatch(/Left out: 2 lines .* Line 6 is a total/)
 })
 
 describe('a file that is refused whole', () => {
