@@ -9,7 +9,7 @@ import type {
 } from '@coop/contracts'
 import { dateAt, formatDate, numberKeyOf } from '@coop/domain'
 import { z } from 'zod'
-import { withChanges } from '../../platform/changes'
+import { withEdits } from '../../platform/changes'
 import { todayFor, type Context } from '../../platform/context'
 import type { Tx } from '../../platform/database/database'
 import { isStillReferenced } from '../../platform/database/failures'
@@ -35,12 +35,17 @@ export { moveTotals, selectSchemeTotals, type BalanceMove } from './total-querie
 async function checkDetails(
   tx: Tx,
   context: Context,
-  account: NewAccount & { id?: string }
+  account: NewAccount & Partial<Pick<AccountRow, 'id' | 'balanceDate'>>
 ): Promise<void> {
   const { caller } = context
   found(await findMemberById(tx, caller, account.memberId), 'member')
   if (account.openedOn > todayFor(context)) {
     throw fieldRefusal('date_out_of_range', 'openedOn', "The opening date can't be after today")
+  }
+  const { openedOn, balanceDate } = account
+  if (balanceDate && (balanceDate < openedOn || balanceDate > todayFor(context))) {
+    const message = "The opening balance's date must be from the account's opening date to today"
+    throw fieldRefusal('date_out_of_range', 'balanceDate', message)
   }
   const twin = await queries.selectAccountByNumber(tx, caller, numberKeyOf(account.accountNo))
   if (twin && twin.id !== account.id) {
@@ -121,7 +126,7 @@ export function updateAccount(
   const { db, caller } = context
   return db.write(caller.societyId, async (tx) => {
     const current = await requireAccount(tx, caller, id)
-    const row = withChanges(current, { ...changes, importId: null })
+    const row = withEdits(current, changes)
     await checkDetails(tx, context, row)
     await checkAgainstHistory(tx, context, current, row)
     await saveAccount(tx, row)

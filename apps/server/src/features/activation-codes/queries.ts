@@ -29,15 +29,6 @@ export async function deleteBatches(tx: Tx, { societyId }: Scope, id?: string): 
     .execute()
 }
 
-export async function countPending(db: Db, { societyId }: Scope): Promise<number> {
-  const { count } = await db
-    .selectFrom('members')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where((row) => row.and({ societyId, status: 'pending' }))
-    .executeTakeFirstOrThrow()
-  return count
-}
-
 export function pendingMembers(db: Db, { societyId }: Scope): AsyncGenerator<MemberRow[]> {
   const query = db.selectFrom('members').selectAll()
   return inPages(
@@ -57,7 +48,10 @@ export async function saveCodes(tx: Tx, rows: MemberRow[]): Promise<void> {
   await tx
     .updateTable('members')
     .from(rowSet(tx, codes).as('given'))
-    .set(({ ref }) => ({ activationHash: ref('given.hash'), activationExpiresAt: ref('given.expiresAt') }))
+    .set(({ ref }) => ({
+      activationHash: ref('given.hash'),
+      activationExpiresAt: ref('given.expiresAt'),
+    }))
     .whereRef('members.id', '=', 'given.id')
     .execute()
 }

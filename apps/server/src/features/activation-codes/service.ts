@@ -11,7 +11,13 @@ import { newId } from '../../platform/ids'
 import { forEachPaced } from '../../platform/pacing'
 import { renderPdf } from '../../platform/pdf/render'
 import { Refusal } from '../../platform/refusal'
-import { batchCodeOf, mailInvitations, withNewCode, type Invitation } from '../members/service'
+import {
+  batchCodeOf,
+  countPendingMembers,
+  mailInvitations,
+  withNewCode,
+  type Invitation,
+} from '../members/service'
 import * as queries from './queries'
 import type { Slip, SlipsInput } from './slips.thread'
 
@@ -19,7 +25,12 @@ import type { Slip, SlipsInput } from './slips.thread'
 const AVAILABLE_MS = DAY_MS
 
 function toBatch({ id, members, madeAt }: CodeBatchRow): CodeBatch {
-  return { id, members, madeAt: toInstant(madeAt), availableUntil: toInstant(madeAt + AVAILABLE_MS) }
+  return {
+    id,
+    members,
+    madeAt: toInstant(madeAt),
+    availableUntil: toInstant(madeAt + AVAILABLE_MS),
+  }
 }
 
 /** Notes that codes were made with this batch id, so that they can be worked out again. */
@@ -41,7 +52,7 @@ export function dropCodeBatch(tx: Tx, scope: Scope, id: string): Promise<void> {
 export function listCodeBatches({ db, caller, clock }: Context): Promise<CodeBatches> {
   return db.scan(async (read) => {
     const rows = await queries.selectBatches(read, caller, { since: clock.now() - AVAILABLE_MS })
-    return { pendingMembers: await queries.countPending(read, caller), batches: rows.map(toBatch) }
+    return { pendingMembers: await countPendingMembers(read, caller), batches: rows.map(toBatch) }
   })
 }
 
@@ -53,7 +64,10 @@ export async function reissueAllCodes(context: Context): Promise<CodeBatch> {
     for await (const rows of queries.pendingMembers(tx, caller)) {
       const start = invitations.length
       await forEachPaced(rows, (row) => invitations.push(withNewCode(context, row, id)))
-      await queries.saveCodes(tx, invitations.slice(start).map(({ row }) => row))
+      await queries.saveCodes(
+        tx,
+        invitations.slice(start).map(({ row }) => row)
+      )
     }
     if (invitations.length === 0) throw new Refusal('refused', 'No member is waiting to register')
     await queries.deleteBatches(tx, caller)
@@ -72,7 +86,12 @@ async function* slipsOf(context: Context, batch: CodeBatchRow): AsyncGenerator<S
       const activationCode = batchCodeOf(context, row, batch.id)
       if (!activationCode) return
       const validUntil = todayIn(caller.society.timeZone, row.activationExpiresAt ?? 0)
-      slips.push({ membershipNo: row.membershipNo, fullName: row.fullName, activationCode, validUntil })
+      slips.push({
+        membershipNo: row.membershipNo,
+        fullName: row.fullName,
+        activationCode,
+        validUntil,
+      })
     })
     yield slips
   }
@@ -82,7 +101,11 @@ async function* csvRowsOf(context: Context, batch: CodeBatchRow): AsyncGenerator
   const { code } = context.caller.society
   for await (const slips of slipsOf(context, batch)) {
     yield slips.map(({ membershipNo, fullName, activationCode, validUntil }) => [
-      membershipNo, fullName, code, activationCode, { date: validUntil },
+      membershipNo,
+      fullName,
+      code,
+      activationCode,
+      { date: validUntil },
     ])
   }
 }

@@ -88,6 +88,48 @@ describe('members and accounts', () => {
     expect((await api.members.list()).items).toHaveLength(3)
   })
 
+  test('a balance is never passed over for its heading, nor parted from its date', async () => {
+    const { send, errorsOf } = await officeWithAccount()
+    const headed = (heading: string) =>
+      `Member No,A/c No,Scheme,Type,Opened On,${heading}\n0074,N1,Thrift,deposit,1/1/2020,5000`
+    for (const heading of ['Opening Balance Rs.', 'Op. Balance', 'Balance B/F']) {
+      expect(await send('accounts', headed(heading), { dryRun: true })).toMatchObject({
+        credits: '5000.00',
+      })
+    }
+    expect(await errorsOf('accounts', headed('Opening Balance KES'))).toEqual([
+      expect.stringMatching(/^1 openingBalance: .*looks like the opening balance/),
+    ])
+    expect(await errorsOf('accounts', headed('Balance (as on 31.03.2026)'))).toEqual([
+      expect.stringMatching(/^1 balanceDate: .*names a date/),
+    ])
+    const counted = await send('members', 'Member No,Name\n5,Five\nTotal,1', { dryRun: true })
+    expect(counted.rowCount).toBe(1)
+  })
+
+  test('the books begin with the opening balance, wherever it is moved', async () => {
+    const { api, accountOf, historyOf, post } = await officeWithAccount()
+    const account = { id: (await accountOf('TD-0073')).id }
+    const params = { id: (await historyOf('TD-0073'))[0]!.id }
+    const move = (date: string, version: number) =>
+      api.ledger.edit({ params, body: { date, version } })
+    const statement = (to: string) =>
+      api.statements.link({ params: account, query: { from: '2021-04-01', to } })
+    const outOfRange = { status: 422, code: 'date_out_of_range' }
+
+    await move('2026-03-01', 1)
+    expect(await refusalOf(post(account.id, '2026-02-01', '5'))).toMatchObject(outOfRange)
+    expect(await refusalOf(statement('2026-02-28'))).toMatchObject(outOfRange)
+    expect((await statement('2026-03-31')).fileName).toContain('2026-03-01 to 2026-03-31')
+    await move('2025-12-01', 2)
+    await post(account.id, '2026-02-01', '5')
+    expect(await refusalOf(move('2026-03-01', 3))).toMatchObject(outOfRange)
+    const early = api.accounts.update({ params: account, body: { balanceDate: '2019-01-01' } })
+    expect(await refusalOf(early)).toMatchObject(outOfRange)
+    await api.ledger.remove({ params, query: { version: 3 } })
+    expect((await accountOf('TD-0073')).balanceDate).toBeNull()
+  })
+
   test('the same person without their zeros needs a confirmation', async () => {
     const { send } = await officeWithAccount()
     const refusal = await refusalOf(send('members', 'membershipNo,fullName\n73,zoë rao'))
@@ -194,6 +236,17 @@ describe('undo', () => {
     await send('members', MEMBERS)
     const { items } = await api.imports.list()
     expect(items.map((each) => each.undoneBy)).toEqual([null, ...Array(3).fill('Sample Secretary')])
+  })
+
+  test('is still possible after a form was saved untouched', async () => {
+    const { api, accountOf, accounts, members, undo } = await officeWithAccount()
+    const { id, schemeName, memberId, memberName } = await accountOf('TD-0073')
+    await api.accounts.update({ params: { id }, body: { schemeName } })
+    await api.members.update({
+      params: { id: memberId },
+      body: { fullName: memberName, phone: '' },
+    })
+    for (const past of [accounts, members]) expect((await undo(past)).undoneAt).not.toBeNull()
   })
 
   test('is refused after an edit, or where the ledger forbids it', async () => {

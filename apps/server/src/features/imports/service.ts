@@ -13,6 +13,7 @@ import type { UploadedFile } from '../../platform/file-kinds'
 import { newId } from '../../platform/ids'
 import { readCursor, toPage } from '../../platform/paging'
 import { found, Refusal } from '../../platform/refusal'
+import { writeOrRehearse } from '../../platform/rehearsal'
 import { dropCodeBatch } from '../activation-codes/service'
 import { recordUndoneImport } from '../ledger/service'
 import { readTable } from '../tables/service'
@@ -29,13 +30,6 @@ const importers: Record<ImportKind, Importer> = {
 }
 
 const LONGEST_NAME = 120
-
-/** Carries a preview out of its write, which rolls the write back. */
-class Preview extends Error {
-  constructor(readonly outcome: ImportOutcome) {
-    super()
-  }
-}
 
 function toPastImport(row: ImportRow): PastImport {
   const { id, kind, fileName, importedBy, undoneBy, undoneAt } = row
@@ -98,7 +92,7 @@ export async function importFile(
   const { problems, fingerprint } = table
   const fileName = file.name.slice(-LONGEST_NAME).replace(/\p{C}/gu, '') || kind
 
-  const write = context.db.write(context.caller.societyId, async (tx) => {
+  const { outcome, afterwards } = await writeOrRehearse(context, dryRun, async (tx) => {
     if (problems.count === 0) await refuseSameFile(tx, context, { kind, fingerprint })
     const id = newId()
     const plan = await importers[kind].plan({ tx, context, importId: id, table })
@@ -110,19 +104,13 @@ export async function importFile(
     const notes = [...table.notes, ...plan.notes]
     const review = { sample: plan.sample, notes, matches: plan.matches.lines.length, warning }
     const outcome = { id, kind, fileName, ...plan.totals, ...review }
-    if (dryRun) throw new Preview({ ...outcome, id: null })
+    if (dryRun) return { outcome: { ...outcome, id: null }, afterwards: undefined }
     if (unconfirmed) throw new Refusal('confirmation_required', `${unconfirmed} Confirm to import.`)
     await recordImport(tx, context, { id, kind, fileName, fingerprint }, plan)
     return { outcome, afterwards: await plan.save() }
   })
-  try {
-    const { outcome, afterwards } = await write
-    afterwards?.()
-    return outcome
-  } catch (error) {
-    if (error instanceof Preview) return error.outcome
-    throw error
-  }
+  afterwards?.()
+  return outcome
 }
 
 /** Undoing twice is harmless, so a retry after a lost reply gets the same answer. */

@@ -19,6 +19,7 @@ import { requireAccount } from '../accounts/service'
 import { applyChanges } from './apply'
 import type { LedgerEntry } from './changes'
 import { listCorrections } from './corrections'
+import { followOpeningBalance } from './opening-balance'
 import { selectTransaction } from './queries'
 import { entryOf, toEntry, toTransaction } from './view'
 
@@ -88,6 +89,7 @@ export function editTransaction(
     const entry = ledgerEntry(withChanges(toEntry(entryOf(row)), changes))
     // Saving a form untouched must not mark the row as corrected.
     if (isDeepStrictEqual(entry, entryOf(row))) return toTransaction(row)
+    await followOpeningBalance(tx, row, entry.date)
     await applyChanges(tx, context, [{ action: 'edit', row, entry }], reason)
     return toTransaction(await requireTransaction(tx, caller, id))
   })
@@ -101,6 +103,7 @@ export function deleteTransaction(
   const { db, caller } = context
   return db.write(caller.societyId, async (tx) => {
     const row = await rowToChange(tx, caller, id, version)
+    await followOpeningBalance(tx, row, null)
     await applyChanges(tx, context, [{ action: 'delete', row }], reason)
   })
 }

@@ -82,3 +82,13 @@ export async function updateMemberRow(tx: Tx, { id, societyId, ...row }: MemberR
 export async function deleteMemberRow(tx: Tx, { societyId }: Scope, id: string): Promise<void> {
   await tx.deleteFrom('members').where('societyId', '=', societyId).where('id', '=', id).execute()
 }
+
+export async function countPendingMembers(db: Db, { societyId }: Scope): Promise<number> {
+  const { count } = await db
+    .selectFrom('members')
+    .select((all) => all.fn.countAll<number>().as('count'))
+    .where('societyId', '=', societyId)
+    .where('status', '=', 'pending')
+    .executeTakeFirstOrThrow()
+  return count
+}

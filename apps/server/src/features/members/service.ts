@@ -8,7 +8,7 @@ import type {
 } from '@coop/contracts'
 import type { MemberStatus } from '@coop/domain'
 import { z } from 'zod'
-import { withChanges } from '../../platform/changes'
+import { withEdits } from '../../platform/changes'
 import type { Context, Platform, Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
 import { isStillReferenced } from '../../platform/database/failures'
@@ -28,6 +28,7 @@ import {
 } from './records'
 
 export * from './activation'
+export { countPendingMembers } from './queries'
 export * from './records'
 
 const isActiveAdmin = (row: MemberRow): boolean => row.role === 'admin' && row.status === 'active'
@@ -105,7 +106,7 @@ export function updateMember(
   return db.write(caller.societyId, async (tx) => {
     const current = await requireMember(tx, caller, id)
     const status = statusAfter(current, changes.status)
-    const row = withChanges(current, { ...changes, status, importId: null })
+    const row = withEdits(current, { ...changes, status })
     await requireFreeNumber(tx, caller, row.membershipNo, id)
     if (!isActiveAdmin(row)) await keepAnAdministrator(tx, current)
     if (status === 'disabled') await endSessionsByDisabling(tx, { ...caller, memberId: id })

@@ -14,18 +14,15 @@ export type ReportAccount = Pick<
 
 export type ReportTransaction = Pick<
   TransactionRow,
-  'position' | 'kind' | 'amount' | 'balanceAfter' | 'reference' | 'description' | 'version' | 'postedAt'
+  | 'position'
+  | 'kind'
+  | 'amount'
+  | 'balanceAfter'
+  | 'reference'
+  | 'description'
+  | 'version'
+  | 'postedAt'
 > & { numberKey: string; postedBy: string | null }
-
-export async function countPendingMembers(db: Db, { societyId }: Scope): Promise<number> {
-  const { count } = await db
-    .selectFrom('members')
-    .select((all) => all.fn.countAll<number>().as('count'))
-    .where('societyId', '=', societyId)
-    .where('status', '=', 'pending')
-    .executeTakeFirstOrThrow()
-  return count
-}
 
 /** Every account in number order, a batch at a time, with its balance at a position. */
 export async function* accountsAt(
@@ -33,7 +30,7 @@ export async function* accountsAt(
   { societyId }: Scope,
   position: Position
 ): AsyncGenerator<ReportAccount[]> {
-  for (let afterKey = ''; ; ) {
+  for (let afterKey = ''; ;) {
     const { rows } = await sql<ReportAccount>`
       select a."numberKey", a."accountNo", a."schemeName", a.type, a.status, a."openedOn",
         a."balanceDate", members."membershipNo", members."fullName", (

@@ -12,7 +12,7 @@ import { selectSchemeTotals } from '../accounts/service'
 import { countApplicationsToDecide } from '../applications/service'
 import { mailStatus } from '../mail/service'
 import { countSheetsToPost } from '../recovery/service'
-import { countPendingMembers } from './queries'
+import { countPendingMembers } from '../members/service'
 import { balancesTable, transactionsTable } from './tables'
 
 const MAIL_FAILURE_SHOWN_MS = 7 * DAY_MS

@@ -2,8 +2,6 @@ import {
   dateAt,
   endOfDay,
   formatDate,
-  LAST_POSITION,
-  startOfDay,
   toDecimal,
   todayIn,
   type CalendarDate,
@@ -13,6 +11,7 @@ import type { Caller } from '../../platform/context'
 import type { CsvRow, CsvTable } from '../../platform/csv'
 import type { Db } from '../../platform/database/database'
 import { found } from '../../platform/refusal'
+import { boundsOf } from '../history/service'
 import { accountsAt, transactionsOf, type ReportAccount, type ReportTransaction } from './queries'
 
 const accountHeader = ['Membership No', 'Member', 'Account No', 'Scheme', 'Type']
@@ -78,8 +77,8 @@ function dayFinder(timeZone: string): (instant: number) => CalendarDate {
   }
 }
 
-export function transactionsTable(db: Db, caller: Caller, { from, to }: DateRange): CsvTable {
-  const span = { after: from ? startOfDay(from) : 0, before: to ? endOfDay(to) : LAST_POSITION }
+export function transactionsTable(db: Db, caller: Caller, range: DateRange): CsvTable {
+  const span = boundsOf(range)
   const dayOf = dayFinder(caller.society.timeZone)
   async function* batches(): AsyncGenerator<CsvRow[]> {
     for await (const accounts of accountsAt(db, caller, 0)) {

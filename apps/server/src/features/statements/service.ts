@@ -1,12 +1,13 @@
 import type { Readable } from 'node:stream'
 import { limits, type StatementQuery } from '@coop/contracts'
-import { countOf, type CalendarDate, type DateRange, type Decimal } from '@coop/domain'
-import { withBacklog } from '../../platform/backlog'
-import { todayFor, type Context } from '../../platform/context'
+import { countOf, formatDate, type CalendarDate, type DateRange, type Decimal } from '@coop/domain'
+
+import { todayFor, type Caller, type Context } from '../../platform/context'
 import { csvStream, type CsvCell, type CsvRow } from '../../platform/csv'
 import type { Download } from '../../platform/download'
 import { renderPdf } from '../../platform/pdf/render'
-import { Refusal } from '../../platform/refusal'
+import { fieldRefusal, Refusal } from '../../platform/refusal'
+import { spooled } from '../../platform/spool'
 import { requireAccount, toHeldAccount, type HeldAccountRow } from '../accounts/service'
 import { boundsOf, getTransaction, periodTotals } from '../history/service'
 import * as queries from './queries'
@@ -15,6 +16,17 @@ import { toStatementRow, type StoredRow } from './rows'
 import type { StatementInput } from './statement.thread'
 
 const CSV_HEADER = ['Date', 'Description', 'Reference', 'Debit', 'Credit', 'Balance']
+
+/** Before an imported opening balance the books know nothing, which is not the same as zero. */
+function knownPart(account: HeldAccountRow, range: DateRange, { society }: Caller): DateRange {
+  const { balanceDate, openedOn } = account
+  if (!balanceDate || balanceDate === openedOn) return range
+  if (range.to && range.to < balanceDate) {
+    const day = formatDate(balanceDate, society.dateOrder)
+    throw fieldRefusal('date_out_of_range', 'to', `This account has no figures before ${day}`)
+  }
+  return range.from && range.from < balanceDate ? { ...range, from: balanceDate } : range
+}
 
 /** The dates that are printed. A period that is still running ends today. */
 function periodOf(
@@ -68,11 +80,11 @@ async function* csvRows(batches: AsyncIterable<string>): AsyncGenerator<CsvRow[]
   }
 }
 
-function statementCsv({ db, caller }: Context, stretch: queries.Stretch): Readable {
-  return withBacklog((pour) =>
+function statementCsv({ db, caller, settings }: Context, stretch: queries.Stretch): Readable {
+  return spooled(settings.dataDir, (drain) =>
     db.scan((reader) => {
       const batches = csvRows(queries.selectBatches(reader, stretch))
-      return pour(csvStream({ header: CSV_HEADER, batches }, caller.society.moneyStyle))
+      return drain(csvStream({ header: CSV_HEADER, batches }, caller.society.moneyStyle))
     })
   )
 }
@@ -80,9 +92,10 @@ function statementCsv({ db, caller }: Context, stretch: queries.Stretch): Readab
 export async function describeStatement(
   context: Context,
   id: string,
-  { format, ...range }: StatementQuery
+  { format, ...asked }: StatementQuery
 ): Promise<Download> {
   const account = await requireAccount(context.db.read, context.caller, id)
+  const range = knownPart(account, asked, context.caller)
   const { from, to } = periodOf(account, range, todayFor(context))
   const stretch = stretchOf(account, range)
   if (format === 'pdf' && account.postings > limits.pdfStatementRows) {
