@@ -66,7 +66,7 @@ export function useRecentHistory(accountId: string): AccountState {
 
 async function saveAccount(client: QueryClient, { id, revision }: Account): Promise<void> {
   const saved = client.getQueryData<RecentHistory>(recentKey(id))
-  const changed = !saved || saved.account.revision < revision
+  const changed = saved?.account.revision !== revision
   if (changed) await client.prefetchQuery({ ...recentOptions(id), ...keptOffline, staleTime: 0 })
   const staleTime = changed ? 0 : PAYMENTS_SAVED_FOR_MS
   await client.prefetchInfiniteQuery({ ...paymentsOptions(id), staleTime })

@@ -16,6 +16,7 @@ import { useHistoryRows } from '@/hooks/useHistoryRows'
 import { usePaneWidth } from '@/hooks/usePane'
 import { usePeriodSummary, type PeriodSummary } from '@/hooks/usePeriodSummary'
 import { useRecentHistory, type AccountState } from '@/hooks/useRecentHistory'
+import { useTextScale } from '@/hooks/useTextScale'
 import { isGone } from '@/lib/errors'
 import { CorrectionsLink } from './AccountCorrections'
 import { NarrowControls, WideControls } from './HistoryControls'
@@ -64,7 +65,7 @@ interface AccountBodyProps {
 
 function AccountBody({ account, recent, filters, base, above }: AccountBodyProps): ReactElement {
   const [tab, setTab] = useState<(typeof tabs)[number]['value']>('history')
-  const isWide = usePaneWidth() >= WIDE_PANE
+  const isWide = usePaneWidth() / useTextScale() >= WIDE_PANE
   const lifetime = lifetimeOf(account, useFormat().today())
   const rows = useHistoryRows(account.id, recent, filters.filter)
   const summary = usePeriodSummary(account.id, recent.data, filters.range)
@@ -111,7 +112,7 @@ export function AccountView({ accountId, base, actions, above }: AccountViewProp
   const { recent, account: known } = useRecentHistory(accountId)
   const filters = useFilters()
   const account = isGone(recent.error) ? undefined : known
-  const isCrowded = usePaneWidth() < (actions ? WIDE_PANE : ROOM_FOR_ICONS)
+  const isCrowded = usePaneWidth() / useTextScale() < (actions ? WIDE_PANE : ROOM_FOR_ICONS)
   const held = account && recent.data?.account
   return (
     <Screen
