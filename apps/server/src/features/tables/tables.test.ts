@@ -187,6 +187,12 @@ test('spare serial numbers and a total are left out, and the preview says so', a
   expect(notes.join(' ')).toMatch(/Left out: 2 lines .* Line 6 is a total/)
 })
 
+test('numbers keep the zeros that their format shows, all the way down a long sheet', async () => {
+  const rows = Array.from({ length: 3000 }, (_, no) => [paddedCell(no), no])
+  const { values } = await read(workbookOf([['accountNo', 'amount'], ...rows]))
+  expect(values.map(([no]) => no)).toEqual(rows.map((_, no) => String(no).padStart(4, '0')))
+})
+
 describe('a file that is refused whole', () => {
   const sheet = [
     ['accountNo', 'amount'],

@@ -7,6 +7,7 @@ import { TITLE_ROWS } from './header'
 import { asShown, cellStylesOf } from './shown-cells'
 
 const BOOK = 'xl/workbook.xml'
+const PIECE_BYTES = 64 * 1024
 const SHEET = /^xl\/worksheets\/[^/]+\.xml$/
 const FILLED_ROW_END = /<\/(?:v|is)><\/c>(?:<c [^<>]*\/>)*<\/row>/g
 
@@ -38,6 +39,23 @@ async function unpack(bytes: Buffer): Promise<Record<string, Buffer>> {
   return parts
 }
 
+/** It goes through some rows at a time, since a sheet as one string would double its memory. */
+function checkedSheet(sheet: Buffer, styles: ReturnType<typeof cellStylesOf>): Buffer {
+  const pieces: Buffer[] = []
+  let [filledRows, changed] = [0, false]
+  for (let start = 0, end = 0; start < sheet.length; start = end) {
+    const nextRow = sheet.indexOf('<row ', start + PIECE_BYTES)
+    end = nextRow < 0 ? sheet.length : nextRow
+    const text = sheet.toString('latin1', start, end)
+    filledRows += text.match(FILLED_ROW_END)?.length ?? 0
+    if (filledRows > limits.tableRows + TITLE_ROWS) throw tooManyRows()
+    const shown = asShown(text, styles)
+    changed ||= shown !== text
+    pieces.push(shown === text ? sheet.subarray(start, end) : Buffer.from(shown, 'latin1'))
+  }
+  return changed ? Buffer.concat(pieces) : sheet
+}
+
 /** The workbook within its limits, and with each cell holding what its author saw. */
 export async function checkedWorkbook(bytes: Buffer): Promise<Uint8Array> {
   const parts = await unpack(bytes)
@@ -46,12 +64,7 @@ export async function checkedWorkbook(bytes: Buffer): Promise<Uint8Array> {
   const book = parts[BOOK]?.toString() ?? ''
   parts[BOOK] = Buffer.from(book.replace('date1904="true"', 'date1904="1"'))
   for (const [name, part] of Object.entries(parts)) {
-    if (!SHEET.test(name)) continue
-    const sheet = part.toString('latin1')
-    const filledRows = sheet.match(FILLED_ROW_END)?.length ?? 0
-    if (filledRows > limits.tableRows + TITLE_ROWS) throw tooManyRows()
-    const shown = asShown(sheet, styles)
-    if (shown !== sheet) parts[name] = Buffer.from(shown, 'latin1')
+    if (SHEET.test(name)) parts[name] = checkedSheet(part, styles)
   }
   return zipSync(parts, { level: 0 })
 }
