@@ -6,6 +6,12 @@ import { importRules } from './eslint.imports.js'
 
 const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**']
 
+const forbidClasses = (pattern, message) =>
+  [`Literal[value=${pattern}]`, `TemplateElement[value.raw=${pattern}]`].map((selector) => ({
+    selector,
+    message,
+  }))
+
 // No rule here needs type information, which keeps linting quick: tsc checks the types.
 export default defineConfig(
   globalIgnores([
@@ -45,6 +51,22 @@ export default defineConfig(
     files: ['apps/mobile/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['apps/mobile/components/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...forbidClasses(
+          /(^| )(active:)?(animate-|transition-|duration-)/,
+          'A phone would crash, since reanimated is left out of its bundle. Prefix it with web:.'
+        ),
+        ...forbidClasses(
+          /(^| )(basis|w|min-w)-\[[\d.]+rem/,
+          'On a phone rem does not grow with the text. Use Stretch or useTextScale.'
+        ),
+      ],
+    },
   },
   {
     files: ['apps/mobile/**/*.js', ...tests],

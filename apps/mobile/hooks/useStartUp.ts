@@ -6,7 +6,7 @@ import { useEffect } from 'react'
 import { Platform } from 'react-native'
 import { fonts } from '@/lib/theme'
 import { watchConnectivity } from '@/store/connectivity'
-import { restoreSession, useSession } from '@/store/session'
+import { restoreSession, suspendSession, useSession } from '@/store/session'
 
 void SplashScreen.preventAutoHideAsync()
 
@@ -22,8 +22,9 @@ export function useStartUp(): boolean {
 
   useEffect(() => {
     void restoreSession()
-    return watchConnectivity()
+    return suspendSession
   }, [])
+  useEffect(() => watchConnectivity(), [])
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync()
   }, [ready])

@@ -5,6 +5,7 @@ import {
   formatMoney,
   formatMovement,
   todayIn,
+  zoneFormat,
   type CalendarDate,
   type Decimal,
   type TransactionKind,
@@ -30,12 +31,11 @@ export interface Formats {
   today: () => CalendarDate
 }
 
+const clock = zoneFormat('en-US', { hour: 'numeric', minute: '2-digit' })
+
 export function createFormats({ moneyStyle, dateOrder, timeZone }: Society): Formats {
-  let clock: Intl.DateTimeFormat | undefined
-  const time = (instant: Instant): string => {
-    clock ??= new Intl.DateTimeFormat('en-US', { timeZone, hour: 'numeric', minute: '2-digit' })
-    return clock.format(new Date(instant)).toLowerCase().replace(/\s/, ' ')
-  }
+  const time = (instant: Instant): string =>
+    clock(timeZone, new Date(instant).getTime()).toLowerCase().replace(/\s/, ' ')
   const dayOf = (instant: Instant): CalendarDate => todayIn(timeZone, new Date(instant).getTime())
   const dateOf = (instant: Instant): string => formatDate(dayOf(instant), dateOrder)
   const dateTime = (instant: Instant): string => `${dateOf(instant)}, ${time(instant)}`

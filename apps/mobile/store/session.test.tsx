@@ -1,4 +1,4 @@
-import { AppState } from 'react-native'
+import { AppState, Platform } from 'react-native'
 import {
   act,
   fill,
@@ -7,6 +7,7 @@ import {
   PASSWORD,
   press,
   pullToRefresh,
+  rebuildWindow,
   screen,
   secrets,
   see,
@@ -16,6 +17,7 @@ import {
   waitFor,
 } from '@/test/app'
 import { finger } from '@/test/fakes/biometrics'
+import { useSession } from './session'
 
 const ASHAS_BALANCE = '₹7,531.00'
 
@@ -58,6 +60,25 @@ test('a cold start with no network opens on the cached Home, kept as ciphertext'
   await openApp()
   await see(ASHAS_BALANCE)
   await see(/^Offline · Last updated \d+:\d\d [ap]m$/)
+})
+
+test('a rebuilt window follows the one live cache, and deleting the app signs out', async () => {
+  const { asha } = await societyWithSavers()
+  await openApp({ as: asha })
+  await see(ASHAS_BALANCE)
+  await rebuildWindow()
+  await see(ASHAS_BALANCE)
+  const home = useSession
+    .getState()
+    .queryClient.getQueryCache()
+    .find({ queryKey: ['home'] })
+  expect(home?.getObserversCount()).toBeGreaterThan(0)
+
+  stored.clear()
+  if (Platform.OS === 'android') secrets.clear()
+  await openApp()
+  await see('Forgot password')
+  expect(secrets.size).toBe(0)
 })
 
 test('a cache that has been tampered with is dropped, and the member stays signed in', async () => {

@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query'
+import { Platform } from 'react-native'
 import { z } from 'zod'
 import { create } from 'zustand'
 import { sessionSchema, type Identity, type Session } from '@coop/contracts'
@@ -55,12 +56,20 @@ function inTurn(work: () => Promise<unknown>): Promise<void> {
 const store = (session: StoredSession): Promise<void> =>
   inTurn(() => vault.setItem(SESSION_KEY, JSON.stringify(session)))
 
-export async function restoreSession(): Promise<void> {
+async function readDevice(): Promise<{ session: StoredSession | null; code: string }> {
+  await deviceWork
   const [stored, code] = await Promise.all([
     vault.getItem(SESSION_KEY).catch(warn),
     deviceStorage.getItem(SOCIETY_CODE_KEY).catch(warn),
   ])
-  const session = parseStored(stored ?? null, storedSchema)
+  // The Keychain outlasts the app. With no society code beside it, the app was deleted since.
+  const leftOver = Platform.OS === 'ios' && code === null && !!stored
+  if (leftOver) await inTurn(() => vault.removeItem(SESSION_KEY))
+  return { session: leftOver ? null : parseStored(stored ?? null, storedSchema), code: code ?? '' }
+}
+
+export async function restoreSession(): Promise<void> {
+  const { session, code } = await readDevice()
   const queryClient = createQueryClient()
   await stopSavingCache?.()
   if (session) {
@@ -68,7 +77,15 @@ export async function restoreSession(): Promise<void> {
     stopSavingCache = keepCacheSaved(queryClient, session.cacheKey)
   }
   const locked = session?.appLock === true
-  useSession.setState({ restored: true, session, locked, queryClient, lastSocietyCode: code ?? '' })
+  useSession.setState({ restored: true, session, locked, queryClient, lastSocietyCode: code })
+}
+
+/**
+ * The screens can go while the program lives on: after a crash, or when Android rebuilds its window.
+ * The next ones must wait for `restoreSession`, or they would hold on to a client that it replaces.
+ */
+export function suspendSession(): void {
+  useSession.setState({ restored: false })
 }
 
 export function rememberSocietyCode(code: string): void {

@@ -2,12 +2,13 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import axios from 'axios'
 import { ExpoRoot } from 'expo-router'
 import { getMockContext } from 'expo-router/testing-library'
-import { Dimensions } from 'react-native'
+import { Dimensions, Platform } from 'react-native'
 import type { Session } from '@coop/contracts'
 import { dismissOverlays } from '@/store/overlays'
 import { endSession, startSession, useSession } from '@/store/session'
 import { reachServer } from '../../server/test/app-server'
 import { stored } from './fakes/asyncStorage'
+import { DateTimePickerAndroid } from './fakes/dateTimePicker'
 import { setConnected } from './fakes/network'
 import { secrets } from './fakes/secureStore'
 
@@ -66,6 +67,12 @@ export async function openApp({ as, path = '/', size = PHONE }: Opening = {}) {
     await closeApp()
   }
   resize(size)
+  await rebuildWindow(path)
+}
+
+/** As Android does when the text size changes: the screens start again, and memory stays. */
+export async function rebuildWindow(path = '/') {
+  running?.unmount()
   running = render(<ExpoRoot context={getMockContext('./app')} location={path} />)
   await waitFor(() => expect(useSession.getState().restored).toBe(true))
 }
@@ -88,8 +95,12 @@ export async function fill(values: Record<string, string>) {
 
 export async function pickDate(label: string, date: string) {
   await press(label)
-  const picker = screen.getAllByTestId('date-picker').at(-1)!
-  await act(async () => fireEvent(picker, 'valueChange', {}, new Date(`${date}T12:00:00`)))
+  const onAndroid = Platform.OS === 'android'
+  const picker = onAndroid
+    ? DateTimePickerAndroid.open.mock.lastCall[0]
+    : screen.getByTestId('date-picker').props
+  await act(async () => picker.onValueChange({}, new Date(`${date}T12:00:00`)))
+  if (!onAndroid) await press('Done')
 }
 
 export async function see(text: string | RegExp) {

@@ -31,3 +31,9 @@ test('a position lies within its day and gives the day back', () => {
   expect(position).toBeLessThan(endOfDay('2999-12-31'))
   expect(dateAt(position)).toBe('2999-12-31')
 })
+
+test('a device that does not know the zone by its name uses its own', () => {
+  const now = Date.parse('2026-03-31T19:00Z')
+  const own = new Intl.DateTimeFormat().resolvedOptions().timeZone
+  expect(todayIn('Asia/Renamed_Lately', now)).toBe(todayIn(own, now))
+})

@@ -1,3 +1,5 @@
+import { zoneFormat } from './zone-format'
+
 /** A day with no time or zone: "2026-03-31". Such strings sort in date order. */
 export type CalendarDate = string
 
@@ -53,17 +55,10 @@ export function lastDayOf(month: Month): CalendarDate {
   return addDays(firstDayOf(addMonths(month, 1)), -1)
 }
 
-// Building a formatter costs far more than using one.
-const dayFormats = new Map<string, Intl.DateTimeFormat>()
+const numericDay = zoneFormat('en-US', { year: 'numeric', month: '2-digit', day: '2-digit' })
 
 /** The date that it is in a time zone at an instant, given in milliseconds. */
 export function todayIn(timeZone: string, now: number): CalendarDate {
-  let format = dayFormats.get(timeZone)
-  if (!format) {
-    const digits = { year: 'numeric', month: '2-digit', day: '2-digit' } as const
-    format = new Intl.DateTimeFormat('en-US', { timeZone, ...digits })
-    dayFormats.set(timeZone, format)
-  }
-  const [month, day, year] = format.format(now).split('/')
+  const [month, day, year] = numericDay(timeZone, now).split('/')
   return `${year}-${month}-${day}`
 }

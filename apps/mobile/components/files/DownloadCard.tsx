@@ -1,7 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
-import { Button, confirm, ListRow, RowGroup, Text } from '@/components/ui'
+import { Button, confirm, ListRow, RowGroup, Stretch, Text } from '@/components/ui'
 import type { Icon } from '@/components/ui/icon'
 import { useDownload, type Download } from '@/hooks/useDownload'
 import { useFormat } from '@/hooks/useFormat'
@@ -35,14 +35,16 @@ function SavedCopy({ download, name }: { download: Download; name: string }): Re
     : { label: 'Open older copy', onPress: open }
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-2 pl-3.5">
-      <Text
-        variant="caption"
-        tone={copy.isCurrent ? 'muted' : 'warning'}
-        aria-live="polite"
-        className="shrink grow basis-[9rem] py-2"
-      >
-        {copy.isCurrent ? `${saved}. Opens offline.` : `${saved}. It may be out of date.`}
-      </Text>
+      <Stretch from={144}>
+        <Text
+          variant="caption"
+          tone={copy.isCurrent ? 'muted' : 'warning'}
+          aria-live="polite"
+          className="py-2"
+        >
+          {copy.isCurrent ? `${saved}. Opens offline.` : `${saved}. It may be out of date.`}
+        </Text>
+      </Stretch>
       <Button
         variant="quiet"
         className="ml-auto"

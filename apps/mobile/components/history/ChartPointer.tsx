@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import { useRef, useState, type ReactElement } from 'react'
 import { View, type GestureResponderEvent } from 'react-native'
 import type { Summary } from '@coop/contracts'
 import { Money, Text } from '@/components/ui'
@@ -15,7 +15,14 @@ export function ChartPointer(props: Plot & Pick<Summary, 'points'>): ReactElemen
   const step = width / points.length
   const pointAt = (x: number): void =>
     setIndex(Math.max(0, Math.min(points.length - 1, Math.floor(x / step))))
-  const follow = (event: GestureResponderEvent): void => pointAt(event.nativeEvent.locationX)
+  // Once a finger strays off the plot, Android measures `locationX` from whatever is under it.
+  const leftEdge = useRef(0)
+  const follow = (event: GestureResponderEvent): void =>
+    pointAt(event.nativeEvent.pageX - leftEdge.current)
+  const grab = (event: GestureResponderEvent): void => {
+    leftEdge.current = event.nativeEvent.pageX - event.nativeEvent.locationX
+    follow(event)
+  }
   const point = points[index]
   const x = (index + 0.5) * step
   return (
@@ -23,7 +30,7 @@ export function ChartPointer(props: Plot & Pick<Summary, 'points'>): ReactElemen
       testID="chart-pointer"
       className="absolute inset-0"
       onStartShouldSetResponder={() => true}
-      onResponderGrant={follow}
+      onResponderGrant={grab}
       onResponderMove={follow}
       onResponderTerminate={() => setIndex(-1)}
       onPointerMove={(event) => pointAt(event.nativeEvent.offsetX)}

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import type { DateRange } from '@coop/domain'
-import { Button, Card, Chips, IconButton, SearchField } from '@/components/ui'
+import { Button, Card, Chips, IconButton, SearchField, Stretch } from '@/components/ui'
 import { usePaneWidth } from '@/hooks/usePane'
 import type { PeriodSummary } from '@/hooks/usePeriodSummary'
 import { PeriodPicker } from './PeriodPicker'
@@ -52,12 +52,13 @@ export function WideControls(props: ControlsProps): ReactElement {
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <View className="max-w-full grow flex-row">{period}</View>
         {chips}
-        <SearchField
-          label="Search history"
-          value={filters.q}
-          onChange={(q) => filters.choose({ q })}
-          className="grow basis-[10.5rem]"
-        />
+        <Stretch from={168}>
+          <SearchField
+            label="Search history"
+            value={filters.q}
+            onChange={(q) => filters.choose({ q })}
+          />
+        </Stretch>
       </View>
       <Card className="flex-row items-center">
         <SummaryFigures {...summary} inOneLine />

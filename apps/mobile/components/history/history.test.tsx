@@ -52,7 +52,7 @@ test('a posted debit shows on pulling down, and the period survives turning the 
   await press('Show these dates')
   await screen.findByLabelText('Balance chart: ₹750.00 on 31 Mar 2025.')
   const before = count('₹750.00')
-  const touch = { nativeEvent: { locationX: 5 } }
+  const touch = { nativeEvent: { locationX: 5, pageX: 65 } }
   await act(async () => fireEvent(screen.getByTestId('chart-pointer'), 'responderGrant', touch))
   expect(count('₹750.00')).toBe(before + 1)
 

@@ -26,7 +26,8 @@ const admin = { href: '/admin', label: 'Admin', Glyph: ShieldCheck }
 /** Three across, or fewer where large text needs the room. */
 export function SectionTiles(): ReactElement {
   const { member } = useIdentity()
-  const largeText = useTextScale() > 1.15
+  const textScale = useTextScale()
+  const size = { minWidth: 88 * textScale, flexBasis: textScale > 1.15 ? '45%' : '30%' } as const
   return (
     <View className="flex-row flex-wrap gap-2">
       {(member.role === 'admin' ? [...sections, admin] : sections).map(({ href, label, Glyph }) => (
@@ -34,7 +35,8 @@ export function SectionTiles(): ReactElement {
           key={href}
           role="button"
           onPress={() => router.navigate(href)}
-          className={`min-w-[5.5rem] grow items-center gap-1.5 rounded-card border border-line bg-card py-2.5 active:bg-selected web:hover:bg-selected ${largeText ? 'basis-[45%]' : 'basis-[30%]'}`}
+          style={size}
+          className="grow items-center gap-1.5 rounded-card border border-line bg-card py-2.5 active:bg-selected web:hover:bg-selected"
         >
           <Glyph size={20} color={colors.link} />
           <Text className="text-center">{label}</Text>

@@ -7,4 +7,5 @@ export const navigationTheme: Theme = {
   colors: { ...DarkTheme.colors, primary: colors.link, background: 'transparent' },
 }
 
-export const stackOptions = { headerShown: false } as const
+// From iOS 26 a swipe anywhere would go back, a swipe along the chart too. The edge still does.
+export const stackOptions = { headerShown: false, fullScreenGestureEnabled: false } as const

@@ -9,7 +9,7 @@ import { TransactionView } from '@/components/history/TransactionView'
 import { Screen } from '@/components/layout'
 import { PostButton } from '@/components/posting/PostButton'
 import { TransactionActions } from '@/components/posting/TransactionActions'
-import { Avatar, ListRow, RowGroup } from '@/components/ui'
+import { Avatar, ListRow, RowGroup, Stretch } from '@/components/ui'
 import { useOpenAccount } from '@/hooks/useOfficeAccounts'
 import { AccountForm } from './AccountForm'
 import { ManageAccount } from './ManageAccount'
@@ -29,7 +29,7 @@ export function NewAccountScreen(): ReactElement {
 function OfficeBar({ account }: { account: HeldAccount }): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center gap-3">
-      <View className="shrink grow-[3] basis-[16rem]">
+      <Stretch from={256} share={3}>
         <RowGroup>
           <ListRow
             href={`/admin/members/${account.memberId}`}
@@ -38,7 +38,7 @@ function OfficeBar({ account }: { account: HeldAccount }): ReactElement {
             subtitle={`Member ${account.membershipNo}`}
           />
         </RowGroup>
-      </View>
+      </Stretch>
       <View className="max-w-full grow">
         <ManageAccount account={account} />
       </View>

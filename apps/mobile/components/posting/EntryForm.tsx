@@ -11,6 +11,7 @@ import {
   DateField,
   Form,
   Notice,
+  Stretch,
   TextField,
   verbatim,
 } from '@/components/ui'
@@ -79,7 +80,7 @@ export function EntryForm(props: EntryFormProps): ReactElement {
       {props.children}
       <View className="flex-row flex-wrap gap-x-3 gap-y-4">
         <ChoiceField control={control} name="kind" label="Kind" options={kinds} />
-        <View className="shrink grow basis-[9.5rem]">
+        <Stretch from={152}>
           <AmountField
             control={control}
             name="amount"
@@ -87,14 +88,14 @@ export function EntryForm(props: EntryFormProps): ReactElement {
             autoFocus={!!account}
             readOnly={isSubmitting}
           />
-        </View>
+        </Stretch>
       </View>
       {unanswered && <Notice kind="warning" message={UNANSWERED} />}
       {change && !unanswered && (
         <ForecastCard change={change} complete={!!change.row} refused={!!errors.amount} />
       )}
       <View className="flex-row flex-wrap gap-x-3 gap-y-4">
-        <View className="shrink grow basis-[10rem]">
+        <Stretch from={160}>
           <DateField
             control={control}
             name="date"
@@ -102,8 +103,8 @@ export function EntryForm(props: EntryFormProps): ReactElement {
             min={account?.balanceDate ?? account?.openedOn}
             max={format.today()}
           />
-        </View>
-        <View className="shrink grow basis-[10rem]">
+        </Stretch>
+        <Stretch from={160}>
           <TextField
             {...verbatim}
             control={control}
@@ -112,7 +113,7 @@ export function EntryForm(props: EntryFormProps): ReactElement {
             optional
             autoComplete="off"
           />
-        </View>
+        </Stretch>
       </View>
       <TextField control={control} name="description" label="Description" optional />
       {old && <TextField control={control} {...reasonProps} />}

@@ -8,6 +8,7 @@ import {
   EmptyState,
   PagedList,
   SearchField,
+  Stretch,
   TableHeader,
   type EmptyStateProps,
 } from '@/components/ui'
@@ -78,12 +79,13 @@ export function AllRows({ sheetId, header }: { sheetId: string; header: ReactNod
         <>
           {header}
           <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-            <SearchField
-              label="Search rows"
-              value={filter.q}
-              onChange={(q) => setFilter((now) => ({ ...now, q }))}
-              className="grow basis-[14rem]"
-            />
+            <Stretch from={224}>
+              <SearchField
+                label="Search rows"
+                value={filter.q}
+                onChange={(q) => setFilter((now) => ({ ...now, q }))}
+              />
+            </Stretch>
             <Chips
               label="Rows to show"
               options={filters}

@@ -11,7 +11,7 @@ import {
 } from '@coop/domain'
 import { DownloadButton } from '@/components/files/DownloadButton'
 import { Screen } from '@/components/layout'
-import { Button, Card, Chips, DateInput, FieldFrame, Text } from '@/components/ui'
+import { Button, Card, Chips, DateInput, FieldFrame, Stretch, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useIdentity } from '@/hooks/useIdentity'
 import { balancesFile, transactionsFile } from '@/hooks/useOffice'
@@ -43,11 +43,11 @@ interface DateBoxProps {
 
 function DateBox({ error, ...input }: DateBoxProps): ReactElement {
   return (
-    <View className="shrink grow basis-[10rem]">
+    <Stretch from={160}>
       <FieldFrame label={input.label} error={error}>
         <DateInput {...input} max={useFormat().today()} invalid={error !== undefined} />
       </FieldFrame>
-    </View>
+    </Stretch>
   )
 }
 

@@ -1,16 +1,26 @@
-import DateTimePicker from '@react-native-community/datetimepicker'
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import Calendar from 'lucide-react-native/icons/calendar'
 import Clock from 'lucide-react-native/icons/clock'
 import X from 'lucide-react-native/icons/x'
 import { useState, type ReactElement } from 'react'
-import { Keyboard, Platform, Pressable, View } from 'react-native'
+import { Platform, Pressable, View } from 'react-native'
 import { calendarDate } from '@coop/domain'
 import { useFormat } from '@/hooks/useFormat'
+import { dismissKeyboard } from '@/lib/device/keyboard'
 import { colors } from '@/lib/theme'
+import { Button } from './Button'
 import type { DateInputProps } from './dateInputProps'
 import { IconButton } from './IconButton'
 import { inputBox } from './Input'
+import { Sheet } from './Sheet'
 import { Text } from './Text'
+
+interface Picker {
+  mode: 'date' | 'time'
+  value: Date
+  minimumDate: Date | undefined
+  maximumDate: Date | undefined
+}
 
 // The picker works in the phone's own zone, so values go in and come out as local times.
 const modes = {
@@ -27,19 +37,48 @@ const modes = {
   },
 }
 
+/** The wheel of iOS is too wide for a column of a form, and reports every date that it passes. */
+function Wheel({ picker, onDone }: { picker: Picker; onDone: (at: Date) => void }): ReactElement {
+  const [value, setValue] = useState(picker.value)
+  return (
+    <>
+      <View className="-mx-4 items-center">
+        <DateTimePicker
+          {...picker}
+          value={value}
+          display="spinner"
+          themeVariant="dark"
+          onValueChange={(_, picked) => setValue(picked)}
+        />
+      </View>
+      <Button label="Done" onPress={() => onDone(value)} />
+    </>
+  )
+}
+
 export function DateInput(props: DateInputProps): ReactElement {
   const { label, value, onChange, mode = 'date', min, max, invalid, clearable } = props
   const { Glyph, toPicker, fromPicker } = modes[mode]
   const format = useFormat()
   const [picking, setPicking] = useState(false)
-  const start = value || (mode === 'date' ? format.today() : '09:00')
   const shown = value && mode === 'date' ? format.date(value) : value
-  // Android's picker is a dialog. That of iOS sits in the page, and reports only changes.
-  const inline = Platform.OS === 'ios'
-  const toggle = (): void => {
-    Keyboard.dismiss()
-    if (inline && !value) onChange(start)
-    setPicking(!picking)
+  const start = value || (mode === 'date' ? format.today() : '09:00')
+  const picker: Picker = {
+    mode,
+    // The wheel shows the nearest date that is allowed, and does not say so.
+    value: toPicker(min && start < min ? min : max && start > max ? max : start),
+    minimumDate: min ? new Date(`${min}T00:00:00`) : undefined,
+    maximumDate: max ? new Date(`${max}T23:59:59`) : undefined,
+  }
+  const choose = (at: Date): void => {
+    setPicking(false)
+    onChange(fromPicker(at))
+  }
+  const open = (): void => {
+    dismissKeyboard()
+    // As a component, Android's dialog would jump back to `value` each time the form is redrawn.
+    if (Platform.OS === 'ios') setPicking(true)
+    else DateTimePickerAndroid.open({ ...picker, onValueChange: (_, at) => choose(at) })
   }
   return (
     <>
@@ -48,7 +87,7 @@ export function DateInput(props: DateInputProps): ReactElement {
           role="button"
           aria-label={label}
           aria-valuetext={shown}
-          onPress={toggle}
+          onPress={open}
           className="flex-1 flex-row items-center gap-3 self-stretch px-3 active:opacity-70"
         >
           <Glyph size={18} color={colors.link} />
@@ -60,21 +99,9 @@ export function DateInput(props: DateInputProps): ReactElement {
           <IconButton icon={X} tone="muted" label={`Clear ${label}`} onPress={() => onChange('')} />
         )}
       </View>
-      {picking && (
-        <DateTimePicker
-          mode={mode}
-          value={toPicker(start)}
-          minimumDate={min ? new Date(`${min}T00:00:00`) : undefined}
-          maximumDate={max ? new Date(`${max}T23:59:59`) : undefined}
-          display={inline ? 'spinner' : 'default'}
-          themeVariant="dark"
-          onValueChange={(_, picked) => {
-            setPicking(inline)
-            onChange(fromPicker(picked))
-          }}
-          onDismiss={() => setPicking(false)}
-        />
-      )}
+      <Sheet title={label} visible={picking} onClose={() => setPicking(false)}>
+        <Wheel picker={picker} onDone={choose} />
+      </Sheet>
     </>
   )
 }

@@ -7,6 +7,7 @@ import {
   type Path,
 } from 'react-hook-form'
 import { View } from 'react-native'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { FormContext } from './Form'
 import { Text } from './Text'
 
@@ -45,6 +46,7 @@ interface FieldFrameProps {
 /** A label above a control, and its error or hint below. */
 export function FieldFrame(props: FieldFrameProps): ReactElement {
   const { label, hint, optional, error, children } = props
+  useAnnouncement(error)
   return (
     <View className="gap-1.5">
       {label !== undefined && (

@@ -10,6 +10,7 @@ import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'r
 import { View } from 'react-native'
 import { ApiError } from '@coop/client'
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard'
+import { dismissKeyboard } from '@/lib/device/keyboard'
 import { messageOf } from '@/lib/errors'
 import { useOnline } from '@/store/connectivity'
 import { Button, type ButtonProps } from './Button'
@@ -65,6 +66,8 @@ export function Form<Input extends FieldValues, Output>(
   }
 
   const send = async (values: Output): Promise<void> => {
+    // It would hide a failure, and stay over the next screen.
+    dismissKeyboard()
     try {
       await props.onSubmit(values)
       setSaved(true)

@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, type ReactElement } from 'react'
-import { Keyboard, Modal, Platform, View, type ModalProps } from 'react-native'
+import { Modal, Platform, View, type ModalProps } from 'react-native'
+import { dismissKeyboard } from '@/lib/device/keyboard'
 
 /** A see-through layer over the whole window, system bars included, in either orientation. */
 export function FullModal(props: ModalProps): ReactElement {
@@ -20,9 +21,8 @@ export const SheetRootContext = createContext(false)
 /** Over everything. iOS can leave a modal stuck when it closes together with one above it. */
 export function TopLayer(props: ModalProps): ReactElement {
   const inline = use(SheetRootContext) && Platform.OS !== 'web'
-  useEffect(() => {
-    if (inline) Keyboard.dismiss()
-  }, [inline])
+  // With a field still in focus, the first tap on the layer would only close the keyboard.
+  useEffect(dismissKeyboard, [])
   if (!inline) return <FullModal {...props} />
   return (
     <View aria-modal className="absolute inset-0">

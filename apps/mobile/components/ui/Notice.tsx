@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { colors, tint } from '@/lib/theme'
 import { Text } from './Text'
 
@@ -22,6 +23,7 @@ interface NoticeProps {
 
 export function Notice({ message, kind = 'info', children }: NoticeProps): ReactElement {
   const { tone, Glyph } = noticeLooks[kind]
+  useAnnouncement(kind === 'error' && message)
   return (
     <View className="flex-row gap-2.5 rounded-control p-3" style={{ backgroundColor: tint(tone) }}>
       <Glyph size={20} color={colors[tone]} />

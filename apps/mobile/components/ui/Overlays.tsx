@@ -1,6 +1,7 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react'
+import { useEffect, useSyncExternalStore, type ReactElement, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { isKeyboardShown, watchKeyboard } from '@/lib/device/keyboard'
 import { colors } from '@/lib/theme'
 import { addHost, useOverlays, type OpenQuestion, type Toast } from '@/store/overlays'
 import { useSession } from '@/store/session'
@@ -18,7 +19,7 @@ function Dialog({ question }: { question: OpenQuestion }): ReactElement {
     <TopLayer aria-label={title} onRequestClose={() => answer(false)}>
       <View className="flex-1 items-center justify-center bg-scrim/70 p-6">
         <View className="max-h-full w-full max-w-sm rounded-sheet border border-line bg-bar">
-          <ScrollView contentContainerClassName="gap-2 p-5">
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 p-5">
             <Text role="heading" aria-level={2} variant="title">
               {title}
             </Text>
@@ -46,12 +47,11 @@ function Dialog({ question }: { question: OpenQuestion }): ReactElement {
 
 function ToastBar({ toast }: { toast: Toast }): ReactElement {
   const { tone, Glyph } = noticeLooks[toast.kind]
-  const { bottom } = useSafeAreaInsets()
+  const { top, bottom } = useSafeAreaInsets()
+  const typing = useSyncExternalStore(watchKeyboard, isKeyboardShown)
+  const place = typing ? { top: top + 8 } : { bottom: bottom + ABOVE_TABS }
   return (
-    <View
-      className="absolute inset-x-4 items-center"
-      style={{ bottom: bottom + ABOVE_TABS, pointerEvents: 'none' }}
-    >
+    <View className="absolute inset-x-4 items-center" style={{ ...place, pointerEvents: 'none' }}>
       <View className="max-w-full flex-row items-center gap-2.5 rounded-control border border-outline bg-selected px-4 py-3">
         <Glyph size={20} color={colors[tone]} />
         <Text role="alert" className="shrink">

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { useState, type ReactElement } from 'react'
 import type { FieldValues } from 'react-hook-form'
 import { Pressable } from 'react-native'
+import { dismissKeyboard } from '@/lib/device/keyboard'
 import { colors } from '@/lib/theme'
 import { RowGroup } from './Card'
 import type { ChoiceFieldProps } from './ChoiceField'
@@ -29,7 +30,10 @@ export function SelectButton(props: SelectButtonProps): ReactElement {
       role="button"
       aria-label={`${label}: ${chosen ?? 'choose'}`}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => {
+        dismissKeyboard()
+        onPress()
+      }}
       className={`${inputBox({ invalid })} gap-2 px-3 py-2 active:opacity-70`}
     >
       <Text variant="large" tone={chosen && !disabled ? 'ink' : 'muted'} className="flex-1">

@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x'
 import { useId, useState, type ReactElement, type ReactNode } from 'react'
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native'
+import { BackHandler, KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { confirmDiscard, UnsavedContext } from '@/hooks/useUnsavedGuard'
 import { useOverlays } from '@/store/overlays'
+import { useSession } from '@/store/session'
 import { FullModal, SheetRootContext } from './FullModal'
 import { IconButton } from './IconButton'
 import { Overlays } from './Overlays'
@@ -27,6 +28,10 @@ function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): Rea
   const covered = useOverlays(
     ({ hosts, question }) => question !== null || hosts.slice(0, -1).includes(id)
   )
+  const locked = useSession((state) => state.locked)
+  const asking = useOverlays(({ hosts, question }) => question !== null && hosts.at(-1) === id)
+  // On a phone these two are drawn inside the sheet's own modal, where TalkBack reads under them.
+  const underLayer = Platform.OS === 'android' && (locked || asking)
   const close = async (): Promise<void> => {
     const { question } = useOverlays.getState()
     if (question) question.answer(false)
@@ -36,9 +41,9 @@ function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): Rea
     <FullModal
       aria-label={title}
       aria-hidden={covered && Platform.OS === 'web'}
-      onRequestClose={() => void close()}
+      onRequestClose={() => (locked ? BackHandler.exitApp() : void close())}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <KeyboardAvoidingView aria-hidden={underLayer} behavior="padding" style={{ flex: 1 }}>
         <View
           className={`flex-1 items-center bg-scrim/70 ${isWide ? 'justify-center pb-6' : 'justify-end'}`}
           style={{ paddingTop: insets.top + 24 }}

@@ -44,19 +44,31 @@ export async function eraseFiles(memberId: string): Promise<void> {
   remove(memberFolder(memberId))
 }
 
+// `File.downloadFileAsync` gives up after 10 seconds of silence on Android. A task waits for 60,
+// which a poor signal or a long statement needs.
+function download({ url, signal, onProgress }: Transfer, to: File): Promise<unknown> {
+  const task = File.createDownloadTask(url, to, {
+    signal,
+    sessionType: 'foreground',
+    onProgress: ({ bytesWritten, totalBytes }) =>
+      totalBytes > 0 && onProgress(bytesWritten / totalBytes),
+  })
+  return new Promise((resolve, reject) => {
+    // On Android a task that is cancelled between two pieces never ends.
+    signal.addEventListener('abort', reject)
+    task.downloadAsync().then(resolve, reject)
+  })
+}
+
 /** The file takes its place only once it is whole. A failure leaves nothing. */
 export async function fetchFile(transfer: Transfer): Promise<void> {
-  const { memberId, id, url, fileName, sizeBytes = 0, signal, onProgress } = transfer
+  const { memberId, id, fileName, sizeBytes = 0 } = transfer
   if (sizeBytes > Paths.availableDiskSpace) throw new Error(messages.noSpace)
   const partial = (): File => new File(memberFolder(memberId), `${id}.part`)
   try {
     folderOf(transfer).create({ intermediates: true })
-    const whole = await File.downloadFileAsync(url, partial(), {
-      signal,
-      onProgress: ({ bytesWritten, totalBytes }) =>
-        totalBytes > 0 && onProgress(bytesWritten / totalBytes),
-    })
-    await whole.move(new File(folderOf(transfer), fileName))
+    await download(transfer, partial())
+    await partial().move(new File(folderOf(transfer), fileName))
   } catch (error) {
     const isFull = NO_SPACE.test(messageOf(error)) || Paths.availableDiskSpace < NEARLY_FULL_BYTES
     remove(partial())

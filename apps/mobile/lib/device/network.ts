@@ -1,4 +1,6 @@
 import NetInfo from '@react-native-community/netinfo'
+import { AppState } from 'react-native'
+import { warn } from '../errors'
 import { serverUrl } from '../serverUrl'
 
 export function watchNetwork(onChange: (online: boolean) => void): () => void {
@@ -8,7 +10,15 @@ export function watchNetwork(onChange: (online: boolean) => void): () => void {
     reachabilityTest: async (response) => response.status >= 200,
     useNativeReachability: false,
   })
-  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+  const stop = NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
     onChange(isConnected !== false && isInternetReachable !== false)
   )
+  // iOS tells a suspended app of no changes, and a probe that was cut off counts as a failure.
+  const app = AppState.addEventListener('change', (state) => {
+    if (state === 'active') NetInfo.refresh().catch(warn)
+  })
+  return () => {
+    stop()
+    app.remove()
+  }
 }

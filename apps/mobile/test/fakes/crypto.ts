@@ -1,4 +1,5 @@
 import { createCipheriv, createDecipheriv, randomBytes, randomFillSync } from 'node:crypto'
+import { Platform } from 'react-native'
 
 // Real AES-GCM behind expo-crypto's interface, in its layout: nonce, ciphertext, tag.
 
@@ -29,5 +30,7 @@ export async function aesDecryptAsync(sealed: Buffer, key: Buffer) {
   const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(0, NONCE_BYTES))
   decipher.setAuthTag(sealed.subarray(-TAG_BYTES))
   const body = sealed.subarray(NONCE_BYTES, -TAG_BYTES)
-  return new Uint8Array(Buffer.concat([decipher.update(body), decipher.final()]))
+  // The Android module returns its whole buffer, which older systems size to hold the tag too.
+  const spare = Buffer.alloc(Platform.OS === 'android' ? TAG_BYTES : 0)
+  return new Uint8Array(Buffer.concat([decipher.update(body), decipher.final(), spare]))
 }

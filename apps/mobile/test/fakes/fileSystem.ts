@@ -70,14 +70,23 @@ export class File extends Entry {
     this.path = to.path
   }
 
-  static async downloadFileAsync(url: string, to: File, { signal, onProgress }: DownloadOptions) {
+  static createDownloadTask(url: string, to: File, options: DownloadOptions) {
+    return { downloadAsync: () => File.download(url, to, options) }
+  }
+
+  private static async download(url: string, to: File, { signal, onProgress }: DownloadOptions) {
     const response = await new Promise<IncomingMessage>((resolve, reject) =>
       get(url, { agent: false }, resolve).on('error', reject)
     )
     if (response.statusCode !== 200) throw new Error(`response has status: ${response.statusCode}`)
     const totalBytes = Number(response.headers['content-length'] ?? -1)
     for await (const piece of response) {
-      if (!network.online || signal?.aborted) throw new Error('unexpected end of stream')
+      // As on Android, it says nothing more once it is cancelled.
+      if (signal?.aborted) {
+        response.destroy()
+        await new Promise(() => undefined)
+      }
+      if (!network.online) throw new Error('unexpected end of stream')
       if (piece.length > disk.freeBytes) throw new Error('ENOSPC (No space left on device)')
       disk.freeBytes -= piece.length
       fs.appendFileSync(to.path, piece)

@@ -43,6 +43,7 @@ export default {
   configure: ({ reachabilityUrl }: { reachabilityUrl: string }) => {
     network.reachabilityUrl = reachabilityUrl
   },
+  refresh: async () => listeners.forEach(report),
   addEventListener(listener: Listener) {
     listeners.add(listener)
     // Like the real one, it answers only after the app has started.
