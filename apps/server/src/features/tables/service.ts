@@ -52,7 +52,7 @@ const reader = new Piscina<TableTask, TableResult>({
   minThreads: 0,
   maxThreads: 1,
   idleTimeout: 1000,
-  resourceLimits: { maxOldGenerationSizeMb: 512 },
+  resourceLimits: { maxOldGenerationSizeMb: 768 },
 })
 
 function habitsOf(context: Context): CellHabits {

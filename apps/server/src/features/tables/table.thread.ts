@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto'
+import { hash } from 'node:crypto'
 import type { RowError } from '@coop/contracts'
 import { chunks, type CellHabits } from '@coop/domain'
 import { Refusal } from '../../platform/refusal'
@@ -26,10 +26,8 @@ const BATCH_ROWS = 1000
 
 /** Of the values alone, so that neither encoding, spelling nor row order changes it. */
 function fingerprintOf(rows: Values[]): string {
-  const hash = createHash('sha256')
-  const texts = rows.map((values) => JSON.stringify(values.slice(1))).sort()
-  for (const batch of chunks(texts, BATCH_ROWS)) hash.update(batch.join(''))
-  return hash.digest('base64url')
+  const digests = rows.map((values) => hash('sha256', JSON.stringify(values.slice(1)), 'base64'))
+  return hash('sha256', digests.sort().join(''), 'base64url')
 }
 
 export default async function readInThread(task: TableTask): Promise<TableResult> {
