@@ -112,7 +112,8 @@ export async function readTable<const L extends Layout>(
   const table: Table<RowOf<L>> = { ...about, rows: [], faultyRows: [], problems }
   const columns = Object.entries(layout.columns)
   for (const batch of batches) {
-    for (const values of JSON.parse(batch) as Values[]) addRow(table, columns, values)
+    const rows = JSON.parse(new TextDecoder().decode(batch)) as Values[]
+    for (const values of rows) addRow(table, columns, values)
     await nextTurn()
   }
   return table

@@ -15,7 +15,7 @@ export type TableResult =
   | { refusal: Pick<Refusal, 'code' | 'message' | 'details'> }
   | {
       /** `Values[]` as JSON, in pieces that the request thread can take in one at a time. */
-      batches: string[]
+      batches: Uint8Array[]
       problems: { listed: RowError[]; count: number }
       notes: string[]
       columns: string[]
@@ -35,7 +35,9 @@ export default async function readInThread(task: TableTask): Promise<TableResult
   try {
     const bytes = Buffer.from(buffer, byteOffset, byteLength)
     const { rows, ...rest } = await parseTable(bytes, task.layout, task.habits)
-    const batches = [...chunks(rows, BATCH_ROWS)].map((batch) => JSON.stringify(batch))
+    const batches = [...chunks(rows, BATCH_ROWS)].map((batch) =>
+      new TextEncoder().encode(JSON.stringify(batch))
+    )
     return { ...rest, batches, fingerprint: fingerprintOf(rows) }
   } catch (error) {
     if (!(error instanceof Refusal)) throw error
