@@ -56,7 +56,7 @@ test('the office uploads, edits and deletes a document @tablet', async ({ app, s
   const asha = await society.addMember({ fullName: 'Sample Saver' })
   const ashasTitles = async () => (await asha.api.documents.list()).items.map((item) => item.title)
   await app.signIn(society.admin, '/admin/documents')
-  await app.button('Add').click()
+  await app.button('Add document').click()
   await app.button('Upload').click()
   for (const error of ['Choose a file', 'Title is required', 'Choose who can see it']) {
     await expect(app.text(error)).toBeVisible()
@@ -86,7 +86,7 @@ test('the office uploads, edits and deletes a document @tablet', async ({ app, s
   await app.fill({ Title: 'Certificate' })
   await app.button('Remove real.pdf').click()
   await choose(app, 'newer.pdf', samplePdf('second'))
-  await app.answer('Save')
+  await app.button('Save').click()
   await expect(app.text(/may be out of date/)).toBeVisible()
   expect((await download(app, 'Download PDF file')).bytes).toEqual(samplePdf('second'))
   expect(await ashasTitles()).toEqual(['Certificate'])

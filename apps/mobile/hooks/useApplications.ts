@@ -1,24 +1,28 @@
 import type { UseQueryResult } from '@tanstack/react-query'
-import type { Application, NewDecision, Remark, ReviewFilter } from '@coop/contracts'
+import type { Application, NewDecision, Page, Remark, ReviewFilter } from '@coop/contracts'
 import type { RemoteFile } from '@/lib/downloads'
 import { api } from './api'
 import { useListedItem } from './useListedItem'
-import { usePagedQuery, type Paged } from './usePagedQuery'
+import { usePagedQuery, type Paged, type PagedSource } from './usePagedQuery'
+import { ownApplicationsSource } from './useSavedLists'
 import { useWrite, type Write } from './useWrite'
 
 /** The member's own, or for the board and the office, everyone's: all, or those of one status. */
 export type ApplicationView = 'mine' | 'all' | ReviewFilter
 
-export function useApplications(view: ApplicationView): Paged<Application> {
-  return usePagedQuery({
+function sourceOf(view: ApplicationView): PagedSource<Page<Application>> {
+  if (view === 'mine') return ownApplicationsSource
+  const status = view === 'all' ? undefined : view
+  return {
     queryKey: ['applications', 'list', view],
     persist: true,
-    fetchPage: ({ cursor, signal }) => {
-      if (view === 'mine') return api.applications.mine({ query: { cursor }, signal })
-      const status = view === 'all' ? undefined : view
-      return api.applications.review({ query: { cursor, status }, signal })
-    },
-  })
+    fetchPage: ({ cursor, signal }) =>
+      api.applications.review({ query: { cursor, status }, signal }),
+  }
+}
+
+export function useApplications(view: ApplicationView): Paged<Application> {
+  return usePagedQuery(sourceOf(view))
 }
 
 export function useApplication(id: string): UseQueryResult<Application> {

@@ -5,16 +5,13 @@ import { api } from './api'
 import { useListedItem } from './useListedItem'
 import { usePagedQuery, type Paged } from './usePagedQuery'
 import { unsent, useRecordSaver } from './useRecordSaver'
+import { boardSource } from './useSavedLists'
 import { useWrite, type Write } from './useWrite'
 
 const changes = [['board']]
 
 export function useBoard(): Paged<Director> {
-  return usePagedQuery({
-    queryKey: ['board', 'list'],
-    persist: true,
-    fetchPage: ({ cursor, signal }) => api.board.list({ query: { cursor }, signal }),
-  })
+  return usePagedQuery(boardSource)
 }
 
 export function useDirector(id: string): UseQueryResult<Director> {

@@ -1,58 +1,32 @@
-import {
-  useQuery,
-  useQueryClient,
-  type InfiniteData,
-  type UseQueryResult,
-} from '@tanstack/react-query'
+import type { UseQueryResult } from '@tanstack/react-query'
 import { useState } from 'react'
-import type { DocumentTab, NewDocument, Page, SocietyDocument } from '@coop/contracts'
+import type { DocumentTab, NewDocument, SocietyDocument } from '@coop/contracts'
 import { randomId } from '@/lib/device/random'
 import type { RemoteFile } from '@/lib/downloads'
 import { formOf, type PickedFile } from '@/lib/pickedFile'
 import { api } from './api'
+import { useListedItem } from './useListedItem'
 import { usePagedQuery, type Paged } from './usePagedQuery'
+import { documentsSource } from './useSavedLists'
 import { useWrite, type Write } from './useWrite'
 
-const LISTS = ['documents', 'list']
 const changes = [['documents']]
 
 export function useDocuments(tab: DocumentTab): Paged<SocietyDocument> {
-  return usePagedQuery({
-    queryKey: [...LISTS, tab],
-    persist: true,
-    fetchPage: ({ cursor, signal }) => api.documents.list({ query: { tab, cursor }, signal }),
-  })
+  return usePagedQuery(documentsSource(tab))
 }
 
 export function useDocumentSearch(q: string): Paged<SocietyDocument> {
   return usePagedQuery({
-    queryKey: [...LISTS, 'office', q],
+    queryKey: ['documents', 'list', 'office', q],
     persist: q === '',
     keepPrevious: true,
     fetchPage: ({ cursor, signal }) => api.documents.search({ query: { q, cursor }, signal }),
   })
 }
 
-/** Starts from a list that has it, so it shows at once, and offline. */
 export function useDocument(id: string): UseQueryResult<SocietyDocument> {
-  const client = useQueryClient()
-  const listed = (): { item: SocietyDocument; at: number } | undefined =>
-    client
-      .getQueryCache()
-      .findAll({ queryKey: LISTS })
-      .flatMap(({ state }) => {
-        const { pages = [] } = (state.data ?? {}) as Partial<InfiniteData<Page<SocietyDocument>>>
-        const item = pages.flatMap((page) => page.items).find((each) => each.id === id)
-        return item ? [{ item, at: state.dataUpdatedAt }] : []
-      })
-      .sort((a, b) => b.at - a.at)[0]
-  return useQuery({
-    queryKey: ['documents', id],
-    queryFn: ({ signal }) => api.documents.get({ params: { id }, signal }),
-    initialData: () => listed()?.item,
-    initialDataUpdatedAt: () => listed()?.at,
-    staleTime: 0,
-  })
+  return useListedItem('documents', id, api.documents.get)
 }
 
 export function documentFile({ id, fileKey, sizeBytes }: SocietyDocument): RemoteFile {

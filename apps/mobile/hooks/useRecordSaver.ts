@@ -1,7 +1,7 @@
 import { useRef } from 'react'
 import { ApiError } from '@coop/client'
 import { randomId } from '@/lib/device/random'
-import { messageOf } from '@/lib/errors'
+import { isPassing, messageOf } from '@/lib/errors'
 
 interface RecordCalls<Body, Item> {
   create: (input: { body: Body; idempotencyKey: string }) => Promise<Item>
@@ -14,12 +14,20 @@ export function useRecordSaver<Body, Item extends { id: string }>(
   existingId: string | undefined
 ): (body: Body) => Promise<Item> {
   const id = useRef(existingId)
-  const key = useRef<string>(undefined)
+  const unanswered = useRef<{ body: Body; idempotencyKey: string }>(undefined)
+  const forgetIfRefused = (error: unknown): never => {
+    if (!isPassing(error)) unanswered.current = undefined
+    throw error
+  }
   return async (body) => {
-    if (id.current !== undefined) return calls.update({ params: { id: id.current }, body })
-    const item = await calls.create({ body, idempotencyKey: (key.current ??= randomId()) })
-    id.current = item.id
-    return item
+    if (id.current === undefined) {
+      // A try that got no answer may have been saved, so it is repeated as it was, and then edited.
+      const attempt = (unanswered.current ??= { body, idempotencyKey: randomId() })
+      const item = await calls.create(attempt).catch(forgetIfRefused)
+      id.current = item.id
+      if (JSON.stringify(attempt.body) === JSON.stringify(body)) return item
+    }
+    return calls.update({ params: { id: id.current }, body })
   }
 }
 

@@ -1,11 +1,10 @@
-import { useLocalSearchParams } from 'expo-router'
 import Undo from 'lucide-react-native/icons/undo-2'
 import type { ReactElement, ReactNode } from 'react'
 import type { Application } from '@coop/contracts'
 import { isChangeable, isDecision, type ApplicationStatus } from '@coop/domain'
 import { AttachmentCard } from '@/components/files/AttachmentCard'
-import { Screen } from '@/components/layout'
-import { Badge, Card, Notice, QueryState, RecordActions, SectionLabel, Text } from '@/components/ui'
+import { ConfirmButton, RecordActions, RecordScreen, useRecordId } from '@/components/records'
+import { Badge, Card, Notice, SectionLabel, Text } from '@/components/ui'
 import { applicationFile, useApplication, useWithdraw } from '@/hooks/useApplications'
 import { useIdentity } from '@/hooks/useIdentity'
 import { applicationTypeNames, statusLooks } from './applicationLooks'
@@ -50,26 +49,22 @@ function Contents({ application }: { application: Application }): ReactElement {
 }
 
 interface ApplicationDetailProps {
-  back: string
   /** What this reader may do with it. */
   children: (application: Application) => ReactNode
 }
 
-export function ApplicationDetail({ back, children }: ApplicationDetailProps): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>()
+export function ApplicationDetail({ children }: ApplicationDetailProps): ReactElement {
   return (
-    <Screen title="Application" back={back} narrow>
-      <QueryState query={useApplication(id)}>
-        {(application) => (
-          <>
-            <Contents application={application} />
-            {children(application)}
-            <SectionLabel title="Status history" />
-            <StatusTracker application={application} />
-          </>
-        )}
-      </QueryState>
-    </Screen>
+    <RecordScreen title="Application" query={useApplication(useRecordId())}>
+      {(application) => (
+        <>
+          <Contents application={application} />
+          {children(application)}
+          <SectionLabel title="Status history" />
+          <StatusTracker application={application} />
+        </>
+      )}
+    </RecordScreen>
   )
 }
 
@@ -83,23 +78,22 @@ function OwnActions({ application }: { application: Application }): ReactNode {
       {status === 'info_requested' && (
         <Text tone="muted">To reply, edit the application. It then goes back to the office.</Text>
       )}
-      <RecordActions
-        editHref={`/applications/${id}/edit`}
-        icon={Undo}
-        label="Withdraw"
-        question={{
-          title: 'Withdraw this application?',
-          message: 'The office will not act on it. You can make a new one at any time.',
-        }}
-        write={withdraw}
-      />
+      <RecordActions>
+        <ConfirmButton
+          icon={Undo}
+          label="Withdraw"
+          title="Withdraw this application?"
+          message="The office will not act on it. You can make a new one at any time."
+          write={withdraw}
+        />
+      </RecordActions>
     </>
   )
 }
 
 export function ApplicationScreen(): ReactElement {
   return (
-    <ApplicationDetail back="/applications">
+    <ApplicationDetail>
       {(application) => <OwnActions application={application} />}
     </ApplicationDetail>
   )

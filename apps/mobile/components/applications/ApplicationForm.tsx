@@ -1,12 +1,11 @@
-import { router, useLocalSearchParams } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { useFormState, useWatch } from 'react-hook-form'
 import { z } from 'zod'
 import { MAX_DETAILS_LENGTH, newApplicationSchema, type Application } from '@coop/contracts'
 import { applicationTypes, countOf } from '@coop/domain'
-import { Screen } from '@/components/layout'
+import { NewRecordScreen, RecordScreen, useRecordId, useRecordPaths } from '@/components/records'
 import { UploadProgress } from '@/components/tables/UploadProgress'
-import { ChoiceField, Form, Notice, QueryState, TextField } from '@/components/ui'
+import { ChoiceField, Form, Notice, TextField } from '@/components/ui'
 import { useApplication } from '@/hooks/useApplications'
 import { UnsentFileError } from '@/hooks/useRecordSaver'
 import { useSubmitApplication, type AttachmentsDraft } from '@/hooks/useSubmitApplication'
@@ -34,6 +33,7 @@ function ApplicationForm({ application }: { application?: Application }): ReactE
   const { control } = form
   const { isSubmitting } = useFormState({ control })
   const { submit, sending } = useSubmitApplication(application?.id)
+  const { showSaved } = useRecordPaths()
   const [mayRetry, setMayRetry] = useState(false)
 
   const send = async (values: z.output<typeof formSchema>): Promise<void> => {
@@ -41,8 +41,7 @@ function ApplicationForm({ application }: { application?: Application }): ReactE
       if (error instanceof UnsentFileError) setMayRetry(!error.refused)
       throw error
     })
-    if (application) router.dismissTo(`/applications/${id}`)
-    else router.replace(`/applications/${id}`)
+    showSaved(id)
   }
 
   const label = application ? 'Send changes' : 'Submit'
@@ -73,19 +72,16 @@ function ApplicationForm({ application }: { application?: Application }): ReactE
 
 export function NewApplicationScreen(): ReactElement {
   return (
-    <Screen title="New application" back="/applications" narrow>
+    <NewRecordScreen title="New application">
       <ApplicationForm />
-    </Screen>
+    </NewRecordScreen>
   )
 }
 
 export function EditApplicationScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>()
   return (
-    <Screen title="Edit application" back={`/applications/${id}`} narrow>
-      <QueryState query={useApplication(id)}>
-        {(application) => <ApplicationForm application={application} />}
-      </QueryState>
-    </Screen>
+    <RecordScreen title="Edit application" query={useApplication(useRecordId())} editing>
+      {(application) => <ApplicationForm application={application} />}
+    </RecordScreen>
   )
 }

@@ -2,8 +2,9 @@ import Send from 'lucide-react-native/icons/send'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import type { Application } from '@coop/contracts'
 import { hasRole } from '@coop/domain'
-import { Screen, TwoPane } from '@/components/layout'
-import { AddButton, Chips, ListRow, PagedList, SegmentedTabs, type Option } from '@/components/ui'
+import { TwoPane } from '@/components/layout'
+import { RecordList, type ListHeader } from '@/components/records'
+import { AddButton, Chips, ListRow, SegmentedTabs, type Option } from '@/components/ui'
 import { useApplications, type ApplicationView } from '@/hooks/useApplications'
 import { useFormat } from '@/hooks/useFormat'
 import { useIdentity } from '@/hooks/useIdentity'
@@ -35,28 +36,24 @@ function emptyWords(view: ApplicationView): { title: string; message: string } {
   }
 }
 
-interface RowsProps {
-  base: string
+interface ApplicationListProps extends ListHeader {
   view: ApplicationView
-  header: ReactNode
+  filter: ReactNode
 }
 
-function ApplicationRows({ base, view, header }: RowsProps): ReactElement {
+function ApplicationList({ view, ...frame }: ApplicationListProps): ReactElement {
   const format = useFormat()
-  const applications = useApplications(view)
-  const hrefOf = ({ id }: Application): string => `${base}/${id}`
   const subtitleOf = ({ memberName, type, submittedAt }: Application): string => {
     const facts = `${applicationTypeNames[type]} · ${format.dateOf(submittedAt)}`
     return view === 'mine' ? facts : `${memberName} · ${facts}`
   }
   return (
-    <PagedList
-      query={applications}
-      keyOf={(application) => application.id}
-      hrefOf={hrefOf}
-      header={header}
+    <RecordList
+      {...frame}
+      title="Applications"
+      query={useApplications(view)}
       empty={{ icon: Send, ...emptyWords(view) }}
-      renderRow={(application) => {
+      renderRow={(application, href) => {
         const { icon, tone, label } = statusLooks[application.status]
         return (
           <ListRow
@@ -64,7 +61,7 @@ function ApplicationRows({ base, view, header }: RowsProps): ReactElement {
             title={application.subject}
             subtitle={subtitleOf(application)}
             badge={{ label, tone }}
-            href={hrefOf(application)}
+            href={href}
           />
         )
       }}
@@ -79,29 +76,19 @@ function OwnList(): ReactElement {
     <SegmentedTabs label="Whose" options={whoseOptions} value={view} onChange={setView} />
   )
   return (
-    <Screen
-      title="Applications"
+    <ApplicationList
       back="/more"
-      scroll={false}
       actions={<AddButton label="New" name="New application" href="/applications/new" />}
-    >
-      <ApplicationRows
-        base="/applications"
-        view={reviews ? view : 'mine'}
-        header={reviews && tabs}
-      />
-    </Screen>
+      view={reviews ? view : 'mine'}
+      filter={reviews && tabs}
+    />
   )
 }
 
 function Queue(): ReactElement {
   const [view, setView] = useState<ApplicationView>('waiting')
   const chips = <Chips label="Status" options={statusOptions} value={view} onChange={setView} />
-  return (
-    <Screen title="Applications" back="/admin" scroll={false}>
-      <ApplicationRows base="/admin/applications" view={view} header={chips} />
-    </Screen>
-  )
+  return <ApplicationList back="/admin" view={view} filter={chips} />
 }
 
 export function ApplicationsLayout(): ReactElement {

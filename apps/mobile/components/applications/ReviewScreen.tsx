@@ -1,21 +1,11 @@
-import { router } from 'expo-router'
 import Pencil from 'lucide-react-native/icons/pencil'
-import Trash from 'lucide-react-native/icons/trash-2'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { z } from 'zod'
 import { remarkProblem, remarkSchema, type Application } from '@coop/contracts'
 import { decisions, isDecidable, isDecision, isWaiting, type Decision } from '@coop/domain'
-import {
-  Button,
-  Card,
-  ChoiceField,
-  ConfirmButton,
-  Form,
-  Sheet,
-  TextField,
-  type Option,
-} from '@/components/ui'
+import { DeleteButton } from '@/components/records'
+import { Button, Card, ChoiceField, Form, Sheet, TextField, type Option } from '@/components/ui'
 import { useDecide, useDeleteApplication, useEditRemark } from '@/hooks/useApplications'
 import { useZodForm } from '@/hooks/useZodForm'
 import { ApplicationDetail } from './ApplicationDetail'
@@ -107,16 +97,10 @@ function Review({ application }: { application: Application }): ReactElement {
       <View className="flex-row flex-wrap gap-3">
         {!isWaiting(status) && isDecidable(status) && opener('Change decision', 'decision')}
         {history.some((change) => isDecision(change.status)) && opener('Edit remark', 'remark')}
-        <ConfirmButton
-          icon={Trash}
-          label="Delete"
-          question={{
-            title: 'Delete this application?',
-            message: 'Its history and attachments go too, and the member will no longer see it.',
-          }}
+        <DeleteButton
+          title="Delete this application?"
+          message="Its history and attachments go too, and the member will no longer see it."
           write={useDeleteApplication(id)}
-          onDone={() => router.dismissTo('/admin/applications')}
-          className="grow"
         />
       </View>
       <Sheet title="Change decision" visible={sheet === 'decision'} onClose={close}>
@@ -131,7 +115,7 @@ function Review({ application }: { application: Application }): ReactElement {
 
 export function ReviewScreen(): ReactElement {
   return (
-    <ApplicationDetail back="/admin/applications">
+    <ApplicationDetail>
       {(application) => <Review key={application.id} application={application} />}
     </ApplicationDetail>
   )

@@ -1,11 +1,12 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import Users from 'lucide-react-native/icons/users'
-import type { ComponentProps, ComponentType, ReactElement, ReactNode } from 'react'
+import type { ComponentType, ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import type { Director } from '@coop/contracts'
-import { Screen, TwoPane } from '@/components/layout'
-import { AddButton, IconButton, PagedList, RowFrame, Text } from '@/components/ui'
+import { TwoPane } from '@/components/layout'
+import { RecordList, type ListHeader } from '@/components/records'
+import { AddButton, IconButton, RowFrame, Text } from '@/components/ui'
 import { useBoard, useMoveDirector } from '@/hooks/useBoard'
 import { useFormat } from '@/hooks/useFormat'
 import { useOpenLink, usePaneWidth } from '@/hooks/usePane'
@@ -72,60 +73,41 @@ function DirectorRow({ director, href, children }: DirectorRowProps): ReactEleme
   )
 }
 
-interface BoardPanesProps extends Pick<ComponentProps<typeof Screen>, 'back' | 'actions'> {
-  base: string
-  emptyMessage: string
+interface BoardListProps extends ListHeader {
+  whenEmpty: string
   Buttons: ComponentType<ButtonsProps>
 }
 
-function BoardList({ base, emptyMessage, Buttons, ...header }: BoardPanesProps): ReactElement {
+function BoardList({ whenEmpty, Buttons, ...header }: BoardListProps): ReactElement {
   const board = useBoard()
-  const hrefOf = ({ id }: Director): string => `${base}/${id}`
+  const first = board.items?.[0]
   const last = board.hasMore ? undefined : board.items?.at(-1)
   return (
-    <Screen title="Board" scroll={false} {...header}>
-      <PagedList
-        query={board}
-        keyOf={(director) => director.id}
-        hrefOf={hrefOf}
-        empty={{ icon: Users, title: 'No directors listed yet', message: emptyMessage }}
-        renderRow={(director) => (
-          <DirectorRow director={director} href={hrefOf(director)}>
-            <Buttons
-              director={director}
-              isFirst={director === board.items?.[0]}
-              isLast={director === last}
-            />
-          </DirectorRow>
-        )}
-      />
-    </Screen>
+    <RecordList
+      {...header}
+      title="Board"
+      query={board}
+      empty={{ icon: Users, title: 'No directors listed yet', message: whenEmpty }}
+      renderRow={(director, href) => (
+        <DirectorRow director={director} href={href}>
+          <Buttons director={director} isFirst={director === first} isLast={director === last} />
+        </DirectorRow>
+      )}
+    />
   )
-}
-
-function BoardPanes(props: BoardPanesProps): ReactElement {
-  return <TwoPane base={props.base} list={<BoardList {...props} />} />
 }
 
 export function BoardLayout(): ReactElement {
-  return (
-    <BoardPanes
-      base="/board"
-      back="/more"
-      emptyMessage="The office will add them here, with how to reach them."
-      Buttons={ContactButtons}
-    />
-  )
+  const whenEmpty = 'The office will add them here, with how to reach them.'
+  const list = <BoardList back="/more" whenEmpty={whenEmpty} Buttons={ContactButtons} />
+  return <TwoPane base="/board" list={list} />
 }
 
 export function AdminBoardLayout(): ReactElement {
-  return (
-    <BoardPanes
-      base="/admin/board"
-      back="/admin"
-      actions={<AddButton label="Add" name="Add director" href="/admin/board/new" />}
-      emptyMessage="Choose Add, so that members can reach their board."
-      Buttons={OrderButtons}
-    />
+  const add = <AddButton label="Add" name="Add director" href="/admin/board/new" />
+  const whenEmpty = 'Choose Add, so that members can reach their board.'
+  const list = (
+    <BoardList back="/admin" actions={add} whenEmpty={whenEmpty} Buttons={OrderButtons} />
   )
+  return <TwoPane base="/admin/board" list={list} />
 }

@@ -1,9 +1,7 @@
-import { router, useLocalSearchParams } from 'expo-router'
-import Trash from 'lucide-react-native/icons/trash-2'
 import type { ReactElement, ReactNode } from 'react'
 import type { Director } from '@coop/contracts'
-import { Screen } from '@/components/layout'
-import { Card, ListRow, QueryState, RecordActions, RowGroup, Text } from '@/components/ui'
+import { DeleteButton, RecordActions, RecordScreen, useRecordId } from '@/components/records'
+import { Card, ListRow, RowGroup, Text } from '@/components/ui'
 import { useDeleteDirector, useDirector } from '@/hooks/useBoard'
 import { useFormat } from '@/hooks/useFormat'
 import { contactsOf, termText } from './directorFacts'
@@ -37,49 +35,28 @@ function DirectorCard({ director }: { director: Director }): ReactElement {
   )
 }
 
-function DirectorDetail({
-  id,
-  back,
-  children,
-}: {
-  id: string
-  back: string
-  children?: ReactNode
-}): ReactElement {
+export function DirectorScreen({ actions }: { actions?: ReactNode }): ReactElement {
   return (
-    <Screen title="Director" back={back} narrow>
-      <QueryState query={useDirector(id)}>
-        {(director) => (
-          <>
-            <DirectorCard director={director} />
-            {children}
-          </>
-        )}
-      </QueryState>
-    </Screen>
+    <RecordScreen title="Director" query={useDirector(useRecordId())}>
+      {(director) => (
+        <>
+          <DirectorCard director={director} />
+          {actions}
+        </>
+      )}
+    </RecordScreen>
   )
-}
-
-export function DirectorScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>()
-  return <DirectorDetail id={id} back="/board" />
 }
 
 export function AdminDirectorScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>()
-  return (
-    <DirectorDetail id={id} back="/admin/board">
-      <RecordActions
-        editHref={`/admin/board/${id}/edit`}
-        icon={Trash}
-        label="Delete"
-        question={{
-          title: 'Delete this director?',
-          message: 'They will leave this list. Their sign-in and its role are not changed.',
-        }}
-        write={useDeleteDirector(id)}
-        onDone={() => router.dismissTo('/admin/board')}
+  const actions = (
+    <RecordActions>
+      <DeleteButton
+        title="Delete this director?"
+        message="They will leave this list. Their sign-in and its role are not changed."
+        write={useDeleteDirector(useRecordId())}
       />
-    </DirectorDetail>
+    </RecordActions>
   )
+  return <DirectorScreen actions={actions} />
 }

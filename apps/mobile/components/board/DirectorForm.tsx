@@ -1,9 +1,8 @@
-import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { z } from 'zod'
 import { newDirectorSchema, type Director } from '@coop/contracts'
-import { Screen } from '@/components/layout'
-import { DateField, FileField, Form, QueryState, TextField, verbatim } from '@/components/ui'
+import { NewRecordScreen, RecordScreen, useRecordId, useRecordPaths } from '@/components/records'
+import { DateField, FileField, Form, TextField, verbatim } from '@/components/ui'
 import { useDirector, useSaveDirector } from '@/hooks/useBoard'
 import { useZodForm } from '@/hooks/useZodForm'
 import { fileRules, type FormFile } from '@/lib/pickedFile'
@@ -30,17 +29,10 @@ function startingValues(director?: Director): z.input<typeof formSchema> {
 function DirectorForm({ director }: { director?: Director }): ReactElement {
   const form = useZodForm(formSchema, startingValues(director))
   const { control } = form
+  const { showSaved } = useRecordPaths()
   const { save } = useSaveDirector(director?.id)
   return (
-    <Form
-      form={form}
-      submitLabel="Save"
-      onSubmit={async (values) => {
-        const href = `/admin/board/${await save(values)}`
-        if (director) router.dismissTo(href)
-        else router.replace(href)
-      }}
-    >
+    <Form form={form} submitLabel="Save" onSubmit={(values) => save(values).then(showSaved)}>
       <TextField control={control} name="name" label="Name" autoCapitalize="words" />
       <TextField control={control} name="position" label="Position" />
       <TextField control={control} name="phone" label="Phone" inputMode="tel" optional />
@@ -69,19 +61,16 @@ function DirectorForm({ director }: { director?: Director }): ReactElement {
 
 export function NewDirectorScreen(): ReactElement {
   return (
-    <Screen title="Add director" back="/admin/board" narrow>
+    <NewRecordScreen title="Add director">
       <DirectorForm />
-    </Screen>
+    </NewRecordScreen>
   )
 }
 
 export function EditDirectorScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>()
   return (
-    <Screen title="Edit director" back={`/admin/board/${id}`} narrow>
-      <QueryState query={useDirector(id)}>
-        {(director) => <DirectorForm director={director} />}
-      </QueryState>
-    </Screen>
+    <RecordScreen title="Edit director" query={useDirector(useRecordId())} editing>
+      {(director) => <DirectorForm director={director} />}
+    </RecordScreen>
   )
 }

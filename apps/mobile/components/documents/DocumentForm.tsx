@@ -9,9 +9,10 @@ import {
   type SocietyDocument,
 } from '@coop/contracts'
 import { MemberPicker, type PickedMember } from '@/components/members/MemberPicker'
+import { NewRecordScreen, RecordScreen, useRecordId, useRecordPaths } from '@/components/records'
 import { UploadProgress } from '@/components/tables/UploadProgress'
 import { ChoiceField, FileField, Form, TextField } from '@/components/ui'
-import { useSaveDocument } from '@/hooks/useDocuments'
+import { useDocument, useSaveDocument } from '@/hooks/useDocuments'
 import { useZodForm } from '@/hooks/useZodForm'
 import { fileRules, type PickedFile } from '@/lib/pickedFile'
 import { categoryLooks, tabNames, WHOLE_SOCIETY } from './documentLooks'
@@ -53,24 +54,20 @@ function memberOf(document?: SocietyDocument): PickedMember | null {
   return id && fullName && membershipNo ? { id, fullName, membershipNo } : null
 }
 
-interface DocumentFormProps {
-  /** The one to edit. None uploads a new one. */
-  document?: SocietyDocument
-  onSaved: (document: SocietyDocument) => void
-}
-
-export function DocumentForm({ document, onSaved }: DocumentFormProps): ReactElement {
+function DocumentForm({ document }: { document?: SocietyDocument }): ReactElement {
   const form = useZodForm(formSchema, startingValues(document))
   const { control } = form
   const [category, readers] = useWatch({ control, name: ['category', 'readers'] })
   const write = useSaveDocument(document?.id)
+  const { showSaved } = useRecordPaths()
   const [sent, setSent] = useState<number | null>(null)
 
   const save = async ({ file, readers, ...values }: z.output<typeof formSchema>): Promise<void> => {
     const details = { ...values, memberId: readers === 'member' ? values.memberId : null }
     const picked = file && 'content' in file ? file : null
     setSent(picked && 0)
-    onSaved(await write.save({ details, file: picked, onProgress: setSent }))
+    const { id } = await write.save({ details, file: picked, onProgress: setSent })
+    showSaved(id)
   }
 
   return (
@@ -113,5 +110,21 @@ export function DocumentForm({ document, onSaved }: DocumentFormProps): ReactEle
       )}
       {write.busy && sent !== null && <UploadProgress fraction={sent} label="Saving…" />}
     </Form>
+  )
+}
+
+export function NewDocumentScreen(): ReactElement {
+  return (
+    <NewRecordScreen title="New document">
+      <DocumentForm />
+    </NewRecordScreen>
+  )
+}
+
+export function EditDocumentScreen(): ReactElement {
+  return (
+    <RecordScreen title="Edit document" query={useDocument(useRecordId())} editing>
+      {(document) => <DocumentForm document={document} />}
+    </RecordScreen>
   )
 }

@@ -7,6 +7,7 @@ import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { IdentityContext, useIdentityRefresh } from '@/hooks/useIdentity'
 import { PaneWidthContext } from '@/hooks/usePane'
 import { useHistoryPrefetch } from '@/hooks/useRecentHistory'
+import { useSavedLists } from '@/hooks/useSavedLists'
 import { useSession } from '@/store/session'
 import { Covered } from './Covered'
 import { RAIL_WIDTH, TabBar } from './TabBar'
@@ -24,6 +25,7 @@ function Sections({ identity }: { identity: Identity }): ReactElement {
   const { left, right } = useSafeAreaInsets()
   useIdentityRefresh()
   useHistoryPrefetch()
+  useSavedLists()
   return (
     <IdentityContext value={identity}>
       <PaneWidthContext value={width - left - right - (isWide ? RAIL_WIDTH : 0)}>

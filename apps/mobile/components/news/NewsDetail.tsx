@@ -1,11 +1,9 @@
-import { router, useLocalSearchParams } from 'expo-router'
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
-import Trash from 'lucide-react-native/icons/trash-2'
 import type { ReactElement, ReactNode } from 'react'
 import type { NewsItem } from '@coop/contracts'
 import { AttachmentCard } from '@/components/files/AttachmentCard'
-import { Screen } from '@/components/layout'
-import { Card, ListRow, QueryState, RecordActions, RowGroup, Text } from '@/components/ui'
+import { DeleteButton, RecordActions, RecordScreen, useRecordId } from '@/components/records'
+import { Card, ListRow, RowGroup, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useIdentity } from '@/hooks/useIdentity'
 import { newsFile, useDeleteNews, useNewsItem } from '@/hooks/useNews'
@@ -44,47 +42,29 @@ function Article({ item }: { item: NewsItem }): ReactElement {
   )
 }
 
-function NewsDetail({
-  id,
-  back,
-  children,
-}: {
-  id: string
-  back: string
-  children?: ReactNode
-}): ReactElement {
-  const query = useNewsItem(id)
+export function NewsScreen({ actions }: { actions?: ReactNode }): ReactElement {
+  const query = useNewsItem(useRecordId())
   return (
-    <Screen title={newsTypeNames[query.data?.type ?? 'news']} back={back} narrow>
-      <QueryState query={query}>
-        {(item) => (
-          <>
-            <Article item={item} />
-            {children}
-          </>
-        )}
-      </QueryState>
-    </Screen>
+    <RecordScreen title={newsTypeNames[query.data?.type ?? 'news']} query={query}>
+      {(item) => (
+        <>
+          <Article item={item} />
+          {actions}
+        </>
+      )}
+    </RecordScreen>
   )
-}
-
-export function NewsScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>()
-  return <NewsDetail id={id} back="/news" />
 }
 
 export function AdminNewsScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>()
-  return (
-    <NewsDetail id={id} back="/admin/news">
-      <RecordActions
-        editHref={`/admin/news/${id}/edit`}
-        icon={Trash}
-        label="Delete"
-        question={{ title: 'Delete this post?', message: 'Members will no longer see it.' }}
-        write={useDeleteNews(id)}
-        onDone={() => router.dismissTo('/admin/news')}
+  const actions = (
+    <RecordActions>
+      <DeleteButton
+        title="Delete this post?"
+        message="Members will no longer see it."
+        write={useDeleteNews(useRecordId())}
       />
-    </NewsDetail>
+    </RecordActions>
   )
+  return <NewsScreen actions={actions} />
 }

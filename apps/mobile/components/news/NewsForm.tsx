@@ -1,9 +1,8 @@
-import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { z } from 'zod'
 import { clearable, dateField, newNewsItemSchema, newsTypes, type NewsItem } from '@coop/contracts'
-import { Screen } from '@/components/layout'
-import { ChoiceField, DateField, FileField, Form, QueryState, TextField } from '@/components/ui'
+import { NewRecordScreen, RecordScreen, useRecordId, useRecordPaths } from '@/components/records'
+import { ChoiceField, DateField, FileField, Form, TextField } from '@/components/ui'
 import { useIdentity } from '@/hooks/useIdentity'
 import { useNewsItem, useSaveNews } from '@/hooks/useNews'
 import { useZodForm } from '@/hooks/useZodForm'
@@ -29,16 +28,13 @@ function NewsForm({ item }: { item?: NewsItem }): ReactElement {
   const { date = '', time = '' } = item?.eventDate ? eventClock(item.eventDate, timeZone) : {}
   const form = useZodForm(formSchema, { type, title, body, eventDate: date, time, file })
   const { control } = form
+  const { showSaved } = useRecordPaths()
   const { save } = useSaveNews(item?.id)
   return (
     <Form
       form={form}
       submitLabel={item ? 'Save' : 'Publish'}
-      onSubmit={async (values) => {
-        const href = `/admin/news/${await save(values)}`
-        if (item) router.dismissTo(href)
-        else router.replace(href)
-      }}
+      onSubmit={(values) => save(values).then(showSaved)}
     >
       <ChoiceField control={control} name="type" label="Type" options={typeOptions} />
       <TextField control={control} name="title" label="Title" />
@@ -67,17 +63,16 @@ function NewsForm({ item }: { item?: NewsItem }): ReactElement {
 
 export function NewPostScreen(): ReactElement {
   return (
-    <Screen title="New post" back="/admin/news" narrow>
+    <NewRecordScreen title="New post">
       <NewsForm />
-    </Screen>
+    </NewRecordScreen>
   )
 }
 
 export function EditPostScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>()
   return (
-    <Screen title="Edit post" back={`/admin/news/${id}`} narrow>
-      <QueryState query={useNewsItem(id)}>{(item) => <NewsForm item={item} />}</QueryState>
-    </Screen>
+    <RecordScreen title="Edit post" query={useNewsItem(useRecordId())} editing>
+      {(item) => <NewsForm item={item} />}
+    </RecordScreen>
   )
 }

@@ -1,1 +1,1 @@
-export { NewDocumentScreen as default } from '@/components/documents/NewDocumentScreen'
+export { NewDocumentScreen as default } from '@/components/documents/DocumentForm'

@@ -1,1 +1,0 @@
-export { OfficeDocumentScreen as default } from '@/components/documents/OfficeDocumentScreen'

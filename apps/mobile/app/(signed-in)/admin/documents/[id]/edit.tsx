@@ -1,0 +1,1 @@
+export { EditDocumentScreen as default } from '@/components/documents/DocumentForm'

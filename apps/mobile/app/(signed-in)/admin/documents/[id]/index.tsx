@@ -1,0 +1,1 @@
+export { OfficeDocumentScreen as default } from '@/components/documents/DocumentScreen'

@@ -1,0 +1,22 @@
+import { router, useLocalSearchParams } from 'expo-router'
+import { usePane } from './usePane'
+
+/** The `[id]` in this screen's address. */
+export function useRecordId(): string {
+  return useLocalSearchParams<{ id: string }>().id
+}
+
+interface RecordPaths {
+  list: string
+  pathOf: (id: string) => string
+  /** Leaves the record's form for the record. */
+  showSaved: (id: string) => void
+}
+
+/** The addresses in a `TwoPane` folder that has `new`, `[id]` and `[id]/edit` under its list. */
+export function useRecordPaths(): RecordPaths {
+  const list = usePane()?.base ?? ''
+  const pathOf = (id: string): string => `${list}/${id}`
+  // Back to the record where the form was opened from it, and otherwise in the form's place.
+  return { list, pathOf, showSaved: (id) => router.dismissTo(pathOf(id)) }
+}
