@@ -7,7 +7,7 @@ export async function confirmDoubles({ alreadyThere }: LedgerEffect): Promise<bo
   if (alreadyThere.count === 0) return true
   return confirm({
     title: 'Credit them again?',
-    message: `${countOf(alreadyThere.count, 'account')} already had the same amount credited around that month. Go on only if that was a different payment.`,
+    message: `${countOf(alreadyThere.count, 'account')} may have this money already, as an earlier credit or in an opening balance. Go on only if that was a different payment.`,
     confirmLabel: 'Credit anyway',
     destructive: true,
   })

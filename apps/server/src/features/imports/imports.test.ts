@@ -302,6 +302,14 @@ describe('activation codes', () => {
     const batch = await api.activationCodes.reissue()
     expect(await api.activationCodes.batches()).toEqual({ pendingMembers: 1, batches: [batch] })
     const [fresh] = await codesIn(batch.id)
+    await server.platform.db.write('test', (tx) =>
+      tx
+        .updateTable('codeBatches')
+        .set({ members: limits.printedSlips + 1 })
+        .where('id', '=', batch.id)
+        .execute()
+    )
+    expect((await refusalOf(download(batch.id, 'pdf'))).code).toBe('limit_exceeded')
     server.clock.advance(25 * 3_600_000)
     expect((await refusalOf(download(batch.id, 'csv'))).status).toBe(404)
     await refusalOf(register('0074', formula?.[3]))

@@ -1,4 +1,10 @@
-import { chunks, POSTINGS_PER_ACCOUNT, type MinorUnits, type Position } from '@coop/domain'
+import {
+  chunks,
+  POSTINGS_PER_ACCOUNT,
+  type CalendarDate,
+  type MinorUnits,
+  type Position,
+} from '@coop/domain'
 import { sql } from 'kysely'
 import type { Db } from '../../platform/database/database'
 import { exactSum } from '../../platform/database/expressions'
@@ -47,6 +53,24 @@ export function selectLookalikes(
       from ${rowSet(db, batch)} as wanted`.execute(db)
     return rows.filter((row) => row.position !== null)
   })
+}
+
+/** Those of the accounts whose books begin with a balance brought in from after `date`. */
+export function selectBroughtInAfter(
+  db: Db,
+  accountIds: string[],
+  date: CalendarDate
+): Promise<{ id: string; balanceDate: CalendarDate }[]> {
+  return inBatches(accountIds, (batch) =>
+    db
+      .selectFrom('accounts')
+      .select(['id', 'balanceDate'])
+      .where('id', 'in', textSet(db, batch))
+      .where('balanceDate', '>', date)
+      .whereRef('balanceDate', '>', 'openedOn')
+      .$narrowType<{ balanceDate: CalendarDate }>()
+      .execute()
+  )
 }
 
 export interface MoneyIn {

@@ -212,6 +212,17 @@ describe('posting', () => {
     expect((await post(sheet, '2026-04-05', { confirm: true })).creditsAdded).toBe(3)
   })
 
+  test('asks first where an opening balance may count the month already', async () => {
+    const { upload, post, change, thrift, shares } = await setUp()
+    await change(thrift, { balanceDate: '2026-05-01' })
+    await change(shares, { balanceDate: '2026-04-01' })
+    const refusal = await refusalOf(post(await upload('2026-03', march), '2026-06-01'))
+    expect([refusal.code, refusal.rows]).toMatchObject([
+      'confirmation_required',
+      [{ line: 2, message: 'It may be part of the opening balance of 1 May 2026' }],
+    ])
+  })
+
   test('one blocked row stops them all, and is listed with its remedy', async () => {
     const { upload, post, credits, change, thrift, shares, bens } = await setUp()
     const sheet = await upload('2026-03', march)

@@ -20,7 +20,7 @@ import type { SheetRecord } from '../../platform/database/migrations/005-recover
 import { forEachPaced } from '../../platform/pacing'
 import { found, Refusal } from '../../platform/refusal'
 import { applyChanges, LedgerRefusal, type LedgerChange } from '../ledger/service'
-import { selectLookalikes } from './credit-queries'
+import { selectBroughtInAfter, selectLookalikes } from './credit-queries'
 import type { SheetLine } from './row-queries'
 import { toListing, toNote } from './view'
 
@@ -68,7 +68,8 @@ async function findAlreadyThere(
   { sheet, moves }: Settlement
 ): Promise<Listing<RowNote>> {
   const from = startOfDay(firstDayOf(sheet.month))
-  const to = endOfDay(lastDayOf(addMonths(sheet.month, 1)))
+  const lastDay = lastDayOf(addMonths(sheet.month, 1))
+  const to = endOfDay(lastDay)
   const lines = new Map<string, SheetLine>()
   const wanted: Parameters<typeof selectLookalikes>[1] = []
   await forEachPaced(moves, ({ line, change }) => {
@@ -79,10 +80,19 @@ async function findAlreadyThere(
     wanted.push({ accountId, after, before, amount: entry.amount })
     lines.set(accountId, line)
   })
-  return toListing(await selectLookalikes(tx, wanted), ({ accountId, position }) => {
-    const day = formatDate(dateAt(position), caller.society.dateOrder)
-    return toNote(found(lines.get(accountId), 'row'), `The same amount was credited on ${day}`)
+  const suspects = new Map<string, [why: string, date: CalendarDate]>()
+  for (const { id, balanceDate } of await selectBroughtInAfter(tx, [...lines.keys()], lastDay)) {
+    suspects.set(id, ['It may be part of the opening balance of', balanceDate])
+  }
+  await forEachPaced(await selectLookalikes(tx, wanted), ({ accountId, position }) => {
+    suspects.set(accountId, ['The same amount was credited on', dateAt(position)])
   })
+  return toListing([...suspects], ([accountId, [why, date]]) =>
+    toNote(
+      found(lines.get(accountId), 'row'),
+      `${why} ${formatDate(date, caller.society.dateOrder)}`
+    )
+  )
 }
 
 function blockedBy({ problems }: LedgerRefusal, moves: Move[]): Listing<RowNote> {
