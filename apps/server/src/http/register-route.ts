@@ -1,9 +1,9 @@
 import { errorReplySchema, idField, type Endpoint } from '@coop/contracts'
-import { hasRole, type Role } from '@coop/domain'
+import { hasRole } from '@coop/domain'
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify'
 import { z } from 'zod'
 import { authenticate, resumeSession } from '../features/sessions/service'
-import type { Caller, Platform } from '../platform/context'
+import { contextOf, type Caller, type Platform } from '../platform/context'
 import { Refusal } from '../platform/refusal'
 import { sessionOfLink } from '../platform/signed-links'
 import type { Route, RouteInput } from './route'
@@ -40,19 +40,23 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
   }
 }
 
-async function admit(platform: Platform, request: FastifyRequest, needed: Role): Promise<void> {
+async function admit(
+  platform: Platform,
+  request: FastifyRequest,
+  { access, signed }: Endpoint
+): Promise<void> {
+  if (access === 'public') return
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
-  request.caller = request.routeOptions.config.endpoint?.signed
+  request.caller = signed
     ? await resumeSession(platform, sessionOfLink(platform, request.url))
     : await authenticate(platform, token)
-  if (!hasRole(request.caller.member.role, needed)) {
+  if (!hasRole(request.caller.member.role, access)) {
     throw new Refusal('forbidden', 'Your role does not allow this')
   }
 }
 
 export function registerRoute(app: FastifyInstance, platform: Platform, route: Route): void {
   const { endpoint } = route
-  const { access } = endpoint
   const status = statusOf(endpoint)
   app.route({
     method: endpoint.method,
@@ -60,14 +64,14 @@ export function registerRoute(app: FastifyInstance, platform: Platform, route: R
     schema: schemaOf(endpoint),
     config: { endpoint },
     // Before the body is read, so that a stranger cannot make the server take an upload.
-    onRequest: access === 'public' ? [] : [(request) => admit(platform, request, access)],
+    onRequest: (request) => admit(platform, request, endpoint),
     handler(request, reply) {
       const { caller, params, query, body, headers } = request
       reply.code(status).header('cache-control', 'no-store')
       const idempotencyKey = headers['idempotency-key']
       const input = { params, query, body, idempotencyKey, request, reply }
       return route.handle(
-        caller ? { ...platform, caller } : platform,
+        caller ? contextOf(platform, caller) : platform,
         input as RouteInput<Endpoint>
       )
     },

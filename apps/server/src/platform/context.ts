@@ -35,6 +35,12 @@ export interface Context extends Platform {
   caller: Caller
 }
 
+/** Spelled out, since a spread costs several times as much and this runs for every request. */
+export function contextOf(platform: Platform, caller: Caller): Context {
+  const { settings, db, keys, clock, log, mailer, background } = platform
+  return { settings, db, keys, clock, log, mailer, background, caller }
+}
+
 export function todayFor({ caller, clock }: Context): CalendarDate {
   return todayIn(caller.society.timeZone, clock.now())
 }

@@ -5,7 +5,7 @@ import type { Scope } from '../../platform/context'
 import type { Database, Db, Tx } from '../../platform/database/database'
 import { contains } from '../../platform/database/expressions'
 import type { AccountRow } from '../../platform/database/migrations/002-ledger'
-import { prepared } from '../../platform/database/prepared'
+import { prepared, preparedRow } from '../../platform/database/prepared'
 import { inBatches, textSet } from '../../platform/database/row-sets'
 import { selectHits, type Hit, type TermSearch } from '../../platform/database/term-search'
 
@@ -37,10 +37,12 @@ const heldAccounts = (db: Db, { societyId }: Scope) =>
     .select(['members.fullName as memberName', 'members.membershipNo'])
     .where('accounts.societyId', '=', societyId)
 
-export const selectAccount: (db: Db, key: Scope & { id: string }) => Promise<HeldAccountRow[]> =
-  prepared((db, key: Scope & { id: string }) =>
-    heldAccounts(db, key).where('accounts.id', '=', key.id)
-  )
+export const selectAccount: (
+  db: Db,
+  key: Scope & { id: string }
+) => Promise<HeldAccountRow | undefined> = preparedRow((db, key: Scope & { id: string }) =>
+  heldAccounts(db, key).where('accounts.id', '=', key.id)
+)
 
 export function selectAccountByNumber(
   db: Db,

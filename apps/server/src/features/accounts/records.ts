@@ -37,7 +37,7 @@ function keysOf(account: NewAccount): Pick<AccountRow, 'numberKey' | 'searchText
 
 /** The one gate to an account: its holder and the society's administrators get through. */
 export async function requireAccount(db: Db, caller: Caller, id: string): Promise<HeldAccountRow> {
-  const [row] = await selectAccount(db, { societyId: caller.societyId, id })
+  const row = await selectAccount(db, { societyId: caller.societyId, id })
   const visible = caller.member.role === 'admin' || row?.memberId === caller.member.id
   return found(visible ? row : null, 'account')
 }

@@ -1,14 +1,14 @@
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
 import type { SessionRow } from '../../platform/database/migrations/001-people'
-import { prepared } from '../../platform/database/prepared'
+import { preparedRow } from '../../platform/database/prepared'
 
 export interface MemberScope extends Scope {
   memberId: string
 }
 
 const sessionLookup = (column: 'sessions.tokenHash' | 'sessions.id') =>
-  prepared((db: Db, { value }: { value: string }) =>
+  preparedRow((db: Db, { value }: { value: string }) =>
     db
       .selectFrom('sessions')
       .innerJoin('members', 'members.id', 'sessions.memberId')
@@ -25,7 +25,7 @@ const sessionLookup = (column: 'sessions.tokenHash' | 'sessions.id') =>
 export const selectSessionByToken = sessionLookup('sessions.tokenHash')
 export const selectSessionById = sessionLookup('sessions.id')
 
-export type SessionView = Awaited<ReturnType<typeof selectSessionById>>[number]
+export type SessionView = NonNullable<Awaited<ReturnType<typeof selectSessionById>>>
 
 export async function insertSession(tx: Tx, row: SessionRow, idleBefore: number): Promise<void> {
   await tx

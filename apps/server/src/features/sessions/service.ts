@@ -38,19 +38,31 @@ function callerOf(platform: Platform, session: queries.SessionView | undefined):
     throw new Refusal('session_ended', 'Your session has ended. Sign in again.')
   }
   noteActivity(platform, session)
-  const { sessionId, societyId, societyCreatedAt } = session
-  const society = toSociety({ ...session, id: societyId, createdAt: societyCreatedAt })
+  const { sessionId, societyId, societyCreatedAt: createdAt, code, name, currency } = session
+  const { locale, timeZone, yearStarts, activationRequired } = session
+  const settings = {
+    id: societyId,
+    code,
+    name,
+    currency,
+    locale,
+    timeZone,
+    yearStarts,
+    activationRequired,
+    createdAt,
+  }
+  const society = toSociety(settings)
   return { sessionId, societyId, member: toMember(session), society }
 }
 
 export async function authenticate(platform: Platform, token = ''): Promise<Caller> {
-  const [session] = await queries.selectSessionByToken(platform.db.read, { value: hashOf(token) })
+  const session = await queries.selectSessionByToken(platform.db.read, { value: hashOf(token) })
   return callerOf(platform, session)
 }
 
 /** For a signed link, which names its session and dies with it. */
 export async function resumeSession(platform: Platform, sessionId: string): Promise<Caller> {
-  const [session] = await queries.selectSessionById(platform.db.read, { value: sessionId })
+  const session = await queries.selectSessionById(platform.db.read, { value: sessionId })
   return callerOf(platform, session)
 }
 

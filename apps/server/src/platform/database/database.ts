@@ -3,7 +3,13 @@ import type { Tables } from './tables'
 
 export type Engine = 'sqlite' | 'postgres'
 
-export type Db = Kysely<Tables> & { engine: Engine }
+/** A connection on the request thread, reached with no promise in between. */
+export interface DirectReader {
+  all(sql: string, parameters: readonly unknown[]): unknown[]
+  first(sql: string, parameters: readonly unknown[]): unknown
+}
+
+export type Db = Kysely<Tables> & { engine: Engine; direct?: DirectReader }
 
 /** A connection inside `write`. A query that changes anything asks for this. */
 export type Tx = Db & { writable: true }
@@ -28,8 +34,8 @@ export interface Database {
   close(): Promise<void>
 }
 
-export function asDb(kysely: Kysely<Tables>, engine: Engine): Db {
-  return Object.assign(kysely, { engine })
+export function asDb(kysely: Kysely<Tables>, engine: Engine, direct?: DirectReader): Db {
+  return Object.assign(kysely, { engine, direct })
 }
 
 export function asTx(kysely: Kysely<Tables>, engine: Engine): Tx {

@@ -5,21 +5,47 @@ const PLACEHOLDER = '\0'
 
 const placeholders = new Proxy({}, { get: (_, name: string) => PLACEHOLDER + name })
 
-/**
- * Builds a query's SQL once instead of on every request, for the reads that every screen makes.
- * `build` is given placeholders, so it may pass its arguments on but not look at them.
- */
-export function prepared<Args extends { [Name in keyof Args]: string | number }, Row>(
-  build: (db: Db, args: Args) => Compilable<Row>
-): (db: Db, args: Args) => Promise<Row[]> {
+type Values<Args> = { [Name in keyof Args]: string | number }
+type Build<Args, Row> = (db: Db, args: Args) => Compilable<Row>
+
+function compileOnce<Args, Row>(
+  build: Build<Args, Row>
+): (db: Db, args: Args) => CompiledQuery<Row> {
   const compiled: Partial<Record<Engine, CompiledQuery<Row>>> = {}
-  return async (db, args) => {
+  return (db, args) => {
     const query = (compiled[db.engine] ??= build(db, placeholders as Args).compile())
     const parameters = query.parameters.map((value) =>
       typeof value === 'string' && value.startsWith(PLACEHOLDER)
         ? args[value.slice(1) as keyof Args]
         : value
     )
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows
+    return { query: query.query, queryId: query.queryId, sql: query.sql, parameters }
+  }
+}
+
+/**
+ * Builds a query's SQL once instead of on every request, for the reads that every screen makes.
+ * `build` is given placeholders, so it may pass its arguments on but not look at them.
+ */
+export function prepared<Args extends Values<Args>, Row>(
+  build: Build<Args, Row>
+): (db: Db, args: Args) => Promise<Row[]> {
+  const bind = compileOnce(build)
+  return async (db, args) => {
+    const query = bind(db, args)
+    if (db.direct) return db.direct.all(query.sql, query.parameters) as Row[]
+    return (await db.executeQuery<Row>(query)).rows
+  }
+}
+
+/** The same for at most one row, which the embedded driver fetches in fewer steps. */
+export function preparedRow<Args extends Values<Args>, Row>(
+  build: Build<Args, Row>
+): (db: Db, args: Args) => Promise<Row | undefined> {
+  const bind = compileOnce(build)
+  return async (db, args) => {
+    const query = bind(db, args)
+    if (db.direct) return db.direct.first(query.sql, query.parameters) as Row | undefined
+    return (await db.executeQuery<Row>(query)).rows[0]
   }
 }

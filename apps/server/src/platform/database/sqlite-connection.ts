@@ -31,6 +31,13 @@ function toBinding(value: unknown): unknown {
   throw new TypeError(`Only text, whole numbers and null are stored, not ${typeof value}`)
 }
 
+/** Naming the columns here is faster than having the driver name them for each row. */
+function toRow(columns: string[] | null, values: unknown): Record<string, unknown> {
+  const row: Record<string, unknown> = {}
+  columns?.forEach((column, index) => (row[column] = (values as unknown[])[index]))
+  return row
+}
+
 /** One synchronous connection to the embedded database, which keeps its statements prepared. */
 export class SqliteConnection {
   readonly #db: Libsql.Database
@@ -55,16 +62,19 @@ export class SqliteConnection {
     // A full disk rolls the transaction back by itself.
     if (sql === 'rollback' && !this.#db.inTransaction) return { rows: [] }
     const { statement, columns } = this.#prepare(sql)
-    const bindings = parameters.map(toBinding)
-    if (!columns) return { rows: [], numAffectedRows: BigInt(statement.run(bindings).changes) }
+    if (columns) return { rows: this.all(sql, parameters) }
+    return { rows: [], numAffectedRows: BigInt(statement.run(parameters.map(toBinding)).changes) }
+  }
 
-    // Naming the columns here is faster than having the driver name them for each row.
-    const rows = (statement.all(bindings) as unknown[][]).map((values) => {
-      const row: Record<string, unknown> = {}
-      columns.forEach((column, index) => (row[column] = values[index]))
-      return row
-    })
-    return { rows }
+  all(sql: string, parameters: readonly unknown[]): unknown[] {
+    const { statement, columns } = this.#prepare(sql)
+    return statement.all(parameters.map(toBinding)).map((values) => toRow(columns, values))
+  }
+
+  first(sql: string, parameters: readonly unknown[]): unknown {
+    const { statement, columns } = this.#prepare(sql)
+    const values = statement.get(parameters.map(toBinding))
+    return values && toRow(columns, values)
   }
 
   close(): void {

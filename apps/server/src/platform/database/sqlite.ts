@@ -2,7 +2,7 @@ import { dirname, join } from 'node:path'
 import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely'
 import Libsql from 'libsql'
 import { OperatorError } from '../refusal'
-import { asDb, asTx, type Database, type Db } from './database'
+import { asDb, asTx, type Database, type Db, type DirectReader } from './database'
 import { codeOf } from './failures'
 import { SqliteConnection, type SqliteFile } from './sqlite-connection'
 import { SqlitePoolDriver, type SqliteLink } from './sqlite-driver'
@@ -35,22 +35,29 @@ function pool(size: number, connect: () => SqliteLink): Kysely<Tables> {
   })
 }
 
-function snapshotsOf(kysely: Kysely<Tables>): Database['snapshot'] {
+function snapshotsOf(kysely: Kysely<Tables>, direct?: DirectReader): Database['snapshot'] {
   return <Result>(work: (db: Db) => Promise<Result>) =>
-    kysely.transaction().execute((db) => work(asDb(db, 'sqlite')))
+    kysely.transaction().execute((db) => work(asDb(db, 'sqlite', direct)))
 }
 
 /** Only one connection ever writes: this SQLite can corrupt a log that two write and checkpoint. */
 export function openSqlite(file: SqliteFile): Database {
   const lock = file.writable ? lockOutOtherWriters(dirname(file.path)) : null
   const readOnly = { ...file, writable: false }
-  const reader = pool(1, () => new SqliteConnection(readOnly))
+  // Opened at the first read, which is after the writer has made the file.
+  let connection: SqliteConnection | undefined
+  const connect = (): SqliteConnection => (connection ??= new SqliteConnection(readOnly))
+  const direct: DirectReader = {
+    all: (sql, parameters) => connect().all(sql, parameters),
+    first: (sql, parameters) => connect().first(sql, parameters),
+  }
+  const reader = pool(1, connect)
   const scanners = pool(SCAN_THREADS, () => new SqliteThreadLink(readOnly))
   const writer = pool(1, () => new SqliteThreadLink(file))
 
   return {
-    read: asDb(reader, 'sqlite'),
-    snapshot: snapshotsOf(reader),
+    read: asDb(reader, 'sqlite', direct),
+    snapshot: snapshotsOf(reader, direct),
     scan: snapshotsOf(scanners),
     write: (_lock, work) => writer.transaction().execute((tx) => work(asTx(tx, 'sqlite'))),
     async close() {
