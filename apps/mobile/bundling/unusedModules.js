@@ -6,7 +6,7 @@ const everywhere = [
   'zod/v4/core/(compile|serialize|to-json-schema|json-schema-processors|json-schema-generator)',
   'zod/v4/classic/(from-json-schema|deserialize|deep-partial|in-out)',
   'axios/lib/adapters/fetch',
-  // NativeWind needs it only for `transition-` and `animate-` classes.
+  // NativeWind needs it only for `transition-` and `animate-` classes, which the linter refuses.
   'react-native-reanimated/.*',
   '@expo-google-fonts/material-symbols/.*',
 ]

@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query'
 import { messageOf } from '@/lib/errors'
 import { toast } from '@/store/overlays'
+import { useSession } from '@/store/session'
 
 interface WriteOptions {
   /** Shown in a toast once the server has answered. */
@@ -22,20 +23,27 @@ export function useWrite<Input = void, Result = unknown>(
   { done, changes = [[]] }: WriteOptions = {}
 ): Write<Input, Result> {
   const client = useQueryClient()
+  // An answer that comes after sign-out goes nowhere, or its toast would greet the next member.
+  const dropIfSignedOut = (): Promise<never> | undefined =>
+    useSession.getState().queryClient === client ? undefined : new Promise(() => undefined)
   const { mutateAsync, isPending } = useMutation({
     mutationFn: (input: Input) => write(input),
-    onSuccess: () => done !== undefined && toast(done),
     // After a failure too: a write that got no answer may have been saved all the same.
     onSettled: () => changes.forEach((queryKey) => void client.invalidateQueries({ queryKey })),
   })
+  const save = async (input: Input): Promise<Result> => {
+    const result = await mutateAsync(input).finally(dropIfSignedOut)
+    if (done !== undefined) toast(done)
+    return result
+  }
   const run = async (input: Input): Promise<boolean> => {
     try {
-      await mutateAsync(input)
+      await save(input)
       return true
     } catch (error) {
       toast(messageOf(error), 'error')
       return false
     }
   }
-  return { save: (input) => mutateAsync(input), run, busy: isPending }
+  return { save, run, busy: isPending }
 }

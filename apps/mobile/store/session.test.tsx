@@ -17,7 +17,7 @@ import {
   waitFor,
 } from '@/test/app'
 import { finger } from '@/test/fakes/biometrics'
-import { useSession } from './session'
+import { endSession, useSession } from './session'
 
 const ASHAS_BALANCE = '₹7,531.00'
 
@@ -123,6 +123,22 @@ test('H6: nothing of one member reaches the next, even from a request in flight'
   await see('₹42.00')
   expect(timesShown(/Asha|7,531/)).toBe(0)
   expect([...secrets, ...stored].join()).not.toContain(asha.member.id)
+})
+
+test('H6: the answer to a write is not shown once its member has signed out', async () => {
+  const society = await server.addSociety()
+  const { id } = await society.openAccount(society.admin.member.id)
+  await openApp({ as: society.admin, path: `/admin/accounts/${id}` })
+  await press('Post a transaction')
+  await fill({ Amount: '250' })
+  let release: (() => void) | undefined
+  network.onReply = ({ status }) => status === 201 && new Promise<void>((go) => (release = go))
+  await press('Post credit')
+  await waitFor(() => expect(release).toBeDefined())
+  await act(() => endSession('chosen'))
+  await act(async () => release?.())
+  await see('Forgot password')
+  expect(timesShown(/250/)).toBe(0)
 })
 
 test('H7: a hung or failing server leaves the cached figure with its time; being disabled wipes it', async () => {

@@ -1,3 +1,4 @@
+import { globalAgent } from 'node:http'
 import { configure } from '@testing-library/react-native'
 import { stored } from './fakes/asyncStorage'
 import { finger } from './fakes/biometrics'
@@ -37,6 +38,9 @@ jest.mock('@/hooks/api', () => {
   create.mockRestore()
   return actual
 })
+
+// Loading the routes can hold this thread until the server has closed an idle connection.
+Object.assign(globalAgent, { keepAlive: false })
 
 Object.assign(globalThis, { FormData: PhoneFormData })
 

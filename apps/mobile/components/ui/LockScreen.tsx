@@ -1,16 +1,25 @@
 import Lock from 'lucide-react-native/icons/lock'
 import { useEffect, type ReactElement } from 'react'
-import { BackHandler, ScrollView } from 'react-native'
+import { BackHandler, ScrollView, View } from 'react-native'
 import { unlock } from '@/hooks/useAppLock'
 import { signOut } from '@/hooks/useAuth'
+import { dismissKeyboard } from '@/lib/device/keyboard'
 import { Button } from './Button'
 import { EmptyState } from './EmptyState'
-import { TopLayer } from './FullModal'
 
+/** No modal: iOS would not present one while a picker or the share sheet is still open. */
 export function LockScreen(): ReactElement {
-  useEffect(() => void unlock(), [])
+  useEffect(() => {
+    dismissKeyboard()
+    void unlock()
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp()
+      return true
+    })
+    return () => back.remove()
+  }, [])
   return (
-    <TopLayer onRequestClose={() => BackHandler.exitApp()}>
+    <View aria-modal className="absolute inset-0">
       <ScrollView className="bg-page" contentContainerClassName="grow justify-center p-4">
         <EmptyState
           icon={Lock}
@@ -25,6 +34,6 @@ export function LockScreen(): ReactElement {
           onPress={() => void signOut('ended')}
         />
       </ScrollView>
-    </TopLayer>
+    </View>
   )
 }
