@@ -15,8 +15,7 @@ export interface CsvTable {
 
 // Without it Excel reads the file in the system's old code page.
 const BYTE_ORDER_MARK = '\ufeff'
-// Each download in progress writes this many in one turn of the request thread.
-const ROWS_PER_WRITE = 250
+const ROWS_PER_WRITE = 1000
 
 const READS_AS_FORMULA = /^'*\s*[=+\-@＝＋－＠]/
 // Figures alone, but for short whole numbers: 0073 would lose its zeros, and 3/12 become a date.
