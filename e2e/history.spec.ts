@@ -76,7 +76,7 @@ test('a period drives the summary, the chart and the list together', async ({ ap
   await expect(app.heading('Closed accounts')).toBeVisible()
   if (!app.isWide()) await app.row('Thrift Deposit').click()
 
-  // H3, H5 and F8: the browser is in Chicago and speaks American English.
+  // H5 and F8: the browser speaks American English.
   await expect(app.row('<b>x</b>, Credit of ₹1,23,45,678.50 on 1 Mar 2025')).toContainText(
     '<b>x</b>'
   )
@@ -142,6 +142,73 @@ test('L3: after corrections the list, Home and the chart agree', async ({ app, s
   await expect(app.text('Deleted: Twice over')).toBeVisible()
   await app.expectAccessible()
 })
+
+test('whichever screen first sees a change, the others follow @phone', async ({ app, society }) => {
+  const { saver, id, posted } = await saverWith(society, [
+    ['2025-03-01', '500', 'Misread'],
+    ['2025-03-02', '70', 'Twice over'],
+  ])
+  const { ledger, accounts } = society.admin.api
+  const [first, second] = posted.map((row) => ({ id: row.id }))
+  const balance = app.text(/^Opened /).locator('..')
+  const saved = app.page.waitForResponse('**/payments?*')
+  await app.signIn(saver, `/accounts/${id}`)
+  await (await saved).finished()
+
+  await ledger.edit({ params: first!, body: { version: 1, amount: '600' } })
+  await app.row('Misread').press('Enter')
+  await expect(figure(app, 'Balance after')).toContainText('₹600.00')
+  await app.button('Back').press('Enter')
+  await expect(balance).toContainText('₹670.00')
+  await expect(app.row('Misread')).toBeFocused()
+
+  await ledger.remove({ params: second!, query: { version: 1 } })
+  await app.row('Twice over').click()
+  await expect(app.text('Not found')).toBeVisible()
+  await app.button('Back').click()
+  await expect(balance).toContainText('₹600.00')
+
+  await society.post(id, '2025-01-01', '1')
+  await app.button('Corrections').click()
+  await expect(app.text('Deleted: Twice over')).toBeVisible()
+  await app.button('Back').click()
+  await expect(balance).toContainText('₹601.00')
+
+  await app.page.route('**/payments?*', (route) => route.fulfill({ status: 500 }))
+  await accounts.update({ params: { id }, body: { status: 'closed' } })
+  await app.button('Statement').click()
+  await app.answer('Close')
+  await expect(balance).toContainText('Closed')
+  await app.tab('Payments').press('Enter')
+  await expect(app.tab('Payments')).toBeFocused()
+  await expect(app.text(/^This list is from .* The balance above is newer/)).toBeVisible()
+  await app.page.unroute('**/payments?*')
+  await app.row('Try again').click()
+  await expect(app.row('March 2025')).toContainText('₹600.00')
+  await app.button('Back').click()
+  await expect(app.heading('Closed accounts')).toBeVisible()
+})
+
+for (const timezoneId of ['America/Chicago', 'Asia/Kolkata', 'Pacific/Kiritimati']) {
+  test.describe(`H3: from ${timezoneId}`, () => {
+    test.use({ timezoneId })
+    test("dates and today are the society's @phone", async ({ app, society }) => {
+      const { saver, id } = await saverWith(society, [['2026-03-01', '500']])
+      await app.page.clock.setFixedTime('2026-03-31T18:00:00Z')
+      await app.signIn(saver, `/accounts/${id}`)
+      await expect(rowsOf(app)).toContainText('1 Mar 2026')
+      await app.row(/^Period/).click()
+      await app.row(/^Month ?March 2026/).click()
+      await expect(chartOf(app)).toHaveAccessibleName(/on 1 Mar 2026 to .* on 31 Mar 2026/)
+      await expect(app.button('Next month')).toBeDisabled()
+
+      await app.page.clock.setFixedTime('2026-03-31T19:00:00Z')
+      await app.page.getByRole('radio', { name: 'Credits' }).click()
+      await app.button('Next month').click()
+      await expect(chartOf(app)).toHaveAccessibleName('Balance chart: ₹500.00 on 1 Apr 2026.')
+    })
+  })
+}
 
 test('an account never opened is there offline, and says what is missing @phone', async ({
   app,
@@ -222,6 +289,7 @@ test('rotation keeps the account, the filter and the row in view @tablet', async
 
   await scroller.evaluate((list) => (list.scrollTop -= 1600))
   await expect(app.row('Day 45,')).toBeInViewport()
+  await expect(app.page.getByText(/^Details$/).last()).toBeInViewport()
   for (const size of [
     { width: 820, height: 1180 },
     { width: 1180, height: 820 },

@@ -33,7 +33,10 @@ for (const { name, width, textSize, amount } of cases) {
     const fullName = 'Venkatanarasimharajuvaripeta Lakshminarayana Subramaniam'
     const member = await society.addMember({ fullName })
     const account = await society.openAccount(member.member.id)
-    await society.post(account.id, '2026-03-05', amount, { description: 'Salary recovery, March' })
+    const row = await society.post(account.id, '2026-03-05', amount, {
+      description: 'Salary recovery, March',
+      reference: 'HDFCR52024030112345678901234567890123456',
+    })
     await app.page.setViewportSize({ width, height: 844 })
     await app.page.addInitScript((size) => {
       addEventListener(
@@ -47,6 +50,7 @@ for (const { name, width, textSize, amount } of cases) {
       '/': 'Salary recovery',
       '/accounts': 'Thrift Deposit',
       [`/accounts/${account.id}`]: 'Money in',
+      [`/accounts/${account.id}/transactions/${row.id}`]: 'Posted by',
       '/profile': 'Change password',
     }
     for (const [path, shown] of Object.entries(screens)) {

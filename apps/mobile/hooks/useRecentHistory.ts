@@ -1,16 +1,17 @@
 import {
   useQuery,
   useQueryClient,
+  type InfiniteData,
   type QueryClient,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query'
 import { useEffect } from 'react'
-import type { Account, RecentHistory } from '@coop/contracts'
+import type { Account, PaymentPage, RecentHistory } from '@coop/contracts'
 import { keptOffline } from '@/lib/queryClient'
 import { api } from './api'
 import { homeKey, useHome } from './useHome'
-import { paymentsOptions } from './usePayments'
+import { paymentsKey, paymentsOptions } from './usePayments'
 
 /** Lets Home finish drawing before a slow connection is given more to do. */
 const PREFETCH_DELAY_MS = 300
@@ -40,6 +41,12 @@ export function useCatchUp(queryKey: QueryKey, has?: number, known?: number): vo
   }, [client, key, has, known])
 }
 
+/** Whichever of a query and the account's history is the older is fetched again. */
+export function useKeptInStep(queryKey: QueryKey, has?: number, account?: Account): void {
+  useCatchUp(queryKey, has, account?.revision)
+  useCatchUp(recentKey(account?.id ?? ''), account?.revision, has)
+}
+
 export interface AccountState {
   recent: UseQueryResult<RecentHistory>
   /** The newest that is known of the account, which Home may know before its history does. */
@@ -54,21 +61,18 @@ export function useRecentHistory(accountId: string): AccountState {
   // What an administrator opens of other members is not kept on the device.
   const recent = useQuery({ ...recentOptions(accountId), ...(isOwn && keptOffline) })
   const opened = recent.data?.account
-  useCatchUp(recentKey(accountId), opened?.revision, listed?.revision)
-  useCatchUp(homeKey, listed?.revision, opened?.revision)
-  const homeIsNewer =
-    listed &&
-    (!opened ||
-      listed.revision > opened.revision ||
-      (listed.revision === opened.revision && home.dataUpdatedAt > recent.dataUpdatedAt))
+  useKeptInStep(homeKey, listed?.revision, opened)
+  const homeIsNewer = listed && (!opened || listed.revision > opened.revision)
   return { recent, account: homeIsNewer ? listed : opened, isOwn }
 }
 
 async function saveAccount(client: QueryClient, { id, revision }: Account): Promise<void> {
   const saved = client.getQueryData<RecentHistory>(recentKey(id))
-  const changed = saved?.account.revision !== revision
-  if (changed) await client.prefetchQuery({ ...recentOptions(id), ...keptOffline, staleTime: 0 })
-  const staleTime = changed ? 0 : PAYMENTS_SAVED_FOR_MS
+  if (saved?.account.revision !== revision) {
+    await client.prefetchQuery({ ...recentOptions(id), ...keptOffline, staleTime: 0 })
+  }
+  const payments = client.getQueryData<InfiniteData<PaymentPage>>(paymentsKey(id))
+  const staleTime = payments?.pages[0]?.revision === revision ? PAYMENTS_SAVED_FOR_MS : 0
   await client.prefetchInfiniteQuery({ ...paymentsOptions(id), staleTime })
 }
 

@@ -4,6 +4,7 @@ import type { DateRange } from '@coop/domain'
 import type { RemoteFile } from '@/lib/downloads'
 import { api } from './api'
 import { useFormat } from './useFormat'
+import { recentKey, useCatchUp } from './useRecentHistory'
 
 /** Asks for the account again, so that a saved statement is judged by what the server has now. */
 export function useStatementFiles(
@@ -16,13 +17,13 @@ export function useStatementFiles(
     queryFn: ({ signal }) => api.accounts.get({ params, signal }),
     gcTime: 0,
   })
-  const { revision, accountNo, schemeName, status } =
-    latest && latest.revision >= shown.revision ? latest : shown
+  useCatchUp(recentKey(shown.id), shown.revision, latest?.revision)
+  const revision = Math.max(shown.revision, latest?.revision ?? 0)
   const today = useFormat().today()
   const lastDay = to && to < today ? to : today
   const fileOf = (format: StatementFormat): RemoteFile => ({
     key: ['statement', shown.id, from, to, format].join('/'),
-    version: [revision, lastDay, accountNo, schemeName, status].join('/'),
+    version: `${revision}/${lastDay}`,
     getLink: () => api.statements.link({ params, query: { from, to, format } }),
   })
   return { pdf: fileOf('pdf'), csv: fileOf('csv') }

@@ -24,7 +24,7 @@ export const accountSchema = z.object({
   balanceDate: dateValue.nullable(),
   status: z.enum(accountStatuses),
   balance: moneyValue,
-  /** Rises with every change to the account's transactions. */
+  /** Rises with every change to the account or its transactions. */
   revision: z.int(),
 })
 export type Account = z.infer<typeof accountSchema>

@@ -18,6 +18,12 @@ export const paymentSchema = z.object({
 })
 export type Payment = z.infer<typeof paymentSchema>
 
+export const paymentPageSchema = pageOf(paymentSchema).extend({
+  /** The account's revision that the page was read at. */
+  revision: z.int(),
+})
+export type PaymentPage = z.infer<typeof paymentPageSchema>
+
 export const paymentEndpoints = defineEndpoints({
   list: {
     method: 'GET',
@@ -25,6 +31,6 @@ export const paymentEndpoints = defineEndpoints({
     summary: "An account's payments by month, newest first",
     access: 'member',
     query: pageQuerySchema,
-    reply: pageOf(paymentSchema),
+    reply: paymentPageSchema,
   },
 })

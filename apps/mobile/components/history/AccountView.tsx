@@ -64,13 +64,14 @@ interface AccountBodyProps {
 }
 
 function AccountBody({ account, recent, filters, base, above }: AccountBodyProps): ReactElement {
-  const [tab, setTab] = useState<(typeof tabs)[number]['value']>('history')
+  const [chosenTab, setTab] = useState<(typeof tabs)[number]['value']>()
+  const tab = chosenTab ?? 'history'
   const isWide = usePaneWidth() / useTextScale() >= WIDE_PANE
   const lifetime = lifetimeOf(account, useFormat().today())
   const rows = useHistoryRows(account.id, recent, filters.filter)
   const summary = usePeriodSummary(account.id, recent.data, filters.range)
-  // With no history and none on its way, the list's own message says why.
-  const hasHistory = recent.data !== undefined || recent.isFetching
+  // With no rows and none on their way, the list's own message says why.
+  const hasHistory = recent.data ? recent.data.items.length > 0 : recent.isFetching
   const corrections = recent.data?.hasCorrections && (
     <CorrectionsLink base={base} accountId={account.id} />
   )
@@ -80,18 +81,24 @@ function AccountBody({ account, recent, filters, base, above }: AccountBodyProps
     <>
       {above}
       <Balance account={account} chart={isWide && hasHistory ? summary : undefined} />
-      <SegmentedTabs label="Account" options={tabs} value={tab} onChange={setTab} />
+      <SegmentedTabs
+        label="Account"
+        options={tabs}
+        value={tab}
+        onChange={setTab}
+        autoFocus={chosenTab !== undefined}
+      />
     </>
   )
   if (tab === 'payments') {
     const hrefOf = (id: string): string => transactionHref(base, account.id, id)
-    return <PaymentsTab accountId={account.id} header={top} hrefOf={hrefOf} />
+    return <PaymentsTab account={account} balance={recent} header={top} hrefOf={hrefOf} />
   }
   const header = (
     <>
       {top}
       <HistoryNotes account={account} recent={recent} rows={rows} summary={summary} />
-      {hasHistory && <Controls {...{ filters, lifetime, summary, corrections }} />}
+      {hasHistory ? <Controls {...{ filters, lifetime, summary, corrections }} /> : corrections}
     </>
   )
   return <HistoryList rows={rows} filters={filters} base={base} header={header} />

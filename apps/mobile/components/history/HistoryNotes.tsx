@@ -7,6 +7,7 @@ import type { PeriodSummary } from '@/hooks/usePeriodSummary'
 import type { AccountState } from '@/hooks/useRecentHistory'
 import { savedFrom } from '@/lib/savedHistory'
 import { useOnline } from '@/store/connectivity'
+import { BehindNote } from './BehindNote'
 
 interface HistoryNotesProps {
   account: Account
@@ -22,9 +23,7 @@ export function HistoryNotes({ account, recent, rows, summary }: HistoryNotesPro
   if (!recent.data) return null
 
   if (account.revision > recent.data.account.revision) {
-    const saved = `This history is from ${format.when(recent.dataUpdatedAt)}, and has changed since.`
-    const advice = recent.isFetching ? 'Updating it…' : 'The balance above is newer.'
-    return <Notice kind={recent.isFetching ? 'info' : 'warning'} message={`${saved} ${advice}`} />
+    return <BehindNote older="This history" newer="The balance above" query={recent} />
   }
 
   const from = savedFrom(recent.data)

@@ -50,7 +50,7 @@ function TableLine({ row, href, columns }: TableLineProps): ReactElement {
     row.kind === kind ? <Money amount={row.amount} tone={kind} /> : null
   const details = (
     <>
-      <Text className="shrink">{titleOf(row)}</Text>
+      <Text className="max-w-full shrink">{titleOf(row)}</Text>
       {isCorrected(row) && <Badge {...CORRECTED} />}
     </>
   )

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
-import type { TransactionKind } from '@coop/domain'
+import { toMinor, type TransactionKind } from '@coop/domain'
 import { Money, Skeleton, Text } from '@/components/ui'
 import type { PeriodSummary } from '@/hooks/usePeriodSummary'
 import { BalanceChart, CHART_HEIGHT } from './BalanceChart'
@@ -25,7 +25,7 @@ export function SummaryFigures(props: PeriodSummary & { inOneLine: boolean }): R
     return (
       <Money
         amount={summary[figure.field]}
-        kind={'kind' in figure ? figure.kind : undefined}
+        kind={'kind' in figure && toMinor(summary[figure.field]) !== 0 ? figure.kind : undefined}
         variant={inOneLine ? 'large' : 'body'}
         strong={figure.field === 'closing'}
       />
@@ -38,7 +38,7 @@ export function SummaryFigures(props: PeriodSummary & { inOneLine: boolean }): R
         <View
           key={figure.field}
           accessible
-          className={`max-w-full pr-2 ${inOneLine ? 'min-w-[25%]' : 'min-w-[50%]'}`}
+          className={`max-w-full pr-3 ${inOneLine ? 'min-w-[25%]' : 'min-w-[50%]'}`}
         >
           <Text variant="caption" tone="muted">
             {figure.label}

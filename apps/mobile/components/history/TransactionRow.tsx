@@ -51,14 +51,16 @@ interface TransactionRowProps {
 export function TransactionRow({ row, href, schemeName }: TransactionRowProps): ReactElement {
   const format = useFormat()
   const { name, icon } = kindLooks[row.kind]
+  const title = titleOf(row)
+  const about = schemeName ?? name
   return (
     <ListRow
       href={href}
       label={sentenceOf(row, format, schemeName)}
       icon={usePaneWidth() >= ROOM_FOR_ICONS ? icon : undefined}
       tone={row.kind}
-      title={titleOf(row)}
-      subtitle={`${format.date(row.date)} · ${schemeName ?? name}`}
+      title={title}
+      subtitle={about === title ? format.date(row.date) : `${format.date(row.date)} · ${about}`}
       badge={isCorrected(row) ? CORRECTED : undefined}
       value={<Money strong amount={row.amount} kind={row.kind} />}
       note={format.money(row.balanceAfter)}

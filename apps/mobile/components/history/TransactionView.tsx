@@ -8,6 +8,7 @@ import {
   Card,
   DetailRow,
   IconTile,
+  LargeMoney,
   Money,
   QueryState,
   RowGroup,
@@ -15,25 +16,26 @@ import {
   Text,
 } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
+import { usePaneWidth } from '@/hooks/usePane'
 import { useRecentHistory } from '@/hooks/useRecentHistory'
-import { useListedTransaction, useTransaction } from '@/hooks/useTransaction'
+import { useAccountTransaction, useListedTransaction } from '@/hooks/useTransaction'
 import { balanceBefore } from '@/lib/savedHistory'
 import { useOnline } from '@/store/connectivity'
 import type { AccountAddress } from './AccountCorrections'
 import { CorrectionRow } from './CorrectionRow'
+import { CARD_INSET, GUTTER } from './SummaryParts'
 import { CORRECTED, isCorrected, kindLooks } from './TransactionRow'
+
+const NARROW_WIDTH = 592
 
 function Headline({ row }: { row: Transaction }): ReactElement {
   const { name, icon } = kindLooks[row.kind]
+  const width = Math.min(usePaneWidth(), NARROW_WIDTH) - 2 * (GUTTER + CARD_INSET)
   return (
     <Card className="items-center gap-1.5 py-5">
       <IconTile icon={icon} tone={row.kind} size={48} />
-      <Money
-        amount={row.amount}
-        kind={row.kind}
-        variant={row.amount.length > 11 ? 'title' : 'display'}
-      />
-      <Text selectable variant="large" className="text-center">
+      <LargeMoney amount={row.amount} kind={row.kind} width={width} />
+      <Text selectable variant="large" className="max-w-full text-center">
         {row.description ?? name}
       </Text>
       {isCorrected(row) && <Badge {...CORRECTED} />}
@@ -97,7 +99,13 @@ export interface TransactionViewProps extends AccountAddress {
 
 export function TransactionView(props: TransactionViewProps): ReactElement {
   const { base, accountId, transactionId, children } = props
-  const { data: detail, error, isFetching, refetch, dataUpdatedAt } = useTransaction(transactionId)
+  const {
+    data: detail,
+    error,
+    isFetching,
+    refetch,
+    dataUpdatedAt,
+  } = useAccountTransaction(accountId, transactionId)
   const listed = useListedTransaction(accountId, transactionId)
   const { account } = useRecentHistory(accountId)
   const query = {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router'
-import type { ReactElement, ReactNode } from 'react'
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import type { Home } from '@coop/contracts'
 import { countOf } from '@coop/domain'
@@ -52,7 +52,8 @@ export function HomeScreen(): ReactElement {
   const { member, society } = useIdentity()
   const { isWide } = useBreakpoint()
   const query = useHome()
-  const home = query.data
+  // The balance is what is waited for, so the lists follow it by a frame.
+  const home = useDeferredValue(true, false) ? query.data : undefined
   const column = isWide ? 'flex-1 gap-3' : 'gap-3'
   return (
     <Screen

@@ -5,6 +5,7 @@ import { usePullToRefresh } from '@/components/ui/usePullToRefresh'
 import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { IdentityContext } from '@/hooks/useIdentity'
 import { usePane } from '@/hooks/usePane'
+import { useReturnFocus } from '@/hooks/useReturnFocus'
 import { ScreenDataContext, useScreenSources } from '@/hooks/useScreenData'
 import { DataBanner } from './DataBanner'
 import { Glow } from './Glow'
@@ -40,6 +41,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const { title, scroll = true, narrow, children, ...header } = props
   const insets = useSafeAreaInsets()
   const pane = usePane()
+  const returnFocus = useReturnFocus()
   const data = useScreenSources()
   const { isWide } = useBreakpoint()
   const aboveTabs = use(IdentityContext) !== null && !isWide
@@ -52,6 +54,7 @@ export function Screen(props: ScreenProps): ReactElement {
         style={{ flex: 1 }}
       >
         <View
+          {...returnFocus}
           className="flex-1 overflow-hidden bg-page"
           style={{ paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom }}
         >

@@ -1,14 +1,19 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import type { ReactElement, ReactNode } from 'react'
-import type { Payment } from '@coop/contracts'
+import type { Account, Payment } from '@coop/contracts'
 import { formatMonth } from '@coop/domain'
+import { BehindNote } from '@/components/history/BehindNote'
 import { ListRow, Money, PagedList, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
-import { usePayments } from '@/hooks/usePayments'
+import { paymentsKey, usePayments } from '@/hooks/usePayments'
+import { useKeptInStep } from '@/hooks/useRecentHistory'
+import { useScreenData, type Loadable } from '@/hooks/useScreenData'
 import { isZero, lookOf } from './paymentLooks'
 
 interface PaymentsTabProps {
-  accountId: string
+  account: Account
+  /** The query behind the balance in the header. */
+  balance: Loadable
   /** Above the months, scrolling with them. */
   header?: ReactNode
   /** The address of one of the account's transactions. */
@@ -34,13 +39,26 @@ function PaymentRow({ payment, href }: { payment: Payment; href?: string }): Rea
 }
 
 /** Answers "did my March deduction arrive?". It scrolls itself. */
-export function PaymentsTab({ accountId, header, hrefOf }: PaymentsTabProps): ReactElement {
-  const payments = usePayments(accountId)
+export function PaymentsTab({ account, balance, header, hrefOf }: PaymentsTabProps): ReactElement {
+  const payments = usePayments(account.id)
+  const { revision = account.revision } = payments.firstPage ?? {}
+  useKeptInStep(paymentsKey(account.id), revision, account)
+  useScreenData(balance)
   const [newest] = payments.items ?? []
   return (
     <PagedList
       query={payments}
-      header={header}
+      header={
+        <>
+          {header}
+          {revision < account.revision && (
+            <BehindNote older="This list" newer="The balance above" query={payments} />
+          )}
+          {revision > account.revision && (
+            <BehindNote older="The balance" newer="The list below" query={balance} />
+          )}
+        </>
+      }
       keyOf={(payment) => payment.month}
       renderRow={(payment) => (
         <PaymentRow

@@ -3,9 +3,10 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import type { Account } from '@coop/contracts'
-import { formatRange, type DateRange } from '@coop/domain'
+import { formatRange, isInRange, type DateRange } from '@coop/domain'
 import { DownloadCard } from '@/components/files/DownloadCard'
 import { Button, IconButton, Sheet, Text } from '@/components/ui'
+import { useFormat } from '@/hooks/useFormat'
 import { useIdentity } from '@/hooks/useIdentity'
 import { useStatementFiles } from '@/hooks/useStatements'
 
@@ -16,16 +17,18 @@ interface StatementProps {
 
 function StatementChoices({ account, range }: StatementProps): ReactElement {
   const { dateOrder } = useIdentity().society
+  const today = useFormat().today()
+  const endsLater = range.to !== undefined && range.to > today && isInRange(today, range)
   const files = useStatementFiles(account, range)
   return (
     <>
       <View className="gap-0.5">
         <Text variant="large" strong>
-          {formatRange(range, dateOrder)}
+          {formatRange(endsLater ? { ...range, to: today } : range, dateOrder)}
         </Text>
         <Text tone="muted">{`${account.schemeName} · ${account.accountNo}`}</Text>
       </View>
-      <DownloadCard file={files.pdf} title="PDF" subtitle="To print, or give to a bank" />
+      <DownloadCard file={files.pdf} title="PDF" subtitle="To print or share" />
       <DownloadCard
         file={files.csv}
         title="CSV"

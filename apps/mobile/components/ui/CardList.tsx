@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
-import type { ReactElement, ReactNode } from 'react'
-import { View } from 'react-native'
+import { useState, type ReactElement, type ReactNode } from 'react'
+import { View, type ScrollViewProps } from 'react-native'
 import { Divider } from './Card'
 import { SectionLabel } from './SectionLabel'
 import { useKeptPlace } from './useKeptPlace'
@@ -14,7 +14,7 @@ export interface CardListProps<Item> {
   headingOf?: (item: Item) => string | undefined
   /** Above the rows, scrolling with them. */
   header?: ReactNode
-  /** The first line inside the card: a `TableHeader`. */
+  /** The first line inside the card: a `TableHeader`. It stays in view as the rows scroll. */
   tableHeader?: ReactNode
   /** In place of the rows when there are none. */
   placeholder?: ReactNode
@@ -27,6 +27,12 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
   const { items, renderRow, headingOf, header, tableHeader } = props
   const refreshControl = usePullToRefresh()
   const keptPlace = useKeptPlace<Item>()
+  const [isPastTop, setPastTop] = useState(false)
+  const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
+    keptPlace.onScroll()
+    const top = keptPlace.ref.current?.getFirstItemOffset() ?? Infinity
+    if (tableHeader) setPastTop(nativeEvent.contentOffset.y > top)
+  }
   const sharesCard = (item: Item, other: Item | undefined): boolean =>
     other !== undefined && headingOf?.(item) === headingOf?.(other)
 
@@ -49,21 +55,29 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
   }
 
   return (
-    <FlashList
-      {...keptPlace}
-      data={items}
-      keyExtractor={props.keyOf}
-      renderItem={renderItem}
-      ListHeaderComponent={header ? <View className="gap-3 px-4 pb-3">{header}</View> : null}
-      ListEmptyComponent={<View className="px-4 pb-3">{props.placeholder}</View>}
-      ListFooterComponent={<View className="gap-3 px-4 pb-3">{props.footer}</View>}
-      onEndReached={props.onEndReached}
-      onEndReachedThreshold={1.5}
-      // A new row at the top must come into view, not push in unseen above the old first row.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-    />
+    <View className="flex-1">
+      <FlashList
+        ref={keptPlace.ref}
+        onScroll={onScroll}
+        data={items}
+        keyExtractor={props.keyOf}
+        renderItem={renderItem}
+        ListHeaderComponent={header ? <View className="gap-3 px-4 pb-3">{header}</View> : null}
+        ListEmptyComponent={<View className="px-4 pb-3">{props.placeholder}</View>}
+        ListFooterComponent={<View className="gap-3 px-4 pb-3">{props.footer}</View>}
+        onEndReached={props.onEndReached}
+        onEndReachedThreshold={1.5}
+        // A new row at the top must come into view, not push in unseen above the old first row.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+      />
+      {isPastTop && !!tableHeader && items.length > 0 && (
+        <View aria-hidden className="absolute inset-x-4 top-0 border border-line bg-card">
+          {tableHeader}
+        </View>
+      )}
+    </View>
   )
 }

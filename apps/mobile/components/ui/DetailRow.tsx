@@ -11,7 +11,7 @@ export function DetailRow({ label, value }: { label: string; value: ReactNode })
     >
       <Text tone="muted">{label}</Text>
       {typeof value === 'string' ? (
-        <Text selectable className="shrink">
+        <Text selectable className="max-w-full shrink">
           {value}
         </Text>
       ) : (

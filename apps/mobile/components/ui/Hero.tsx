@@ -1,16 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useFormat } from '@/hooks/useFormat'
 import { usePaneWidth } from '@/hooks/usePane'
-import { useTextScale } from '@/hooks/useTextScale'
 import { colors } from '@/lib/theme'
-import { Money } from './Money'
+import { LargeMoney, Money } from './Money'
 import { Text } from './Text'
 
 const PADDING = 20
-const AMOUNT_SIZE = 30
-const DIGIT_WIDTH_EM = 0.62
 
 interface HeroProps {
   label: string
@@ -26,10 +22,6 @@ interface HeroProps {
 export function Hero(props: HeroProps): ReactElement {
   const { label, amount, badge, caption, figures, children, className = '' } = props
   const [width, setWidth] = useState(usePaneWidth() - 32)
-  const textScale = useTextScale()
-  // As large as it can be while it stays on one line.
-  const fitting = (width - 2 * PADDING) / (useFormat().money(amount).length * DIGIT_WIDTH_EM)
-  const fontSize = Math.floor(Math.min(AMOUNT_SIZE * textScale, fitting))
   return (
     <View
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
@@ -52,12 +44,7 @@ export function Hero(props: HeroProps): ReactElement {
           </View>
         )}
       </View>
-      <Money
-        amount={amount}
-        strong
-        allowFontScaling={false}
-        style={{ fontSize, lineHeight: fontSize * 1.2 }}
-      />
+      <LargeMoney amount={amount} width={width - 2 * PADDING} />
       {caption !== undefined && (
         <Text variant="caption" tone="heroCaption">
           {caption}

@@ -26,6 +26,9 @@ interface ListRowProps extends RowAction {
   actions?: ReactNode
 }
 
+/** A long title claims more of the line, so that it is never a column of single words. */
+const roomFor = (title: string): number => Math.min(140, Math.max(80, title.length * 3))
+
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, icon, tone, leading, badge, value, note, actions, ...action } = props
   const textScale = useTextScale()
@@ -37,11 +40,11 @@ export function ListRow(props: ListRowProps): ReactElement {
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       {/* Wraps, so that a long amount drops to its own line and is never cut short. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className="shrink grow gap-0.5" style={{ flexBasis: 80 * textScale }}>
+        <View className="shrink grow gap-0.5" style={{ flexBasis: roomFor(title) * textScale }}>
           <Text strong={action.selected}>{title}</Text>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             {subtitle !== undefined && (
-              <Text variant="caption" tone="muted" className="shrink">
+              <Text variant="caption" tone="muted" className="max-w-full shrink">
                 {subtitle}
               </Text>
             )}

@@ -1,10 +1,17 @@
 import type { ReactElement } from 'react'
-import { Pressable, View } from 'react-native'
+import { Platform, Pressable, View } from 'react-native'
 import type { ChoiceProps } from './Chips'
 import { pressOnSpace } from './pressOnSpace'
 import { Text } from './Text'
 
-export function SegmentedTabs<Value>(props: ChoiceProps<Value>): ReactElement {
+const takeFocus = (tab: View | null): void => tab?.focus()
+
+interface SegmentedTabsProps<Value> extends ChoiceProps<Value> {
+  /** For tabs that are drawn anew with their content, and would drop the keyboard's place. */
+  autoFocus?: boolean
+}
+
+export function SegmentedTabs<Value>(props: SegmentedTabsProps<Value>): ReactElement {
   return (
     <View role="tablist" aria-label={props.label} className="flex-row border-b border-line">
       {props.options.map(({ value, label }) => {
@@ -13,6 +20,7 @@ export function SegmentedTabs<Value>(props: ChoiceProps<Value>): ReactElement {
         return (
           <Pressable
             key={label}
+            ref={props.autoFocus && selected && Platform.OS === 'web' ? takeFocus : undefined}
             role="tab"
             aria-selected={selected}
             onPress={choose}

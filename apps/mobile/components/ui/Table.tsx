@@ -18,7 +18,11 @@ function Cell({ column, children }: { column: Column; children: ReactNode }): Re
       className={`flex-row flex-wrap items-center gap-x-2 ${column.align ? 'justify-end' : ''}`}
       style={column.width ? { minWidth: column.width * textScale } : { flex: 1 }}
     >
-      {typeof children === 'string' ? <Text className="shrink">{children}</Text> : children}
+      {typeof children === 'string' ? (
+        <Text className="max-w-full shrink">{children}</Text>
+      ) : (
+        children
+      )}
     </View>
   )
 }

@@ -9,6 +9,14 @@ export interface Cipher {
   open: (sealed: string) => Promise<string>
 }
 
+/** The balance waits for this at every start, and `Uint8Array.from` is many times slower. */
+function bytesOf(base64: string): Uint8Array {
+  const text = atob(base64)
+  const bytes = new Uint8Array(text.length)
+  for (let at = 0; at < text.length; at++) bytes[at] = text.charCodeAt(at)
+  return bytes
+}
+
 /** AES-256-GCM, with a fresh nonce for each text. */
 export function createCipher(hexKey: string): Cipher {
   const key = (): Promise<AESEncryptionKey> => AESEncryptionKey.import(hexKey, 'hex')
@@ -19,8 +27,7 @@ export function createCipher(hexKey: string): Cipher {
     },
     open: async (sealed) => {
       // The types allow base64 here, but the Android module takes only bytes.
-      const combined = Uint8Array.from(atob(sealed), (character) => character.charCodeAt(0))
-      const bytes = await aesDecryptAsync(AESSealedData.fromCombined(combined), await key())
+      const bytes = await aesDecryptAsync(AESSealedData.fromCombined(bytesOf(sealed)), await key())
       // Older versions of Android leave zeros after the text, where the tag was.
       const end = bytes.indexOf(0, -TAG_BYTES)
       return new TextDecoder().decode(end < 0 ? bytes : bytes.subarray(0, end))

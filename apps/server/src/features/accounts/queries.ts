@@ -119,7 +119,7 @@ export async function selectFirstPosition(
   return row?.position
 }
 
-/** Leaves the balance and its counters to the ledger. */
+/** Leaves the balance and its last position to the ledger. */
 export async function updateAccountRow(tx: Tx, row: AccountRow): Promise<void> {
   const { memberId, accountNo, numberKey, schemeName, searchText } = row
   const { type, openedOn, balanceDate, status, importId } = row
@@ -127,6 +127,7 @@ export async function updateAccountRow(tx: Tx, row: AccountRow): Promise<void> {
     .updateTable('accounts')
     .set({ memberId, accountNo, numberKey, schemeName, searchText })
     .set({ type, openedOn, balanceDate, status, importId })
+    .set((account) => ({ revision: account('revision', '+', 1) }))
     .where('societyId', '=', row.societyId)
     .where('id', '=', row.id)
     .execute()

@@ -1,4 +1,4 @@
-import { monthField, type Page, type PageQuery, type Payment } from '@coop/contracts'
+import { monthField, type PageQuery, type Payment, type PaymentPage } from '@coop/contracts'
 import {
   addMonths,
   dateAt,
@@ -90,13 +90,15 @@ export function listPayments(
   context: Context,
   accountId: string,
   { cursor, limit }: PageQuery
-): Promise<Page<Payment>> {
+): Promise<PaymentPage> {
   const before = readCursor(cursor, monthField)
   return context.db.snapshot(async (db) => {
     const account = await requireAccount(db, context.caller, accountId)
     const timeline = await timelineOf(db, account, monthOf(todayFor(context)))
     const months = timeline ? monthsBack(timeline, before, limit + 1) : []
-    if (!timeline || months.length === 0) return { items: [], nextCursor: null }
-    return toPage(months, limit, (month) => month, await timeline.fill(db, account, months))
+    const { revision } = account
+    if (!timeline || months.length === 0) return { items: [], nextCursor: null, revision }
+    const paymentOf = await timeline.fill(db, account, months)
+    return { ...toPage(months, limit, (month) => month, paymentOf), revision }
   })
 }
