@@ -30,9 +30,11 @@ export function findSplitCells(grid: Grid, lines: Line[], layout: PlainLayout): 
   const overflows = (cells: Cell[]): boolean => !isBlank(cells.slice(header.cells.length))
 
   // Rows beyond suspicion show how long a row is in this file, trailing separators and all.
-  const lengths = new Set<number>()
-  for (const { cells } of lines)
-    if (!suspectIn(cells) && !overflows(cells)) lengths.add(cells.length)
+  const plainRows = lines.filter(({ cells }) => !suspectIn(cells) && !overflows(cells))
+  const lengths = new Set(plainRows.map(({ cells }) => cells.length))
+  const isUnused = (at: number): boolean =>
+    plainRows.length > 0 && plainRows.every(({ cells }) => !textOf(cells[at]))
+  const beforeUnused = new Set(amounts.map(([, at]) => at).filter((at) => isUnused(at + 1)))
   const width = lengths.size > 0 ? Math.max(...lengths) : header.cells.length
   const columnAt = new Map([...header.places].map(([name, at]) => [at, layout.columns[name]]))
 
@@ -43,7 +45,7 @@ export function findSplitCells(grid: Grid, lines: Line[], layout: PlainLayout): 
     if (nextColumn?.type === 'amount' || !GROUPED.test(cells.slice(at).join(','))) return false
     const isRagged = cells.length < header.cells.length && !lengths.has(cells.length)
     const centsInText = nextColumn?.type === 'text' && /\.\d\d$/.test(next)
-    return isRagged || centsInText || !header.cells[at + 1]
+    return isRagged || centsInText || beforeUnused.has(at) || !header.cells[at + 1]
   }
 
   return lines.flatMap(({ line, cells }): RowError[] => {

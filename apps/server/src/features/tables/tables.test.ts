@@ -99,6 +99,7 @@ test('an amount split at its comma is never read as its first half', async () =>
     'A,12,500,rent',
     'A,1,25,000.50,x',
     'B,5,\nA,12,5,',
+    'B,5,\nA,12,500',
   ]) {
     const { errors } = await read(`accountNo,amount,note\n${rows}`)
     expect(errors).toEqual([expect.stringMatching(/^[23] amount: .* split at its comma/)])
