@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
-import { useServer } from '../../test/use-server'
+import { fileForm } from '../../test/uploads'
+import { refusalOf, useServer } from '../../test/use-server'
 import * as routesByFeature from '../features/routes'
 
 const server = await useServer()
@@ -19,6 +20,7 @@ test.each([
   ['a NUL in text', 'POST', '/admin/members', member('a\0b'), 400],
   ['half a character', 'POST', '/admin/members', member('\ud83d'), 400],
   ['a body over 100 kB', 'POST', '/admin/members', member('x'.repeat(100_000)), 413],
+  ['a misspelt option of a change', 'POST', '/admin/members?dryrun=true', member('A'), 400],
   ['a page over 200 rows', 'GET', '/admin/members?limit=201', undefined, 400],
   ['a made-up cursor', 'GET', '/admin/members?cursor=x', undefined, 400],
   ['an id that is none', 'GET', '/accounts/7', undefined, 404],
@@ -27,6 +29,12 @@ test.each([
 ])('%s gets a clear error', async (_name, method, path, body, status) => {
   const error = { code: expect.any(String), message: expect.any(String) }
   expect(await send(method, path, body)).toMatchObject({ status, error })
+})
+
+test('an option sent as a form field is refused, not passed over', async () => {
+  const form = fileForm('members.csv', 'membershipNo,fullName\n7,Sample')
+  form.set('dryRun', 'true')
+  expect((await refusalOf(admin.api.imports.members({ form }))).fields).toHaveProperty('dryRun')
 })
 
 test('a page has 50 rows unless more are asked for', async () => {

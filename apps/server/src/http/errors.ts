@@ -8,7 +8,8 @@ function invalidInput({ validation = [], validationContext }: FastifyError): Ref
   if (validationContext === 'params') return new Refusal('not_found', 'No such item')
   const fields: Record<string, string> = {}
   for (const { instancePath, message = 'This is not valid' } of validation) {
-    const field = instancePath.slice(1).replaceAll('/', '.')
+    const whole = validationContext === 'querystring' ? 'query' : ''
+    const field = instancePath.slice(1).replaceAll('/', '.') || whole
     if (field) fields[field] ??= message
   }
   const [first = 'The request needs a JSON object as its body'] = Object.values(fields)

@@ -23,7 +23,14 @@ function statusOf(endpoint: Endpoint): number {
   return endpoint.status ?? (endpoint.reply ? 200 : 204)
 }
 
+/** A change refuses options that it does not know: a misspelt `dryRun` must not save. */
+function queryOf({ method, query }: Endpoint): z.ZodType | undefined {
+  if (method === 'GET') return query
+  return query instanceof z.ZodObject ? query.strict() : (query ?? z.strictObject({}))
+}
+
 function schemaOf(endpoint: Endpoint): FastifySchema {
+  const querystring = queryOf(endpoint)
   const names = [...endpoint.path.matchAll(/:(\w+)/g)].map(([, name]) => name)
   return {
     summary: endpoint.summary,
@@ -32,7 +39,7 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
     ...(names.length > 0 && {
       params: z.object(Object.fromEntries(names.map((name) => [name, idField]))),
     }),
-    ...(endpoint.query && { querystring: endpoint.query }),
+    ...(querystring && { querystring }),
     ...(endpoint.body && { body: endpoint.body }),
     ...(endpoint.idempotent && { headers: idempotencyHeaders }),
     ...(endpoint.upload && { consumes: ['multipart/form-data'] }),

@@ -44,6 +44,10 @@ async function readParts(request: FastifyRequest, maxBytes: number): Promise<Upl
     }
   }
   if (!file) throw noFile()
+  for (const [name, value] of Object.entries(request.query as Record<string, unknown>)) {
+    if (!fields.has(name) || fields.get(name) === String(value)) continue
+    throw fieldRefusal('malformed', name, `Give ${name} in the address, not as a form field`)
+  }
   return { file, fields: Object.fromEntries(fields) }
 }
 
