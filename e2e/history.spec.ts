@@ -271,6 +271,22 @@ test('H7: a failing server never shows as a zero balance @phone', async ({ app, 
   await expect(app.text(/^Couldn't load — try again · Last updated/)).toBeVisible()
 })
 
+test('Back goes back once in a browser that is slow to do it @phone', async ({ app, society }) => {
+  const { saver } = await saverWith(society, [])
+  await app.page.addInitScript(() => {
+    const go = history.go.bind(history)
+    history.go = (steps) => void setTimeout(() => go(steps), 300)
+  })
+  await app.signIn(saver)
+  await app.tab('Accounts').click()
+  await app.row('Thrift Deposit').click()
+  await expect(app.text('No transactions yet')).toBeInViewport()
+  await app.button('Back').click()
+  await app.page.waitForURL('/accounts')
+  await app.page.waitForTimeout(1000)
+  await expect(app.heading('Accounts')).toBeVisible()
+})
+
 test('rotation keeps the account, the filter and the row in view @tablet', async ({
   app,
   society,
