@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react'
 import { useFormState, useWatch } from 'react-hook-form'
 import { z } from 'zod'
 import { MAX_DETAILS_LENGTH, newApplicationSchema, type Application } from '@coop/contracts'
-import { applicationTypes, countOf } from '@coop/domain'
+import { applicationTypes, countOf, isChangeable } from '@coop/domain'
 import { NewRecordScreen, RecordScreen, useRecordId, useRecordPaths } from '@/components/records'
 import { UploadProgress } from '@/components/tables/UploadProgress'
 import { ChoiceField, Form, Notice, TextField } from '@/components/ui'
@@ -10,7 +10,7 @@ import { useApplication } from '@/hooks/useApplications'
 import { UnsentFileError } from '@/hooks/useRecordSaver'
 import { useSubmitApplication, type AttachmentsDraft } from '@/hooks/useSubmitApplication'
 import { useZodForm } from '@/hooks/useZodForm'
-import { applicationTypeNames } from './applicationLooks'
+import { applicationTypeNames, statusLooks } from './applicationLooks'
 import { AttachmentsField } from './AttachmentsField'
 
 const typeOptions = applicationTypes.map((value) => ({ value, label: applicationTypeNames[value] }))
@@ -47,6 +47,9 @@ function ApplicationForm({ application }: { application?: Application }): ReactE
   const label = application ? 'Send changes' : 'Submit'
   return (
     <Form form={form} submitLabel={mayRetry ? 'Retry upload' : label} onSubmit={send}>
+      {application && !isChangeable(application.status) && (
+        <Notice kind="warning" message={`${statusLooks[application.status].label}: this can no longer be changed.`} />
+      )}
       {application?.status === 'info_requested' && (
         <Notice kind="warning" message={`The office asks: ${application.adminRemark}`} />
       )}

@@ -45,7 +45,7 @@ function ApplicationList({ view, ...frame }: ApplicationListProps): ReactElement
   const format = useFormat()
   const subtitleOf = ({ memberName, type, submittedAt }: Application): string => {
     const facts = `${applicationTypeNames[type]} · ${format.dateOf(submittedAt)}`
-    return view === 'mine' ? facts : `${memberName} · ${facts}`
+    return view === 'mine' ? facts : `${memberName}\n${facts}`
   }
   return (
     <RecordList

@@ -7,7 +7,9 @@ import type { Formats } from '@/lib/format'
 
 export function termText({ termFrom, termTo }: Director, format: Formats): string {
   const from = format.date(termFrom)
-  return termTo ? `${from} to ${format.date(termTo)}` : `Since ${from}`
+  if (!termTo) return `Since ${from}`
+  // A narrow row breaks before the second date, and not inside it.
+  return `${from} to ${format.date(termTo).replaceAll(' ', '\u00a0')}`
 }
 
 interface Contact {

@@ -6,7 +6,11 @@ import { View } from 'react-native'
 import { Button, ProgressBar } from '@/components/ui'
 import type { ButtonProps } from '@/components/ui/Button'
 import { useDownload, type Download as DownloadState } from '@/hooks/useDownload'
+import { usePaneWidth } from '@/hooks/usePane'
 import type { RemoteFile } from '@/lib/downloads'
+
+/** In a narrower pane the icon would push the button under its row's text. */
+const ROOM_FOR_ICON = 340
 
 interface DownloadButtonProps extends Pick<ButtonProps, 'variant' | 'className'> {
   file: RemoteFile
@@ -31,12 +35,14 @@ export function DownloadButton(props: DownloadButtonProps): ReactElement {
   const download = useDownload(file)
   const { copy, progress } = download
   const step = stepOf(download, label)
+  const roomy = usePaneWidth() >= ROOM_FOR_ICON
   return (
-    <View className={`min-w-28 max-w-full ${className}`}>
+    <View className={`max-w-full ${roomy ? 'min-w-28' : 'min-w-24'} ${className}`}>
       <Button
         variant={props.variant ?? (copy?.isCurrent ? 'primary' : 'secondary')}
         accessibilityLabel={name && `${step.label} ${name}`}
         {...step}
+        icon={roomy ? step.icon : undefined}
       />
       {progress && (
         <View className="absolute inset-x-2.5 bottom-1" style={{ pointerEvents: 'none' }}>

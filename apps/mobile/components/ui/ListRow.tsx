@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
-import { useOpenLink } from '@/hooks/usePane'
+import { useOpenLink, usePaneWidth } from '@/hooks/usePane'
 import { useTextScale } from '@/hooks/useTextScale'
 import { colors, type Tone } from '@/lib/theme'
 import { Badge } from './Badge'
@@ -9,6 +9,9 @@ import type { Icon } from './icon'
 import { IconTile } from './IconTile'
 import { RowFrame, type RowAction } from './RowFrame'
 import { Text } from './Text'
+
+/** With less width than this for each unit of text size, the words need the icon's place. */
+const ROOM_FOR_ICON = 220
 
 interface ListRowProps extends RowAction {
   title: string
@@ -32,12 +35,14 @@ const roomFor = (title: string): number => Math.min(140, Math.max(80, title.leng
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, icon, tone, leading, badge, value, note, actions, ...action } = props
   const textScale = useTextScale()
+  const hasRoom = usePaneWidth() / textScale >= ROOM_FOR_ICON
+  const first = icon ? hasRoom && <IconTile icon={icon} tone={tone} /> : leading
   const hasValue = value !== undefined || note !== undefined
   const { isOpen } = useOpenLink(action.href)
   const leadsOn = action.href !== undefined || action.onPress !== undefined
   const row = (
     <RowFrame {...action} className="min-h-14 flex-row items-center gap-3 px-3.5 py-3">
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {first}
       {/* Wraps, so that a long amount drops to its own line and is never cut short. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <View className="shrink grow gap-0.5" style={{ flexBasis: roomFor(title) * textScale }}>
@@ -70,7 +75,7 @@ export function ListRow(props: ListRowProps): ReactElement {
     <View
       className={`flex-row flex-wrap items-center ${isOpen ? 'bg-selected' : 'bg-transparent'}`}
     >
-      <View className="shrink grow" style={{ flexBasis: 176 * textScale }}>
+      <View className="shrink grow" style={{ flexBasis: (first ? 176 : 148) * textScale }}>
         {row}
       </View>
       <View className="ml-auto max-w-full flex-row flex-wrap items-center gap-1 py-1.5 pr-2.5">

@@ -28,7 +28,8 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      className={`${variants[variant]} ${strong ? 'font-strong' : 'font-regular'} ${className}`}
+      // Without a limit, a browser lets one long word in a centred text run off both sides.
+      className={`web:max-w-full ${variants[variant]} ${strong ? 'font-strong' : 'font-regular'} ${className}`}
       style={[{ color: colors[tone] }, style]}
       {...rest}
     />
