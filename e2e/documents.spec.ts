@@ -11,14 +11,6 @@ async function download(app: App, button: string) {
   return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) }
 }
 
-async function choose(app: App, name: string, buffer: Buffer) {
-  const [chooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.button('Choose file').click(),
-  ])
-  await chooser.setFiles({ name, mimeType: 'application/pdf', buffer })
-}
-
 test('check 6, Offline document', async ({ app, society }) => {
   const asha = await society.addMember()
   const upload = (title: string, category: string) =>
@@ -62,7 +54,7 @@ test('the office uploads, edits and deletes a document @tablet', async ({ app, s
     await expect(app.text(error)).toBeVisible()
   }
 
-  await choose(app, 'fake.pdf', Buffer.from('not a PDF'))
+  await app.chooseFile('fake.pdf', Buffer.from('not a PDF'))
   await app.fill({ Title: 'Share certificate' })
   await app.page.getByRole('radio', { name: 'One member' }).click()
   await app.button('Upload').click()
@@ -77,7 +69,7 @@ test('the office uploads, edits and deletes a document @tablet', async ({ app, s
   await app.expectAccessible()
 
   await app.button('Remove fake.pdf').click()
-  await choose(app, 'real.pdf', samplePdf('first'))
+  await app.chooseFile('real.pdf', samplePdf('first'))
   await app.button('Upload').click()
   await expect(app.heading('Share certificate')).toBeVisible()
   expect((await download(app, 'Download PDF file')).bytes).toEqual(samplePdf('first'))
@@ -85,7 +77,7 @@ test('the office uploads, edits and deletes a document @tablet', async ({ app, s
   await app.button('Edit').click()
   await app.fill({ Title: 'Certificate' })
   await app.button('Remove real.pdf').click()
-  await choose(app, 'newer.pdf', samplePdf('second'))
+  await app.chooseFile('newer.pdf', samplePdf('second'))
   await app.button('Save').click()
   await expect(app.text(/may be out of date/)).toBeVisible()
   expect((await download(app, 'Download PDF file')).bytes).toEqual(samplePdf('second'))

@@ -1,13 +1,7 @@
-import { samplePdf, samplePhoto } from '../apps/server/test/uploads'
+import { fileForm, samplePdf, samplePhoto } from '../apps/server/test/uploads'
 import { expect, test, type App } from './support/fixtures'
 
 const chip = (app: App, name: string) => app.page.getByRole('radio', { name, exact: true })
-
-async function choose(app: App, name: string, buffer: Buffer) {
-  const chooser = app.page.waitForEvent('filechooser')
-  await app.button('Choose file').click()
-  await (await chooser).setFiles({ name, mimeType: '', buffer })
-}
 
 /** On a tablet the first item has opened by itself. */
 async function openFirst(app: App, name: string) {
@@ -15,7 +9,7 @@ async function openFirst(app: App, name: string) {
   await expect(app.heading(name)).toBeVisible()
 }
 
-test('8. Application review: a rejection needs a remark, which the member then sees', async ({
+test('check 8, Application review: a rejection needs a remark, which the member then sees', async ({
   app,
   society,
 }) => {
@@ -23,7 +17,7 @@ test('8. Application review: a rejection needs a remark, which the member then s
   await app.signIn(member, '/applications')
   await app.button('New application').click()
   await app.fill({ Subject: 'Roof repair', Details: '<b>Over two years.</b>' })
-  await choose(app, 'roof.png', samplePhoto(3 * 2 ** 20))
+  await app.chooseFile('roof.png', samplePhoto(3 * 2 ** 20))
   await app.button('Submit').click()
   await expect(app.heading('Status history')).toBeVisible()
 
@@ -46,7 +40,7 @@ test('8. Application review: a rejection needs a remark, which the member then s
   await expect(app.button('Withdraw')).toHaveCount(0)
 })
 
-test('10. Isolation: nothing of another society is in the news', async ({
+test('check 10, Isolation: nothing of another society is in the news', async ({
   app,
   society,
   server,
@@ -62,7 +56,7 @@ test('10. Isolation: nothing of another society is in the news', async ({
   await expect(app.page.getByText('Their picnic')).toHaveCount(0)
 })
 
-test('11. New news item: a refresh raises a notification, and the item tops the list', async ({
+test('check 11, New news item: a refresh raises a notification, and the item tops the list', async ({
   app,
   otherApp: office,
   society,
@@ -108,10 +102,14 @@ test('a member retries an upload, answers a request and withdraws @phone', async
   const member = await society.addMember()
   await app.signIn(member, '/applications/new')
   await app.fill({ Subject: 'New address', Details: 'I have moved.' })
-  await choose(app, 'notes.txt', Buffer.from('Text'))
+  await app.chooseFile('notes.txt', Buffer.from('Text'))
   await expect(app.text("notes.txt can't be used. Choose a photo or a PDF.")).toBeVisible()
-  for (const name of ['a.pdf', 'b.pdf', 'c.pdf']) await choose(app, name, samplePdf(name))
+  for (const name of ['a.pdf', 'b.pdf', 'c.pdf']) await app.chooseFile(name, samplePdf(name))
   await expect(app.button('Choose file')).toHaveCount(0)
+  await app.loseNextAnswer('**/api/applications')
+  await app.button('Submit').click()
+  await expect(app.page.getByRole('alert')).toBeVisible()
+  await app.fill({ Details: 'I have moved house.' })
   await app.page.route('**/attachments', (route) => route.abort(), { times: 1 })
   await app.button('Submit').click()
   await expect(app.text(/The text is saved, but a.pdf was not sent/)).toBeVisible()
@@ -120,14 +118,18 @@ test('a member retries an upload, answers a request and withdraws @phone', async
   await expect(app.heading('Status history')).toBeVisible()
 
   const [params, second] = (await member.api.applications.mine()).items
-  expect([params?.attachments.length, second]).toEqual([3, undefined])
+  expect([params?.details, params?.attachments.length, second]).toEqual([
+    'I have moved house.',
+    3,
+    undefined,
+  ])
   const body = { status: 'info_requested', remark: 'Send the lease' } as const
   await society.admin.api.applications.decide({ params: params!, body })
   await app.button('Refresh').click()
   await app.button('Edit').click()
   await expect(app.text('The office asks: Send the lease')).toBeVisible()
   await app.button('Remove b.pdf').click()
-  await choose(app, 'lease.pdf', samplePdf('lease'))
+  await app.chooseFile('lease.pdf', samplePdf('lease'))
   await app.button('Send changes').click()
   await expect(app.text('Review by the office')).toBeVisible()
   const { attachments } = await member.api.applications.get({ params: params! })
@@ -184,7 +186,7 @@ test('the office edits a post and its attachment, and deletes it @tablet', async
   await app.button('Edit').click()
   await expect(app.field('Event time')).toHaveValue('18:30')
   await app.fill({ Title: 'General meeting', 'Event time': '' })
-  await choose(app, 'Agenda.pdf', samplePdf())
+  await app.chooseFile('Agenda.pdf', samplePdf())
   await app.expectAccessible()
   await app.button('Save').click()
   await expect(app.row('General meeting')).toHaveText(/On 24 Jan 2031$/)
@@ -204,7 +206,7 @@ test('the office adds, orders, edits and deletes directors @tablet', async ({ ap
   await app.button('Add director').click()
   await app.fill({ Name: 'Sample Chair', Position: 'Chair', Phone: '+91 00000 00001' })
   await app.fill({ 'Term starts': '2025-04-01', 'Term ends': '2025-03-31' })
-  await choose(app, 'chair.png', samplePhoto())
+  await app.chooseFile('chair.png', samplePhoto())
   await app.button('Save').click()
   await expect(app.text('The term ends before it starts')).toBeVisible()
   await app.expectAccessible()
@@ -212,7 +214,7 @@ test('the office adds, orders, edits and deletes directors @tablet', async ({ ap
   await app.button('Save').click()
   await app.button('Move Sample Chair up').click()
   const rows = app.page.getByRole('button', { name: /^Sample (Chair|Treasurer)/ })
-  await expect(rows).toHaveText([/Chair.*1 Apr 2025 to 31 Mar 2028/, /Treasurer/])
+  await expect(rows).toHaveText([/Chair.*1 Apr 2025 to 31\sMar\s2028/, /Treasurer/])
   await app.button('Edit').click()
   await app.fill({ Position: 'President' })
   await app.button('Save').click()
@@ -231,4 +233,27 @@ test('the office adds, orders, edits and deletes directors @tablet', async ({ ap
     224
   )
   await app.expectAccessible()
+})
+
+test('lists that were never opened are there offline @phone', async ({ app, society }) => {
+  const member = await society.addMember()
+  const { board, documents } = society.admin.api
+  await board.create({ body: { name: 'Sample Chair', position: 'Chair', termFrom: '2025-04-01' } })
+  await documents.upload({
+    form: fileForm('a.pdf', samplePdf(), { title: 'Accounts 2025', category: 'financial_report' }),
+  })
+  await member.api.applications.create({
+    body: { type: 'loan', subject: 'School fees', details: 'For June.' },
+  })
+  const lastList = app.page.waitForResponse('**/api/board')
+  await app.signIn(member, '/more')
+  await (await lastList).finished()
+  await app.goOffline()
+  const rows = { Documents: 'Accounts 2025', Applications: 'School fees', Board: 'Sample Chair' }
+  for (const [section, row] of Object.entries(rows)) {
+    await app.row(section).click()
+    await expect(app.row(row)).toBeVisible()
+    await expect(app.text(/Offline · Last updated/)).toBeVisible()
+    await app.button('Back').click()
+  }
 })

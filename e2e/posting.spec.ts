@@ -18,7 +18,7 @@ const figure = (app: App, label: string) => app.text(label).locator('..')
 
 const choose = (app: App, name: string) => app.page.getByRole('radio', { name }).last().click()
 
-test('acceptance check 4, transaction posting: a debit of 250.00 on 1,000.00 leaves 750.00', async ({
+test('check 4, Transaction posting: a debit of 250.00 on 1,000.00 leaves 750.00', async ({
   app,
   society,
 }) => {
@@ -40,7 +40,7 @@ test('acceptance check 4, transaction posting: a debit of 250.00 on 1,000.00 lea
   expect(await balances()).toEqual(['750.00', '1000.00'])
 })
 
-test('acceptance check 5, overdraw: a debit of 150.00 on a deposit of 100.00 is refused', async ({
+test('check 5, Overdraw: a debit of 150.00 on a deposit of 100.00 is refused', async ({
   app,
   society,
 }) => {

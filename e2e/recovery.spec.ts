@@ -11,7 +11,7 @@ async function chooseSheet(app: App, lines: string[]) {
   await (await chooser).setFiles({ name: 'sheet.csv', mimeType: 'text/csv', buffer })
 }
 
-test('acceptance 7, recovery CSV: an unknown number is listed and no sheet is saved', async ({
+test('check 7, Recovery CSV: an unknown number is listed and no sheet is saved', async ({
   app,
   society,
 }) => {

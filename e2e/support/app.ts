@@ -1,6 +1,10 @@
-import { AxeBuilder } from '@axe-core/playwright'
+import { readFileSync } from 'node:fs'
 import { expect, type Locator, type Page } from '@playwright/test'
+import type Axe from 'axe-core'
 import type { Session } from '@coop/contracts'
+
+declare const axe: typeof Axe
+const axeSource = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8')
 
 /** The app in one browser tab. Screens underneath stay in the page, so only what shows is found. */
 export function driveApp(page: Page) {
@@ -22,6 +26,16 @@ export function driveApp(page: Page) {
     async fill(values: Record<string, string>) {
       for (const [label, value] of Object.entries(values)) await field(label).fill(value)
     },
+
+    async chooseFile(name: string, buffer: Buffer, mimeType = '') {
+      const chooser = page.waitForEvent('filechooser')
+      await button('Choose file').click()
+      await (await chooser).setFiles({ name, mimeType, buffer })
+    },
+
+    /** The next such request reaches the server, and its answer does not come back. */
+    loseNextAnswer: (url: string) =>
+      page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 }),
 
     /** Presses a button of the topmost dialog or sheet. */
     answer: (name: string) =>
@@ -48,10 +62,11 @@ export function driveApp(page: Page) {
     goOnline: () => page.context().setOffline(false),
 
     async expectAccessible() {
-      const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .options({ resultTypes: ['violations'] })
-        .analyze()
+      // Loading axe takes longer than running it, so a page gets it once.
+      if (await page.evaluate(() => typeof axe === 'undefined')) await page.evaluate(axeSource)
+      const violations = await page.evaluate(
+        async () => (await axe.run({ resultTypes: ['violations'] })).violations
+      )
       const findings = violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
         .map(({ id, nodes }) => `${id}: ${nodes[0]?.html} ${nodes[0]?.failureSummary}`)

@@ -11,5 +11,6 @@ const browserOnPath = (process.env.PATH ?? '')
 
 export const launchOptions = {
   executablePath: process.env.CHROMIUM_PATH ?? browserOnPath,
-  args: ['--disable-background-networking', '--disable-component-update'],
+  // With no graphics card, emulating one is slower than drawing without.
+  args: ['--disable-gpu', '--disable-background-networking', '--disable-component-update'],
 }

@@ -1,8 +1,7 @@
 import { test as base, expect } from '@playwright/test'
-import { launchServer, reachServer } from '../../apps/server/test/app-server'
+import { reachServer } from '../../apps/server/test/app-server'
 import type { TestSociety } from '../../apps/server/test/society'
 import { driveApp, type App } from './app'
-import { serverDir } from './global-setup'
 
 export { PASSWORD } from '../../apps/server/test/society'
 export { expect, type App }
@@ -18,11 +17,7 @@ interface Fixtures {
 export const test = base.extend<Fixtures, { server: ReturnType<typeof reachServer> }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
-    async ({}, provide) => {
-      const { address, stop } = await launchServer(serverDir)
-      await provide(reachServer(address))
-      await stop()
-    },
+    ({}, provide) => provide(reachServer(JSON.parse(process.env.COOP_TEST_SERVER!))),
     { scope: 'worker' },
   ],
   baseURL: ({ server }, provide) => provide(server.url),

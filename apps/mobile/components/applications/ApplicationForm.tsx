@@ -48,7 +48,10 @@ function ApplicationForm({ application }: { application?: Application }): ReactE
   return (
     <Form form={form} submitLabel={mayRetry ? 'Retry upload' : label} onSubmit={send}>
       {application && !isChangeable(application.status) && (
-        <Notice kind="warning" message={`${statusLooks[application.status].label}: this can no longer be changed.`} />
+        <Notice
+          kind="warning"
+          message={`${statusLooks[application.status].label}: this can no longer be changed.`}
+        />
       )}
       {application?.status === 'info_requested' && (
         <Notice kind="warning" message={`The office asks: ${application.adminRemark}`} />

@@ -44,7 +44,7 @@ async function saved() {
   await waitFor(() => expect(stored.get('cache') === before).toBe(false))
 }
 
-test('11. New news item: a refresh raises a notification, and the item tops the list', async () => {
+test('check 11, New news item: a refresh raises a notification, and the item tops the list', async () => {
   const society = await server.addSociety()
   await publish(society, 'Item A')
   await openApp({ as: await society.addMember() })
@@ -73,7 +73,7 @@ test('11. New news item: a refresh raises a notification, and the item tops the 
   await see('About Item B')
 })
 
-test('10. Isolation: no news of another society shows, and a refused permission breaks nothing', async () => {
+test('check 10, Isolation: no news of another society shows, and a refused permission breaks nothing', async () => {
   const [ours, theirs] = [await server.addSociety(), await server.addSociety()]
   await publish(theirs, 'Item X')
   tray.answer = 'denied'
@@ -102,7 +102,7 @@ test('a notification holds no amount', () => {
   expect(['AGM 2027 on 24 January', 'Dividend for 2025–26'].every(shows)).toBe(true)
 })
 
-test('8. Application review: a rejection needs a remark, which the member then sees', async () => {
+test('check 8, Application review: a rejection needs a remark, which the member then sees', async () => {
   const society = await server.addSociety()
   const member = await society.addMember()
   await openApp({ as: member, path: '/applications/new' })

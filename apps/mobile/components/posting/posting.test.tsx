@@ -21,7 +21,7 @@ async function depositOf(balance: string) {
   return { admin: society.admin, holder, id, rows }
 }
 
-test('acceptance check 4, transaction posting: a debit of 250.00 on 1,000.00 leaves 750.00', async () => {
+test('check 4, Transaction posting: a debit of 250.00 on 1,000.00 leaves 750.00', async () => {
   const { admin, holder, id, rows } = await depositOf('1000')
   await openApp({ as: admin, path: `/admin/accounts/${id}` })
   await press('Post a transaction')
@@ -38,7 +38,7 @@ test('acceptance check 4, transaction posting: a debit of 250.00 on 1,000.00 lea
   expect((await rows())[0]).toMatchObject({ date: '2026-03-05', balanceAfter: '750.00' })
 })
 
-test('acceptance check 5, overdraw: 150.00 from 100.00 is refused; a retried 50.00 posts once', async () => {
+test('check 5, Overdraw: 150.00 from 100.00 is refused; a retried 50.00 posts once', async () => {
   const { admin, rows } = await depositOf('100')
   await openApp({ as: admin, path: '/admin/post', size: TABLET })
   await fill({ Account: 'saver' })

@@ -13,7 +13,7 @@ async function savedCache() {
   return cipher.open((await memberStorage.getItem('cache')) ?? '')
 }
 
-test('acceptance 7, recovery CSV: an unknown number is listed and no sheet is saved', async () => {
+test('check 7, Recovery CSV: an unknown number is listed and no sheet is saved', async () => {
   const society = await server.addSociety()
   const { api } = society.admin
   const { id } = await society.addPendingMember({ membershipNo: '0042' })
