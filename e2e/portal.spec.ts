@@ -3,6 +3,13 @@ import { expect, test, type App } from './support/fixtures'
 
 const chip = (app: App, name: string) => app.page.getByRole('radio', { name, exact: true })
 
+/** `page.goBack` would wait for a navigation that the app holds up. */
+async function pressBrowserBack({ page }: App) {
+  const browser = await page.context().newCDPSession(page)
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory')
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1]!.id })
+}
+
 /** On a tablet the first item has opened by itself. */
 async function openFirst(app: App, name: string) {
   if (!app.isWide()) await app.row(name).click()
@@ -100,8 +107,16 @@ test('a member retries an upload, answers a request and withdraws @phone', async
   society,
 }) => {
   const member = await society.addMember()
-  await app.signIn(member, '/applications/new')
+  await app.signIn(member, '/applications')
+  await app.button('New application').press('Enter')
+  await app.fill({ Subject: 'A false start' })
+  await pressBrowserBack(app)
+  await app.answer('Discard')
+  await expect(app.button('New application')).toBeFocused()
+  await app.page.keyboard.press('Enter')
   await app.fill({ Subject: 'New address', Details: 'I have moved.' })
+  await pressBrowserBack(app)
+  await app.answer('Keep editing')
   await app.chooseFile('notes.txt', Buffer.from('Text'))
   await expect(app.text("notes.txt can't be used. Choose a photo or a PDF.")).toBeVisible()
   for (const name of ['a.pdf', 'b.pdf', 'c.pdf']) await app.chooseFile(name, samplePdf(name))

@@ -9,6 +9,7 @@ import {
 import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form'
 import { View } from 'react-native'
 import { ApiError } from '@coop/client'
+import { useBrowserBackGuard } from '@/hooks/useBrowserBackGuard'
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard'
 import { dismissKeyboard } from '@/lib/device/keyboard'
 import { messageOf } from '@/lib/errors'
@@ -50,7 +51,9 @@ export function Form<Input extends FieldValues, Output>(
   const sending = useRef(false)
   const blocked = !useOnline() && needsInternet
 
-  useUnsavedGuard(askBeforeLeaving && isDirty && !isSubmitting && !saved)
+  const unsaved = askBeforeLeaving && isDirty && !isSubmitting && !saved
+  useUnsavedGuard(unsaved)
+  useBrowserBackGuard(unsaved)
   useEffect(
     () => form.watch((_, { type }) => type === 'change' && setSaved(false)).unsubscribe,
     [form]
