@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test'
 import { fileForm, samplePdf, samplePhoto } from '../apps/server/test/uploads'
 import { expect, test, type App } from './support/fixtures'
 
@@ -156,6 +157,19 @@ test('a member retries an upload, answers a request and withdraws @phone', async
   await expect(app.button('Edit')).toHaveCount(0)
   await app.button('Back').click()
   await expect(app.row('New address')).toContainText('Withdrawn')
+
+  // A form that is left while it sends still tells of its failure.
+  const held = new Promise<Route>(
+    (hold) => void app.page.route('**/api/applications', hold, { times: 1 })
+  )
+  await app.button('New application').click()
+  await app.fill({ Subject: 'Sent and left', Details: 'Text' })
+  await app.button('Submit').click()
+  const request = await held
+  await app.button('Back').click()
+  await expect(app.page.getByLabel('Subject')).toHaveCount(0)
+  await request.abort()
+  await expect(app.text("Couldn't reach the server")).toBeVisible()
 })
 
 test('the board only reads an application; the office rewords and deletes it @tablet', async ({

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router'
 import { usePane } from './usePane'
+import { useStillOpen } from './useStillOpen'
 
 /** The `[id]` in this screen's address. */
 export function useRecordId(): string {
@@ -16,7 +17,11 @@ interface RecordPaths {
 /** The addresses in a `TwoPane` folder that has `new`, `[id]` and `[id]/edit` under its list. */
 export function useRecordPaths(): RecordPaths {
   const list = usePane()?.base ?? ''
+  const stillOpen = useStillOpen()
   const pathOf = (id: string): string => `${list}/${id}`
   // Back to the record where the form was opened from it, and otherwise in the form's place.
-  return { list, pathOf, showSaved: (id) => router.dismissTo(pathOf(id)) }
+  const showSaved = (id: string): void => {
+    if (stillOpen()) router.dismissTo(pathOf(id))
+  }
+  return { list, pathOf, showSaved }
 }

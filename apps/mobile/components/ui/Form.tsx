@@ -10,10 +10,12 @@ import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'r
 import { View } from 'react-native'
 import { ApiError } from '@coop/client'
 import { useBrowserBackGuard } from '@/hooks/useBrowserBackGuard'
+import { useStillOpen } from '@/hooks/useStillOpen'
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard'
 import { dismissKeyboard } from '@/lib/device/keyboard'
 import { messageOf } from '@/lib/errors'
 import { useOnline } from '@/store/connectivity'
+import { toast } from '@/store/overlays'
 import { Button, type ButtonProps } from './Button'
 import { Notice } from './Notice'
 
@@ -49,6 +51,7 @@ export function Form<Input extends FieldValues, Output>(
   const [failure, setFailure] = useState<string>()
   const [saved, setSaved] = useState(false)
   const sending = useRef(false)
+  const stillOpen = useStillOpen()
   const blocked = !useOnline() && needsInternet
 
   const unsaved = askBeforeLeaving && isDirty && !isSubmitting && !saved
@@ -75,7 +78,8 @@ export function Form<Input extends FieldValues, Output>(
       await props.onSubmit(values)
       setSaved(true)
     } catch (error) {
-      showFailure(error)
+      if (stillOpen()) showFailure(error)
+      else toast(messageOf(error), 'error')
     }
   }
 
