@@ -37,6 +37,9 @@ for (const { name, width, textSize, amount } of cases) {
       description: 'Salary recovery, March',
       reference: 'HDFCR52024030112345678901234567890123456',
     })
+    const director = await society.admin.api.board.create({
+      body: { name: fullName, position: 'Chair', termFrom: '2025-04-01' },
+    })
     await app.page.setViewportSize({ width, height: 844 })
     await app.page.addInitScript((size) => {
       addEventListener(
@@ -51,6 +54,7 @@ for (const { name, width, textSize, amount } of cases) {
       '/accounts': 'Thrift Deposit',
       [`/accounts/${account.id}`]: 'Money in',
       [`/accounts/${account.id}/transactions/${row.id}`]: 'Posted by',
+      [`/board/${director.id}`]: 'Since',
       '/profile': 'Change password',
     }
     for (const [path, shown] of Object.entries(screens)) {
