@@ -1,8 +1,8 @@
 import type { CodeBatch, CodeBatches, ImportKind, ImportOptions } from '@coop/contracts'
-import type { ImportOutcome, PastImport, SignedLink } from '@coop/contracts'
+import type { ImportOutcome, ImportProgress, PastImport, SignedLink } from '@coop/contracts'
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query'
-import { useState } from 'react'
+import { useId, useState } from 'react'
 import { formOf, type PickedFile } from '@/lib/pickedFile'
 import { api } from './api'
 import { usePagedQuery, type Paged } from './usePagedQuery'
@@ -44,6 +44,21 @@ export function useSendImport(kind: ImportKind): Sending {
     onSettled: (_outcome, _error, { dryRun }) => void (dryRun || client.invalidateQueries()),
   })
   return { ...mutation, sent }
+}
+
+const PROGRESS_EVERY_MS = 700
+
+/** Null when the server that answers is not the one at work, or none answers. */
+export function useImportProgress(enabled: boolean): ImportProgress | null {
+  // A key of its own, so that a preview's last count never opens the saving.
+  const { data, isError } = useQuery({
+    queryKey: ['importProgress', useId()],
+    queryFn: ({ signal }) => api.imports.progress({ signal }),
+    enabled,
+    refetchInterval: PROGRESS_EVERY_MS,
+    gcTime: 0,
+  })
+  return isError ? null : (data?.progress ?? null)
 }
 
 // The largest import can take minutes to undo on a small server.

@@ -57,6 +57,14 @@ export type PastImport = z.infer<typeof pastImportSchema>
 export const importOptionsSchema = z.object({ dryRun: flagField, confirm: flagField })
 export type ImportOptions = z.infer<typeof importOptionsSchema>
 
+/** Rows done of all. Each stage counts from nothing again. */
+export const importProgressSchema = z.object({
+  stage: z.enum(['reading', 'checking', 'saving']),
+  done: z.int(),
+  total: z.int(),
+})
+export type ImportProgress = z.infer<typeof importProgressSchema>
+
 /** Codes that were made together. That of a member import has the import's id. */
 export const codeBatchSchema = z.object({
   id: z.string(),
@@ -97,6 +105,13 @@ export const importEndpoints = defineEndpoints({
     ...upload,
     path: '/admin/imports/transactions',
     summary: 'Import transactions, all or none; with dryRun, a preview (200)',
+  },
+  progress: {
+    method: 'GET',
+    path: '/admin/imports/progress',
+    summary: "How far this session's import is; null if this server is counting none",
+    access: 'admin',
+    reply: z.object({ progress: importProgressSchema.nullable() }),
   },
   templateLink: {
     method: 'GET',

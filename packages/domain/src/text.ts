@@ -8,9 +8,13 @@ export function searchTextOf(...fields: (string | null | undefined)[]): string {
   return fold(fields.filter(Boolean).join('\n'))
 }
 
+export function formatCount(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',')
+}
+
 /** "1 row", "3,000 rows". */
 export function countOf(count: number, noun: string, plural = `${noun}s`): string {
-  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? noun : plural}`
+  return `${formatCount(count)} ${count === 1 ? noun : plural}`
 }
 
 /**

@@ -8,9 +8,11 @@ interface UploadProgressProps {
   fraction: number
   /** What the server does once it has the file: "Checking the rows…". */
   label: string
+  /** How far that has got, where the server says. */
+  work?: { share: number; count: string }
 }
 
-export function UploadProgress({ fraction, label }: UploadProgressProps): ReactElement {
+export function UploadProgress({ fraction, label, work }: UploadProgressProps): ReactElement {
   const sending = fraction < 1
   return (
     <Card className="gap-3">
@@ -22,6 +24,12 @@ export function UploadProgress({ fraction, label }: UploadProgressProps): ReactE
         {sending && <Text tone="muted">{Math.floor(fraction * 100)}%</Text>}
       </View>
       {sending && <ProgressBar value={fraction} label="Sending the file" />}
+      {!sending && work && (
+        <>
+          <ProgressBar value={work.share} label={label} />
+          <Text tone="muted">{work.count}</Text>
+        </>
+      )}
     </Card>
   )
 }

@@ -6,7 +6,7 @@ import { addAccounts, removeAccounts } from '../accounts/service'
 import { applyChanges, type LedgerChange, type LedgerEntry } from '../ledger/service'
 import { accountNoColumn, indexAccounts, indexMembers, membershipNoColumn } from '../tables/service'
 import type { Layout, RowOf, RowProblems } from '../tables/service'
-import { cannotUndo, onceOnly, requireUntouched, sampleOf, Tally } from './plan'
+import { cannotUndo, onceOnly, requireUntouched, sampleOf, saveInParts, Tally } from './plan'
 import type { Importer, Job, Plan } from './plan'
 import * as queries from './queries'
 import { removePostings } from './remove-postings'
@@ -80,7 +80,8 @@ async function checkRows(job: Job<Row>): Promise<{ held: HeldRow[]; lookalikes: 
   const checkOnce = onceOnly(problems, 'accountNo')
   const today = todayFor(context)
   const lookalikes: number[] = []
-  await forEachPaced([...table.rows, ...table.faultyRows], (row) => {
+  await forEachPaced([...table.rows, ...table.faultyRows], (row, index) => {
+    job.advance('checking', index + 1)
     const { line, membershipNo = '', accountNo } = row
     const member = members.get(membershipNo)
     if (membershipNo && !member) {
@@ -177,7 +178,7 @@ async function plan(job: Job<Row>): Promise<Plan> {
       because: 'the member has an account with the same number, but for zeros or punctuation',
     },
     postings: held.reduce((sum, row) => sum + Number(Boolean(row.openingBalance)), 0),
-    save: () => save(job, held),
+    save: () => saveInParts(job, held, (part) => save(job, part)),
   }
 }
 

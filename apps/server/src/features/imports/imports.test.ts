@@ -42,6 +42,40 @@ async function officeWithAccount(details?: Partial<NewSociety>) {
   return { ...here, members, accounts: await here.send('accounts', ACCOUNTS + row) }
 }
 
+test('progress is told to the importing session alone, and ends with the import', async () => {
+  const [here, other] = [await office(), await office()]
+  const progressFor = async ({ api }: typeof here) => (await api.imports.progress()).progress
+  let sending: Promise<unknown> | undefined
+  // Holding the society's write lock keeps the import waiting at its check.
+  await server.platform.db.write(here.admin.society.id, async () => {
+    sending = here.send('members', MEMBERS)
+    await expect
+      .poll(() => progressFor(here), { timeout: 20_000 })
+      .toEqual({ stage: 'checking', done: 0, total: 2 })
+    expect(await progressFor(other)).toBeNull()
+  })
+  await sending
+  expect(await progressFor(here)).toBeNull()
+})
+
+test('a file of several slices is refused whole, with the lines at fault in each', async () => {
+  const { send, errorsOf, balancesOf } = await office()
+  await send('members', MEMBERS)
+  await send('accounts', ACCOUNTS + [...'ABC'].map((no) => `0073,${no},T,deposit,1/1/2020,,`).join('\n'))
+  const filler = Array.from({ length: 8000 }, (_, at) => `${'AB'[at % 2]},2/1/2020,credit,1,`)
+  const fileWith = (...last: string[]) => MOVES + [...filler, ...last].join('\n')
+  const faulty = fileWith('C,3/1/2020,debit,1,', 'B,3/1/2020,debit,4001,')
+  expect(await errorsOf('transactions', faulty)).toEqual([
+    expect.stringMatching(/^8002 amount: This would take C below zero/),
+    expect.stringMatching(/^8003 amount: This would take B below zero/),
+  ])
+  expect(await balancesOf('A')).toEqual([])
+
+  await send('transactions', fileWith('C,3/1/2020,credit,7,', 'A,3/1/2020,debit,3999,'))
+  const last = await Promise.all([...'ABC'].map(async (no) => (await balancesOf(no)).at(-1)))
+  expect(last).toEqual([1, 4000, 7])
+})
+
 describe('members and accounts', () => {
   test('a preview gives the control totals and saves nothing', async () => {
     const { send, api, balancesOf, accountOf, post } = await office()

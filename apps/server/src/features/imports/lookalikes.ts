@@ -10,6 +10,8 @@ export type Posting = Extract<LedgerChange, { action: 'post' }> & {
   account: IndexedAccount
 }
 
+const wordingOf = ({ entry }: Posting): string => ['', entry.reference, entry.description].join('\n')
+
 /**
  * The lines that repeat an earlier line in every cell, and those that match a transaction already
  * there. A match ignores the wording, and one transaction is the match of one line at most.
@@ -19,23 +21,30 @@ export async function findLookalikes(
   postings: Posting[]
 ): Promise<{ repeats: number[]; matches: number[] }> {
   const repeats: number[] = []
+  const firsts = new Map<string, Posting>()
   const seen = new Set<string>()
   const groups = new Map<string, { probe: Probe; lines: number[] }>()
-  await forEachPaced(postings, ({ line, account, entry }) => {
+  const probes: Probe[] = []
+  await forEachPaced(postings, (posting) => {
+    const { line, account, entry } = posting
     const { date, kind, amount } = entry
     const key = [account.accountNo, date, signedAmount(entry)].join('\n')
-    const whole = [key, entry.reference, entry.description].join('\n')
-    if (seen.size === seen.add(whole).size) repeats.push(line)
+    // Wording can be long, so it is kept only for lines that agree in all else.
+    const first = firsts.get(key)
+    if (first) {
+      seen.add(key + wordingOf(first))
+      if (seen.size === seen.add(key + wordingOf(posting)).size) repeats.push(line)
+    } else firsts.set(key, posting)
 
     const from = startOfDay(date)
     if (from > account.lastPosition) return
     const probe = { line, accountId: account.id, from, to: endOfDay(date), kind, amount }
     const group = groups.get(key)
-    if (group) group.lines.push(line)
-    else groups.set(key, { probe, lines: [line] })
+    if (group) return void group.lines.push(line)
+    groups.set(key, { probe, lines: [line] })
+    probes.push(probe)
   })
 
-  const probes = Array.from(groups.values(), ({ probe }) => probe)
   const twins = new Map<number, number>()
   await forEachPaced(await countTwins(db, probes), ({ line, count }) => twins.set(line, count))
   const matches: number[] = []

@@ -1,11 +1,11 @@
-import { emailField, newMemberSchema, phoneField, type NewMember } from '@coop/contracts'
+import { emailField, newMemberSchema, phoneField } from '@coop/contracts'
 import { countOf, fold } from '@coop/domain'
 import { isStillReferenced } from '../../platform/database/failures'
 import { forEachPaced } from '../../platform/pacing'
 import { keepCodeBatch } from '../activation-codes/service'
 import { addMembers, mailInvitations } from '../members/service'
 import { indexMembers, membershipNoColumn, type Layout, type RowOf } from '../tables/service'
-import { cannotUndo, onceOnly, requireUntouched, sampleOf, Tally } from './plan'
+import { cannotUndo, onceOnly, requireUntouched, sampleOf, saveInParts, Tally } from './plan'
 import type { Importer, Job, Plan } from './plan'
 import * as queries from './queries'
 
@@ -35,11 +35,13 @@ const layout = {
 type Row = RowOf<typeof layout>
 
 /** Gives the lines that look like a member who is already there under a slightly other number. */
-async function checkNumbers({ tx, context, table }: Job<Row>): Promise<number[]> {
+async function checkNumbers({ tx, context, table, advance }: Job<Row>): Promise<number[]> {
   const known = await indexMembers(tx, context.caller)
   const checkOnce = onceOnly(table.problems, 'membershipNo')
   const lookalikes: number[] = []
-  await forEachPaced([...table.rows, ...table.faultyRows], ({ line, membershipNo, fullName }) => {
+  await forEachPaced([...table.rows, ...table.faultyRows], (row, index) => {
+    const { line, membershipNo, fullName } = row
+    advance('checking', index + 1)
     if (!membershipNo) return
     checkOnce(line, membershipNo)
     const holder = known.get(membershipNo)
@@ -75,12 +77,13 @@ async function plan(job: Job<Row>): Promise<Plan> {
     notes: mailNote(job),
     postings: 0,
     async save() {
-      const members: NewMember[] = []
-      await forEachPaced(table.rows, (row) =>
-        members.push(Object.assign(row, { role: 'member' } as const))
-      )
-      const invitations = await addMembers(tx, context, { societyId, importId }, members)
-      await keepCodeBatch(tx, context, importId, members.length)
+      const invitations: Awaited<ReturnType<typeof addMembers>> = []
+      await saveInParts(job, table.rows, async (part) => {
+        const members = part.map((row) => ({ ...row, role: 'member' }) as const)
+        const added = await addMembers(tx, context, { societyId, importId }, members)
+        invitations.push(...added.filter(({ row }) => row.email !== null))
+      })
+      await keepCodeBatch(tx, context, importId, table.rows.length)
       return () => mailInvitations(context, society, invitations)
     },
   }

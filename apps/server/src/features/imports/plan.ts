@@ -1,5 +1,5 @@
-import type { ImportTotals, SampleRow } from '@coop/contracts'
-import { countOf, fold, toDecimal, type CalendarDate, type Movement } from '@coop/domain'
+import type { ImportProgress, ImportTotals, SampleRow } from '@coop/contracts'
+import { chunks, countOf, fold, toDecimal, type CalendarDate, type Movement } from '@coop/domain'
 import type { Context } from '../../platform/context'
 import type { Tx } from '../../platform/database/database'
 import type { ImportRow } from '../../platform/database/migrations/004-imports'
@@ -26,6 +26,8 @@ export interface Job<Row> {
   context: Context
   importId: string
   table: Table<Row>
+  /** Says how many of the table's rows a stage has dealt with. */
+  advance(stage: ImportProgress['stage'], done: number): void
 }
 
 /** One kind of import. `plan` adds what is wrong with the rows to `table.problems`. */
@@ -39,6 +41,21 @@ export interface Importer<L extends Layout = Layout> {
 
 const SAMPLE_ENDS = 3
 const NAMED_LINES = 5
+const SAVED_TOGETHER = 10_000
+
+/** Some thousands of rows at a time, which bounds the memory and gives the progress. */
+export async function saveInParts<Row>(
+  { advance }: Pick<Job<Row>, 'advance'>,
+  rows: Row[],
+  save: (part: Row[]) => Promise<void>
+): Promise<void> {
+  let done = 0
+  for (const part of chunks(rows, SAVED_TOGETHER)) {
+    await save(part)
+    done += part.length
+    advance('saving', done)
+  }
+}
 
 /** The first and last few rows, which shows that the whole file was read. */
 export function sampleOf<Row>(rows: Row[]): Row[] {

@@ -13,7 +13,8 @@ export async function removePostings(tx: Tx, context: Context, past: ImportRow):
     for (const row of rows) if (row.version === 1) changes.push({ action: 'delete', row })
   }
   requireUntouched(changes.length, past.postings, 'transactions')
-  await applyChanges(tx, context, changes, 'An import was undone').catch((error: unknown) => {
+  const reason = 'An import was undone'
+  await applyChanges(tx, context, changes, { reason }).catch((error: unknown) => {
     if (!(error instanceof LedgerRefusal)) throw error
     throw new Refusal(error.code, cannotUndo(error.message).message)
   })

@@ -19,7 +19,8 @@ import { recordUndoneImport } from '../ledger/service'
 import { readTable } from '../tables/service'
 import { accountsImporter } from './accounts'
 import { membersImporter } from './members'
-import { nameLines, type Importer, type Plan } from './plan'
+import { nameLines, type Importer, type Job, type Plan } from './plan'
+import type { ReportProgress } from './progress'
 import * as queries from './queries'
 import { transactionsImporter } from './transactions'
 
@@ -81,21 +82,26 @@ async function recordImport(
   await insertRows(tx, 'imports', [row])
 }
 
+type Upload = ImportOptions & { kind: ImportKind; file: UploadedFile }
+
 /** Checks and saves a file in one write, so that a preview sees exactly what saving would. */
 export async function importFile(
   context: Context,
-  kind: ImportKind,
-  file: UploadedFile,
-  { dryRun, confirm }: ImportOptions
+  { kind, file, dryRun, confirm }: Upload,
+  report: ReportProgress
 ): Promise<ImportOutcome> {
-  const table = await readTable(context, file.bytes, importers[kind].layout)
+  const table = await readTable(context, file.bytes, importers[kind].layout, (done, total) =>
+ report({ stage: 'reading', done, total }))
+  const total = table.rows.length + table.faultyRows.length
+  const advance: Job<unknown>['advance'] = (stage, done) => report({ stage, done, total })
+  advance('checking', 0)
   const { problems, fingerprint } = table
   const fileName = file.name.slice(-LONGEST_NAME).replace(/\p{C}/gu, '') || kind
 
   const { outcome, afterwards } = await writeOrRehearse(context, dryRun, async (tx) => {
     if (problems.count === 0) await refuseSameFile(tx, context, { kind, fingerprint })
     const id = newId()
-    const plan = await importers[kind].plan({ tx, context, importId: id, table })
+    const plan = await importers[kind].plan({ tx, context, importId: id, table, advance })
     const warning = warningOf(plan.matches)
     const unconfirmed = confirm ? null : warning
     if (dryRun || unconfirmed || problems.count > 0) await plan.rehearse?.()
@@ -106,6 +112,7 @@ export async function importFile(
     const outcome = { id, kind, fileName, ...plan.totals, ...review }
     if (dryRun) return { outcome: { ...outcome, id: null }, afterwards: undefined }
     if (unconfirmed) throw new Refusal('confirmation_required', `${unconfirmed} Confirm to import.`)
+    advance('saving', 0)
     await recordImport(tx, context, { id, kind, fileName, fingerprint }, plan)
     return { outcome, afterwards: await plan.save() }
   })

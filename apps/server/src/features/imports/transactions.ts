@@ -173,8 +173,12 @@ async function plan(job: Job<Row>): Promise<Plan> {
     notes,
     matches: { lines: matches, because: 'the account has that amount on that date' },
     postings: postings.length,
-    rehearse: async () => void (await checkChanges(tx, context, postings).catch(blame)),
-    save: async () => void (await applyChanges(tx, context, postings).catch(blame)),
+    rehearse: () =>
+      checkChanges(tx, context, postings, (done) => job.advance('checking', done)).catch(blame),
+    async save() {
+      const onProgress = (done: number): void => job.advance('saving', done)
+      await applyChanges(tx, context, postings, { onProgress }).catch(blame)
+    },
   }
 }
 

@@ -15,11 +15,12 @@ import { insertRows } from '../../platform/database/row-sets'
 import { forEachPaced } from '../../platform/pacing'
 import { found } from '../../platform/refusal'
 import { moveTotals, type BalanceMove } from '../accounts/service'
-import { LedgerRefusal, type LedgerChange } from './changes'
+import { LedgerRefusal, type LedgerChange, type LedgerProblem } from './changes'
 import { recordCorrections } from './corrections'
 import { draftChanges, type AccountDraft, type Draft } from './draft'
 import * as queries from './queries'
 import { balanceProblem, limitFault, type BadBalance } from './rules'
+import { sliceByAccount } from './slices'
 
 interface Writes {
   removedIds: string[]
@@ -102,7 +103,7 @@ async function planWrites(tx: Tx, { caller }: Context, draft: Draft): Promise<Wr
   return writes
 }
 
-async function refuseIfFaulty(
+async function addBalanceProblems(
   tx: Tx,
   context: Context,
   draft: Draft,
@@ -117,22 +118,51 @@ async function refuseIfFaulty(
     const { account, steps } = found(draft.accounts.get(accountId), 'account')
     draft.problems.push(balanceProblem(account, steps, bad, context.caller.society))
   })
-  const [first, ...rest] = draft.problems.sort((left, right) => left.index - right.index)
-  if (first) throw new LedgerRefusal([first, ...rest])
 }
 
-/** The first half of `applyChanges`. Called by itself, for a preview, its write must roll back. */
+/** Told how many of the changes have been dealt with. */
+type OnProgress = (done: number) => void
+
+type SaveSlice = (changes: LedgerChange[], draft: Draft, writes: Writes) => Promise<void>
+
+/** After a faulty slice the rest are only checked, so that the refusal lists every problem. */
+async function runChanges(
+  tx: Tx,
+  context: Context,
+  changes: readonly LedgerChange[],
+  { save, onProgress }: { save?: SaveSlice; onProgress?: OnProgress }
+): Promise<string[]> {
+  const ids = new Array<string>(changes.length)
+  const problems: LedgerProblem[] = []
+  let done = 0
+  for (const slice of await sliceByAccount(changes)) {
+    const sliced = slice.map(([, change]) => change)
+    const draft = await draftChanges(tx, context, sliced)
+    const writes = await planWrites(tx, context, draft)
+    await queries.deleteTransactions(tx, writes.removedIds)
+    await queries.shiftBalances(tx, writes.shifts)
+    await addBalanceProblems(tx, context, draft, writes)
+    for (const problem of draft.problems) {
+      problems.push({ ...problem, index: slice[problem.index]?.[0] ?? 0 })
+    }
+    if (problems.length === 0) await save?.(sliced, draft, writes)
+    slice.forEach(([index], at) => (ids[index] = draft.ids[at] ?? ''))
+    done += slice.length
+    onProgress?.(done)
+  }
+  const [first, ...rest] = problems.sort((left, right) => left.index - right.index)
+  if (first) throw new LedgerRefusal([first, ...rest])
+  return ids
+}
+
+/** Refuses what `applyChanges` would, for a preview. Its write must roll back. */
 export async function checkChanges(
   tx: Tx,
   context: Context,
-  changes: readonly LedgerChange[]
-): Promise<{ draft: Draft; writes: Writes }> {
-  const draft = await draftChanges(tx, context, changes)
-  const writes = await planWrites(tx, context, draft)
-  await queries.deleteTransactions(tx, writes.removedIds)
-  await queries.shiftBalances(tx, writes.shifts)
-  await refuseIfFaulty(tx, context, draft, writes)
-  return { draft, writes }
+  changes: readonly LedgerChange[],
+  onProgress?: OnProgress
+): Promise<void> {
+  await runChanges(tx, context, changes, { onProgress })
 }
 
 /**
@@ -140,16 +170,17 @@ export async function checkChanges(
  * over any accounts. Postings on one day keep the order given. It gives each change's transaction
  * id, or throws a `LedgerRefusal` with every problem, which must be let roll the write back.
  */
-export async function applyChanges(
+export function applyChanges(
   tx: Tx,
   context: Context,
   changes: readonly LedgerChange[],
-  reason: string | null = null
+  { reason = null, onProgress }: { reason?: string | null; onProgress?: OnProgress } = {}
 ): Promise<string[]> {
-  const { draft, writes } = await checkChanges(tx, context, changes)
-  await insertRows(tx, 'transactions', writes.added)
-  await moveTotals(tx, context.caller, writes.moves)
-  await queries.saveCounters(tx, writes.counters)
-  await recordCorrections(tx, context, { changes, accounts: draft.accounts, reason })
-  return draft.ids
+  const save: SaveSlice = async (sliced, { accounts }, writes) => {
+    await insertRows(tx, 'transactions', writes.added)
+    await moveTotals(tx, context.caller, writes.moves)
+    await queries.saveCounters(tx, writes.counters)
+    await recordCorrections(tx, context, { changes: sliced, accounts, reason })
+  }
+  return runChanges(tx, context, changes, { save, onProgress })
 }

@@ -90,7 +90,7 @@ export function editTransaction(
     // Saving a form untouched must not mark the row as corrected.
     if (isDeepStrictEqual(entry, entryOf(row))) return toTransaction(row)
     await followOpeningBalance(tx, row, entry.date)
-    await applyChanges(tx, context, [{ action: 'edit', row, entry }], reason)
+    await applyChanges(tx, context, [{ action: 'edit', row, entry }], { reason })
     return toTransaction(await requireTransaction(tx, caller, id))
   })
 }
@@ -104,7 +104,7 @@ export function deleteTransaction(
   return db.write(caller.societyId, async (tx) => {
     const row = await rowToChange(tx, caller, id, version)
     await followOpeningBalance(tx, row, null)
-    await applyChanges(tx, context, [{ action: 'delete', row }], reason)
+    await applyChanges(tx, context, [{ action: 'delete', row }], { reason })
   })
 }
 

@@ -46,7 +46,7 @@ const accountIdToday = sql<string>`coalesce("recoveryRows"."accountId", (
 ))`
 
 /** An account that has changed hands is no longer the row's, so nothing crosses between members. */
-const savedLines = (db: Db, { societyId }: Scope) =>
+const savedLines = (db: Db) =>
   db
     .selectFrom('recoveryRows')
     // Left joins keep the planner from starting anywhere but at the rows.
@@ -67,7 +67,6 @@ const savedLines = (db: Db, { societyId }: Scope) =>
     .select(['membershipNo', 'fullName', 'accounts.id as accountId', 'schemeName'])
     .select(sql<string>`coalesce(accounts."accountNo", "recoveryRows"."accountNo")`.as('accountNo'))
     .select(['accounts.status as accountStatus', 'transactions.id as transactionId', 'position'])
-    .where('recoveryRows.societyId', '=', societyId)
     .$castTo<SavedLine>()
 
 type OwnMonths = Scope & { memberId: string; from: Month; to: Month }
@@ -75,7 +74,8 @@ type OwnMonths = Scope & { memberId: string; from: Month; to: Month }
 /** In no order. */
 export const selectOwnLines: (db: Db, months: OwnMonths) => Promise<SavedLine[]> = prepared(
   (db, months: OwnMonths) =>
-    savedLines(db, months)
+    savedLines(db)
+      .where('recoveryRows.societyId', '=', months.societyId)
       .where('recoveryRows.memberId', '=', months.memberId)
       .where('month', '>=', months.from)
       .where('month', '<=', months.to)
@@ -94,9 +94,10 @@ export function selectLines(
   { q, outstandingOnly, memberId }: LineFilter,
   { after = 0, limit }: { after?: number; limit: number }
 ): Promise<SavedLine[]> {
-  let query = savedLines(db, sheet).where('place', '>', after)
+  let query = savedLines(db).where('place', '>', after)
+  // The sheet is within the scope. Naming its society too has PostgreSQL read every month's rows.
   query = memberId
-    ? query.where('recoveryRows.memberId', '=', memberId).where('month', '=', sheet.month)
+    ? query.where('recoveryRows.societyId', '=', sheet.societyId).where('recoveryRows.memberId', '=', memberId).where('month', '=', sheet.month)
     : query.where('recoveryRows.sheetId', '=', sheet.id)
   // Without this bound, PostgreSQL joins the whole of a newly uploaded sheet for each page.
   if (!memberId && !q && !outstandingOnly) query = query.where('place', '<=', after + limit)

@@ -19,7 +19,7 @@ import type { Tx } from '../../platform/database/database'
 import type { SheetRecord } from '../../platform/database/migrations/005-recovery'
 import { forEachPaced } from '../../platform/pacing'
 import { found, Refusal } from '../../platform/refusal'
-import { applyChanges, LedgerRefusal, type LedgerChange } from '../ledger/service'
+import { applyChanges, checkChanges, LedgerRefusal, type LedgerChange } from '../ledger/service'
 import { selectBroughtInAfter, selectLookalikes } from './credit-queries'
 import type { SheetLine } from './row-queries'
 import { toListing, toNote } from './view'
@@ -131,8 +131,8 @@ function effectOf({ moves, leftOut }: Pick<Settlement, 'moves' | 'leftOut'>): Le
 }
 
 /**
- * Makes every move or none. A preview makes them too, so that it meets the ledger's own rules, and
- * reports what a real run refuses: its write must be rolled back.
+ * Makes every move or none. A preview puts them to the ledger's own rules, and reports
+ * what a real run refuses: its write must be rolled back.
  */
 export async function settle(
   tx: Tx,
@@ -144,8 +144,10 @@ export async function settle(
   const alreadyThere = await findAlreadyThere(tx, context, settlement)
   const effect = { ...effectOf(settlement), alreadyThere }
   const changes = moves.map((move) => move.change)
+  const reason = step.reason ? `${cause}: ${step.reason}` : cause
   try {
-    await applyChanges(tx, context, changes, step.reason ? `${cause}: ${step.reason}` : cause)
+    if (step.dryRun) await checkChanges(tx, context, changes)
+    else await applyChanges(tx, context, changes, { reason })
   } catch (error) {
     if (!(error instanceof LedgerRefusal)) throw error
     const blocked = blockedBy(error, moves)

@@ -1,15 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import { accountNoField, membershipNoField } from '@coop/contracts'
 import { monthWordsFor, type CellHabits } from '@coop/domain'
-import { Piscina } from 'piscina'
 import { todayFor, type Context } from '../../platform/context'
-import { codeOf } from '../../platform/database/failures'
-import { threadFile } from '../../platform/paths'
 import { Refusal } from '../../platform/refusal'
 import type { Column, Layout, RowOf } from './columns'
 import type { Values } from './parse-table'
 import { RowProblems } from './problems'
-import type { TableResult, TableTask } from './table.thread'
+import { readInWorker } from './reader'
+import type { TableResult } from './table.thread'
 
 export type { Column, Layout, RowOf } from './columns'
 export type { RowProblems } from './problems'
@@ -45,23 +43,13 @@ export const accountNoColumn = {
 /** What people write for "has no e-mail". */
 const NOTHING = /^(-+|0|n\/?a|nil|none|null)$/i
 
-// One file at a time and a bounded heap keep the largest upload within a small server's memory.
-const reader = new Piscina<TableTask, TableResult>({
-  filename: threadFile('table'),
-  execArgv: [],
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: 1000,
-  resourceLimits: { maxOldGenerationSizeMb: 768 },
-})
-
 function habitsOf(context: Context): CellHabits {
   const { moneyStyle, dateOrder, timeZone, locale } = context.caller.society
   const monthWords = monthWordsFor(locale)
   return { moneyStyle, order: dateOrder, timeZone, today: todayFor(context), monthWords }
 }
 
-async function runReader(
+function runReader(
   context: Context,
   bytes: Uint8Array,
   layout: Layout
@@ -69,12 +57,7 @@ async function runReader(
   const columns = Object.fromEntries(
     Object.entries(layout.columns).map(([name, column]) => [name, { ...column, rule: undefined }])
   )
-  try {
-    return await reader.run({ bytes, layout: { ...layout, columns }, habits: habitsOf(context) })
-  } catch (error) {
-    if (codeOf(error) !== 'ERR_WORKER_OUT_OF_MEMORY') throw error
-    throw new Refusal('too_large', 'This file has too many cells. Remove the columns not needed.')
-  }
+  return readInWorker({ bytes, layout: { ...layout, columns }, habits: habitsOf(context) })
 }
 
 function addRow(table: Table<object>, columns: [string, Column][], values: Values): void {
@@ -100,20 +83,22 @@ function addRow(table: Table<object>, columns: [string, Column][], values: Value
 export async function readTable<const L extends Layout>(
   context: Context,
   bytes: Uint8Array,
-  layout: L
+  layout: L,
+  onProgress?: (done: number, total: number) => void
 ): Promise<Table<RowOf<L>>> {
   const result = await runReader(context, bytes, layout)
   if ('refusal' in result) {
     const { code, message, details } = result.refusal
     throw new Refusal(code, message, details)
   }
-  const { batches, ...about } = result
+  const { batches, rowCount, ...about } = result
   const problems = new RowProblems(result.problems.listed, result.problems.count)
   const table: Table<RowOf<L>> = { ...about, rows: [], faultyRows: [], problems }
   const columns = Object.entries(layout.columns)
-  for (const batch of batches) {
+  for (let batch = batches.shift(); batch; batch = batches.shift()) {
     const rows = JSON.parse(new TextDecoder().decode(batch)) as Values[]
     for (const values of rows) addRow(table, columns, values)
+    onProgress?.(table.rows.length + table.faultyRows.length, rowCount)
     await nextTurn()
   }
   return table

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto'
 import type { RowError } from '@coop/contracts'
 import { chunks, type CellHabits } from '@coop/domain'
+import { move, transferableSymbol, valueSymbol } from 'piscina'
 import { Refusal } from '../../platform/refusal'
 import type { PlainLayout } from './columns'
 import { parseTable, type Values } from './parse-table'
@@ -16,6 +17,7 @@ export type TableResult =
   | {
       /** `Values[]` as JSON, in pieces that the request thread can take in one at a time. */
       batches: Uint8Array[]
+      rowCount: number
       problems: { listed: RowError[]; count: number }
       notes: string[]
       columns: string[]
@@ -30,7 +32,7 @@ function fingerprintOf(rows: Values[]): string {
   return hash('sha256', digests.sort().join(''), 'base64url')
 }
 
-export default async function readInThread(task: TableTask): Promise<TableResult> {
+export default async function readInThread(task: TableTask): Promise<unknown> {
   const { buffer, byteOffset, byteLength } = task.bytes
   try {
     const bytes = Buffer.from(buffer, byteOffset, byteLength)
@@ -38,9 +40,14 @@ export default async function readInThread(task: TableTask): Promise<TableResult
     const batches = [...chunks(rows, BATCH_ROWS)].map((batch) =>
       new TextEncoder().encode(JSON.stringify(batch))
     )
-    return { ...rest, batches, fingerprint: fingerprintOf(rows) }
+    const fingerprint = fingerprintOf(rows)
+    const result: TableResult = { ...rest, batches, rowCount: rows.length, fingerprint }
+    // Handed over, since copying them would hold up the request thread.
+    const buffers = batches.map((batch) => batch.buffer)
+    return move({ [transferableSymbol]: buffers, [valueSymbol]: result })
   } catch (error) {
     if (!(error instanceof Refusal)) throw error
-    return { refusal: { code: error.code, message: error.message, details: error.details } }
+    const { code, message, details } = error
+    return { refusal: { code, message, details } } satisfies TableResult
   }
 }

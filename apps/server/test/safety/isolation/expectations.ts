@@ -114,6 +114,7 @@ export const expectations: Record<string, Expectation> = {
   'DELETE /admin/transactions/:id': ['admin', on('transaction', { query: 'version=1' })],
 
   'GET /admin/imports': ['admin'],
+  'GET /admin/imports/progress': ['admin'],
   'GET /admin/imports/template/link': ['admin', given({ query: 'kind=members' })],
   'GET /admin/imports/:id': ['admin', on('imported')],
   'POST /admin/imports/:id/undo': ['admin', on('imported')],
