@@ -61,7 +61,10 @@ test('progress is told to the importing session alone, and ends with the import'
 test('a file of several slices is refused whole, with the lines at fault in each', async () => {
   const { send, errorsOf, balancesOf } = await office()
   await send('members', MEMBERS)
-  await send('accounts', ACCOUNTS + [...'ABC'].map((no) => `0073,${no},T,deposit,1/1/2020,,`).join('\n'))
+  await send(
+    'accounts',
+    ACCOUNTS + [...'ABC'].map((no) => `0073,${no},T,deposit,1/1/2020,,`).join('\n')
+  )
   const filler = Array.from({ length: 8000 }, (_, at) => `${'AB'[at % 2]},2/1/2020,credit,1,`)
   const fileWith = (...last: string[]) => MOVES + [...filler, ...last].join('\n')
   const faulty = fileWith('C,3/1/2020,debit,1,', 'B,3/1/2020,debit,4001,')

@@ -10,7 +10,8 @@ export type Posting = Extract<LedgerChange, { action: 'post' }> & {
   account: IndexedAccount
 }
 
-const wordingOf = ({ entry }: Posting): string => ['', entry.reference, entry.description].join('\n')
+const wordingOf = ({ entry }: Posting): string =>
+  ['', entry.reference, entry.description].join('\n')
 
 /**
  * The lines that repeat an earlier line in every cell, and those that match a transaction already

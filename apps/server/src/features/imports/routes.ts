@@ -10,7 +10,9 @@ export const importRoutes: Route[] = [
     route(endpoints[kind], async (context, { query, request, reply }) => {
       const { file } = await readUpload(request, limits.tableBytes)
       if (query.dryRun) reply.code(200)
-      return withProgress(context.caller, (report) => imports.importFile(context, { ...query, kind, file }, report))
+      return withProgress(context.caller, (report) =>
+        imports.importFile(context, { ...query, kind, file }, report)
+      )
     })
   ),
   ...downloadRoutes(endpoints.templateLink, async (context, { query }) =>

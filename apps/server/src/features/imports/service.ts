@@ -91,7 +91,8 @@ export async function importFile(
   report: ReportProgress
 ): Promise<ImportOutcome> {
   const table = await readTable(context, file.bytes, importers[kind].layout, (done, total) =>
- report({ stage: 'reading', done, total }))
+    report({ stage: 'reading', done, total })
+  )
   const total = table.rows.length + table.faultyRows.length
   const advance: Job<unknown>['advance'] = (stage, done) => report({ stage, done, total })
   advance('checking', 0)

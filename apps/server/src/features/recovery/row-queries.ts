@@ -97,7 +97,10 @@ export function selectLines(
   let query = savedLines(db).where('place', '>', after)
   // The sheet is within the scope. Naming its society too has PostgreSQL read every month's rows.
   query = memberId
-    ? query.where('recoveryRows.societyId', '=', sheet.societyId).where('recoveryRows.memberId', '=', memberId).where('month', '=', sheet.month)
+    ? query
+        .where('recoveryRows.societyId', '=', sheet.societyId)
+        .where('recoveryRows.memberId', '=', memberId)
+        .where('month', '=', sheet.month)
     : query.where('recoveryRows.sheetId', '=', sheet.id)
   // Without this bound, PostgreSQL joins the whole of a newly uploaded sheet for each page.
   if (!memberId && !q && !outstandingOnly) query = query.where('place', '<=', after + limit)
@@ -128,14 +131,22 @@ export async function linkLines(tx: Tx, sheet: SheetRecord, lines: SavedLine[]):
   })
 }
 
+/** One probe of the index of such rows, which is not parted by society. */
+async function anyRowIsUnlinked(db: Db): Promise<boolean> {
+  const rows = db.selectFrom('recoveryRows').select('memberId').where('accountId', 'is', null)
+  return (await rows.orderBy('memberId').limit(1).executeTakeFirst()) !== undefined
+}
+
 /** It starts from the accounts, so it costs the same however many sheets there are. */
 export async function selectWaitingSheetIds(db: Db, { societyId }: Scope): Promise<Set<string>> {
-  const { rows } = await sql<{ id: string }>`
-    select id from "recoverySheets" where "societyId" = ${societyId} and "postedOn" is null
+  const withNewAccounts = sql`
     union
     select "sheetId" from accounts as named cross join "recoveryRows"
     where named."societyId" = ${societyId} and "recoveryRows"."accountId" is null
-      and recovered > 0 and ${takesUnlinkedRow}`.execute(db)
+      and recovered > 0 and ${takesUnlinkedRow}`
+  const { rows } = await sql<{ id: string }>`
+    select id from "recoverySheets" where "societyId" = ${societyId} and "postedOn" is null
+    ${(await anyRowIsUnlinked(db)) ? withNewAccounts : sql``}`.execute(db)
   return new Set(rows.map((row) => row.id))
 }
 

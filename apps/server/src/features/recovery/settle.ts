@@ -9,7 +9,6 @@ import {
   lastDayOf,
   monthName,
   startOfDay,
-  sumMoney,
   toDecimal,
   type CalendarDate,
   type MinorUnits,
@@ -114,16 +113,20 @@ function netOf(change: LedgerChange): MinorUnits {
   return added - (change.action === 'post' ? 0 : change.row.amount)
 }
 
-function effectOf({ moves, leftOut }: Pick<Settlement, 'moves' | 'leftOut'>): LedgerEffect {
-  const count = (action: LedgerChange['action']): number =>
-    moves.filter(({ change }) => change.action === action).length
+async function effectOf({ moves, leftOut }: Settlement): Promise<LedgerEffect> {
+  const counts = { post: 0, edit: 0, delete: 0 }
+  let net = 0n
+  await forEachPaced(moves, ({ change }) => {
+    counts[change.action]++
+    net += BigInt(netOf(change))
+  })
   const why = (line: SheetLine): string =>
     line.accountId ? 'Opened after the posting date: post again' : 'No scheme account'
   return {
-    creditsAdded: count('post'),
-    creditsChanged: count('edit'),
-    creditsRemoved: count('delete'),
-    netAmount: toDecimal(sumMoney(moves.map(({ change }) => netOf(change)))),
+    creditsAdded: counts.post,
+    creditsChanged: counts.edit,
+    creditsRemoved: counts.delete,
+    netAmount: toDecimal(net),
     blocked: { count: 0, items: [] },
     alreadyThere: { count: 0, items: [] },
     notPosted: toListing(leftOut, (line) => toNote(line, why(line))),
@@ -142,7 +145,7 @@ export async function settle(
 ): Promise<LedgerEffect> {
   const { moves, cause } = settlement
   const alreadyThere = await findAlreadyThere(tx, context, settlement)
-  const effect = { ...effectOf(settlement), alreadyThere }
+  const effect = { ...(await effectOf(settlement)), alreadyThere }
   const changes = moves.map((move) => move.change)
   const reason = step.reason ? `${cause}: ${step.reason}` : cause
   try {

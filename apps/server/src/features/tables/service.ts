@@ -49,11 +49,7 @@ function habitsOf(context: Context): CellHabits {
   return { moneyStyle, order: dateOrder, timeZone, today: todayFor(context), monthWords }
 }
 
-function runReader(
-  context: Context,
-  bytes: Uint8Array,
-  layout: Layout
-): Promise<TableResult> {
+function runReader(context: Context, bytes: Uint8Array, layout: Layout): Promise<TableResult> {
   const columns = Object.fromEntries(
     Object.entries(layout.columns).map(([name, column]) => [name, { ...column, rule: undefined }])
   )
