@@ -246,6 +246,17 @@ test('an account never opened is there offline, and says what is missing @phone'
   await expect(figure(app, 'Money in')).toContainText('+₹40.00')
   await expect(rowsOf(app)).toHaveCount(4)
   await expect(app.text(/Only history from/)).toBeHidden()
+
+  // A search that fails is tried twice, and then waits to be asked.
+  let tries = 0
+  await app.page.route('**/transactions?*', (route) => {
+    tries++
+    return route.fulfill({ status: 500 })
+  })
+  await search(app, 'nowhere')
+  await expect(app.text(/^Couldn't load — try again$/)).toBeVisible()
+  await app.page.waitForTimeout(1000)
+  expect(tries).toBe(2)
 })
 
 test('H7: a failing server never shows as a zero balance @phone', async ({ app, society }) => {

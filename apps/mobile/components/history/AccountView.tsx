@@ -27,6 +27,8 @@ import { transactionHref } from './TransactionRow'
 import { useFilters, type Filters } from './useFilters'
 
 const CHART_SHARE = 0.56
+/** More letters than two lines of a phone's header hold beside a labelled button. */
+const LONG_NAME = 32
 
 const tabs = [
   { value: 'history', label: 'History' },
@@ -119,7 +121,8 @@ export function AccountView({ accountId, base, actions, above }: AccountViewProp
   const { recent, account: known } = useRecentHistory(accountId)
   const filters = useFilters()
   const account = isGone(recent.error) ? undefined : known
-  const isCrowded = usePaneWidth() / useTextScale() < (actions ? WIDE_PANE : ROOM_FOR_ICONS)
+  const needsRoom = actions !== undefined || (account?.schemeName.length ?? 0) > LONG_NAME
+  const isCrowded = usePaneWidth() / useTextScale() < (needsRoom ? WIDE_PANE : ROOM_FOR_ICONS)
   const held = account && recent.data?.account
   return (
     <Screen

@@ -48,7 +48,8 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       {...list}
       items={items ?? []}
       placeholder={items ? <EmptyState {...empty} /> : <NoData query={query} />}
-      onEndReached={query.loadMore}
+      // A list that failed to load is always at its end, and would ask again without a pause.
+      onEndReached={items && query.loadMore}
       footer={
         <>
           <NextPage query={query} />
