@@ -10,7 +10,7 @@ export const UnsavedContext = createContext<((unsaved: boolean) => void) | null>
 export function confirmDiscard(): Promise<boolean> {
   return confirm({
     title: 'Discard your changes?',
-    message: 'What you typed has not been saved.',
+    message: 'What you typed here will be lost.',
     confirmLabel: 'Discard',
     cancelLabel: 'Keep editing',
     destructive: true,

@@ -1,5 +1,8 @@
-import { QueryClient } from '@tanstack/react-query'
+import { notifyManager, QueryClient } from '@tanstack/react-query'
 import { isPassing } from './errors'
+
+// By default a button learns that it is busy from a timer, which a second press can overtake.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify))
 
 export const FRESH_FOR_MS = 30_000
 

@@ -31,7 +31,7 @@ export const adminSections: Record<string, AdminLink[]> = {
     link('members', Users, 'Members', 'Add, edit and let in'),
     link('accounts', Wallet, 'Accounts', 'Open, close and correct'),
     link('recovery', CalendarCheck, 'Recovery sheets', 'Upload a month and post it'),
-    link('imports', FileUp, 'Imports', 'Bring in your spreadsheets'),
+    link('imports', FileUp, 'Import', 'Bring in your spreadsheets'),
   ],
   'For members': [
     link('applications', Send, 'Applications', 'Approve, reject or ask for more'),

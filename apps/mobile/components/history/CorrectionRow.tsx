@@ -15,14 +15,15 @@ const actionLooks = {
   undo_import: { name: 'Import undone', icon: FileX, tone: 'debit' },
 } as const
 
-export function fieldsOf(entry: Entry, format: Formats): Record<string, string> {
-  const quoted = (text: string | null): string => (text === null ? 'none' : `“${text}”`)
+const quoted = (text: string | null): string => (text === null ? 'none' : `“${text}”`)
+
+export function fieldsOf(entry: Entry, format: Formats, show = quoted): Record<string, string> {
   return {
     Date: format.date(entry.date),
     Kind: kindLooks[entry.kind].name,
     Amount: format.money(entry.amount),
-    Description: quoted(entry.description),
-    Reference: quoted(entry.reference),
+    Description: show(entry.description),
+    Reference: show(entry.reference),
   }
 }
 

@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout'
 import { RowErrorList } from '@/components/tables/RowErrorList'
 import { UploadProgress } from '@/components/tables/UploadProgress'
 import { Button, ChosenFileRow, confirm, FileChooser, Notice, RowGroup } from '@/components/ui'
+import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { useSendImport, type Sending } from '@/hooks/useImports'
 import { messageOf } from '@/lib/errors'
 import { fileRules, type PickedFile } from '@/lib/pickedFile'
@@ -47,6 +48,7 @@ function SaveImport({ file, preview, saving }: SaveProps): ReactElement {
 }
 
 export function ImportScreen({ kind }: { kind: ImportKind }): ReactElement {
+  const { isWide } = useBreakpoint()
   const checking = useSendImport(kind)
   const saving = useSendImport(kind)
   const file = checking.variables?.file
@@ -82,6 +84,9 @@ export function ImportScreen({ kind }: { kind: ImportKind }): ReactElement {
             <>
               {chosen}
               {again}
+              {refusal.code === 'already_imported' && !isWide && (
+                <Button label="See past imports" onPress={() => router.dismissTo(IMPORTS)} />
+              )}
             </>
           }
         />

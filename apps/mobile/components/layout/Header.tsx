@@ -27,7 +27,14 @@ function BackButton({ parent }: { parent: string }): ReactNode {
   const goBack = (): void => {
     const state = navigation.getState()
     const hasPrevious = state?.type === 'stack' ? state.index > 0 : navigation.canGoBack()
-    if (toList) router.dismissTo(parent)
+    const outer = navigation.getParent()?.getState()
+    // Opened from another section, as an account is from its holder's page.
+    const cameAcross =
+      state?.index === 0 &&
+      outer?.type === 'stack' &&
+      outer.routes.slice(0, outer.index).some(({ name }) => name !== 'index')
+    if (cameAcross) navigation.goBack()
+    else if (toList) router.dismissTo(parent)
     else if (hasPrevious) navigation.goBack()
     else router.replace(parent)
   }
@@ -51,6 +58,13 @@ function RefreshButton({ crowded }: { crowded: boolean }): ReactNode {
   )
 }
 
+const TITLE_LINES = 3
+const LETTER_WIDTH = 11
+
+/** A long title pushes the actions under it before it is cut short. */
+const roomFor = (title: string): number =>
+  Math.max(88, (title.length * LETTER_WIDTH) / (TITLE_LINES - 1))
+
 export function Header({ title, subtitle, overline, back, actions }: HeaderProps): ReactElement {
   const textScale = useTextScale()
   const caption = (text: string | undefined): ReactNode =>
@@ -63,12 +77,12 @@ export function Header({ title, subtitle, overline, back, actions }: HeaderProps
     <View className="flex-row flex-wrap items-center gap-2 px-4 py-3">
       <View
         className="min-h-11 shrink grow flex-row items-center"
-        style={{ flexBasis: 32 + 88 * textScale }}
+        style={{ flexBasis: 32 + roomFor(title) * textScale }}
       >
         {back !== undefined && <BackButton parent={back} />}
         <View className="flex-1">
           {caption(overline)}
-          <Text role="heading" aria-level={1} variant="title" numberOfLines={3}>
+          <Text role="heading" aria-level={1} variant="title" numberOfLines={TITLE_LINES}>
             {title}
           </Text>
           {caption(subtitle)}

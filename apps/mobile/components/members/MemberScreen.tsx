@@ -8,6 +8,7 @@ import { roleNames } from '@/components/profile/roleNames'
 import { Badge, DetailRow, QueryState, RowGroup, SectionLabel, toast } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useChangeMember, useMember } from '@/hooks/useMembers'
+import { isGone } from '@/lib/errors'
 import { MemberAccounts } from './MemberAccounts'
 import { MemberActions } from './MemberActions'
 import { MemberForm } from './MemberForm'
@@ -50,7 +51,7 @@ function MemberDetails({ member }: { member: Member }): ReactElement {
 export function MemberScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>()
   const query = useMember(id)
-  const member = query.data
+  const member = isGone(query.error) ? undefined : query.data
   return (
     <Screen
       title={member?.fullName ?? 'Member'}

@@ -16,7 +16,7 @@ const filters = [
 
 const noneYet = {
   title: 'No accounts yet',
-  message: 'Add one, or bring them all in under Imports.',
+  message: 'Add one, or bring them all in under Import.',
 }
 const noMatch = {
   title: 'No account matches',

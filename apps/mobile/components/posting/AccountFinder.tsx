@@ -11,6 +11,7 @@ import type { EntryFormState } from './entryValues'
 import { Holder } from './Holder'
 
 const LONGEST_SEARCH = 100
+const MISSED = 'Choose an account from the list, or type its number again'
 const ARROW_STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 }
 
 interface AccountFinderProps {
@@ -27,6 +28,9 @@ export function AccountFinder({ form, account, onChange }: AccountFinderProps): 
   const fields = use(FormContext)?.fields
   const [text, setText] = useState('')
   const [marked, setMarked] = useState(-1)
+  // The text on which Enter found no account. The amount may be typed onto its end, and so spell
+  // someone else's number.
+  const [missed, setMissed] = useState<string>()
   const search = account ? '' : text.trim()
   const query = useAccountSuggestions(search)
   const lookUp = useAccountLookUp()
@@ -38,6 +42,7 @@ export function AccountFinder({ form, account, onChange }: AccountFinderProps): 
     typed.current = next
     setText(next)
     setMarked(-1)
+    if (chosen || !next.startsWith(missed ?? '')) setMissed(undefined)
     if (chosen || account) field.onChange(chosen?.id ?? '')
     onChange(chosen)
   }
@@ -46,15 +51,20 @@ export function AccountFinder({ form, account, onChange }: AccountFinderProps): 
     focusAmount()
   }
   const onEnter = async (): Promise<void> => {
-    const chosen = account ?? current[current.length === 1 ? 0 : marked]
+    const runsOn = missed !== undefined && text !== missed
+    const chosen = account ?? current[current.length === 1 && !runsOn ? 0 : marked]
     if (chosen) return choose(chosen)
-    if (search === '') return
+    if (search === '' || runsOn) return
+    const amount = form.getValues('amount')
     // At once, so that an amount typed ahead of the answer lands in its own field.
     focusAmount()
     const exact = await lookUp(search)
     if (typed.current !== text) return
-    if (exact) put(exact.accountNo, exact)
-    else input.current?.focus()
+    if (exact) return put(exact.accountNo, exact)
+    setMissed(text)
+    // Only the first digits of an amount may have been typed by now.
+    form.setValue('amount', amount)
+    input.current?.focus()
   }
   const onKeyPress = (event: TextInputKeyPressEvent): void => {
     const step = ARROW_STEPS[event.nativeEvent.key]
@@ -63,6 +73,7 @@ export function AccountFinder({ form, account, onChange }: AccountFinderProps): 
     setMarked(Math.max(0, Math.min(current.length - 1, marked + step)))
   }
 
+  const fault = missed === undefined ? error : MISSED
   const suggestions = (): ReactNode => {
     if (!query.data || query.isPaused) return <NoData query={query} skeleton={null} />
     if (query.data.length === 0) return <Text tone="muted">No account matches.</Text>
@@ -82,7 +93,7 @@ export function AccountFinder({ form, account, onChange }: AccountFinderProps): 
 
   return (
     <>
-      <FieldFrame label="Account" error={error}>
+      <FieldFrame label="Account" error={fault}>
         <Input
           {...verbatim}
           inputRef={(node) => {
@@ -90,7 +101,7 @@ export function AccountFinder({ form, account, onChange }: AccountFinderProps): 
             field.ref(node)
           }}
           aria-label="Account"
-          placeholder="Account number, name or member number"
+          placeholder="Number or name"
           value={text}
           onChangeText={(next) => put(next)}
           onKeyPress={onKeyPress}
@@ -100,7 +111,7 @@ export function AccountFinder({ form, account, onChange }: AccountFinderProps): 
           autoComplete="off"
           autoFocus
           enterKeyHint="next"
-          invalid={error !== undefined}
+          invalid={fault !== undefined}
           leading={<Search size={18} color={colors.muted} />}
         />
       </FieldFrame>

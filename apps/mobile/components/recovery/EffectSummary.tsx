@@ -41,7 +41,7 @@ export function EffectSummary({ effect }: { effect: LedgerEffect }): ReactElemen
   const messages = {
     blocked: `${countOf(blocked.count, 'row is', 'rows are')} blocked, so nothing can be saved yet.`,
     alreadyThere: `${countOf(alreadyThere.count, 'credit seems', 'credits seem')} to be in the accounts already. Going on could count the same money twice.`,
-    notPosted: `${countOf(notPosted.count, 'row')} will be shown to members but not credited. Post again once there is an account.`,
+    notPosted: `${countOf(notPosted.count, 'row')} will be shown to members but not credited. That is right for a loan. For a scheme, open the account and post again.`,
   }
   return (
     <>

@@ -106,6 +106,15 @@ function StepSheet({ sheet, step, onStep }: PartProps & { step: Step }): ReactEl
     close()
     router.dismissTo('/admin/recovery')
   }
+  // Its reply was lost, or a colleague was quicker.
+  if (step.name === 'post' && !sheet.waiting) {
+    return (
+      <Sheet title={titles.post} visible onClose={close}>
+        <Notice kind="success" message="This sheet has been posted. Nothing is left to credit." />
+        <Button label="Done" onPress={close} />
+      </Sheet>
+    )
+  }
   return (
     <Sheet title={titles[step.name]} visible onClose={close}>
       {step.name === 'delete' ? (

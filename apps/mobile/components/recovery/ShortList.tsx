@@ -18,15 +18,22 @@ export function ShortList<Item>({ listing, heading, renderRow }: ShortListProps<
   const { count, items } = listing
   if (count === 0) return null
   const shown = open ? items : items.slice(0, SHOWN_AT_FIRST)
-  const hidden = countOf(count - shown.length, 'more row')
   return (
     <>
       {heading}
       <RowGroup>{shown.map(renderRow)}</RowGroup>
       {shown.length < items.length && (
-        <Button variant="quiet" label={`Show ${hidden}`} onPress={() => setOpen(true)} />
+        <Button
+          variant="quiet"
+          label={`Show ${countOf(items.length - shown.length, 'more row')}`}
+          onPress={() => setOpen(true)}
+        />
       )}
-      {open && count > items.length && <Text tone="muted">{hidden} are not listed.</Text>}
+      {open && count > items.length && (
+        <Text tone="muted">
+          {countOf(count - items.length, 'more row is', 'more rows are')} not listed.
+        </Text>
+      )}
     </>
   )
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import type { RowDifference, UploadOutcome } from '@coop/contracts'
 import { countOf, formatMonth } from '@coop/domain'
@@ -35,10 +36,17 @@ function DifferenceRow({
 }
 
 function Differences({ preview }: { preview: UploadOutcome }): ReactElement {
-  const { differences, month } = preview
+  const { differences, month, replaces } = preview
   if (differences.count === 0) {
     return (
-      <Notice message={`This file has the same rows as the saved ${formatMonth(month)} sheet.`} />
+      <Notice message={`This file has the same rows as the saved ${formatMonth(month)} sheet.`}>
+        <Button
+          variant="secondary"
+          label="Open the sheet"
+          onPress={() => router.dismissTo(`/admin/recovery/${replaces?.id}`)}
+          className="self-start"
+        />
+      </Notice>
     )
   }
   return (
@@ -72,9 +80,11 @@ interface UploadPreviewProps {
 
 export function UploadPreview({ preview, onSave }: UploadPreviewProps): ReactElement {
   const month = formatMonth(preview.month)
+  const badge =
+    preview.replaces && preview.differences.count === 0 ? 'Already saved' : 'Not saved yet'
   return (
     <>
-      <SheetTotalsCard totals={preview} label={`Recovered for ${month}`} badge="Not saved yet" />
+      <SheetTotalsCard totals={preview} label={`Recovered for ${month}`} badge={badge} />
       {preview.notes.map((note) => (
         <Notice key={note} message={note} />
       ))}

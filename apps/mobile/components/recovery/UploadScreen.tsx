@@ -76,6 +76,7 @@ function Choices({ month, file, busy, onChange }: ChoicesProps): ReactElement {
       )}
       <FileChooser
         rules={fileRules.table}
+        variant={file ? 'secondary' : 'primary'}
         label={online ? label : messages.needsInternet}
         disabled={busy || !online}
         onPick={(picked) => onChange(month, picked)}

@@ -46,7 +46,7 @@ function EntryCard({ title, entry }: { title: string; entry: Entry | null }): Re
     <>
       <SectionLabel title={title} />
       <RowGroup>
-        {Object.entries(fieldsOf(entry, format)).map(([label, value]) => (
+        {Object.entries(fieldsOf(entry, format, (text) => text ?? 'None')).map(([label, value]) => (
           <DetailRow key={label} label={label} value={value} />
         ))}
       </RowGroup>

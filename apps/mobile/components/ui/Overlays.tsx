@@ -53,7 +53,9 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
   return (
     <View className="absolute inset-x-4 items-center" style={{ ...place, pointerEvents: 'none' }}>
       <View className="max-w-full flex-row items-center gap-2.5 rounded-control border border-outline bg-selected px-4 py-3">
-        <Glyph size={20} color={colors[tone]} />
+        <View>
+          <Glyph size={20} color={colors[tone]} />
+        </View>
         <Text role="alert" className="shrink">
           {toast.message}
         </Text>

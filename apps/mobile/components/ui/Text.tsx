@@ -18,12 +18,16 @@ export interface TextProps extends NativeTextProps {
   strong?: boolean
 }
 
+/** In a sentence a line may break after a minus sign, and the amount would then read as positive. */
+const keepSigns = (text: string): string => text.replaceAll(' −', ' −\u2060')
+
 export function Text({
   variant = 'body',
   tone = 'ink',
   strong = variant === 'display' || variant === 'headline' || variant === 'title',
   className = '',
   style,
+  children,
   ...rest
 }: TextProps): ReactElement {
   return (
@@ -32,6 +36,8 @@ export function Text({
       className={`web:max-w-full ${variants[variant]} ${strong ? 'font-strong' : 'font-regular'} ${className}`}
       style={[{ color: colors[tone] }, style]}
       {...rest}
-    />
+    >
+      {typeof children === 'string' ? keepSigns(children) : children}
+    </NativeText>
   )
 }
