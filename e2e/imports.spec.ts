@@ -25,7 +25,7 @@ test('a secretary brings in members, accounts and history, and undoes a file', a
   await app.row('Step 1').click()
   const template = await download(app, 'Template')
   await choose(app, 'register.csv', `${template}0073,Zoë Rao,zoe@example.org\n0074,Imran Khan`)
-  await app.button('Import 2 members').click()
+  await app.button('Import 2 members').dblclick()
   expect(await download(app, 'Codes as CSV')).toMatch(/Zoë Rao,\w+,\w{8},/)
   await app.button('Next: import accounts').click()
 
@@ -81,7 +81,9 @@ test('a lost reply imports nothing twice and loses no codes @phone', async ({ ap
   await save.click()
   await expect(app.text('already imported')).toBeVisible()
 
-  await app.page.goto('/admin/imports/codes')
+  await app.button('See past imports').click()
+  await expect(app.row('register.csv')).toBeVisible()
+  await app.row('Activation codes').click()
   const first = await download(app, 'Codes as CSV')
   await app.button('Make new codes').click()
   await app.answer('Make new codes')

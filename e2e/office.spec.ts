@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises'
-import { PASSWORD } from '../apps/server/test/society'
+import { PASSWORD, type TestSociety } from '../apps/server/test/society'
 import type { App } from './support/app'
 import { expect, test } from './support/fixtures'
 
@@ -7,7 +7,7 @@ const shownCode = (app: App) => app.text(/^[2-9A-Z]{8}$/).innerText()
 
 const backOnPhone = async (app: App) => app.isWide() || app.button('Back').click()
 
-test('a member is added, edited, let in, reset, disabled and deleted', async ({ app, society }) => {
+async function addAndManageMember(app: App, society: TestSociety) {
   const register = (activationCode: string) =>
     society.visitor.auth.register({
       body: {
@@ -18,7 +18,6 @@ test('a member is added, edited, let in, reset, disabled and deleted', async ({ 
         activationCode,
       },
     })
-  await app.signIn(society.admin, '/admin')
   await app.row('Add, edit and let in').click()
   await app.button('Add member').click()
   await app.fill({ 'Membership number': 'admin', 'Full name': 'Sample Saver' })
@@ -64,15 +63,12 @@ test('a member is added, edited, let in, reset, disabled and deleted', async ({ 
   await app.page.getByRole('radio', { name: 'All' }).click()
   await expect(app.row('Sample Secretary')).toBeVisible()
   await expect(app.row('Sample Director')).toBeHidden()
-})
+}
 
-test('an account is opened, edited, closed in place of deleting, reopened and deleted', async ({
-  app,
-  society,
-}) => {
+async function openAndManageAccount(app: App, society: TestSociety) {
   const { api } = society.admin
   await society.addPendingMember({ fullName: 'Sample Saver' })
-  await app.signIn(society.admin, '/admin/accounts')
+  await app.row('Open, close and correct').click()
   await app.button('Add account').click()
   await app.button('Member: choose').click()
   await app.field('Search members').fill('saver')
@@ -100,15 +96,46 @@ test('an account is opened, edited, closed in place of deleting, reopened and de
   await api.ledger.remove({ params: { id: row.id }, query: { version: 1 } })
   await app.button('Delete account').click()
   await app.answer('Delete')
-  await expect(app.text('No accounts yet')).toBeVisible()
+  await expect(app.text('Add one, or bring them all in')).toBeVisible()
+}
+
+async function downloadReports(app: App) {
+  const download = async (name: string) => {
+    const [file] = await Promise.all([app.page.waitForEvent('download'), app.button(name).click()])
+    return (await readFile(await file.path(), 'utf8')).trim().split('\n').slice(1)
+  }
+  await app.row('Reports').click()
+  await app.fill({ 'As of': '2026-03-31', From: '2026-04-01', To: '2026-03-01' })
+  await expect(app.text('The end date is before the start date')).toBeVisible()
+  await expect(app.button('Download transactions')).toBeDisabled()
+  await app.expectAccessible()
+  await app.fill({ To: '2026-04-30' })
+  expect(await download('Download balances')).toEqual([
+    expect.stringContaining('2026-03-31,125000.00'),
+  ])
+  expect(await download('Download transactions')).toEqual([
+    expect.stringContaining(',0.50,125000.50'),
+  ])
+}
+
+test('a member and an account are each added, changed in every way and deleted', async ({
+  app,
+  society,
+}) => {
+  await app.signIn(society.admin, '/admin')
+  await addAndManageMember(app, society)
+  await app.button('Back').click()
+  await openAndManageAccount(app, society)
 })
 
-test('Admin shows totals and what is waiting, and its settings take effect @phone', async ({
+test('Admin shows totals and what is waiting, gives reports, and its settings take effect @phone', async ({
   app,
   society,
 }) => {
   const pending = await society.addPendingMember({ fullName: 'Sample Saver' })
-  await society.post((await society.openAccount(pending.id)).id, '2026-01-05', '125000.50')
+  const { id } = await society.openAccount(pending.id)
+  await society.post(id, '2026-03-31', '125000')
+  await society.post(id, '2026-04-01', '0.50')
   await app.signIn(society.admin, '/admin')
   await expect(app.text('₹1,25,000.50')).toBeVisible()
   await app.expectAccessible()
@@ -116,6 +143,9 @@ test('Admin shows totals and what is waiting, and its settings take effect @phon
   await app.row('1 member yet to register').click()
   await expect(app.row('Sample Secretary')).toBeHidden()
   await app.row('Sample Saver').click()
+  await app.row('Thrift Deposit').click()
+  await expect(app.button('Edit account')).toBeVisible()
+  await app.button('Back').click()
   await app.button('Delete member').click()
   await app.answer('Delete')
   await app.answer('Disable instead')
@@ -123,6 +153,9 @@ test('Admin shows totals and what is waiting, and its settings take effect @phon
   await app.button('Back').click()
   await app.button('Back').click()
   await expect(app.row('yet to register')).toBeHidden()
+
+  await downloadReports(app)
+  await app.button('Back').click()
 
   await app.row('Mail is not set up').click()
   await expect(app.text('SMTP_URL')).toBeVisible()
@@ -143,29 +176,4 @@ test('Admin shows totals and what is waiting, and its settings take effect @phon
   await app.row('Settings').click()
   await app.goOffline()
   await expect(app.button('Needs internet')).toBeDisabled()
-})
-
-test('the auditor’s files download, and dates out of order do not @tablet', async ({
-  app,
-  society,
-}) => {
-  const { id } = await society.openAccount(society.admin.member.id)
-  await society.post(id, '2026-03-31', '100')
-  await society.post(id, '2026-04-01', '25')
-  const download = async (name: string) => {
-    const [file] = await Promise.all([app.page.waitForEvent('download'), app.button(name).click()])
-    return (await readFile(await file.path(), 'utf8')).trim().split('\n').slice(1)
-  }
-  await app.signIn(society.admin, '/admin/reports')
-  await app.fill({ 'As of': '2026-03-31', From: '2026-04-01', To: '2026-03-01' })
-  await expect(app.text('The end date is before the start date')).toBeVisible()
-  await expect(app.button('Download transactions')).toBeDisabled()
-  await app.expectAccessible()
-  await app.fill({ To: '2026-04-30' })
-  expect(await download('Download balances')).toEqual([
-    expect.stringContaining('2026-03-31,100.00'),
-  ])
-  expect(await download('Download transactions')).toEqual([
-    expect.stringContaining(',25.00,125.00'),
-  ])
 })

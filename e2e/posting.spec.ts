@@ -92,6 +92,12 @@ test('slips are posted by keyboard alone, and a lost reply posts once @tablet', 
   await expect(app.row('TD-421')).toBeVisible()
   await expect(app.field('Account')).toBeFocused()
   await app.expectAccessible()
+  // Nor does an amount typed after it, though the two spell TD-421.
+  await page.keyboard.type('21\n')
+  await expect(app.field('Account')).toBeFocused()
+  await expect(app.field('Account')).toHaveValue('td-421')
+  await app.field('Account').fill('td-4')
+  await expect(app.row(/TD-42 /)).toBeVisible()
   for (const key of ['ArrowDown', 'ArrowDown', 'Enter']) await page.keyboard.press(key)
   await expect(app.field('Account')).toHaveValue('TD-421')
 
@@ -119,7 +125,7 @@ test('a row is back-dated, edited past a colleague’s edit, and deleted, all on
   await app.row('First').click()
   await app.button('Edit transaction').click()
   await app.fill({ Amount: '800', Reason: 'Misread' })
-  await expect(app.text(/would leave .₹50\.00 on 1 Mar 2026/)).toBeVisible()
+  await expect(app.text(/would leave −\u2060₹50\.00 on 1 Mar 2026/)).toBeVisible()
   await app.fill({ Amount: '1200' })
   await expect(figure(app, 'New balance')).toContainText('₹350.00')
   const body = { version: 1, reference: 'R-7' }

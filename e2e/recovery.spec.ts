@@ -46,7 +46,10 @@ test('a secretary uploads, posts, corrects, redates and deletes a month @tablet'
   await expect(app.text('+₹1,500.00')).toBeVisible()
   expect(await balance()).toBe('0.00')
   await app.expectAccessible()
+  await app.loseNextAnswer('**/post?*')
   await app.answer('Post')
+  await expect(app.text('This sheet has been posted')).toBeVisible()
+  await app.answer('Done')
   await expect(app.text('1 credit · ₹1,500.00')).toBeVisible()
 
   const download = app.page.waitForEvent('download')
@@ -78,16 +81,36 @@ test('a secretary uploads, posts, corrects, redates and deletes a month @tablet'
   expect(await balance()).toBe('0.00')
 })
 
-test('a member sees their own rows by month, and the board sees all', async ({ app, society }) => {
+test('a member sees Payments offline and their own rows by month, and the board sees all', async ({
+  app,
+  society,
+}) => {
   const member = await society.addMember({ membershipNo: '1', fullName: 'First Saver' })
   const director = await society.addMember({ membershipNo: '2', role: 'board' })
   await society.openAccount(member.member.id, { accountNo: 'TD-1' })
-  const { upload } = sheetsOf(society)
+  const { upload, uploadAndPost } = sheetsOf(society)
+  await uploadAndPost(monthsAgo(3), ['1,TD-1,2500,1500'], `${monthsAgo(2)}-05`)
   await upload(monthsAgo(2), ['1,TD-1,2500,3000', '2,LOAN-2,700,100'])
   const { id } = await upload(monthsAgo(1), ['1,TD-1,2500,1500', '2,LOAN-2,700,700'])
   const row = (name: RegExp) => app.page.getByRole('group', { name })
 
-  await app.signIn(member, `/recovery/${id}`)
+  const prefetched = app.page.waitForResponse(/\/payments/)
+  await app.signIn(member, '/')
+  await (await prefetched).finished()
+  await app.goOffline()
+  await app.tab('Accounts').click()
+  await app.row('Thrift Deposit').click()
+  await app.tab('Payments').click()
+  await expect(app.text(/Last updated/)).toBeVisible()
+  await expect(app.text('No sheet yet')).toBeVisible()
+  await app.expectAccessible()
+  await app.row(/Part paid · ₹1,000.00 outstanding/).click()
+  await expect(app.text(`Sheet ${monthsAgo(3)}`)).toBeVisible()
+
+  await app.goOnline()
+  await app.tab('More').click()
+  await app.row('Recovery sheets').click()
+  await app.row(formatMonth(monthsAgo(1))).click()
   await expect(row(/TD-1 · Not yet credited.*₹1,000.00 outstanding/)).toBeVisible()
   await app.button('Previous month').click()
   await expect(row(/₹3,000.00 of ₹2,500.00, ₹500.00 advance/)).toBeVisible()
@@ -103,27 +126,4 @@ test('a member sees their own rows by month, and the board sees all', async ({ a
   await expect(row(/First Saver/)).toHaveCount(0)
   await app.fill({ 'Search rows': 'first' })
   await expect(app.text('No rows match')).toBeVisible()
-})
-
-test('Payments opens offline, unvisited, and a month leads to its credit', async ({
-  app,
-  society,
-}) => {
-  const member = await society.addMember({ membershipNo: '1' })
-  await society.openAccount(member.member.id, { accountNo: 'TD-1' })
-  const { uploadAndPost } = sheetsOf(society)
-  await uploadAndPost(monthsAgo(2), ['1,TD-1,2500,1500'], `${monthsAgo(1)}-05`)
-
-  const prefetched = app.page.waitForResponse(/\/payments/)
-  await app.signIn(member, '/')
-  await (await prefetched).finished()
-  await app.goOffline()
-  await app.tab('Accounts').click()
-  await app.row('Thrift Deposit').click()
-  await app.tab('Payments').click()
-  await expect(app.text(/Last updated/)).toBeVisible()
-  await expect(app.text('No sheet yet')).toBeVisible()
-  await app.expectAccessible()
-  await app.row(/Part paid · ₹1,000.00 outstanding/).click()
-  await expect(app.text(`Sheet ${monthsAgo(2)}`)).toBeVisible()
 })
