@@ -104,7 +104,7 @@ async function downloadReports(app: App) {
     const [file] = await Promise.all([app.page.waitForEvent('download'), app.button(name).click()])
     return (await readFile(await file.path(), 'utf8')).trim().split('\n').slice(1)
   }
-  await app.row('Reports').click()
+  await app.row('Balances and transactions as CSV').click()
   await app.fill({ 'As of': '2026-03-31', From: '2026-04-01', To: '2026-03-01' })
   await expect(app.text('The end date is before the start date')).toBeVisible()
   await expect(app.button('Download transactions')).toBeDisabled()

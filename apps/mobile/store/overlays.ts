@@ -54,8 +54,12 @@ export function toast(message: string, kind: Toast['kind'] = 'success'): void {
   toastTimer = setTimeout(() => useOverlays.setState({ toast: null }), TOAST_MS[kind])
 }
 
-export function dismissOverlays(): void {
+export function dismissToast(): void {
   clearTimeout(toastTimer)
-  useOverlays.getState().question?.answer(false)
   useOverlays.setState({ toast: null })
+}
+
+export function dismissOverlays(): void {
+  useOverlays.getState().question?.answer(false)
+  dismissToast()
 }

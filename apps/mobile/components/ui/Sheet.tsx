@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x'
-import { useId, useState, type ReactElement, type ReactNode } from 'react'
+import { useEffect, useId, useState, type ReactElement, type ReactNode } from 'react'
 import { BackHandler, KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { confirmDiscard, UnsavedContext } from '@/hooks/useUnsavedGuard'
-import { useOverlays } from '@/store/overlays'
+import { dismissToast, useOverlays } from '@/store/overlays'
 import { useSession } from '@/store/session'
 import { FullModal, SheetRootContext } from './FullModal'
 import { IconButton } from './IconButton'
@@ -20,11 +20,17 @@ interface SheetProps {
   children: ReactNode
 }
 
+/** The second half of a double press lands on the backdrop of the sheet that the first opened. */
+const DOUBLE_PRESS_MS = 500
+
 function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): ReactElement {
   const { isWide } = useBreakpoint()
   const insets = useSafeAreaInsets()
   const [unsaved, setUnsaved] = useState(false)
   const id = useId()
+  const [openedAt] = useState(Date.now)
+  // The last step's toast would cover this one's figures.
+  useEffect(dismissToast, [])
   const covered = useOverlays(
     ({ hosts, question }) => question !== null || hosts.slice(0, -1).includes(id)
   )
@@ -51,7 +57,7 @@ function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): Rea
           <View
             aria-hidden
             className="absolute inset-0"
-            onStartShouldSetResponder={() => true}
+            onStartShouldSetResponder={() => Date.now() - openedAt > DOUBLE_PRESS_MS}
             onResponderRelease={() => void close()}
           />
           <View
