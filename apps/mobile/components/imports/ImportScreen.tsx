@@ -5,7 +5,6 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { Screen } from '@/components/layout'
 import { RowErrorList } from '@/components/tables/RowErrorList'
-import { UploadProgress } from '@/components/tables/UploadProgress'
 import { Button, ChosenFileRow, confirm, FileChooser, Notice, RowGroup } from '@/components/ui'
 import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { useSendImport, type Sending } from '@/hooks/useImports'
@@ -13,6 +12,7 @@ import { messageOf } from '@/lib/errors'
 import { fileRules, type PickedFile } from '@/lib/pickedFile'
 import { importGuides, IMPORTS } from './importGuides'
 import { ImportPreview } from './ImportPreview'
+import { ImportProgressCard } from './ImportProgressCard'
 import { ImportStart } from './ImportStart'
 
 /** The server has judged the file itself, so sending it again would not help. */
@@ -35,7 +35,7 @@ function SaveImport({ file, preview, saving }: SaveProps): ReactElement {
     saving.mutate({ file, confirm: warning !== null }, { onSuccess })
   }
   if (saving.isPending || saving.isSuccess) {
-    return <UploadProgress fraction={saving.sent} label={`Saving ${rows}…`} />
+    return <ImportProgressCard sent={saving.sent} label={`Saving ${rows}…`} />
   }
   return (
     <>
@@ -98,7 +98,7 @@ export function ImportScreen({ kind }: { kind: ImportKind }): ReactElement {
     <Screen {...frame} subtitle={saving.isIdle ? 'Nothing is saved yet' : undefined}>
       {!saving.isPending && chosen}
       {checking.isPending && (
-        <UploadProgress fraction={checking.sent} label="Checking every row…" />
+        <ImportProgressCard sent={checking.sent} label="Checking every row…" />
       )}
       {checking.error && (
         <Notice kind="error" message={messageOf(checking.error)}>

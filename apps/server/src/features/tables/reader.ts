@@ -7,7 +7,7 @@ import { Refusal } from '../../platform/refusal'
 import { Turns } from '../../platform/turns'
 import type { TableResult, TableTask } from './table.thread'
 
-const LARGE_FILE_BYTES = 512 * 1024
+const LARGE_FILE_BYTES = 2 * 1024 * 1024
 
 // One file at a time and a bounded heap keep the largest upload within a small server's memory.
 const turns = new Turns()
