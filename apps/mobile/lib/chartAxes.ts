@@ -76,7 +76,8 @@ export function timeTicks(
       addDays(from, index * every)
     ).map((date) => tick(date, formatDay(date, order)))
   }
-  const every = MONTH_STEPS.find((months) => days / (months * DAYS_IN_A_MONTH) <= room + 0.1) ?? 1200
+  const every =
+    MONTH_STEPS.find((months) => days / (months * DAYS_IN_A_MONTH) <= room + 0.1) ?? 1200
   const ticks: Tick[] = []
   for (let month = monthOf(from); firstDayOf(month) <= to; month = addMonths(month, 1)) {
     const index = +month.slice(0, 4) * 12 + +month.slice(5) - 1

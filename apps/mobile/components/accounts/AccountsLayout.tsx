@@ -44,7 +44,9 @@ function AccountList(): ReactElement {
       : undefined
   return (
     <Screen title="Accounts" subtitle={subtitle}>
-      <QueryState query={home}>{({ accounts }) => <AccountGroups accounts={accounts} />}</QueryState>
+      <QueryState query={home}>
+        {({ accounts }) => <AccountGroups accounts={accounts} />}
+      </QueryState>
     </Screen>
   )
 }

@@ -38,7 +38,9 @@ function CustomRange({ period, onChange }: PeriodProps): ReactElement {
       submitLabel="Show these dates"
       needsInternet={false}
       askBeforeLeaving={false}
-      onSubmit={(range) => onChange(range.from || range.to ? { kind: 'custom', ...range } : ALL_TIME)}
+      onSubmit={(range) =>
+        onChange(range.from || range.to ? { kind: 'custom', ...range } : ALL_TIME)
+      }
     >
       <DateField control={form.control} name="from" label="From" optional />
       <DateField control={form.control} name="to" label="To" optional />

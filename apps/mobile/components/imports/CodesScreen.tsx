@@ -13,7 +13,8 @@ function Codes({ pendingMembers, batches }: CodeBatches): ReactElement {
   const askAndReissue = async (): Promise<void> => {
     const agreed = await confirm({
       title: `Make ${countOf(pendingMembers, 'new code')}?`,
-      message: 'Codes already handed out stop working. Members with an e-mail address are sent their new one.',
+      message:
+        'Codes already handed out stop working. Members with an e-mail address are sent their new one.',
       confirmLabel: 'Make new codes',
       destructive: true,
     })
@@ -36,7 +37,14 @@ function Codes({ pendingMembers, batches }: CodeBatches): ReactElement {
           A code lasts 30 days. If the slips are lost or too old, make new codes for everyone who is
           still waiting. For one member, use their page under Members.
         </Text>
-        <Button variant="secondary" icon={KeyRound} label="Make new codes" busy={reissue.busy} needsInternet onPress={() => void askAndReissue()} />
+        <Button
+          variant="secondary"
+          icon={KeyRound}
+          label="Make new codes"
+          busy={reissue.busy}
+          needsInternet
+          onPress={() => void askAndReissue()}
+        />
       </Card>
     </>
   )

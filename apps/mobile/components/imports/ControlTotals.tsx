@@ -6,7 +6,11 @@ import { useFormat } from '@/hooks/useFormat'
 import { importGuides } from './importGuides'
 
 /** The figures to compare with the society's own books. */
-export function ControlTotals({ totals }: { totals: ImportTotals & { kind: ImportKind } }): ReactElement {
+export function ControlTotals({
+  totals,
+}: {
+  totals: ImportTotals & { kind: ImportKind }
+}): ReactElement {
   const format = useFormat()
   const { kind, rowCount, holders, credits, debits, from, to, schemes } = totals
   const count = <DetailRow label="Rows" value={countOf(rowCount, importGuides[kind].noun)} />
@@ -30,7 +34,12 @@ export function ControlTotals({ totals }: { totals: ImportTotals & { kind: Impor
         />
       )}
       {schemes.map(({ name, accounts, balance }) => (
-        <ListRow key={name} title={name} subtitle={countOf(accounts, 'account')} value={<Money amount={balance} />} />
+        <ListRow
+          key={name}
+          title={name}
+          subtitle={countOf(accounts, 'account')}
+          value={<Money amount={balance} />}
+        />
       ))}
     </RowGroup>
   )

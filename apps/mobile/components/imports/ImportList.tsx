@@ -28,9 +28,22 @@ function Steps(): ReactElement {
       <RowGroup>
         {importKinds.map((kind) => {
           const { title, summary, icon } = importGuides[kind]
-          return <ListRow key={kind} title={title} subtitle={summary} icon={icon} href={`${IMPORTS}/${kind}`} />
+          return (
+            <ListRow
+              key={kind}
+              title={title}
+              subtitle={summary}
+              icon={icon}
+              href={`${IMPORTS}/${kind}`}
+            />
+          )
         })}
-        <ListRow title="Activation codes" subtitle="Slips for new members" icon={KeyRound} href={`${IMPORTS}/codes`} />
+        <ListRow
+          title="Activation codes"
+          subtitle="Slips for new members"
+          icon={KeyRound}
+          href={`${IMPORTS}/codes`}
+        />
       </RowGroup>
       <SectionLabel title="Past imports" />
     </>
@@ -46,7 +59,11 @@ export function ImportList(): ReactElement {
         keyOf={({ id }) => id}
         header={<Steps />}
         renderRow={(past) => <PastImportRow past={past} />}
-        empty={{ title: 'Nothing imported yet', message: 'Start with your members.', icon: FileSpreadsheet }}
+        empty={{
+          title: 'Nothing imported yet',
+          message: 'Start with your members.',
+          icon: FileSpreadsheet,
+        }}
       />
     </Screen>
   )

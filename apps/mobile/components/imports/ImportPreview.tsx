@@ -20,14 +20,20 @@ export function ImportPreview({ preview, children }: ImportPreviewProps): ReactE
         <Notice key={note} message={note} />
       ))}
       {children}
-      <SectionLabel title={sample.length < rowCount ? 'First and last rows, as read' : 'The rows, as read'} />
+      <SectionLabel
+        title={sample.length < rowCount ? 'First and last rows, as read' : 'The rows, as read'}
+      />
       <RowGroup>
         {sample.map(({ line, title, detail, kind, amount }) => (
           <ListRow
             key={line}
             title={title}
             subtitle={detail}
-            value={amount === null ? undefined : <Money strong amount={amount} kind={kind ?? undefined} />}
+            value={
+              amount === null ? undefined : (
+                <Money strong amount={amount} kind={kind ?? undefined} />
+              )
+            }
             note={`Line ${line}`}
           />
         ))}

@@ -41,7 +41,14 @@ function UndoImport({ past }: { past: PastImport }): ReactElement {
   return (
     <>
       {problem !== undefined && <Notice kind="error" message={problem} />}
-      <Button variant="caution" icon={Undo} label="Undo import" busy={undo.busy} needsInternet onPress={() => void askAndUndo()} />
+      <Button
+        variant="caution"
+        icon={Undo}
+        label="Undo import"
+        busy={undo.busy}
+        needsInternet
+        onPress={() => void askAndUndo()}
+      />
     </>
   )
 }

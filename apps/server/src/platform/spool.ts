@@ -45,7 +45,7 @@ async function* relay(
   production.then(end, end)
 
   try {
-    for (let sent = 0; sent < writer.bytes || !writer.ended; ) {
+    for (let sent = 0; sent < writer.bytes || !writer.ended;) {
       if (sent === writer.bytes) {
         await once(progress, 'moved')
         continue

@@ -24,7 +24,11 @@ function drawSlip(pdf: Pdf, society: Society, slip: Slip, area: Area): void {
   const [left, width] = [area.x + PADDING, area.width - 2 * PADDING]
   const hint = { size: 8, ink: 'muted' } as const
   pdf.outline(area, { dashed: true })
-  pdf.place(pdf.fit(society.name, { size: 9, strong: true, ink: 'brand' }, width), left, area.y + 23)
+  pdf.place(
+    pdf.fit(society.name, { size: 9, strong: true, ink: 'brand' }, width),
+    left,
+    area.y + 23
+  )
   pdf.place(pdf.fit(slip.fullName, { size: 12, strong: true }, width), left, area.y + 41)
   pdf.place(pdf.line('Open Coop Portal, choose Register, and enter:', hint), left, area.y + 58)
 
@@ -36,7 +40,11 @@ function drawSlip(pdf: Pdf, society: Society, slip: Slip, area: Area): void {
   ] as const
   for (const [label, value, size, down] of facts) {
     pdf.place(pdf.line(label, { size: 9 }), left, area.y + down)
-    pdf.placeEndingAt(pdf.fit(value, { size, strong: true }, width * 0.6), left + width, area.y + down)
+    pdf.placeEndingAt(
+      pdf.fit(value, { size, strong: true }, width * 0.6),
+      left + width,
+      area.y + down
+    )
   }
   const until = formatDate(slip.validUntil, society.dateOrder)
   pdf.place(pdf.line(`Works once, until ${until}. Keep it to yourself.`, hint), left, area.y + 140)

@@ -28,7 +28,11 @@ async function deliver(platform: Platform, society: Society, letter: SocietyLett
 }
 
 /** Sends after the reply, so that a slow or broken mail server changes no answer. */
-export function sendMail(platform: Platform, society: Society, letters: Iterable<SocietyLetter>): void {
+export function sendMail(
+  platform: Platform,
+  society: Society,
+  letters: Iterable<SocietyLetter>
+): void {
   platform.background.run('send mail', async () => {
     for (const letter of letters) await deliver(platform, society, letter)
   })

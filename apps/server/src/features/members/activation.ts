@@ -24,7 +24,8 @@ function hashOf({ keys }: Platform, memberId: string, code: string): string {
 function codeFrom({ keys }: Platform, memberId: string, seed: string): string {
   const bytes = Buffer.from(keys.sign('activation code', `${memberId} ${seed}`), 'base64url')
   let code = ''
-  for (let at = 0; at < CODE_LENGTH; at++) code += ALPHABET[bytes.readUInt32BE(at * 4) % ALPHABET.length]
+  for (let at = 0; at < CODE_LENGTH; at++)
+    code += ALPHABET[bytes.readUInt32BE(at * 4) % ALPHABET.length]
   return code
 }
 
@@ -65,6 +66,10 @@ function* lettersTo(society: Society, invitations: Invitation[]): Generator<Soci
 }
 
 /** Call it once the codes are saved. Members with no address are passed over. */
-export function mailInvitations(platform: Platform, society: Society, invitations: Invitation[]): void {
+export function mailInvitations(
+  platform: Platform,
+  society: Society,
+  invitations: Invitation[]
+): void {
   sendMail(platform, society, lettersTo(society, invitations))
 }
