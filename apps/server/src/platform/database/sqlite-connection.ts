@@ -15,6 +15,7 @@ interface Prepared {
   statement: Libsql.Statement<unknown[]>
   /** Null for a statement that returns no rows. */
   columns: string[] | null
+  asJson?: Libsql.Statement<unknown[]>
 }
 
 const CACHED_STATEMENTS = 400
@@ -62,13 +63,24 @@ export class SqliteConnection {
     // A full disk rolls the transaction back by itself.
     if (sql === 'rollback' && !this.#db.inTransaction) return { rows: [] }
     const { statement, columns } = this.#prepare(sql)
-    if (columns) return { rows: this.all(sql, parameters) }
-    return { rows: [], numAffectedRows: BigInt(statement.run(parameters.map(toBinding)).changes) }
+    const bindings = parameters.map(toBinding)
+    if (!columns) return { rows: [], numAffectedRows: BigInt(statement.run(bindings).changes) }
+    return { rows: statement.all(bindings).map((values) => toRow(columns, values)) }
   }
 
+  /**
+   * A select's rows as one JSON value, which crosses from the driver much faster than rows do.
+   * SQLite keeps a subquery's order under such an aggregate, as every paging test checks.
+   */
   all(sql: string, parameters: readonly unknown[]): unknown[] {
-    const { statement, columns } = this.#prepare(sql)
-    return statement.all(parameters.map(toBinding)).map((values) => toRow(columns, values))
+    const query = this.#prepare(sql)
+    if (!query.asJson) {
+      const fields = query.columns?.map((column) => `'${column}', "${column}"`).join(', ')
+      const gathered = `select json_group_array(json_object(${fields})) from (${sql})`
+      query.asJson = this.#db.prepare(gathered).raw()
+    }
+    const [json] = query.asJson.get(parameters.map(toBinding)) as [string]
+    return JSON.parse(json) as unknown[]
   }
 
   first(sql: string, parameters: readonly unknown[]): unknown {
