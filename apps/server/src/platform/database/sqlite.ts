@@ -35,9 +35,18 @@ function pool(size: number, connect: () => SqliteLink): Kysely<Tables> {
   })
 }
 
-function snapshotsOf(kysely: Kysely<Tables>, direct?: DirectReader): Database['snapshot'] {
-  return <Result>(work: (db: Db) => Promise<Result>) =>
-    kysely.transaction().execute((db) => work(asDb(db, 'sqlite', direct)))
+/** A snapshot awaits only the database, so those that overlap can share one short transaction. */
+function snapshotsOn(read: Db, connect: () => SqliteConnection): Database['snapshot'] {
+  let open = 0
+  return async (work) => {
+    if (open === 0) connect().execute('begin', [])
+    open++
+    try {
+      return await work(read)
+    } finally {
+      if (--open === 0) connect().execute('rollback', [])
+    }
+  }
 }
 
 /** Only one connection ever writes: this SQLite can corrupt a log that two write and checkpoint. */
@@ -54,14 +63,16 @@ export function openSqlite(file: SqliteFile): Database {
   const reader = pool(1, connect)
   const scanners = pool(SCAN_THREADS, () => new SqliteThreadLink(readOnly))
   const writer = pool(1, () => new SqliteThreadLink(file))
+  const read = asDb(reader, 'sqlite', direct)
 
   return {
-    read: asDb(reader, 'sqlite', direct),
-    snapshot: snapshotsOf(reader, direct),
-    scan: snapshotsOf(scanners),
+    read,
+    snapshot: snapshotsOn(read, connect),
+    scan: (work) => scanners.transaction().execute((db) => work(asDb(db, 'sqlite'))),
     write: (_lock, work) => writer.transaction().execute((tx) => work(asTx(tx, 'sqlite'))),
     async close() {
-      await Promise.all([reader.destroy(), scanners.destroy()])
+      connection?.close()
+      await scanners.destroy()
       await writer.destroy()
       lock?.close()
     },
