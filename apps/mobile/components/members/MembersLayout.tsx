@@ -1,9 +1,8 @@
 import { useGlobalSearchParams, useLocalSearchParams } from 'expo-router'
-import Plus from 'lucide-react-native/icons/plus'
 import { useState, type ReactElement } from 'react'
 import { memberStatuses } from '@coop/domain'
 import { Screen, TwoPane } from '@/components/layout'
-import { Button, Chips } from '@/components/ui'
+import { AddButton, Button, Chips } from '@/components/ui'
 import { useOpen } from '@/hooks/usePane'
 import { memberBadges } from './memberLooks'
 import { MemberResults } from './MemberResults'
@@ -21,15 +20,7 @@ function MemberList({ asked }: { asked: unknown }): ReactElement {
       title="Members"
       back="/admin"
       scroll={false}
-      actions={
-        <Button
-          icon={Plus}
-          label="Add"
-          accessibilityLabel="Add member"
-          needsInternet
-          onPress={() => open('/admin/members/new')}
-        />
-      }
+      actions={<AddButton label="Add" name="Add member" href="/admin/members/new" />}
     >
       <MemberResults
         status={status}

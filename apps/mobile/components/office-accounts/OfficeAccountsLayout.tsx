@@ -1,12 +1,10 @@
-import Plus from 'lucide-react-native/icons/plus'
 import Wallet from 'lucide-react-native/icons/wallet'
 import { useState, type ReactElement } from 'react'
 import { accountStatuses, type AccountStatus } from '@coop/domain'
 import { accountStatusNames } from '@/components/accounts/accountLooks'
 import { Screen, TwoPane } from '@/components/layout'
-import { Button, Chips, PagedList, SearchField } from '@/components/ui'
+import { AddButton, Chips, PagedList, SearchField } from '@/components/ui'
 import { useAccountSearch } from '@/hooks/useOfficeAccounts'
-import { useOpen } from '@/hooks/usePane'
 import { OFFICE_ACCOUNTS, officeAccountHref, OfficeAccountRow } from './OfficeAccountRow'
 
 const filters = [
@@ -26,21 +24,12 @@ const noMatch = {
 function AccountList(): ReactElement {
   const [q, setSearch] = useState('')
   const [status, setStatus] = useState<AccountStatus>()
-  const open = useOpen()
   return (
     <Screen
       title="Accounts"
       back="/admin"
       scroll={false}
-      actions={
-        <Button
-          icon={Plus}
-          label="Add"
-          accessibilityLabel="Add account"
-          needsInternet
-          onPress={() => open(`${OFFICE_ACCOUNTS}/new`)}
-        />
-      }
+      actions={<AddButton label="Add" name="Add account" href={`${OFFICE_ACCOUNTS}/new`} />}
     >
       <PagedList
         query={useAccountSearch({ q, status })}
