@@ -77,5 +77,3 @@ export async function spawnServer(env: Env, command: 'serve' | 'demo' = 'serve')
   const url = (await waitFor(/running at (\S+)\s/))[1]!
   return { url, process: child, output, waitFor, stop }
 }
-
-export type SpawnedServer = Awaited<ReturnType<typeof spawnServer>>

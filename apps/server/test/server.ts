@@ -66,5 +66,3 @@ export async function startServer(env: Record<string, string> = {}) {
 
   return { url, app, platform, clock, addSociety, mails, stop }
 }
-
-export type TestServer = Awaited<ReturnType<typeof startServer>>

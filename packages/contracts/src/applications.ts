@@ -18,7 +18,6 @@ export const statusChangeSchema = z.object({
   changedBy: z.string(),
   changedAt: instantValue,
 })
-export type StatusChange = z.infer<typeof statusChangeSchema>
 
 export const applicationAttachmentSchema = attachmentSchema.extend({
   /** The `Idempotency-Key` that it was sent under, or one made for it. */

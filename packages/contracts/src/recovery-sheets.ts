@@ -57,7 +57,6 @@ export const sheetPostingSchema = z.object({
   credits: z.int(),
   amount: moneyValue,
 })
-export type SheetPosting = z.infer<typeof sheetPostingSchema>
 
 export const officeSheetDetailSchema = officeSheetSchema.extend({
   postings: z.array(sheetPostingSchema),

@@ -34,7 +34,6 @@ export const sheetUploadSchema = sheetStepSchema.extend({ month: monthField, rep
 export type SheetUpload = z.output<typeof sheetUploadSchema>
 
 export const sheetRemovalSchema = sheetStepSchema.pick({ version: true, reason: true })
-export type SheetRemoval = z.output<typeof sheetRemovalSchema>
 
 export const postingDateSchema = z.object({ date: dateField })
 
