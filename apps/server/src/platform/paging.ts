@@ -1,6 +1,10 @@
 import type { Page } from '@coop/contracts'
-import type { z } from 'zod'
+import { z } from 'zod'
 import { fieldRefusal } from './refusal'
+
+// Made once: building a schema takes as long as a twentieth of a request.
+export const textKey = z.string()
+export const integerKey = z.int()
 
 /** The sort key of the last row of the page before, or undefined on the first page. */
 export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>): Key | undefined {

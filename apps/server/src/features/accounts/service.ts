@@ -8,14 +8,13 @@ import type {
   PageQuery,
 } from '@coop/contracts'
 import { dateAt, formatDate, numberKeyOf } from '@coop/domain'
-import { z } from 'zod'
 import { withEdits } from '../../platform/changes'
 import { todayFor, type Context } from '../../platform/context'
 import type { Tx } from '../../platform/database/database'
 import { isStillReferenced } from '../../platform/database/failures'
 import type { AccountRow } from '../../platform/database/migrations/002-ledger'
 import { placeOf, termSearchOf } from '../../platform/database/term-search'
-import { readCursor, toPage } from '../../platform/paging'
+import { readCursor, textKey, toPage } from '../../platform/paging'
 import { fieldRefusal, found, Refusal } from '../../platform/refusal'
 import { findMemberById } from '../members/service'
 import * as queries from './queries'
@@ -85,7 +84,7 @@ export async function listOwnAccounts(context: Context, page: PageQuery): Promis
   const rows = await queries.selectOwnAccounts(context.db.read, {
     societyId,
     memberId: member.id,
-    afterId: readCursor(page.cursor, z.string()) ?? '',
+    afterId: readCursor(page.cursor, textKey) ?? '',
     limit: page.limit + 1,
   })
   return toPage(rows, page.limit, (row) => row.id, toAccount)
@@ -104,7 +103,7 @@ export async function searchAccounts(
     const hits = await queries.searchAccountRows(db, caller, query, search)
     return toPage(hits, query.limit, placeOf, toHeldAccount)
   }
-  const after = readCursor(query.cursor, z.string())
+  const after = readCursor(query.cursor, textKey)
   const rows = await queries.selectAccounts(db.read, caller, query, after)
   return toPage(rows, query.limit, (row) => row.numberKey, toHeldAccount)
 }

@@ -6,11 +6,10 @@ import type {
   PageQuery,
   ReviewQuery,
 } from '@coop/contracts'
-import { z } from 'zod'
 import type { Context } from '../../platform/context'
 import { createOnce } from '../../platform/idempotency'
 import { newId } from '../../platform/ids'
-import { readCursor, toPage } from '../../platform/paging'
+import { readCursor, textKey, toPage } from '../../platform/paging'
 import * as queries from './queries'
 import {
   changeApplication,
@@ -29,7 +28,7 @@ export function listApplications(
   { db, caller }: Context,
   { cursor, limit, ...filter }: ReviewQuery & { memberId?: string }
 ): Promise<Page<Application>> {
-  const page = { ...filter, beforeId: readCursor(cursor, z.string()), limit: limit + 1 }
+  const page = { ...filter, beforeId: readCursor(cursor, textKey), limit: limit + 1 }
   return db.snapshot(async (snapshot) => {
     const rows = await queries.selectApplications(snapshot, caller, page)
     return toPage(rows, limit, (row) => row.id, await presenterFor(snapshot, caller, rows))

@@ -12,7 +12,6 @@ import {
   type SocietyDocument,
 } from '@coop/contracts'
 import { searchTextOf } from '@coop/domain'
-import { z } from 'zod'
 import { withChanges } from '../../platform/changes'
 import { toInstant } from '../../platform/clock'
 import type { Caller, Context } from '../../platform/context'
@@ -23,7 +22,7 @@ import { checkFile, type UploadedFile } from '../../platform/file-kinds'
 import { discardFile, storedDownload, writeWithFile } from '../../platform/files/store'
 import { createOnce } from '../../platform/idempotency'
 import { newId } from '../../platform/ids'
-import { readCursor, toPage } from '../../platform/paging'
+import { readCursor, textKey, toPage } from '../../platform/paging'
 import { found } from '../../platform/refusal'
 import { findMemberById } from '../members/service'
 import * as queries from './queries'
@@ -65,7 +64,7 @@ export function listDocuments(
   { db, caller }: Context,
   { tab, cursor, limit }: DocumentList
 ): Promise<Page<SocietyDocument>> {
-  const page = { beforeId: readCursor(cursor, z.string()), limit: limit + 1 }
+  const page = { beforeId: readCursor(cursor, textKey), limit: limit + 1 }
   const shelves = (tab ? [tab] : documentTabs).flatMap((each) =>
     [null, caller.member.id].map((memberId) => ({ ...caller, memberId, tab: each }))
   )
@@ -81,7 +80,7 @@ export async function searchDocuments(
   { db, caller }: Context,
   search: DocumentSearch
 ): Promise<Page<SocietyDocument>> {
-  const beforeId = readCursor(search.cursor, z.string())
+  const beforeId = readCursor(search.cursor, textKey)
   const select = (reader: Db): Promise<queries.ShownDocumentRow[]> =>
     queries.searchDocumentRows(reader, caller, search, beforeId)
   const rows = await (search.q ? db.scan(select) : select(db.read))

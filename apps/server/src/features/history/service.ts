@@ -9,11 +9,10 @@ import {
   type TransactionDetail,
 } from '@coop/contracts'
 import { readHistorySearch, signedAmount, toDecimal, type DateRange } from '@coop/domain'
-import { z } from 'zod'
 import { toInstant } from '../../platform/clock'
 import { todayFor, type Context } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
-import { readCursor, toPage } from '../../platform/paging'
+import { integerKey, readCursor, toPage } from '../../platform/paging'
 import { Refusal } from '../../platform/refusal'
 import { requireAccount, toHeldAccount } from '../accounts/service'
 import {
@@ -40,7 +39,7 @@ function pageOfRows(rows: ShownTransactionRow[], limit: number): Page<Transactio
 
 function stretchOf(account: AccountKey, query: HistoryQuery): queries.Stretch {
   const { after, before } = boundsOf(query)
-  const cursor = readCursor(query.cursor, z.int()) ?? before
+  const cursor = readCursor(query.cursor, integerKey) ?? before
   return { ...scopeOf(account), after, before: Math.min(before, cursor), limit: query.limit + 1 }
 }
 

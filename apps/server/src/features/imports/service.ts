@@ -1,7 +1,6 @@
 import type { ImportKind, ImportOptions, ImportOutcome, ImportTotals } from '@coop/contracts'
 import type { Page, PageQuery, PastImport } from '@coop/contracts'
 import { countOf, formatDate, todayIn } from '@coop/domain'
-import { z } from 'zod'
 import { toInstant } from '../../platform/clock'
 import type { Context } from '../../platform/context'
 import { csvStream } from '../../platform/csv'
@@ -11,7 +10,7 @@ import { insertRows } from '../../platform/database/row-sets'
 import type { Download } from '../../platform/download'
 import type { UploadedFile } from '../../platform/file-kinds'
 import { newId } from '../../platform/ids'
-import { readCursor, toPage } from '../../platform/paging'
+import { readCursor, textKey, toPage } from '../../platform/paging'
 import { found, Refusal } from '../../platform/refusal'
 import { writeOrRehearse } from '../../platform/rehearsal'
 import { dropCodeBatch } from '../activation-codes/service'
@@ -146,7 +145,7 @@ export async function listImports(
   { db, caller }: Context,
   { cursor, limit }: PageQuery
 ): Promise<Page<PastImport>> {
-  const beforeId = readCursor(cursor, z.string())
+  const beforeId = readCursor(cursor, textKey)
   const rows = await queries.selectImports(db.read, caller, { beforeId, limit: limit + 1 })
   return toPage(rows, limit, (row) => row.id, toPastImport)
 }

@@ -1,12 +1,11 @@
 import type { Correction, Page, PageQuery } from '@coop/contracts'
-import { z } from 'zod'
 import type { Context } from '../../platform/context'
 import type { Tx } from '../../platform/database/database'
 import type { CorrectionRow } from '../../platform/database/migrations/002-ledger'
 import { insertRows } from '../../platform/database/row-sets'
 import { newId } from '../../platform/ids'
 import { forEachPaced } from '../../platform/pacing'
-import { readCursor, toPage } from '../../platform/paging'
+import { readCursor, textKey, toPage } from '../../platform/paging'
 import { found } from '../../platform/refusal'
 import type { LedgerChange } from './changes'
 import { selectCorrections, type CorrectionFilter } from './correction-queries'
@@ -66,7 +65,7 @@ export async function listCorrections(
   filter: CorrectionFilter,
   { cursor, limit }: PageQuery
 ): Promise<Page<Correction>> {
-  const beforeId = readCursor(cursor, z.string())
+  const beforeId = readCursor(cursor, textKey)
   const rows = await selectCorrections(db.read, caller, filter, { beforeId, limit: limit + 1 })
   return toPage(rows, limit, (row) => row.id, toCorrection)
 }

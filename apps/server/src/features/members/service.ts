@@ -7,14 +7,13 @@ import type {
   Page,
 } from '@coop/contracts'
 import type { MemberStatus } from '@coop/domain'
-import { z } from 'zod'
 import { withEdits } from '../../platform/changes'
 import type { Context, Platform, Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
 import { isStillReferenced } from '../../platform/database/failures'
 import type { MemberRow } from '../../platform/database/migrations/001-people'
 import { placeOf, termSearchOf } from '../../platform/database/term-search'
-import { readCursor, toPage } from '../../platform/paging'
+import { readCursor, textKey, toPage } from '../../platform/paging'
 import { fieldRefusal, found, Refusal } from '../../platform/refusal'
 import { endSessions, endSessionsByDisabling, toMember } from '../sessions/service'
 import { mailInvitations, withNewCode, type Invitation } from './activation'
@@ -81,7 +80,7 @@ export async function listMembers(
     const hits = await searchMembers(db, caller, query, search)
     return toPage(hits, query.limit, placeOf, toMember)
   }
-  const rows = await selectMembers(db.read, caller, query, readCursor(query.cursor, z.string()))
+  const rows = await selectMembers(db.read, caller, query, readCursor(query.cursor, textKey))
   return toPage(rows, query.limit, (row) => row.numberKey, toMember)
 }
 

@@ -10,7 +10,6 @@ import {
   type PageQuery,
 } from '@coop/contracts'
 import { instantAt } from '@coop/domain'
-import { z } from 'zod'
 import { withChanges } from '../../platform/changes'
 import { toInstant } from '../../platform/clock'
 import type { Context, Scope } from '../../platform/context'
@@ -20,7 +19,7 @@ import { checkFile, type UploadedFile } from '../../platform/file-kinds'
 import { discardFile, storedDownload, writeWithFile } from '../../platform/files/store'
 import { createOnce } from '../../platform/idempotency'
 import { AFTER_EVERY_ID, newId } from '../../platform/ids'
-import { readCursor, toPage } from '../../platform/paging'
+import { readCursor, textKey, toPage } from '../../platform/paging'
 import { found } from '../../platform/refusal'
 import * as queries from './queries'
 
@@ -62,7 +61,7 @@ export async function latestHeadlines(db: Db, { societyId }: Scope): Promise<Hea
 export async function listNews({ db, caller }: Context, page: PageQuery): Promise<Page<NewsItem>> {
   const rows = await queries.selectNewsPage(db.read, {
     societyId: caller.societyId,
-    beforeId: readCursor(page.cursor, z.string()) ?? AFTER_EVERY_ID,
+    beforeId: readCursor(page.cursor, textKey) ?? AFTER_EVERY_ID,
     limit: page.limit + 1,
   })
   return toPage(rows, page.limit, (row) => row.id, toNewsItem)

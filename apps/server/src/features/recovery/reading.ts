@@ -9,11 +9,10 @@ import {
   type RowSearch,
 } from '@coop/contracts'
 import { dateAt, groupBy, hasRole, toDecimal } from '@coop/domain'
-import { z } from 'zod'
 import type { Caller, Context, Scope } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import type { SheetRecord } from '../../platform/database/migrations/005-recovery'
-import { readCursor, toPage } from '../../platform/paging'
+import { integerKey, readCursor, toPage } from '../../platform/paging'
 import { found } from '../../platform/refusal'
 import { selectPostings } from './credit-queries'
 import { selectLines, selectOwnLines, selectWaitingSheetIds } from './row-queries'
@@ -71,7 +70,7 @@ export function listRows(
   { cursor, limit, ...search }: RowSearch
 ): Promise<Page<RecoveryRow>> {
   const memberId = seesAllRows(caller) ? undefined : caller.member.id
-  const page = { after: readCursor(cursor, z.int()), limit: limit + 1 }
+  const page = { after: readCursor(cursor, integerKey), limit: limit + 1 }
   const mayReadAll = !memberId && (search.q || search.outstandingOnly)
   return db[mayReadAll ? 'scan' : 'snapshot'](async (read) => {
     const sheet = await requireSheet(read, caller, id)
