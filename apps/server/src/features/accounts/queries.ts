@@ -1,9 +1,8 @@
 import type { Account, AccountSearch } from '@coop/contracts'
 import type { Position } from '@coop/domain'
-import { sql, type SqlBool } from 'kysely'
+import { sql, type RawBuilder, type SqlBool } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Database, Db, Tx } from '../../platform/database/database'
-import { contains } from '../../platform/database/expressions'
 import type { AccountRow } from '../../platform/database/migrations/002-ledger'
 import { prepared, preparedRow } from '../../platform/database/prepared'
 import { inBatches, textSet } from '../../platform/database/row-sets'
@@ -80,23 +79,20 @@ export function searchAccountRows(
   const joins = [
     sql<SqlBool>`members."societyId" = accounts."societyId" and members.id = accounts."memberId"`,
   ]
-  const wanted = search.otherWords.map((word) => {
-    const own = contains('accounts.searchText', word)
-    return sql<SqlBool>`(${own} or ${contains('members.searchText', word)})`
-  })
-  if (status) wanted.push(sql`accounts.status = ${status}`)
-  if (memberId) wanted.push(sql`accounts."memberId" = ${memberId}`)
+  const filters: RawBuilder<SqlBool>[] = []
+  if (memberId) filters.push(sql`accounts."memberId" = ${memberId}`)
+  if (status) filters.push(sql`accounts.status = ${status}`)
   const from = sql`accounts cross join members`
   return selectHits(db, scope, search, {
     columns: sql`accounts.*, members."fullName" as "memberName", members."membershipNo"`,
     table: 'accounts',
     from,
     joins,
-    wanted,
+    filters,
     limit: limit + 1,
     sources: [
-      { terms: 'accountTerms', owner: 'accounts', from },
-      { terms: 'memberTerms', owner: 'members', from: sql`members cross join accounts` },
+      { terms: 'accountTerms', from },
+      { terms: 'memberTerms', from: sql`members cross join accounts` },
     ],
   })
 }

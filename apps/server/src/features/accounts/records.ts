@@ -9,6 +9,7 @@ import { newId } from '../../platform/ids'
 import { forEachPaced } from '../../platform/pacing'
 import { found } from '../../platform/refusal'
 import { deleteAccountRows, selectAccount, updateAccountRow, type HeldAccountRow } from './queries'
+import { markSheetRows, releaseSheetRows } from './sheet-queries'
 import { countInTotals } from './total-queries'
 
 export function toAccount(row: Pick<AccountRow, keyof Account>): Account {
@@ -73,6 +74,7 @@ export async function addAccounts(
   await addTerms(tx, 'accountTerms', rows)
   const ids = rows.map((row) => row.id)
   await countInTotals(tx, origin, ids, 1)
+  await markSheetRows(tx, ids)
   return ids
 }
 
@@ -82,6 +84,8 @@ export async function saveAccount(tx: Tx, account: AccountRow): Promise<void> {
   await updateAccountRow(tx, row)
   await countInTotals(tx, row, [row.id], 1)
   await replaceTerms(tx, 'accountTerms', row)
+  await releaseSheetRows(tx, row)
+  await markSheetRows(tx, [row.id])
 }
 
 /** The one way that accounts are deleted. It fails on one that still has transactions. */

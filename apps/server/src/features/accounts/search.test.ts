@@ -1,5 +1,6 @@
 import type { Page } from '@coop/contracts'
 import { expect, test } from 'vitest'
+import { fileForm } from '../../../test/uploads'
 import { useServer } from '../../../test/use-server'
 
 const server = await useServer()
@@ -46,6 +47,24 @@ test('an exact number comes first, then whole words, and each match comes once',
   expect(await findAccounts('tara shares')).toEqual(['42'])
   expect(await findAccounts('thrift', { memberId: tara.id })).toEqual(['42', 'X9'])
   expect(await findAccounts('42', { status: 'closed' })).toEqual([])
+})
+
+test('words and filters that fit hundreds of rows find the same as those that fit a few', async () => {
+  const { api } = (await server.addSociety()).admin
+  const numbers = Array.from({ length: 700 }, (_, at) => at + 1)
+  const csv = (header: string, line: (no: number) => string) => ({
+    form: fileForm('rows.csv', [header, ...numbers.map(line)].join('\n')),
+  })
+  const nameOf = (no: number) => (no <= 351 ? 'Kumar' : 'Rajkumar')
+  const schemeOf = (no: number) => (no >= 350 ? 'Festival' : 'Shares')
+  await api.imports.members(csv('membershipNo,fullName', (no) => `${no},${nameOf(no)}`))
+  const header = 'membershipNo,accountNo,schemeName,type,openedOn'
+  await api.imports.accounts(csv(header, (no) => `${no},A${no},${schemeOf(no)},extra,2020-01-01`))
+
+  const find = (q: string, more = {}) => found(api.accounts.search, 'accountNo', { q, ...more })
+  expect(await find('festival kumar', { status: 'active' })).toEqual(['A350', 'A351'])
+  expect(await find('festival kumar a35')).toEqual(['A350', 'A351'])
+  expect(await find('festival umar')).toEqual([])
 })
 
 test('a search follows edits and deletions', async () => {

@@ -2,7 +2,6 @@ import type { MemberSearch } from '@coop/contracts'
 import { sql } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Database, Db, Tx } from '../../platform/database/database'
-import { contains } from '../../platform/database/expressions'
 import type { MemberRow } from '../../platform/database/migrations/001-people'
 import { selectHits, type Hit, type TermSearch } from '../../platform/database/term-search'
 
@@ -44,16 +43,14 @@ export function searchMembers(
   { status, limit }: MemberSearch,
   search: TermSearch
 ): Promise<Hit<MemberRow>[]> {
-  const wanted = search.otherWords.map((word) => contains('members.searchText', word))
-  if (status) wanted.push(sql`members.status = ${status}`)
   return selectHits(db, scope, search, {
     columns: sql`members.*`,
     table: 'members',
     from: sql`members`,
     joins: [],
-    wanted,
+    filters: status ? [sql`members.status = ${status}`] : [],
     limit: limit + 1,
-    sources: [{ terms: 'memberTerms', owner: 'members', from: sql`members` }],
+    sources: [{ terms: 'memberTerms', from: sql`members` }],
   })
 }
 

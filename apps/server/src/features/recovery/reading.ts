@@ -15,7 +15,8 @@ import type { SheetRecord } from '../../platform/database/migrations/005-recover
 import { integerKey, readCursor, toPage } from '../../platform/paging'
 import { found } from '../../platform/refusal'
 import { selectPostings } from './credit-queries'
-import { selectLines, selectOwnLines, selectWaitingSheetIds } from './row-queries'
+import { selectOwnLines, selectWaitingSheetIds } from './row-queries'
+import { searchLines } from './row-search'
 import { selectSheetBy, selectSheets } from './sheet-queries'
 import { toRow, toSheet, totalsOf } from './view'
 
@@ -74,7 +75,7 @@ export function listRows(
   const mayReadAll = !memberId && (search.q || search.outstandingOnly)
   return db[mayReadAll ? 'scan' : 'snapshot'](async (read) => {
     const sheet = await requireSheet(read, caller, id)
-    const lines = await selectLines(read, sheet, { ...search, memberId }, page)
+    const lines = await searchLines(read, sheet, { ...search, memberId }, page)
     return toPage(lines, limit, (row) => row.place, toRow)
   })
 }
@@ -83,7 +84,7 @@ export function listOfficeSheets(
   { db, caller }: Context,
   page: PageQuery
 ): Promise<Page<OfficeSheet>> {
-  return db.scan(async (read) => {
+  return db.snapshot(async (read) => {
     const sheets = await sheetsOnPage(read, caller, page)
     const waiting = await selectWaitingSheetIds(read, caller)
     const show = (row: SheetRecord): OfficeSheet => ({

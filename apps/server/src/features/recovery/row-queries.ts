@@ -1,12 +1,11 @@
-import type { RowSearch } from '@coop/contracts'
 import type { AccountStatus, Month, Position, Recovery } from '@coop/domain'
 import { sql, type RawBuilder } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import { contains, searchWords } from '../../platform/database/expressions'
+import { contains } from '../../platform/database/expressions'
 import type { SheetRecord } from '../../platform/database/migrations/005-recovery'
 import { prepared } from '../../platform/database/prepared'
-import { BATCH_ROWS, inBatches, rowSet } from '../../platform/database/row-sets'
+import { BATCH_ROWS, inBatches, rowSet, textSet } from '../../platform/database/row-sets'
 
 /** A row of a sheet or of a file, with its member and account as they are today. */
 export interface SheetLine extends Recovery {
@@ -45,17 +44,12 @@ const accountIdToday = sql<string>`coalesce("recoveryRows"."accountId", (
   where named."societyId" = "recoveryRows"."societyId" and ${takesUnlinkedRow}
 ))`
 
-/** An account that has changed hands is no longer the row's, so nothing crosses between members. */
 const savedLines = (db: Db) =>
   db
     .selectFrom('recoveryRows')
     // Left joins keep the planner from starting anywhere but at the rows.
     .leftJoin('members', 'members.id', 'recoveryRows.memberId')
-    .leftJoin('accounts', (join) =>
-      join
-        .on('accounts.id', '=', accountIdToday)
-        .onRef('accounts.memberId', '=', 'recoveryRows.memberId')
-    )
+    .leftJoin('accounts', (join) => join.on('accounts.id', '=', accountIdToday))
     .leftJoin('transactions', (join) =>
       join
         .onRef('transactions.sheetId', '=', 'recoveryRows.sheetId')
@@ -81,31 +75,42 @@ export const selectOwnLines: (db: Db, months: OwnMonths) => Promise<SavedLine[]>
       .where('month', '<=', months.to)
 )
 
-// A member's search text goes on to their contact details, which are not the board's to probe.
+// A member's search text goes on to their contact details, which a row does not show.
 const rowText: RawBuilder<string> = sql`(
   substr(members."searchText", 1, length("membershipNo") + 1 + length("fullName"))
   || ' ' || coalesce(accounts."searchText", "recoveryRows"."searchText"))`
 
-type LineFilter = Partial<Pick<RowSearch, 'q' | 'outstandingOnly'>> & { memberId?: string }
+export interface LineFilter {
+  /** Each is somewhere in the row's text. */
+  words?: string[]
+  outstandingOnly?: boolean
+  memberIds?: string[] | null
+}
+
+export interface LinePage {
+  after?: number
+  limit: number
+}
 
 export function selectLines(
   db: Db,
   sheet: SheetRecord,
-  { q, outstandingOnly, memberId }: LineFilter,
-  { after = 0, limit }: { after?: number; limit: number }
+  { words = [], outstandingOnly, memberIds }: LineFilter,
+  { after = 0, limit }: LinePage
 ): Promise<SavedLine[]> {
   let query = savedLines(db).where('place', '>', after)
   // The sheet is within the scope. Naming its society too has PostgreSQL read every month's rows.
-  query = memberId
+  query = memberIds
     ? query
         .where('recoveryRows.societyId', '=', sheet.societyId)
-        .where('recoveryRows.memberId', '=', memberId)
+        .where('recoveryRows.memberId', 'in', textSet(db, memberIds))
         .where('month', '=', sheet.month)
     : query.where('recoveryRows.sheetId', '=', sheet.id)
   // Without this bound, PostgreSQL joins the whole of a newly uploaded sheet for each page.
-  if (!memberId && !q && !outstandingOnly) query = query.where('place', '<=', after + limit)
+  const takesEveryRow = !memberIds && words.length === 0 && !outstandingOnly
+  if (takesEveryRow) query = query.where('place', '<=', after + limit)
   if (outstandingOnly) query = query.whereRef('due', '>', 'recovered')
-  for (const word of searchWords(q)) query = query.where(contains(rowText, word))
+  for (const word of words) query = query.where(contains(rowText, word))
   return query.orderBy('place').limit(limit).execute()
 }
 
@@ -131,22 +136,14 @@ export async function linkLines(tx: Tx, sheet: SheetRecord, lines: SavedLine[]):
   })
 }
 
-/** One probe of the index of such rows, which is not parted by society. */
-async function anyRowIsUnlinked(db: Db): Promise<boolean> {
-  const rows = db.selectFrom('recoveryRows').select('memberId').where('accountId', 'is', null)
-  return (await rows.orderBy('memberId').limit(1).executeTakeFirst()) !== undefined
-}
-
-/** It starts from the accounts, so it costs the same however many sheets there are. */
+/** Those never posted, and those with a row that has come by an account since. */
 export async function selectWaitingSheetIds(db: Db, { societyId }: Scope): Promise<Set<string>> {
-  const withNewAccounts = sql`
-    union
-    select "sheetId" from accounts as named cross join "recoveryRows"
-    where named."societyId" = ${societyId} and "recoveryRows"."accountId" is null
-      and recovered > 0 and ${takesUnlinkedRow}`
   const { rows } = await sql<{ id: string }>`
     select id from "recoverySheets" where "societyId" = ${societyId} and "postedOn" is null
-    ${(await anyRowIsUnlinked(db)) ? withNewAccounts : sql``}`.execute(db)
+    union all
+    select distinct "sheetId" from "recoveryRows"
+    where "societyId" = ${societyId} and "accountId" is null and "hadAccount" = 1
+      and recovered > 0 and ${accountIdToday} is not null`.execute(db)
   return new Set(rows.map((row) => row.id))
 }
 

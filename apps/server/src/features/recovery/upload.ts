@@ -40,6 +40,7 @@ async function saveLines(
     month: sheet.month,
     memberId: line.memberId,
     accountId: heldBack.has(line) ? null : line.accountId,
+    hadAccount: line.accountId ? 1 : 0,
     accountNo: line.accountNo,
     numberKey: numberKeyOf(line.accountNo),
     searchText: searchTextOf(line.accountNo),

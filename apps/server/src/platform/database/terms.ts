@@ -1,5 +1,6 @@
 import { chunks } from '@coop/domain'
-import { sql } from 'kysely'
+import { sql, type RawBuilder, type SqlBool } from 'kysely'
+import type { Scope } from '../context'
 import type { Tx } from './database'
 import type { TermRow } from './migrations/001-people'
 import { insertRows } from './row-sets'
@@ -15,17 +16,21 @@ interface TermOwner {
 }
 
 const OWNERS_PER_BATCH = 400
+export const LAST_CHARACTER = '\u{10FFFF}'
 
 /** A word is also found from each run of letters or digits on: "td-0042" by "0042" and "42". */
-function termsOf(word: string): string[] {
+function termsOfWord(word: string): string[] {
   if (word.includes('@')) return [word]
   const starts = [...word.matchAll(/[\p{L}\p{M}]+|\d+/gu)].map((run) => word.slice(run.index))
   return [word, ...starts, ...starts.map((start) => start.replace(/^0+(?=\d)/, ''))]
 }
 
+export function termsOf(searchText: string): string[] {
+  return searchText.split(/\s+/).filter(Boolean).flatMap(termsOfWord)
+}
+
 function termRows({ societyId, numberKey, searchText }: TermOwner): TermRow[] {
-  const words = searchText.split(/\s+/).filter(Boolean)
-  const terms = [...new Set(words.flatMap(termsOf))].sort()
+  const terms = [...new Set(termsOf(searchText))].sort()
   return terms.map((term, at) => ({
     societyId,
     term,
@@ -53,4 +58,31 @@ export async function replaceTerms(tx: Tx, table: TermTable, owner: TermOwner): 
     .where('numberKey', '=', owner.numberKey)
     .execute()
   await addTerms(tx, table, [owner])
+}
+
+/** Ties a row of terms, under that alias, to the row of its owner. */
+export function isOwnedTerm(terms: TermTable, alias: string): RawBuilder<SqlBool> {
+  const [owner, term] = [sql.table(ownerTables[terms]), sql.table(alias)]
+  return sql`${owner}."societyId" = ${term}."societyId" and ${owner}."numberKey" = ${term}."numberKey"`
+}
+
+/** Whether the owner's row, in the query around it, has a term that starts with `word`. */
+export function hasTerm(terms: TermTable, word: string): RawBuilder<SqlBool> {
+  // PostgreSQL would turn `exists` into a join that reads every such term first.
+  return sql`(
+    select min(own.term) from ${sql.table(terms)} as own where ${isOwnedTerm(terms, 'own')}
+      and own.term >= ${word} and own.term < ${word + LAST_CHARACTER}) is not null`
+}
+
+/** A select of `key` for each term that starts with `word`. `from` begins with the terms' owner. */
+export function keysByTerm(
+  { societyId }: Scope,
+  word: string,
+  { terms, key, from }: { terms: TermTable; key: string; from?: RawBuilder<unknown> }
+): RawBuilder<unknown> {
+  return sql`select ${sql.ref(key)} as key
+    from ${sql.table(terms)} as hit cross join ${from ?? sql.table(ownerTables[terms])}
+    where hit."societyId" = ${societyId} and ${isOwnedTerm(terms, 'hit')}
+      and hit.term >= ${word} and hit.term < ${word + LAST_CHARACTER}
+      and hit."previousTerm" < ${word}`
 }

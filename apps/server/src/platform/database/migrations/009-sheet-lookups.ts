@@ -1,0 +1,25 @@
+export const script = `
+update "recoveryRows" set "accountId" = null
+where "accountId" is not null and "memberId" != (
+  select "memberId" from accounts where id = "recoveryRows"."accountId"
+);
+
+alter table "recoveryRows" add column "hadAccount" integer not null default 1;
+update "recoveryRows" set "hadAccount" = 0
+where "accountId" is null and not exists (
+  select 1 from accounts
+  where "societyId" = "recoveryRows"."societyId" and "numberKey" = "recoveryRows"."numberKey"
+);
+
+create index recovery_rows_to_link on "recoveryRows" ("societyId")
+  where "accountId" is null and "hadAccount" = 1;
+create index recovery_rows_unlinked_text on "recoveryRows" ("sheetId", "searchText", "memberId")
+  where "accountId" is null;
+`
+
+declare module './005-recovery' {
+  interface SheetRowRecord {
+    /** 0 while no account of its member has ever had its number, as with a loan. Otherwise 1. */
+    hadAccount: number
+  }
+}
