@@ -99,10 +99,11 @@ export async function shiftBalances(tx: Tx, shifts: AccountShift[]): Promise<voi
   }
   await inBatches(shifts, async (batch) => {
     const { rows } = await sql`
+      with shift as materialized ${rowSet(tx, batch)}
       update transactions
       set "balanceAfter" = "balanceAfter" + shift.balance,
         "creditsAfter" = "creditsAfter" + shift.credits
-      from ${rowSet(tx, batch)} as shift
+      from shift
       where transactions."accountId" = shift."accountId"
         and position > shift."after" and position < shift."before"`.execute(tx)
     return rows
@@ -115,10 +116,11 @@ export function selectBadBalances(
   stretches: (Place & { lowest: MinorUnits })[]
 ): Promise<(Place & { balance: MinorUnits })[]> {
   return inBatches(stretches, async (batch) => {
+    // Unless it is materialized, SQLite reads a stretch out of its JSON again for each row.
     const { rows } = await sql<Place & { balance: MinorUnits }>`
+      with stretch as materialized ${rowSet(db, batch)}
       select bad."accountId", bad.position, bad."balanceAfter" as balance
-      from ${rowSet(db, batch)} as stretch
-      cross join transactions as bad
+      from stretch cross join transactions as bad
       where bad."accountId" = stretch."accountId" and bad.position = (
         select min(position) from transactions
         where "accountId" = stretch."accountId" and position >= stretch.position

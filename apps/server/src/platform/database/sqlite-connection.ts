@@ -21,7 +21,7 @@ interface Prepared {
 const CACHED_STATEMENTS = 400
 const BUSY_TIMEOUT_MS = 5000
 const PAGE_CACHE_KIB = 32_000
-// Ten times the default: a page that is changed again and again is copied from the log once.
+// For a writer that is never idle. Ten times the default, so a busy page is copied only once.
 const CHECKPOINT_PAGES = 10_000
 const KEPT_LOG_BYTES = 64 * 1024 * 1024
 
@@ -87,6 +87,15 @@ export class SqliteConnection {
     const { statement, columns } = this.#prepare(sql)
     const values = statement.get(parameters.map(toBinding))
     return values && toRow(columns, values)
+  }
+
+  /** Copies the log into the database. If it can't, as on a full disk, the log keeps it all. */
+  checkpoint(): void {
+    try {
+      this.#db.exec('pragma wal_checkpoint(passive)')
+    } catch (error) {
+      if (!(error instanceof Libsql.SqliteError)) throw error
+    }
   }
 
   close(): void {

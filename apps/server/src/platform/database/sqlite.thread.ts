@@ -4,11 +4,15 @@ import { SqliteConnection, type SqliteFile, type StatementResult } from './sqlit
 export type ThreadRequest = { sql: string; parameters: readonly unknown[] } | 'close'
 export type ThreadReply = { result: StatementResult } | { message: string; code: unknown }
 
+const IDLE_MS = 100
+
+const file = workerData as SqliteFile
 let connection: SqliteConnection | undefined
+let idleCheckpoint: NodeJS.Timeout | undefined
 
 function answer(sql: string, parameters: readonly unknown[]): ThreadReply {
   try {
-    connection ??= new SqliteConnection(workerData as SqliteFile)
+    connection ??= new SqliteConnection(file)
     return { result: connection.execute(sql, parameters) }
   } catch (error) {
     const { message, code } = error as Error & { code?: unknown }
@@ -17,10 +21,15 @@ function answer(sql: string, parameters: readonly unknown[]): ThreadReply {
 }
 
 parentPort?.on('message', (request: ThreadRequest) => {
+  clearTimeout(idleCheckpoint)
   if (request === 'close') {
     connection?.close()
     parentPort?.close()
-  } else {
-    parentPort?.postMessage(answer(request.sql, request.parameters))
+    return
+  }
+  parentPort?.postMessage(answer(request.sql, request.parameters))
+  // A checkpoint takes as long as the write did, so it is made while nobody is waiting.
+  if (file.writable && request.sql === 'commit') {
+    idleCheckpoint = setTimeout(() => connection?.checkpoint(), IDLE_MS)
   }
 })
