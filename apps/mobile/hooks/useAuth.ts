@@ -7,6 +7,7 @@ import type {
   Registration,
   SignInName,
 } from '@coop/contracts'
+import { isRefusal } from '@/lib/errors'
 import { endSession, rememberSocietyCode, startSession, type SignOutReason } from '@/store/session'
 import { api } from './api'
 
@@ -46,7 +47,11 @@ export function changePassword(body: PasswordChange): Promise<void> {
 }
 
 export async function setUpSociety(society: NewSociety, token: string): Promise<void> {
-  await api.societies.setUp({ body: { ...society, token } })
   const { code: societyCode, adminUsername: username, adminPassword: password } = society
-  await signIn({ societyCode, username, password })
+  const enter = (): Promise<void> => signIn({ societyCode, username, password })
+  await api.societies.setUp({ body: { ...society, token } }).then(enter, (error: unknown) => {
+    if (!isRefusal(error, 'forbidden')) throw error
+    // An earlier try that got no answer may have made the society.
+    return enter().catch(() => Promise.reject(error))
+  })
 }

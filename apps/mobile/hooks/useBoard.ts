@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query'
 import type { Director, DirectorMove, NewDirector } from '@coop/contracts'
 import { formOf, isPicked, type FormFile } from '@/lib/pickedFile'
 import { api } from './api'
+import { useFileGuard, useGuardedUpdate } from './useGuardedUpdate'
 import { useListedItem } from './useListedItem'
 import { usePagedQuery, type Paged } from './usePagedQuery'
 import { unsent, useRecordSaver } from './useRecordSaver'
@@ -21,13 +22,22 @@ export function useDirector(id: string): UseQueryResult<Director> {
 type DirectorDraft = NewDirector & { file: FormFile | null }
 
 /** Resolves to the director's id. */
-export function useSaveDirector(existingId?: string): Write<DirectorDraft, string> {
-  const saveText = useRecordSaver<NewDirector, Director>(api.board, existingId)
+export function useSaveDirector(director?: Director): Write<DirectorDraft, string> {
+  const guard = useGuardedUpdate(director)
+  const isFileChanged = useFileGuard(director?.photo ?? null)
+  const saveText = useRecordSaver<NewDirector, Director>(
+    {
+      create: api.board.create,
+      update: ({ params, body }) => guard(body, (body) => api.board.update({ params, body })),
+    },
+    director?.id
+  )
   return useWrite(
     async ({ file, ...body }: DirectorDraft) => {
       const { id, photo } = await saveText(body)
       const params = { id }
-      if (!file && photo) await api.board.removePhoto({ params })
+      if (!isFileChanged(file, photo)) return id
+      if (!file) await api.board.removePhoto({ params })
       if (file && isPicked(file)) {
         await api.board.setPhoto({ params, form: formOf(file) }).catch(unsent(file.name))
       }

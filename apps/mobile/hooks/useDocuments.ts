@@ -1,12 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query'
-import { useState } from 'react'
-import type { DocumentTab, NewDocument, SocietyDocument } from '@coop/contracts'
-import { randomId } from '@/lib/device/random'
+import type { DocumentChanges, DocumentTab, NewDocument, SocietyDocument } from '@coop/contracts'
 import type { RemoteFile } from '@/lib/downloads'
 import { formOf, type PickedFile } from '@/lib/pickedFile'
 import { api } from './api'
+import { useGuardedUpdate } from './useGuardedUpdate'
 import { useListedItem } from './useListedItem'
 import { usePagedQuery, type Paged } from './usePagedQuery'
+import { useRecordSaver } from './useRecordSaver'
 import { documentsSource } from './useSavedLists'
 import { useWrite, type Write } from './useWrite'
 
@@ -41,18 +41,31 @@ export interface DocumentDraft {
   onProgress: (share: number) => void
 }
 
-/** Uploads a new document, or with an id edits that one. */
-export function useSaveDocument(id?: string): Write<DocumentDraft, SocietyDocument> {
-  const [idempotencyKey] = useState(randomId)
-  const save = ({ details, file, onProgress }: DocumentDraft): Promise<SocietyDocument> => {
-    if (id && !file) return api.documents.update({ params: { id }, body: details })
-    const form = file ? formOf(file) : new FormData()
-    for (const [name, value] of Object.entries(details)) form.append(name, value ?? '')
-    return id
-      ? api.documents.replaceFile({ params: { id }, form, onProgress })
-      : api.documents.upload({ form, onProgress, idempotencyKey })
-  }
-  return useWrite(save, { done: id ? 'Saved' : 'Uploaded', changes })
+function formWith(file: PickedFile | null, { seen, ...details }: DocumentChanges): FormData {
+  const form = file ? formOf(file) : new FormData()
+  for (const [name, value] of Object.entries(details)) form.append(name, value ?? '')
+  if (seen) form.append('seen', JSON.stringify(seen))
+  return form
+}
+
+/** Uploads a new document, or edits the one given. */
+export function useSaveDocument(document?: SocietyDocument): Write<DocumentDraft, SocietyDocument> {
+  // Or one administrator's file could reach the readers that another has chosen.
+  const guard = useGuardedUpdate(document, ['fileKey', 'memberId'])
+  const save = useRecordSaver<DocumentDraft, SocietyDocument>(
+    {
+      create: ({ body: { details, file, onProgress }, idempotencyKey }) =>
+        api.documents.upload({ form: formWith(file, details), onProgress, idempotencyKey }),
+      update: ({ params, body: { details, file, onProgress } }) =>
+        guard(details, (body) =>
+          file
+            ? api.documents.replaceFile({ params, form: formWith(file, body), onProgress })
+            : api.documents.update({ params, body })
+        ),
+    },
+    document?.id
+  )
+  return useWrite(save, { done: document ? 'Saved' : 'Uploaded', changes })
 }
 
 export function useDeleteDocument(id: string): Write<void, void> {

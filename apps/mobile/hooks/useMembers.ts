@@ -3,7 +3,9 @@ import type { InvitedMember, Member, MemberChanges, NewMember } from '@coop/cont
 import type { MemberStatus } from '@coop/domain'
 import { keptOffline } from '@/lib/queryClient'
 import { api } from './api'
+import { useGuardedUpdate } from './useGuardedUpdate'
 import { usePagedQuery, type Paged } from './usePagedQuery'
+import { useRecordSaver } from './useRecordSaver'
 import { useWrite, type Write } from './useWrite'
 
 export function useMembers(q: string, status?: MemberStatus): Paged<Member> {
@@ -23,8 +25,25 @@ export function useMember(id: string): UseQueryResult<Member> {
   })
 }
 
+/** For one form, which adds one member. */
 export function useAddMember(): Write<NewMember, InvitedMember> {
-  return useWrite((body: NewMember) => api.members.create({ body }))
+  return useWrite(
+    useRecordSaver<NewMember, InvitedMember>({
+      create: api.members.create,
+      // The first code may have gone to an address that has now been corrected.
+      update: ({ params, body }) =>
+        api.members.update({ params, body }).then(() => api.members.reissueCode({ params })),
+    })
+  )
+}
+
+export function useEditMember(member: Member): Write<NewMember, Member> {
+  const guard = useGuardedUpdate(member)
+  const params = { id: member.id }
+  return useWrite(
+    (values: NewMember) => guard(values, (body) => api.members.update({ params, body })),
+    { done: 'Member saved' }
+  )
 }
 
 export function useChangeMember(id: string): Write<MemberChanges, Member> {

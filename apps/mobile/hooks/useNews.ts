@@ -3,6 +3,7 @@ import type { NewNewsItem, NewsItem } from '@coop/contracts'
 import type { RemoteFile } from '@/lib/downloads'
 import { formOf, isPicked, type FormFile } from '@/lib/pickedFile'
 import { api } from './api'
+import { useFileGuard, useGuardedUpdate } from './useGuardedUpdate'
 import { useListedItem } from './useListedItem'
 import { newsSource } from './useNewsAlerts'
 import { usePagedQuery, type Paged } from './usePagedQuery'
@@ -25,19 +26,28 @@ export function newsFile(id: string, attachmentId: string): RemoteFile {
 type NewsDraft = NewNewsItem & { file: FormFile | null }
 
 /** Resolves to the item's id. */
-export function useSaveNews(existingId?: string): Write<NewsDraft, string> {
-  const saveText = useRecordSaver<NewNewsItem, NewsItem>(api.news, existingId)
+export function useSaveNews(item?: NewsItem): Write<NewsDraft, string> {
+  const guard = useGuardedUpdate(item)
+  const isFileChanged = useFileGuard(item?.attachment?.id ?? null)
+  const saveText = useRecordSaver<NewNewsItem, NewsItem>(
+    {
+      create: api.news.create,
+      update: ({ params, body }) => guard(body, (body) => api.news.update({ params, body })),
+    },
+    item?.id
+  )
   return useWrite(
     async ({ file, ...body }: NewsDraft) => {
       const { id, attachment } = await saveText(body)
       const params = { id }
-      if (!file && attachment) await api.news.detach({ params })
+      if (!isFileChanged(file, attachment?.id ?? null)) return id
+      if (!file) await api.news.detach({ params })
       if (file && isPicked(file)) {
         await api.news.attach({ params, form: formOf(file) }).catch(unsent(file.name))
       }
       return id
     },
-    { done: existingId ? 'Saved' : 'Published' }
+    { done: item ? 'Saved' : 'Published' }
   )
 }
 

@@ -11,6 +11,7 @@ import type { CalendarDate, DateRange } from '@coop/domain'
 import type { RemoteFile } from '@/lib/downloads'
 import { keptOffline } from '@/lib/queryClient'
 import { api } from './api'
+import { useGuardedUpdate } from './useGuardedUpdate'
 import { homeKey } from './useHome'
 import { usePagedQuery, type Paged } from './usePagedQuery'
 import { useWrite, type Write } from './useWrite'
@@ -32,11 +33,12 @@ export function useMailStatus(): UseQueryResult<MailStatus> {
   })
 }
 
-export function useChangeSociety(): Write<SocietyChanges, Society> {
+export function useChangeSociety(opened: Society): Write<SocietyChanges, Society> {
   const client = useQueryClient()
+  const guard = useGuardedUpdate(opened)
   return useWrite(
-    async (body: SocietyChanges) => {
-      const society = await api.societies.update({ body })
+    async (values: SocietyChanges) => {
+      const society = await guard(values, (body) => api.societies.update({ body }))
       client.setQueryData<Home>(homeKey, (home) => home && { ...home, society })
       return society
     },

@@ -7,7 +7,9 @@ import {
 import type { AccountChanges, AccountSearch, HeldAccount, NewAccount } from '@coop/contracts'
 import { fold } from '@coop/domain'
 import { api } from './api'
+import { useGuardedUpdate } from './useGuardedUpdate'
 import { usePagedQuery, type Paged } from './usePagedQuery'
+import { useRecordSaver } from './useRecordSaver'
 import { useWrite, type Write } from './useWrite'
 
 export function useAccountSearch(
@@ -47,8 +49,17 @@ export function useAccountLookUp(): (number: string) => Promise<HeldAccount | un
   }
 }
 
-export function useOpenAccount(): Write<NewAccount, HeldAccount> {
-  return useWrite((body: NewAccount) => api.accounts.create({ body }), { done: 'Account opened' })
+/** For one form, which opens one account or edits the one given. */
+export function useSaveAccount(account?: HeldAccount): Write<NewAccount, HeldAccount> {
+  const guard = useGuardedUpdate(account)
+  const save = useRecordSaver<NewAccount, HeldAccount>(
+    {
+      create: api.accounts.create,
+      update: ({ params, body }) => guard(body, (body) => api.accounts.update({ params, body })),
+    },
+    account?.id
+  )
+  return useWrite(save, { done: account ? 'Account saved' : 'Account opened' })
 }
 
 export function useChangeAccount(id: string): Write<AccountChanges, HeldAccount> {

@@ -1,31 +1,31 @@
-import { useRef } from 'react'
+import { useRef, useState } from 'react'
 import { ApiError } from '@coop/client'
 import { randomId } from '@/lib/device/random'
-import { isPassing, messageOf } from '@/lib/errors'
+import { isRefusal, messageOf } from '@/lib/errors'
 
 interface RecordCalls<Body, Item> {
   create: (input: { body: Body; idempotencyKey: string }) => Promise<Item>
   update: (input: { params: { id: string }; body: Body }) => Promise<Item>
 }
 
-/** For a form that saves a record and then its files: however often it is tried, one is made. */
+/** For a form that makes or edits one record: however often it is tried, one is made. */
 export function useRecordSaver<Body, Item extends { id: string }>(
   calls: RecordCalls<Body, Item>,
-  existingId: string | undefined
+  existingId?: string
 ): (body: Body) => Promise<Item> {
   const id = useRef(existingId)
-  const unanswered = useRef<{ body: Body; idempotencyKey: string }>(undefined)
-  const forgetIfRefused = (error: unknown): never => {
-    if (!isPassing(error)) unanswered.current = undefined
-    throw error
-  }
+  const [idempotencyKey] = useState(randomId)
   return async (body) => {
     if (id.current === undefined) {
-      // A try that got no answer may have been saved, so it is repeated as it was, and then edited.
-      const attempt = (unanswered.current ??= { body, idempotencyKey: randomId() })
-      const item = await calls.create(attempt).catch(forgetIfRefused)
-      id.current = item.id
-      if (JSON.stringify(attempt.body) === JSON.stringify(body)) return item
+      try {
+        const item = await calls.create({ body, idempotencyKey })
+        id.current = item.id
+        return item
+      } catch (error) {
+        // A try that got no answer was saved, and the form has been changed since.
+        if (!isRefusal(error, 'idempotency_key_reused')) throw error
+        id.current = String(error.current.id)
+      }
     }
     return calls.update({ params: { id: id.current }, body })
   }

@@ -1,10 +1,11 @@
-/** Sending only these keeps a form that was open for long from undoing someone else's edit. */
+/** Blank and null are alike, and a field that is left out has not changed. */
 export function changedFields<Values extends object>(
-  before: Partial<Record<keyof Values, unknown>> | undefined,
+  before: object,
   after: Values
 ): Partial<Values> {
+  const earlier = new Map(Object.entries(before))
   const changed = Object.entries(after).filter(
-    ([name, value]) => (value ?? '') !== (before?.[name as keyof Values] ?? '')
+    ([name, value]) => value !== undefined && (value ?? '') !== (earlier.get(name) ?? '')
   )
   return Object.fromEntries(changed) as Partial<Values>
 }

@@ -8,6 +8,7 @@ export class ApiError extends Error {
   readonly code: ErrorCode | 'no_answer'
   readonly fields: NonNullable<Details['fields']>
   readonly rows: NonNullable<Details['rows']>
+  readonly current: NonNullable<Details['current']>
   readonly retryAt: string | undefined
 
   constructor(status: number, details: Details) {
@@ -17,6 +18,7 @@ export class ApiError extends Error {
     this.code = details.code as ErrorCode
     this.fields = details.fields ?? {}
     this.rows = details.rows ?? []
+    this.current = details.current ?? {}
     this.retryAt = details.retryAt
   }
 

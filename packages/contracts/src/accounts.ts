@@ -10,6 +10,7 @@ import {
   line,
   moneyValue,
   searchField,
+  seenField,
 } from './fields'
 import { pageOf, pageQuerySchema } from './paging'
 
@@ -47,7 +48,7 @@ export const newAccountSchema = z.object({
 export type NewAccount = z.infer<typeof newAccountSchema>
 
 export const accountChangesSchema = newAccountSchema
-  .extend({ status: choice(accountStatuses), balanceDate: clearable(dateField) })
+  .extend({ status: choice(accountStatuses), balanceDate: clearable(dateField), seen: seenField })
   .partial()
 export type AccountChanges = z.infer<typeof accountChangesSchema>
 
@@ -87,6 +88,7 @@ export const accountEndpoints = defineEndpoints({
     path: '/admin/accounts',
     summary: 'Open an account',
     access: 'admin',
+    idempotent: true,
     body: newAccountSchema,
     reply: heldAccountSchema,
     status: 201,

@@ -58,14 +58,14 @@ export type NewApplication = z.infer<typeof newApplicationSchema>
 export const applicationChangesSchema = newApplicationSchema.partial()
 export type ApplicationChanges = z.infer<typeof applicationChangesSchema>
 
-export const remarkSchema = z.object({ remark: clearable(prose('Remark', 1000)) })
-export type Remark = z.infer<typeof remarkSchema>
-
-export const decisionSchema = remarkSchema.extend({
-  status: choice(decisions),
-  /** The version that was read. If it has changed since, the decision is refused. */
+export const remarkSchema = z.object({
+  remark: clearable(prose('Remark', 1000)),
+  /** The version that was read. If it has changed since, the request is refused. */
   version: versionField.optional(),
 })
+export type Remark = z.infer<typeof remarkSchema>
+
+export const decisionSchema = remarkSchema.extend({ status: choice(decisions) })
 export type NewDecision = z.infer<typeof decisionSchema>
 
 /** Why this remark won't do for this status, if it won't. */

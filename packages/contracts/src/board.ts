@@ -1,6 +1,15 @@
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
-import { choice, clearable, dateField, dateValue, emailField, line, phoneField } from './fields'
+import {
+  choice,
+  clearable,
+  dateField,
+  dateValue,
+  emailField,
+  line,
+  phoneField,
+  seenField,
+} from './fields'
 import { pageOf, pageQuerySchema } from './paging'
 
 export const directorSchema = z.object({
@@ -40,7 +49,7 @@ export const newDirectorSchema = detailsSchema.refine(isTermInOrder, {
 })
 export type NewDirector = z.infer<typeof newDirectorSchema>
 
-export const directorChangesSchema = detailsSchema.partial()
+export const directorChangesSchema = detailsSchema.extend({ seen: seenField }).partial()
 export type DirectorChanges = z.infer<typeof directorChangesSchema>
 
 export const directorMoveSchema = z.object({ direction: choice(['up', 'down']) })

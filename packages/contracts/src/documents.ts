@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
-import { choice, clearable, idField, instantValue, line, searchField } from './fields'
+import { choice, clearable, idField, instantValue, line, searchField, seenField } from './fields'
 import { signedLinkSchema } from './files'
 import { pageOf, pageQuerySchema } from './paging'
 
@@ -47,7 +47,7 @@ export const newDocumentSchema = z.object({
 })
 export type NewDocument = z.infer<typeof newDocumentSchema>
 
-export const documentChangesSchema = newDocumentSchema.partial()
+export const documentChangesSchema = newDocumentSchema.extend({ seen: seenField }).partial()
 export type DocumentChanges = z.infer<typeof documentChangesSchema>
 
 export const documentListSchema = pageQuerySchema.extend({ tab: choice(documentTabs).optional() })

@@ -51,6 +51,13 @@ export const rowErrorSchema = z.object({
 })
 export type RowError = z.infer<typeof rowErrorSchema>
 
+/** Some of an item's fields, as a reply gives them. */
+export const valuesSchema = z.record(
+  z.string(),
+  z.union([z.string(), z.number(), z.boolean(), z.null()])
+)
+export type Values = z.infer<typeof valuesSchema>
+
 export const errorReplySchema = z.object({
   error: z.object({
     code: z.string(),
@@ -58,6 +65,8 @@ export const errorReplySchema = z.object({
     /** A message for each field at fault, by field name. */
     fields: z.record(z.string(), z.string()).optional(),
     rows: z.array(rowErrorSchema).optional(),
+    /** In a conflict, what is saved now: the fields that differ, or the id that a key has made. */
+    current: valuesSchema.optional(),
     retryAt: z.string().optional(),
   }),
 })

@@ -1,5 +1,6 @@
 import { isCalendarDate, isMonth, MAX_MONEY, parseDecimal } from '@coop/domain'
 import { z } from 'zod'
+import { valuesSchema } from './errors'
 
 // Control characters and half surrogate pairs cannot be stored alike by both databases.
 const NOT_IN_A_LINE = /[\p{Cc}\p{Cs}]/u
@@ -45,6 +46,8 @@ export const idField = z.guid('Choose one from the list').toLowerCase()
 export const dateField = z.string('Enter a date').refine(isCalendarDate, 'Enter a real date')
 export const monthField = z.string('Choose a month').refine(isMonth, 'Give the month as YYYY-MM')
 export const versionField = z.int('Give the version that this change started from').min(1)
+/** What an edit's author last read. If one of these has changed since, the edit is refused. */
+export const seenField = valuesSchema.optional()
 export const emailField = z.email('Enter an e-mail address such as name@example.org').max(254)
 export const phoneField = z
   .string()

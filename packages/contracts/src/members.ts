@@ -9,6 +9,7 @@ import {
   line,
   phoneField,
   searchField,
+  seenField,
 } from './fields'
 import { pageOf, pageQuerySchema } from './paging'
 
@@ -43,7 +44,7 @@ export const newMemberSchema = detailsSchema.extend({ role: choice(roles).defaul
 export type NewMember = z.infer<typeof newMemberSchema>
 
 export const memberChangesSchema = detailsSchema
-  .extend({ role: choice(roles), status: choice(memberStatuses) })
+  .extend({ role: choice(roles), status: choice(memberStatuses), seen: seenField })
   .partial()
 export type MemberChanges = z.infer<typeof memberChangesSchema>
 
@@ -74,6 +75,7 @@ export const memberEndpoints = defineEndpoints({
     path: '/admin/members',
     summary: 'Add a pending member',
     access: 'admin',
+    idempotent: true,
     body: newMemberSchema,
     reply: invitedMemberSchema,
     status: 201,

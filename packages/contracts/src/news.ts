@@ -2,7 +2,7 @@ import { isCalendarDate } from '@coop/domain'
 import { z } from 'zod'
 import { attachmentSchema } from './attachments'
 import { defineEndpoints } from './endpoint'
-import { choice, clearable, instantValue, line, prose } from './fields'
+import { choice, clearable, instantValue, line, prose, seenField } from './fields'
 import { signedLinkSchema } from './files'
 import { pageOf, pageQuerySchema } from './paging'
 
@@ -45,7 +45,7 @@ export const newNewsItemSchema = z.object({
 })
 export type NewNewsItem = z.infer<typeof newNewsItemSchema>
 
-export const newsChangesSchema = newNewsItemSchema.partial()
+export const newsChangesSchema = newNewsItemSchema.extend({ seen: seenField }).partial()
 export type NewsChanges = z.infer<typeof newsChangesSchema>
 
 export const newsEndpoints = defineEndpoints({

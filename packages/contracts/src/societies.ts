@@ -2,7 +2,7 @@ import { dateOrders } from '@coop/domain'
 import { z } from 'zod'
 import { newPasswordField, societyCodeField, usernameField } from './credentials'
 import { defineEndpoints } from './endpoint'
-import { clearable, emailField, instantValue, line } from './fields'
+import { clearable, emailField, instantValue, line, seenField } from './fields'
 
 export const societySchema = z.object({
   id: z.string(),
@@ -38,7 +38,7 @@ const settingsSchema = z.object({
 })
 
 export const societyChangesSchema = settingsSchema
-  .extend({ activationRequired: z.boolean('Give true or false') })
+  .extend({ activationRequired: z.boolean('Give true or false'), seen: seenField })
   .partial()
 export type SocietyChanges = z.infer<typeof societyChangesSchema>
 

@@ -67,7 +67,8 @@ export function SetupScreen(): ReactElement {
     : 'Open the whole set-up link that the server printed when it started.'
   return (
     <AuthScreen title="Set up your society" intro={intro}>
-      {token ? <SetupForm token={token} /> : <BackToLogin />}
+      {token && <SetupForm token={token} />}
+      <BackToLogin />
     </AuthScreen>
   )
 }

@@ -30,7 +30,7 @@ function DirectorForm({ director }: { director?: Director }): ReactElement {
   const form = useZodForm(formSchema, startingValues(director))
   const { control } = form
   const { showSaved } = useRecordPaths()
-  const { save } = useSaveDirector(director?.id)
+  const { save } = useSaveDirector(director)
   return (
     <Form form={form} submitLabel="Save" onSubmit={(values) => save(values).then(showSaved)}>
       <TextField control={control} name="name" label="Name" autoCapitalize="words" />

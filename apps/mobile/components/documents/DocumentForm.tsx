@@ -14,15 +14,13 @@ import { UploadProgress } from '@/components/tables/UploadProgress'
 import { ChoiceField, FileField, Form, TextField } from '@/components/ui'
 import { useDocument, useSaveDocument } from '@/hooks/useDocuments'
 import { useZodForm } from '@/hooks/useZodForm'
-import { fileRules, type PickedFile } from '@/lib/pickedFile'
+import { fileRules, isPicked, type FormFile } from '@/lib/pickedFile'
 import { categoryLooks, tabNames, WHOLE_SOCIETY } from './documentLooks'
-
-type ShownFile = PickedFile | Pick<PickedFile, 'name' | 'sizeBytes'>
 
 // Whom it is for has no default, so that a personal paper never reaches everyone by oversight.
 const formSchema = newDocumentSchema
   .extend({
-    file: z.custom<ShownFile | null>().refine(Boolean, 'Choose a file'),
+    file: z.custom<FormFile | null>().refine(Boolean, 'Choose a file'),
     readers: z.string().min(1, 'Choose who can see it'),
   })
   .refine(({ readers, memberId }) => readers !== 'member' || memberId, {
@@ -58,13 +56,13 @@ function DocumentForm({ document }: { document?: SocietyDocument }): ReactElemen
   const form = useZodForm(formSchema, startingValues(document))
   const { control } = form
   const [category, readers] = useWatch({ control, name: ['category', 'readers'] })
-  const write = useSaveDocument(document?.id)
+  const write = useSaveDocument(document)
   const { showSaved } = useRecordPaths()
   const [sent, setSent] = useState<number | null>(null)
 
   const save = async ({ file, readers, ...values }: z.output<typeof formSchema>): Promise<void> => {
     const details = { ...values, memberId: readers === 'member' ? values.memberId : null }
-    const picked = file && 'content' in file ? file : null
+    const picked = file && isPicked(file) ? file : null
     setSent(picked && 0)
     const { id } = await write.save({ details, file: picked, onProgress: setSent })
     showSaved(id)

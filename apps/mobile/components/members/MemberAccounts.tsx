@@ -6,11 +6,10 @@ import { SheetButton } from '@/components/admin/SheetButton'
 import { AccountForm } from '@/components/office-accounts/AccountForm'
 import { officeAccountHref } from '@/components/office-accounts/OfficeAccountRow'
 import { Button, QueryState, RowGroup, SectionLabel, Text } from '@/components/ui'
-import { useAccountSearch, useOpenAccount } from '@/hooks/useOfficeAccounts'
+import { useAccountSearch } from '@/hooks/useOfficeAccounts'
 
 export function MemberAccounts({ member }: { member: Member }): ReactElement {
   const accounts = useAccountSearch({ memberId: member.id })
-  const open = useOpenAccount()
   return (
     <>
       <SectionLabel title="Accounts" />
@@ -31,9 +30,7 @@ export function MemberAccounts({ member }: { member: Member }): ReactElement {
         <Button variant="quiet" label="Show more" needsInternet onPress={accounts.loadMore} />
       )}
       <SheetButton title="Open an account" label="Open an account" icon={Plus}>
-        {(close) => (
-          <AccountForm holder={member} onSubmit={(values) => open.save(values).then(close)} />
-        )}
+        {(close) => <AccountForm holder={member} onSaved={close} />}
       </SheetButton>
     </>
   )

@@ -4,13 +4,12 @@ import { roles } from '@coop/domain'
 import { roleNames } from '@/components/profile/roleNames'
 import { ChoiceField, Form, TextField, verbatim } from '@/components/ui'
 import { useZodForm } from '@/hooks/useZodForm'
-import { changedFields } from '@/lib/changedFields'
 
 const roleOptions = roles.map((value) => ({ value, label: roleNames[value] }))
 
 interface MemberFormProps {
   member?: Member
-  onSubmit: (values: NewMember, changes: Partial<NewMember>) => Promise<void>
+  onSubmit: (values: NewMember) => Promise<void>
 }
 
 export function MemberForm({ member, onSubmit }: MemberFormProps): ReactElement {
@@ -23,11 +22,7 @@ export function MemberForm({ member, onSubmit }: MemberFormProps): ReactElement 
   })
   const { control } = form
   return (
-    <Form
-      form={form}
-      submitLabel={member ? 'Save' : 'Save member'}
-      onSubmit={(values) => onSubmit(values, changedFields(form.formState.defaultValues, values))}
-    >
+    <Form form={form} submitLabel={member ? 'Save' : 'Save member'} onSubmit={onSubmit}>
       <TextField
         {...verbatim}
         control={control}

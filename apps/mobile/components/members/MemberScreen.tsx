@@ -1,32 +1,22 @@
 import { useLocalSearchParams } from 'expo-router'
 import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactElement } from 'react'
-import type { Member, MemberChanges } from '@coop/contracts'
+import type { Member } from '@coop/contracts'
 import { SheetButton } from '@/components/admin/SheetButton'
 import { Screen } from '@/components/layout'
 import { roleNames } from '@/components/profile/roleNames'
-import { Badge, DetailRow, QueryState, RowGroup, SectionLabel, toast } from '@/components/ui'
+import { Badge, DetailRow, QueryState, RowGroup, SectionLabel } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
-import { useChangeMember, useMember } from '@/hooks/useMembers'
+import { useEditMember, useMember } from '@/hooks/useMembers'
 import { isGone } from '@/lib/errors'
 import { MemberAccounts } from './MemberAccounts'
 import { MemberActions } from './MemberActions'
 import { MemberForm } from './MemberForm'
 import { memberBadges } from './memberLooks'
 
-function EditMember({ member }: { member: Member }): ReactElement {
-  const change = useChangeMember(member.id)
-  const save = async (changes: MemberChanges): Promise<void> => {
-    await change.save(changes)
-    toast('Member saved')
-  }
-  return (
-    <SheetButton title="Edit member" label="Edit" icon={Pencil}>
-      {(close) => (
-        <MemberForm member={member} onSubmit={(_, changes) => save(changes).then(close)} />
-      )}
-    </SheetButton>
-  )
+function EditMember({ member, onDone }: { member: Member; onDone: () => void }): ReactElement {
+  const edit = useEditMember(member)
+  return <MemberForm member={member} onSubmit={(values) => edit.save(values).then(onDone)} />
 }
 
 function MemberDetails({ member }: { member: Member }): ReactElement {
@@ -58,7 +48,13 @@ export function MemberScreen(): ReactElement {
       subtitle={member && `Membership number ${member.membershipNo}`}
       back="/admin/members"
       narrow
-      actions={member && <EditMember member={member} />}
+      actions={
+        member && (
+          <SheetButton title="Edit member" label="Edit" icon={Pencil}>
+            {(close) => <EditMember member={member} onDone={close} />}
+          </SheetButton>
+        )
+      }
     >
       <QueryState query={query}>{(data) => <MemberDetails member={data} />}</QueryState>
     </Screen>

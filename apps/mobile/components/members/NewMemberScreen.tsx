@@ -7,8 +7,12 @@ import { useAddMember } from '@/hooks/useMembers'
 import { ActivationCode } from './ActivationCode'
 import { MemberForm } from './MemberForm'
 
-export function NewMemberScreen(): ReactElement {
+function AddMember({ onAdded }: { onAdded: (member: InvitedMember) => void }): ReactElement {
   const add = useAddMember()
+  return <MemberForm onSubmit={(values) => add.save(values).then(onAdded)} />
+}
+
+export function NewMemberScreen(): ReactElement {
   const [added, setAdded] = useState<InvitedMember>()
   return (
     <Screen title={added ? 'Member added' : 'New member'} back="/admin/members" narrow>
@@ -23,7 +27,7 @@ export function NewMemberScreen(): ReactElement {
           />
         </>
       ) : (
-        <MemberForm onSubmit={(values) => add.save(values).then(setAdded)} />
+        <AddMember onAdded={setAdded} />
       )}
     </Screen>
   )

@@ -29,12 +29,15 @@ function NewsForm({ item }: { item?: NewsItem }): ReactElement {
   const form = useZodForm(formSchema, { type, title, body, eventDate: date, time, file })
   const { control } = form
   const { showSaved } = useRecordPaths()
-  const { save } = useSaveNews(item?.id)
+  const { save } = useSaveNews(item)
+  // The form holds the society's clock and the item an instant, so only the form can tell a change.
+  const { dirtyFields } = form.formState
+  const kept = item && !dirtyFields.eventDate && !dirtyFields.time ? { eventDate: undefined } : {}
   return (
     <Form
       form={form}
       submitLabel={item ? 'Save' : 'Publish'}
-      onSubmit={(values) => save(values).then(showSaved)}
+      onSubmit={(values) => save({ ...values, ...kept }).then(showSaved)}
     >
       <ChoiceField control={control} name="type" label="Type" options={typeOptions} />
       <TextField control={control} name="title" label="Title" />

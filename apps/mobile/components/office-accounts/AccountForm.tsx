@@ -8,8 +8,8 @@ import { MemberPicker, type PickedMember } from '@/components/members/MemberPick
 import { Chips, ChoiceField, DateField, Form, TextField, verbatim } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useOverview } from '@/hooks/useOffice'
+import { useSaveAccount } from '@/hooks/useOfficeAccounts'
 import { useZodForm } from '@/hooks/useZodForm'
-import { changedFields } from '@/lib/changedFields'
 
 const SCHEMES_OFFERED = 6
 
@@ -48,10 +48,10 @@ function KnownSchemes({
 interface AccountFormProps {
   account?: HeldAccount
   holder?: PickedMember
-  onSubmit: (values: Values, changes: Partial<Values>) => Promise<void>
+  onSaved: (account: HeldAccount) => void
 }
 
-export function AccountForm({ account, holder, onSubmit }: AccountFormProps): ReactElement {
+export function AccountForm({ account, holder, onSaved }: AccountFormProps): ReactElement {
   const today = useFormat().today()
   const form = useZodForm(schema, {
     memberId: holder?.id ?? '',
@@ -62,11 +62,12 @@ export function AccountForm({ account, holder, onSubmit }: AccountFormProps): Re
     balanceDate: account?.balanceDate ?? '',
   })
   const { control } = form
+  const { save } = useSaveAccount(account)
   return (
     <Form
       form={form}
       submitLabel={account ? 'Save' : 'Open account'}
-      onSubmit={(values) => onSubmit(values, changedFields(form.formState.defaultValues, values))}
+      onSubmit={(values) => save(values).then(onSaved)}
     >
       <MemberPicker control={control} name="memberId" label="Member" initial={holder} />
       <TextField

@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import type { AccountChanges, HeldAccount } from '@coop/contracts'
+import type { HeldAccount } from '@coop/contracts'
 import { toMinor } from '@coop/domain'
 import { isActive } from '@/components/accounts/accountLooks'
 import { deleteOrOffer } from '@/components/admin/deleteOrOffer'
@@ -15,31 +15,9 @@ import { useChangeAccount, useDeleteAccount } from '@/hooks/useOfficeAccounts'
 import { AccountForm } from './AccountForm'
 import { OFFICE_ACCOUNTS } from './OfficeAccountRow'
 
-function EditAccount({
-  account,
-  onDone,
-}: {
-  account: HeldAccount
-  onDone: () => void
-}): ReactElement {
-  const change = useChangeAccount(account.id)
-  const { memberId: id, memberName: fullName, membershipNo } = account
-  const save = async (changes: AccountChanges): Promise<void> => {
-    await change.save(changes)
-    onDone()
-    toast('Account saved')
-  }
-  return (
-    <AccountForm
-      account={account}
-      holder={{ id, fullName, membershipNo }}
-      onSubmit={(_, changes) => save(changes)}
-    />
-  )
-}
-
 export function ManageAccount({ account }: { account: HeldAccount }): ReactElement {
-  const { id, accountNo: name, balance } = account
+  const { id, accountNo: name, balance, membershipNo } = account
+  const holder = { id: account.memberId, fullName: account.memberName, membershipNo }
   const format = useFormat()
   const [change, remove] = [useChangeAccount(id), useDeleteAccount(id)]
   const active = isActive(account)
@@ -64,7 +42,7 @@ export function ManageAccount({ account }: { account: HeldAccount }): ReactEleme
   return (
     <View className="flex-row flex-wrap gap-2">
       <SheetButton title="Edit account" label="Edit" icon={Pencil} className="grow">
-        {(onDone) => <EditAccount account={account} onDone={onDone} />}
+        {(done) => <AccountForm account={account} holder={holder} onSaved={done} />}
       </SheetButton>
       <Button
         variant="secondary"

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router'
+import { useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import type { HeldAccount } from '@coop/contracts'
@@ -10,18 +10,16 @@ import { Screen } from '@/components/layout'
 import { PostButton } from '@/components/posting/PostButton'
 import { TransactionActions } from '@/components/posting/TransactionActions'
 import { Avatar, ListRow, RowGroup, Stretch } from '@/components/ui'
-import { useOpenAccount } from '@/hooks/useOfficeAccounts'
+import { useRecordPaths } from '@/hooks/useRecordPaths'
 import { AccountForm } from './AccountForm'
 import { ManageAccount } from './ManageAccount'
-import { OFFICE_ACCOUNTS as base, officeAccountHref } from './OfficeAccountRow'
+import { OFFICE_ACCOUNTS as base } from './OfficeAccountRow'
 
 export function NewAccountScreen(): ReactElement {
-  const open = useOpenAccount()
+  const { showSaved } = useRecordPaths()
   return (
     <Screen title="New account" back={base} narrow>
-      <AccountForm
-        onSubmit={async (values) => router.replace(officeAccountHref(await open.save(values)))}
-      />
+      <AccountForm onSaved={({ id }) => showSaved(id)} />
     </Screen>
   )
 }

@@ -1,11 +1,10 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { societyChangesSchema, type Society, type SocietyChanges } from '@coop/contracts'
 import { Screen } from '@/components/layout'
 import { DetailRow, Form, RowGroup, SwitchField, TextField } from '@/components/ui'
 import { useIdentity } from '@/hooks/useIdentity'
 import { useChangeSociety } from '@/hooks/useOffice'
 import { useZodForm } from '@/hooks/useZodForm'
-import { changedFields } from '@/lib/changedFields'
 import { RegionFields } from './RegionFields'
 
 function settingsOf(society: Society): SocietyChanges {
@@ -13,14 +12,16 @@ function settingsOf(society: Society): SocietyChanges {
   return { name, currency, locale, timeZone, yearStarts, activationRequired }
 }
 
-function SettingsForm({ society }: { society: Society }): ReactElement {
+interface SettingsFormProps {
+  society: Society
+  onSaved: (society: Society) => void
+}
+
+function SettingsForm({ society, onSaved }: SettingsFormProps): ReactElement {
   const form = useZodForm(societyChangesSchema, settingsOf(society))
-  const change = useChangeSociety()
-  const save = async (values: SocietyChanges): Promise<void> => {
-    form.reset(settingsOf(await change.save(changedFields(form.formState.defaultValues, values))))
-  }
+  const { save } = useChangeSociety(society)
   return (
-    <Form form={form} submitLabel="Save settings" onSubmit={save}>
+    <Form form={form} submitLabel="Save settings" onSubmit={(values) => save(values).then(onSaved)}>
       <TextField control={form.control} name="name" label="Society name" autoCapitalize="words" />
       <RegionFields control={form.control} />
       <SwitchField
@@ -35,12 +36,18 @@ function SettingsForm({ society }: { society: Society }): ReactElement {
 
 export function SettingsScreen(): ReactElement {
   const { society } = useIdentity()
+  // A save starts the form afresh, with any colleague's changes in it.
+  const [shown, setShown] = useState({ society, saves: 0 })
   return (
     <Screen title="Settings" back="/admin" narrow>
       <RowGroup>
         <DetailRow label="Society code" value={society.code} />
       </RowGroup>
-      <SettingsForm society={society} />
+      <SettingsForm
+        key={shown.saves}
+        society={shown.society}
+        onSaved={(saved) => setShown({ society: saved, saves: shown.saves + 1 })}
+      />
     </Screen>
   )
 }

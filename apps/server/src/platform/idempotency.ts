@@ -28,7 +28,8 @@ export async function createOnce(
   if (earlier) {
     throw new Refusal(
       'idempotency_key_reused',
-      'This was already saved with different details. Check it before saving another.'
+      'This was already saved with different details. Check it before saving another.',
+      { current: { id: earlier.resultId } }
     )
   }
   const resultId = await create()

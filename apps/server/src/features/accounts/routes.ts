@@ -6,7 +6,9 @@ export const accountRoutes: Route[] = [
   route(endpoints.mine, (context, { query }) => accounts.listOwnAccounts(context, query)),
   route(endpoints.get, (context, { params }) => accounts.getAccount(context, params.id)),
   route(endpoints.search, (context, { query }) => accounts.searchAccounts(context, query)),
-  route(endpoints.create, (context, { body }) => accounts.openAccount(context, body)),
+  route(endpoints.create, (context, { body, idempotencyKey }) =>
+    accounts.openAccount(context, body, idempotencyKey)
+  ),
   route(endpoints.update, (context, { params, body }) =>
     accounts.updateAccount(context, params.id, body)
   ),

@@ -14,8 +14,10 @@ import type { Tx } from '../../platform/database/database'
 import { isStillReferenced } from '../../platform/database/failures'
 import type { AccountRow } from '../../platform/database/migrations/002-ledger'
 import { placeOf, termSearchOf } from '../../platform/database/term-search'
+import { createOnce } from '../../platform/idempotency'
 import { readCursor, textKey, toPage } from '../../platform/paging'
 import { fieldRefusal, found, Refusal } from '../../platform/refusal'
+import { refuseIfStale } from '../../platform/stale-edits'
 import { findMemberById } from '../members/service'
 import * as queries from './queries'
 import {
@@ -108,11 +110,17 @@ export async function searchAccounts(
   return toPage(rows, query.limit, (row) => row.numberKey, toHeldAccount)
 }
 
-export function openAccount(context: Context, input: NewAccount): Promise<HeldAccount> {
+export function openAccount(
+  context: Context,
+  input: NewAccount,
+  key?: string
+): Promise<HeldAccount> {
   const { db, caller } = context
   return db.write(caller.societyId, async (tx) => {
-    await checkDetails(tx, context, input)
-    const [id = ''] = await addAccounts(tx, caller, [input])
+    const id = await createOnce(tx, caller, { key, request: input }, async () => {
+      await checkDetails(tx, context, input)
+      return found((await addAccounts(tx, caller, [input]))[0], 'account')
+    })
     return toHeldAccount(await requireAccount(tx, caller, id))
   })
 }
@@ -126,6 +134,11 @@ export function updateAccount(
   return db.write(caller.societyId, async (tx) => {
     const current = await requireAccount(tx, caller, id)
     const row = withEdits(current, changes)
+    refuseIfStale(
+      changes,
+      { before: toAccount(current), after: toAccount(row) },
+      { memberId: `The holder was changed to ${current.memberName}` }
+    )
     await checkDetails(tx, context, row)
     await checkAgainstHistory(tx, context, current, row)
     await saveAccount(tx, row)

@@ -11,6 +11,9 @@ function checkRemark(status: ApplicationStatus, remark: string | null): void {
   if (problem) throw fieldRefusal('refused', 'remark', problem)
 }
 
+const changedTo = (status: ApplicationStatus): string =>
+  `This application changed after you opened it. Its status is “${status.replace('_', ' ')}”.`
+
 export function decideApplication(
   context: Context,
   id: string,
@@ -27,21 +30,34 @@ export function decideApplication(
       throw new Refusal('refused', 'The member has withdrawn this application')
     }
     if (version !== undefined && version !== row.version) {
-      const message = 'This application changed after you opened it. Read it again, then decide.'
-      throw new Refusal('stale_version', message)
+      throw new Refusal('stale_version', `${changedTo(row.status)} Read it again, then decide.`)
     }
     await changeApplication(tx, context, row, { status, remark })
     return readApplication(tx, caller, id)
   })
 }
 
-export function editRemark(context: Context, id: string, { remark }: Remark): Promise<Application> {
+export function editRemark(
+  context: Context,
+  id: string,
+  { remark, version }: Remark
+): Promise<Application> {
   const { db, caller } = context
   return db.write(caller.societyId, async (tx) => {
     const row = await requireApplication(tx, caller, id)
     const decision = latestDecision(await queries.selectStatusChanges(tx, caller, [id]))
     if (!decision) throw new Refusal('refused', 'There is no decision yet to add a remark to')
-    if (remark !== undefined) {
+    if (remark !== undefined && remark !== decision.remark) {
+      if (version !== undefined && version !== row.version) {
+        const now = decision.remark
+          ? `The remark now reads: “${decision.remark}”`
+          : 'It has no remark.'
+        throw fieldRefusal(
+          'stale_version',
+          'remark',
+          `${changedTo(row.status)} Save again to keep your own remark. ${now}`
+        )
+      }
       checkRemark(decision.status, remark)
       await queries.updateRemark(tx, { ...decision, remark })
       await changeApplication(tx, context, row, {})

@@ -18,6 +18,7 @@ import { createOnce } from '../../platform/idempotency'
 import { newId } from '../../platform/ids'
 import { readCursor, toPage } from '../../platform/paging'
 import { fieldRefusal, found } from '../../platform/refusal'
+import { refuseIfStale } from '../../platform/stale-edits'
 import { portraitOf } from './photo'
 import * as queries from './queries'
 
@@ -60,10 +61,12 @@ export function addDirector(
 export function updateDirector(
   { db, caller }: Context,
   id: string,
-  changes: DirectorChanges | Pick<Director, 'photo'>
+  changes: DirectorChanges & Partial<Pick<Director, 'photo'>>
 ): Promise<Director> {
   return db.write(caller.societyId, async (tx) => {
-    const row = withChanges(await requireDirector(tx, caller, id), changes)
+    const current = await requireDirector(tx, caller, id)
+    const row = withChanges(current, changes)
+    refuseIfStale(changes, { before: toDirector(current), after: toDirector(row) })
     if (!isTermInOrder(row)) throw fieldRefusal('malformed', 'termTo', TERM_BACKWARDS)
     await queries.updateDirectorRow(tx, caller, row)
     return toDirector(row)

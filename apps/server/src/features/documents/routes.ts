@@ -1,3 +1,4 @@
+import { z } from 'zod'
 import {
   documentChangesSchema,
   documentEndpoints as endpoints,
@@ -8,6 +9,21 @@ import { downloadRoutes } from '../../http/download'
 import { route, type Route } from '../../http/route'
 import { readFields, readUpload } from '../../http/upload'
 import * as service from './service'
+
+/** A form's fields are text, so `seen` comes as JSON. */
+const replacementSchema = documentChangesSchema.extend({
+  seen: z
+    .string()
+    .transform((text, context): unknown => {
+      try {
+        return JSON.parse(text)
+      } catch {
+        return context.addIssue('Give seen as a JSON object')
+      }
+    })
+    .pipe(documentChangesSchema.shape.seen)
+    .optional(),
+})
 
 export const documentRoutes: Route[] = [
   route(endpoints.list, (context, { query }) => service.listDocuments(context, query)),
@@ -26,7 +42,7 @@ export const documentRoutes: Route[] = [
   ),
   route(endpoints.replaceFile, async (context, { params, request }) => {
     const upload = await readUpload(request, limits.documentBytes)
-    const changes = readFields(upload, documentChangesSchema)
+    const changes = readFields(upload, replacementSchema)
     return service.replaceDocumentFile(context, params.id, changes, upload.file)
   }),
   route(endpoints.remove, (context, { params }) => service.deleteDocument(context, params.id)),

@@ -24,6 +24,7 @@ import { createOnce } from '../../platform/idempotency'
 import { newId } from '../../platform/ids'
 import { readCursor, textKey, toPage } from '../../platform/paging'
 import { found } from '../../platform/refusal'
+import { refuseIfStale } from '../../platform/stale-edits'
 import { findMemberById } from '../members/service'
 import * as queries from './queries'
 
@@ -58,6 +59,26 @@ async function checkedDetails(db: Db, caller: Caller, input: NewDocument): Promi
   if (memberId) found(await findMemberById(db, caller, memberId), 'member')
   const searchText = searchTextOf(title, periodLabel)
   return { title, category, periodLabel, memberId, tab: tabOf(category), searchText }
+}
+
+async function editedDocument(
+  db: Db,
+  caller: Caller,
+  id: string,
+  changes: DocumentChanges
+): Promise<queries.ShownDocumentRow> {
+  const current = await requireDocument(db, caller, id)
+  const row = withChanges(current, changes)
+  refuseIfStale(
+    changes,
+    { before: toDocument(current), after: toDocument(row) },
+    {
+      category: 'The category was changed',
+      fileKey: `The file was replaced by ${current.name}`,
+      memberId: `Who can see it was changed to ${current.memberName ?? 'the whole society'}`,
+    }
+  )
+  return row
 }
 
 export function listDocuments(
@@ -123,7 +144,7 @@ export function updateDocument(
   changes: DocumentChanges
 ): Promise<SocietyDocument> {
   return db.write(caller.societyId, async (tx) => {
-    const row = withChanges(await requireDocument(tx, caller, id), changes)
+    const row = await editedDocument(tx, caller, id, changes)
     await queries.updateDocumentRow(tx, row, await checkedDetails(tx, caller, row))
     return toDocument(await requireDocument(tx, caller, id))
   })
@@ -138,7 +159,7 @@ export async function replaceDocumentFile(
 ): Promise<SocietyDocument> {
   const { caller, clock } = context
   return writeWithFile(context, await checkFile(upload, documentKinds), async (tx, keepFile) => {
-    const row = withChanges(await requireDocument(tx, caller, id), changes)
+    const row = await editedDocument(tx, caller, id, changes)
     const details = await checkedDetails(tx, caller, row)
     const stored = { fileKey: await keepFile(), uploadedAt: clock.now() }
     await queries.updateDocumentRow(tx, row, { ...details, ...stored })

@@ -29,7 +29,7 @@ export function toInvitedMember({ row, activationCode }: Invitation): InvitedMem
 export async function addMembers(
   tx: Tx,
   platform: Platform,
-  origin: Scope & { importId?: string },
+  origin: Scope & { importId?: string; codeSeed?: string },
   members: readonly NewMember[]
 ): Promise<Invitation[]> {
   const invitations: Invitation[] = []
@@ -54,7 +54,7 @@ export async function addMembers(
       importId: origin.importId ?? null,
       createdAt: platform.clock.now(),
     })
-    invitations.push(withNewCode(platform, row, origin.importId))
+    invitations.push(withNewCode(platform, row, origin.codeSeed ?? origin.importId))
   })
   const rows = invitations.map(({ row }) => row)
   await insertRows(tx, 'members', rows)

@@ -5,7 +5,9 @@ import * as members from './service'
 export const memberRoutes: Route[] = [
   route(endpoints.list, (context, { query }) => members.listMembers(context, query)),
   route(endpoints.get, (context, { params }) => members.getMember(context, params.id)),
-  route(endpoints.create, (context, { body }) => members.createMember(context, body)),
+  route(endpoints.create, (context, { body, idempotencyKey }) =>
+    members.createMember(context, body, idempotencyKey)
+  ),
   route(endpoints.update, (context, { params, body }) =>
     members.updateMember(context, params.id, body)
   ),

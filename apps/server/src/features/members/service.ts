@@ -13,10 +13,13 @@ import type { Db, Tx } from '../../platform/database/database'
 import { isStillReferenced } from '../../platform/database/failures'
 import type { MemberRow } from '../../platform/database/migrations/001-people'
 import { placeOf, termSearchOf } from '../../platform/database/term-search'
+import { createOnce } from '../../platform/idempotency'
+import { newId } from '../../platform/ids'
 import { readCursor, textKey, toPage } from '../../platform/paging'
 import { fieldRefusal, found, Refusal } from '../../platform/refusal'
+import { refuseIfStale } from '../../platform/stale-edits'
 import { endSessions, endSessionsByDisabling, toMember } from '../sessions/service'
-import { mailInvitations, withNewCode, type Invitation } from './activation'
+import { batchCodeOf, mailInvitations, withNewCode, type Invitation } from './activation'
 import { deleteMemberRow, hasOtherActiveAdmin, searchMembers, selectMembers } from './queries'
 import {
   addMembers,
@@ -88,12 +91,28 @@ export async function getMember({ db, caller }: Context, id: string): Promise<Me
   return toMember(await requireMember(db.read, caller, id))
 }
 
-export function createMember(context: Context, input: NewMember): Promise<InvitedMember> {
-  return invite(context, async (tx) => {
-    await requireFreeNumber(tx, context.caller, input.membershipNo)
-    const [invitation] = await addMembers(tx, context, context.caller, [input])
-    return found(invitation, 'member')
+/** The code is drawn from the request's key, so a retry shows the one that has been mailed. */
+export async function createMember(
+  context: Context,
+  input: NewMember,
+  key?: string
+): Promise<InvitedMember> {
+  const { db, caller } = context
+  const codeSeed = key || newId()
+  let added: Invitation[] = []
+  const row = await db.write(caller.societyId, async (tx) => {
+    const id = await createOnce(tx, caller, { key, request: input }, async () => {
+      await requireFreeNumber(tx, caller, input.membershipNo)
+      added = await addMembers(tx, context, { societyId: caller.societyId, codeSeed }, [input])
+      return found(added[0], 'member').row.id
+    })
+    return requireMember(tx, caller, id)
   })
+  mailInvitations(context, caller.society, added)
+  const activationCode = batchCodeOf(context, row, codeSeed)
+  if (activationCode) return toInvitedMember({ row, activationCode })
+  const message = `${row.fullName} has been added, and that code has since been used or replaced`
+  throw new Refusal('already_exists', message)
 }
 
 export function updateMember(
@@ -106,6 +125,7 @@ export function updateMember(
     const current = await requireMember(tx, caller, id)
     const status = statusAfter(current, changes.status)
     const row = withEdits(current, { ...changes, status })
+    refuseIfStale(changes, { before: toMember(current), after: toMember(row) })
     await requireFreeNumber(tx, caller, row.membershipNo, id)
     if (!isActiveAdmin(row)) await keepAnAdministrator(tx, current)
     if (status === 'disabled') await endSessionsByDisabling(tx, { ...caller, memberId: id })

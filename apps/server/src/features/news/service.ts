@@ -21,6 +21,7 @@ import { createOnce } from '../../platform/idempotency'
 import { AFTER_EVERY_ID, newId } from '../../platform/ids'
 import { readCursor, textKey, toPage } from '../../platform/paging'
 import { found } from '../../platform/refusal'
+import { refuseIfStale } from '../../platform/stale-edits'
 import * as queries from './queries'
 
 const HOME_HEADLINES = 3
@@ -95,7 +96,13 @@ export function updateNews(context: Context, id: string, changes: NewsChanges): 
   const { db, caller } = context
   const eventDate = readEventDate(context, changes.eventDate)
   return db.write(caller.societyId, async (tx) => {
-    const row = withChanges(await requireNews(tx, caller, id), { ...changes, eventDate })
+    const current = await requireNews(tx, caller, id)
+    const row = withChanges(current, { ...changes, eventDate })
+    refuseIfStale(
+      changes,
+      { before: toNewsItem(current), after: toNewsItem(row) },
+      { eventDate: "The event's date or time was changed" }
+    )
     await queries.updateNewsRow(tx, row)
     return toNewsItem(row)
   })

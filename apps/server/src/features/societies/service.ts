@@ -1,10 +1,12 @@
 import type { NewSociety, Society, SocietyChanges } from '@coop/contracts'
+import { monthNames } from '@coop/domain'
 import { withChanges } from '../../platform/changes'
 import type { Context, Platform } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
 import type { SocietyRow } from '../../platform/database/migrations/001-people'
 import { newId } from '../../platform/ids'
 import { fieldRefusal, Refusal } from '../../platform/refusal'
+import { refuseIfStale } from '../../platform/stale-edits'
 import * as queries from './queries'
 import { toSociety } from './view'
 
@@ -69,6 +71,11 @@ export function updateSociety({ db, caller }: Context, changes: SocietyChanges):
     const activationRequired = Number(changes.activationRequired ?? current.activationRequired)
     const row = withChanges(current, { ...changes, activationRequired })
     checkRegion(row)
+    refuseIfStale(
+      changes,
+      { before: toSociety(current), after: toSociety(row) },
+      { yearStarts: `This was changed to ${monthNames[current.yearStarts - 1]}` }
+    )
     if (row.currency !== current.currency && (await queries.hasEverPosted(tx, caller))) {
       throw fieldRefusal('refused', 'currency', "The currency can't change once money is posted")
     }
