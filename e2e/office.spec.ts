@@ -93,6 +93,7 @@ async function openAndManageAccount(app: App, society: TestSociety) {
 
   const [account] = (await api.accounts.search({ query: {} })).items
   const row = await society.post(account!.id, '2026-02-01', '500')
+  await app.button('Edit account').click()
   await app.button('Delete account').click()
   await app.answer('Delete')
   await app.answer('Close instead')
@@ -101,6 +102,7 @@ async function openAndManageAccount(app: App, society: TestSociety) {
   await expect(app.button('Post a transaction')).toBeVisible()
 
   await api.ledger.remove({ params: { id: row.id }, query: { version: 1 } })
+  await app.button('Edit account').click()
   await app.button('Delete account').click()
   await app.answer('Delete')
   await expect(app.text('Add one, or bring them all in')).toBeVisible()

@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
-import { Fragment, type ReactElement } from 'react'
+import { Fragment, type ReactElement, type ReactNode } from 'react'
 import type { Overview } from '@coop/contracts'
 import { countOf } from '@coop/domain'
 import { Screen } from '@/components/layout'
@@ -14,19 +14,30 @@ import { adminSections } from './sections'
 import { Waiting } from './Waiting'
 
 function Figures({ overview }: { overview: Overview }): ReactElement {
-  const { total, schemes } = overview
-  const active = schemes.reduce((sum, scheme) => sum + scheme.activeAccounts, 0)
+  const active = overview.schemes.reduce((sum, scheme) => sum + scheme.activeAccounts, 0)
   return (
     <>
       <Hero
         label="Total in all accounts"
-        amount={total}
+        amount={overview.total}
         caption={countOf(active, 'active account')}
       />
       <Waiting overview={overview} />
-      <SchemeTotals schemes={schemes} />
     </>
   )
+}
+
+function Sections(): ReactNode {
+  return Object.entries(adminSections).map(([title, links]) => (
+    <Fragment key={title}>
+      <SectionLabel title={title} />
+      <RowGroup>
+        {links.map((link) => (
+          <ListRow key={link.href} {...link} />
+        ))}
+      </RowGroup>
+    </Fragment>
+  ))
 }
 
 export function AdminScreen(): ReactElement {
@@ -49,16 +60,8 @@ export function AdminScreen(): ReactElement {
     >
       <Columns
         left={<QueryState query={overview}>{(data) => <Figures overview={data} />}</QueryState>}
-        right={Object.entries(adminSections).map(([title, links]) => (
-          <Fragment key={title}>
-            <SectionLabel title={title} />
-            <RowGroup>
-              {links.map((link) => (
-                <ListRow key={link.href} {...link} />
-              ))}
-            </RowGroup>
-          </Fragment>
-        ))}
+        right={<Sections />}
+        underLeft={overview.data && <SchemeTotals schemes={overview.data.schemes} />}
       />
     </Screen>
   )

@@ -1,17 +1,31 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { usePaneWidth } from '@/hooks/usePane'
+import { useTextScale } from '@/hooks/useTextScale'
 
 const TWO_COLUMNS_FROM = 680
 
+interface ColumnsProps {
+  left: ReactNode
+  right: ReactNode
+  /** In one column this comes last. */
+  underLeft?: ReactNode
+}
+
 /** Side by side where there is room, and otherwise one under the other. */
-export function Columns({ left, right }: { left: ReactNode; right: ReactNode }): ReactElement {
-  const wide = usePaneWidth() >= TWO_COLUMNS_FROM
+export function Columns({ left, right, underLeft }: ColumnsProps): ReactElement {
+  const wide = usePaneWidth() / useTextScale() >= TWO_COLUMNS_FROM
   const column = wide ? 'flex-1 gap-3' : 'gap-3'
   return (
     <View className={wide ? 'flex-row items-start gap-4' : 'gap-3'}>
-      <View className={column}>{left}</View>
-      <View className={column}>{right}</View>
+      <View className={column}>
+        {left}
+        {wide && underLeft}
+      </View>
+      <View className={column}>
+        {right}
+        {!wide && underLeft}
+      </View>
     </View>
   )
 }

@@ -6,6 +6,7 @@ import { ListRow, Money, RowGroup, SectionLabel } from '@/components/ui'
 const SHOWN_AT_FIRST = 6
 
 function countsOf({ activeAccounts, closedAccounts }: SchemeTotal): string {
+  if (activeAccounts === 0) return countOf(closedAccounts, 'closed account')
   const active = countOf(activeAccounts, 'account')
   return closedAccounts > 0 ? `${active} · ${countOf(closedAccounts, 'closed', 'closed')}` : active
 }

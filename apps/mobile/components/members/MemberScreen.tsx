@@ -23,7 +23,10 @@ function MemberDetails({ member }: { member: Member }): ReactElement {
   const format = useFormat()
   return (
     <>
+      <MemberAccounts member={member} />
+      <SectionLabel title="Details" />
       <RowGroup>
+        <DetailRow label="Name" value={member.fullName} />
         <DetailRow label="Status" value={<Badge {...memberBadges[member.status]} />} />
         <DetailRow label="Role" value={roleNames[member.role]} />
         <DetailRow label="Username" value={member.username ?? 'Not chosen yet'} />
@@ -31,7 +34,6 @@ function MemberDetails({ member }: { member: Member }): ReactElement {
         <DetailRow label="Phone" value={member.phone ?? 'None'} />
         <DetailRow label="Added" value={format.dateOf(member.createdAt)} />
       </RowGroup>
-      <MemberAccounts member={member} />
       <SectionLabel title="Access" />
       <MemberActions member={member} />
     </>

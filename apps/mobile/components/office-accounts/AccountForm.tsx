@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useWatch, type UseFormReturn } from 'react-hook-form'
-import type { z } from 'zod'
+import { z } from 'zod'
 import { accountChangesSchema, newAccountSchema, type HeldAccount } from '@coop/contracts'
 import { accountTypes } from '@coop/domain'
 import { accountLooks } from '@/components/accounts/accountLooks'
@@ -15,7 +15,10 @@ const SCHEMES_OFFERED = 6
 
 const types = accountTypes.map((value) => ({ value, label: accountLooks[value].name }))
 
-const schema = newAccountSchema.extend({ balanceDate: accountChangesSchema.shape.balanceDate })
+const schema = newAccountSchema.extend({
+  memberId: z.string().min(1, 'Choose a member'),
+  balanceDate: accountChangesSchema.shape.balanceDate,
+})
 type Values = z.output<typeof schema>
 
 /** Picking a scheme that exists keeps its spelling, and so its totals, in one piece. */

@@ -15,18 +15,33 @@ import { useChangeAccount, useDeleteAccount } from '@/hooks/useOfficeAccounts'
 import { AccountForm } from './AccountForm'
 import { OFFICE_ACCOUNTS } from './OfficeAccountRow'
 
-export function ManageAccount({ account }: { account: HeldAccount }): ReactElement {
-  const { id, accountNo: name, balance, membershipNo } = account
-  const holder = { id: account.memberId, fullName: account.memberName, membershipNo }
+export function ReopenButton({ account }: { account: HeldAccount }): ReactElement {
+  const change = useChangeAccount(account.id)
+  const reopen = async (): Promise<void> => {
+    if (await change.run({ status: 'active' })) toast(`${account.accountNo} reopened`)
+  }
+  return (
+    <Button
+      variant="secondary"
+      icon={LockOpen}
+      label="Reopen"
+      accessibilityLabel="Reopen account"
+      needsInternet
+      busy={change.busy}
+      onPress={() => void reopen()}
+    />
+  )
+}
+
+function Endings({ account, onDone }: { account: HeldAccount; onDone: () => void }): ReactElement {
+  const { id, accountNo: name, balance } = account
   const format = useFormat()
   const [change, remove] = [useChangeAccount(id), useDeleteAccount(id)]
-  const active = isActive(account)
 
-  const reopen = async (): Promise<void> => {
-    if (await change.run({ status: 'active' })) toast(`${name} reopened`)
-  }
   const close = async (): Promise<void> => {
-    if (await change.run({ status: 'closed' })) toast(`${name} closed`)
+    if (!(await change.run({ status: 'closed' }))) return
+    onDone()
+    toast(`${name} closed`)
   }
   const held =
     toMinor(balance) === 0
@@ -37,33 +52,45 @@ export function ManageAccount({ account }: { account: HeldAccount }): ReactEleme
     const question = { title: `Close ${name}?`, message, confirmLabel: 'Close account' }
     if (await confirm({ ...question, destructive: true })) await close()
   }
-  const instead = active ? { label: 'Close instead', run: close, note: held } : undefined
+  const instead = isActive(account) ? { label: 'Close instead', run: close, note: held } : undefined
 
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <SheetButton title="Edit account" label="Edit" icon={Pencil} className="grow">
-        {(done) => <AccountForm account={account} holder={holder} onSaved={done} />}
-      </SheetButton>
-      <Button
-        variant="secondary"
-        icon={active ? Lock : LockOpen}
-        label={active ? 'Close' : 'Reopen'}
-        accessibilityLabel={active ? 'Close account' : 'Reopen account'}
-        needsInternet
-        busy={change.busy}
-        onPress={() => void (active ? askToClose() : reopen())}
-        className="grow"
-      />
+    <View className="mt-1 flex-row flex-wrap gap-3 border-t border-line pt-4">
+      {instead && (
+        <Button
+          variant="secondary"
+          icon={Lock}
+          label="Close account"
+          needsInternet
+          busy={change.busy}
+          onPress={() => void askToClose()}
+          className="grow"
+        />
+      )}
       <Button
         variant="caution"
         icon={Trash}
-        label="Delete"
-        accessibilityLabel="Delete account"
+        label="Delete account"
         needsInternet
         busy={remove.busy}
         onPress={() => void deleteOrOffer({ name, remove, list: OFFICE_ACCOUNTS, instead })}
         className="grow"
       />
     </View>
+  )
+}
+
+/** Editing, closing and deleting are rare, so they keep out of the balance's way. */
+export function ManageAccount({ account }: { account: HeldAccount }): ReactElement {
+  const { memberId: id, memberName: fullName, membershipNo } = account
+  return (
+    <SheetButton title="Edit account" label="Edit" icon={Pencil}>
+      {(done) => (
+        <>
+          <AccountForm account={account} holder={{ id, fullName, membershipNo }} onSaved={done} />
+          <Endings account={account} onDone={done} />
+        </>
+      )}
+    </SheetButton>
   )
 }

@@ -9,10 +9,10 @@ import { TransactionView } from '@/components/history/TransactionView'
 import { Screen } from '@/components/layout'
 import { PostButton } from '@/components/posting/PostButton'
 import { TransactionActions } from '@/components/posting/TransactionActions'
-import { Avatar, ListRow, RowGroup, Stretch } from '@/components/ui'
+import { ListRow, RowGroup, Stretch } from '@/components/ui'
 import { useRecordPaths } from '@/hooks/useRecordPaths'
 import { AccountForm } from './AccountForm'
-import { ManageAccount } from './ManageAccount'
+import { ManageAccount, ReopenButton } from './ManageAccount'
 import { OFFICE_ACCOUNTS as base } from './OfficeAccountRow'
 
 export function NewAccountScreen(): ReactElement {
@@ -26,20 +26,17 @@ export function NewAccountScreen(): ReactElement {
 
 function OfficeBar({ account }: { account: HeldAccount }): ReactElement {
   return (
-    <View className="flex-row flex-wrap items-center gap-3">
-      <Stretch from={256} share={3}>
+    <View className="flex-row flex-wrap items-center justify-end gap-2">
+      <Stretch from={176} share={9}>
         <RowGroup>
           <ListRow
             href={`/admin/members/${account.memberId}`}
-            leading={<Avatar name={account.memberName} size={36} />}
             title={account.memberName}
             subtitle={`Member ${account.membershipNo}`}
           />
         </RowGroup>
       </Stretch>
-      <View className="max-w-full grow">
-        <ManageAccount account={account} />
-      </View>
+      <ManageAccount account={account} />
     </View>
   )
 }
@@ -51,7 +48,9 @@ export function OfficeAccountScreen(): ReactElement {
       key={id}
       base={base}
       accountId={id}
-      actions={(account) => isActive(account) && <PostButton account={account} />}
+      actions={(account) =>
+        isActive(account) ? <PostButton account={account} /> : <ReopenButton account={account} />
+      }
       above={(account) => <OfficeBar account={account} />}
     />
   )

@@ -10,7 +10,7 @@ export function Holder({ account }: { account: HeldAccount }): ReactElement {
       <ListRow
         leading={<Avatar name={memberName} size={40} />}
         title={memberName}
-        subtitle={`${accountNo} · ${schemeName} · Member ${membershipNo}`}
+        subtitle={`${accountNo} · ${schemeName} · Member\u00a0${membershipNo}`}
         badge={status === 'closed' ? { label: 'Closed', tone: 'debit' } : undefined}
       />
     </RowGroup>

@@ -118,13 +118,9 @@ function StepSheet({ sheet, step, onStep }: PartProps & { step: Step }): ReactEl
   return (
     <Sheet title={titles[step.name]} visible onClose={close}>
       {step.name === 'delete' ? (
-        <RemovalForm sheetId={sheet.id} onDone={leave} />
+        <RemovalForm sheet={sheet} onDone={leave} />
       ) : (
-        <PostingForm
-          sheetId={sheet.id}
-          from={'from' in step ? step.from : undefined}
-          onDone={close}
-        />
+        <PostingForm sheet={sheet} from={'from' in step ? step.from : undefined} onDone={close} />
       )}
     </Sheet>
   )

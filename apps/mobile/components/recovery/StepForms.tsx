@@ -1,28 +1,22 @@
 import { useState, type ReactElement } from 'react'
 import { ApiError } from '@coop/client'
-import type { SheetOutcome } from '@coop/contracts'
-import { isCalendarDate, type CalendarDate } from '@coop/domain'
-import {
-  Button,
-  DateInput,
-  FieldFrame,
-  NoData,
-  SkeletonRows,
-  Text,
-  type ButtonProps,
-} from '@/components/ui'
+import type { OfficeSheet, SheetOutcome } from '@coop/contracts'
+import { countOf, isCalendarDate, type CalendarDate } from '@coop/domain'
+import { WorkCard } from '@/components/tables/WorkCard'
+import { Button, DateInput, FieldFrame, NoData, Text, type ButtonProps } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useDatedStep, useSheetRemoval, type PreviewedStep } from '@/hooks/useOfficeSheets'
 import { confirmDoubles } from './confirmDoubles'
 import { EffectSummary } from './EffectSummary'
 
 interface StepProps {
-  sheetId: string
+  sheet: OfficeSheet
   onDone: () => void
 }
 
 interface StepPreviewProps extends Pick<ButtonProps, 'label' | 'variant'> {
   step: PreviewedStep
+  rowCount: number
   onDone: () => void
 }
 
@@ -30,17 +24,21 @@ const dateFaultOf = (error: Error | null): string | undefined =>
   error instanceof ApiError ? Object.values(error.fields)[0] : undefined
 
 /** The button works only on a preview that is current and has nothing blocked. */
-function StepPreview({ step, onDone, ...button }: StepPreviewProps): ReactElement {
+function StepPreview({ step, rowCount, onDone, ...button }: StepPreviewProps): ReactElement {
   const { preview, commit } = step
   const seen = preview.isFetching || preview.error ? undefined : preview.data
   const awaited = !seen && preview.isEnabled && !dateFaultOf(preview.error)
+  const working = (verb: string): ReactElement => (
+    <WorkCard label={`${verb} ${countOf(rowCount, 'row')}…`} />
+  )
   const go = async (outcome: SheetOutcome): Promise<void> => {
     if ((await confirmDoubles(outcome)) && (await commit.run(outcome))) onDone()
   }
   return (
     <>
       {seen && <EffectSummary effect={seen} />}
-      {awaited && <NoData query={preview} skeleton={<SkeletonRows count={2} />} />}
+      {awaited && <NoData query={preview} skeleton={working('Checking')} />}
+      {commit.busy && working('Saving')}
       <Button
         {...button}
         needsInternet
@@ -55,10 +53,10 @@ function StepPreview({ step, onDone, ...button }: StepPreviewProps): ReactElemen
 
 /** Posts the sheet or, given `from`, moves the credits of that day. */
 export function PostingForm(props: StepProps & { from?: CalendarDate }): ReactElement {
-  const { sheetId, from, onDone } = props
+  const { sheet, from, onDone } = props
   const today = useFormat().today()
   const [date, setDate] = useState(from ?? today)
-  const step = useDatedStep(sheetId, date, from)
+  const step = useDatedStep(sheet.id, date, from)
   const error = isCalendarDate(date) ? dateFaultOf(step.preview.error) : 'Enter a real date'
   const label = 'Posting date'
   const hint = from
@@ -69,20 +67,31 @@ export function PostingForm(props: StepProps & { from?: CalendarDate }): ReactEl
       <FieldFrame {...{ label, hint, error }}>
         <DateInput label={label} value={date} onChange={setDate} max={today} invalid={!!error} />
       </FieldFrame>
-      <StepPreview step={step} onDone={onDone} label={from ? 'Change date' : 'Post'} />
+      <StepPreview
+        step={step}
+        rowCount={sheet.rowCount}
+        onDone={onDone}
+        label={from ? 'Change date' : 'Post'}
+      />
     </>
   )
 }
 
-export function RemovalForm({ sheetId, onDone }: StepProps): ReactElement {
-  const step = useSheetRemoval(sheetId)
+export function RemovalForm({ sheet, onDone }: StepProps): ReactElement {
+  const step = useSheetRemoval(sheet.id)
   return (
     <>
       <Text tone="muted">
         Members will no longer see this sheet. Any credits from it are taken back, and kept as
         corrections.
       </Text>
-      <StepPreview step={step} onDone={onDone} label="Delete sheet" variant="danger" />
+      <StepPreview
+        step={step}
+        rowCount={sheet.rowCount}
+        onDone={onDone}
+        label="Delete sheet"
+        variant="danger"
+      />
     </>
   )
 }

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { ApiError } from '@coop/client'
 import { messages } from '@coop/contracts'
-import { addMonths, formatMonth, isMonth, monthOf, type Month } from '@coop/domain'
+import { addMonths, countOf, formatMonth, isMonth, monthOf, type Month } from '@coop/domain'
 import { Screen } from '@/components/layout'
 import { ColumnGuide } from '@/components/tables/ColumnGuide'
 import { RowErrorList } from '@/components/tables/RowErrorList'
@@ -111,7 +111,10 @@ export function UploadScreen(): ReactElement {
     <Screen {...screen}>
       {choices}
       {progress !== null && (
-        <UploadProgress fraction={progress} label={preview ? 'Saving…' : 'Checking the rows…'} />
+        <UploadProgress
+          fraction={progress}
+          label={preview ? `Saving ${countOf(preview.rowCount, 'row')}…` : 'Checking the rows…'}
+        />
       )}
       {error && (
         <Notice kind="error" message={messageOf(error)}>
