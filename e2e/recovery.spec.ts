@@ -53,7 +53,7 @@ test('a secretary uploads, posts, corrects, redates and deletes a month @tablet'
   await expect(app.text('1 credit · ₹1,500.00')).toBeVisible()
 
   const download = app.page.waitForEvent('download')
-  await app.button(/^Sheet for /).click()
+  await app.button(/^Template for /).click()
   expect((await download).suggestedFilename()).toBe(`Recovery sheet ${monthsAgo(0)}.csv`)
 
   await app.button('Replace').click()

@@ -85,7 +85,12 @@ export function PastImportScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>()
   const query = usePastImport(id)
   return (
-    <Screen title={query.data?.fileName ?? 'Import'} back={IMPORTS} narrow>
+    <Screen
+      title={query.data ? `Import of ${query.data.kind}` : 'Import'}
+      subtitle={query.data?.fileName}
+      back={IMPORTS}
+      narrow
+    >
       <QueryState query={query}>{(past) => <Details key={past.id} past={past} />}</QueryState>
     </Screen>
   )

@@ -72,7 +72,7 @@ function Actions({ sheet, onStep }: PartProps): ReactElement {
   return (
     <View className="flex-row flex-wrap items-start gap-2">
       <DownloadButton
-        label={`Sheet for ${monthName(addMonths(month, 1))}`}
+        label={`Template for ${monthName(addMonths(month, 1))}`}
         className="grow"
         file={{ key: `next-sheet-${id}`, getLink: () => nextSheetLink(id) }}
       />
