@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import { useMemo } from 'react'
 import type { RecentHistory, Summary } from '@coop/contracts'
-import { isInRange, type CalendarDate, type DateRange } from '@coop/domain'
+import { booksStartAfter, isInRange, type CalendarDate, type DateRange } from '@coop/domain'
 import { isSaved, savedFrom, summariseSaved } from '@/lib/savedHistory'
 import { useOnline } from '@/store/connectivity'
 import { api } from './api'
@@ -12,6 +12,8 @@ export interface PeriodSummary {
   summary: Summary | undefined
   /** The server can't be reached, so the summary leaves out all before this day. */
   partialFrom: CalendarDate | null
+  /** The period ends before this day, on which the books start, so it has no summary. */
+  booksStart?: CalendarDate
   isLoading: boolean
   retry?: () => void
 }
@@ -25,6 +27,7 @@ export function usePeriodSummary(
   const online = useOnline()
   const today = useFormat().today()
   const revision = recent?.account.revision
+  const booksStart = recent && booksStartAfter(recent.account, range.to)
   const saved = useMemo(() => {
     if (!range.from && !range.to) return recent?.summary
     return recent && isSaved(recent, range) ? summariseSaved(recent, range, today) : undefined
@@ -33,10 +36,11 @@ export function usePeriodSummary(
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['history', id, 'summary', revision, range],
     queryFn: ({ signal }) => api.history.summary({ params: { id }, query: range, signal }),
-    enabled: recent !== undefined && !saved,
+    enabled: recent !== undefined && !saved && !booksStart,
   })
   useCatchUp(recentKey(id), revision, data?.revision)
 
+  if (booksStart) return { summary: undefined, partialFrom: null, booksStart, isLoading: false }
   const summary = saved ?? (data?.revision === revision ? data : undefined)
   const unreachable = !online || (error !== null && !isFetching)
   const from = recent && savedFrom(recent)

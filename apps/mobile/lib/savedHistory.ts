@@ -4,6 +4,7 @@ import {
   chartDates,
   isFound,
   isInRange,
+  isOpeningKnown,
   lifetimeOf,
   readHistorySearch,
   searchTextOf,
@@ -64,8 +65,9 @@ export function summariseSaved(
     return toDecimal(sumMoney(rows.map((row) => toMinor(row.amount))))
   }
   const dates = chartDates(range, lifetimeOf(account, today))
+  const opening = range.from ? balanceOn(addDays(range.from, -1)) : earliest
   return {
-    opening: range.from ? balanceOn(addDays(range.from, -1)) : earliest,
+    opening: isOpeningKnown(account, range) ? opening : null,
     credits: totalOf('credit'),
     debits: totalOf('debit'),
     closing: balanceOn(range.to),

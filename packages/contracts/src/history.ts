@@ -37,6 +37,8 @@ export const periodTotalsSchema = z.object({
 export type PeriodTotals = z.infer<typeof periodTotalsSchema>
 
 export const summarySchema = periodTotalsSchema.extend({
+  /** Null where the period begins before the account's imported opening balance. */
+  opening: moneyValue.nullable(),
   /** The balance at the end of evenly spaced days, oldest first. */
   points: z.array(z.object({ date: dateValue, balance: moneyValue })),
   revision,

@@ -41,7 +41,7 @@ export const correctionActions = ['edit', 'delete', 'undo_import'] as const
 export const correctionSchema = z.object({
   id: z.string(),
   action: z.enum(correctionActions),
-  /** These four are null for `undo_import`, which is about a whole file. */
+  /** These four are null for the `undo_import` that is about a whole file, not one of its rows. */
   accountId: z.string().nullable(),
   accountNo: z.string().nullable(),
   transactionId: z.string().nullable(),

@@ -7,12 +7,30 @@ import { fold } from './text'
 
 export const MAX_CHART_POINTS = 120
 
+interface AccountDates {
+  openedOn: CalendarDate
+  balanceDate: CalendarDate | null
+}
+
 /** The days on which an account has a known balance: from its opening until today. */
-export function lifetimeOf(
-  account: { openedOn: CalendarDate; balanceDate: CalendarDate | null },
-  today: CalendarDate
-): Required<DateRange> {
+export function lifetimeOf(account: AccountDates, today: CalendarDate): Required<DateRange> {
   return { from: account.balanceDate ?? account.openedOn, to: today }
+}
+
+/**
+ * Before an imported opening balance the books know nothing, which is not the same as zero. For a
+ * day in that gap or earlier, this gives the day on which they start.
+ */
+export function booksStartAfter(
+  { openedOn, balanceDate }: AccountDates,
+  day: CalendarDate | undefined
+): CalendarDate | null {
+  return day && balanceDate && balanceDate > openedOn && day < balanceDate ? balanceDate : null
+}
+
+/** An account is known to have held nothing before it was opened. */
+export function isOpeningKnown(account: AccountDates, { from }: DateRange): boolean {
+  return !from || from <= account.openedOn || !booksStartAfter(account, from)
 }
 
 /** Evenly spaced days, so that equal steps along the chart are equal times. Both ends are in. */

@@ -26,6 +26,12 @@ export function HistoryNotes({ account, recent, rows, summary }: HistoryNotesPro
     return <BehindNote older="This history" newer="The balance above" query={recent} />
   }
 
+  if (summary.booksStart || summary.summary?.opening === null) {
+    const start = format.date(account.balanceDate ?? account.openedOn)
+    const message = `This account's records start on ${start}. Ask the office about anything earlier.`
+    return <Notice kind="info" message={message} />
+  }
+
   const from = savedFrom(recent.data)
   const rowsArePartial = rows.savedOnly && (!online || rows.error !== null)
   if (!from || !(rowsArePartial || summary.partialFrom)) return null

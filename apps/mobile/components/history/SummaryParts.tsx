@@ -21,11 +21,12 @@ export function SummaryFigures(props: PeriodSummary & { inOneLine: boolean }): R
   const { summary, isLoading, inOneLine } = props
   const valueOf = (figure: (typeof figures)[number]): ReactNode => {
     if (isLoading) return <Skeleton className="my-1 h-3 w-20" />
-    if (!summary) return <Text tone="muted">Not available</Text>
+    const amount = summary?.[figure.field]
+    if (!amount) return <Text tone="muted">Not available</Text>
     return (
       <Money
-        amount={summary[figure.field]}
-        kind={'kind' in figure && toMinor(summary[figure.field]) !== 0 ? figure.kind : undefined}
+        amount={amount}
+        kind={'kind' in figure && toMinor(amount) !== 0 ? figure.kind : undefined}
         variant={inOneLine ? 'large' : 'body'}
         strong={figure.field === 'closing'}
       />
@@ -59,7 +60,9 @@ export function SummaryChart(props: PeriodSummary & { width: number }): ReactEle
         <Skeleton className="flex-1" />
       ) : (
         <Text tone="muted" className="text-center">
-          This period is not saved on your device.
+          {props.booksStart
+            ? 'No figures for this period.'
+            : 'This period is not saved on your device.'}
         </Text>
       )}
     </View>

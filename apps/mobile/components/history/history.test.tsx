@@ -30,6 +30,13 @@ async function saverWith(rows: [date: string, amount: string, description?: stri
   return { society, saver, id }
 }
 
+async function choosePeriod(from: string, to: string) {
+  await press(/^Period/)
+  await pickDate('From', from)
+  await pickDate('To', to)
+  await press('Show these dates')
+}
+
 const count = (text: string | RegExp) => screen.queryAllByText(text).length
 
 test('a posted debit shows on pulling down, and the period survives turning the tablet', async () => {
@@ -46,10 +53,7 @@ test('a posted debit shows on pulling down, and the period survives turning the 
   await pullToRefresh()
   await screen.findByLabelText('Debit of ₹250.00 on 31 Mar 2025, balance ₹750.00')
 
-  await press(/^Period/)
-  await pickDate('From', '2025-03-31')
-  await pickDate('To', '2025-03-31')
-  await press('Show these dates')
+  await choosePeriod('2025-03-31', '2025-03-31')
   await screen.findByLabelText('Balance chart: ₹750.00 on 31 Mar 2025.')
   const before = count('₹750.00')
   const touch = { nativeEvent: { locationX: 5, pageX: 65 } }
@@ -123,6 +127,17 @@ test('what the device works out from its saved rows is what the server answers',
       expect(filterRows(recent.items, query, saver.society.moneyStyle)).toEqual(items)
     }
   }
+})
+
+test('a period before the books start shows no figure as zero', async () => {
+  const { society, saver, id } = await saverWith([['2025-03-10', '1000']])
+  await society.admin.api.accounts.update({ params: { id }, body: { balanceDate: '2025-03-10' } })
+  await openApp({ as: saver, path: `/accounts/${id}`, size: TABLET })
+  await choosePeriod('2025-02-01', '2025-02-28')
+  await see(/records start on 10 Mar 2025/)
+  expect(count('Not available')).toBe(4)
+  await choosePeriod('2025-02-01', '2025-03-31')
+  await waitFor(() => expect(count('Not available')).toBe(1))
 })
 
 describe("the chart's axes", () => {

@@ -30,7 +30,7 @@ function UndoImport({ past }: { past: PastImport }): ReactElement {
     const rows = countOf(past.rowCount, importGuides[past.kind].noun)
     const agreed = await confirm({
       title: 'Undo this import?',
-      message: `This removes ${rows}, and is kept as a correction. The file can then be imported again.`,
+      message: `This removes what is left of its ${rows}, and is kept as a correction. The file can then be imported again.`,
       confirmLabel: 'Undo import',
       destructive: true,
     })

@@ -23,9 +23,9 @@ import {
 } from '../ledger/service'
 import { findMemberById } from '../members/service'
 import * as queries from './queries'
-import { boundsOf, scopeOf, summarise, type AccountKey } from './summary'
+import { boundsOf, refuseIfBeforeBooks, scopeOf, summarise, type AccountKey } from './summary'
 
-export { boundsOf, periodTotals } from './summary'
+export { boundsOf, periodTotals, refuseIfBeforeBooks } from './summary'
 
 /** What a phone keeps of each account for use offline: years, for a monthly saver. */
 const RECENT_ROWS = 100
@@ -66,9 +66,11 @@ export async function listTransactions(
 }
 
 export function getSummary(context: Context, id: string, range: DateRange): Promise<Summary> {
-  return context.db.snapshot(async (db) =>
-    summarise(db, await requireAccount(db, context.caller, id), range, todayFor(context))
-  )
+  return context.db.snapshot(async (db) => {
+    const account = await requireAccount(db, context.caller, id)
+    refuseIfBeforeBooks(account, range, context.caller.society.dateOrder)
+    return summarise(db, account, range, todayFor(context))
+  })
 }
 
 export function getRecentHistory(context: Context, id: string): Promise<RecentHistory> {

@@ -1,18 +1,23 @@
 import type { PeriodTotals, Summary } from '@coop/contracts'
 import {
+  booksStartAfter,
   chartDates,
   endOfDay,
+  formatDate,
+  isOpeningKnown,
   LAST_POSITION,
   lifetimeOf,
   startOfDay,
   toDecimal,
   type CalendarDate,
+  type DateOrder,
   type DateRange,
   type Position,
   type Totals,
 } from '@coop/domain'
 import type { Db } from '../../platform/database/database'
 import type { AccountRow } from '../../platform/database/migrations/002-ledger'
+import { fieldRefusal } from '../../platform/refusal'
 import { selectBalancesBefore, selectTotalsBefore, type AccountScope } from './queries'
 
 export type AccountKey = Pick<AccountRow, 'societyId' | 'id'>
@@ -24,6 +29,17 @@ export function scopeOf({ societyId, id }: AccountKey): AccountScope {
 /** A range's rows lie strictly between these. */
 export function boundsOf({ from, to }: DateRange): { after: Position; before: Position } {
   return { after: from ? startOfDay(from) : 0, before: to ? endOfDay(to) : LAST_POSITION }
+}
+
+export function refuseIfBeforeBooks(
+  account: AccountRow,
+  { to }: DateRange,
+  order: DateOrder
+): void {
+  const start = booksStartAfter(account, to)
+  if (!start) return
+  const message = `This account has no figures before ${formatDate(start, order)}`
+  throw fieldRefusal('date_out_of_range', 'to', message)
 }
 
 async function totalsBefore(db: Db, account: AccountKey, position: Position): Promise<Totals> {
@@ -57,8 +73,10 @@ export async function summarise(
 ): Promise<Summary> {
   const dates = chartDates(range, lifetimeOf(account, today))
   const balances = await selectBalancesBefore(db, scopeOf(account), dates.map(endOfDay))
+  const totals = await periodTotals(db, account, range)
   return {
-    ...(await periodTotals(db, account, range)),
+    ...totals,
+    opening: isOpeningKnown(account, range) ? totals.opening : null,
     points: dates.map((date, index) => ({ date, balance: toDecimal(balances[index] ?? 0) })),
     revision: account.revision,
   }

@@ -6,7 +6,7 @@ import { addAccounts, removeAccounts } from '../accounts/service'
 import { applyChanges, type LedgerChange, type LedgerEntry } from '../ledger/service'
 import { accountNoColumn, indexAccounts, indexMembers, membershipNoColumn } from '../tables/service'
 import type { Layout, RowOf, RowProblems } from '../tables/service'
-import { cannotUndo, onceOnly, requireUntouched, sampleOf, saveInParts, Tally } from './plan'
+import { cannotUndo, onceOnly, refuseEdited, sampleOf, saveInParts, Tally } from './plan'
 import type { Importer, Job, Plan } from './plan'
 import * as queries from './queries'
 import { removePostings } from './remove-postings'
@@ -186,13 +186,15 @@ export const accountsImporter: Importer<typeof layout> = {
   layout,
   template: Object.keys(layout.columns),
   plan,
-  async undo(tx, context, past, rowCount) {
+  async undo(tx, context, past) {
     const { caller } = context
     const used = await queries.selectAccountPostedTo(tx, caller, past.id)
     if (used) throw cannotUndo(`${used.accountNo} has been posted to. Undo that first.`)
+    const edited = await queries.selectEdited(tx, caller, { id: past.id, table: 'accounts' })
+    if (edited.first) refuseEdited(edited.count, 'accounts', edited.first)
     const ids = await queries.selectImportedAccountIds(tx, caller, past.id)
-    requireUntouched(ids.length, rowCount, 'accounts')
     await removePostings(tx, context, past)
     await removeAccounts(tx, caller, ids)
+    return ids.length
   },
 }

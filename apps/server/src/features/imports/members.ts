@@ -5,7 +5,7 @@ import { forEachPaced } from '../../platform/pacing'
 import { keepCodeBatch } from '../activation-codes/service'
 import { addMembers, mailInvitations } from '../members/service'
 import { indexMembers, membershipNoColumn, type Layout, type RowOf } from '../tables/service'
-import { cannotUndo, onceOnly, requireUntouched, sampleOf, saveInParts, Tally } from './plan'
+import { cannotUndo, onceOnly, refuseEdited, sampleOf, saveInParts, Tally } from './plan'
 import type { Importer, Job, Plan } from './plan'
 import * as queries from './queries'
 
@@ -93,17 +93,18 @@ export const membersImporter: Importer<typeof layout> = {
   layout,
   template: Object.keys(layout.columns),
   plan,
-  async undo(tx, { caller }, { id }, rowCount) {
+  async undo(tx, { caller }, { id }) {
     const registered = await queries.selectRegisteredMember(tx, caller, id)
     if (registered) throw cannotUndo(`${registered.fullName} has registered.`)
     const held = await queries.selectAccountOfImportedMember(tx, caller, id)
     if (held) {
       throw cannotUndo(`${held.fullName} has the account ${held.accountNo}. Remove accounts first.`)
     }
-    const removed = await queries.deleteImportedMembers(tx, caller, id).catch((error: unknown) => {
+    const { count, first } = await queries.selectEdited(tx, caller, { id, table: 'members' })
+    if (first) refuseEdited(count, 'members', `number ${first}`)
+    return queries.deleteImportedMembers(tx, caller, id).catch((error: unknown) => {
       if (!isStillReferenced(error)) throw error
       throw cannotUndo('one of its members is on a recovery sheet or has a document.')
     })
-    requireUntouched(removed, rowCount, 'members')
   },
 }

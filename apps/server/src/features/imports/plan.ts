@@ -36,7 +36,8 @@ export interface Importer<L extends Layout = Layout> {
   /** The headings of its template. */
   template: readonly string[]
   plan(job: Job<RowOf<L>>): Promise<Plan>
-  undo(tx: Tx, context: Context, past: ImportRow, rowCount: number): Promise<void>
+  /** Gives how many rows it removed. Those that were deleted by hand are gone already. */
+  undo(tx: Tx, context: Context, past: ImportRow): Promise<number>
 }
 
 const SAMPLE_ENDS = 3
@@ -88,10 +89,11 @@ export function cannotUndo(why: string): Refusal {
   return new Refusal('has_history', `This import can't be undone: ${why}`)
 }
 
-export function requireUntouched(untouched: number, made: number, noun: string): void {
-  if (untouched >= made) return
-  const changed = countOf(made - untouched, `of its ${noun} has`, `of its ${noun} have`)
-  throw cannotUndo(`${changed} since been edited or deleted.`)
+/** An edit is work that the file does not hold, so it is never thrown away unasked. */
+export function refuseEdited(count: number, noun: string, first: string): never {
+  const edited = countOf(count, `of its ${noun} has`, `of its ${noun} have`)
+  const which = count > 1 ? `such as ${first}` : first
+  throw cannotUndo(`${edited} since been edited (${which}). Delete what was edited, then undo.`)
 }
 
 export class Tally {

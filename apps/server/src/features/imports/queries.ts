@@ -1,5 +1,6 @@
 import type { Movement, Position } from '@coop/domain'
 import { sql } from 'kysely'
+import { editedSince } from '../../platform/changes'
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
 import type { TransactionRow } from '../../platform/database/migrations/002-ledger'
@@ -116,7 +117,21 @@ export function selectAccountOfImportedMember(
     .executeTakeFirst()
 }
 
-/** Gives how many were still as the import left them. */
+/** How many of an import's members or accounts have been edited, and the number of one. */
+export function selectEdited(
+  db: Db,
+  { societyId }: Scope,
+  { id, table }: { id: string; table: 'members' | 'accounts' }
+): Promise<{ count: number; first: string | null }> {
+  const number = sql.ref(table === 'members' ? 'membershipNo' : 'accountNo')
+  return db
+    .selectFrom(table)
+    .select([sql<number>`count(*)`.as('count'), sql<string | null>`min(${number})`.as('first')])
+    .where((row) => row.and({ societyId, importId: editedSince(id) }))
+    .executeTakeFirstOrThrow()
+}
+
+/** Gives how many there were. */
 export async function deleteImportedMembers(
   tx: Tx,
   { societyId }: Scope,

@@ -52,7 +52,8 @@ async function refuseSameFile(
   const day = formatDate(todayIn(timeZone, same.importedAt), dateOrder)
   throw new Refusal(
     'already_imported',
-    `These rows were already imported on ${day} by ${same.importedBy}, from ${same.fileName}.`
+    `These rows were already imported on ${day} by ${same.importedBy}, from ${same.fileName}. ` +
+      'To import them again, undo that import first.'
   )
 }
 
@@ -127,9 +128,9 @@ export function undoImport(context: Context, id: string): Promise<PastImport> {
     const row = found(await queries.selectImport(tx, caller, id), 'import')
     const past = toPastImport(row)
     if (past.undoneAt) return past
-    await importers[row.kind].undo(tx, context, row, past.rowCount)
+    const removed = await importers[row.kind].undo(tx, context, row)
     await dropCodeBatch(tx, caller, id)
-    const what = countOf(past.rowCount, row.kind.slice(0, -1))
+    const what = countOf(removed, row.kind.slice(0, -1))
     await recordUndoneImport(tx, context, `${what} from ${row.fileName}`)
     const undone = { ...row, undoneBy: caller.member.fullName, undoneAt: clock.now() }
     await queries.markUndone(tx, undone)

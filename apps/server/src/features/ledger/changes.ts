@@ -15,7 +15,7 @@ export interface LedgerEntry {
 export type LedgerChange =
   | { action: 'post'; accountId: string; entry: LedgerEntry; importId?: string; sheetId?: string }
   | { action: 'edit'; row: TransactionRow; entry: LedgerEntry }
-  | { action: 'delete'; row: TransactionRow }
+  | { action: 'delete'; row: TransactionRow; undoesImport?: boolean }
 
 export interface LedgerProblem {
   /** Which of the given changes is at fault. */

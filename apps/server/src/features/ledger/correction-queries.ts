@@ -1,3 +1,4 @@
+import { sql } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import type { CorrectionRow } from '../../platform/database/migrations/002-ledger'
@@ -8,7 +9,10 @@ export interface CorrectionFilter {
   transactionId?: string
 }
 
-/** Newest first. */
+/** Spelled as in the society's index, which is used only for these very words. */
+const NO_ROWS_OF_UNDONE_IMPORTS = sql<boolean>`(action <> 'undo_import' or "accountId" is null)`
+
+/** Newest first. The society's own list has an undone import as one entry. */
 export function selectCorrections(
   db: Db,
   { societyId }: Scope,
@@ -19,6 +23,7 @@ export function selectCorrections(
   if (id) query = query.where('id', '=', id)
   if (accountId) query = query.where('accountId', '=', accountId)
   if (transactionId) query = query.where('transactionId', '=', transactionId)
+  if (!id && !accountId && !transactionId) query = query.where(NO_ROWS_OF_UNDONE_IMPORTS)
   if (page.beforeId) query = query.where('id', '<', page.beforeId)
   return query.orderBy('id', 'desc').limit(page.limit).execute()
 }

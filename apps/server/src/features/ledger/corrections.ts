@@ -42,8 +42,9 @@ export async function recordCorrections(
   await forEachPaced(made.changes, (change) => {
     if (change.action === 'post') return
     const { accountId, id } = change.row
+    const action = change.action === 'delete' && change.undoesImport ? 'undo_import' : change.action
     rows.push({
-      ...correctionBy(context, change.action, made.reason),
+      ...correctionBy(context, action, made.reason),
       accountId,
       accountNo: made.accounts.get(accountId)?.account.accountNo ?? null,
       transactionId: id,

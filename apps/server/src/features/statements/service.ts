@@ -1,15 +1,20 @@
 import type { Readable } from 'node:stream'
 import { limits, type StatementQuery } from '@coop/contracts'
-import { countOf, formatDate, type CalendarDate, type DateRange, type Decimal } from '@coop/domain'
-
+import {
+  booksStartAfter,
+  countOf,
+  type CalendarDate,
+  type DateRange,
+  type Decimal,
+} from '@coop/domain'
 import { todayFor, type Caller, type Context } from '../../platform/context'
 import { csvStream, type CsvCell, type CsvRow } from '../../platform/csv'
 import type { Download } from '../../platform/download'
 import { renderPdf } from '../../platform/pdf/render'
-import { fieldRefusal, Refusal } from '../../platform/refusal'
+import { Refusal } from '../../platform/refusal'
 import { spooled } from '../../platform/spool'
 import { requireAccount, toHeldAccount, type HeldAccountRow } from '../accounts/service'
-import { boundsOf, getTransaction, periodTotals } from '../history/service'
+import { boundsOf, getTransaction, periodTotals, refuseIfBeforeBooks } from '../history/service'
 import * as queries from './queries'
 import type { ReceiptInput } from './receipt.thread'
 import { toStatementRow, type StoredRow } from './rows'
@@ -17,15 +22,9 @@ import type { StatementInput } from './statement.thread'
 
 const CSV_HEADER = ['Date', 'Description', 'Reference', 'Debit', 'Credit', 'Balance']
 
-/** Before an imported opening balance the books know nothing, which is not the same as zero. */
 function knownPart(account: HeldAccountRow, range: DateRange, { society }: Caller): DateRange {
-  const { balanceDate, openedOn } = account
-  if (!balanceDate || balanceDate === openedOn) return range
-  if (range.to && range.to < balanceDate) {
-    const day = formatDate(balanceDate, society.dateOrder)
-    throw fieldRefusal('date_out_of_range', 'to', `This account has no figures before ${day}`)
-  }
-  return range.from && range.from < balanceDate ? { ...range, from: balanceDate } : range
+  refuseIfBeforeBooks(account, range, society.dateOrder)
+  return { ...range, from: booksStartAfter(account, range.from) ?? range.from }
 }
 
 /** The dates that are printed. A period that is still running ends today. */

@@ -1,5 +1,6 @@
 import { limits, type RowError } from '@coop/contracts'
 import { countOf, type Cell } from '@coop/domain'
+import { fileTypeFromBuffer } from 'file-type'
 import { Refusal } from '../../platform/refusal'
 import type { Header } from './header'
 
@@ -12,6 +13,11 @@ export interface Grid {
   problems: RowError[]
 }
 
+export interface Line {
+  line: number
+  cells: Cell[]
+}
+
 export function isBlank(row: Cell[]): boolean {
   return row.every((cell) => cell === null || (typeof cell === 'string' && cell.trim() === ''))
 }
@@ -21,9 +27,17 @@ export function tooManyRows(): Refusal {
   return new Refusal('too_large', `A file can have at most ${most}. Split it into several.`)
 }
 
-export function unreadable(): Refusal {
+const KIND_NAMES: Record<string, string> = {
+  cfb: 'an old Excel file (.xls), or has a password',
+  xlsx: 'a damaged workbook',
+  zip: 'a zip archive, or a damaged workbook',
+}
+
+export async function unreadable(bytes: Buffer): Promise<Refusal> {
+  const { ext } = (await fileTypeFromBuffer(bytes).catch(() => undefined)) ?? {}
+  const why = ext ? `: it is ${KIND_NAMES[ext] ?? `of the kind .${ext}`}` : ''
   return new Refusal(
     'file_refused',
-    "This file can't be read as a table. Save it as .xlsx or CSV, without a password."
+    `This file can't be read as a table${why}. Save it as .xlsx or CSV, without a password.`
   )
 }

@@ -10,10 +10,11 @@ import {
 } from '@coop/domain'
 import { Refusal } from '../../platform/refusal'
 import type { PlainColumn, PlainLayout } from './columns'
-import { isBlank, tooManyRows, type Grid } from './grid'
+import { takeFooter } from './footer'
+import { isBlank, tooManyRows, type Grid, type Line } from './grid'
 import type { Header } from './header'
 import { RowProblems } from './problems'
-import { findSplitCells, type Line } from './split-cells'
+import { findSplitCells, type Reading } from './split-cells'
 import { readTextGrid } from './text-grid'
 import { isWorkbook, readWorkbookGrid } from './workbook-grid'
 
@@ -29,19 +30,6 @@ export interface ParsedTable {
 
 const MARK_NAMES = { '.': 'a decimal point', ',': 'a decimal comma' }
 const LISTED_HEADINGS = 12
-const TOTAL = /^(grand )?totals?( rs| amount)?\W{0,3}$/i
-
-/** A last row that says "Total" in place of a number, or lacks something that every real row has. */
-function isTotal({ cells }: Line, header: Header, { columns }: PlainLayout): boolean {
-  const saysTotal = (cell: Cell | undefined): boolean => TOTAL.test(textOf(cell))
-  return (
-    cells.some(saysTotal) &&
-    [...header.places].some(([name, at]) => {
-      if (columns[name]?.optional) return false
-      return !textOf(cells[at]) || (columns[name]?.type === 'number' && saysTotal(cells[at]))
-    })
-  )
-}
 
 /** A heading such as "Date (MM/DD/YYYY)" casts doubt on the dates that it would read otherwise. */
 function readerOf(
@@ -82,7 +70,7 @@ function unreadColumnsNote({ cells, places }: Header): string[] {
 
 function readLines(
   lines: Line[],
-  { header, layout, habits }: { header: Header; layout: PlainLayout; habits: CellHabits },
+  { header, layout, habits }: Reading,
   problems: RowProblems
 ): Values[] {
   const columns = Object.entries(layout.columns).map(([name, column]) => {
@@ -138,35 +126,33 @@ export async function parseTable(
 ): Promise<ParsedTable> {
   const grid = isWorkbook(bytes)
     ? await readWorkbookGrid(bytes, layout)
-    : readTextGrid(bytes, layout)
+    : await readTextGrid(bytes, layout)
   const { header } = grid
   refuseBadHeader(header)
 
   const notes = unreadColumnsNote(header)
   const filled = linesOf(grid)
-  // Such as the rest of a column of serial numbers, or a signature.
+  // Such as the rest of a column of serial numbers.
   const places = [...header.places.values()]
   const lines = filled.filter(({ cells }) => places.some((at) => textOf(cells[at])))
   if (lines.length < filled.length) {
     const count = countOf(filled.length - lines.length, 'line')
     notes.push(`Left out: ${count} with nothing in the columns that are read.`)
   }
-  const last = lines.at(-1)
-  if (last && isTotal(last, header, layout)) {
-    notes.push(`Line ${last.line} is a total, and is left out.`)
-    lines.pop()
-  }
+  const footer = takeFooter(lines, header, layout)
+  notes.push(...footer.notes)
   if (lines.length > limits.tableRows) throw tooManyRows()
-  if (lines.length + grid.problems.length === 0) {
+  if (lines.length + grid.problems.length + footer.problems.length === 0) {
     throw new Refusal('file_refused', 'This file has headings but no rows')
   }
 
   const problems = new RowProblems()
-  const broken = [...grid.problems, ...findSplitCells(grid, lines, layout)]
+  const reading = { header, layout, habits }
+  const broken = [...grid.problems, ...footer.problems, ...findSplitCells(grid, lines, reading)]
   for (const { line, column, message } of broken) problems.add(line, column, message)
   const brokenLines = new Set(broken.map(({ line }) => line))
   const whole = lines.filter(({ line }) => !brokenLines.has(line))
-  const rows = readLines(whole, { header, layout, habits }, problems)
+  const rows = readLines(whole, reading, problems)
   for (const line of brokenLines) rows.push([line, false])
   return { rows, problems, notes, columns: [...header.places.keys()] }
 }

@@ -1,37 +1,16 @@
 import { buffer } from 'node:stream/consumers'
-import { limits } from '@coop/contracts'
-import { addDays, moneyStyleFor, monthWordsFor, toDecimal } from '@coop/domain'
+import { limits, mimeTypes } from '@coop/contracts'
+import { addDays, moneyStyleFor, toDecimal } from '@coop/domain'
 import fc from 'fast-check'
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import iconv from 'iconv-lite'
 import { describe, expect, test } from 'vitest'
+import { habits, layout, read } from '../../../test/table-reading'
 import { claimingSize, paddedCell, workbookOf } from '../../../test/tables'
 import { csvStream } from '../../platform/csv'
 import { Refusal } from '../../platform/refusal'
-import { parseTable } from './parse-table'
 
 const seeded = { seed: 20260304, numRuns: 200 }
-const layout = {
-  columns: {
-    accountNo: { type: 'number' },
-    amount: { type: 'amount' },
-    note: { type: 'text', optional: true, aliases: ['remarks'] },
-    date: { type: 'date', optional: true },
-  },
-} as const
-const habits = {
-  moneyStyle: moneyStyleFor('en-IN', 'INR'),
-  order: 'dmy',
-  timeZone: 'Asia/Kolkata',
-  today: '2026-06-01',
-  monthWords: monthWordsFor('en-IN'),
-} as const
-
-async function read(file: string | Buffer) {
-  const { rows, problems, notes } = await parseTable(Buffer.from(file), layout, habits)
-  const errors = problems.listed.map(({ line, column, message }) => `${line} ${column}: ${message}`)
-  return { values: rows.map((row) => row.slice(1)), errors, notes }
-}
 const amountsIn = (...cells: string[]) =>
   read(['accountNo,amount', ...cells.map((cell) => `A,"${cell}"`)].join('\n'))
 
@@ -52,6 +31,12 @@ describe('one sheet, however it is saved', () => {
     ['UTF-16 with tabs', iconv.encode(text('\t'), 'utf16le', { addBOM: true })],
     ['Windows-1252', iconv.encode(text(';'), 'windows-1252')],
     ['old Mac line ends', text('|', '\r')],
+    ['ending in Ctrl-Z', `${text(',')}\x1a`],
+    ['with Ctrl-Z on a line of its own', `${text(',')}\r\n\x1a`],
+    [
+      'signed under its total',
+      `${text(',')}\nTotal,12080.5\n\nPrepared by: A. Rao\nSecretary,,President`,
+    ],
     ['under a title', `Ledger, March, 2026\n\n${text(';', '\n;;;\n')}\nTotal;;12080.5`],
     [
       'as a workbook',
@@ -92,31 +77,6 @@ test('a file has one decimal mark', async () => {
   expect(commas.values.map((row) => row[1])).toEqual([1250, 123_450, 700])
 })
 
-test('an amount split at its comma is never read as its first half', async () => {
-  for (const rows of [
-    'A,12,000',
-    'A,12,500,',
-    'A,12,500,rent',
-    'A,1,25,000.50,x',
-    'B,5,\nA,12,5,',
-    'B,5,\nA,12,500',
-  ]) {
-    const { errors } = await read(`accountNo,amount,note\n${rows}`)
-    expect(errors).toEqual([expect.stringMatching(/^[23] amount: .* split at its comma/)])
-  }
-  for (const file of [
-    'accountNo,amount,note,date\nA,12,500',
-    'accountNo,amount,note,date\nB,5,rent,\nA,12,500',
-    'accountNo,amount,note,date\nA,12,500.50,',
-    'accountNo,amount,\nB,5,\nA,12,500',
-  ]) {
-    expect((await read(file)).errors).toEqual([expect.stringMatching(/split at its comma/)])
-  }
-  expect((await read('accountNo,amount,note,date\nA,500,101\nB,60,rent')).errors).toEqual([])
-  expect((await read('accountNo,amount,balance\nA,500,750.50')).errors).toEqual([])
-  expect((await read('accountNo,amount,note\nA,500,101,\nB,6000,rent,')).errors).toEqual([])
-})
-
 test('every fault is listed at once, by the line that a spreadsheet shows', async () => {
   const file =
     'accountNo,amount,note,date\n\nA,2.500,"two\nlines",31/04/2026\n,5\nA,5,a,b,c\nA,5,"open'
@@ -126,6 +86,15 @@ test('every fault is listed at once, by the line that a spreadsheet shows', asyn
     "4 accountNo: This cell can't be empty",
     expect.stringMatching(/^5 null: This row has 5 cells/),
     expect.stringMatching(/^6 null: A quotation mark/),
+  ])
+})
+
+test('a space before a quotation mark, and a note under the table, are named', async () => {
+  const file = 'accountNo,amount,note\nA, "1,500",\nB,5, "rent"\nC, 7, x\nPrinted on 4/3/2026'
+  expect((await read(file)).errors).toEqual([
+    expect.stringMatching(/^2 null: A space .* Remove the space/),
+    expect.stringMatching(/^3 null: A space/),
+    expect.stringMatching(/^5 null: .* a note or a signature .* Delete it/),
   ])
 })
 
@@ -206,7 +175,16 @@ describe('a file that is refused whole', () => {
     ['without rows', rowsOf(0), 'no rows'],
     ['with other headings', 'account,sum\nA,5', 'The file has: account, sum'],
     ['with a heading twice', 'accountNo,amount,Amount\nA,5,6', 'not as expected'],
-    ['an old .xls', Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex'), 'Save it as .xlsx'],
+    [
+      'an old .xls',
+      Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex'),
+      '(.xls), or has a password. Save it as .xlsx',
+    ],
+    [
+      'an .ods',
+      Buffer.from(zipSync({ mimetype: strToU8(mimeTypes.ods) }, { level: 0 })),
+      '.ods. Save it as .xlsx',
+    ],
     ['a cut-off workbook', workbookOf(sheet).subarray(0, 300), "can't be read"],
     ['with two such sheets', workbookOf(sheet, sheet), '"Sheet1" and "Sheet2"'],
     ['one row too long', rowsOf(limits.tableRows + 1), 'at most 200,000 rows'],

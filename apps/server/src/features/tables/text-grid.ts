@@ -10,7 +10,16 @@ const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252']
 const SEPARATORS = [',', ';', '\t', '|']
 const HEAD_CHARACTERS = 100_000
 const NO_CELLS: string[] = []
+/** Old accounting programs end a file with it. */
+const CTRL_Z = '\x1a'
 const QUOTE_PROBLEM = 'A quotation mark here is never closed, or has text right after it'
+const SPACE_PROBLEM =
+  'A space stands before an opening quotation mark, so it quotes nothing. Remove the space.'
+
+function problemIn(cells: string[], errors: unknown[]): string | null {
+  if (errors.length > 0) return QUOTE_PROBLEM
+  return cells.some((cell) => cell.startsWith(' ') && /^ +"/.test(cell)) ? SPACE_PROBLEM : null
+}
 
 /** A rough count, so that a file far too long is refused before the slow work on it. */
 function refuseIfTooLong(bytes: Buffer): void {
@@ -22,14 +31,14 @@ function refuseIfTooLong(bytes: Buffer): void {
 }
 
 /** CSV or TSV. The separator is the one under which the headings appear, whatever a title holds. */
-export function readTextGrid(bytes: Buffer, layout: PlainLayout): Grid {
+export async function readTextGrid(bytes: Buffer, layout: PlainLayout): Promise<Grid> {
   refuseIfTooLong(bytes)
   const { encoding } = chardet.detect(bytes, {
     includeEncodings: ENCODINGS,
     maxBytes: limits.tableBytes,
   })
-  if (!encoding) throw unreadable()
-  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n')
+  if (!encoding) throw await unreadable(bytes)
+  const text = iconv.decode(bytes, encoding).replaceAll(CTRL_Z, '').replace(/\r\n?/g, '\n')
   const head = text.slice(0, HEAD_CHARACTERS)
   const best = bestOf(
     SEPARATORS.map((separator) => {
@@ -37,7 +46,7 @@ export function readTextGrid(bytes: Buffer, layout: PlainLayout): Grid {
       return { separator, header: findHeader(Papa.parse<string[]>(head, options).data, layout) }
     })
   )
-  if (!best || (best.header.places.size === 0 && head.includes('\0'))) throw unreadable()
+  if (!best || (best.header.places.size === 0 && head.includes('\0'))) throw await unreadable(bytes)
 
   const grid: Grid = { ...best, rows: [], problems: [] }
   Papa.parse<string[]>(text, {
@@ -46,9 +55,9 @@ export function readTextGrid(bytes: Buffer, layout: PlainLayout): Grid {
     fastMode: false,
     step({ data, errors }) {
       const line = grid.rows.length + 1
-      if (errors.length > 0) grid.problems.push({ line, column: null, message: QUOTE_PROBLEM })
-      const skipped = errors.length > 0 || isBlank(data)
-      grid.rows.push(skipped ? NO_CELLS : data)
+      const message = problemIn(data, errors)
+      if (message) grid.problems.push({ line, column: null, message })
+      grid.rows.push(message || isBlank(data) ? NO_CELLS : data)
     },
   })
   return grid

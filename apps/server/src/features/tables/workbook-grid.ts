@@ -14,8 +14,8 @@ export function isWorkbook(bytes: Buffer): boolean {
 export async function readWorkbookGrid(bytes: Buffer, layout: PlainLayout): Promise<Grid> {
   const workbook = await checkedWorkbook(bytes)
     .then(readWorkbook)
-    .catch((error: unknown) => {
-      throw error instanceof Refusal ? error : unreadable()
+    .catch(async (error: unknown) => {
+      throw error instanceof Refusal ? error : await unreadable(bytes)
     })
   const sheets = workbook.map(({ sheet, data }) => {
     const rows = data as Cell[][]
@@ -29,6 +29,6 @@ export async function readWorkbookGrid(bytes: Buffer, layout: PlainLayout): Prom
     throw new Refusal('file_refused', `The sheets ${names} have these columns. Save each apart.`)
   }
   const sheet = usable[0] ?? bestOf(sheets)
-  if (!sheet) throw unreadable()
+  if (!sheet) throw await unreadable(bytes)
   return { rows: sheet.rows, header: sheet.header, separator: null, problems: [] }
 }
