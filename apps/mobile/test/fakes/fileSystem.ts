@@ -78,7 +78,11 @@ export class File extends Entry {
     const response = await new Promise<IncomingMessage>((resolve, reject) =>
       get(url, { agent: false }, resolve).on('error', reject)
     )
-    if (response.statusCode !== 200) throw new Error(`response has status: ${response.statusCode}`)
+    if (response.statusCode !== 200) {
+      // Left unread, it would keep its socket, and so Jest's worker, alive.
+      response.destroy()
+      throw new Error(`response has status: ${response.statusCode}`)
+    }
     const totalBytes = Number(response.headers['content-length'] ?? -1)
     for await (const piece of response) {
       // As on Android, it says nothing more once it is cancelled.
