@@ -17,3 +17,20 @@ export async function forEachPaced<Item>(
     }
   }
 }
+
+/** Asks for each item while the one before is in use, so that the database works meanwhile. */
+export async function* readAhead<Item>(items: AsyncGenerator<Item, void>): AsyncGenerator<Item> {
+  try {
+    for (let item = await items.next(); !item.done;) {
+      const next = items.next()
+      // Its failure is met below, unless the reader stops first.
+      next.catch(() => undefined)
+      // The query leaves only once the promises before it have run.
+      await nextTurn()
+      yield item.value
+      item = await next
+    }
+  } finally {
+    await items.return()
+  }
+}

@@ -5,7 +5,7 @@ import type { Db, Tx } from '../../platform/database/database'
 import { contains } from '../../platform/database/expressions'
 import type { SheetRecord } from '../../platform/database/migrations/005-recovery'
 import { prepared } from '../../platform/database/prepared'
-import { BATCH_ROWS, inBatches, rowSet, textSet } from '../../platform/database/row-sets'
+import { BATCH_ROWS, inBatches, rowSet } from '../../platform/database/row-sets'
 
 /** A row of a sheet or of a file, with its member and account as they are today. */
 export interface SheetLine extends Recovery {
@@ -44,23 +44,24 @@ const accountIdToday = sql<string>`coalesce("recoveryRows"."accountId", (
   where named."societyId" = "recoveryRows"."societyId" and ${takesUnlinkedRow}
 ))`
 
+// As a join, PostgreSQL reads all of a newly posted sheet's credits for each row.
+const ofCredit = (column: 'id' | 'position'): RawBuilder<unknown> => sql`(
+  select credit.${sql.id(column)} from transactions as credit
+  where credit."sheetId" = "recoveryRows"."sheetId" and credit."accountId" = accounts.id)`
+
 const savedLines = (db: Db) =>
   db
     .selectFrom('recoveryRows')
     // Left joins keep the planner from starting anywhere but at the rows.
     .leftJoin('members', 'members.id', 'recoveryRows.memberId')
     .leftJoin('accounts', (join) => join.on('accounts.id', '=', accountIdToday))
-    .leftJoin('transactions', (join) =>
-      join
-        .onRef('transactions.sheetId', '=', 'recoveryRows.sheetId')
-        .onRef('transactions.accountId', '=', 'accounts.id')
-    )
     .select(['recoveryRows.id', 'recoveryRows.sheetId', 'recoveryRows.memberId', 'month'])
     .select(['place', 'line'])
     .select(['due', 'recovered', 'recoveryRows.accountId as linkedId', 'recoveryRows.numberKey'])
     .select(['membershipNo', 'fullName', 'accounts.id as accountId', 'schemeName'])
     .select(sql<string>`coalesce(accounts."accountNo", "recoveryRows"."accountNo")`.as('accountNo'))
-    .select(['accounts.status as accountStatus', 'transactions.id as transactionId', 'position'])
+    .select('accounts.status as accountStatus')
+    .select([ofCredit('id').as('transactionId'), ofCredit('position').as('position')])
     .$castTo<SavedLine>()
 
 type OwnMonths = Scope & { memberId: string; from: Month; to: Month }
@@ -77,8 +78,12 @@ export const selectOwnLines: (db: Db, months: OwnMonths) => Promise<SavedLine[]>
 
 // A member's search text goes on to their contact details, which a row does not show.
 const rowText: RawBuilder<string> = sql`(
-  substr(members."searchText", 1, length("membershipNo") + 1 + length("fullName"))
-  || ' ' || coalesce(accounts."searchText", "recoveryRows"."searchText"))`
+  select substr("searchText", 1, length("membershipNo") + 1 + length("fullName"))
+  from members as holder where holder.id = "recoveryRows"."memberId"
+) || ' ' || coalesce(
+  (select "searchText" from accounts as held where held.id = ${accountIdToday}),
+  "recoveryRows"."searchText"
+)`
 
 export interface LineFilter {
   /** Each is somewhere in the row's text. */
@@ -87,8 +92,10 @@ export interface LineFilter {
   memberIds?: string[] | null
 }
 
-export interface LinePage {
-  after?: number
+/** Without its end, PostgreSQL would join the whole of a sheet for each page. */
+interface Stretch {
+  after: number
+  upTo: number
   limit: number
 }
 
@@ -96,19 +103,16 @@ export function selectLines(
   db: Db,
   sheet: SheetRecord,
   { words = [], outstandingOnly, memberIds }: LineFilter,
-  { after = 0, limit }: LinePage
+  { after, upTo, limit }: Stretch
 ): Promise<SavedLine[]> {
-  let query = savedLines(db).where('place', '>', after)
+  let query = savedLines(db).where('place', '>', after).where('place', '<=', upTo)
   // The sheet is within the scope. Naming its society too has PostgreSQL read every month's rows.
   query = memberIds
     ? query
         .where('recoveryRows.societyId', '=', sheet.societyId)
-        .where('recoveryRows.memberId', 'in', textSet(db, memberIds))
+        .where('recoveryRows.memberId', 'in', memberIds)
         .where('month', '=', sheet.month)
     : query.where('recoveryRows.sheetId', '=', sheet.id)
-  // Without this bound, PostgreSQL joins the whole of a newly uploaded sheet for each page.
-  const takesEveryRow = !memberIds && words.length === 0 && !outstandingOnly
-  if (takesEveryRow) query = query.where('place', '<=', after + limit)
   if (outstandingOnly) query = query.whereRef('due', '>', 'recovered')
   for (const word of words) query = query.where(contains(rowText, word))
   return query.orderBy('place').limit(limit).execute()
@@ -117,7 +121,8 @@ export function selectLines(
 export async function selectAllLines(db: Db, sheet: SheetRecord): Promise<SavedLine[]> {
   const lines: SavedLine[] = []
   for (let after = 0; after < sheet.rowCount; after += BATCH_ROWS) {
-    lines.push(...(await selectLines(db, sheet, {}, { after, limit: BATCH_ROWS })))
+    const stretch = { after, upTo: after + BATCH_ROWS, limit: BATCH_ROWS }
+    lines.push(...(await selectLines(db, sheet, {}, stretch)))
   }
   return lines
 }

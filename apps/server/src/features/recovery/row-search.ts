@@ -6,7 +6,7 @@ import { contains, searchWords } from '../../platform/database/expressions'
 import type { SheetRecord } from '../../platform/database/migrations/005-recovery'
 import { fewKeys, type Candidates } from '../../platform/database/narrowing'
 import { keysByTerm, termsOf } from '../../platform/database/terms'
-import { selectLines, type LineFilter, type LinePage, type SavedLine } from './row-queries'
+import { selectLines, type LineFilter, type SavedLine } from './row-queries'
 
 /** The members that a word may find: by their own terms, an account's, or a loan's number. */
 function membersFor(sheet: SheetRecord, word: string): Candidates {
@@ -34,18 +34,21 @@ export async function searchLines(
     outstandingOnly,
     memberId,
   }: Pick<RowSearch, 'q' | 'outstandingOnly'> & { memberId?: string },
-  { after, limit }: LinePage
+  { after = 0, limit }: { after?: number; limit: number }
 ): Promise<SavedLine[]> {
   const words = searchWords(q)
-  const choices = words.map((word) => membersFor(sheet, word))
-  const memberIds = memberId ? [memberId] : await fewKeys(db, choices)
+  const candidates = words.map((word) => membersFor(sheet, word))
+  const memberIds = memberId ? [memberId] : await fewKeys(db, candidates)
   if (memberIds?.length === 0) return []
   const filter: LineFilter = { words, outstandingOnly, memberIds }
   const found: SavedLine[] = []
-  do {
-    const lines = await selectLines(db, sheet, filter, { after, limit })
+  // Each stretch is twenty times the last, so that a page costs little more than the rows it passes.
+  for (let reach = memberIds ? sheet.rowCount : limit; after < sheet.rowCount; reach *= 20) {
+    const upTo = Math.min(after + reach, sheet.rowCount)
+    const lines = await selectLines(db, sheet, filter, { after, upTo, limit })
     found.push(...lines.filter((line) => matches(line, words)))
-    after = lines[limit - 1]?.place
-  } while (after && found.length < limit)
+    if (found.length >= limit) break
+    after = lines[limit - 1]?.place ?? upTo
+  }
   return found.slice(0, limit)
 }

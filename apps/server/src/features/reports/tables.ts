@@ -10,6 +10,7 @@ import {
 import type { Caller } from '../../platform/context'
 import type { CsvRow, CsvTable } from '../../platform/csv'
 import type { Db } from '../../platform/database/database'
+import { readAhead } from '../../platform/pacing'
 import { found } from '../../platform/refusal'
 import { boundsOf } from '../history/service'
 import { accountsAt, transactionsOf, type ReportAccount, type ReportTransaction } from './queries'
@@ -30,7 +31,7 @@ function balanceCells(account: ReportAccount, date: CalendarDate, { society }: C
 
 export function balancesTable(db: Db, caller: Caller, date: CalendarDate): CsvTable {
   async function* batches(): AsyncGenerator<CsvRow[]> {
-    for await (const accounts of accountsAt(db, caller, endOfDay(date))) {
+    for await (const accounts of readAhead(accountsAt(db, caller, endOfDay(date)))) {
       yield accounts
         .filter((account) => account.openedOn <= date)
         .map((account) => [
@@ -83,7 +84,7 @@ export function transactionsTable(db: Db, caller: Caller, range: DateRange): Csv
   async function* batches(): AsyncGenerator<CsvRow[]> {
     for await (const accounts of accountsAt(db, caller, 0)) {
       const cells = new Map(accounts.map((account) => [account.numberKey, accountCells(account)]))
-      for await (const rows of transactionsOf(db, caller, accounts, span)) {
+      for await (const rows of readAhead(transactionsOf(db, caller, accounts, span))) {
         yield rows.map((row) => [
           ...found(cells.get(row.numberKey), 'account'),
           ...transactionCells(row, dayOf(row.postedAt)),

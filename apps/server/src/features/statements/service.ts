@@ -10,6 +10,7 @@ import {
 import { todayFor, type Caller, type Context } from '../../platform/context'
 import { csvStream, type CsvCell, type CsvRow } from '../../platform/csv'
 import type { Download } from '../../platform/download'
+import { readAhead } from '../../platform/pacing'
 import { renderPdf } from '../../platform/pdf/render'
 import { Refusal } from '../../platform/refusal'
 import { spooled } from '../../platform/spool'
@@ -82,7 +83,7 @@ async function* csvRows(batches: AsyncIterable<string>): AsyncGenerator<CsvRow[]
 function statementCsv({ db, caller, settings }: Context, stretch: queries.Stretch): Readable {
   return spooled(settings.dataDir, (drain) =>
     db.scan((reader) => {
-      const batches = csvRows(queries.selectBatches(reader, stretch))
+      const batches = csvRows(readAhead(queries.selectBatches(reader, stretch)))
       return drain(csvStream({ header: CSV_HEADER, batches }, caller.society.moneyStyle))
     })
   )

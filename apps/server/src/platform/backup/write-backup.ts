@@ -6,6 +6,7 @@ import type { Db } from '../database/database'
 import { codeOf } from '../database/failures'
 import { migrations } from '../database/migrate'
 import { filesDir } from '../files/folder'
+import { readAhead } from '../pacing'
 import { OperatorError } from '../refusal'
 import { writeArchive, type AddEntry } from './archive'
 import { FORMAT, MANIFEST, type Manifest } from './contents'
@@ -53,7 +54,7 @@ async function addFiles(
 async function addTables(snapshot: Db, add: AddEntry): Promise<number> {
   let count = 0
   for (const table of ourTables()) {
-    for await (const rows of rowBatches(snapshot, table)) {
+    for await (const rows of readAhead(rowBatches(snapshot, table))) {
       const bytes = Buffer.from(JSON.stringify(rows))
       await add({ name: `tables/${table.name}/${count}.json`, bytes })
       count += rows.length

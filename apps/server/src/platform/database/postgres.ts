@@ -1,10 +1,12 @@
-import { Kysely, PostgresDialect, sql } from 'kysely'
+import { CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely'
 import pg from 'pg'
 import { Turns } from '../turns'
 import { asDb, asTx, type Database, type Db } from './database'
 import type { Tables } from './tables'
 
 const CONNECT_TIMEOUT_MS = 10_000
+// Our reads follow indexes that stay in memory, where the defaults would scan or compile instead.
+const PLANNING = CompiledQuery.raw('set random_page_cost = 1.1; set jit = off')
 
 function pool(connectionString: string, size: number): Kysely<Tables> {
   const types = new pg.TypeOverrides()
@@ -20,7 +22,11 @@ function pool(connectionString: string, size: number): Kysely<Tables> {
   // A lost connection fails its own query and is replaced; unheard, it would end the process.
   const ignore = (): void => undefined
   clients.on('error', ignore).on('connect', (client) => client.on('error', ignore))
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool: clients }) })
+  const dialect = new PostgresDialect({
+    pool: clients,
+    onCreateConnection: async (connection) => void (await connection.executeQuery(PLANNING)),
+  })
+  return new Kysely<Tables>({ dialect })
 }
 
 function snapshotsOf(kysely: Kysely<Tables>): Database['snapshot'] {

@@ -21,9 +21,11 @@ export function rowSet<Row extends Cells<Row>>(db: Db, rows: readonly Row[]): Ra
     return `cast(value ->> ${index} as ${type}) as "${name}"`
   })
   const json = JSON.stringify(rows.map((row) => names.map((name) => row[name])))
-  const source =
-    db.engine === 'sqlite' ? sql`json_each(${json})` : sql`jsonb_array_elements(${json}::jsonb)`
-  return sql<Row>`(select ${sql.raw(columns.join(', '))} from ${source})`
+  const select = sql`select ${sql.raw(columns.join(', '))}`
+  if (db.engine === 'postgres') return sql`(${select} from jsonb_array_elements(${json}::jsonb))`
+  // Each row is parsed once, and not once for each of its cells.
+  return sql`(with parsed as materialized (select jsonb(value) as value from json_each(${json}))
+    ${select} from parsed)`
 }
 
 /** For `where(column, 'in', textSet(db, values))`, with any number of values. */

@@ -72,7 +72,7 @@ export class SqliteConnection {
    * A select's rows as one JSON value, which crosses from the driver much faster than rows do.
    * SQLite keeps a subquery's order under such an aggregate, as every paging test checks.
    */
-  all(sql: string, parameters: readonly unknown[]): unknown[] {
+  json(sql: string, parameters: readonly unknown[]): string {
     const query = this.#prepare(sql)
     if (!query.asJson) {
       const fields = query.columns?.map((column) => `'${column}', "${column}"`).join(', ')
@@ -80,7 +80,7 @@ export class SqliteConnection {
       query.asJson = this.#db.prepare(gathered).raw()
     }
     const [json] = query.asJson.get(parameters.map(toBinding)) as [string]
-    return JSON.parse(json) as unknown[]
+    return json
   }
 
   first(sql: string, parameters: readonly unknown[]): unknown {

@@ -57,7 +57,7 @@ export function openSqlite(file: SqliteFile): Database {
   let connection: SqliteConnection | undefined
   const connect = (): SqliteConnection => (connection ??= new SqliteConnection(readOnly))
   const direct: DirectReader = {
-    all: (sql, parameters) => connect().all(sql, parameters),
+    all: (sql, parameters) => JSON.parse(connect().json(sql, parameters)) as unknown[],
     first: (sql, parameters) => connect().first(sql, parameters),
   }
   const reader = pool(1, connect)

@@ -7,7 +7,14 @@ import type { Database } from './database'
 import { searchWords } from './expressions'
 import { fewKeys, type Candidates } from './narrowing'
 import { textSet } from './row-sets'
-import { hasTerm, isOwnedTerm, keysByTerm, LAST_CHARACTER, type TermTable } from './terms'
+import {
+  firstTerm,
+  hasTerm,
+  isOwnedTerm,
+  keysByTerm,
+  LAST_CHARACTER,
+  type TermTable,
+} from './terms'
 
 // Hits come in the order of the terms' index, so a page costs the same in a society of any size,
 // and a whole word comes before the longer words that start with it.
@@ -107,14 +114,14 @@ function termHits(
 ): RawBuilder<unknown> {
   const [table, terms] = [sql.table(plan.table), sql.table(source.terms)]
   const [own] = plan.sources
-  const start = plan.narrowed
-    ? sql`hit.term >= ${after[0]}`
-    : sql`(hit.term, hit."numberKey") >= (${after[0]}, ${after[1]})`
+  // An owner with several terms that match is given once, for the first of them.
+  const isHit = plan.narrowed
+    ? sql`hit.term = ${firstTerm(source.terms, lead)}`
+    : sql`(hit.term, hit."numberKey") >= (${after[0]}, ${after[1]})
+        and hit.term < ${lead + LAST_CHARACTER} and hit."previousTerm" < ${lead}`
   const conditions = [
     sql`hit."societyId" = ${scope.societyId}`,
-    sql`${start} and hit.term < ${lead + LAST_CHARACTER}`,
-    // An owner with several terms that match is given once, for the first of them.
-    sql`hit."previousTerm" < ${lead}`,
+    isHit,
     isOwnedTerm(source.terms, 'hit'),
     // As an expression, so that the index is entered by the condition above and not by this one.
     sql`(hit.term || '', hit."numberKey", ${table}.id) > (${sql.join(after)})`,
@@ -122,7 +129,7 @@ function termHits(
     ...plan.joins,
     ...plan.wanted,
   ]
-  if (source !== own) conditions.push(sql`not (${hasTerm(own.terms, lead)})`)
+  if (source !== own) conditions.push(sql`${firstTerm(own.terms, lead)} is null`)
   const from = plan.narrowed
     ? sql`${plan.from} cross join ${terms} as hit`
     : sql`${terms} as hit cross join ${source.from}`

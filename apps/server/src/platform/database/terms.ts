@@ -2,6 +2,7 @@ import { chunks } from '@coop/domain'
 import { sql, type RawBuilder, type SqlBool } from 'kysely'
 import type { Scope } from '../context'
 import type { Tx } from './database'
+import { contains } from './expressions'
 import type { TermRow } from './migrations/001-people'
 import { insertRows } from './row-sets'
 
@@ -66,12 +67,17 @@ export function isOwnedTerm(terms: TermTable, alias: string): RawBuilder<SqlBool
   return sql`${owner}."societyId" = ${term}."societyId" and ${owner}."numberKey" = ${term}."numberKey"`
 }
 
-/** Whether the owner's row, in the query around it, has a term that starts with `word`. */
-export function hasTerm(terms: TermTable, word: string): RawBuilder<SqlBool> {
-  // PostgreSQL would turn `exists` into a join that reads every such term first.
+/** The first term that starts with `word`, or null, of the owner's row in the query around it. */
+export function firstTerm(terms: TermTable, word: string): RawBuilder<string | null> {
   return sql`(
     select min(own.term) from ${sql.table(terms)} as own where ${isOwnedTerm(terms, 'own')}
-      and own.term >= ${word} and own.term < ${word + LAST_CHARACTER}) is not null`
+      and own.term >= ${word} and own.term < ${word + LAST_CHARACTER})`
+}
+
+/** Whether it has one. A look at the owner's own text turns most rows down more cheaply. */
+export function hasTerm(terms: TermTable, word: string): RawBuilder<SqlBool> {
+  const inText = contains(`${ownerTables[terms]}.searchText`, word)
+  return sql`(${inText} and ${firstTerm(terms, word)} is not null)`
 }
 
 /** A select of `key` for each term that starts with `word`. `from` begins with the terms' owner. */

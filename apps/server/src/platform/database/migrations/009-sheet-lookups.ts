@@ -13,8 +13,8 @@ where "accountId" is null and not exists (
 
 create index recovery_rows_to_link on "recoveryRows" ("societyId")
   where "accountId" is null and "hadAccount" = 1;
-create index recovery_rows_unlinked_text on "recoveryRows" ("sheetId", "searchText", "memberId")
-  where "accountId" is null;
+create index recovery_rows_unlinked_text
+  on "recoveryRows" ("sheetId", "accountId", "searchText", "memberId") where "accountId" is null;
 `
 
 declare module './005-recovery' {
