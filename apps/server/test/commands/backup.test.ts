@@ -71,7 +71,9 @@ async function allRows(env: Env) {
   const rows: Record<string, unknown[]> = {}
   await tamper(env, async (tx) => {
     for (const table of ourTables()) {
-      for await (const batch of rowBatches(tx, table)) (rows[table.name] ??= []).push(...batch)
+      for await (const { json } of rowBatches(tx, table)) {
+        ;(rows[table.name] ??= []).push(...JSON.parse(json))
+      }
     }
   })
   return rows

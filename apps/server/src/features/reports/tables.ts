@@ -82,7 +82,7 @@ export function transactionsTable(db: Db, caller: Caller, range: DateRange): Csv
   const span = boundsOf(range)
   const dayOf = dayFinder(caller.society.timeZone)
   async function* batches(): AsyncGenerator<CsvRow[]> {
-    for await (const accounts of accountsAt(db, caller, 0)) {
+    for await (const accounts of readAhead(accountsAt(db, caller, 0))) {
       const cells = new Map(accounts.map((account) => [account.numberKey, accountCells(account)]))
       for await (const rows of readAhead(transactionsOf(db, caller, accounts, span))) {
         yield rows.map((row) => [

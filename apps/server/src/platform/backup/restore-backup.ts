@@ -1,15 +1,15 @@
-import type { Insertable } from 'kysely'
 import type { Db, Tx } from '../database/database'
 import { codeOf } from '../database/failures'
 import { migrate, migrations } from '../database/migrate'
-import { insertRows } from '../database/row-sets'
-import type { Tables } from '../database/tables'
+import { openDatabase } from '../database/open-database'
 import { Keys } from '../keys'
+import { readAhead } from '../pacing'
 import { OperatorError } from '../refusal'
 import type { Settings } from '../settings'
 import { readArchive, type Archive, type Entry } from './archive'
 import { FILE_ENTRY, MANIFEST, manifestSchema, TABLE_ENTRY, type Manifest } from './contents'
 import { RestoreTarget } from './restore-target'
+import { insertBatch, ourTables } from './tables'
 
 function readManifest(entry: Entry | void): Manifest {
   if (entry?.name !== MANIFEST) throw new OperatorError('This is not a Coop Portal backup.')
@@ -44,12 +44,20 @@ async function prepareSchema(tx: Tx, settings: Settings, manifest: Manifest): Pr
 
 const keysOf = ({ key }: Manifest): Keys => new Keys(Buffer.from(key, 'hex'))
 
-async function load(tx: Tx, target: RestoreTarget, { name, bytes }: Entry): Promise<void> {
-  const fileKey = FILE_ENTRY.exec(name)?.[1]
-  const table = TABLE_ENTRY.exec(name)?.[1] as keyof Tables | undefined
-  if (fileKey) return target.stageFile(fileKey, bytes)
-  if (!table) throw new OperatorError(`This backup holds something unknown: ${name}`)
-  await insertRows(tx, table, JSON.parse(bytes.toString()) as Insertable<Tables[keyof Tables]>[])
+async function load(
+  tx: Tx,
+  target: RestoreTarget,
+  manifest: Manifest,
+  entries: AsyncGenerator<Entry, void>
+): Promise<void> {
+  const tables = ourTables(manifest.migrations)
+  for await (const { name, bytes } of readAhead(entries)) {
+    const fileKey = FILE_ENTRY.exec(name)?.[1]
+    const table = tables.find((known) => known.name === TABLE_ENTRY.exec(name)?.[1])
+    if (fileKey) await target.stageFile(fileKey, bytes)
+    else if (table) await insertBatch(tx, table, bytes.toString())
+    else throw new OperatorError(`This backup holds something unknown: ${name}`)
+  }
 }
 
 /** One transaction, which commits only if the whole file was read and `check` has passed. */
@@ -63,12 +71,12 @@ export async function restoreBackup<Verdict>(
   const target = new RestoreTarget(settings, keysOf(manifest))
   let committing = false
   try {
-    return await target.db
+    const restored = await target.db
       .write('migrations', async (tx) => {
         await prepareSchema(tx, settings, manifest)
         target.refuseAnotherKey()
         await target.startStaging()
-        for await (const entry of entries) await load(tx, target, entry)
+        await load(tx, target, manifest, entries)
         await migrate(tx)
         const verdict = await check(tx)
         await target.placeFilesAndKey()
@@ -76,6 +84,9 @@ export async function restoreBackup<Verdict>(
         return { madeAt: manifest.madeAt, verdict }
       })
       .finally(() => target.db.close())
+    // Opening it the usual way turns its log on, which lets a backup run beside the first start.
+    await (await openDatabase(settings, 'write')).db.close()
+    return restored
   } catch (error) {
     // A commit whose answer was lost may have gone through, and then it needs its files.
     if (!committing) await target.takeBack()

@@ -24,11 +24,12 @@ export class RestoreTarget {
     this.#staging = join(dataDir, 'restoring')
     mkdirSync(dataDir, { recursive: true, mode: 0o700 })
     const path = embeddedDatabaseFile(dataDir)
-    if (!databaseUrl && !existsSync(path)) this.#added.push(path, `${path}-wal`, `${path}-shm`)
+    const isNew = !databaseUrl && !existsSync(path)
+    if (isNew) this.#added.push(path, `${path}-journal`)
     const encryptionKey = keys.for('database').toString('hex')
     this.db = databaseUrl
       ? openPostgres(databaseUrl)
-      : openSqlite({ path, encryptionKey, writable: true })
+      : openSqlite({ path, encryptionKey, writable: true, journal: isNew ? 'delete' : 'wal' })
   }
 
   refuseAnotherKey(): void {

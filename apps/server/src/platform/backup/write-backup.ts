@@ -54,10 +54,9 @@ async function addFiles(
 async function addTables(snapshot: Db, add: AddEntry): Promise<number> {
   let count = 0
   for (const table of ourTables()) {
-    for await (const rows of readAhead(rowBatches(snapshot, table))) {
-      const bytes = Buffer.from(JSON.stringify(rows))
-      await add({ name: `tables/${table.name}/${count}.json`, bytes })
-      count += rows.length
+    for await (const batch of readAhead(rowBatches(snapshot, table))) {
+      await add({ name: `tables/${table.name}/${count}.json`, bytes: Buffer.from(batch.json) })
+      count += batch.count
     }
   }
   return count

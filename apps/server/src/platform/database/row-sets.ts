@@ -9,6 +9,13 @@ type Cells<Row> = { [Column in keyof Row]: Cell }
 /** Few enough that building one statement never holds the request thread for long. */
 export const BATCH_ROWS = 2000
 
+/** The items of a JSON list as a table, each a `value` that is parsed once for all its cells. */
+export function parsedRows(db: Db, json: string): RawBuilder<unknown> {
+  if (db.engine === 'postgres') return sql`jsonb_array_elements(${json}::jsonb)`
+  return sql`(with parsed as materialized (select jsonb(value) as value from json_each(${json}))
+    select value from parsed)`
+}
+
 /**
  * Rows from memory as a table to select from or join to: `rowSet(db, rows).as('given')`. They
  * travel as one JSON value, so the statement's text is the same for one row or a batch.
@@ -21,11 +28,7 @@ export function rowSet<Row extends Cells<Row>>(db: Db, rows: readonly Row[]): Ra
     return `cast(value ->> ${index} as ${type}) as "${name}"`
   })
   const json = JSON.stringify(rows.map((row) => names.map((name) => row[name])))
-  const select = sql`select ${sql.raw(columns.join(', '))}`
-  if (db.engine === 'postgres') return sql`(${select} from jsonb_array_elements(${json}::jsonb))`
-  // Each row is parsed once, and not once for each of its cells.
-  return sql`(with parsed as materialized (select jsonb(value) as value from json_each(${json}))
-    ${select} from parsed)`
+  return sql<Row>`(select ${sql.raw(columns.join(', '))} from ${parsedRows(db, json)})`
 }
 
 /** For `where(column, 'in', textSet(db, values))`, with any number of values. */

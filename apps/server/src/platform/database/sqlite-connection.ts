@@ -4,6 +4,8 @@ export interface SqliteFile {
   path: string
   encryptionKey: string
   writable: boolean
+  /** `delete` suits filling a new file that nobody reads: each page is written once, as durably. */
+  journal?: 'wal' | 'delete'
 }
 
 export interface StatementResult {
@@ -44,7 +46,7 @@ export class SqliteConnection {
   readonly #db: Libsql.Database
   readonly #statements = new Map<string, Prepared>()
 
-  constructor({ path, encryptionKey, writable }: SqliteFile) {
+  constructor({ path, encryptionKey, writable, journal = 'wal' }: SqliteFile) {
     this.#db = new Libsql(path, { encryptionKey } as Libsql.Options)
     this.#db.exec(`
       pragma busy_timeout = ${BUSY_TIMEOUT_MS};
@@ -53,7 +55,7 @@ export class SqliteConnection {
     `)
     this.#db.exec(
       writable
-        ? `pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on;
+        ? `pragma journal_mode = ${journal}; pragma synchronous = full; pragma foreign_keys = on;
            pragma wal_autocheckpoint = ${CHECKPOINT_PAGES}; pragma journal_size_limit = ${KEPT_LOG_BYTES};`
         : 'pragma query_only = on;'
     )

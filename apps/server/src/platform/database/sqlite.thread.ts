@@ -15,7 +15,8 @@ function answer(sql: string, parameters: readonly unknown[]): ThreadReply {
   try {
     connection ??= new SqliteConnection(file)
     // One text also crosses between threads much faster than many rows do.
-    if (/^\s*select\b/.test(sql)) return { json: connection.json(sql, parameters) }
+    const givesRows = /^\s*select\b/.test(sql) && !sql.includes('json_group_array(')
+    if (givesRows) return { json: connection.json(sql, parameters) }
     return { result: connection.execute(sql, parameters) }
   } catch (error) {
     const { message, code } = error as Error & { code?: unknown }

@@ -59,7 +59,8 @@ async function contents() {
   await server.platform.background.settled()
   const rows: string[] = []
   for (const table of tables) {
-    for await (const batch of rowBatches(server.platform.db.read, table)) {
+    for await (const { json } of rowBatches(server.platform.db.read, table)) {
+      const batch: Record<string, unknown>[] = JSON.parse(json)
       const own = batch.filter((row) => (row.societyId ?? row.id) === society.admin.society.id)
       rows.push(...own.map((row) => JSON.stringify(row)))
     }
