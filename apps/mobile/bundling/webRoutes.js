@@ -20,7 +20,10 @@ async function fetchOtherRoutes() {
 /** Takes the place of `expo-router/_ctx`. */
 export function ctx(route) {
   if (homeRoutes.keys().includes(route)) return homeRoutes(route)
-  return otherRoutes?.(route) ?? fetchOtherRoutes().then((routes) => routes(route))
+  if (otherRoutes) return otherRoutes(route)
+  // The router asks for every layout as it starts, but waits only for those that it shows.
+  const load = () => fetchOtherRoutes().then((routes) => routes(route))
+  return { then: (onLoaded, onFailed) => load().then(onLoaded, onFailed) }
 }
 ctx.keys = () => routeNames
 
