@@ -10,6 +10,8 @@ export default defineConfig({
     // What only PostgreSQL can do is tested when the suite runs on it.
     exclude: process.env.TEST_DATABASE_URL ? [] : ['**/*.postgres.test.ts'],
     globalSetup: 'apps/server/test/build-server.ts',
+    // Loading the server anew for each file would cost as much as its tests. No test mocks a module.
+    isolate: false,
     // Generous, so that a busy machine fails no test.
     testTimeout: 60_000,
     hookTimeout: 60_000,
