@@ -1,3 +1,2 @@
 export { ApiError } from './api-error'
 export { createClient, type Client } from './client'
-export type { CallInput, ClientOptions } from './transport'

@@ -177,7 +177,6 @@ async function plan(job: Job<Row>): Promise<Plan> {
       lines: lookalikes,
       because: 'the member has an account with the same number, but for zeros or punctuation',
     },
-    postings: held.reduce((sum, row) => sum + Number(Boolean(row.openingBalance)), 0),
     save: () => saveInParts(job, held, (part) => save(job, part)),
   }
 }

@@ -75,7 +75,6 @@ async function plan(job: Job<Row>): Promise<Plan> {
       return { line, title: fullName, detail, kind: null, amount: null }
     }),
     notes: mailNote(job),
-    postings: 0,
     async save() {
       const invitations: Awaited<ReturnType<typeof addMembers>> = []
       await saveInParts(job, table.rows, async (part) => {

@@ -13,8 +13,6 @@ export interface Plan {
   notes: string[]
   /** The lines that seem to be there already, and what to say of them. */
   matches: { lines: number[]; because: string }
-  /** How many transactions it makes. */
-  postings: number
   /** Finds what only the ledger can tell. The write must be rolled back afterwards. */
   rehearse?(): Promise<void>
   /** It may give back something to do once the write is committed. */

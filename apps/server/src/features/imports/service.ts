@@ -67,13 +67,12 @@ async function recordImport(
   tx: Tx,
   { caller, clock }: Context,
   file: Pick<ImportRow, 'id' | 'kind' | 'fileName' | 'fingerprint'>,
-  { totals, postings }: Plan
+  { totals }: Plan
 ): Promise<void> {
   const row: ImportRow = {
     ...file,
     societyId: caller.societyId,
     totals: JSON.stringify(totals),
-    postings,
     importedBy: caller.member.fullName,
     importedAt: clock.now(),
     undoneBy: null,

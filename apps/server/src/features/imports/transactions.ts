@@ -172,7 +172,6 @@ async function plan(job: Job<Row>): Promise<Plan> {
     sample,
     notes,
     matches: { lines: matches, because: 'the account has that amount on that date' },
-    postings: postings.length,
     rehearse: () =>
       checkChanges(tx, context, postings, (done) => job.advance('checking', done)).catch(blame),
     async save() {

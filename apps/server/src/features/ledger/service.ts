@@ -24,7 +24,7 @@ import { selectTransaction } from './queries'
 import { entryOf, toEntry, toTransaction } from './view'
 
 export { applyChanges, checkChanges } from './apply'
-export { LedgerRefusal, type LedgerChange, type LedgerEntry, type LedgerProblem } from './changes'
+export { LedgerRefusal, type LedgerChange, type LedgerEntry } from './changes'
 export { getCorrection, listCorrections, recordUndoneImport } from './corrections'
 export { getOutlook } from './outlook'
 export { entryOf, toTransaction, transactionColumns, type ShownTransactionRow } from './view'

@@ -29,13 +29,14 @@ export function tooManyRows(): Refusal {
 
 const KIND_NAMES: Record<string, string> = {
   cfb: 'an old Excel file (.xls), or has a password',
+  ods: 'an OpenDocument spreadsheet (.ods)',
   xlsx: 'a damaged workbook',
   zip: 'a zip archive, or a damaged workbook',
 }
 
 export async function unreadable(bytes: Buffer): Promise<Refusal> {
   const { ext } = (await fileTypeFromBuffer(bytes).catch(() => undefined)) ?? {}
-  const why = ext ? `: it is ${KIND_NAMES[ext] ?? `of the kind .${ext}`}` : ''
+  const why = ext ? `: it is ${KIND_NAMES[ext] ?? `a .${ext} file`}` : ''
   return new Refusal(
     'file_refused',
     `This file can't be read as a table${why}. Save it as .xlsx or CSV, without a password.`

@@ -9,7 +9,7 @@ import { RowProblems } from './problems'
 import { readInWorker } from './reader'
 import type { TableResult } from './table.thread'
 
-export type { Column, Layout, RowOf } from './columns'
+export type { Layout, RowOf } from './columns'
 export type { RowProblems } from './problems'
 export { indexAccounts, indexMembers, type IndexedAccount, type IndexedMember } from './queries'
 

@@ -16,6 +16,9 @@ const PROOF = 2
 /** So many rows make a habit. */
 const HABIT_ROWS = 5
 const MONEY_HEADING = /bal|total|outstanding|arrear|amount|interest|principal/i
+/** Cancelled vouchers leave gaps. */
+const SERIES_GAP = 10
+const ROUND_SUM = /(^|\D)\d\d?,\d[05]0/
 const FIGURE = /^-?\d+(\.\d+)?$/
 
 const weightOf = (rows: number): number => (rows >= HABIT_ROWS ? PROOF : Math.min(rows, 1))
@@ -36,33 +39,48 @@ function isWrittenInFull({ cells }: Line): boolean {
   return !textOf(cells.at(-1)) || cells.some((cell) => String(cell).includes(','))
 }
 
+/** The lines whose figure follows on from the one above or below, as voucher numbers do. */
+function seriesIn(lines: Line[], at: number): { members: Set<number>; isTheRule: boolean } {
+  const figures = lines
+    .filter(({ cells }) => /^\d+$/.test(textOf(cells[at])))
+    .map(({ line, cells }) => ({ line, figure: Number(cells[at]) }))
+  const within = (least: number, most: number): number[] =>
+    figures.flatMap(({ line, figure }, index) => {
+      const steps = [-1, 1].map((by) => Math.abs(figure - (figures[index + by]?.figure ?? NaN)))
+      return steps.some((step) => step >= least && step <= most) ? [line] : []
+    })
+  const consecutive = within(1, 1)
+  const isTheRule = consecutive.length > figures.length / 2
+  return { members: new Set(isTheRule ? within(0, SERIES_GAP) : consecutive), isTheRule }
+}
+
 /** Those of one amount column that the rest of the file does not bear out. */
-function unprovenAt(splits: Split[], plain: Line[], header: Header, amounts: Set<number>): Split[] {
+function unprovenAt(splits: Split[], lines: Line[], header: Header, amounts: Set<number>): Split[] {
   const next = (splits[0]?.at ?? 0) + 1
-  if (!header.cells[next]) return splits
+  if (splits.length === 0 || !header.cells[next]) return splits
   const isMoney = (at: number): boolean =>
     amounts.has(at) || MONEY_HEADING.test(header.cells[at] ?? '')
   const nextIsMoney = isMoney(next)
+  const doubted = new Set(splits.map(({ line }) => line))
+  const plain = lines.filter(({ line }) => !doubted.has(line))
   const sure = [...plain, ...splits.filter((split) => ownSigns(split, nextIsMoney) >= PROOF)]
 
+  const isUnused = plain.length > 0 && plain.every(({ cells }) => !textOf(cells[next]))
+  const writingSigns = weightOf(countIn(plain, isWrittenInFull)) - Number(isUnused)
   // A second amount is a figure either way, so there it is the last column that tells.
   const telling = amounts.has(next) ? header.cells.length - 1 : next
   const usual = isMoney(telling) ? FIGURE : /^\d{1,3}$/
-  const isUnused = plain.length > 0 && plain.every(({ cells }) => !textOf(cells[next]))
-  const fileSigns =
-    weightOf(countIn(plain, isWrittenInFull)) +
-    weightOf(countIn(sure, ({ cells }) => usual.test(textOf(cells[telling])))) -
-    Number(isUnused)
+  const columnSigns = weightOf(countIn(sure, ({ cells }) => usual.test(textOf(cells[telling]))))
+  if (nextIsMoney) {
+    return splits.filter((split) => writingSigns + columnSigns + ownSigns(split, true) < PROOF)
+  }
 
-  const figures = new Set([...plain, ...splits].map(({ cells }) => textOf(cells[next])))
+  const series = seriesIn(lines, next)
   return splits.filter((split) => {
-    const second = split.pieces[1] ?? ''
-    if (nextIsMoney) return fileSigns + ownSigns(split, true) < PROOF
-    if (second.includes('.')) return true
-    const isInSeries =
-      /^\d{3}$/.test(second) &&
-      [-1, 1].some((step) => figures.has(String(Number(second) + step).padStart(3, '0')))
-    return !isInSeries && fileSigns + ownSigns(split, false) < PROOF
+    if (split.pieces[1]?.includes('.')) return true
+    if (series.members.has(split.line)) return false
+    const fitsColumn = !series.isTheRule && !ROUND_SUM.test(split.pieces.join(','))
+    return writingSigns + (fitsColumn ? columnSigns : 0) + ownSigns(split, false) < PROOF
   })
 }
 
@@ -77,9 +95,6 @@ export function unprovenSplits(
   if (lines.some(({ cells }) => cells.length !== lines[0]?.cells.length)) return splits
   return [...amounts].flatMap((at) => {
     const here = splits.filter((split) => split.at === at)
-    if (here.length === 0) return []
-    const doubted = new Set(here.map(({ line }) => line))
-    const plain = lines.filter(({ line }) => !doubted.has(line))
-    return unprovenAt(here, plain, header, amounts)
+    return unprovenAt(here, lines, header, amounts)
   })
 }

@@ -183,7 +183,7 @@ describe('a file that is refused whole', () => {
     [
       'an .ods',
       Buffer.from(zipSync({ mimetype: strToU8(mimeTypes.ods) }, { level: 0 })),
-      '.ods. Save it as .xlsx',
+      '(.ods). Save it as .xlsx',
     ],
     ['a cut-off workbook', workbookOf(sheet).subarray(0, 300), "can't be read"],
     ['with two such sheets', workbookOf(sheet, sheet), '"Sheet1" and "Sheet2"'],

@@ -36,8 +36,6 @@ export interface ImportRow {
   fingerprint: string
   /** `ImportTotals` as JSON. */
   totals: string
-  /** How many transactions it made. */
-  postings: number
   importedBy: string
   importedAt: number
   undoneBy: string | null

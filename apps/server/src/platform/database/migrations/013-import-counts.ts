@@ -1,0 +1,3 @@
+export const script = `
+alter table imports drop column postings;
+`
