@@ -133,7 +133,9 @@ test('a row is back-dated, edited past a colleague’s edit, and deleted, all on
   await app.button('Save correction').click()
   await app.button('Reload').click()
   await expect(app.field('Reference')).toHaveValue('R-7')
+  await app.loseNextAnswer('**/api/admin/transactions/*')
   await app.button('Save correction').click()
+  await expect(app.text('Transaction saved')).toBeVisible()
   await expect(app.text('Reason: Misread')).toBeVisible()
   expect(await balances()).toEqual(['350.00', '1250.00', '1200.00'])
 

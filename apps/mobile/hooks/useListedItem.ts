@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query'
 import type { Page } from '@coop/contracts'
+import type { keptOffline } from '@/lib/queryClient'
 
 function newestListed<Item extends { id: string }>(
   client: QueryClient,
@@ -25,7 +26,8 @@ function newestListed<Item extends { id: string }>(
 export function useListedItem<Item extends { id: string }>(
   resource: string,
   id: string,
-  get: (input: { params: { id: string }; signal: AbortSignal }) => Promise<Item>
+  get: (input: { params: { id: string }; signal: AbortSignal }) => Promise<Item>,
+  keeping?: typeof keptOffline
 ): UseQueryResult<Item> {
   const client = useQueryClient()
   return useQuery({
@@ -35,5 +37,6 @@ export function useListedItem<Item extends { id: string }>(
     initialDataUpdatedAt: () => newestListed(client, resource, id)?.at,
     // The list may itself be an old copy.
     refetchOnMount: 'always',
+    ...keeping,
   })
 }

@@ -1,9 +1,10 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { type UseQueryResult } from '@tanstack/react-query'
 import type { InvitedMember, Member, MemberChanges, NewMember } from '@coop/contracts'
 import type { MemberStatus } from '@coop/domain'
 import { keptOffline } from '@/lib/queryClient'
 import { api } from './api'
 import { useGuardedUpdate } from './useGuardedUpdate'
+import { useListedItem } from './useListedItem'
 import { usePagedQuery, type Paged } from './usePagedQuery'
 import { useRecordSaver } from './useRecordSaver'
 import { useWrite, type Write } from './useWrite'
@@ -18,11 +19,7 @@ export function useMembers(q: string, status?: MemberStatus): Paged<Member> {
 }
 
 export function useMember(id: string): UseQueryResult<Member> {
-  return useQuery({
-    queryKey: ['members', id],
-    queryFn: ({ signal }) => api.members.get({ params: { id }, signal }),
-    ...keptOffline,
-  })
+  return useListedItem('members', id, api.members.get, keptOffline)
 }
 
 /** For one form, which adds one member. */

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import { useState, type ReactNode } from 'react'
 import type { SchemeTotal } from '@coop/contracts'
 import { countOf } from '@coop/domain'
 import { ListRow, Money, RowGroup, SectionLabel } from '@/components/ui'
@@ -11,8 +11,9 @@ function countsOf({ activeAccounts, closedAccounts }: SchemeTotal): string {
   return closedAccounts > 0 ? `${active} · ${countOf(closedAccounts, 'closed', 'closed')}` : active
 }
 
-export function SchemeTotals({ schemes }: { schemes: SchemeTotal[] }): ReactElement {
+export function SchemeTotals({ schemes }: { schemes: SchemeTotal[] }): ReactNode {
   const [expanded, setExpanded] = useState(false)
+  if (schemes.length === 0) return null
   const toggle = {
     label: expanded ? 'Show fewer' : 'Show all',
     onPress: () => setExpanded(!expanded),
@@ -32,13 +33,6 @@ export function SchemeTotals({ schemes }: { schemes: SchemeTotal[] }): ReactElem
             value={<Money strong amount={scheme.balance} />}
           />
         ))}
-        {schemes.length === 0 && (
-          <ListRow
-            href="/admin/imports"
-            title="No accounts yet"
-            subtitle="Import your spreadsheets, or add a member and open an account"
-          />
-        )}
       </RowGroup>
     </>
   )

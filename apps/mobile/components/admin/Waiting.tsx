@@ -1,5 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
+import FileUp from 'lucide-react-native/icons/file-up'
 import MailWarning from 'lucide-react-native/icons/mail-warning'
 import Send from 'lucide-react-native/icons/send'
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus'
@@ -9,8 +10,14 @@ import { countOf } from '@coop/domain'
 import { ListRow, RowGroup, SectionLabel } from '@/components/ui'
 
 export function Waiting({ overview }: { overview: Overview }): ReactElement {
-  const { applicationsToDecide, sheetsToPost, pendingMembers, mail } = overview
+  const { applicationsToDecide, sheetsToPost, pendingMembers, mail, schemes } = overview
   const rows = [
+    schemes.length === 0 && {
+      href: '/admin/imports',
+      icon: FileUp,
+      title: 'No accounts yet',
+      subtitle: 'Import your spreadsheets, or add a member and open an account',
+    },
     applicationsToDecide > 0 && {
       href: '/admin/applications',
       icon: Send,

@@ -84,7 +84,7 @@ function Endings({ account, onDone }: { account: HeldAccount; onDone: () => void
 export function ManageAccount({ account }: { account: HeldAccount }): ReactElement {
   const { memberId: id, memberName: fullName, membershipNo } = account
   return (
-    <SheetButton title="Edit account" label="Edit" icon={Pencil}>
+    <SheetButton title="Edit account" label="Edit account" icon={Pencil}>
       {(done) => (
         <>
           <AccountForm account={account} holder={{ id, fullName, membershipNo }} onSaved={done} />

@@ -27,7 +27,7 @@ export function NewAccountScreen(): ReactElement {
 function OfficeBar({ account }: { account: HeldAccount }): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2">
-      <Stretch from={176} share={9}>
+      <Stretch from={136} share={9}>
         <RowGroup>
           <ListRow
             href={`/admin/members/${account.memberId}`}

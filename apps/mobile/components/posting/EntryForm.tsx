@@ -42,6 +42,8 @@ interface EntryFormProps {
   onSave: (values: EntryValues) => Promise<void>
   /** Above the fields: whose account it is, or a way to find it. */
   children: ReactNode
+  /** Just above the button, where a refusal shows too. */
+  warning?: ReactNode
 }
 
 function changeOf(
@@ -117,6 +119,7 @@ export function EntryForm(props: EntryFormProps): ReactElement {
       </View>
       <TextField control={control} name="description" label="Description" optional />
       {old && <TextField control={control} {...reasonProps} />}
+      {props.warning}
     </Form>
   )
 }

@@ -1,13 +1,14 @@
-import { useState, type ReactElement, type ReactNode } from 'react'
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react'
 import { transactionChangesSchema, type Transaction, type TransactionDetail } from '@coop/contracts'
-import { Button, Form, Notice, Text, TextField } from '@/components/ui'
+import { Button, Form, Notice, Text, TextField, toast } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useDeleteTransaction, useEditTransaction } from '@/hooks/usePosting'
 import { useZodForm } from '@/hooks/useZodForm'
 import { changedFields } from '@/lib/changedFields'
+import { isPassing } from '@/lib/errors'
 import type { Formats } from '@/lib/format'
 import { EntryForm, reasonProps } from './EntryForm'
-import { entryFormSchema, entryFrom, type EntryValues } from './entryValues'
+import { entryFormSchema, entryFrom, holds, type EntryValues } from './entryValues'
 import { ForecastCard } from './ForecastCard'
 import { Holder } from './Holder'
 
@@ -40,14 +41,35 @@ interface CorrectionFormProps {
   onDone: () => void
 }
 
+function useSaveCorrection(
+  opened: Transaction,
+  { latest, onDone }: CorrectionFormProps
+): (values: EntryValues) => Promise<void> {
+  const edit = useEditTransaction(opened.id)
+  const [unanswered, setUnanswered] = useState<EntryValues>()
+  // A save that got no answer has turned up in the books.
+  const arrived = unanswered && latest.version > opened.version && holds(latest, unanswered)
+  const finish = useEffectEvent(() => {
+    onDone()
+    toast('Transaction saved')
+  })
+  useEffect(() => {
+    if (arrived) finish()
+  }, [arrived])
+  return async (values: EntryValues): Promise<void> => {
+    const { accountId: _, ...changes } = values
+    await edit.save({ ...changes, version: opened.version }).catch((error: unknown) => {
+      if (isPassing(error)) setUnanswered(values)
+      throw error
+    })
+    onDone()
+  }
+}
+
 export function EditForm({ latest, onDone }: CorrectionFormProps): ReactElement {
   const [opened, setOpened] = useState(latest)
   const form = useZodForm(entryFormSchema, entryFrom(opened))
-  const edit = useEditTransaction(opened.id)
-  const save = async ({ accountId: _, ...changes }: EntryValues): Promise<void> => {
-    await edit.save({ ...changes, version: opened.version })
-    onDone()
-  }
+  const save = useSaveCorrection(opened, { latest, onDone })
   const reload = (): void => {
     const typed = changedFields(entryFrom(opened), form.getValues())
     form.reset(entryFrom(latest))
@@ -55,8 +77,14 @@ export function EditForm({ latest, onDone }: CorrectionFormProps): ReactElement 
     setOpened(latest)
   }
   return (
-    <EntryForm key={opened.version} form={form} account={latest.account} old={opened} onSave={save}>
-      <NewerVersion opened={opened} latest={latest} onReload={reload} />
+    <EntryForm
+      key={opened.version}
+      form={form}
+      account={latest.account}
+      old={opened}
+      onSave={save}
+      warning={<NewerVersion opened={opened} latest={latest} onReload={reload} />}
+    >
       <Holder account={latest.account} />
     </EntryForm>
   )
@@ -76,13 +104,13 @@ export function DeleteForm({ latest, onDone }: CorrectionFormProps): ReactElemen
       submitVariant="danger"
       onSubmit={({ reason }) => remove.save({ reason, version: opened.version }).then(onDone)}
     >
-      <NewerVersion opened={opened} latest={latest} onReload={() => setOpened(latest)} />
       <Holder account={account} />
       <Text>
         The {inWords(opened, format)} will leave the history, and be kept as a correction.
       </Text>
       <ForecastCard complete change={{ account, date: opened.date, old: opened }} />
       <TextField control={form.control} {...reasonProps} />
+      <NewerVersion opened={opened} latest={latest} onReload={() => setOpened(latest)} />
     </Form>
   )
 }

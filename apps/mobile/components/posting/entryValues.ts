@@ -1,7 +1,8 @@
 import type { UseFormReturn } from 'react-hook-form'
 import { z } from 'zod'
 import { newTransactionSchema, reasonField, type Transaction } from '@coop/contracts'
-import type { CalendarDate } from '@coop/domain'
+import { toMinor, type CalendarDate } from '@coop/domain'
+import { changedFields } from '@/lib/changedFields'
 
 export const entryFormSchema = z.object({
   accountId: z.string().min(1, 'Choose an account'),
@@ -21,4 +22,10 @@ export function entryFrom(row: Transaction): EntryInput {
   const { accountId, date, kind, amount } = row
   const texts = { reference: row.reference ?? '', description: row.description ?? '' }
   return { accountId, date, kind, amount, ...texts, reason: '' }
+}
+
+export function holds(row: Transaction, { amount, reason: _, ...rest }: EntryValues): boolean {
+  return (
+    toMinor(amount) === toMinor(row.amount) && Object.keys(changedFields(row, rest)).length === 0
+  )
 }

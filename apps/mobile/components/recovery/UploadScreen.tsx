@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { ApiError } from '@coop/client'
-import { messages } from '@coop/contracts'
 import { addMonths, countOf, formatMonth, isMonth, monthOf, type Month } from '@coop/domain'
 import { Screen } from '@/components/layout'
 import { ColumnGuide } from '@/components/tables/ColumnGuide'
@@ -22,7 +21,6 @@ import { useFormat } from '@/hooks/useFormat'
 import { useOfficeSheets, useSheetUpload } from '@/hooks/useOfficeSheets'
 import { messageOf } from '@/lib/errors'
 import { fileRules, type PickedFile } from '@/lib/pickedFile'
-import { useOnline } from '@/store/connectivity'
 import { UploadPreview } from './UploadPreview'
 
 const columns = [
@@ -46,7 +44,6 @@ interface ChoicesProps {
 }
 
 function Choices({ month, file, busy, onChange }: ChoicesProps): ReactElement {
-  const online = useOnline()
   const latest = addMonths(monthOf(useFormat().today()), 1)
   const taken = useOfficeSheets().items?.some((sheet) => sheet.month === month)
   const stepBy = (months: number): (() => void) | undefined =>
@@ -56,7 +53,6 @@ function Choices({ month, file, busy, onChange }: ChoicesProps): ReactElement {
   const hint = taken
     ? 'This month has a sheet. You will see the differences before it is replaced.'
     : 'The month of the salary, even if the money is credited in the next.'
-  const label = file ? 'Choose another file' : 'Choose file'
   return (
     <>
       <FieldFrame label="Salary month" hint={hint}>
@@ -77,8 +73,9 @@ function Choices({ month, file, busy, onChange }: ChoicesProps): ReactElement {
       <FileChooser
         rules={fileRules.table}
         variant={file ? 'secondary' : 'primary'}
-        label={online ? label : messages.needsInternet}
-        disabled={busy || !online}
+        label={file ? 'Choose another file' : 'Choose file'}
+        disabled={busy}
+        needsInternet
         onPick={(picked) => onChange(month, picked)}
       />
     </>
