@@ -34,6 +34,7 @@ test('check 6, Offline document', async ({ app, society }) => {
   await expect(app.text(/Last updated/)).toBeVisible()
   await app.tab('Forms & notices').click()
   await expect(app.button('Needs internet').first()).toBeDisabled()
+  if (app.isWide()) await expect(app.heading('Loan form')).toBeVisible()
   await app.tab('My reports').click()
   await app.row(/^March receipt/).click()
   await expect(app.text(/Opens offline/)).toBeVisible()

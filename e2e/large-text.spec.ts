@@ -1,6 +1,6 @@
 import { expect, test, type App } from './support/fixtures'
 
-/** Texts that run off the side of the window, and amounts that are broken over two lines. */
+/** Texts that run off the side of the window, and amounts or short words that are broken over two lines. */
 function lostTexts({ page }: App) {
   return page.evaluate(() => {
     const lost: string[] = []
@@ -12,35 +12,42 @@ function lostTexts({ page }: App) {
       range.selectNode(text)
       const lines = [...range.getClientRects()]
       const cutOff = lines.some(({ left, right }) => left < 0 || right > innerWidth)
-      if (cutOff || (/^[+−]?₹[\d,.]+$/.test(text.data) && lines.length > 1)) lost.push(text.data)
+      const isBroken = [...text.data.matchAll(/[+−]?₹[\d,.]*\d|\b[a-z]{2,12}\b/gi)].some((word) => {
+        range.setStart(text, word.index)
+        range.setEnd(text, word.index + word[0].length)
+        return range.getClientRects().length > 1
+      })
+      if (cutOff || isBroken) lost.push(text.data)
     }
     return lost
   })
 }
 
 const cases = [
-  { name: '200% text', width: 390, textSize: '200%', amount: '1234567.50' },
-  {
-    name: 'the largest amount at 320 wide',
-    width: 320,
-    textSize: '100%',
-    amount: '999999999999.99',
-  },
+  { name: '200% text', textSize: '200%' },
+  { name: 'usual text', textSize: '100%' },
 ]
 
-for (const { name, width, textSize, amount } of cases) {
-  test(`nothing is lost with ${name} @phone`, async ({ app, society }) => {
+for (const { name, textSize } of cases) {
+  test(`the largest amount and long names fit 320 wide with ${name} @phone`, async ({
+    app,
+    society,
+  }) => {
     const fullName = 'Venkatanarasimharajuvaripeta Lakshminarayana Subramaniam'
     const member = await society.addMember({ fullName })
     const account = await society.openAccount(member.member.id)
-    const row = await society.post(account.id, '2026-03-05', amount, {
+    const row = await society.post(account.id, '2026-03-05', '99999999999.99', {
       description: 'Salary recovery, March',
       reference: 'HDFCR52024030112345678901234567890123456',
+    })
+    await society.admin.api.ledger.edit({
+      params: { id: row.id },
+      body: { version: 1, amount: '999999999999.99' },
     })
     const director = await society.admin.api.board.create({
       body: { name: fullName, position: 'Chair', termFrom: '2025-04-01' },
     })
-    await app.page.setViewportSize({ width, height: 844 })
+    await app.page.setViewportSize({ width: 320, height: 844 })
     await app.page.addInitScript((size) => {
       addEventListener(
         'readystatechange',

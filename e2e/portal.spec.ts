@@ -158,7 +158,7 @@ test('a member retries an upload, answers a request and withdraws @phone', async
   await app.button('Back').click()
   await expect(app.row('New address')).toContainText('Withdrawn')
 
-  // A form that is left while it sends still tells of its failure.
+  // A form that is left while it sends asks first, and still tells of its failure.
   const held = new Promise<Route>(
     (hold) => void app.page.route('**/api/applications', hold, { times: 1 })
   )
@@ -167,6 +167,7 @@ test('a member retries an upload, answers a request and withdraws @phone', async
   await app.button('Submit').click()
   const request = await held
   await app.button('Back').click()
+  await app.answer('Leave')
   await expect(app.page.getByLabel('Subject')).toHaveCount(0)
   await request.abort()
   await expect(app.text("Couldn't reach the server")).toBeVisible()

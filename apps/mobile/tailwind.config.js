@@ -9,6 +9,7 @@ const browserPage = {
   html: { colorScheme: 'dark', scrollbarColor: `${colors.outline} transparent` },
   body: { overflow: 'hidden', backgroundColor: colors.page },
   '#root': { display: 'flex' },
+  '[role=button], [role=tab], [role=radio], [role=switch]': { userSelect: 'none' },
   ':focus-visible': { outline: `2px solid ${colors.ink}`, outlineOffset: '-2px' },
 }
 

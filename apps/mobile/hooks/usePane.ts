@@ -1,6 +1,7 @@
 import { router, useIsFocused, usePathname } from 'expo-router'
 import { createContext, use, useEffect, useRef } from 'react'
 import { useBreakpoint } from './useBreakpoint'
+import { useTextScale } from './useTextScale'
 
 export interface Pane {
   side: 'list' | 'detail'
@@ -25,22 +26,47 @@ export function usePaneWidth(): number {
   return use(PaneWidthContext) ?? width
 }
 
+/** The pane's width for its text: half as much at 200%. */
+export function useTextRoom(): number {
+  return usePaneWidth() / useTextScale()
+}
+
+/** With less room than this, large text needs the place of whatever only decorates it. */
+export function useRoomForIcon(): boolean {
+  return useTextRoom() >= 220
+}
+
+/** The first part of an address, which names its tab. */
+export function sectionOf(path: string): string {
+  return path.split('/')[1] || 'index'
+}
+
 /** Opens an address: beside the list where called from a list pane, otherwise as a new screen. */
 export function useOpen(): (href: string) => void {
   const pane = usePane()
+  const here = sectionOf(usePathname())
   return (href) => {
+    // A detail of another section is told where Back should return to.
+    const isAway = sectionOf(href) !== here && href.lastIndexOf('/') > 0
     if (pane?.side === 'list' && href.startsWith(`${pane.base}/`)) pane.open(href)
-    else router.push(href)
+    else router.push(isAway ? { pathname: href, params: { from: here } } : href)
   }
 }
 
-export function useOpenLink(href: string | undefined): { isOpen: boolean; open: () => void } {
+interface OpenLink {
+  opensBeside: boolean
+  isOpen: boolean
+  open: () => void
+}
+
+export function useOpenLink(href: string | undefined): OpenLink {
   const pane = usePane()
   const pathname = usePathname()
   const open = useOpen()
-  const besideDetail = pane?.side === 'list' && pane.split && href !== undefined
+  const opensBeside = pane?.side === 'list' && pane.split && href !== undefined
   return {
-    isOpen: besideDetail && `${pathname}/`.startsWith(`${href}/`),
+    opensBeside,
+    isOpen: opensBeside && `${pathname}/`.startsWith(`${href}/`),
     open: () => href !== undefined && pathname !== href && open(href),
   }
 }

@@ -1,4 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router'
+import { router, useLocalSearchParams, usePathname } from 'expo-router'
+import { useEffect, useRef } from 'react'
 import { usePane } from './usePane'
 import { useStillOpen } from './useStillOpen'
 
@@ -24,4 +25,16 @@ export function useRecordPaths(): RecordPaths {
     if (stillOpen()) router.dismissTo(pathOf(id))
   }
   return { list, pathOf, showSaved }
+}
+
+/** When a list turns to another `view`, the record beside it closes. A form stays open. */
+export function useCloseOnChange(view: string | undefined): void {
+  const pane = usePane()
+  const isForm = /\/(new|edit)$/.test(usePathname())
+  const shown = useRef(view)
+  useEffect(() => {
+    if (shown.current === view) return
+    shown.current = view
+    if (pane?.split && pane.detailOpen && !isForm) router.dismissTo(pane.base)
+  })
 }

@@ -193,4 +193,11 @@ test('the app lock hides everything at start and after a while away, until a fin
   stayAway(120_000)
   await press('Sign in with password')
   await see('Forgot password')
+
+  // The password lets them in this once, and does not turn the lock off.
+  await fill({ 'Society code': society.code, Username: 'secretary', Password: PASSWORD })
+  await press('Sign in')
+  await see('Sample Secretary')
+  await openApp()
+  await see('Coop Portal is locked')
 })

@@ -3,6 +3,7 @@ import { Platform } from 'react-native'
 import { z } from 'zod'
 import { create } from 'zustand'
 import { sessionSchema, type Identity, type Session } from '@coop/contracts'
+import { hasBiometrics } from '@/lib/device/biometrics'
 import { randomHex } from '@/lib/device/random'
 import { deviceStorage } from '@/lib/device/storage'
 import { vault } from '@/lib/device/vault'
@@ -14,6 +15,8 @@ import { createQueryClient } from '@/lib/queryClient'
 import { dismissOverlays } from './overlays'
 
 const SESSION_KEY = 'session'
+/** The member whose session ended with the app lock on. */
+const LOCK_OWNER_KEY = 'appLockOwner'
 const SOCIETY_CODE_KEY = 'societyCode'
 
 const storedSchema = sessionSchema.extend({
@@ -93,8 +96,15 @@ export function rememberSocietyCode(code: string): void {
   void inTurn(() => deviceStorage.setItem(SOCIETY_CODE_KEY, code))
 }
 
+/** A lock that can no longer be opened, for want of a fingerprint, is not put back. */
+async function hadAppLock(memberId: string): Promise<boolean> {
+  await deviceWork
+  return (await vault.getItem(LOCK_OWNER_KEY)) === memberId && hasBiometrics()
+}
+
 export async function startSession(signedIn: Session): Promise<void> {
-  const session = { ...signedIn, cacheKey: randomHex(32), appLock: false }
+  const appLock = (await hadAppLock(signedIn.member.id).catch(warn)) === true
+  const session = { ...signedIn, cacheKey: randomHex(32), appLock }
   const queryClient = createQueryClient()
   rememberSocietyCode(session.society.code)
   void inTurn(eraseCache)
@@ -112,7 +122,7 @@ export function updateSession(changes: Partial<Identity> | { appLock: boolean })
   void store(session)
 }
 
-/** A session that merely ended keeps the member's downloads for their next sign-in. */
+/** A session that merely ended keeps the member's downloads and app lock for their next sign-in. */
 export async function endSession(reason: SignOutReason): Promise<void> {
   const { session, queryClient } = useSession.getState()
   if (!session) return
@@ -126,6 +136,11 @@ export async function endSession(reason: SignOutReason): Promise<void> {
   queryClient.clear()
   dismissOverlays()
   void inTurn(() => vault.removeItem(SESSION_KEY))
+  void inTurn(() =>
+    reason === 'ended' && session.appLock
+      ? vault.setItem(LOCK_OWNER_KEY, session.member.id)
+      : vault.removeItem(LOCK_OWNER_KEY)
+  )
   void inTurn(() => Promise.resolve(lastSave).then(eraseCache))
   await inTurn(async () => reason !== 'ended' && wipeMemberData(session.member.id))
 }

@@ -52,6 +52,7 @@ function ApplicationList({ view, ...frame }: ApplicationListProps): ReactElement
       {...frame}
       title="Applications"
       query={useApplications(view)}
+      view={view}
       empty={{ icon: Send, ...emptyWords(view) }}
       renderRow={(application, href) => {
         const { icon, tone, label } = statusLooks[application.status]

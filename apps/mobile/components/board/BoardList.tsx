@@ -9,7 +9,7 @@ import { RecordList, type ListHeader } from '@/components/records'
 import { AddButton, IconButton, RowFrame, Text } from '@/components/ui'
 import { useBoard, useMoveDirector } from '@/hooks/useBoard'
 import { useFormat } from '@/hooks/useFormat'
-import { useOpenLink, usePaneWidth } from '@/hooks/usePane'
+import { useOpenLink, usePaneWidth, useRoomForIcon } from '@/hooks/usePane'
 import { contactsOf, termText } from './directorFacts'
 import { Portrait } from './Portrait'
 
@@ -52,14 +52,17 @@ interface DirectorRowProps {
 function DirectorRow({ director, href, children }: DirectorRowProps): ReactElement {
   const format = useFormat()
   const { isOpen } = useOpenLink(href)
-  const direction = usePaneWidth() >= ROOM_FOR_BUTTONS ? 'flex-row' : 'flex-col'
+  const hasRoom = useRoomForIcon()
+  const direction = usePaneWidth() >= ROOM_FOR_BUTTONS || !hasRoom ? 'flex-row' : 'flex-col'
   return (
-    <View className={`flex-row items-center ${isOpen ? 'bg-selected' : 'bg-transparent'}`}>
+    <View
+      className={`${hasRoom ? 'flex-row items-center' : 'flex-col items-end'} ${isOpen ? 'bg-selected' : 'bg-transparent'}`}
+    >
       <RowFrame
         href={href}
-        className="flex-1 flex-row items-center gap-3 self-stretch py-3 pl-3.5 pr-1"
+        className="shrink grow flex-row items-center gap-3 self-stretch py-3 pl-3.5 pr-1"
       >
-        <Portrait director={director} size={48} />
+        {hasRoom && <Portrait director={director} size={48} />}
         <View className="flex-1 gap-0.5">
           <Text strong>{director.name}</Text>
           <Text tone="link">{director.position}</Text>

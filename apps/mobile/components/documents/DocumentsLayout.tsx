@@ -32,6 +32,7 @@ function DocumentList(): ReactElement {
       title="Documents"
       back="/more"
       query={lists[tab]}
+      view={tab}
       filter={<SegmentedTabs label="Documents" options={tabs} value={tab} onChange={setTab} />}
       empty={{ icon: FileText, ...emptyTexts[tab] }}
       renderRow={(document, href) => (

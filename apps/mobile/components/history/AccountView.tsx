@@ -13,10 +13,9 @@ import { StatementButton } from '@/components/statements/StatementButton'
 import { Card, Hero, QueryState, SegmentedTabs, Skeleton, SkeletonRows } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useHistoryRows } from '@/hooks/useHistoryRows'
-import { usePaneWidth } from '@/hooks/usePane'
+import { usePaneWidth, useTextRoom } from '@/hooks/usePane'
 import { usePeriodSummary, type PeriodSummary } from '@/hooks/usePeriodSummary'
 import { useRecentHistory, type AccountState } from '@/hooks/useRecentHistory'
-import { useTextScale } from '@/hooks/useTextScale'
 import { isGone } from '@/lib/errors'
 import { CorrectionsLink } from './AccountCorrections'
 import { NarrowControls, WideControls } from './HistoryControls'
@@ -28,7 +27,7 @@ import { useFilters, type Filters } from './useFilters'
 
 const CHART_SHARE = 0.56
 /** More letters than two lines of a phone's header hold beside a labelled button. */
-const LONG_NAME = 32
+const LONG_NAME = 28
 
 const tabs = [
   { value: 'history', label: 'History' },
@@ -68,7 +67,7 @@ interface AccountBodyProps {
 function AccountBody({ account, recent, filters, base, above }: AccountBodyProps): ReactElement {
   const [chosenTab, setTab] = useState<(typeof tabs)[number]['value']>()
   const tab = chosenTab ?? 'history'
-  const isWide = usePaneWidth() / useTextScale() >= WIDE_PANE
+  const isWide = useTextRoom() >= WIDE_PANE
   const lifetime = lifetimeOf(account, useFormat().today())
   const rows = useHistoryRows(account.id, recent, filters.filter)
   const summary = usePeriodSummary(account.id, recent.data, filters.range)
@@ -122,7 +121,7 @@ export function AccountView({ accountId, base, actions, above }: AccountViewProp
   const filters = useFilters()
   const account = isGone(recent.error) ? undefined : known
   const needsRoom = actions !== undefined || (account?.schemeName.length ?? 0) > LONG_NAME
-  const isCrowded = usePaneWidth() / useTextScale() < (needsRoom ? WIDE_PANE : ROOM_FOR_ICONS)
+  const isCrowded = useTextRoom() < (needsRoom ? WIDE_PANE : ROOM_FOR_ICONS)
   const held = account && recent.data?.account
   return (
     <Screen
@@ -133,7 +132,12 @@ export function AccountView({ accountId, base, actions, above }: AccountViewProp
       actions={
         account && (
           <>
-            <StatementButton account={account} range={filters.range} compact={isCrowded} />
+            <StatementButton
+              account={account}
+              range={filters.range}
+              compact={isCrowded}
+              secondary={!!actions}
+            />
             {held && actions?.(held)}
           </>
         )

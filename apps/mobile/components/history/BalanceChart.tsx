@@ -93,14 +93,15 @@ export const BalanceChart = memo(function BalanceChart(props: BalanceChartProps)
         className="absolute"
         style={{ left, top: LABEL_HEIGHT / 2, width: plot.width, height: PLOT_HEIGHT }}
       >
-        {rules.map((rule) => (
+        {(low < 0 && high > 0 ? [low, 0, high] : rules).map((rule) => (
           <View
             key={rule}
             className="absolute inset-x-0 h-px bg-line"
             style={{ bottom: heightOf(rule) }}
           />
         ))}
-        {drawsLine && <StepLine {...plot} />}
+        {/* A fill would make a balance at or below zero look like savings. */}
+        {drawsLine && <StepLine {...plot} filled={low >= 0} />}
         <ChartPointer key={first.date + last.date} {...plot} points={points} />
       </View>
     </View>

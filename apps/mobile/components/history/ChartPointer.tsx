@@ -1,16 +1,51 @@
 import { useRef, useState, type ReactElement } from 'react'
-import { View, type GestureResponderEvent } from 'react-native'
+import { View, type GestureResponderEvent, type TextProps } from 'react-native'
 import type { Summary } from '@coop/contracts'
 import { Money, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
+import { widthInEms } from '@/lib/textWidth'
 import type { Plot } from './StepLine'
 
+type Point = Summary['points'][number]
+
 const DOT = 10
+const TIP = { leastWidth: 100, padding: 24, fontSize: 14 }
+
+const fixedSize = (fontSize: number): TextProps => ({
+  allowFontScaling: false,
+  style: { fontSize, lineHeight: fontSize + 5 },
+})
+
+/** Beside the pointer where there is room, and otherwise as near as keeps the amount whole. */
+function Tip({
+  point,
+  x,
+  plotWidth,
+}: {
+  point: Point
+  x: number
+  plotWidth: number
+}): ReactElement {
+  const format = useFormat()
+  const amountWidth = widthInEms(format.money(point.balance)) * TIP.fontSize
+  const width = Math.max(TIP.leastWidth, amountWidth + TIP.padding)
+  const beside = x > plotWidth / 2 ? x - DOT - width : x + DOT
+  return (
+    <View
+      className="absolute top-0 rounded-control border border-line bg-page px-2.5 py-1"
+      style={{ width, left: Math.min(Math.max(0, beside), plotWidth - width) }}
+    >
+      <Text tone="muted" {...fixedSize(12)}>
+        {format.date(point.date)}
+      </Text>
+      <Money strong amount={point.balance} {...fixedSize(TIP.fontSize)} />
+    </View>
+  )
+}
 
 /** Lies over the plot, and names the day and balance under a finger or the mouse. */
 export function ChartPointer(props: Plot & Pick<Summary, 'points'>): ReactElement {
   const { width, heights, points } = props
-  const format = useFormat()
   const [index, setIndex] = useState(-1)
   const step = width / points.length
   const pointAt = (x: number): void =>
@@ -49,15 +84,7 @@ export function ChartPointer(props: Plot & Pick<Summary, 'points'>): ReactElemen
               height: DOT,
             }}
           />
-          <View
-            className="absolute top-0 rounded-control border border-line bg-page px-2.5 py-1"
-            style={x > width / 2 ? { right: width - x + DOT } : { left: x + DOT }}
-          >
-            <Text variant="caption" tone="muted">
-              {format.date(point.date)}
-            </Text>
-            <Money strong amount={point.balance} />
-          </View>
+          <Tip point={point} x={x} plotWidth={width} />
         </View>
       )}
     </View>

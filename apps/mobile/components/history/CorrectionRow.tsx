@@ -6,6 +6,7 @@ import { View } from 'react-native'
 import type { Correction, Entry } from '@coop/contracts'
 import { IconTile, RowFrame, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
+import { useRoomForIcon } from '@/hooks/usePane'
 import type { Formats } from '@/lib/format'
 import { kindLooks, titleOf } from './TransactionRow'
 
@@ -54,7 +55,7 @@ export function CorrectionRow({ correction, href, showAccount }: CorrectionRowPr
   const byline = [showAccount && accountNo, correctedBy, format.dateTime(correctedAt)]
   return (
     <RowFrame href={href} className="flex-row gap-3 px-3.5 py-3">
-      <IconTile icon={icon} tone={tone} />
+      {useRoomForIcon() && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1 gap-1">
         <Text strong>{before ? `${name}: ${titleOf(before)}` : name}</Text>
         {row !== undefined && <Text tone="muted">{row}</Text>}

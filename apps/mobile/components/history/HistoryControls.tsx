@@ -1,10 +1,11 @@
 import Search from 'lucide-react-native/icons/search'
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import type { DateRange } from '@coop/domain'
-import { Button, Card, Chips, IconButton, SearchField, Stretch } from '@/components/ui'
+import { Card, Chips, SearchField, Stretch, Text } from '@/components/ui'
 import { usePaneWidth } from '@/hooks/usePane'
 import type { PeriodSummary } from '@/hooks/usePeriodSummary'
+import { colors } from '@/lib/theme'
 import { PeriodPicker } from './PeriodPicker'
 import { CARD_INSET, GUTTER, SummaryChart, SummaryFigures } from './SummaryParts'
 import type { Filters } from './useFilters'
@@ -83,17 +84,21 @@ export function NarrowControls(props: ControlsProps): ReactElement {
     <>
       <View className="-my-2 flex-row items-center justify-between">
         {period}
-        {searching ? (
-          <Button
-            variant="quiet"
-            label="Cancel"
-            accessibilityLabel="Cancel search"
-            onPress={toggleSearch}
-            className="-mr-3"
-          />
-        ) : (
-          <IconButton icon={Search} label="Search" onPress={toggleSearch} className="-mr-2" />
-        )}
+        {/* One control in both states, so that the keyboard keeps its place. */}
+        <Pressable
+          role="button"
+          aria-label={searching ? 'Cancel search' : 'Search'}
+          onPress={toggleSearch}
+          className="-mr-3 min-h-11 justify-center rounded-full px-3 active:opacity-70"
+        >
+          {searching ? (
+            <Text compact strong tone="link">
+              Cancel
+            </Text>
+          ) : (
+            <Search size={20} color={colors.link} />
+          )}
+        </Pressable>
       </View>
       {searching ? (
         <SearchField

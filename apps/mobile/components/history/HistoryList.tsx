@@ -6,8 +6,7 @@ import { ALL_TIME, monthOf } from '@coop/domain'
 import { Button, PagedList, TableHeader, type EmptyStateProps } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import type { HistoryRows } from '@/hooks/useHistoryRows'
-import { usePaneWidth } from '@/hooks/usePane'
-import { useTextScale } from '@/hooks/useTextScale'
+import { useTextRoom } from '@/hooks/usePane'
 import { ledgerColumns, LedgerRow } from './LedgerRow'
 import type { Filters } from './useFilters'
 
@@ -49,7 +48,7 @@ interface HistoryListProps {
 export function HistoryList({ rows, filters, base, header }: HistoryListProps): ReactElement {
   const { items, stretch, showEarlier, showNewest } = rows
   const format = useFormat()
-  const room = usePaneWidth() / useTextScale()
+  const room = useTextRoom()
   const monthOpeners = useMemo(() => firstOfEachMonth(items ?? []), [items])
   const columns = useMemo(
     () => (room >= WIDE_PANE ? ledgerColumns(items ?? [], room, format) : null),

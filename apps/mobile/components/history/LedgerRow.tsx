@@ -76,18 +76,16 @@ interface LedgerRowProps {
 export const LedgerRow = memo(function LedgerRow(props: LedgerRowProps): ReactElement {
   const { row, base, opensMonth, columns } = props
   const href = transactionHref(base, row.accountId, row.id)
+  // A table's dates stand in a column, and need no headings to be found.
+  if (columns) return <TableLine row={row} href={href} columns={columns} />
   return (
     <>
       {opensMonth && (
-        <View className={`bg-bar py-1 ${columns ? 'px-4' : 'px-3.5'}`}>
+        <View className="bg-bar px-3.5 py-1">
           <SectionLabel title={formatMonth(row.date)} />
         </View>
       )}
-      {columns ? (
-        <TableLine row={row} href={href} columns={columns} />
-      ) : (
-        <TransactionRow row={row} href={href} />
-      )}
+      <TransactionRow row={row} href={href} />
     </>
   )
 })

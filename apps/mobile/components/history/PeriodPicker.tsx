@@ -1,11 +1,7 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down'
-import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import { useState, type ReactElement } from 'react'
-import { Pressable } from 'react-native'
 import { formatPeriod, stepPeriod, type Period } from '@coop/domain'
-import { Sheet, Stepper, Text } from '@/components/ui'
+import { Sheet, Stepper } from '@/components/ui'
 import { useIdentity } from '@/hooks/useIdentity'
-import { colors } from '@/lib/theme'
 import { PeriodChoices, type PeriodProps } from './PeriodChoices'
 
 export function PeriodPicker(props: PeriodProps): ReactElement {
@@ -22,29 +18,14 @@ export function PeriodPicker(props: PeriodProps): ReactElement {
   }
   return (
     <>
-      {period.kind === 'month' || period.kind === 'year' ? (
-        <Stepper
-          label={label}
-          unit={period.kind}
-          onPrevious={stepBy(-1)}
-          onNext={stepBy(1)}
-          onPressLabel={() => setChoosing(true)}
-          className="-ml-3 shrink"
-        />
-      ) : (
-        <Pressable
-          role="button"
-          aria-label={`Period: ${label}`}
-          onPress={() => setChoosing(true)}
-          className="min-h-11 shrink flex-row items-center gap-2 pr-2 active:opacity-70"
-        >
-          <CalendarDays size={20} color={colors.link} />
-          <Text strong className="shrink">
-            {label}
-          </Text>
-          <ChevronDown size={16} color={colors.ink} />
-        </Pressable>
-      )}
+      <Stepper
+        label={label}
+        unit={period.kind === 'month' || period.kind === 'year' ? period.kind : undefined}
+        onPrevious={stepBy(-1)}
+        onNext={stepBy(1)}
+        onPressLabel={() => setChoosing(true)}
+        className="-ml-3 shrink"
+      />
       <Sheet title="Period" visible={choosing} onClose={() => setChoosing(false)}>
         <PeriodChoices {...props} onChange={choose} />
       </Sheet>

@@ -16,7 +16,12 @@ const EDGE = 2
 /** The library draws this far above its own box. */
 const LIFT = 1
 
-export function StepLine({ width, height, heights }: Plot): ReactElement {
+export function StepLine({
+  width,
+  height,
+  heights,
+  filled,
+}: Plot & { filled: boolean }): ReactElement {
   // A step runs from its point to the next, so the last needs one more to have any width.
   // Equal points are not merged: the library draws steps rightly only at an even spacing.
   const data = [...heights, ...heights.slice(-1)].map((value) => ({ value: value + EDGE }))
@@ -25,7 +30,7 @@ export function StepLine({ width, height, heights }: Plot): ReactElement {
       <LineChart
         data={data}
         stepChart
-        areaChart
+        areaChart={filled}
         width={width}
         height={height + 2 * EDGE}
         maxValue={height + 2 * EDGE}

@@ -5,7 +5,7 @@ import type { Home } from '@coop/contracts'
 import { countOf } from '@coop/domain'
 import { isActive } from '@/components/accounts/accountLooks'
 import { AccountRow } from '@/components/accounts/AccountRow'
-import { Screen } from '@/components/layout/Screen'
+import { ScreenFrame } from '@/components/layout/ScreenFrame'
 import { LatestNews } from '@/components/news/LatestNews'
 import { Avatar } from '@/components/ui/Avatar'
 import { RowGroup } from '@/components/ui/Card'
@@ -13,11 +13,13 @@ import { Hero } from '@/components/ui/Hero'
 import { QueryState } from '@/components/ui/QueryState'
 import { SectionLabel } from '@/components/ui/SectionLabel'
 import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton'
-import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { useHome } from '@/hooks/useHome'
 import { useIdentity } from '@/hooks/useIdentity'
+import { PaneWidthContext, usePaneWidth, useTextRoom } from '@/hooks/usePane'
 import { RecentActivity } from './RecentActivity'
 import { SectionTiles } from './SectionTiles'
+
+const TWO_COLUMNS_FROM = 600
 
 function Total({ home: { accounts, total, totalsByType } }: { home: Home }): ReactElement {
   return (
@@ -50,13 +52,14 @@ function ActiveAccounts({ home }: { home: Home }): ReactNode {
 
 export function HomeScreen(): ReactElement {
   const { member, society } = useIdentity()
-  const { isWide } = useBreakpoint()
+  const isWide = useTextRoom() >= TWO_COLUMNS_FROM
+  const width = usePaneWidth()
   const query = useHome()
   // The balance is what is waited for, so the lists follow it by a frame.
   const home = useDeferredValue(true, false) ? query.data : undefined
   const column = isWide ? 'flex-1 gap-3' : 'gap-3'
   return (
-    <Screen
+    <ScreenFrame
       overline={society.name}
       title={member.fullName}
       actions={
@@ -70,20 +73,23 @@ export function HomeScreen(): ReactElement {
         </Pressable>
       }
     >
-      <View className={isWide ? 'flex-row items-start gap-4' : 'gap-3'}>
-        <View className={column}>
-          <QueryState query={query} skeleton={<Skeleton className="h-36" />}>
-            {(loaded) => <Total home={loaded} />}
-          </QueryState>
-          <SectionTiles />
-          {home && isWide && <ActiveAccounts home={home} />}
+      {/* Each column counts as a pane, with a gutter on either side. */}
+      <PaneWidthContext value={isWide ? width / 2 + 8 : width}>
+        <View className={isWide ? 'flex-row items-start gap-4' : 'gap-3'}>
+          <View className={column}>
+            <QueryState query={query} skeleton={<Skeleton className="h-36" />}>
+              {(loaded) => <Total home={loaded} />}
+            </QueryState>
+            <SectionTiles />
+            {home && isWide && <ActiveAccounts home={home} />}
+          </View>
+          <View className={column}>
+            {query.isLoading && <SkeletonRows count={3} />}
+            {home && <RecentActivity home={home} rows={isWide ? 5 : 3} />}
+            {home && <LatestNews news={home.news} />}
+          </View>
         </View>
-        <View className={column}>
-          {query.isLoading && <SkeletonRows count={3} />}
-          {home && <RecentActivity home={home} rows={isWide ? 5 : 3} />}
-          {home && <LatestNews news={home.news} />}
-        </View>
-      </View>
-    </Screen>
+      </PaneWidthContext>
+    </ScreenFrame>
   )
 }

@@ -10,6 +10,7 @@ import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
 import { Text } from '@/components/ui/Text'
 import { useIdentity } from '@/hooks/useIdentity'
+import { useRoomForIcon } from '@/hooks/usePane'
 import { useTextScale } from '@/hooks/useTextScale'
 import { colors } from '@/lib/theme'
 
@@ -28,6 +29,7 @@ export function SectionTiles(): ReactElement {
   const { member } = useIdentity()
   const textScale = useTextScale()
   const size = { minWidth: 88 * textScale, flexBasis: textScale > 1.15 ? '45%' : '30%' } as const
+  const shape = useRoomForIcon() ? 'flex-col gap-1.5' : 'flex-row gap-3 px-3.5'
   return (
     <View className="flex-row flex-wrap gap-2">
       {(member.role === 'admin' ? [...sections, admin] : sections).map(({ href, label, Glyph }) => (
@@ -36,7 +38,7 @@ export function SectionTiles(): ReactElement {
           role="button"
           onPress={() => router.navigate(href)}
           style={size}
-          className="grow items-center gap-1.5 rounded-card border border-line bg-card py-2.5 active:bg-selected web:hover:bg-selected"
+          className={`grow items-center rounded-card border border-line bg-card py-2.5 active:bg-selected web:hover:bg-selected ${shape}`}
         >
           <Glyph size={20} color={colors.link} />
           <Text className="text-center">{label}</Text>

@@ -29,6 +29,7 @@ export function DataBanner(): ReactNode {
         variant="caption"
         tone="page"
         strong
+        compact
         className="flex-1 py-2"
       >
         {online ? trouble : 'Offline'}
@@ -41,7 +42,7 @@ export function DataBanner(): ReactNode {
           onPress={data.refresh}
           className="min-h-11 justify-center px-1 active:opacity-70"
         >
-          <Text tone="page" strong className="underline">
+          <Text tone="page" strong compact className="underline">
             {data.refreshing ? 'Trying…' : 'Try again'}
           </Text>
         </Pressable>

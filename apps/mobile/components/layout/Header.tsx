@@ -1,52 +1,28 @@
-import { router, useNavigation } from 'expo-router'
-import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { use, type ReactElement, type ReactNode } from 'react'
 import { Platform, View } from 'react-native'
 import { IconButton } from '@/components/ui/IconButton'
-import { Text } from '@/components/ui/Text'
+import { COMPACT_SCALE, Text } from '@/components/ui/Text'
 import { usePane } from '@/hooks/usePane'
 import { ScreenDataContext } from '@/hooks/useScreenData'
 import { useTextScale } from '@/hooks/useTextScale'
+import { widestWord } from '@/lib/textWidth'
 
 export interface HeaderProps {
   title: string
   subtitle?: string
   /** A small line above the title. */
   overline?: string
-  /** The parent's address. Back goes there when a deep link left nothing to go back to. */
-  back?: string
+  leading?: ReactNode
   actions?: ReactNode
 }
 
-function BackButton({ parent }: { parent: string }): ReactNode {
-  const navigation = useNavigation()
-  const pane = usePane()
-  const toList = pane?.side === 'detail' && pane.base === parent
-  if (toList && pane.split) return null
-  const goBack = (): void => {
-    const state = navigation.getState()
-    const hasPrevious = state?.type === 'stack' ? state.index > 0 : navigation.canGoBack()
-    const outer = navigation.getParent()?.getState()
-    // Opened from another section, as an account is from its holder's page.
-    const cameAcross =
-      state?.index === 0 &&
-      outer?.type === 'stack' &&
-      outer.routes.slice(0, outer.index).some(({ name }) => name !== 'index')
-    if (cameAcross) navigation.goBack()
-    else if (toList) router.dismissTo(parent)
-    else if (hasPrevious) navigation.goBack()
-    else router.replace(parent)
-  }
-  return <IconButton icon={ArrowLeft} label="Back" tone="ink" onPress={goBack} className="-ml-3" />
-}
-
 /** A browser has no pull to refresh. A list's button refreshes the detail beside it too. */
-function RefreshButton({ crowded }: { crowded: boolean }): ReactNode {
+function RefreshButton(): ReactNode {
   const data = use(ScreenDataContext)
   const pane = usePane()
   if (Platform.OS !== 'web' || !data?.hasSources) return null
-  if (pane?.side === 'detail' && (pane.split || crowded)) return null
+  if (pane?.side === 'detail' && pane.split) return null
   return (
     <IconButton
       icon={RefreshCw}
@@ -54,42 +30,58 @@ function RefreshButton({ crowded }: { crowded: boolean }): ReactNode {
       needsInternet
       busy={data.refreshing}
       onPress={data.refresh}
+      className="-ml-1 -mr-2"
     />
   )
 }
 
-const TITLE_LINES = 3
-const LETTER_WIDTH = 11
+const LETTER_WIDTH = 5.5
+const TITLE_SIZE = 16
+const LEAST_ROOM = 88
+const MOST_ROOM = 150
+/** More letters than this take the smaller type. */
+const LONG_TITLE = 28
 
-/** A long title pushes the actions under it before it is cut short. */
-const roomFor = (title: string): number =>
-  Math.max(88, (title.length * LETTER_WIDTH) / (TITLE_LINES - 1))
+/** A title that would be squeezed pushes the actions under it. Two icons always fit beside it. */
+function roomFor(title: string, scale: number): number {
+  const wanted = Math.max(LEAST_ROOM, title.length * LETTER_WIDTH, widestWord(title) * TITLE_SIZE)
+  return Math.min(MOST_ROOM, wanted * scale)
+}
 
-export function Header({ title, subtitle, overline, back, actions }: HeaderProps): ReactElement {
-  const textScale = useTextScale()
-  const caption = (text: string | undefined): ReactNode =>
+export function Header({ title, subtitle, overline, leading, actions }: HeaderProps): ReactElement {
+  const scale = Math.min(useTextScale(), COMPACT_SCALE)
+  const isLong = title.length > LONG_TITLE
+  const longVariant = scale > 1 ? 'body' : 'large'
+  const caption = (text: string | undefined, lines: number): ReactNode =>
     text !== undefined && (
-      <Text variant="caption" tone="muted">
+      <Text variant="caption" tone="muted" compact numberOfLines={lines}>
         {text}
       </Text>
     )
   return (
-    <View className="flex-row flex-wrap items-center gap-2 px-4 py-3">
+    <View className="flex-row flex-wrap items-center gap-1 px-4 py-3">
       <View
         className="min-h-11 shrink grow flex-row items-center"
-        style={{ flexBasis: 32 + roomFor(title) * textScale }}
+        style={{ flexBasis: 32 + roomFor(title, scale) }}
       >
-        {back !== undefined && <BackButton parent={back} />}
+        {leading}
         <View className="flex-1">
-          {caption(overline)}
-          <Text role="heading" aria-level={1} variant="title" numberOfLines={TITLE_LINES}>
+          {caption(overline, 1)}
+          <Text
+            role="heading"
+            aria-level={1}
+            variant={isLong ? longVariant : 'title'}
+            strong
+            compact
+            numberOfLines={3}
+          >
             {title}
           </Text>
-          {caption(subtitle)}
+          {caption(subtitle, 2)}
         </View>
       </View>
-      <View className="ml-auto max-w-full flex-row flex-wrap items-center justify-end gap-1">
-        <RefreshButton crowded={!!actions} />
+      <View className="ml-auto max-w-full flex-row flex-wrap items-center justify-end gap-2">
+        <RefreshButton />
         {actions}
       </View>
     </View>

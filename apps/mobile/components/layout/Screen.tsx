@@ -1,75 +1,12 @@
-import { use, type ReactElement, type ReactNode } from 'react'
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { usePullToRefresh } from '@/components/ui/usePullToRefresh'
-import { useBreakpoint } from '@/hooks/useBreakpoint'
-import { IdentityContext } from '@/hooks/useIdentity'
-import { usePane } from '@/hooks/usePane'
-import { useReturnFocus } from '@/hooks/useReturnFocus'
-import { ScreenDataContext, useScreenSources } from '@/hooks/useScreenData'
-import { DataBanner } from './DataBanner'
-import { Glow } from './Glow'
-import { Header, type HeaderProps } from './Header'
+import type { ReactElement } from 'react'
+import { BackButton } from './BackButton'
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame'
 
-interface ScreenProps extends Partial<HeaderProps> {
-  /** Turn off when the content is a `PagedList` or `CardList`, which scrolls and pads itself. */
-  scroll?: boolean
-  /** Keeps header and content to a readable width, centred in a wide window. */
-  narrow?: boolean
-  children?: ReactNode
+interface ScreenProps extends Omit<ScreenFrameProps, 'leading'> {
+  /** The parent's address. Back goes there when a deep link left nothing to go back to. */
+  back?: string
 }
 
-const NARROW = 'w-full max-w-[592px] self-center'
-
-function Scroller({ narrow, children }: Pick<ScreenProps, 'narrow' | 'children'>): ReactElement {
-  const refreshControl = usePullToRefresh()
-  const signedIn = use(IdentityContext) !== null
-  return (
-    <ScrollView
-      refreshControl={signedIn ? refreshControl : undefined}
-      keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
-      tabIndex={0}
-      contentContainerClassName={`grow gap-3 px-4 pb-6 ${narrow ? NARROW : ''}`}
-    >
-      {children}
-    </ScrollView>
-  )
-}
-
-export function Screen(props: ScreenProps): ReactElement {
-  const { title, scroll = true, narrow, children, ...header } = props
-  const insets = useSafeAreaInsets()
-  const pane = usePane()
-  const returnFocus = useReturnFocus()
-  const data = useScreenSources()
-  const { isWide } = useBreakpoint()
-  const aboveTabs = use(IdentityContext) !== null && !isWide
-  return (
-    <ScreenDataContext value={data}>
-      {/* On iOS the scroll view makes room for the keyboard, and brings the field into view. */}
-      <KeyboardAvoidingView
-        enabled={Platform.OS !== 'ios' || !scroll}
-        behavior="padding"
-        style={{ flex: 1 }}
-      >
-        <View
-          {...returnFocus}
-          className="flex-1 overflow-hidden bg-page"
-          style={{ paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom }}
-        >
-          {!(pane?.side === 'detail' && pane.split) && <Glow />}
-          <DataBanner />
-          <View className={narrow ? NARROW : ''}>
-            {title !== undefined && <Header title={title} {...header} />}
-          </View>
-          {scroll ? (
-            <Scroller narrow={narrow}>{children}</Scroller>
-          ) : (
-            <View className={`flex-1 ${narrow ? NARROW : ''}`}>{children}</View>
-          )}
-        </View>
-      </KeyboardAvoidingView>
-    </ScreenDataContext>
-  )
+export function Screen({ back, ...frame }: ScreenProps): ReactElement {
+  return <ScreenFrame {...frame} leading={back !== undefined && <BackButton parent={back} />} />
 }

@@ -42,13 +42,7 @@ function TabButton({ tab, selected, inRail, onPress }: TabButtonProps): ReactEle
       <View className={`rounded-full px-4 py-1 ${selected ? 'bg-primary' : 'bg-transparent'}`}>
         <tab.Glyph size={20} color={selected ? colors.ink : colors.muted} />
       </View>
-      <Text
-        variant="caption"
-        tone={selected ? 'ink' : 'muted'}
-        strong={selected}
-        maxFontSizeMultiplier={1.3}
-        className="web:text-[min(0.75rem,16px)] web:leading-snug"
-      >
+      <Text variant="caption" tone={selected ? 'ink' : 'muted'} strong={selected} compact>
         {tab.label}
       </Text>
     </Pressable>

@@ -9,6 +9,8 @@ import { useIdentity } from '@/hooks/useIdentity'
 import { newsFile, useDeleteNews, useNewsItem } from '@/hooks/useNews'
 import { eventText, newsTypeNames } from './newsLooks'
 
+const LONG_TITLE = 60
+
 function Article({ item }: { item: NewsItem }): ReactElement {
   const format = useFormat()
   const { timeZone } = useIdentity().society
@@ -16,7 +18,12 @@ function Article({ item }: { item: NewsItem }): ReactElement {
   return (
     <>
       <Card className="gap-3">
-        <Text role="heading" aria-level={2} variant="headline" selectable>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant={item.title.length > LONG_TITLE ? 'title' : 'headline'}
+          selectable
+        >
           {item.title}
         </Text>
         <Text variant="caption" tone="muted">

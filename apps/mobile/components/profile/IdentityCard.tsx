@@ -2,14 +2,16 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { Avatar, Badge, Card, Text } from '@/components/ui'
 import { useIdentity } from '@/hooks/useIdentity'
+import { useRoomForIcon } from '@/hooks/usePane'
 import { roleNames } from './roleNames'
 
 export function IdentityCard(): ReactElement {
   const { member, society } = useIdentity()
+  const isRow = useRoomForIcon()
   return (
-    <Card accessible className="flex-row items-center gap-3.5">
+    <Card accessible className={`gap-3.5 ${isRow ? 'flex-row items-center' : 'flex-col'}`}>
       <Avatar name={member.fullName} size={56} />
-      <View className="flex-1 gap-1">
+      <View className="shrink gap-1">
         <Text variant="large" strong>
           {member.fullName}
         </Text>

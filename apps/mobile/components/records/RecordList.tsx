@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react'
 import { Screen } from '@/components/layout'
 import { PagedList, type EmptyStateProps } from '@/components/ui'
 import type { Paged } from '@/hooks/usePagedQuery'
-import { useRecordPaths } from '@/hooks/useRecordPaths'
+import { useCloseOnChange, useRecordPaths } from '@/hooks/useRecordPaths'
 
 export type ListHeader = Pick<ComponentProps<typeof Screen>, 'back' | 'actions'>
 
@@ -12,6 +12,8 @@ interface RecordListProps<Item> extends ListHeader {
   empty: EmptyStateProps
   /** Tabs, chips or a search field, above the rows. */
   filter?: ReactNode
+  /** The chosen tab or chip. On a tablet, a new one opens its own first record. */
+  view?: string
   renderRow: (item: Item, href: string) => ReactElement
 }
 
@@ -19,8 +21,9 @@ interface RecordListProps<Item> extends ListHeader {
 export function RecordList<Item extends { id: string }>(
   props: RecordListProps<Item>
 ): ReactElement {
-  const { query, empty, filter, renderRow, ...header } = props
+  const { query, empty, filter, view, renderRow, ...header } = props
   const { pathOf } = useRecordPaths()
+  useCloseOnChange(view)
   return (
     <Screen scroll={false} {...header}>
       <PagedList

@@ -13,7 +13,7 @@ import {
   type EmptyStateProps,
 } from '@/components/ui'
 import { useIdentity } from '@/hooks/useIdentity'
-import { usePaneWidth } from '@/hooks/usePane'
+import { useTextRoom } from '@/hooks/usePane'
 import { useSheetRows, type RowFilter } from '@/hooks/useRecovery'
 import { sheetColumns, SheetRow } from './SheetRow'
 
@@ -31,7 +31,7 @@ function useRowList(own: boolean): {
   tableHeader: ReactNode
 } {
   const { member } = useIdentity()
-  const asTable = usePaneWidth() >= TABLE_FROM
+  const asTable = useTextRoom() >= TABLE_FROM
   const hrefOf = ({ memberId, accountId, transactionId }: RecoveryRow): string | undefined => {
     const path = `/accounts/${accountId}/transactions/${transactionId}`
     if (!transactionId) return undefined

@@ -42,13 +42,24 @@ function StatementChoices({ account, range }: StatementProps): ReactElement {
   )
 }
 
+interface StatementButtonProps extends StatementProps {
+  compact: boolean
+  /** Beside a button that matters more. */
+  secondary: boolean
+}
+
 /** Works offline too, for the statements that are saved. */
-export function StatementButton(props: StatementProps & { compact?: boolean }): ReactElement {
+export function StatementButton(props: StatementButtonProps): ReactElement {
   const [open, setOpen] = useState(false)
   const Opener = props.compact ? IconButton : Button
   return (
     <>
-      <Opener icon={Download} label="Statement" onPress={() => setOpen(true)} />
+      <Opener
+        {...(props.secondary && { variant: 'secondary' })}
+        icon={Download}
+        label="Statement"
+        onPress={() => setOpen(true)}
+      />
       <Sheet title="Statement" visible={open} onClose={() => setOpen(false)}>
         <StatementChoices {...props} />
       </Sheet>

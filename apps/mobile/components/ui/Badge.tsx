@@ -6,7 +6,7 @@ import { Text } from './Text'
 export function Badge({ label, tone = 'link' }: { label: string; tone?: Tone }): ReactElement {
   return (
     <View className="max-w-full flex-row">
-      <View className="shrink rounded-full px-2 py-0.5" style={{ backgroundColor: tint(tone) }}>
+      <View className="shrink rounded-control px-2 py-0.5" style={{ backgroundColor: tint(tone) }}>
         <Text variant="caption" tone={tone}>
           {label}
         </Text>

@@ -18,7 +18,11 @@ export interface ChoiceProps<Value> {
 
 export function Chips<Value>(props: ChoiceProps<Value> & { disabled?: boolean }): ReactElement {
   return (
-    <View role="radiogroup" aria-label={props.label} className="flex-row flex-wrap gap-x-2">
+    <View
+      role="radiogroup"
+      aria-label={props.label}
+      className="max-w-full flex-row flex-wrap gap-x-2"
+    >
       {props.options.map(({ value, label }) => {
         const checked = value === props.value
         const choose = (): void => props.onChange(value)

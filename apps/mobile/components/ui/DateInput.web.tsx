@@ -18,7 +18,7 @@ export function DateInput(props: DateInputProps): ReactElement {
         {...(mode === 'date' && { min, max })}
         onChange={(event) => onChange(event.target.value)}
         onKeyDown={(event) => event.key === 'Enter' && onEnter?.()}
-        className={`min-h-12 w-full rounded-control border border-solid bg-transparent px-3 font-regular text-base text-ink outline-none focus-within:border-ink focus-within:bg-bar ${invalid ? 'border-debit' : 'border-outline'}`}
+        className={`min-h-12 w-full rounded-control border border-solid bg-transparent px-3 font-regular text-base text-ink outline-none focus-within:bg-selected/40 ${invalid ? 'border-debit' : 'border-outline focus-within:border-ink'}`}
       />
       {/* The browser orders the digits its own way, which may not be the society's. */}
       {mode === 'date' && isCalendarDate(value) && (

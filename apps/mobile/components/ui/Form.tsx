@@ -9,9 +9,8 @@ import {
 import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form'
 import { View } from 'react-native'
 import { ApiError } from '@coop/client'
-import { useBrowserBackGuard } from '@/hooks/useBrowserBackGuard'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useStillOpen } from '@/hooks/useStillOpen'
-import { useUnsavedGuard } from '@/hooks/useUnsavedGuard'
 import { dismissKeyboard } from '@/lib/device/keyboard'
 import { messageOf } from '@/lib/errors'
 import { useOnline } from '@/store/connectivity'
@@ -54,9 +53,9 @@ export function Form<Input extends FieldValues, Output>(
   const stillOpen = useStillOpen()
   const blocked = !useOnline() && needsInternet
 
-  const unsaved = askBeforeLeaving && isDirty && !isSubmitting && !saved
-  useUnsavedGuard(unsaved)
-  useBrowserBackGuard(unsaved)
+  const unsaved = askBeforeLeaving && isDirty && !saved
+  const risk = isSubmitting ? 'sending' : 'unsaved'
+  useLeaveGuard(unsaved ? risk : undefined)
   useEffect(
     () => form.watch((_, { type }) => type === 'change' && setSaved(false)).unsubscribe,
     [form]

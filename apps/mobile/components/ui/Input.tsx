@@ -10,8 +10,9 @@ export interface InputProps extends TextInputProps {
 }
 
 export function inputBox(state: { invalid?: boolean; focused?: boolean }): string {
-  const resting = state.invalid ? 'border-debit' : 'border-outline'
-  return `min-h-12 flex-row items-center rounded-control border ${state.focused ? 'border-ink bg-bar' : `${resting} bg-transparent`}`
+  const valid = state.focused ? 'border-ink' : 'border-outline'
+  const border = state.invalid ? 'border-debit' : valid
+  return `min-h-12 flex-row items-center rounded-control border ${border} ${state.focused ? 'bg-selected/40' : 'bg-transparent'}`
 }
 
 export function Input(props: InputProps): ReactElement {

@@ -1,17 +1,15 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
-import { useOpenLink, usePaneWidth } from '@/hooks/usePane'
+import { useOpenLink, useRoomForIcon } from '@/hooks/usePane'
 import { useTextScale } from '@/hooks/useTextScale'
+import { widestWord } from '@/lib/textWidth'
 import { colors, type Tone } from '@/lib/theme'
 import { Badge } from './Badge'
 import type { Icon } from './icon'
 import { IconTile } from './IconTile'
 import { RowFrame, type RowAction } from './RowFrame'
 import { Text } from './Text'
-
-/** With less width than this for each unit of text size, the words need the icon's place. */
-const ROOM_FOR_ICON = 220
 
 interface ListRowProps extends RowAction {
   title: string
@@ -29,23 +27,28 @@ interface ListRowProps extends RowAction {
   actions?: ReactNode
 }
 
-/** A long title claims more of the line, so that it is never a column of single words. */
-const roomFor = (title: string): number => Math.min(140, Math.max(80, title.length * 3))
+/** A long title claims more of the line, and a long word or amount as much as keeps it whole. */
+function roomFor({ title, subtitle = '', badge }: ListRowProps): number {
+  const smallWords = `${subtitle} ${badge?.label ?? ''}`
+  const toRead = Math.max(title.length * 3.5, subtitle.length * 2.5)
+  return Math.min(200, Math.max(80, toRead, widestWord(title) * 14, widestWord(smallWords) * 12))
+}
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, icon, tone, leading, badge, value, note, actions, ...action } = props
   const textScale = useTextScale()
-  const hasRoom = usePaneWidth() / textScale >= ROOM_FOR_ICON
-  const first = icon ? hasRoom && <IconTile icon={icon} tone={tone} /> : leading
+  const hasRoom = useRoomForIcon()
+  const first = hasRoom && (icon ? <IconTile icon={icon} tone={tone} /> : leading)
+  const wordsWidth = roomFor(props) * textScale
   const hasValue = value !== undefined || note !== undefined
-  const { isOpen } = useOpenLink(action.href)
-  const leadsOn = action.href !== undefined || action.onPress !== undefined
+  const { isOpen, opensBeside } = useOpenLink(action.href)
+  const leadsOn = !opensBeside && (action.href !== undefined || action.onPress !== undefined)
   const row = (
     <RowFrame {...action} className="min-h-14 flex-row items-center gap-3 px-3.5 py-3">
       {first}
       {/* Wraps, so that a long amount drops to its own line and is never cut short. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className="shrink grow gap-0.5" style={{ flexBasis: roomFor(title) * textScale }}>
+        <View className="shrink grow gap-0.5" style={{ flexBasis: wordsWidth }}>
           <Text strong={action.selected}>{title}</Text>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             {subtitle !== undefined && (
@@ -67,7 +70,9 @@ export function ListRow(props: ListRowProps): ReactElement {
           </View>
         )}
       </View>
-      {leadsOn && !hasValue && !actions && <ChevronRight size={18} color={colors.muted} />}
+      {hasRoom && leadsOn && !hasValue && !actions && (
+        <ChevronRight size={18} color={colors.muted} />
+      )}
     </RowFrame>
   )
   if (!actions) return row
@@ -75,7 +80,10 @@ export function ListRow(props: ListRowProps): ReactElement {
     <View
       className={`flex-row flex-wrap items-center ${isOpen ? 'bg-selected' : 'bg-transparent'}`}
     >
-      <View className="shrink grow" style={{ flexBasis: (first ? 176 : 148) * textScale }}>
+      <View
+        className="shrink grow"
+        style={{ flexBasis: Math.max(wordsWidth, 96 * textScale) + (first ? 80 : 28) }}
+      >
         {row}
       </View>
       <View className="ml-auto max-w-full flex-row flex-wrap items-center gap-1 py-1.5 pr-2.5">

@@ -27,7 +27,12 @@ export function SegmentedTabs<Value>(props: SegmentedTabsProps<Value>): ReactEle
             {...pressOnSpace(choose)}
             className={`-mb-px min-h-11 flex-1 items-center justify-center border-b-2 px-2 active:opacity-70 ${selected ? 'border-link' : 'border-transparent'}`}
           >
-            <Text strong={selected} tone={selected ? 'ink' : 'muted'} className="text-center">
+            <Text
+              compact
+              strong={selected}
+              tone={selected ? 'ink' : 'muted'}
+              className="text-center"
+            >
               {label}
             </Text>
           </Pressable>

@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x'
-import { useEffect, useId, useState, type ReactElement, type ReactNode } from 'react'
+import { useEffect, useId, useRef, useState, type ReactElement, type ReactNode } from 'react'
 import { BackHandler, KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useBreakpoint } from '@/hooks/useBreakpoint'
-import { confirmDiscard, UnsavedContext } from '@/hooks/useUnsavedGuard'
+import { SheetGuardContext } from '@/hooks/useLeaveGuard'
 import { dismissToast, useOverlays } from '@/store/overlays'
 import { useSession } from '@/store/session'
 import { FullModal, SheetRootContext } from './FullModal'
@@ -26,7 +26,7 @@ const DOUBLE_PRESS_MS = 500
 function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): ReactElement {
   const { isWide } = useBreakpoint()
   const insets = useSafeAreaInsets()
-  const [unsaved, setUnsaved] = useState(false)
+  const mayLeave = useRef<() => Promise<boolean>>(null)
   const id = useId()
   const [openedAt] = useState(Date.now)
   // The last step's toast would cover this one's figures.
@@ -41,7 +41,7 @@ function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): Rea
   const close = async (): Promise<void> => {
     const { question } = useOverlays.getState()
     if (question) question.answer(false)
-    else if (!unsaved || (await confirmDiscard())) onClose()
+    else if (!mayLeave.current || (await mayLeave.current())) onClose()
   }
   return (
     <FullModal
@@ -65,12 +65,12 @@ function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): Rea
             style={{ paddingBottom: isWide ? 0 : insets.bottom }}
           >
             <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
-              <Text role="heading" aria-level={2} variant="title" className="flex-1">
+              <Text role="heading" aria-level={2} variant="title" compact className="flex-1">
                 {title}
               </Text>
               <IconButton icon={X} label="Close" tone="muted" onPress={() => void close()} />
             </View>
-            <UnsavedContext value={setUnsaved}>
+            <SheetGuardContext value={mayLeave}>
               {scroll ? (
                 <ScrollView
                   keyboardShouldPersistTaps="handled"
@@ -81,7 +81,7 @@ function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): Rea
               ) : (
                 <View className="flex-1">{children}</View>
               )}
-            </UnsavedContext>
+            </SheetGuardContext>
           </View>
         </View>
       </KeyboardAvoidingView>

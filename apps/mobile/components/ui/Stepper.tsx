@@ -1,3 +1,4 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
@@ -9,12 +10,12 @@ import { Text } from './Text'
 
 interface StepperProps {
   label: string
-  /** Completes "Previous …" and "Next …" for a screen reader: "month". */
-  unit: string
+  /** Completes "Previous …" and "Next …" for a screen reader: "month". With none, no arrows. */
+  unit: string | undefined
   /** Leave one out to disable that arrow. */
   onPrevious?: () => void
   onNext?: () => void
-  /** Makes the label a button, for choosing something else to step through. */
+  /** Makes the label a button, for choosing another period. */
   onPressLabel?: () => void
   className?: string
 }
@@ -22,36 +23,43 @@ interface StepperProps {
 export function Stepper(props: StepperProps): ReactElement {
   const { label, unit, onPrevious, onNext, onPressLabel, className = '' } = props
   const title = (
-    <Text strong aria-live="polite" className="shrink text-center">
-      {label}
+    <Text compact strong aria-live="polite" className={unit ? 'shrink text-center' : 'shrink'}>
+      {/* "2026–27" stays on one line. */}
+      {label.replace(/(\d–)(\d)/, '$1\u2060$2')}
     </Text>
   )
   return (
     <View className={`flex-row items-center justify-between ${className}`}>
-      <IconButton
-        icon={ChevronLeft}
-        label={`Previous ${unit}`}
-        disabled={!onPrevious}
-        onPress={() => onPrevious?.()}
-      />
+      {unit !== undefined && (
+        <IconButton
+          icon={ChevronLeft}
+          label={`Previous ${unit}`}
+          disabled={!onPrevious}
+          onPress={() => onPrevious?.()}
+        />
+      )}
       {onPressLabel ? (
         <Pressable
           role="button"
+          aria-label={unit ? label : `Period: ${label}`}
           onPress={() => onPressLabel()}
-          className="min-h-11 shrink flex-row items-center gap-1.5 px-1 active:opacity-70"
+          className={`min-h-11 shrink flex-row items-center gap-2 active:opacity-70 ${unit ? 'px-0' : 'px-3'}`}
         >
+          {unit === undefined && <CalendarDays size={20} color={colors.link} />}
           {title}
           <ChevronDown size={16} color={colors.ink} />
         </Pressable>
       ) : (
         title
       )}
-      <IconButton
-        icon={ChevronRight}
-        label={`Next ${unit}`}
-        disabled={!onNext}
-        onPress={() => onNext?.()}
-      />
+      {unit !== undefined && (
+        <IconButton
+          icon={ChevronRight}
+          label={`Next ${unit}`}
+          disabled={!onNext}
+          onPress={() => onNext?.()}
+        />
+      )}
     </View>
   )
 }

@@ -1,0 +1,58 @@
+import { expect, test } from './support/fixtures'
+import { saverWith } from './support/history'
+
+test('Back goes back once in a browser that is slow to do it @phone', async ({ app, society }) => {
+  const { saver } = await saverWith(society, [])
+  await app.page.addInitScript(() => {
+    const go = history.go.bind(history)
+    history.go = (steps) => void setTimeout(() => go(steps), 300)
+  })
+  await app.signIn(saver)
+  await app.tab('Accounts').click()
+  await app.row('Thrift Deposit').click()
+  await expect(app.text('No transactions yet')).toBeInViewport()
+  await app.button('Back').click()
+  await app.page.waitForURL('/accounts')
+  await app.page.waitForTimeout(1000)
+  await expect(app.heading('Accounts')).toBeVisible()
+})
+
+test('Back returns to the section that opened a detail @phone', async ({ app, society }) => {
+  const { saver } = await saverWith(society, [['2025-03-01', '500', 'March deposit']])
+  await society.admin.api.news.create({ body: { type: 'news', title: 'Picnic', body: 'Text' } })
+  const visitFromHome = async (row: string, heading: string) => {
+    await app.row(row).click()
+    await expect(app.heading(heading)).toBeVisible()
+    await app.button('Back').click()
+    await expect(app.heading('Sample Member')).toBeVisible()
+  }
+  await app.signIn(saver)
+  await visitFromHome('Picnic', 'Picnic')
+  await visitFromHome('March deposit', 'Transaction')
+
+  // Each section is left as it was found.
+  await app.tab('News').click()
+  await expect(app.heading('News & Events')).toBeVisible()
+  await app.tab('Accounts').click()
+  await app.row('Thrift Deposit').click()
+  await app.tab('Home').click()
+  await visitFromHome('March deposit', 'Transaction')
+  await app.tab('Accounts').dblclick()
+  expect(await app.page.evaluate(() => String(getSelection()))).toBe('')
+  await app.row('Thrift Deposit').click()
+  await app.row('March deposit').click()
+  await app.button('Back').click()
+  await expect(app.heading('Thrift Deposit')).toBeVisible()
+})
+
+test('a wrong address and a crash each have a way on @phone', async ({ app, society }) => {
+  await app.page.route(/otherWebRoutes/, (route) => route.abort())
+  await app.signIn(await society.addMember(), '/nothing/here')
+  await expect(app.text('Something went wrong')).toBeVisible()
+  await app.expectAccessible()
+  await app.page.unrouteAll()
+  await app.button('Try again').click()
+  await expect(app.text('Page not found')).toBeVisible()
+  await app.button('Go to the start').click()
+  await expect(app.text('No scheme accounts yet.')).toBeVisible()
+})
