@@ -45,7 +45,11 @@ test('Back returns to the section that opened a detail @phone', async ({ app, so
   await expect(app.heading('Thrift Deposit')).toBeVisible()
 })
 
-test('a wrong address and a crash each have a way on @phone', async ({ app, society }) => {
+// In the second browser, since the first fails a test for any error in the page.
+test('a wrong address and a crash each have a way on @phone', async ({
+  otherApp: app,
+  society,
+}) => {
   await app.page.route(/otherWebRoutes/, (route) => route.abort())
   await app.signIn(await society.addMember(), '/nothing/here')
   await expect(app.text('Something went wrong')).toBeVisible()

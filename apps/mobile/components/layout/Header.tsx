@@ -52,9 +52,9 @@ export function Header({ title, subtitle, overline, leading, actions }: HeaderPr
   const scale = Math.min(useTextScale(), COMPACT_SCALE)
   const isLong = title.length > LONG_TITLE
   const longVariant = scale > 1 ? 'body' : 'large'
-  const caption = (text: string | undefined, lines: number): ReactNode =>
+  const caption = (text: string | undefined): ReactNode =>
     text !== undefined && (
-      <Text variant="caption" tone="muted" compact numberOfLines={lines}>
+      <Text variant="caption" tone="muted" compact numberOfLines={2}>
         {text}
       </Text>
     )
@@ -66,7 +66,7 @@ export function Header({ title, subtitle, overline, leading, actions }: HeaderPr
       >
         {leading}
         <View className="flex-1">
-          {caption(overline, 1)}
+          {caption(overline)}
           <Text
             role="heading"
             aria-level={1}
@@ -77,7 +77,7 @@ export function Header({ title, subtitle, overline, leading, actions }: HeaderPr
           >
             {title}
           </Text>
-          {caption(subtitle, 2)}
+          {caption(subtitle)}
         </View>
       </View>
       <View className="ml-auto max-w-full flex-row flex-wrap items-center justify-end gap-2">

@@ -24,9 +24,11 @@ export function SectionLabel({ title, action }: SectionLabelProps): ReactElement
         <Pressable
           role="button"
           onPress={() => action.onPress()}
-          className="-my-3 min-h-11 min-w-11 shrink items-end justify-center active:opacity-70"
+          className="-my-3 min-h-11 min-w-11 items-end justify-center active:opacity-70"
         >
-          <Text tone="link">{action.label}</Text>
+          <Text compact tone="link">
+            {action.label}
+          </Text>
         </Pressable>
       )}
     </View>
