@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test'
-import { launchOptions } from './support/browser'
+import { testLaunchOptions } from './support/browser'
 
 export default defineConfig({
   globalSetup: './support/global-setup.ts',
@@ -16,7 +16,7 @@ export default defineConfig({
     // Not the society's language or zone, so that nothing passes by leaning on the browser's.
     locale: 'en-US',
     timezoneId: 'America/Chicago',
-    launchOptions,
+    launchOptions: testLaunchOptions,
   },
   // A test tagged @phone or @tablet runs at that one size. Any other runs at all three.
   projects: [
