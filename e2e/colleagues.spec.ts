@@ -21,6 +21,10 @@ test("a colleague's changes are kept, or shown before they are replaced @phone",
   await app.button('Save').click()
   await expect(app.text('It now reads: “Their title”')).toBeVisible()
   await expect(app.field('Title')).toHaveValue('My title')
+  await app.page.setViewportSize({ width: 390, height: 500 })
+  await app.loseNextAnswer('**/api/admin/news/*')
+  await app.field('Title').press('Enter')
+  await expect(app.text("Couldn't reach the server")).toBeInViewport()
   await app.button('Save').click()
   await expect(app.heading('My title')).toBeVisible()
   expect(await api.news.get({ params: post })).toMatchObject({

@@ -21,12 +21,14 @@ export async function deleteOrOffer({ name, remove, list, instead }: Removal): P
     toast(`${name} deleted`)
     router.dismissTo(list)
   } catch (error) {
-    const title = `${name} can’t be deleted`
     if (!isRefusal(error, 'has_history')) toast(messageOf(error), 'error')
-    else if (!instead) toast(`${title}, because the history must be kept`, 'error')
+    else if (!instead) toast(`${name} can’t be deleted, because the history must be kept`, 'error')
     else {
       const message = error.message + (instead.note ?? '')
-      if (await confirm({ title, message, confirmLabel: instead.label })) await instead.run()
+      if (
+        await confirm({ title: 'The history must be kept', message, confirmLabel: instead.label })
+      )
+        await instead.run()
     }
   }
 }

@@ -2,17 +2,20 @@ import type { ReactElement } from 'react'
 import type { InvitedMember } from '@coop/contracts'
 import { Card, DetailRow, Notice, RowGroup, Text } from '@/components/ui'
 import { useIdentity } from '@/hooks/useIdentity'
+import { useTextScale } from '@/hooks/useTextScale'
 
 /** All that a member needs to register. The server keeps only the code's hash. */
 export function ActivationCode({ member }: { member: InvitedMember }): ReactElement {
   const { society } = useIdentity()
+  // Large text is fitted to its room by its letters alone.
+  const spacing = useTextScale() > 1 ? 'tracking-normal' : 'tracking-widest'
   return (
     <>
       <Card className="items-center gap-1 py-5">
         <Text variant="caption" tone="muted" className="text-center">
           Activation code for {member.fullName}
         </Text>
-        <Text selectable variant="display" className="tracking-widest">
+        <Text selectable variant="display" className={spacing}>
           {member.activationCode}
         </Text>
         <Text variant="caption" tone="muted">

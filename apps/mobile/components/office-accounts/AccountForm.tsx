@@ -52,9 +52,10 @@ interface AccountFormProps {
   account?: HeldAccount
   holder?: PickedMember
   onSaved: (account: HeldAccount) => void
+  footer?: (edited: boolean) => ReactNode
 }
 
-export function AccountForm({ account, holder, onSaved }: AccountFormProps): ReactElement {
+export function AccountForm({ account, holder, onSaved, footer }: AccountFormProps): ReactElement {
   const today = useFormat().today()
   const form = useZodForm(schema, {
     memberId: holder?.id ?? '',
@@ -69,6 +70,7 @@ export function AccountForm({ account, holder, onSaved }: AccountFormProps): Rea
   return (
     <Form
       form={form}
+      footer={footer?.(form.formState.isDirty)}
       submitLabel={account ? 'Save' : 'Open account'}
       onSubmit={(values) => save(values).then(onSaved)}
     >

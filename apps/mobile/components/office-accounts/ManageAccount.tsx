@@ -33,14 +33,20 @@ export function ReopenButton({ account }: { account: HeldAccount }): ReactElemen
   )
 }
 
-function Endings({ account, onDone }: { account: HeldAccount; onDone: () => void }): ReactElement {
+function Endings({
+  account,
+  onClosed,
+}: {
+  account: HeldAccount
+  onClosed?: () => void
+}): ReactElement {
   const { id, accountNo: name, balance } = account
   const format = useFormat()
   const [change, remove] = [useChangeAccount(id), useDeleteAccount(id)]
 
   const close = async (): Promise<void> => {
     if (!(await change.run({ status: 'closed' }))) return
-    onDone()
+    onClosed?.()
     toast(`${name} closed`)
   }
   const held =
@@ -48,14 +54,14 @@ function Endings({ account, onDone }: { account: HeldAccount; onDone: () => void
       ? ''
       : ` Its balance of ${format.money(balance)} will leave the member’s total.`
   const askToClose = async (): Promise<void> => {
-    const message = `It will take no transactions until it is reopened.${held}`
-    const question = { title: `Close ${name}?`, message, confirmLabel: 'Close account' }
+    const message = `${name} will take no transactions until it is reopened.${held}`
+    const question = { title: 'Close this account?', message, confirmLabel: 'Close account' }
     if (await confirm({ ...question, destructive: true })) await close()
   }
   const instead = isActive(account) ? { label: 'Close instead', run: close, note: held } : undefined
 
   return (
-    <View className="mt-1 flex-row flex-wrap gap-3 border-t border-line pt-4">
+    <View className="flex-row flex-wrap gap-3 border-t border-line pt-4">
       {instead && (
         <Button
           variant="secondary"
@@ -86,10 +92,12 @@ export function ManageAccount({ account }: { account: HeldAccount }): ReactEleme
   return (
     <SheetButton title="Edit account" label="Edit account" icon={Pencil}>
       {(done) => (
-        <>
-          <AccountForm account={account} holder={{ id, fullName, membershipNo }} onSaved={done} />
-          <Endings account={account} onDone={done} />
-        </>
+        <AccountForm
+          account={account}
+          holder={{ id, fullName, membershipNo }}
+          onSaved={done}
+          footer={(edited) => <Endings account={account} onClosed={edited ? undefined : done} />}
+        />
       )}
     </SheetButton>
   )

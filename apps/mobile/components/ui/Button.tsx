@@ -14,7 +14,7 @@ const variants = {
   quiet: { box: 'border-transparent', tone: 'link' },
 } as const
 
-const disabledLook = { box: 'border-card bg-card', tone: 'muted' } as const
+const disabledLook = { box: 'border-line bg-card', tone: 'muted' } as const
 
 export interface ButtonProps {
   label: string

@@ -10,6 +10,7 @@ import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'r
 import { View } from 'react-native'
 import { ApiError } from '@coop/client'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { useShowWhen } from '@/hooks/useShowWhen'
 import { useStillOpen } from '@/hooks/useStillOpen'
 import { dismissKeyboard } from '@/lib/device/keyboard'
 import { messageOf } from '@/lib/errors'
@@ -93,19 +94,22 @@ export function Form<Input extends FieldValues, Output>(
 
   const unplaced = Object.entries(errors).find(([name]) => !fields.has(name))?.[1]?.message
   const message = failure ?? (typeof unplaced === 'string' ? unplaced : undefined)
+  const end = useShowWhen(message)
   return (
     <FormContext value={{ submit, fields }}>
       <View className="w-full max-w-form gap-4">
         {props.children}
-        {message !== undefined && <Notice kind="error" message={message} />}
-        <Button
-          label={props.submitLabel}
-          variant={props.submitVariant}
-          busy={isSubmitting}
-          needsInternet={needsInternet}
-          onPress={submit}
-          className="min-h-12"
-        />
+        <View ref={end} className="gap-4">
+          {message !== undefined && <Notice kind="error" message={message} />}
+          <Button
+            label={props.submitLabel}
+            variant={props.submitVariant}
+            busy={isSubmitting}
+            needsInternet={needsInternet}
+            onPress={submit}
+            className="min-h-12"
+          />
+        </View>
         {props.footer}
       </View>
     </FormContext>
