@@ -1,4 +1,4 @@
-import { CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely'
+import { Kysely, PostgresDialect, sql } from 'kysely'
 import pg from 'pg'
 import { Turns } from '../turns'
 import { asDb, asTx, type Database, type Db } from './database'
@@ -6,27 +6,24 @@ import type { Tables } from './tables'
 
 const CONNECT_TIMEOUT_MS = 10_000
 // Our reads follow indexes that stay in memory, where the defaults would scan or compile instead.
-const PLANNING = CompiledQuery.raw('set random_page_cost = 1.1; set jit = off')
+const PLANNING = 'set random_page_cost = 1.1; set jit = off'
 
 function pool(connectionString: string, size: number): Kysely<Tables> {
   const types = new pg.TypeOverrides()
   // Every stored integer is a safe one. Sums that may not be go through exactSum.
   types.setTypeParser(pg.types.builtins.INT8, Number)
+  // A lost connection fails its own query and is replaced; unheard, it would end the process.
+  const ignore = (): void => undefined
   const clients = new pg.Pool({
     connectionString,
     types,
     max: size,
     keepAlive: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    onConnect: (client): unknown => client.on('error', ignore).query(PLANNING),
   })
-  // A lost connection fails its own query and is replaced; unheard, it would end the process.
-  const ignore = (): void => undefined
-  clients.on('error', ignore).on('connect', (client) => client.on('error', ignore))
-  const dialect = new PostgresDialect({
-    pool: clients,
-    onCreateConnection: async (connection) => void (await connection.executeQuery(PLANNING)),
-  })
-  return new Kysely<Tables>({ dialect })
+  clients.on('error', ignore)
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool: clients }) })
 }
 
 function snapshotsOf(kysely: Kysely<Tables>): Database['snapshot'] {
