@@ -33,7 +33,7 @@ interface ScreenData extends ScreenRefresh {
   updatedAt: number | null
   /** Some of it could not be refreshed. */
   failed: boolean
-  /** Some of it has been waiting a while for its refresh. */
+  /** Some of it has been waiting a while for an answer. */
   slow: boolean
 }
 
@@ -41,10 +41,10 @@ const SLOW_AFTER_MS = 5000
 
 export const ScreenDataContext = createContext<ScreenData | null>(null)
 
-function useSlowRefresh({ isFetching, dataUpdatedAt }: Loadable): boolean {
+function useSlowAnswer({ isFetching, dataUpdatedAt }: Loadable): boolean {
   const [slowAt, setSlowAt] = useState<number>()
   useEffect(() => {
-    if (!isFetching || dataUpdatedAt === 0) return undefined
+    if (!isFetching) return undefined
     const timer = setTimeout(() => setSlowAt(dataUpdatedAt), SLOW_AFTER_MS)
     return () => clearTimeout(timer)
   }, [isFetching, dataUpdatedAt])
@@ -57,7 +57,7 @@ export function useScreenData(query: Loadable): void {
   const id = useId()
   const report = use(ScreenDataContext)?.report
   const failed = error !== null && !isGone(error) && dataUpdatedAt > 0
-  const slow = useSlowRefresh(query)
+  const slow = useSlowAnswer(query)
   const latestRefetch = useRef(refetch)
   useEffect(() => {
     latestRefetch.current = refetch

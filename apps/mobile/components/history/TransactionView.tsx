@@ -13,6 +13,7 @@ import {
   QueryState,
   RowGroup,
   SectionLabel,
+  Skeleton,
   Text,
 } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
@@ -64,10 +65,11 @@ function Facts({ row, account }: { row: Transaction; account?: Account }): React
   )
 }
 
-function Trail({ detail }: { detail: TransactionDetail | undefined }): ReactNode {
+function Trail({ detail, loading }: { detail?: TransactionDetail; loading: boolean }): ReactNode {
   const format = useFormat()
   const online = useOnline()
   if (!detail) {
+    if (loading) return <Skeleton className="h-[90px]" />
     const note = `${messages.needsInternet} to show who posted this, and any corrections.`
     return !online && <Text tone="muted">{note}</Text>
   }
@@ -122,7 +124,7 @@ export function TransactionView(props: TransactionViewProps): ReactElement {
             {detail && children?.(detail)}
             <Facts row={row} account={detail?.account ?? account} />
             <ReceiptButton transaction={row} />
-            <Trail detail={detail} />
+            <Trail detail={detail} loading={isFetching} />
           </>
         )}
       </QueryState>

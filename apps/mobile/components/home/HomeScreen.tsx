@@ -77,7 +77,7 @@ export function HomeScreen(): ReactElement {
       <PaneWidthContext value={isWide ? width / 2 + 8 : width}>
         <View className={isWide ? 'flex-row items-start gap-4' : 'gap-3'}>
           <View className={column}>
-            <QueryState query={query} skeleton={<Skeleton className="h-36" />}>
+            <QueryState query={query} skeleton={<Skeleton className="h-[132px]" />}>
               {(loaded) => <Total home={loaded} />}
             </QueryState>
             <SectionTiles />

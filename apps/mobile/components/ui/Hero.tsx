@@ -1,8 +1,7 @@
-import { LinearGradient } from 'expo-linear-gradient'
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { usePaneWidth } from '@/hooks/usePane'
-import { colors } from '@/lib/theme'
+import { HeroGradient } from './HeroGradient'
 import { LargeMoney, Money } from './Money'
 import { Text } from './Text'
 
@@ -27,12 +26,7 @@ export function Hero(props: HeroProps): ReactElement {
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       className={`justify-center gap-1 overflow-hidden rounded-card bg-heroFrom px-5 py-4 ${className}`}
     >
-      <LinearGradient
-        colors={[colors.heroFrom, colors.heroTo]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={StyleSheet.absoluteFill}
-      />
+      <HeroGradient />
       <View className="absolute -right-14 -top-16 h-36 w-36 rounded-full bg-ink/10" />
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="caption" tone="heroCaption" className="shrink">

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react'
+import { Text } from '@/components/ui/Text'
+
+/** In a browser, stands in for a screen that has not been downloaded yet. */
+export function LoadingScreen(): ReactElement {
+  return (
+    <Text role="status" tone="muted" className="m-auto">
+      Loading…
+    </Text>
+  )
+}
