@@ -10,7 +10,12 @@ const browserPage = {
   body: { overflow: 'hidden', backgroundColor: colors.page },
   '#root': { display: 'flex' },
   // Until the app has downloaded, which takes ten seconds on a poor signal.
-  '#root:empty::after': { content: "'Loading…'", margin: 'auto', fontSize: '0.875rem', color: colors.muted },
+  '#root:empty::after': {
+    content: "'Loading…'",
+    margin: 'auto',
+    fontSize: '0.875rem',
+    color: colors.muted,
+  },
   '[role=button], [role=tab], [role=radio], [role=switch]': { userSelect: 'none' },
   ':focus-visible': { outline: `2px solid ${colors.ink}`, outlineOffset: '-2px' },
 }

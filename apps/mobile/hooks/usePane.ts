@@ -31,6 +31,11 @@ export function useTextRoom(): number {
   return usePaneWidth() / useTextScale()
 }
 
+/** On the smallest phones and in a tablet's list, icons would push amounts and buttons down. */
+export function useSlimPane(): boolean {
+  return usePaneWidth() < 350
+}
+
 /** With less room than this, large text needs the place of whatever only decorates it. */
 export function useRoomForIcon(): boolean {
   return useTextRoom() >= 220

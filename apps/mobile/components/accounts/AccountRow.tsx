@@ -2,14 +2,14 @@ import type { ReactElement } from 'react'
 import type { Account } from '@coop/contracts'
 import { ListRow } from '@/components/ui/ListRow'
 import { Money } from '@/components/ui/Money'
-import { usePaneWidth } from '@/hooks/usePane'
-import { ROOM_FOR_ICONS, accountCaption, accountLooks, isActive } from './accountLooks'
+import { useSlimPane } from '@/hooks/usePane'
+import { accountCaption, accountLooks, isActive } from './accountLooks'
 
 export const accountHref = ({ id }: Account): string => `/accounts/${id}`
 
 export function AccountRow({ account, href }: { account: Account; href?: string }): ReactElement {
   const active = isActive(account)
-  const hasRoom = usePaneWidth() >= ROOM_FOR_ICONS
+  const hasRoom = !useSlimPane()
   return (
     <ListRow
       href={href ?? accountHref(account)}

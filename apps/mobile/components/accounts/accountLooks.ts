@@ -5,9 +5,6 @@ import type { Account } from '@coop/contracts'
 import type { AccountStatus, AccountType } from '@coop/domain'
 import type { Icon } from '@/components/ui/icon'
 
-/** In a narrower pane, a row with an amount gives its icon's place to its words. */
-export const ROOM_FOR_ICONS = 350
-
 export const accountLooks: Record<AccountType, { name: string; icon: Icon }> = {
   deposit: { name: 'Deposit', icon: PiggyBank },
   contribution: { name: 'Contribution', icon: Landmark },

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
-import { usePaneWidth } from '@/hooks/usePane'
-import { useTextScale } from '@/hooks/useTextScale'
+import { useTextRoom } from '@/hooks/usePane'
 
 const TWO_COLUMNS_FROM = 680
 
@@ -14,7 +13,7 @@ interface ColumnsProps {
 
 /** Side by side where there is room, and otherwise one under the other. */
 export function Columns({ left, right, underLeft }: ColumnsProps): ReactElement {
-  const wide = usePaneWidth() / useTextScale() >= TWO_COLUMNS_FROM
+  const wide = useTextRoom() >= TWO_COLUMNS_FROM
   const column = wide ? 'flex-1 gap-3' : 'gap-3'
   return (
     <View className={wide ? 'flex-row items-start gap-4' : 'gap-3'}>

@@ -6,11 +6,8 @@ import { View } from 'react-native'
 import { Button, ProgressBar } from '@/components/ui'
 import type { ButtonProps } from '@/components/ui/Button'
 import { useDownload, type Download as DownloadState } from '@/hooks/useDownload'
-import { usePaneWidth } from '@/hooks/usePane'
+import { useSlimPane } from '@/hooks/usePane'
 import type { RemoteFile } from '@/lib/downloads'
-
-/** In a narrower pane the icon would push the button under its row's text. */
-const ROOM_FOR_ICON = 340
 
 interface DownloadButtonProps extends Pick<ButtonProps, 'variant' | 'className'> {
   file: RemoteFile
@@ -35,7 +32,7 @@ export function DownloadButton(props: DownloadButtonProps): ReactElement {
   const download = useDownload(file)
   const { copy, progress } = download
   const step = stepOf(download, label)
-  const roomy = usePaneWidth() >= ROOM_FOR_ICON
+  const roomy = !useSlimPane()
   return (
     <View className={`max-w-full ${roomy ? 'min-w-28' : 'min-w-24'} ${className}`}>
       <Button

@@ -2,11 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import type { Account, HeldAccount } from '@coop/contracts'
 import { lifetimeOf } from '@coop/domain'
-import {
-  accountCaption,
-  accountStatusNames,
-  ROOM_FOR_ICONS,
-} from '@/components/accounts/accountLooks'
+import { accountCaption, accountStatusNames } from '@/components/accounts/accountLooks'
 import { Screen } from '@/components/layout'
 import { PaymentsTab } from '@/components/payments/PaymentsTab'
 import { StatementButton } from '@/components/statements/StatementButton'
@@ -28,6 +24,7 @@ import { useFilters, type Filters } from './useFilters'
 const CHART_SHARE = 0.56
 /** More letters than two lines of a phone's header hold beside a labelled button. */
 const LONG_NAME = 28
+const ROOM_FOR_LABEL = 350
 
 const tabs = [
   { value: 'history', label: 'History' },
@@ -121,7 +118,7 @@ export function AccountView({ accountId, base, actions, above }: AccountViewProp
   const filters = useFilters()
   const account = isGone(recent.error) ? undefined : known
   const needsRoom = actions !== undefined || (account?.schemeName.length ?? 0) > LONG_NAME
-  const isCrowded = useTextRoom() < (needsRoom ? WIDE_PANE : ROOM_FOR_ICONS)
+  const isCrowded = useTextRoom() < (needsRoom ? WIDE_PANE : ROOM_FOR_LABEL)
   const held = account && recent.data?.account
   return (
     <Screen

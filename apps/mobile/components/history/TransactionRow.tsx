@@ -2,11 +2,10 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left'
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
 import type { ReactElement } from 'react'
 import type { Entry, Transaction } from '@coop/contracts'
-import { ROOM_FOR_ICONS } from '@/components/accounts/accountLooks'
 import { ListRow } from '@/components/ui/ListRow'
 import { Money } from '@/components/ui/Money'
 import { useFormat } from '@/hooks/useFormat'
-import { usePaneWidth } from '@/hooks/usePane'
+import { useSlimPane } from '@/hooks/usePane'
 import type { Formats } from '@/lib/format'
 
 export const kindLooks = {
@@ -57,7 +56,7 @@ export function TransactionRow({ row, href, schemeName }: TransactionRowProps): 
     <ListRow
       href={href}
       label={sentenceOf(row, format, schemeName)}
-      icon={usePaneWidth() >= ROOM_FOR_ICONS ? icon : undefined}
+      icon={useSlimPane() ? undefined : icon}
       tone={row.kind}
       title={title}
       subtitle={about === title ? format.date(row.date) : `${format.date(row.date)} · ${about}`}

@@ -1,3 +1,4 @@
+import { DeviceEventEmitter, Platform } from 'react-native'
 import { addDays } from '@coop/domain'
 import { moneyAxis, timeTicks } from '@/lib/chartAxes'
 import { filterRows, isSaved, summariseSaved } from '@/lib/savedHistory'
@@ -46,6 +47,18 @@ test('a posted debit shows on pulling down, and the period survives turning the 
   expect(network.requests[0]).toBe('GET /home')
   await press('All accounts')
   await press(/^Thrift Deposit/)
+  await see('1 Mar 2025 · Credit')
+
+  // A transaction opened on Home goes back to Home, and leaves the account as it was.
+  const turnTo = (name: string) =>
+    act(async () => fireEvent.press(screen.getByRole('tab', { name })))
+  await turnTo('Home')
+  await press(/Thrift Deposit, balance/)
+  await see('Balance before')
+  if (Platform.OS === 'ios') await press('Back')
+  else act(() => DeviceEventEmitter.emit('hardwareBackPress'))
+  await see('Total across 1 active account')
+  await turnTo('Accounts')
   await see('1 Mar 2025 · Credit')
   await see('<b>x</b>')
 

@@ -3,7 +3,7 @@ import { use, type ReactElement, type ReactNode } from 'react'
 import { Platform, View } from 'react-native'
 import { IconButton } from '@/components/ui/IconButton'
 import { COMPACT_SCALE, Text } from '@/components/ui/Text'
-import { usePane } from '@/hooks/usePane'
+import { usePane, usePaneWidth } from '@/hooks/usePane'
 import { ScreenDataContext } from '@/hooks/useScreenData'
 import { useTextScale } from '@/hooks/useTextScale'
 import { widestWord } from '@/lib/textWidth'
@@ -39,8 +39,8 @@ const LETTER_WIDTH = 5.5
 const TITLE_SIZE = 16
 const LEAST_ROOM = 88
 const MOST_ROOM = 150
-/** More letters than this take the smaller type. */
-const LONG_TITLE = 28
+/** A title that would need more than its pane at this rate takes the smaller type. */
+const TITLE_WIDTH_PER_LETTER = 13
 
 /** A title that would be squeezed pushes the actions under it. Two icons always fit beside it. */
 function roomFor(title: string, scale: number): number {
@@ -50,7 +50,7 @@ function roomFor(title: string, scale: number): number {
 
 export function Header({ title, subtitle, overline, leading, actions }: HeaderProps): ReactElement {
   const scale = Math.min(useTextScale(), COMPACT_SCALE)
-  const isLong = title.length > LONG_TITLE
+  const isLong = title.length * TITLE_WIDTH_PER_LETTER > usePaneWidth()
   const longVariant = scale > 1 ? 'body' : 'large'
   const caption = (text: string | undefined): ReactNode =>
     text !== undefined && (

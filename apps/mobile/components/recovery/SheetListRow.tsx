@@ -4,9 +4,7 @@ import type { RecoverySheet } from '@coop/contracts'
 import { formatMonth } from '@coop/domain'
 import { ListRow, Money } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
-import { usePaneWidth } from '@/hooks/usePane'
-
-const ROOM_FOR_ICON = 340
+import { useSlimPane } from '@/hooks/usePane'
 
 type SheetListRowProps = { sheet: RecoverySheet } & Pick<
   ComponentProps<typeof ListRow>,
@@ -19,7 +17,7 @@ export function SheetListRow({ sheet, ...rest }: SheetListRowProps): ReactElemen
   return (
     <ListRow
       {...rest}
-      icon={usePaneWidth() > ROOM_FOR_ICON ? CalendarCheck : undefined}
+      icon={useSlimPane() ? undefined : CalendarCheck}
       title={formatMonth(sheet.month)}
       value={hasRows ? <Money strong amount={sheet.recoveredAmount} /> : undefined}
       note={hasRows ? `of ${format.money(sheet.dueAmount)}` : undefined}

@@ -18,6 +18,11 @@ import { useSheetRows, type RowFilter } from '@/hooks/useRecovery'
 import { sheetColumns, SheetRow } from './SheetRow'
 
 const TABLE_FROM = 600
+const COLUMN_DIGITS = '9999999.99'.length
+
+/** A wider amount would push its neighbours under the wrong titles. */
+const fitsColumns = ({ dueAmount, recoveredAmount }: RecoveryRow): boolean =>
+  Math.max(dueAmount.length, recoveredAmount.length) <= COLUMN_DIGITS
 
 const filters = [
   { value: false, label: 'All' },
@@ -25,13 +30,16 @@ const filters = [
 ]
 
 /** What both lists share. A credited row leads to its transaction, for those who may see it. */
-function useRowList(own: boolean): {
+function useRowList(
+  own: boolean,
+  rows: RecoveryRow[] = []
+): {
   keyOf: (row: RecoveryRow) => string
   renderRow: (row: RecoveryRow) => ReactElement
   tableHeader: ReactNode
 } {
   const { member } = useIdentity()
-  const asTable = useTextRoom() >= TABLE_FROM
+  const asTable = useTextRoom() >= TABLE_FROM && rows.every(fitsColumns)
   const hrefOf = ({ memberId, accountId, transactionId }: RecoveryRow): string | undefined => {
     const path = `/accounts/${accountId}/transactions/${transactionId}`
     if (!transactionId) return undefined
@@ -49,7 +57,7 @@ export function OwnRows(props: { rows: RecoveryRow[]; header: ReactNode }): Reac
   const message = 'If a deduction was made from your salary that month, tell the office.'
   return (
     <CardList
-      {...useRowList(true)}
+      {...useRowList(true, props.rows)}
       items={props.rows}
       header={props.header}
       placeholder={<EmptyState title="You are not on this sheet" message={message} />}
@@ -72,7 +80,7 @@ export function AllRows({ sheetId, header }: { sheetId: string; header: ReactNod
   const rows = useSheetRows(sheetId, filter)
   return (
     <PagedList
-      {...useRowList(false)}
+      {...useRowList(false, rows.items)}
       query={rows}
       empty={emptyFor(filter)}
       header={

@@ -36,13 +36,22 @@ function MonthStepper({ sheet }: { sheet: OwnSheet }): ReactElement {
 
 function SheetView({ sheet }: { sheet: OwnSheet }): ReactElement {
   const seesAll = hasRole(useIdentity().member.role, 'board')
-  const [view, setView] = useState<'all' | 'own'>('all')
+  const [chosen, setView] = useState<'all' | 'own'>()
+  const view = chosen ?? 'all'
   const label = seesAll ? 'Recovered from all members' : 'Recovered from your salary'
   const header = (
     <>
       <MonthStepper sheet={sheet} />
       {sheet.rowCount > 0 && <SheetTotalsCard totals={sheet} label={label} />}
-      {seesAll && <SegmentedTabs label="Rows" options={views} value={view} onChange={setView} />}
+      {seesAll && (
+        <SegmentedTabs
+          label="Rows"
+          options={views}
+          value={view}
+          onChange={setView}
+          autoFocus={chosen !== undefined}
+        />
+      )}
     </>
   )
   return seesAll && view === 'all' ? (

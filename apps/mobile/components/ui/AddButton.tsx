@@ -1,10 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
-import { useOpen, usePaneWidth } from '@/hooks/usePane'
+import { useOpen, useSlimPane } from '@/hooks/usePane'
 import { Button } from './Button'
-
-/** In a narrower pane the icon would push the button under the title. */
-const ROOM_FOR_ICON = 340
 
 interface AddButtonProps {
   label: string
@@ -16,7 +13,7 @@ interface AddButtonProps {
 /** In a list's header: opens the form for a new item. */
 export function AddButton({ label, name, href }: AddButtonProps): ReactElement {
   const open = useOpen()
-  const icon = usePaneWidth() >= ROOM_FOR_ICON ? Plus : undefined
+  const icon = useSlimPane() ? undefined : Plus
   return (
     <Button
       icon={icon}

@@ -4,9 +4,7 @@ import { RowGroup } from './Card'
 
 /** A grey block where something will load. Give it a size: `h-32`. */
 export function Skeleton({ className }: { className: string }): ReactElement {
-  return (
-    <View className={`rounded-control bg-line web:motion-safe:animate-pulse ${className}`} />
-  )
+  return <View className={`rounded-control bg-line web:motion-safe:animate-pulse ${className}`} />
 }
 
 export function SkeletonRows({ count = 4 }: { count?: number }): ReactElement {
