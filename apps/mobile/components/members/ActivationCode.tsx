@@ -7,15 +7,19 @@ import { useTextScale } from '@/hooks/useTextScale'
 /** All that a member needs to register. The server keeps only the code's hash. */
 export function ActivationCode({ member }: { member: InvitedMember }): ReactElement {
   const { society } = useIdentity()
-  // Large text is fitted to its room by its letters alone.
-  const spacing = useTextScale() > 1 ? 'tracking-normal' : 'tracking-widest'
+  // Large text is large enough already, and the code must stay on one line.
+  const isLarge = useTextScale() > 1
   return (
     <>
       <Card className="items-center gap-1 py-5">
         <Text variant="caption" tone="muted" className="text-center">
           Activation code for {member.fullName}
         </Text>
-        <Text selectable variant="display" className={spacing}>
+        <Text
+          selectable
+          variant={isLarge ? 'title' : 'display'}
+          className={isLarge ? 'tracking-normal' : 'tracking-widest'}
+        >
           {member.activationCode}
         </Text>
         <Text variant="caption" tone="muted">

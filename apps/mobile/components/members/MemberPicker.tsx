@@ -17,9 +17,9 @@ export function MemberPicker<Values extends FieldValues>(
 ): ReactElement {
   const { label, hint, optional, initial } = props
   const { field, error } = useField(props)
-  const [picked, setPicked] = useState<PickedMember>()
+  const [picked, setPicked] = useState(initial)
   const [open, setOpen] = useState(false)
-  const member = [picked, initial].find((each) => each?.id === field.value)
+  const member = picked?.id === field.value ? picked : undefined
   const choose = (chosen: Member): void => {
     setPicked(chosen)
     field.onChange(chosen.id)

@@ -24,10 +24,13 @@ export function NewAccountScreen(): ReactElement {
   )
 }
 
+/** A long name takes the whole line, and the button the next. */
+const roomFor = (name: string): number => Math.min(320, Math.max(160, 72 + name.length * 6))
+
 function OfficeBar({ account }: { account: HeldAccount }): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2">
-      <Stretch from={136} share={9}>
+      <Stretch from={roomFor(account.memberName)} share={9}>
         <RowGroup>
           <ListRow
             href={`/admin/members/${account.memberId}`}
