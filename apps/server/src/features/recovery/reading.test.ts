@@ -39,7 +39,7 @@ test('members see their own rows, the board all, and other societies none', asyn
 })
 
 test('a search finds the start of any word, whether few members have it or many', async () => {
-  const { society, api, ben, upload, rowsOf, change, thrift } = await setUp()
+  const { society, api, asha, ben, upload, rowsOf, change, thrift } = await setUp()
   await api.members.update({ params: { id: ben.id }, body: { email: 'aul@example.org' } })
   const loans = Array.from({ length: 400 }, (_, at) => `74,${at % 2 ? 'CAR' : 'SCAR'}-L${at},1,1`)
   const sheet = await upload('2026-03', [...loans, ...march, '74,RD-9,5,5'])
@@ -59,4 +59,9 @@ test('a search finds the start of any word, whether few members have it or many'
   await change(thrift, { memberId: ben.id, accountNo: 'NEW-1' })
   expect(await found('recurring')).toEqual(['RD-9'])
   expect([await found('td-0073'), await found('new')]).toEqual([['TD-0073'], []])
+
+  // Folding writes each of these three letters as two.
+  const fullName = '\u095Bोया \u095Eातिमा \u0959ान'
+  await api.members.update({ params: { id: asha.id }, body: { fullName } })
+  expect(await found('\u0959ान')).toEqual(['TD-0073', 'SC-0073'])
 })

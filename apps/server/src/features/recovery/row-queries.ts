@@ -2,7 +2,7 @@ import type { AccountStatus, Month, Position, Recovery } from '@coop/domain'
 import { sql, type RawBuilder } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import { contains } from '../../platform/database/expressions'
+import { contains, firstTwoFields } from '../../platform/database/expressions'
 import type { SheetRecord } from '../../platform/database/migrations/005-recovery'
 import { prepared } from '../../platform/database/prepared'
 import { BATCH_ROWS, inBatches, rowSet } from '../../platform/database/row-sets'
@@ -77,8 +77,8 @@ export const selectOwnLines: (db: Db, months: OwnMonths) => Promise<SavedLine[]>
 )
 
 // A member's search text goes on to their contact details, which a row does not show.
-const rowText: RawBuilder<string> = sql`(
-  select substr("searchText", 1, length("membershipNo") + 1 + length("fullName"))
+const rowText = (db: Db): RawBuilder<string> => sql`(
+  select ${firstTwoFields(db, 'searchText')}
   from members as holder where holder.id = "recoveryRows"."memberId"
 ) || ' ' || coalesce(
   (select "searchText" from accounts as held where held.id = ${accountIdToday}),
@@ -114,7 +114,7 @@ export function selectLines(
         .where('month', '=', sheet.month)
     : query.where('recoveryRows.sheetId', '=', sheet.id)
   if (outstandingOnly) query = query.whereRef('due', '>', 'recovered')
-  for (const word of words) query = query.where(contains(rowText, word))
+  for (const word of words) query = query.where(contains(rowText(db), word))
   return query.orderBy('place').limit(limit).execute()
 }
 

@@ -19,6 +19,15 @@ export function contains(column: string | RawBuilder<string>, text: string): Raw
   return sql`${folded} like ${`%${text.replace(/[!%_]/g, '!$&')}%`} escape '!'`
 }
 
+/** The first two fields of a column made by `searchTextOf`, whose lengths folding may change. */
+export function firstTwoFields(db: Db, column: string): RawBuilder<string> {
+  const breakIn = (text: RawBuilder<unknown>): RawBuilder<number> =>
+    sql`${sql.raw(db.engine === 'sqlite' ? 'instr' : 'strpos')}(${text} || '\n', '\n')`
+  const text = sql.ref(column)
+  const first = breakIn(text)
+  return sql`substr(${text}, 1, ${first} + ${breakIn(sql`substr(${text}, ${first} + 1)`)})`
+}
+
 /** An aggregate: the rows in order, each a list of these columns, as one JSON text. */
 export function jsonRows(db: Db, columns: readonly string[], orderBy: string): RawBuilder<string> {
   const cells = sql.join(columns.map((column) => sql.ref(column)))
