@@ -7,6 +7,8 @@ import type { Header } from './header'
 const TOTAL = /^(grand )?totals?( rs| amount)?\W{0,3}$/i
 const SIGNED =
   /^(sign(ed|ature)|sd\/-|(prepared|checked|approved|verified) by|(hon\S* )?(secretary|treasurer|president|chair(man|person)|manager|accountant)\W*$)/i
+const AMOUNT = /^\D{0,6}\d[\d\s.,]*\D{0,6}$/
+const FIGURE_OR_CONTACT = /^[\d\s.,]+$|^\+[\d\s()-]+$|\w@\w/
 const FOOTER_ROWS = 10
 
 /** The required columns in which a row has nothing. */
@@ -14,6 +16,15 @@ function lacking({ cells }: Line, header: Header, { columns }: PlainLayout): str
   return [...header.places]
     .filter(([name, at]) => !columns[name]?.optional && !textOf(cells[at]))
     .map(([name]) => name)
+}
+
+/** An account may be called Treasurer: money, a telephone or an address shows its row to be real. */
+function holdsData({ cells }: Line, header: Header, { columns }: PlainLayout): boolean {
+  const amounts = [...header.places].filter(([name]) => columns[name]?.type === 'amount')
+  return (
+    amounts.some(([, at]) => AMOUNT.test(textOf(cells[at]))) ||
+    cells.some((cell) => FIGURE_OR_CONTACT.test(textOf(cell)))
+  )
 }
 
 function roleOf(line: Line, header: Header, layout: PlainLayout): string | undefined {
@@ -24,10 +35,8 @@ function roleOf(line: Line, header: Header, layout: PlainLayout): string | undef
   const isTotal = (cell: Cell): boolean => TOTAL.test(textOf(cell))
   const isPartial = lacking(line, header, layout).length > 0
   if (cellsOf('number').some(isTotal) || (isPartial && line.cells.some(isTotal))) return 'a total'
-  const hasFigure = line.cells.some((cell) => /^[\d\s.,]+$/.test(textOf(cell)))
-  return !hasFigure && cellsOf('number').some((cell) => SIGNED.test(cell))
-    ? 'a signature'
-    : undefined
+  const isSigned = cellsOf('number').some((cell) => SIGNED.test(cell))
+  return isSigned && !holdsData(line, header, layout) ? 'a signature' : undefined
 }
 
 /** Words alone, and too few of them for a row. It may still be a row that was left half done. */

@@ -59,6 +59,10 @@ test.each([
   ['amount,balance', '300,300 12,500', 3],
   ['due,recovered,remarks', '900,900,ok 1,500,1500', 3],
   ['due,recovered,remarks', '900,900,ok 500,1,500', 3],
+  ['due,recovered,remarks', `${'5000,500,ok '.repeat(5)}1,500,1500`, 7],
+  ['amount,note,purpose', `${'5000,317,rent '.repeat(5)}12,500,CHQ2`, 7],
+  ['amount,note,purpose', `${'5000,400123,rent '.repeat(5)}12,500,rent`, 7],
+  ['amount,note', `${'5000,500 '.repeat(5)}60 70,rent 12,500`, 9],
 ])('%s with %s can be read both ways, and is refused', async (headings, rows, line) => {
   expect(await errorsIn(headings, rows)).toEqual([split(line)])
 })
@@ -76,6 +80,11 @@ test.each([
   ['due,recovered', '500,500 50,100 12,500'],
   ['due,recovered,remarks', '500,500, 50,100, 50,100,advance'],
   ['due,recovered,outstanding', `${'500,500,0 '.repeat(5)}50,100,-50`],
+  ['due,recovered,difference', '900,900,0 500,50,450'],
+  ['due,recovered,outstanding,remarks', '500,500,0 900,900,0,leave'],
+  ['due,recovered,department', `${'1500,1500,200 '.repeat(5)}75,75,200`],
+  ['amount,balance', '1000,25 75,100'],
+  ['amount,note,purpose', '5000,317,cash 50,900,cash'],
 ])('%s with %s is taken as it stands', async (headings, rows) => {
   expect(await errorsIn(headings, rows)).toEqual([])
 })

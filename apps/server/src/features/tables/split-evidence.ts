@@ -1,6 +1,7 @@
 import { textOf } from '@coop/domain'
 import type { Line } from './grid'
 import type { Header } from './header'
+import { FIGURE, HABIT_ROWS, repeatsOf, runningBalances, subtracts } from './split-proof'
 
 // In a row that is no longer than the others, 12,500 is either two cells, or one amount in a row
 // that leaves out its last cell. It is taken as two only on evidence: two signs, or one habit.
@@ -13,13 +14,10 @@ export interface Split extends Line {
 }
 
 const PROOF = 2
-/** So many rows make a habit. */
-const HABIT_ROWS = 5
 const MONEY_HEADING = /bal|total|outstanding|arrear|amount|interest|principal/i
 /** Cancelled vouchers leave gaps. */
 const SERIES_GAP = 10
 const ROUND_SUM = /(^|\D)\d\d?,\d[05]0/
-const FIGURE = /^-?\d+(\.\d+)?$/
 
 const weightOf = (rows: number): number => (rows >= HABIT_ROWS ? PROOF : Math.min(rows, 1))
 const countIn = (lines: Line[], holds: (line: Line) => boolean): number =>
@@ -72,13 +70,18 @@ function unprovenAt(splits: Split[], lines: Line[], header: Header, amounts: Set
   const usual = isMoney(telling) ? FIGURE : /^\d{1,3}$/
   const columnSigns = weightOf(countIn(sure, ({ cells }) => usual.test(textOf(cells[telling]))))
   if (nextIsMoney) {
-    return splits.filter((split) => writingSigns + columnSigns + ownSigns(split, true) < PROOF)
+    const balances = runningBalances(amounts.has(next) ? [] : lines, next - 1)
+    return splits.filter(
+      (split) =>
+        !balances.has(split.line) && writingSigns + columnSigns + ownSigns(split, true) < PROOF
+    )
   }
 
   const series = seriesIn(lines, next)
+  const repeats = repeatsOf(plain, next - 1)
   return splits.filter((split) => {
     if (split.pieces[1]?.includes('.')) return true
-    if (series.members.has(split.line)) return false
+    if (series.members.has(split.line) || repeats(split)) return false
     const fitsColumn = !series.isTheRule && !ROUND_SUM.test(split.pieces.join(','))
     return writingSigns + (fitsColumn ? columnSigns : 0) + ownSigns(split, false) < PROOF
   })
@@ -91,10 +94,11 @@ export function unprovenSplits(
   header: Header,
   amounts: Set<number>
 ): Split[] {
+  const open = splits.filter((split) => !subtracts(split, split.at, amounts))
   // Rows of several lengths show that this file does leave out cells.
-  if (lines.some(({ cells }) => cells.length !== lines[0]?.cells.length)) return splits
+  if (lines.some(({ cells }) => cells.length !== lines[0]?.cells.length)) return open
   return [...amounts].flatMap((at) => {
-    const here = splits.filter((split) => split.at === at)
+    const here = open.filter((split) => split.at === at)
     return unprovenAt(here, lines, header, amounts)
   })
 }

@@ -98,6 +98,21 @@ test('a space before a quotation mark, and a note under the table, are named', a
   ])
 })
 
+test('a row is not mistaken for a signature, nor a quoted cell for a stray quotation mark', async () => {
+  for (const row of ['Treasurer,Rs. 500,', 'SIGNED-01,500/-,', 'B,500," ""Shanti"", 4th Road"']) {
+    const { values, errors } = await read(
+      `accountNo,amount,note\nA,5,\n${row}\nSecretary,,Chairman`
+    )
+    expect([values.map(([, amount]) => amount), errors]).toEqual([[500, 50000], []])
+  }
+  const people = { columns: { accountNo: { type: 'number' }, note: { type: 'text' } } } as const
+  const file = 'accountNo,note,contact\nMANAGER,Asha,a@example.org\nSecretary,President,'
+  expect((await read(file, people)).values).toEqual([['MANAGER', 'Asha']])
+  expect(
+    (await read('accountNo,note,contact\nMANAGER,Asha,+91 98400', people)).values
+  ).toHaveLength(1)
+})
+
 test('a failed formula is not taken for an empty cell', async () => {
   const rows = [
     ['accountNo', 'amount', 'date'],

@@ -16,9 +16,13 @@ const QUOTE_PROBLEM = 'A quotation mark here is never closed, or has text right 
 const SPACE_PROBLEM =
   'A space stands before an opening quotation mark, so it quotes nothing. Remove the space.'
 
-function problemIn(cells: string[], errors: unknown[]): string | null {
+function problemIn(cells: string[], errors: unknown[], written: string): string | null {
   if (errors.length > 0) return QUOTE_PROBLEM
-  return cells.some((cell) => cell.startsWith(' ') && /^ +"/.test(cell)) ? SPACE_PROBLEM : null
+  const quotesNothing = (cell: string): boolean =>
+    cell.startsWith(' ') &&
+    /^ +"/.test(cell) &&
+    !written.includes(`"${cell.replaceAll('"', '""')}"`)
+  return cells.some(quotesNothing) ? SPACE_PROBLEM : null
 }
 
 /** A rough count, so that a file far too long is refused before the slow work on it. */
@@ -49,13 +53,15 @@ export async function readTextGrid(bytes: Buffer, layout: PlainLayout): Promise<
   if (!best || (best.header.places.size === 0 && head.includes('\0'))) throw await unreadable(bytes)
 
   const grid: Grid = { ...best, rows: [], problems: [] }
+  let start = 0
   Papa.parse<string[]>(text, {
     delimiter: best.separator,
     newline: '\n',
     fastMode: false,
-    step({ data, errors }) {
+    step({ data, errors, meta }) {
       const line = grid.rows.length + 1
-      const message = problemIn(data, errors)
+      const message = problemIn(data, errors, text.slice(start, meta.cursor))
+      start = meta.cursor
       if (message) grid.problems.push({ line, column: null, message })
       grid.rows.push(message || isBlank(data) ? NO_CELLS : data)
     },
