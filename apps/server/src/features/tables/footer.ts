@@ -9,6 +9,7 @@ const SIGNED =
   /^(sign(ed|ature)|sd\/-|(prepared|checked|approved|verified) by|(hon\S* )?(secretary|treasurer|president|chair(man|person)|manager|accountant)\W*$)/i
 const AMOUNT = /^\D{0,6}\d[\d\s.,]*\D{0,6}$/
 const FIGURE_OR_CONTACT = /^[\d\s.,]+$|^\+[\d\s()-]+$|\w@\w/
+const WORDS = /\p{L}[^\p{L}\w]*\s|^\D+$/u
 const FOOTER_ROWS = 10
 
 /** The required columns in which a row has nothing. */
@@ -43,7 +44,7 @@ function roleOf(line: Line, header: Header, layout: PlainLayout): string | undef
 function noteProblem(line: Line, header: Header, layout: PlainLayout): RowError | undefined {
   const [missing] = lacking(line, header, layout)
   const filled = line.cells.map(textOf).filter(Boolean)
-  if (!missing || !filled.every((cell) => /\p{L}\W*\s|^\D+$/u.test(cell))) return undefined
+  if (!missing || !filled.every((cell) => WORDS.test(cell))) return undefined
   const message =
     `This line has no ${missing}, and seems to be a note or a signature under the table. ` +
     'Delete it, or fill in the row.'

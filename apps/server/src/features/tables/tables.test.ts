@@ -96,6 +96,8 @@ test('a space before a quotation mark, and a note under the table, are named', a
     expect.stringMatching(/^3 null: A space/),
     expect.stringMatching(/^5 null: .* a note or a signature .* Delete it/),
   ])
+  const { errors } = await read(`accountNo,amount,note\nA,5,\n,5,\n,,${'आ'.repeat(300_000)}1`)
+  expect(errors).toContain("4 amount: This cell can't be empty")
 })
 
 test('a row is not mistaken for a signature, nor a quoted cell for a stray quotation mark', async () => {
