@@ -33,6 +33,20 @@ test("a colleague's changes are kept, or shown before they are replaced @phone",
     attachment: { name: 'agenda.pdf' },
   })
 
+  // A form that got no answer is typed over with the next member, who must not replace the first.
+  await app.signIn(society.admin, '/admin/members/new')
+  await app.fill({ 'Membership number': '0001', 'Full name': 'First Saver' })
+  await app.loseNextAnswer('**/api/admin/members')
+  await app.button('Save member').click()
+  await expect(app.text("Couldn't reach the server")).toBeVisible()
+  await app.button('Back').click()
+  await expect(app.text('This may already be saved')).toBeVisible()
+  await app.answer('Stay')
+  await app.fill({ 'Membership number': '0002', 'Full name': 'Second Saver' })
+  await app.button('Save member').click()
+  await expect(app.button('Done')).toBeVisible()
+  expect((await api.members.list({ query: { q: 'saver' } })).items).toHaveLength(2)
+
   const params = await api.applications.create({
     body: { type: 'other', subject: 'Pass book', details: 'Mine is full' },
   })

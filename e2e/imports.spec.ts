@@ -90,5 +90,5 @@ test('a lost reply imports nothing twice and loses no codes @phone', async ({ ap
   await expect(app.text('New codes made')).toBeVisible()
   await expect(async () => expect(await download(app, 'Codes as CSV')).not.toBe(first)).toPass()
   await app.goOffline()
-  await expect(app.button('Needs internet').first()).toBeDisabled()
+  await expect(app.button('Make new codes. Needs internet')).toBeDisabled()
 })

@@ -62,6 +62,7 @@ async function addAndManageMember(app: App, society: TestSociety) {
   await expect(app.button('Reset sign-in')).toBeVisible()
 
   await app.button('Delete member').click()
+  await app.loseNextAnswer('**/api/admin/members/*')
   await app.answer('Delete')
   await expect(app.text('Sample Director deleted')).toBeVisible()
   await app.page.getByRole('radio', { name: 'All' }).click()

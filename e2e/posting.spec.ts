@@ -107,6 +107,25 @@ test('slips are posted by keyboard alone, and a lost reply posts once @tablet', 
   await expect(page.getByRole('dialog')).toContainText('takes X-1 below zero')
   await app.answer('Go below zero')
   await expect(app.text('Just posted: 4')).toBeVisible()
+
+  // A slip that is changed after a lost reply neither alters nor doubles the one that arrived.
+  await choose(app, 'Credit')
+  const changeUnanswered = async (amount: string, newBalance: string) => {
+    await app.field('Account').focus()
+    await app.loseNextAnswer('**/transactions')
+    await slip('TD-42', amount, newBalance)
+    await expect(app.text('this may already be saved')).toBeVisible()
+    await app.fill({ Amount: '9' })
+    await page.keyboard.press('Enter')
+    await expect(page.getByRole('dialog')).toContainText(`TD-42 now has a credit of ₹${amount}.00`)
+  }
+  await changeUnanswered('1', '₹2,101.50')
+  await app.answer('Keep only the first')
+  await expect(app.text('Just posted: 5')).toBeVisible()
+  await changeUnanswered('2', '₹2,103.50')
+  await app.answer('Post this as well')
+  await expect(app.text('Just posted: 7')).toBeVisible()
+  expect((await balances()).slice(0, 4)).toEqual(['2112.50', '2103.50', '2101.50', '2100.50'])
 })
 
 test('a row is back-dated, edited past a colleague’s edit, and deleted, all on record @phone', async ({
@@ -144,7 +163,9 @@ test('a row is back-dated, edited past a colleague’s edit, and deleted, all on
   await app.button('Delete transaction').click()
   await app.fill({ Reason: 'Posted twice' })
   await expect(figure(app, 'New balance')).toContainText('₹300.00')
+  await app.loseNextAnswer('**/api/admin/transactions/*')
   await app.answer('Delete')
+  await expect(app.text('Transaction deleted')).toBeVisible()
   await expect(app.row(/Debit.*₹300\.00/)).toBeVisible()
   await expect(app.row('Late slip')).toBeHidden()
 

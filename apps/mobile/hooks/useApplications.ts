@@ -5,6 +5,7 @@ import { api } from './api'
 import { useListedItem } from './useListedItem'
 import { usePagedQuery, type Paged, type PagedSource } from './usePagedQuery'
 import { ownApplicationsSource } from './useSavedLists'
+import { useRemoval } from './useRemoval'
 import { useWrite, type Write } from './useWrite'
 
 /** The member's own, or for the board and the office, everyone's: all, or those of one status. */
@@ -54,5 +55,5 @@ export function useEditRemark(id: string): Write<Remark, Application> {
 }
 
 export function useDeleteApplication(id: string): Write<void, void> {
-  return useWrite(() => api.applications.remove({ params: { id } }), { done: 'Deleted' })
+  return useRemoval(() => api.applications.remove({ params: { id } }), { done: 'Deleted' })
 }

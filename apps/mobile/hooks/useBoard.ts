@@ -7,6 +7,7 @@ import { useListedItem } from './useListedItem'
 import { usePagedQuery, type Paged } from './usePagedQuery'
 import { unsent, useRecordSaver } from './useRecordSaver'
 import { boardSource } from './useSavedLists'
+import { useRemoval } from './useRemoval'
 import { useWrite, type Write } from './useWrite'
 
 const changes = [['board']]
@@ -28,6 +29,7 @@ export function useSaveDirector(director?: Director): Write<DirectorDraft, strin
   const saveText = useRecordSaver<NewDirector, Director>(
     {
       create: api.board.create,
+      marks: (body) => [body.name, body.position],
       update: ({ params, body }) => guard(body, (body) => api.board.update({ params, body })),
     },
     director?.id
@@ -52,5 +54,5 @@ export function useMoveDirector(id: string): Write<DirectorMove, void> {
 }
 
 export function useDeleteDirector(id: string): Write<void, void> {
-  return useWrite(() => api.board.remove({ params: { id } }), { done: 'Deleted', changes })
+  return useRemoval(() => api.board.remove({ params: { id } }), { done: 'Deleted', changes })
 }

@@ -8,6 +8,7 @@ import { useListedItem } from './useListedItem'
 import { usePagedQuery, type Paged } from './usePagedQuery'
 import { useRecordSaver } from './useRecordSaver'
 import { documentsSource } from './useSavedLists'
+import { useRemoval } from './useRemoval'
 import { useWrite, type Write } from './useWrite'
 
 const changes = [['documents']]
@@ -56,6 +57,7 @@ export function useSaveDocument(document?: SocietyDocument): Write<DocumentDraft
     {
       create: ({ body: { details, file, onProgress }, idempotencyKey }) =>
         api.documents.upload({ form: formWith(file, details), onProgress, idempotencyKey }),
+      marks: ({ details, file }) => [details.title, file?.name],
       update: ({ params, body: { details, file, onProgress } }) =>
         guard(details, (body) =>
           file
@@ -69,5 +71,5 @@ export function useSaveDocument(document?: SocietyDocument): Write<DocumentDraft
 }
 
 export function useDeleteDocument(id: string): Write<void, void> {
-  return useWrite(() => api.documents.remove({ params: { id } }), { done: 'Deleted', changes })
+  return useRemoval(() => api.documents.remove({ params: { id } }), { done: 'Deleted', changes })
 }

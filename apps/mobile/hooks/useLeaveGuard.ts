@@ -24,6 +24,13 @@ const questions = {
     cancelLabel: 'Wait',
     destructive: true,
   },
+  unanswered: {
+    title: 'Leave without an answer?',
+    message: 'This may already be saved. If you leave, check before you enter it again.',
+    confirmLabel: 'Leave',
+    cancelLabel: 'Stay',
+    destructive: true,
+  },
 } satisfies Record<string, Question>
 
 /** Long enough for a save that leaves its form by itself to have said that it is done. */

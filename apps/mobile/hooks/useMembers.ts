@@ -7,6 +7,7 @@ import { useGuardedUpdate } from './useGuardedUpdate'
 import { useListedItem } from './useListedItem'
 import { usePagedQuery, type Paged } from './usePagedQuery'
 import { useRecordSaver } from './useRecordSaver'
+import { useRemoval } from './useRemoval'
 import { useWrite, type Write } from './useWrite'
 
 export function useMembers(q: string, status?: MemberStatus): Paged<Member> {
@@ -27,6 +28,7 @@ export function useAddMember(): Write<NewMember, InvitedMember> {
   return useWrite(
     useRecordSaver<NewMember, InvitedMember>({
       create: api.members.create,
+      marks: (body) => [body.membershipNo, body.fullName],
       // The first code may have gone to an address that has now been corrected.
       update: ({ params, body }) =>
         api.members.update({ params, body }).then(() => api.members.reissueCode({ params })),
@@ -48,7 +50,7 @@ export function useChangeMember(id: string): Write<MemberChanges, Member> {
 }
 
 export function useDeleteMember(id: string): Write<void, void> {
-  return useWrite(() => api.members.remove({ params: { id } }))
+  return useRemoval(() => api.members.remove({ params: { id } }))
 }
 
 export function useNewActivationCode(

@@ -8,6 +8,7 @@ import { useListedItem } from './useListedItem'
 import { newsSource } from './useNewsAlerts'
 import { usePagedQuery, type Paged } from './usePagedQuery'
 import { unsent, useRecordSaver } from './useRecordSaver'
+import { useRemoval } from './useRemoval'
 import { useWrite, type Write } from './useWrite'
 
 export function useNewsList(): Paged<NewsItem> {
@@ -32,6 +33,7 @@ export function useSaveNews(item?: NewsItem): Write<NewsDraft, string> {
   const saveText = useRecordSaver<NewNewsItem, NewsItem>(
     {
       create: api.news.create,
+      marks: ({ title, body }) => [title, body],
       update: ({ params, body }) => guard(body, (body) => api.news.update({ params, body })),
     },
     item?.id
@@ -52,5 +54,5 @@ export function useSaveNews(item?: NewsItem): Write<NewsDraft, string> {
 }
 
 export function useDeleteNews(id: string): Write<void, void> {
-  return useWrite(() => api.news.remove({ params: { id } }), { done: 'Deleted' })
+  return useRemoval(() => api.news.remove({ params: { id } }), { done: 'Deleted' })
 }

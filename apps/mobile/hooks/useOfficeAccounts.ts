@@ -10,6 +10,7 @@ import { api } from './api'
 import { useGuardedUpdate } from './useGuardedUpdate'
 import { usePagedQuery, type Paged } from './usePagedQuery'
 import { useRecordSaver } from './useRecordSaver'
+import { useRemoval } from './useRemoval'
 import { useWrite, type Write } from './useWrite'
 
 export function useAccountSearch(
@@ -55,6 +56,7 @@ export function useSaveAccount(account?: HeldAccount): Write<NewAccount, HeldAcc
   const save = useRecordSaver<NewAccount, HeldAccount>(
     {
       create: api.accounts.create,
+      marks: (body) => [body.accountNo, `${body.memberId} ${body.schemeName}`],
       update: ({ params, body }) => guard(body, (body) => api.accounts.update({ params, body })),
     },
     account?.id
@@ -67,5 +69,5 @@ export function useChangeAccount(id: string): Write<AccountChanges, HeldAccount>
 }
 
 export function useDeleteAccount(id: string): Write<void, void> {
-  return useWrite(() => api.accounts.remove({ params: { id } }))
+  return useRemoval(() => api.accounts.remove({ params: { id } }))
 }

@@ -14,6 +14,7 @@ import { keptOffline } from '@/lib/queryClient'
 import { toast } from '@/store/overlays'
 import { api } from './api'
 import { usePagedQuery, type Paged } from './usePagedQuery'
+import { useRemoval } from './useRemoval'
 import { useWrite, type Write } from './useWrite'
 
 // A preview does all the work of the real step, which for the longest sheet takes a while.
@@ -131,7 +132,7 @@ export function useSheetRemoval(id: string): PreviewedStep {
   const params = { id }
   return {
     preview: usePreview([id, 'removal'], () => api.recovery.previewRemoval({ params, timeoutMs })),
-    commit: useWrite(
+    commit: useRemoval(
       ({ version }: SheetOutcome) => api.recovery.remove({ params, query: { version }, timeoutMs }),
       { done: 'Sheet deleted' }
     ),

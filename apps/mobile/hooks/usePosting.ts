@@ -1,16 +1,19 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
 import { useRef, useState } from 'react'
+import type { ApiError } from '@coop/client'
 import type {
   NewTransaction,
   OutlookQuery,
   Transaction,
   TransactionChanges,
+  TransactionDetail,
   TransactionRemoval,
 } from '@coop/contracts'
 import { isCalendarDate, type Outlook } from '@coop/domain'
 import { randomId } from '@/lib/device/random'
 import { isPassing, isRefusal } from '@/lib/errors'
 import { api } from './api'
+import { useRemoval } from './useRemoval'
 import { useWrite, type Write } from './useWrite'
 
 export type Place = OutlookQuery & { accountId: string }
@@ -44,6 +47,26 @@ export interface Posting {
   unanswered: boolean
 }
 
+/** A try that got no answer was posted, and the form has been changed since. */
+export class AlreadyPosted extends Error {
+  readonly row: TransactionDetail
+
+  constructor(row: TransactionDetail, message: string) {
+    super(message)
+    this.row = row
+  }
+}
+
+/** The refusal of a spent key, with the row that spent it where that can be read. */
+async function explain(refusal: ApiError): Promise<Error> {
+  const { id } = refusal.current
+  if (typeof id !== 'string') return refusal
+  return api.history.transaction({ params: { id } }).then(
+    (row) => new AlreadyPosted(row, refusal.message),
+    () => refusal
+  )
+}
+
 /** One form's postings. Its key lasts through every retry, so that a retry never posts twice. */
 export function usePosting(): Posting {
   const key = useRef<string>(undefined)
@@ -56,10 +79,11 @@ export function usePosting(): Posting {
       setUnanswered(false)
       return row
     } catch (error) {
-      // The key is spent, and the form has now said so.
-      if (isRefusal(error, 'idempotency_key_reused')) key.current = undefined
       setUnanswered(isPassing(error))
-      throw error
+      if (!isRefusal(error, 'idempotency_key_reused')) throw error
+      // The key is spent, and the form will now say so.
+      key.current = undefined
+      throw await explain(error)
     }
   })
   return { post: (id, body) => save({ id, body }), unanswered }
@@ -72,7 +96,7 @@ export function useEditTransaction(id: string): Write<TransactionChanges, Transa
 }
 
 export function useDeleteTransaction(id: string): Write<TransactionRemoval, void> {
-  return useWrite((query: TransactionRemoval) => api.ledger.remove({ params: { id }, query }), {
+  return useRemoval((query: TransactionRemoval) => api.ledger.remove({ params: { id }, query }), {
     done: 'Transaction deleted',
   })
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react'
+import { useRef } from 'react'
 import { ApiError } from '@coop/client'
 import { randomId } from '@/lib/device/random'
 import { isRefusal, messageOf } from '@/lib/errors'
@@ -6,6 +6,8 @@ import { isRefusal, messageOf } from '@/lib/errors'
 interface RecordCalls<Body, Item> {
   create: (input: { body: Body; idempotencyKey: string }) => Promise<Item>
   update: (input: { params: { id: string }; body: Body }) => Promise<Item>
+  /** What tells one record from another. A form in which all of it is retyped holds a new one. */
+  marks: (body: Body) => unknown[]
 }
 
 /** For a form that makes or edits one record: however often it is tried, one is made. */
@@ -14,11 +16,15 @@ export function useRecordSaver<Body, Item extends { id: string }>(
   existingId?: string
 ): (body: Body) => Promise<Item> {
   const id = useRef(existingId)
-  const [idempotencyKey] = useState(randomId)
+  const lastTry = useRef<{ key: string; marks: unknown[] }>(undefined)
   return async (body) => {
     if (id.current === undefined) {
+      const marks = calls.marks(body)
+      const same = lastTry.current?.marks.some((mark, index) => mark === marks[index])
+      const key = (same && lastTry.current?.key) || randomId()
+      lastTry.current = { key, marks }
       try {
-        const item = await calls.create({ body, idempotencyKey })
+        const item = await calls.create({ body, idempotencyKey: key })
         id.current = item.id
         return item
       } catch (error) {

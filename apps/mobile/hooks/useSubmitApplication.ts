@@ -47,7 +47,10 @@ interface Submission {
 }
 
 export function useSubmitApplication(existingId?: string): Submission {
-  const saveText = useRecordSaver<NewApplication, Application>(api.applications, existingId)
+  const saveText = useRecordSaver<NewApplication, Application>(
+    { ...api.applications, marks: (body) => [body.subject, body.details] },
+    existingId
+  )
   const [sending, setSending] = useState<Sending | null>(null)
   const { save, busy } = useWrite(
     async ({ attachments, ...body }: Draft) => {

@@ -3,7 +3,7 @@ import { messageOf } from '@/lib/errors'
 import { toast } from '@/store/overlays'
 import { useSession } from '@/store/session'
 
-interface WriteOptions {
+export interface WriteOptions {
   /** Shown in a toast once the server has answered. */
   done?: string
   /** The queries that it changes, by the start of their keys. By default, all of them. */

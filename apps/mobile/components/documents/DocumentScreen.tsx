@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import type { SocietyDocument } from '@coop/contracts'
 import { DownloadCard } from '@/components/files/DownloadCard'
 import { DeleteButton, RecordActions, RecordScreen, useRecordId } from '@/components/records'
-import { DetailRow, RowGroup } from '@/components/ui'
+import { DetailRow, RowGroup, Text } from '@/components/ui'
 import { documentFile, useDeleteDocument, useDocument } from '@/hooks/useDocuments'
 import { useFormat } from '@/hooks/useFormat'
 import { formatFileSize } from '@/lib/fileSize'
@@ -14,6 +14,9 @@ function DocumentDetails({ document }: { document: SocietyDocument }): ReactElem
   const { name, icon } = categoryLooks[category]
   return (
     <>
+      <Text role="heading" aria-level={2} variant="title" selectable>
+        {document.title}
+      </Text>
       <DownloadCard
         file={documentFile(document)}
         icon={icon}
@@ -33,7 +36,7 @@ function DocumentDetails({ document }: { document: SocietyDocument }): ReactElem
 export function DocumentScreen({ actions }: { actions?: ReactNode }): ReactElement {
   const query = useDocument(useRecordId())
   return (
-    <RecordScreen title={query.data?.title ?? 'Document'} query={query}>
+    <RecordScreen title="Document" query={query}>
       {(document) => (
         <>
           <DocumentDetails document={document} />

@@ -42,7 +42,7 @@ function SaveImport({ file, preview, saving }: SaveProps): ReactElement {
       {saving.error && (
         <Notice kind="error" message={`${messageOf(saving.error)} No file is imported twice.`} />
       )}
-      <Button label={`Import ${rows}`} needsInternet onPress={() => void save()} />
+      <Button label={`Import ${rows}`} needsInternet submits onPress={() => void save()} />
     </>
   )
 }

@@ -23,18 +23,17 @@ export function DataBanner(): ReactNode {
   return (
     <View className="flex-row items-center gap-2 bg-warning px-4">
       <Glyph size={16} color={colors.page} />
-      <Text
-        role="status"
-        aria-live="polite"
-        variant="caption"
-        tone="page"
-        strong
-        compact
-        className="flex-1 py-2"
-      >
-        {online ? trouble : 'Offline'}
-        {data.updatedAt !== null && <LastUpdated at={data.updatedAt} />}
-      </Text>
+      <View role="status" aria-live="polite" className="flex-1 py-2">
+        <Text variant="caption" tone="page" strong compact>
+          {online ? trouble : 'Offline'}
+          {data.updatedAt !== null && <LastUpdated at={data.updatedAt} />}
+        </Text>
+        {data.buttonsOff > 0 && (
+          <Text variant="caption" tone="page" compact>
+            {`${messages.needsInternet} to send or download`}
+          </Text>
+        )}
+      </View>
       {online && data.failed && (
         <Pressable
           role="button"

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import { useRef, type ReactElement, type ReactNode } from 'react'
 import { useFormState, useWatch } from 'react-hook-form'
 import { View } from 'react-native'
 import { amountField, type HeldAccount, type Transaction } from '@coop/contracts'
@@ -10,6 +10,7 @@ import {
   confirm,
   DateField,
   Form,
+  NOT_SENT,
   Notice,
   Stretch,
   TextField,
@@ -17,6 +18,7 @@ import {
 } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useOutlookReader } from '@/hooks/usePosting'
+import { changedFields } from '@/lib/changedFields'
 import type { EntryFormState, EntryInput, EntryValues } from './entryValues'
 import { ForecastCard } from './ForecastCard'
 import { placeOf, shortfallOf, type Change } from './shortfall'
@@ -66,15 +68,20 @@ export function EntryForm(props: EntryFormProps): ReactElement {
   const [date, kind, amount] = useWatch({ control, name: ['date', 'kind', 'amount'] })
   const change = account && changeOf(account, { date, kind, amount }, old)
 
+  const lastSent = useRef<EntryValues>(undefined)
+  const isRetry = (values: EntryValues): boolean =>
+    !!unanswered && Object.keys(changedFields(lastSent.current ?? {}, values)).length === 0
   // The server refuses a deposit's overdraft, and a retry has been agreed to already.
   const isAgreed = async (values: EntryValues): Promise<boolean> => {
-    if (!account || account.type === 'deposit' || unanswered) return true
+    if (!account || account.type === 'deposit' || isRetry(values)) return true
     const asked = changeOf(account, values, old)
     const message = shortfallOf(asked, await readOutlook(placeOf(asked)), format)
     return !message || confirm({ title: 'Go below zero?', message, confirmLabel: 'Go below zero' })
   }
-  const submit = async (values: EntryValues): Promise<void> => {
-    if (await isAgreed(values)) await props.onSave(values)
+  const submit = async (values: EntryValues): Promise<unknown> => {
+    if (!(await isAgreed(values))) return NOT_SENT
+    lastSent.current = values
+    return props.onSave(values)
   }
 
   return (

@@ -53,8 +53,9 @@ function JustPosted({ ids }: { ids: string[] }): ReactElement {
 export function PostScreen(): ReactElement {
   const [account, setAccount] = useState<HeldAccount>()
   const [postedIds, setPostedIds] = useState<string[]>([])
-  const posting = usePostingForm(({ id, date, kind, description }, form) => {
-    setPostedIds((ids) => [id, ...ids])
+  const posting = usePostingForm((rows, form) => {
+    const [{ date, kind, description }] = rows
+    setPostedIds((ids) => [...rows.map(({ id }) => id), ...ids])
     setAccount(undefined)
     form.reset(
       { ...blankEntry(date), kind, description: description ?? '' },

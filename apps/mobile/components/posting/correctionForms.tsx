@@ -6,17 +6,12 @@ import { useDeleteTransaction, useEditTransaction } from '@/hooks/usePosting'
 import { useZodForm } from '@/hooks/useZodForm'
 import { changedFields } from '@/lib/changedFields'
 import { isPassing } from '@/lib/errors'
-import type { Formats } from '@/lib/format'
 import { EntryForm, reasonProps } from './EntryForm'
-import { entryFormSchema, entryFrom, holds, type EntryValues } from './entryValues'
+import { entryFormSchema, entryFrom, holds, inWords, type EntryValues } from './entryValues'
 import { ForecastCard } from './ForecastCard'
 import { Holder } from './Holder'
 
 const removalSchema = transactionChangesSchema.pick({ reason: true })
-
-function inWords({ kind, amount, date }: Transaction, format: Formats): string {
-  return `${kind} of ${format.money(amount)} on ${format.date(date)}`
-}
 
 interface NewerVersionProps {
   opened: Transaction

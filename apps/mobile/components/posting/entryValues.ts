@@ -3,6 +3,7 @@ import { z } from 'zod'
 import { newTransactionSchema, reasonField, type Transaction } from '@coop/contracts'
 import { toMinor, type CalendarDate } from '@coop/domain'
 import { changedFields } from '@/lib/changedFields'
+import type { Formats } from '@/lib/format'
 
 export const entryFormSchema = z.object({
   accountId: z.string().min(1, 'Choose an account'),
@@ -22,6 +23,10 @@ export function entryFrom(row: Transaction): EntryInput {
   const { accountId, date, kind, amount } = row
   const texts = { reference: row.reference ?? '', description: row.description ?? '' }
   return { accountId, date, kind, amount, ...texts, reason: '' }
+}
+
+export function inWords({ kind, amount, date }: Transaction, format: Formats): string {
+  return `${kind} of ${format.money(amount)} on ${format.date(date)}`
 }
 
 export function holds(row: Transaction, { amount, reason: _, ...rest }: EntryValues): boolean {

@@ -42,6 +42,7 @@ function StepPreview({ step, rowCount, onDone, ...button }: StepPreviewProps): R
       <Button
         {...button}
         needsInternet
+        submits
         busy={commit.busy}
         disabled={!seen || seen.blocked.count > 0}
         onPress={() => seen && void go(seen)}

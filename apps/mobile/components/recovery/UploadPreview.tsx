@@ -93,6 +93,7 @@ export function UploadPreview({ preview, onSave }: UploadPreviewProps): ReactEle
       <Button
         label={preview.replaces ? 'Replace sheet' : 'Save sheet'}
         needsInternet
+        submits
         disabled={preview.blocked.count > 0}
         onPress={() => void confirmReplacing(preview).then((agreed) => agreed && onSave())}
         className="min-h-12"

@@ -2,10 +2,26 @@ import { useState, type ReactElement } from 'react'
 import type { FieldValues } from 'react-hook-form'
 import { readAmount, toDecimal } from '@coop/domain'
 import { useIdentity } from '@/hooks/useIdentity'
+import { usePaneWidth } from '@/hooks/usePane'
+import { useTextScale } from '@/hooks/useTextScale'
+import { widthInEms } from '@/lib/textWidth'
 import { FieldFrame } from './Field'
-import { Input } from './Input'
+import { Input, type InputProps } from './Input'
 import { Text } from './Text'
 import { useTypedField, type TextFieldProps } from './TextField'
+
+const FONT_SIZE = 16
+/** The gutters, the field's padding and its currency sign. */
+const MARGINS = 96
+
+/** Large text gives way to a long amount, whose first digits would otherwise scroll out of sight. */
+function useFitting(text: string): InputProps {
+  const scale = useTextScale()
+  const fitting = Math.max(FONT_SIZE, Math.floor((usePaneWidth() - MARGINS) / widthInEms(text)))
+  return fitting < FONT_SIZE * scale
+    ? { allowFontScaling: false, style: { fontSize: fitting } }
+    : {}
+}
 
 /** Takes an amount as people type it ("1,25,000.5") and gives the form a decimal ("125000.50"). */
 export function AmountField<Values extends FieldValues>(
@@ -17,6 +33,7 @@ export function AmountField<Values extends FieldValues>(
   const [typed, setTyped] = useState({ text: '', value: '' })
   const text = typed.value === value ? typed.text : value.replace('.', style.decimalMark)
   const reading = readAmount(text, style)
+  const fitting = useFitting(text)
 
   const onChangeText = (next: string): void => {
     const read = readAmount(next, style)
@@ -41,6 +58,7 @@ export function AmountField<Values extends FieldValues>(
           </Text>
         }
         {...wiring}
+        {...fitting}
         value={text}
         onChangeText={onChangeText}
         invalid={error !== undefined}

@@ -1,6 +1,8 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactElement } from 'react'
 import { ActivityIndicator, Pressable } from 'react-native'
 import { messages } from '@coop/contracts'
+import { useOfflineNote } from '@/hooks/useScreenData'
 import { colors } from '@/lib/theme'
 import { useOnline } from '@/store/connectivity'
 import type { Icon } from './icon'
@@ -23,23 +25,30 @@ export interface ButtonProps {
   icon?: Icon
   busy?: boolean
   disabled?: boolean
-  /** For anything that calls the server: offline, the button is disabled and says why. */
+  /** For anything that calls the server: offline, the button is disabled, and it or the banner says why. */
   needsInternet?: boolean
+  /** It ends a form or a step. Offline it reads "Needs internet" in place of its label. */
+  submits?: boolean
   /** What a screen reader says, where the label alone is not enough. */
   accessibilityLabel?: string
   className?: string
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { icon: Glyph, busy = false, variant = 'primary', className = '' } = props
+  const { busy = false, variant = 'primary', className = '' } = props
   const offline = !useOnline() && props.needsInternet === true
   const disabled = offline || props.disabled === true
   const { box, tone } = disabled ? disabledLook : variants[variant]
-  const label = offline ? messages.needsInternet : props.label
+  // The others keep their labels, or a row of them could not be told apart.
+  const marked = useOfflineNote(offline && !props.submits)
+  const saysWhy = offline && !marked
+  const label = saysWhy ? messages.needsInternet : props.label
+  const name = saysWhy ? label : (props.accessibilityLabel ?? label)
+  const Glyph = marked ? props.icon && WifiOff : props.icon
   return (
     <Pressable
       role="button"
-      aria-label={offline ? label : (props.accessibilityLabel ?? label)}
+      aria-label={marked ? `${name}. ${messages.needsInternet}` : name}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => props.onPress()}

@@ -13,7 +13,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useShowWhen } from '@/hooks/useShowWhen'
 import { useStillOpen } from '@/hooks/useStillOpen'
 import { dismissKeyboard } from '@/lib/device/keyboard'
-import { messageOf } from '@/lib/errors'
+import { isPassing, messageOf } from '@/lib/errors'
 import { useOnline } from '@/store/connectivity'
 import { toast } from '@/store/overlays'
 import { Button, type ButtonProps } from './Button'
@@ -26,6 +26,9 @@ interface FormLink {
 }
 
 export const FormContext = createContext<FormLink | null>(null)
+
+/** For `onSubmit` to give when its user has thought better of it, so that the text stays unsaved. */
+export const NOT_SENT = Symbol('not sent')
 
 interface FormProps<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>
@@ -50,12 +53,14 @@ export function Form<Input extends FieldValues, Output>(
   const [fields] = useState<FormLink['fields']>(() => new Map())
   const [failure, setFailure] = useState<string>()
   const [saved, setSaved] = useState(false)
+  const [unanswered, setUnanswered] = useState(false)
   const sending = useRef(false)
   const stillOpen = useStillOpen()
   const blocked = !useOnline() && needsInternet
 
   const unsaved = askBeforeLeaving && isDirty && !saved
-  const risk = isSubmitting ? 'sending' : 'unsaved'
+  const idleRisk = unanswered ? 'unanswered' : 'unsaved'
+  const risk = isSubmitting ? 'sending' : idleRisk
   useLeaveGuard(unsaved ? risk : undefined)
   useEffect(
     () => form.watch((_, { type }) => type === 'change' && setSaved(false)).unsubscribe,
@@ -75,9 +80,11 @@ export function Form<Input extends FieldValues, Output>(
     // It would hide a failure, and stay over the next screen.
     dismissKeyboard()
     try {
-      await props.onSubmit(values)
+      if ((await props.onSubmit(values)) === NOT_SENT) return
       setSaved(true)
+      setUnanswered(false)
     } catch (error) {
+      setUnanswered(isPassing(error))
       if (stillOpen()) showFailure(error)
       else toast(messageOf(error), 'error')
     }
@@ -106,6 +113,7 @@ export function Form<Input extends FieldValues, Output>(
             variant={props.submitVariant}
             busy={isSubmitting}
             needsInternet={needsInternet}
+            submits
             onPress={submit}
             className="min-h-12"
           />

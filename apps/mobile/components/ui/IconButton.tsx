@@ -6,7 +6,7 @@ import { useOnline } from '@/store/connectivity'
 import type { ButtonProps } from './Button'
 import type { Icon } from './icon'
 
-interface IconButtonProps extends Omit<ButtonProps, 'variant' | 'accessibilityLabel'> {
+interface IconButtonProps extends Omit<ButtonProps, 'variant' | 'submits' | 'accessibilityLabel'> {
   icon: Icon
   tone?: Tone
 }
