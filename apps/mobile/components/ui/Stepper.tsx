@@ -47,7 +47,9 @@ export function Stepper(props: StepperProps): ReactElement {
         >
           {unit === undefined && <CalendarDays size={20} color={colors.link} />}
           {title}
-          <ChevronDown size={16} color={colors.ink} />
+          <View>
+<ChevronDown size={16} color={colors.ink} />
+</View>
         </Pressable>
       ) : (
         title
