@@ -20,6 +20,10 @@ config.resolver.resolveRequest = (context, name, platform) => {
   if (name === 'expo-router/_ctx' && platform === 'web' && !context.dev) {
     return sourceFile('./bundling/webRoutes')
   }
+  // While a route downloads, the router ignores a layout's own fallback and draws nothing.
+  if (name === './views/SuspenseFallback' && platform === 'web') {
+    return sourceFile('./components/layout/SuspenseFallback.tsx')
+  }
   const resolved = context.resolveRequest(context, name, platform)
   const unused = resolved.type === 'sourceFile' && isUnused(resolved.filePath, platform)
   return unused ? sourceFile('./bundling/leftOut') : resolved

@@ -2,5 +2,4 @@ import '../global.css'
 import '@/lib/zodSettings'
 
 export { CrashScreen as ErrorBoundary } from '@/components/layout/CrashScreen'
-export { LoadingScreen as SuspenseFallback } from '@/components/layout/LoadingScreen'
 export { RootLayout as default } from '@/components/layout/RootLayout'
