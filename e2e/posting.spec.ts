@@ -105,6 +105,10 @@ test('slips are posted by keyboard alone, and a lost reply posts once @tablet', 
   await app.field('Account').fill('')
   await slip('x-1', '20', '₹20.00')
   await expect(page.getByRole('dialog')).toContainText('takes X-1 below zero')
+  await app.answer('Cancel')
+  await app.button('Back').click()
+  await app.answer('Keep editing')
+  await app.button('Post debit').click()
   await app.answer('Go below zero')
   await expect(app.text('Just posted: 4')).toBeVisible()
 

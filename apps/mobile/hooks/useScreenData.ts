@@ -29,9 +29,6 @@ interface ScreenRefresh {
 interface ScreenData extends ScreenRefresh {
   report: (id: string, source: Source | null) => void
   hasSources: boolean
-  /** How many buttons are off for want of internet, and do not say so themselves. */
-  buttonsOff: number
-  setButtonsOff: (change: (count: number) => number) => void
   /** When the oldest data on the screen was fetched. */
   updatedAt: number | null
   /** Some of it could not be refreshed. */
@@ -77,17 +74,6 @@ export function useScreenData(query: Loadable): void {
   }, [report, id, dataUpdatedAt, failed, slow, isEnabled])
 }
 
-/** While `needed`, the screen's banner says why its buttons are off. Tells whether it does. */
-export function useOfflineNote(needed: boolean): boolean {
-  const setButtonsOff = use(ScreenDataContext)?.setButtonsOff
-  useEffect(() => {
-    if (!needed) return undefined
-    setButtonsOff?.((count) => count + 1)
-    return () => setButtonsOff?.((count) => count - 1)
-  }, [needed, setButtonsOff])
-  return needed && setButtonsOff !== undefined
-}
-
 export function useScreenRefresh(): ScreenRefresh {
   return use(ScreenDataContext) ?? { refreshing: false, refresh: () => undefined }
 }
@@ -113,7 +99,6 @@ export function useScreenSources(): ScreenData {
   const online = useOnline()
   const [byId, setById] = useState<Record<string, Source>>({})
   const [waiting, setWaiting] = useState(false)
-  const [buttonsOff, setButtonsOff] = useState(0)
   const report = useCallback<ScreenData['report']>((id, source) => {
     setById(({ [id]: _previous, ...others }) => (source ? { ...others, [id]: source } : others))
   }, [])
@@ -132,12 +117,10 @@ export function useScreenSources(): ScreenData {
       report,
       refresh,
       refreshing: waiting && online,
-      buttonsOff,
-      setButtonsOff,
       hasSources: sources.length > 0,
       updatedAt: times.length > 0 ? Math.min(...times) : null,
       failed: sources.some((source) => source.failed),
       slow: sources.some((source) => source.slow),
     }
-  }, [buttonsOff, byId, client, online, report, waiting])
+  }, [byId, client, online, report, waiting])
 }

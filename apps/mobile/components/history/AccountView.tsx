@@ -92,14 +92,19 @@ function AccountBody({ account, recent, filters, base, above }: AccountBodyProps
     const hrefOf = (id: string): string => transactionHref(base, account.id, id)
     return <PaymentsTab account={account} balance={recent} header={top} hrefOf={hrefOf} />
   }
+  const notes = <HistoryNotes account={account} recent={recent} rows={rows} summary={summary} />
   const header = (
     <>
       {top}
-      <HistoryNotes account={account} recent={recent} rows={rows} summary={summary} />
-      {hasHistory ? <Controls {...{ filters, lifetime, summary, corrections }} /> : corrections}
+      {!hasHistory && notes}
+      {hasHistory ? (
+        <Controls {...{ filters, lifetime, summary, corrections, notes }} />
+      ) : (
+        corrections
+      )}
     </>
   )
-  return <HistoryList rows={rows} filters={filters} base={base} header={header} />
+  return <HistoryList {...{ rows, filters, base, header }} beforeBooks={!!summary.booksStart} />
 }
 
 export interface AccountViewProps {

@@ -22,6 +22,8 @@ interface ControlsProps {
   summary: PeriodSummary
   /** A link to the account's corrections, if it has any. */
   corrections: ReactNode
+  /** Drawn under the period, whose arrows would otherwise move from under the thumb. */
+  notes: ReactNode
 }
 
 function partsOf({ filters, lifetime }: ControlsProps): Record<'period' | 'chips', ReactElement> {
@@ -61,6 +63,7 @@ export function WideControls(props: ControlsProps): ReactElement {
           />
         </Stretch>
       </View>
+      {props.notes}
       <Card className="flex-row items-center">
         <SummaryFigures {...summary} inOneLine />
         {props.corrections}
@@ -100,6 +103,7 @@ export function NarrowControls(props: ControlsProps): ReactElement {
           )}
         </Pressable>
       </View>
+      {props.notes}
       {searching ? (
         <SearchField
           label="Search history"

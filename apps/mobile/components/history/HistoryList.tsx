@@ -12,8 +12,9 @@ import type { Filters } from './useFilters'
 
 export const WIDE_PANE = 600
 
-function emptyStateOf({ filter, choose, clear }: Filters): EmptyStateProps {
+function emptyStateOf({ filter, choose, clear }: Filters, beforeBooks: boolean): EmptyStateProps {
   const action = { label: 'Show all transactions', variant: 'secondary', onPress: clear } as const
+  if (beforeBooks) return { icon: ReceiptText, title: 'No records for this period', action }
   const hasPeriod = filter.from !== undefined || filter.to !== undefined
   if (filter.q && hasPeriod) {
     const wider = {
@@ -43,9 +44,12 @@ interface HistoryListProps {
   filters: Filters
   base: string
   header: ReactNode
+  /** The period ends before the account's records start, so it may have had transactions. */
+  beforeBooks: boolean
 }
 
-export function HistoryList({ rows, filters, base, header }: HistoryListProps): ReactElement {
+export function HistoryList(props: HistoryListProps): ReactElement {
+  const { rows, filters, base, header, beforeBooks } = props
   const { items, stretch, showEarlier, showNewest } = rows
   const format = useFormat()
   const room = useTextRoom()
@@ -59,7 +63,7 @@ export function HistoryList({ rows, filters, base, header }: HistoryListProps): 
       key={stretch}
       query={rows}
       keyOf={(row) => row.id}
-      empty={emptyStateOf(filters)}
+      empty={emptyStateOf(filters, beforeBooks)}
       header={
         <>
           {header}

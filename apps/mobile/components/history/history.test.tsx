@@ -149,6 +149,7 @@ test('a period before the books start shows no figure as zero', async () => {
   await choosePeriod('2025-02-01', '2025-02-28')
   await see(/records start on 10 Mar 2025/)
   expect(count('Not available')).toBe(4)
+  await see('No records for this period')
   await choosePeriod('2025-02-01', '2025-03-31')
   await waitFor(() => expect(count('Not available')).toBe(1))
 })

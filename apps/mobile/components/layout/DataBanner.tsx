@@ -5,6 +5,8 @@ import { Pressable, View } from 'react-native'
 import { messages } from '@coop/contracts'
 import { Text } from '@/components/ui/Text'
 import { useFormat } from '@/hooks/useFormat'
+import { OFFLINE_NOTE } from '@/hooks/useOfflineNote'
+import { usePane } from '@/hooks/usePane'
 import { ScreenDataContext } from '@/hooks/useScreenData'
 import { colors } from '@/lib/theme'
 import { useOnline } from '@/store/connectivity'
@@ -14,9 +16,11 @@ function LastUpdated({ at }: { at: number }): string {
 }
 
 /** Says when the screen may be out of date: offline, or a refresh is slow or has failed. */
-export function DataBanner(): ReactNode {
+export function DataBanner({ buttonsOff }: { buttonsOff: boolean }): ReactNode {
   const online = useOnline()
   const data = use(ScreenDataContext)
+  // Side by side, two banners keep to one height.
+  const withNote = (usePane()?.split === true || buttonsOff) && !online
   if (!data || (online && !data.failed && !data.slow)) return null
   const trouble = data.failed ? messages.loadFailed : 'Slow connection'
   const Glyph = online ? CloudAlert : WifiOff
@@ -28,9 +32,9 @@ export function DataBanner(): ReactNode {
           {online ? trouble : 'Offline'}
           {data.updatedAt !== null && <LastUpdated at={data.updatedAt} />}
         </Text>
-        {data.buttonsOff > 0 && (
+        {withNote && (
           <Text variant="caption" tone="page" compact>
-            {`${messages.needsInternet} to send or download`}
+            {OFFLINE_NOTE}
           </Text>
         )}
       </View>

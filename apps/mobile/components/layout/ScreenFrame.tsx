@@ -1,9 +1,10 @@
-import { use, type ReactElement, type ReactNode } from 'react'
+import { use, useState, type ReactElement, type ReactNode } from 'react'
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { usePullToRefresh } from '@/components/ui/usePullToRefresh'
 import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { IdentityContext } from '@/hooks/useIdentity'
+import { ButtonsOffContext } from '@/hooks/useOfflineNote'
 import { usePane } from '@/hooks/usePane'
 import { useReturnFocus } from '@/hooks/useReturnFocus'
 import { ScreenDataContext, useScreenSources } from '@/hooks/useScreenData'
@@ -44,6 +45,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
   const pane = usePane()
   const returnFocus = useReturnFocus()
   const data = useScreenSources()
+  const [buttonsOff, setButtonsOff] = useState(0)
   const { isWide } = useBreakpoint()
   const aboveTabs = use(IdentityContext) !== null && !isWide
   return (
@@ -60,15 +62,17 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
           style={{ paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom }}
         >
           {!(pane?.side === 'detail' && pane.split) && <Glow />}
-          <DataBanner />
-          <View className={narrow ? NARROW : ''}>
-            {title !== undefined && <Header title={title} {...header} />}
-          </View>
-          {scroll ? (
-            <Scroller narrow={narrow}>{children}</Scroller>
-          ) : (
-            <View className={`flex-1 ${narrow ? NARROW : ''}`}>{children}</View>
-          )}
+          <DataBanner buttonsOff={buttonsOff > 0} />
+          <ButtonsOffContext value={setButtonsOff}>
+            <View className={narrow ? NARROW : ''}>
+              {title !== undefined && <Header title={title} {...header} />}
+            </View>
+            {scroll ? (
+              <Scroller narrow={narrow}>{children}</Scroller>
+            ) : (
+              <View className={`flex-1 ${narrow ? NARROW : ''}`}>{children}</View>
+            )}
+          </ButtonsOffContext>
         </View>
       </KeyboardAvoidingView>
     </ScreenDataContext>

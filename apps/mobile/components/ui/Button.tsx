@@ -2,7 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactElement } from 'react'
 import { ActivityIndicator, Pressable } from 'react-native'
 import { messages } from '@coop/contracts'
-import { useOfflineNote } from '@/hooks/useScreenData'
+import { useOfflineNote } from '@/hooks/useOfflineNote'
 import { colors } from '@/lib/theme'
 import { useOnline } from '@/store/connectivity'
 import type { Icon } from './icon'
@@ -25,7 +25,7 @@ export interface ButtonProps {
   icon?: Icon
   busy?: boolean
   disabled?: boolean
-  /** For anything that calls the server: offline, the button is disabled, and it or the banner says why. */
+  /** For anything that calls the server: offline, the button is disabled, and it or its screen says why. */
   needsInternet?: boolean
   /** It ends a form or a step. Offline it reads "Needs internet" in place of its label. */
   submits?: boolean

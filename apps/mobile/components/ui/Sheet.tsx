@@ -4,6 +4,7 @@ import { BackHandler, KeyboardAvoidingView, Platform, ScrollView, View } from 'r
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { SheetGuardContext } from '@/hooks/useLeaveGuard'
+import { ButtonsOffContext, OFFLINE_NOTE } from '@/hooks/useOfflineNote'
 import { dismissToast, useOverlays } from '@/store/overlays'
 import { useSession } from '@/store/session'
 import { FullModal, SheetRootContext } from './FullModal'
@@ -29,6 +30,7 @@ function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): Rea
   const mayLeave = useRef<() => Promise<boolean>>(null)
   const id = useId()
   const [openedAt] = useState(Date.now)
+  const [buttonsOff, setButtonsOff] = useState(0)
   // The last step's toast would cover this one's figures.
   useEffect(dismissToast, [])
   const covered = useOverlays(
@@ -70,17 +72,24 @@ function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): Rea
               </Text>
               <IconButton icon={X} label="Close" tone="muted" onPress={() => void close()} />
             </View>
+            {buttonsOff > 0 && (
+              <Text role="status" tone="warning" compact className="px-4 pb-3">
+                {OFFLINE_NOTE}
+              </Text>
+            )}
             <SheetGuardContext value={mayLeave}>
-              {scroll ? (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerClassName="gap-3 px-4 pb-5"
-                >
-                  {children}
-                </ScrollView>
-              ) : (
-                <View className="flex-1">{children}</View>
-              )}
+              <ButtonsOffContext value={setButtonsOff}>
+                {scroll ? (
+                  <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerClassName="gap-3 px-4 pb-5"
+                  >
+                    {children}
+                  </ScrollView>
+                ) : (
+                  <View className="flex-1">{children}</View>
+                )}
+              </ButtonsOffContext>
             </SheetGuardContext>
           </View>
         </View>

@@ -43,13 +43,13 @@ export function Stepper(props: StepperProps): ReactElement {
           role="button"
           aria-label={unit ? label : `Period: ${label}`}
           onPress={() => onPressLabel()}
-          className={`min-h-11 shrink flex-row items-center gap-2 active:opacity-70 ${unit ? 'px-0' : 'px-3'}`}
+          className={`min-h-11 shrink flex-row items-center gap-2 active:opacity-70 ${unit ? '-mx-1 px-1' : 'px-3'}`}
         >
           {unit === undefined && <CalendarDays size={20} color={colors.link} />}
           {title}
           <View>
-<ChevronDown size={16} color={colors.ink} />
-</View>
+            <ChevronDown size={16} color={colors.ink} />
+          </View>
         </Pressable>
       ) : (
         title
