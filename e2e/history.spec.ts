@@ -120,6 +120,13 @@ test('rotation keeps the account, the filter and the row in view @tablet', async
   await scroller.evaluate((list) => (list.scrollTop -= 1600))
   await expect(app.row('Day 45,')).toBeInViewport()
   await expect(app.page.getByText(/^Details$/).last()).toBeInViewport()
+  // A jump lands on rows not yet measured. A finger goes on scrolling once they are.
+  await scroller.evaluate(async (list) => {
+    for (let step = 0; step < 12; step++) {
+      list.scrollTop -= 1
+      await new Promise(requestAnimationFrame)
+    }
+  })
   for (const size of [
     { width: 820, height: 1180 },
     { width: 1180, height: 820 },
