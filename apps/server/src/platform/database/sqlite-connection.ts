@@ -23,9 +23,9 @@ interface Prepared {
 const CACHED_STATEMENTS = 400
 const BUSY_TIMEOUT_MS = 5000
 const PAGE_CACHE_KIB = 32_000
+// For a writer that is never idle. Ten times the default, so a busy page is copied only once.
+const CHECKPOINT_PAGES = 10_000
 const KEPT_LOG_BYTES = 64 * 1024 * 1024
-// A writer that is never idle fills the kept log first, so a busy page is copied from it once.
-const CHECKPOINT_PAGES = 16_000
 
 /** libsql binds every number as a float and panics on a boolean. */
 function toBinding(value: unknown): unknown {
