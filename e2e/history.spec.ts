@@ -75,7 +75,9 @@ test('a period drives the summary, the chart and the list together', async ({ ap
   await app.button('Search all time').click()
   await expect(rowsOf(app)).toHaveCount(2)
   if (await app.button('Cancel search').isVisible()) {
+    await expect(app.text(/^Balance$/)).toBeHidden()
     await app.button('Cancel search').press('Enter')
+    await expect(app.text(/^Balance$/)).toBeVisible()
     await expect(app.button('Search')).toBeFocused()
   }
 })

@@ -74,11 +74,15 @@ function AccountBody({ account, recent, filters, base, above }: AccountBodyProps
     <CorrectionsLink base={base} accountId={account.id} />
   )
   const Controls = isWide ? WideControls : NarrowControls
+  // On a phone, a search needs all the room above the keyboard.
+  const makesRoom = !isWide && tab === 'history' && hasHistory && filters.searching
 
   const top = (
     <>
-      {above}
-      <Balance account={account} chart={isWide && hasHistory ? summary : undefined} />
+      {!makesRoom && above}
+      {!makesRoom && (
+        <Balance account={account} chart={isWide && hasHistory ? summary : undefined} />
+      )}
       <SegmentedTabs
         label="Account"
         options={tabs}

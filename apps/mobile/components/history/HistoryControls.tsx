@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search'
-import { useState, type ReactElement, type ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import type { DateRange } from '@coop/domain'
 import { Card, Chips, SearchField, Stretch, Text } from '@/components/ui'
@@ -76,13 +76,9 @@ export function WideControls(props: ControlsProps): ReactElement {
 export function NarrowControls(props: ControlsProps): ReactElement {
   const { filters, summary } = props
   const { period, chips } = partsOf(props)
-  const [opened, setOpened] = useState(false)
-  const searching = opened || filters.q !== ''
+  const { searching } = filters
   const chartWidth = usePaneWidth() - 2 * (GUTTER + CARD_INSET)
-  const toggleSearch = (): void => {
-    setOpened(!searching)
-    filters.choose({ q: '' })
-  }
+  const toggleSearch = (): void => filters.choose({ q: '', searchOpened: !searching })
   return (
     <>
       <View className="-my-2 flex-row items-center justify-between">
@@ -109,7 +105,7 @@ export function NarrowControls(props: ControlsProps): ReactElement {
           label="Search history"
           value={filters.q}
           onChange={(q) => filters.choose({ q })}
-          autoFocus={opened}
+          autoFocus={filters.searchOpened}
         />
       ) : (
         <Card className="gap-3">
@@ -119,7 +115,7 @@ export function NarrowControls(props: ControlsProps): ReactElement {
       )}
       <View className="-my-1 flex-row flex-wrap items-center justify-between">
         {chips}
-        {props.corrections}
+        {!searching && props.corrections}
       </View>
     </>
   )

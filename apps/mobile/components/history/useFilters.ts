@@ -6,16 +6,19 @@ interface Choices {
   period: Period
   kind: TransactionKind | undefined
   q: string
+  /** Whether the search field has been asked for, where it is not always there. */
+  searchOpened: boolean
 }
 
 export interface Filters extends Choices {
+  searching: boolean
   range: DateRange
   filter: HistoryFilter
   choose: (choices: Partial<Choices>) => void
   clear: () => void
 }
 
-const EVERYTHING: Choices = { period: ALL_TIME, kind: undefined, q: '' }
+const EVERYTHING: Choices = { period: ALL_TIME, kind: undefined, q: '', searchOpened: false }
 
 export function useFilters(): Filters {
   const [choices, setChoices] = useState(EVERYTHING)
@@ -24,6 +27,7 @@ export function useFilters(): Filters {
   const filter = useMemo(() => ({ ...range, kind, q: q || undefined }), [range, kind, q])
   return {
     ...choices,
+    searching: choices.searchOpened || q !== '',
     range,
     filter,
     choose: (changed) => setChoices((current) => ({ ...current, ...changed })),

@@ -30,8 +30,8 @@ interface ListRowProps extends RowAction {
 /** A long title claims more of the line, and a long word or amount as much as keeps it whole. */
 function roomFor({ title, subtitle = '', badge }: ListRowProps): number {
   const smallWords = `${subtitle} ${badge?.label ?? ''}`
-  const toRead = Math.max(title.length * 3.5, subtitle.length * 2.5)
-  return Math.min(200, Math.max(80, toRead, widestWord(title) * 14, widestWord(smallWords) * 12))
+  const toRead = Math.max(title.length, subtitle.length) * 3.5
+  return Math.min(200, Math.max(96, toRead, widestWord(title) * 14, widestWord(smallWords) * 12))
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
@@ -80,10 +80,7 @@ export function ListRow(props: ListRowProps): ReactElement {
     <View
       className={`flex-row flex-wrap items-center ${isOpen ? 'bg-selected' : 'bg-transparent'}`}
     >
-      <View
-        className="shrink grow"
-        style={{ flexBasis: Math.max(wordsWidth, 96 * textScale) + (first ? 80 : 28) }}
-      >
+      <View className="shrink grow" style={{ flexBasis: wordsWidth + (first ? 80 : 28) }}>
         {row}
       </View>
       <View className="ml-auto max-w-full flex-row flex-wrap items-center gap-1 py-1.5 pr-2.5">
