@@ -126,4 +126,6 @@ test('a member sees Payments offline and their own rows by month, and the board 
   await expect(row(/First Saver/)).toHaveCount(0)
   await app.fill({ 'Search rows': 'first' })
   await expect(app.text('No rows match')).toBeVisible()
+  if (!app.isWide()) await app.button('Back').click()
+  await expect(app.row(/₹600.00 outstanding\s₹500.00 advance/)).toBeVisible()
 })

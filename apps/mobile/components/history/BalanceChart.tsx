@@ -67,9 +67,12 @@ export const BalanceChart = memo(function BalanceChart(props: BalanceChartProps)
   const balances = points.map((point) => toMinor(point.balance))
   const { low, high, label } = moneyAxis(balances, moneyStyle)
   const heightOf = (balance: number): number => ((balance - low) / (high - low)) * PLOT_HEIGHT
-  const zeroIsClear = Math.min(heightOf(0), PLOT_HEIGHT - heightOf(0)) >= LABEL_HEIGHT
-  const rules = zeroIsClear ? [low, 0, high] : [low, high]
-  const left = Math.max(...rules.map((rule) => label(rule).length)) * LETTER_WIDTH + 8
+  const crossesZero = low < 0 && high > 0
+  const rules = crossesZero ? [low, 0, high] : [low, high]
+  const crowdsZero = (rule: number): boolean =>
+    crossesZero && rule !== 0 && Math.abs(heightOf(rule) - heightOf(0)) < LABEL_HEIGHT
+  const labelled = rules.filter((rule) => !crowdsZero(rule))
+  const left = Math.max(...labelled.map((rule) => label(rule).length)) * LETTER_WIDTH + 8
   const plot = { width: width - left, height: PLOT_HEIGHT, heights: balances.map(heightOf) }
   const span = { from: first.date, to: last.date }
   const ticks = timeTicks(span, Math.max(2, Math.floor(plot.width / TICK_ROOM)), dateOrder)
@@ -81,7 +84,7 @@ export const BalanceChart = memo(function BalanceChart(props: BalanceChartProps)
       aria-label={describe(first, last, balances, format)}
       style={{ height: CHART_HEIGHT }}
     >
-      {rules.map((rule) => (
+      {labelled.map((rule) => (
         <AxisLabel key={rule} text={label(rule)} left={0} top={PLOT_HEIGHT - heightOf(rule)} />
       ))}
       {ticks.map(({ at, label: text }) => {
@@ -93,7 +96,7 @@ export const BalanceChart = memo(function BalanceChart(props: BalanceChartProps)
         className="absolute"
         style={{ left, top: LABEL_HEIGHT / 2, width: plot.width, height: PLOT_HEIGHT }}
       >
-        {(low < 0 && high > 0 ? [low, 0, high] : rules).map((rule) => (
+        {rules.map((rule) => (
           <View
             key={rule}
             className="absolute inset-x-0 h-px bg-line"
