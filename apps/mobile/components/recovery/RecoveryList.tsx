@@ -2,7 +2,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import type { ReactElement } from 'react'
 import type { OwnSheet } from '@coop/contracts'
 import { Screen, TwoPane } from '@/components/layout'
-import { isZero } from '@/components/payments/paymentLooks'
+import { isZero, outstandingWords } from '@/components/payments/paymentLooks'
 import { PagedList } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useSheets } from '@/hooks/useRecovery'
@@ -14,9 +14,9 @@ const hrefOf = (sheet: OwnSheet): string => `/recovery/${sheet.id}`
 function summaryOf(sheet: OwnSheet, format: Formats): string {
   if (sheet.rowCount === 0) return 'You are not on this sheet'
   // One account can be short while another is ahead, and only both explain the totals.
-  const gaps = Object.entries({ outstanding: sheet.shortfall, advance: sheet.advance })
-    .filter(([, amount]) => !isZero(amount))
-    .map(([word, amount]) => `${format.money(amount)} ${word}`)
+  const gaps: string[] = []
+  if (!isZero(sheet.shortfall)) gaps.push(outstandingWords(sheet.shortfall, format))
+  if (!isZero(sheet.advance)) gaps.push(outstandingWords(`-${sheet.advance}`, format))
   return gaps.join('\n') || 'Recovered in full'
 }
 
