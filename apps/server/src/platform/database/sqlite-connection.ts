@@ -81,13 +81,14 @@ export class SqliteConnection {
       const gathered = `select json_group_array(json_object(${fields})) from (${sql})`
       query.asJson = this.#db.prepare(gathered).raw()
     }
-    const [json] = query.asJson.get(parameters.map(toBinding)) as [string]
+    const [[json]] = query.asJson.all(parameters.map(toBinding)) as [[string]]
     return json
   }
 
+  /** libsql's `get` is never used: once it has failed, its next call runs with the old parameters. */
   first(sql: string, parameters: readonly unknown[]): unknown {
     const { statement, columns } = this.#prepare(sql)
-    const values = statement.get(parameters.map(toBinding))
+    const [values] = statement.all(parameters.map(toBinding))
     return values && toRow(columns, values)
   }
 
