@@ -87,7 +87,7 @@ function appBans() {
     message: 'Only lib/device touches storage, files, pickers and notifications.',
   }
   const client = [
-    { regex: '(^|/)hooks/api$|^axios$', message: 'Only hooks call the server.' },
+    { regex: '(^|/)hooks/data/api$|^axios$', message: 'Only hooks call the server.' },
     { regex: '^@coop/client$', importNames: ['createClient'], message: 'Only hooks call it.' },
   ]
   return [

@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/components/profile/MoreScreen'
+export { MoreScreen as default } from '@/components/member/profile/MoreScreen'

@@ -1,1 +1,1 @@
-export { LoginScreen as default } from '@/components/auth/LoginScreen'
+export { LoginScreen as default } from '@/components/member/auth/LoginScreen'

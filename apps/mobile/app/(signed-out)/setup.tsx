@@ -1,1 +1,1 @@
-export { SetupScreen as default } from '@/components/auth/SetupScreen'
+export { SetupScreen as default } from '@/components/member/auth/SetupScreen'

@@ -2,8 +2,8 @@ import { router, useFocusEffect, useLocalSearchParams, useNavigation } from 'exp
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import { useCallback, type ReactNode } from 'react'
 import { BackHandler, Platform } from 'react-native'
-import { IconButton } from '@/components/ui/IconButton'
-import { sectionOf, usePane } from '@/hooks/usePane'
+import { IconButton } from '@/components/ui/controls/IconButton'
+import { sectionOf, usePane } from '@/hooks/ui/usePane'
 
 /**
  * For a detail that another section opened, as Home does a transaction: closes it and returns

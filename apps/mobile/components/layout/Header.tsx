@@ -1,11 +1,11 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { use, type ReactElement, type ReactNode } from 'react'
 import { Platform, View } from 'react-native'
-import { IconButton } from '@/components/ui/IconButton'
-import { COMPACT_SCALE, Text } from '@/components/ui/Text'
-import { usePane, usePaneWidth } from '@/hooks/usePane'
-import { ScreenDataContext } from '@/hooks/useScreenData'
-import { useTextScale } from '@/hooks/useTextScale'
+import { IconButton } from '@/components/ui/controls/IconButton'
+import { COMPACT_SCALE, Text } from '@/components/ui/display/Text'
+import { usePane, usePaneWidth } from '@/hooks/ui/usePane'
+import { ScreenDataContext } from '@/hooks/data/useScreenData'
+import { useTextScale } from '@/hooks/ui/useTextScale'
 import { widestWord } from '@/lib/textWidth'
 
 export interface HeaderProps {

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import SearchX from 'lucide-react-native/icons/search-x'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { EmptyState } from '@/components/ui/EmptyState'
+import { EmptyState } from '@/components/ui/states/EmptyState'
 import { useSession } from '@/store/session'
 import { Screen } from './Screen'
 

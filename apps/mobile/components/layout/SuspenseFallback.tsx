@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Text } from '@/components/ui/Text'
+import { Text } from '@/components/ui/display/Text'
 
 /** In a browser, stands in for a screen that has not been downloaded yet. */
 export function SuspenseFallback(): ReactElement {

@@ -7,9 +7,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import Wallet from 'lucide-react-native/icons/wallet'
 import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
-import { Text } from '@/components/ui/Text'
-import { useBreakpoint } from '@/hooks/useBreakpoint'
-import { useIdentity } from '@/hooks/useIdentity'
+import { Text } from '@/components/ui/display/Text'
+import { useBreakpoint } from '@/hooks/ui/useBreakpoint'
+import { useIdentity } from '@/hooks/data/useIdentity'
 import { colors } from '@/lib/theme'
 
 export const RAIL_WIDTH = 88

@@ -1,8 +1,8 @@
 import { router, Stack } from 'expo-router'
 import { useMemo, type ComponentProps, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { useBreakpoint } from '@/hooks/useBreakpoint'
-import { PaneContext, PaneWidthContext, usePaneWidth, type Pane } from '@/hooks/usePane'
+import { useBreakpoint } from '@/hooks/ui/useBreakpoint'
+import { PaneContext, PaneWidthContext, usePaneWidth, type Pane } from '@/hooks/ui/usePane'
 import { Covered } from './Covered'
 import { stackOptions } from './navigation'
 

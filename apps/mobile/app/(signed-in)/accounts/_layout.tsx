@@ -1,1 +1,1 @@
-export { AccountsLayout as default } from '@/components/accounts/AccountsLayout'
+export { AccountsLayout as default } from '@/components/member/accounts/AccountsLayout'

@@ -1,1 +1,1 @@
-export { AdminScreen as default } from '@/components/admin/AdminScreen'
+export { AdminScreen as default } from '@/components/office/admin/AdminScreen'

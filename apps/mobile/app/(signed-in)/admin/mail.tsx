@@ -1,1 +1,1 @@
-export { MailScreen as default } from '@/components/society/MailScreen'
+export { MailScreen as default } from '@/components/office/society/MailScreen'

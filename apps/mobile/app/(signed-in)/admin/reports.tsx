@@ -1,1 +1,1 @@
-export { ReportsScreen as default } from '@/components/reports/ReportsScreen'
+export { ReportsScreen as default } from '@/components/office/reports/ReportsScreen'

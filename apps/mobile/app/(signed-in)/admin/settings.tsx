@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/components/society/SettingsScreen'
+export { SettingsScreen as default } from '@/components/office/society/SettingsScreen'

@@ -1,1 +1,1 @@
-export { ApplicationsLayout as default } from '@/components/applications/ApplicationList'
+export { ApplicationsLayout as default } from '@/components/member/applications/ApplicationList'

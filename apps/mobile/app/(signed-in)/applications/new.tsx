@@ -1,1 +1,1 @@
-export { NewApplicationScreen as default } from '@/components/applications/ApplicationForm'
+export { NewApplicationScreen as default } from '@/components/member/applications/ApplicationForm'

@@ -1,1 +1,1 @@
-export { DirectorScreen as default } from '@/components/board/DirectorDetail'
+export { DirectorScreen as default } from '@/components/member/board/DirectorDetail'

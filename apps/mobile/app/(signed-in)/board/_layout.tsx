@@ -1,1 +1,1 @@
-export { BoardLayout as default } from '@/components/board/BoardList'
+export { BoardLayout as default } from '@/components/member/board/BoardList'

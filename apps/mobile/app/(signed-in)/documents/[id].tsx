@@ -1,1 +1,1 @@
-export { DocumentScreen as default } from '@/components/documents/DocumentScreen'
+export { DocumentScreen as default } from '@/components/member/documents/DocumentScreen'

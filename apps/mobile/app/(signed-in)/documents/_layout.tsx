@@ -1,1 +1,1 @@
-export { DocumentsLayout as default } from '@/components/documents/DocumentsLayout'
+export { DocumentsLayout as default } from '@/components/member/documents/DocumentsLayout'

@@ -1,1 +1,1 @@
-export { NewsScreen as default } from '@/components/news/NewsDetail'
+export { NewsScreen as default } from '@/components/member/news/NewsDetail'

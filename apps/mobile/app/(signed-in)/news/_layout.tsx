@@ -1,1 +1,1 @@
-export { NewsLayout as default } from '@/components/news/NewsList'
+export { NewsLayout as default } from '@/components/member/news/NewsList'

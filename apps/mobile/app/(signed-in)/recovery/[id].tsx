@@ -1,1 +1,1 @@
-export { SheetScreen as default } from '@/components/recovery/SheetScreen'
+export { SheetScreen as default } from '@/components/member/recovery/SheetScreen'

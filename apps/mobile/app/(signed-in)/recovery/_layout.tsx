@@ -1,1 +1,1 @@
-export { RecoveryLayout as default } from '@/components/recovery/RecoveryList'
+export { RecoveryLayout as default } from '@/components/member/recovery/RecoveryList'

@@ -1,1 +1,1 @@
-export { CorrectionsScreen as default } from '@/components/accounts/memberScreens'
+export { CorrectionsScreen as default } from '@/components/member/accounts/memberScreens'

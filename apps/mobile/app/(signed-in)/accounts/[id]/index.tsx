@@ -1,1 +1,1 @@
-export { AccountScreen as default } from '@/components/accounts/memberScreens'
+export { AccountScreen as default } from '@/components/member/accounts/memberScreens'

@@ -1,1 +1,1 @@
-export { OfficeAccountsLayout as default } from '@/components/office-accounts/OfficeAccountsLayout'
+export { OfficeAccountsLayout as default } from '@/components/office/accounts/OfficeAccountsLayout'

@@ -1,1 +1,1 @@
-export { NewAccountScreen as default } from '@/components/office-accounts/officeScreens'
+export { NewAccountScreen as default } from '@/components/office/accounts/officeScreens'

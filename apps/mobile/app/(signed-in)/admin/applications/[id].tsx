@@ -1,1 +1,1 @@
-export { ReviewScreen as default } from '@/components/applications/ReviewScreen'
+export { ReviewScreen as default } from '@/components/office/applications/ReviewScreen'

@@ -1,1 +1,1 @@
-export { AdminApplicationsLayout as default } from '@/components/applications/ApplicationList'
+export { AdminApplicationsLayout as default } from '@/components/member/applications/ApplicationList'

@@ -1,1 +1,1 @@
-export { AdminBoardLayout as default } from '@/components/board/BoardList'
+export { AdminBoardLayout as default } from '@/components/member/board/BoardList'

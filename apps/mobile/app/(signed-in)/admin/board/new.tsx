@@ -1,1 +1,1 @@
-export { NewDirectorScreen as default } from '@/components/board/DirectorForm'
+export { NewDirectorScreen as default } from '@/components/office/board/DirectorForm'

@@ -1,1 +1,1 @@
-export { CorrectionsLayout as default } from '@/components/reports/corrections'
+export { CorrectionsLayout as default } from '@/components/office/reports/corrections'

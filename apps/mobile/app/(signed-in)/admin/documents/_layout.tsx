@@ -1,1 +1,1 @@
-export { OfficeDocumentsLayout as default } from '@/components/documents/OfficeDocumentsLayout'
+export { OfficeDocumentsLayout as default } from '@/components/office/documents/OfficeDocumentsLayout'

@@ -1,1 +1,1 @@
-export { NewDocumentScreen as default } from '@/components/documents/DocumentForm'
+export { NewDocumentScreen as default } from '@/components/office/documents/DocumentForm'

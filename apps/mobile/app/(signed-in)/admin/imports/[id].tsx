@@ -1,1 +1,1 @@
-export { PastImportScreen as default } from '@/components/imports/PastImportScreen'
+export { PastImportScreen as default } from '@/components/office/imports/PastImportScreen'

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { ImportList } from '@/components/imports/ImportList'
+import { ImportList } from '@/components/office/imports/ImportList'
 import { TwoPane } from '@/components/layout'
 
 export default function ImportsLayout(): ReactElement {

@@ -1,1 +1,1 @@
-export { CodesScreen as default } from '@/components/imports/CodesScreen'
+export { CodesScreen as default } from '@/components/office/imports/CodesScreen'

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { ImportScreen } from '@/components/imports/ImportScreen'
+import { ImportScreen } from '@/components/office/imports/ImportScreen'
 
 export default function ImportTransactions(): ReactElement {
   return <ImportScreen kind="transactions" />

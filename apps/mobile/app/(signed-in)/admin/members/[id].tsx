@@ -1,1 +1,1 @@
-export { MemberScreen as default } from '@/components/members/MemberScreen'
+export { MemberScreen as default } from '@/components/office/members/MemberScreen'

@@ -1,1 +1,1 @@
-export { MembersLayout as default } from '@/components/members/MembersLayout'
+export { MembersLayout as default } from '@/components/office/members/MembersLayout'

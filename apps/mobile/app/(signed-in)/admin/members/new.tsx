@@ -1,1 +1,1 @@
-export { NewMemberScreen as default } from '@/components/members/NewMemberScreen'
+export { NewMemberScreen as default } from '@/components/office/members/NewMemberScreen'

@@ -1,1 +1,1 @@
-export { AdminNewsLayout as default } from '@/components/news/NewsList'
+export { AdminNewsLayout as default } from '@/components/member/news/NewsList'

@@ -1,1 +1,1 @@
-export { NewPostScreen as default } from '@/components/news/NewsForm'
+export { NewPostScreen as default } from '@/components/office/news/NewsForm'

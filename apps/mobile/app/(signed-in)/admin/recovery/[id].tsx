@@ -1,1 +1,1 @@
-export { OfficeSheetScreen as default } from '@/components/recovery/OfficeSheetScreen'
+export { OfficeSheetScreen as default } from '@/components/office/recovery/OfficeSheetScreen'

@@ -1,1 +1,1 @@
-export { OfficeSheetsLayout as default } from '@/components/recovery/OfficeSheetList'
+export { OfficeSheetsLayout as default } from '@/components/office/recovery/OfficeSheetList'

@@ -1,1 +1,1 @@
-export { UploadScreen as default } from '@/components/recovery/UploadScreen'
+export { UploadScreen as default } from '@/components/office/recovery/UploadScreen'

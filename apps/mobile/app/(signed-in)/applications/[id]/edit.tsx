@@ -1,1 +1,1 @@
-export { EditApplicationScreen as default } from '@/components/applications/ApplicationForm'
+export { EditApplicationScreen as default } from '@/components/member/applications/ApplicationForm'

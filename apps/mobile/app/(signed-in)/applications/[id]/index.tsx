@@ -1,1 +1,1 @@
-export { ApplicationScreen as default } from '@/components/applications/ApplicationDetail'
+export { ApplicationScreen as default } from '@/components/member/applications/ApplicationDetail'

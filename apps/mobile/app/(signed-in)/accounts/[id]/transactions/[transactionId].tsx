@@ -1,1 +1,1 @@
-export { TransactionScreen as default } from '@/components/accounts/memberScreens'
+export { TransactionScreen as default } from '@/components/member/accounts/memberScreens'

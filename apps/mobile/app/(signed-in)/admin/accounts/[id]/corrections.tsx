@@ -1,1 +1,1 @@
-export { OfficeCorrectionsScreen as default } from '@/components/office-accounts/officeScreens'
+export { OfficeCorrectionsScreen as default } from '@/components/office/accounts/officeScreens'

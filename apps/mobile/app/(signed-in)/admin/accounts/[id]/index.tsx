@@ -1,1 +1,1 @@
-export { OfficeAccountScreen as default } from '@/components/office-accounts/officeScreens'
+export { OfficeAccountScreen as default } from '@/components/office/accounts/officeScreens'

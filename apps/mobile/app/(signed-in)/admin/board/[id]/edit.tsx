@@ -1,1 +1,1 @@
-export { EditDirectorScreen as default } from '@/components/board/DirectorForm'
+export { EditDirectorScreen as default } from '@/components/office/board/DirectorForm'

@@ -1,1 +1,1 @@
-export { AdminDirectorScreen as default } from '@/components/board/DirectorDetail'
+export { AdminDirectorScreen as default } from '@/components/member/board/DirectorDetail'

@@ -1,1 +1,1 @@
-export { EditDocumentScreen as default } from '@/components/documents/DocumentForm'
+export { EditDocumentScreen as default } from '@/components/office/documents/DocumentForm'

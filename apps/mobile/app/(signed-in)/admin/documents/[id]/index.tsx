@@ -1,1 +1,1 @@
-export { OfficeDocumentScreen as default } from '@/components/documents/DocumentScreen'
+export { OfficeDocumentScreen as default } from '@/components/member/documents/DocumentScreen'

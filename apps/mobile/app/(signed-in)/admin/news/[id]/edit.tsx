@@ -1,1 +1,1 @@
-export { EditPostScreen as default } from '@/components/news/NewsForm'
+export { EditPostScreen as default } from '@/components/office/news/NewsForm'

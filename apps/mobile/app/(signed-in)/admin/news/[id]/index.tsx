@@ -1,1 +1,1 @@
-export { AdminNewsScreen as default } from '@/components/news/NewsDetail'
+export { AdminNewsScreen as default } from '@/components/member/news/NewsDetail'

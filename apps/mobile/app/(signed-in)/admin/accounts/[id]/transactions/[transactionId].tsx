@@ -1,1 +1,1 @@
-export { OfficeTransactionScreen as default } from '@/components/office-accounts/officeScreens'
+export { OfficeTransactionScreen as default } from '@/components/office/accounts/officeScreens'

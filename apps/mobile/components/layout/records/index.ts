@@ -1,0 +1,5 @@
+export { useRecordId, useRecordPaths } from '@/hooks/ui/useRecordPaths'
+export { ConfirmButton, DeleteButton } from './ConfirmButton'
+export { RecordActions } from './RecordActions'
+export { RecordList, type ListHeader } from './RecordList'
+export { NewRecordScreen, RecordScreen } from './RecordScreen'

@@ -1,0 +1,71 @@
+import { fill, openApp, PASSWORD, press, secrets, see, server, settled } from '@/test/app'
+import { signIn } from '../../../../server/test/society'
+
+const WRONG_LOGIN = 'Incorrect society code, username or password'
+
+async function logIn(code: string, username: string, password = PASSWORD) {
+  await fill({ 'Society code': code, Username: username, Password: password })
+  await press('Sign in')
+  await settled()
+}
+
+test.each([true, false])(
+  'check 1, Register: activation required is %s',
+  async (activationRequired) => {
+    const society = await server.addSociety()
+    await society.admin.api.societies.update({ body: { activationRequired } })
+    const pending = await society.addPendingMember({ fullName: 'Asha Rao' })
+    await openApp()
+    await press('Register')
+    await fill({
+      'Membership number': pending.membershipNo,
+      'Society code': society.code,
+      Username: 'asha',
+      Password: PASSWORD,
+      'Repeat password': PASSWORD,
+    })
+    await press('Register')
+    if (activationRequired) {
+      await fill({ 'Activation code': pending.activationCode })
+      await press('Activate')
+    }
+    await see('Forgot password')
+    await logIn(society.code, 'asha')
+    await see('Asha Rao')
+  }
+)
+
+test('check 2, Wrong code, and check 3, Lockout', async () => {
+  const society = await server.addSociety()
+  await openApp()
+  await logIn('WRONG99', 'secretary')
+  await see(WRONG_LOGIN)
+  for (let attempt = 0; attempt < 5; attempt++) await logIn(society.code, 'secretary', 'guess-123')
+  await logIn(society.code, 'secretary')
+  await see(/Try again in 15 minutes/)
+  expect(secrets.size).toBe(0)
+})
+
+test('check 9, Password change', async () => {
+  const society = await server.addSociety()
+  const otherDevice = await signIn(server.url, society.code, 'secretary')
+  await openApp({ as: society.admin, path: '/profile' })
+  await press(/Change password/)
+  await fill({
+    'Current password': PASSWORD,
+    'New password': 'a-better-1',
+    'Repeat new password': 'a-better-1',
+  })
+  await press('Save password')
+  await see(/Password changed/)
+  await expect(otherDevice.api.auth.me()).rejects.toMatchObject({ status: 401 })
+
+  await press('Back')
+  await press('Sign out')
+  await see('Sign out?')
+  await press('Sign out')
+  await logIn(society.code, 'secretary')
+  await see(WRONG_LOGIN)
+  await logIn(society.code, 'secretary', 'a-better-1')
+  await see('Sample Secretary')
+})

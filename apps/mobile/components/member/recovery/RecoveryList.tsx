@@ -1,0 +1,52 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check'
+import type { ReactElement } from 'react'
+import type { OwnSheet } from '@coop/contracts'
+import { Screen, TwoPane } from '@/components/layout'
+import { isZero, outstandingWords } from '@/components/member/payments/paymentLooks'
+import { PagedList } from '@/components/ui'
+import { useFormat } from '@/hooks/ui/useFormat'
+import { useSheets } from '@/hooks/data/useRecovery'
+import type { Formats } from '@/lib/format'
+import { SheetListRow } from './SheetListRow'
+
+const hrefOf = (sheet: OwnSheet): string => `/recovery/${sheet.id}`
+
+function summaryOf(sheet: OwnSheet, format: Formats): string {
+  if (sheet.rowCount === 0) return 'You are not on this sheet'
+  // One account can be short while another is ahead, and only both explain the totals.
+  const gaps: string[] = []
+  if (!isZero(sheet.shortfall)) gaps.push(outstandingWords(sheet.shortfall, format))
+  if (!isZero(sheet.advance)) gaps.push(outstandingWords(`-${sheet.advance}`, format))
+  return gaps.join('\n') || 'Recovered in full'
+}
+
+function RecoveryList(): ReactElement {
+  const sheets = useSheets()
+  const format = useFormat()
+  return (
+    <Screen title="Recovery sheets" scroll={false} back="/more">
+      <PagedList
+        query={sheets}
+        keyOf={(sheet) => sheet.id}
+        hrefOf={hrefOf}
+        renderRow={(sheet) => (
+          <SheetListRow
+            sheet={sheet}
+            href={hrefOf(sheet)}
+            subtitle={summaryOf(sheet, format)}
+            tone={sheet.outstandingRows > 0 ? 'warning' : 'link'}
+          />
+        )}
+        empty={{
+          icon: CalendarCheck,
+          title: 'No recovery sheets yet',
+          message: "Each month's salary deductions will show here once the office uploads them.",
+        }}
+      />
+    </Screen>
+  )
+}
+
+export function RecoveryLayout(): ReactElement {
+  return <TwoPane base="/recovery" list={<RecoveryList />} />
+}

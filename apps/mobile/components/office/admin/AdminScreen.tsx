@@ -1,0 +1,68 @@
+import { router } from 'expo-router'
+import Plus from 'lucide-react-native/icons/plus'
+import { Fragment, type ReactElement, type ReactNode } from 'react'
+import type { Overview } from '@coop/contracts'
+import { countOf } from '@coop/domain'
+import { Screen } from '@/components/layout'
+import { Button, Hero, ListRow, QueryState, RowGroup, SectionLabel } from '@/components/ui'
+import { useBreakpoint } from '@/hooks/ui/useBreakpoint'
+import { useIdentity } from '@/hooks/data/useIdentity'
+import { useOverview } from '@/hooks/data/useOffice'
+import { Columns } from './Columns'
+import { SchemeTotals } from './SchemeTotals'
+import { adminSections } from './sections'
+import { Waiting } from './Waiting'
+
+function Figures({ overview }: { overview: Overview }): ReactElement {
+  const active = overview.schemes.reduce((sum, scheme) => sum + scheme.activeAccounts, 0)
+  return (
+    <>
+      <Hero
+        label="Total in all accounts"
+        amount={overview.total}
+        caption={countOf(active, 'active account')}
+      />
+      <Waiting overview={overview} />
+    </>
+  )
+}
+
+function Sections(): ReactNode {
+  return Object.entries(adminSections).map(([title, links]) => (
+    <Fragment key={title}>
+      <SectionLabel title={title} />
+      <RowGroup>
+        {links.map((link) => (
+          <ListRow key={link.href} {...link} />
+        ))}
+      </RowGroup>
+    </Fragment>
+  ))
+}
+
+export function AdminScreen(): ReactElement {
+  const { society } = useIdentity()
+  const { isWide } = useBreakpoint()
+  const overview = useOverview()
+  return (
+    <Screen
+      title="Admin"
+      subtitle={isWide ? society.name : undefined}
+      back={isWide ? undefined : '/more'}
+      actions={
+        <Button
+          icon={Plus}
+          label={isWide ? 'Post transactions' : 'Post'}
+          accessibilityLabel="Post transactions"
+          onPress={() => router.push('/admin/post')}
+        />
+      }
+    >
+      <Columns
+        left={<QueryState query={overview}>{(data) => <Figures overview={data} />}</QueryState>}
+        right={<Sections />}
+        underLeft={overview.data && <SchemeTotals schemes={overview.data.schemes} />}
+      />
+    </Screen>
+  )
+}

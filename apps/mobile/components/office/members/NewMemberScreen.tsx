@@ -1,0 +1,34 @@
+import { router } from 'expo-router'
+import { useState, type ReactElement } from 'react'
+import type { InvitedMember } from '@coop/contracts'
+import { Screen } from '@/components/layout'
+import { Button } from '@/components/ui'
+import { useAddMember } from '@/hooks/data/useMembers'
+import { ActivationCode } from './ActivationCode'
+import { MemberForm } from './MemberForm'
+
+function AddMember({ onAdded }: { onAdded: (member: InvitedMember) => void }): ReactElement {
+  const add = useAddMember()
+  return <MemberForm onSubmit={(values) => add.save(values).then(onAdded)} />
+}
+
+export function NewMemberScreen(): ReactElement {
+  const [added, setAdded] = useState<InvitedMember>()
+  return (
+    <Screen title={added ? 'Member added' : 'New member'} back="/admin/members" narrow>
+      {added ? (
+        <>
+          <ActivationCode member={added} />
+          <Button label="Done" onPress={() => router.replace(`/admin/members/${added.id}`)} />
+          <Button
+            variant="secondary"
+            label="Add another member"
+            onPress={() => setAdded(undefined)}
+          />
+        </>
+      ) : (
+        <AddMember onAdded={setAdded} />
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,23 @@
+import Plus from 'lucide-react-native/icons/plus'
+import type { ReactElement } from 'react'
+import type { HeldAccount } from '@coop/contracts'
+import { SheetButton } from '@/components/office/admin/SheetButton'
+import { EntryForm } from './EntryForm'
+import { Holder } from './Holder'
+import { usePostingForm } from './usePostingForm'
+
+function PostForm({ account, onDone }: { account: HeldAccount; onDone: () => void }): ReactElement {
+  return (
+    <EntryForm {...usePostingForm(onDone, account.id)} account={account}>
+      <Holder account={account} />
+    </EntryForm>
+  )
+}
+
+export function PostButton({ account }: { account: HeldAccount }): ReactElement {
+  return (
+    <SheetButton title="Post a transaction" label="Post" icon={Plus} variant="primary">
+      {(close) => <PostForm account={account} onDone={close} />}
+    </SheetButton>
+  )
+}

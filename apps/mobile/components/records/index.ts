@@ -1,5 +1,0 @@
-export { useRecordId, useRecordPaths } from '@/hooks/useRecordPaths'
-export { ConfirmButton, DeleteButton } from './ConfirmButton'
-export { RecordActions } from './RecordActions'
-export { RecordList, type ListHeader } from './RecordList'
-export { NewRecordScreen, RecordScreen } from './RecordScreen'

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react'
+import { Platform, Pressable, View } from 'react-native'
+import type { ChoiceProps } from './Chips'
+import { pressOnSpace } from './pressOnSpace'
+import { Text } from '../display/Text'
+
+const takeFocus = (tab: View | null): void => tab?.focus()
+
+interface SegmentedTabsProps<Value> extends ChoiceProps<Value> {
+  /** For tabs that are drawn anew with their content, and would drop the keyboard's place. */
+  autoFocus?: boolean
+}
+
+export function SegmentedTabs<Value>(props: SegmentedTabsProps<Value>): ReactElement {
+  return (
+    <View role="tablist" aria-label={props.label} className="flex-row border-b border-line">
+      {props.options.map(({ value, label }) => {
+        const selected = value === props.value
+        const choose = (): void => props.onChange(value)
+        return (
+          <Pressable
+            key={label}
+            ref={props.autoFocus && selected && Platform.OS === 'web' ? takeFocus : undefined}
+            role="tab"
+            aria-selected={selected}
+            onPress={choose}
+            {...pressOnSpace(choose)}
+            className={`-mb-px min-h-11 flex-1 items-center justify-center border-b-2 px-2 active:opacity-70 ${selected ? 'border-link' : 'border-transparent'}`}
+          >
+            <Text
+              compact
+              strong={selected}
+              tone={selected ? 'ink' : 'muted'}
+              className="text-center"
+            >
+              {label}
+            </Text>
+          </Pressable>
+        )
+      })}
+    </View>
+  )
+}
