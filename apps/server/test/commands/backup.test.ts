@@ -4,7 +4,7 @@ import { readdir, readFile, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { sql } from 'kysely'
 import { beforeAll, expect, test } from 'vitest'
-import { auditLedger } from '../../src/features/audit/service'
+import { verifyLedger } from '../../src/features/verify/service'
 import { ourTables, rowBatches } from '../../src/platform/backup/tables'
 import { BATCH_ROWS, insertRows } from '../../src/platform/database/row-sets'
 import { createSocietyByCommand, runCommand, spawnServer } from '../command'
@@ -151,7 +151,7 @@ test('verify names each kind of wrong figure, and restore will not accept one', 
   ] as const
   for (const [fault, message] of faults) {
     // The audit's refusal rolls the fault back.
-    const audited = tamper(env, (tx) => fault.execute(tx).then(() => auditLedger(tx)))
+    const audited = tamper(env, (tx) => fault.execute(tx).then(() => verifyLedger(tx)))
     await expect(audited).rejects.toThrow(message)
   }
 

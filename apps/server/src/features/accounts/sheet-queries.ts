@@ -1,5 +1,5 @@
 import type { Tx } from '../../platform/database/database'
-import type { AccountRow } from '../../platform/database/migrations/002-ledger'
+import type { AccountRow } from '../../platform/database/tables'
 import { inBatches, textSet } from '../../platform/database/row-sets'
 
 // Recovery sheets name accounts, so their rows are kept up in the write that changes one.

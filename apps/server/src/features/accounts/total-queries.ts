@@ -2,7 +2,7 @@ import type { MinorUnits } from '@coop/domain'
 import { sql, type RawBuilder } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import type { SchemeTotalRow } from '../../platform/database/migrations/002-ledger'
+import type { SchemeTotalRow } from '../../platform/database/tables'
 import { inBatches, rowSet } from '../../platform/database/row-sets'
 
 export interface BalanceMove {

@@ -1,7 +1,6 @@
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import type { MemberRow } from '../../platform/database/migrations/001-people'
-import type { CodeBatchRow } from '../../platform/database/migrations/004-imports'
+import type { CodeBatchRow, MemberRow } from '../../platform/database/tables'
 import { inPages, rowSet } from '../../platform/database/row-sets'
 
 const LISTED_BATCHES = 50

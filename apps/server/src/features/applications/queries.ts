@@ -2,12 +2,12 @@ import type { ReviewFilter } from '@coop/contracts'
 import { isWaiting } from '@coop/domain'
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import type { StoredFileRow } from '../../platform/database/migrations/003-files'
 import type {
   ApplicationRow,
   AttachmentRow,
   StatusChangeRow,
-} from '../../platform/database/migrations/008-applications'
+  StoredFileRow,
+} from '../../platform/database/tables'
 
 export type NamedApplicationRow = ApplicationRow & { memberName: string; membershipNo: string }
 export type AttachedFileRow = AttachmentRow &

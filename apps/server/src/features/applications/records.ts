@@ -4,10 +4,7 @@ import { withChanges } from '../../platform/changes'
 import { toInstant } from '../../platform/clock'
 import type { Caller, Context, Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import type {
-  ApplicationRow,
-  StatusChangeRow,
-} from '../../platform/database/migrations/008-applications'
+import type { ApplicationRow, StatusChangeRow } from '../../platform/database/tables'
 import { found, Refusal } from '../../platform/refusal'
 import * as queries from './queries'
 

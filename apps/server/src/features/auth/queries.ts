@@ -1,5 +1,5 @@
 import type { Tx } from '../../platform/database/database'
-import type { ResetCodeRow } from '../../platform/database/migrations/001-people'
+import type { ResetCodeRow } from '../../platform/database/tables'
 
 type Owner = Pick<ResetCodeRow, 'societyId' | 'memberId'>
 

@@ -1,7 +1,7 @@
 import type { Member, Registration, Society } from '@coop/contracts'
 import type { Platform } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
-import type { MemberRow } from '../../platform/database/migrations/001-people'
+import type { MemberRow } from '../../platform/database/tables'
 import { hashPassword } from '../../platform/passwords'
 import { fieldRefusal, Refusal } from '../../platform/refusal'
 import { forgiveGuesses } from '../attempts/service'

@@ -8,7 +8,7 @@ import {
 } from '@coop/contracts'
 import type { Context, Platform } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import type { MemberRow } from '../../platform/database/migrations/001-people'
+import type { MemberRow } from '../../platform/database/tables'
 import { hashPassword, passwordMatches } from '../../platform/passwords'
 import { fieldRefusal, Refusal } from '../../platform/refusal'
 import { forgiveGuesses, guessPassword } from '../attempts/service'

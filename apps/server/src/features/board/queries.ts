@@ -1,7 +1,7 @@
 import { sql } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import type { DirectorRow } from '../../platform/database/migrations/007-board'
+import type { DirectorRow } from '../../platform/database/tables'
 
 export type Place = Pick<DirectorRow, 'sortOrder' | 'id'>
 

@@ -2,7 +2,7 @@ import type { DocumentSearch, DocumentTab } from '@coop/contracts'
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
 import { contains, searchWords } from '../../platform/database/expressions'
-import type { DocumentRow, StoredFileRow } from '../../platform/database/migrations/003-files'
+import type { DocumentRow, StoredFileRow } from '../../platform/database/tables'
 
 export type ShownDocumentRow = DocumentRow &
   Pick<StoredFileRow, 'name' | 'extension' | 'sizeBytes'> & {

@@ -16,7 +16,7 @@ import {
   type Totals,
 } from '@coop/domain'
 import type { Db } from '../../platform/database/database'
-import type { AccountRow } from '../../platform/database/migrations/002-ledger'
+import type { AccountRow } from '../../platform/database/tables'
 import { fieldRefusal } from '../../platform/refusal'
 import { selectBalancesBefore, selectTotalsBefore, type AccountScope } from './queries'
 

@@ -2,7 +2,7 @@ import type { ImportProgress, ImportTotals, SampleRow } from '@coop/contracts'
 import { chunks, countOf, fold, toDecimal, type CalendarDate, type Movement } from '@coop/domain'
 import type { Context } from '../../platform/context'
 import type { Tx } from '../../platform/database/database'
-import type { ImportRow } from '../../platform/database/migrations/004-imports'
+import type { ImportRow } from '../../platform/database/tables'
 import { Refusal } from '../../platform/refusal'
 import type { Layout, RowOf, RowProblems, Table } from '../tables/service'
 

@@ -3,8 +3,7 @@ import { sql } from 'kysely'
 import { editedSince } from '../../platform/changes'
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import type { TransactionRow } from '../../platform/database/migrations/002-ledger'
-import type { ImportRow } from '../../platform/database/migrations/004-imports'
+import type { ImportRow, TransactionRow } from '../../platform/database/tables'
 import { BATCH_ROWS, inBatches, inPages, rowSet } from '../../platform/database/row-sets'
 
 export type Probe = Movement & { line: number; accountId: string; from: Position; to: Position }

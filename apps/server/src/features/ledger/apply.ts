@@ -10,7 +10,7 @@ import {
 } from '@coop/domain'
 import type { Context } from '../../platform/context'
 import type { Tx } from '../../platform/database/database'
-import type { TransactionRow } from '../../platform/database/migrations/002-ledger'
+import type { TransactionRow } from '../../platform/database/tables'
 import { insertRows } from '../../platform/database/row-sets'
 import { forEachPaced } from '../../platform/pacing'
 import { found } from '../../platform/refusal'

@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@coop/contracts'
 import type { CalendarDate, MinorUnits, TransactionKind } from '@coop/domain'
-import type { TransactionRow } from '../../platform/database/migrations/002-ledger'
+import type { TransactionRow } from '../../platform/database/tables'
 import { Refusal } from '../../platform/refusal'
 
 export interface LedgerEntry {

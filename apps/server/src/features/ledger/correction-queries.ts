@@ -1,7 +1,7 @@
 import { sql } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
-import type { CorrectionRow } from '../../platform/database/migrations/002-ledger'
+import type { CorrectionRow } from '../../platform/database/tables'
 
 export interface CorrectionFilter {
   id?: string

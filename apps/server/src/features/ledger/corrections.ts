@@ -1,7 +1,7 @@
 import type { Correction, Page, PageQuery } from '@coop/contracts'
 import type { Context } from '../../platform/context'
 import type { Tx } from '../../platform/database/database'
-import type { CorrectionRow } from '../../platform/database/migrations/002-ledger'
+import type { CorrectionRow } from '../../platform/database/tables'
 import { insertRows } from '../../platform/database/row-sets'
 import { newId } from '../../platform/ids'
 import { forEachPaced } from '../../platform/pacing'

@@ -1,7 +1,7 @@
 import { positionOf, postingNoOf, searchTextOf, type LedgerStep } from '@coop/domain'
 import { todayFor, type Context } from '../../platform/context'
 import type { Tx } from '../../platform/database/database'
-import type { TransactionRow } from '../../platform/database/migrations/002-ledger'
+import type { TransactionRow } from '../../platform/database/tables'
 import { newId } from '../../platform/ids'
 import { forEachPaced } from '../../platform/pacing'
 import { found } from '../../platform/refusal'

@@ -1,6 +1,6 @@
 import { dateAt, postingNoOf, type CalendarDate } from '@coop/domain'
 import type { Tx } from '../../platform/database/database'
-import type { TransactionRow } from '../../platform/database/migrations/002-ledger'
+import type { TransactionRow } from '../../platform/database/tables'
 import { fieldRefusal } from '../../platform/refusal'
 import { hasOtherRowBefore, isFromAccountsImport, moveBalanceDate } from './opening-queries'
 

@@ -1,6 +1,6 @@
 import { startOfDay, type CalendarDate } from '@coop/domain'
 import type { Db, Tx } from '../../platform/database/database'
-import type { TransactionRow } from '../../platform/database/migrations/002-ledger'
+import type { TransactionRow } from '../../platform/database/tables'
 
 export async function isFromAccountsImport(
   db: Db,

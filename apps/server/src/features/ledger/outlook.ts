@@ -14,7 +14,7 @@ import {
 } from '@coop/domain'
 import { todayFor, type Caller, type Context } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
-import type { AccountRow, TransactionRow } from '../../platform/database/migrations/002-ledger'
+import type { AccountRow, TransactionRow } from '../../platform/database/tables'
 import { found } from '../../platform/refusal'
 import { requireAccount } from '../accounts/service'
 import { selectLowestBetween, selectTotalsAt, selectTransaction } from './queries'

@@ -2,7 +2,7 @@ import { MAX_MONEY, type MinorUnits, type Position, type Shift, type Totals } fr
 import { sql } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import type { AccountRow, TransactionRow } from '../../platform/database/migrations/002-ledger'
+import type { AccountRow, TransactionRow } from '../../platform/database/tables'
 import { inBatches, rowSet, textSet } from '../../platform/database/row-sets'
 
 const ledgerColumns = [

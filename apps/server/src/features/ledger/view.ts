@@ -1,7 +1,7 @@
 import type { Correction, Entry, Transaction } from '@coop/contracts'
 import { dateAt, toDecimal } from '@coop/domain'
 import { toInstant } from '../../platform/clock'
-import type { CorrectionRow, TransactionRow } from '../../platform/database/migrations/002-ledger'
+import type { CorrectionRow, TransactionRow } from '../../platform/database/tables'
 import type { LedgerEntry } from './changes'
 
 /** The columns that `toTransaction` needs. */

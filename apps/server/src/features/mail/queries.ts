@@ -1,6 +1,6 @@
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import type { MailFailureRow } from '../../platform/database/migrations/001-people'
+import type { MailFailureRow } from '../../platform/database/tables'
 
 const SHOWN_FAILURES = 20
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import type { Society } from '@coop/contracts'
 import { DAY_MS } from '../../platform/clock'
 import type { Platform } from '../../platform/context'
-import type { MemberRow } from '../../platform/database/migrations/001-people'
+import type { MemberRow } from '../../platform/database/tables'
 import { sameSecret } from '../../platform/keys'
 import { sendMail, type SocietyLetter } from '../mail/service'
 

@@ -2,7 +2,7 @@ import type { MemberSearch } from '@coop/contracts'
 import { sql } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Database, Db, Tx } from '../../platform/database/database'
-import type { MemberRow } from '../../platform/database/migrations/001-people'
+import type { MemberRow } from '../../platform/database/tables'
 import { selectHits, type Hit, type TermSearch } from '../../platform/database/term-search'
 
 export function selectMemberBy(

@@ -1,7 +1,7 @@
 import type { FileExtension, Headline } from '@coop/contracts'
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import type { NewsRow } from '../../platform/database/migrations/006-news'
+import type { NewsRow } from '../../platform/database/tables'
 import { prepared } from '../../platform/database/prepared'
 
 export type HeadlineRow = Pick<NewsRow, keyof Headline>

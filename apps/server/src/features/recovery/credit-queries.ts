@@ -8,8 +8,7 @@ import {
 import { sql } from 'kysely'
 import type { Db } from '../../platform/database/database'
 import { exactSum } from '../../platform/database/expressions'
-import type { TransactionRow } from '../../platform/database/migrations/002-ledger'
-import type { SheetRecord } from '../../platform/database/migrations/005-recovery'
+import type { SheetRecord, TransactionRow } from '../../platform/database/tables'
 import { BATCH_ROWS, inBatches, rowSet, textSet } from '../../platform/database/row-sets'
 
 // Every id here has come through a query that took the caller's scope.

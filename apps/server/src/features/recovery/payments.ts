@@ -11,7 +11,7 @@ import {
 } from '@coop/domain'
 import { todayFor, type Context } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
-import type { AccountRow } from '../../platform/database/migrations/002-ledger'
+import type { AccountRow } from '../../platform/database/tables'
 import { readCursor, toPage } from '../../platform/paging'
 import { requireAccount, selectFirstPosition } from '../accounts/service'
 import { selectMoneyIn } from './credit-queries'

@@ -11,7 +11,7 @@ import {
 import { dateAt, groupBy, hasRole, toDecimal } from '@coop/domain'
 import type { Caller, Context, Scope } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
-import type { SheetRecord } from '../../platform/database/migrations/005-recovery'
+import type { SheetRecord } from '../../platform/database/tables'
 import { integerKey, readCursor, toPage } from '../../platform/paging'
 import { found } from '../../platform/refusal'
 import { selectPostings } from './credit-queries'

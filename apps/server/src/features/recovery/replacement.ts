@@ -1,7 +1,7 @@
 import type { Listing, RowDifference } from '@coop/contracts'
 import { compareSheets, toDecimal, type CalendarDate, type SheetDifference } from '@coop/domain'
 import type { Tx } from '../../platform/database/database'
-import type { SheetRecord } from '../../platform/database/migrations/005-recovery'
+import type { SheetRecord } from '../../platform/database/tables'
 import { forEachPaced } from '../../platform/pacing'
 import { found } from '../../platform/refusal'
 import { entryOf } from '../ledger/service'

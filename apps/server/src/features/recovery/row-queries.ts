@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
 import { contains, firstTwoFields } from '../../platform/database/expressions'
-import type { SheetRecord } from '../../platform/database/migrations/005-recovery'
+import type { SheetRecord } from '../../platform/database/tables'
 import { prepared } from '../../platform/database/prepared'
 import { BATCH_ROWS, inBatches, rowSet } from '../../platform/database/row-sets'
 

@@ -15,7 +15,7 @@ import {
 } from '@coop/domain'
 import type { Context } from '../../platform/context'
 import type { Tx } from '../../platform/database/database'
-import type { SheetRecord } from '../../platform/database/migrations/005-recovery'
+import type { SheetRecord } from '../../platform/database/tables'
 import { forEachPaced } from '../../platform/pacing'
 import { found, Refusal } from '../../platform/refusal'
 import { applyChanges, checkChanges, LedgerRefusal, type LedgerChange } from '../ledger/service'

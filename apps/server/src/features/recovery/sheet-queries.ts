@@ -1,7 +1,7 @@
 import type { Month } from '@coop/domain'
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import type { SheetRecord } from '../../platform/database/migrations/005-recovery'
+import type { SheetRecord } from '../../platform/database/tables'
 
 export function selectSheetBy(
   db: Db,

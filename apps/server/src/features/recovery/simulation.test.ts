@@ -3,7 +3,7 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { sheetsOf } from '../../../test/sheets'
 import { useServer } from '../../../test/use-server'
-import { auditLedger } from '../audit/service'
+import { verifyLedger } from '../verify/service'
 
 const server = await useServer()
 const society = await server.addSociety()
@@ -90,7 +90,7 @@ async function simulate(steps: Step[]) {
       })
       await expectLedgerToEqualSheets()
     }
-    await server.platform.db.scan(auditLedger)
+    await server.platform.db.scan(verifyLedger)
   } finally {
     for (const { id } of debits) await api.ledger.remove({ params: { id }, query: { version: 1 } })
     for (const { id } of model.values()) await api.recovery.remove({ params: { id } })

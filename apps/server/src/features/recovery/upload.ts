@@ -10,7 +10,7 @@ import {
 } from '@coop/domain'
 import { todayFor, type Context } from '../../platform/context'
 import type { Tx } from '../../platform/database/database'
-import type { SheetRecord, SheetRowRecord } from '../../platform/database/migrations/005-recovery'
+import type { SheetRecord, SheetRowRecord } from '../../platform/database/tables'
 import { BATCH_ROWS, insertRows } from '../../platform/database/row-sets'
 import { newId } from '../../platform/ids'
 import { fieldRefusal, Refusal } from '../../platform/refusal'

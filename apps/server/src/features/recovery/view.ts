@@ -8,7 +8,7 @@ import {
   type Recovery,
 } from '@coop/domain'
 import { toInstant } from '../../platform/clock'
-import type { SheetRecord } from '../../platform/database/migrations/005-recovery'
+import type { SheetRecord } from '../../platform/database/tables'
 import type { SavedLine, SheetLine } from './row-queries'
 
 const LISTED_ROWS = 200

@@ -2,7 +2,7 @@ import type { MinorUnits, Position } from '@coop/domain'
 import { sql } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
-import type { AccountRow, TransactionRow } from '../../platform/database/migrations/002-ledger'
+import type { AccountRow, TransactionRow } from '../../platform/database/tables'
 
 const ACCOUNTS_PER_READ = 500
 const TRANSACTIONS_PER_READ = 2000

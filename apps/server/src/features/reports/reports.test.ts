@@ -5,7 +5,7 @@ import { expect, test } from 'vitest'
 import type { Person } from '../../../test/society'
 import { refusalOf, useServer } from '../../../test/use-server'
 import { addAccounts } from '../accounts/service'
-import { auditLedger } from '../audit/service'
+import { verifyLedger } from '../verify/service'
 import { applyChanges } from '../ledger/service'
 import { authenticate } from '../sessions/service'
 
@@ -167,7 +167,7 @@ test('verifying the books finds a kept total that has drifted', async () => {
   const { admin, code, openAccount } = await server.addSociety()
   await openAccount(admin.member.id)
   const { db } = server.platform
-  expect(await db.scan(auditLedger)).toContain('Every balance agrees')
+  expect(await db.scan(verifyLedger)).toContain('Every balance agrees')
   await db.write(admin.society.id, (tx) =>
     tx
       .updateTable('schemeTotals')
@@ -175,5 +175,5 @@ test('verifying the books finds a kept total that has drifted', async () => {
       .where('societyId', '=', admin.society.id)
       .execute()
   )
-  await expect(db.scan(auditLedger)).rejects.toThrow(`${code} Thrift Deposit`)
+  await expect(db.scan(verifyLedger)).rejects.toThrow(`${code} Thrift Deposit`)
 })

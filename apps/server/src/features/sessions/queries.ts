@@ -1,6 +1,6 @@
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import type { SessionRow } from '../../platform/database/migrations/001-people'
+import type { SessionRow } from '../../platform/database/tables'
 import { preparedRow } from '../../platform/database/prepared'
 
 export interface MemberScope extends Scope {

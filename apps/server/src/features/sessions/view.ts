@@ -1,6 +1,6 @@
 import type { Member } from '@coop/contracts'
 import { toInstant } from '../../platform/clock'
-import type { MemberRow } from '../../platform/database/migrations/001-people'
+import type { MemberRow } from '../../platform/database/tables'
 
 export function toMember(row: Pick<MemberRow, keyof Member>): Member {
   return {

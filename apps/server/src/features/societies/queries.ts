@@ -1,6 +1,6 @@
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import type { SocietyRow } from '../../platform/database/migrations/001-people'
+import type { SocietyRow } from '../../platform/database/tables'
 
 export function selectSociety(db: Db, { societyId }: Scope): Promise<SocietyRow> {
   return db

@@ -1,7 +1,7 @@
 import type { Society } from '@coop/contracts'
 import { dateOrderFor, moneyStyleFor } from '@coop/domain'
 import { toInstant } from '../../platform/clock'
-import type { SocietyRow } from '../../platform/database/migrations/001-people'
+import type { SocietyRow } from '../../platform/database/tables'
 
 type Styles = Pick<Society, 'moneyStyle' | 'dateOrder'>
 

@@ -1,5 +1,5 @@
 import { dateAt, toDecimal, type CalendarDate, type Decimal } from '@coop/domain'
-import type { TransactionRow } from '../../platform/database/migrations/002-ledger'
+import type { TransactionRow } from '../../platform/database/tables'
 
 /** A list rather than an object, since a statement may have very many. */
 export type StoredRow = [

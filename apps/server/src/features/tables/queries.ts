@@ -1,8 +1,7 @@
 import { NumberIndex } from '@coop/domain'
 import type { Scope } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
-import type { MemberRow } from '../../platform/database/migrations/001-people'
-import type { AccountRow } from '../../platform/database/migrations/002-ledger'
+import type { AccountRow, MemberRow } from '../../platform/database/tables'
 import { inPages } from '../../platform/database/row-sets'
 
 const memberColumns = ['id', 'membershipNo', 'fullName', 'status'] as const

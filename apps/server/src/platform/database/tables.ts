@@ -1,4 +1,338 @@
-/** Each migration file adds the tables that it makes to this interface. */
+import type {
+  Correction,
+  Director,
+  DocumentCategory,
+  DocumentTab,
+  FileExtension,
+  ImportKind,
+  NewsType,
+} from '@coop/contracts'
+import type {
+  AccountStatus,
+  AccountType,
+  ApplicationStatus,
+  ApplicationType,
+  CalendarDate,
+  Decimal,
+  MemberStatus,
+  MinorUnits,
+  Month,
+  Position,
+  Role,
+  TransactionKind,
+} from '@coop/domain'
+
+// The rows of every table, as the latest migration leaves them.
+
+export interface SocietyRow {
+  id: string
+  /** In capitals. */
+  code: string
+  name: string
+  currency: string
+  locale: string
+  timeZone: string
+  yearStarts: number
+  activationRequired: number
+  createdAt: number
+}
+
+export interface MemberRow {
+  id: string
+  societyId: string
+  membershipNo: string
+  /** `numberKeyOf(membershipNo)`. */
+  numberKey: string
+  fullName: string
+  email: string | null
+  phone: string | null
+  username: string | null
+  usernameKey: string | null
+  searchText: string
+  role: Role
+  status: MemberStatus
+  passwordHash: string | null
+  activationHash: string | null
+  activationExpiresAt: number | null
+  signInWasReset: number
+  /** The import that made the row, until the row is edited. */
+  importId: string | null
+  createdAt: number
+}
+
+/** One word by which a member or an account is found. */
+export interface TermRow {
+  societyId: string
+  term: string
+  numberKey: string
+  /** The same owner's term that sorts just before this one, or the empty text. */
+  previousTerm: string
+}
+
+export interface SessionRow {
+  id: string
+  societyId: string
+  memberId: string
+  tokenHash: string
+  /** Such a session is kept so that its phone can be told to wipe itself. */
+  endedByDisabling: number
+  lastSeenAt: number
+}
+
+export interface ResetCodeRow {
+  societyId: string
+  memberId: string
+  codeHash: string
+  attemptsLeft: number
+  expiresAt: number
+}
+
+export interface MailFailureRow {
+  id: string
+  societyId: string
+  recipient: string
+  subject: string
+  cause: string
+  failedAt: number
+}
+
+export interface AccountRow {
+  id: string
+  societyId: string
+  memberId: string
+  accountNo: string
+  /** `numberKeyOf(accountNo)`. */
+  numberKey: string
+  schemeName: string
+  searchText: string
+  type: AccountType
+  openedOn: CalendarDate
+  balanceDate: CalendarDate | null
+  status: AccountStatus
+  balance: MinorUnits
+  /** The total of all its credits. */
+  credits: MinorUnits
+  /** How many posting numbers have been handed out. */
+  postings: number
+  /** No row lies beyond it, though a deletion can leave none at it. */
+  lastPosition: Position
+  revision: number
+  /** The import that made the row, until the row is edited. */
+  importId: string | null
+}
+
+export interface SchemeTotalRow {
+  societyId: string
+  schemeName: string
+  type: AccountType
+  activeAccounts: number
+  closedAccounts: number
+  /** It can outgrow a safe integer, so it is read as text. */
+  balance: MinorUnits
+}
+
+export interface TransactionRow {
+  accountId: string
+  /** Holds the date too: see `dateAt`. */
+  position: Position
+  id: string
+  societyId: string
+  kind: TransactionKind
+  amount: MinorUnits
+  balanceAfter: MinorUnits
+  /** The total of credits up to and including this row. */
+  creditsAfter: MinorUnits
+  reference: string | null
+  description: string | null
+  searchText: string
+  version: number
+  importId: string | null
+  sheetId: string | null
+  postedBy: string
+  postedAt: number
+}
+
+export interface CorrectionRow {
+  id: string
+  societyId: string
+  action: Correction['action']
+  accountId: string | null
+  accountNo: string | null
+  transactionId: string | null
+  /** An `Entry` as JSON. */
+  oldEntry: string | null
+  newEntry: string | null
+  reason: string | null
+  correctedById: string
+  correctedBy: string
+  correctedAt: number
+}
+
+export interface StoredFileRow {
+  /** Random. It is the file's name in the folder too. */
+  key: string
+  societyId: string
+  name: string
+  extension: FileExtension
+  sizeBytes: number
+  /** Null while a record holds the file. Otherwise, when it may be removed. */
+  discardAfter: number | null
+}
+
+export interface DocumentRow {
+  id: string
+  societyId: string
+  /** Null means the whole society. */
+  memberId: string | null
+  category: DocumentCategory
+  /** Follows from the category, and is stored so that a tab is one stretch of an index. */
+  tab: DocumentTab
+  title: string
+  periodLabel: string | null
+  searchText: string
+  fileKey: string
+  uploadedAt: number
+}
+
+export interface ImportRow {
+  id: string
+  societyId: string
+  kind: ImportKind
+  fileName: string
+  /** Of the file's values, not its bytes. */
+  fingerprint: string
+  /** `ImportTotals` as JSON. */
+  totals: string
+  importedBy: string
+  importedAt: number
+  undoneBy: string | null
+  undoneAt: number | null
+}
+
+export interface CodeBatchRow {
+  id: string
+  societyId: string
+  members: number
+  madeAt: number
+}
+
+export interface SheetRecord {
+  id: string
+  societyId: string
+  month: Month
+  /** Rises with each replacement, posting and change of date. */
+  version: number
+  rowCount: number
+  outstandingRows: number
+  /** Totals are text, since a sum over a sheet can outgrow an integer. */
+  dueAmount: Decimal
+  recoveredAmount: Decimal
+  outstanding: Decimal
+  shortfall: Decimal
+  advance: Decimal
+  /** A name, which outlives the member. */
+  uploadedBy: string
+  uploadedAt: number
+  /** The date of its first posting. A row that was credited later has a date of its own. */
+  postedOn: CalendarDate | null
+}
+
+export interface SheetRowRecord {
+  sheetId: string
+  /** Counts from 1 without gaps, so that a page is a known stretch of the key. */
+  place: number
+  /** In the uploaded file. */
+  line: number
+  id: string
+  societyId: string
+  month: Month
+  memberId: string
+  /** Null until an upload or a posting finds the account. From then on it survives renumbering. */
+  accountId: string | null
+  /** As the file had it. */
+  accountNo: string
+  numberKey: string
+  searchText: string
+  due: MinorUnits
+  recovered: MinorUnits
+  /** 0 while no account of its member has ever had its number, as with a loan. Otherwise 1. */
+  hadAccount: number
+}
+
+export interface NewsRow {
+  id: string
+  societyId: string
+  type: NewsType
+  title: string
+  eventDate: number | null
+  publishedAt: number
+  authorId: string
+  attachmentKey: string | null
+  body: string
+}
+
+export type DirectorRow = Director & { societyId: string }
+
+export interface ApplicationRow {
+  id: string
+  societyId: string
+  memberId: string
+  type: ApplicationType
+  subject: string
+  status: ApplicationStatus
+  /** `isWaiting(status)`, stored so that the office's queue is one stretch of an index. */
+  waiting: 0 | 1
+  version: number
+  submittedAt: number
+  updatedAt: number
+  details: string
+}
+
+export interface StatusChangeRow {
+  societyId: string
+  applicationId: string
+  /** The version that the application reached by this change. */
+  version: number
+  status: ApplicationStatus
+  remark: string | null
+  /** A name, so that the history outlives an administrator. */
+  changedBy: string
+  changedAt: number
+}
+
+export interface AttachmentRow {
+  societyId: string
+  applicationId: string
+  uploadKey: string
+  id: string
+  fileKey: string
+}
+
 export interface Tables {
   migrations: { name: string }
+  serverKey: { fingerprint: string }
+  societies: SocietyRow
+  members: MemberRow
+  memberTerms: TermRow
+  sessions: SessionRow
+  resetCodes: ResetCodeRow
+  attempts: { id: string; subject: string; madeAt: number }
+  mailFailures: MailFailureRow
+  accounts: AccountRow
+  accountTerms: TermRow
+  schemeTotals: SchemeTotalRow
+  transactions: TransactionRow
+  corrections: CorrectionRow
+  idempotencyKeys: { societyId: string; keyHash: string; requestHash: string; resultId: string }
+  storedFiles: StoredFileRow
+  documents: DocumentRow
+  imports: ImportRow
+  codeBatches: CodeBatchRow
+  recoverySheets: SheetRecord
+  recoveryRows: SheetRowRecord
+  news: NewsRow
+  directors: DirectorRow
+  applications: ApplicationRow
+  statusChanges: StatusChangeRow
+  attachments: AttachmentRow
 }

@@ -3,7 +3,7 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely'
 import type { Scope } from '../context'
 import type { Tx } from './database'
 import { contains } from './expressions'
-import type { TermRow } from './migrations/001-people'
+import type { TermRow } from './tables'
 import { insertRows } from './row-sets'
 
 const ownerTables = { memberTerms: 'members', accountTerms: 'accounts' } as const

@@ -1,5 +1,3 @@
-import type { ImportKind } from '@coop/contracts'
-
 export const script = `
 create table imports (
   id text primary key,
@@ -26,32 +24,3 @@ create table "codeBatches" (
 ) strict;
 create index code_batches_by_age on "codeBatches" ("societyId", "madeAt");
 `
-
-export interface ImportRow {
-  id: string
-  societyId: string
-  kind: ImportKind
-  fileName: string
-  /** Of the file's values, not its bytes. */
-  fingerprint: string
-  /** `ImportTotals` as JSON. */
-  totals: string
-  importedBy: string
-  importedAt: number
-  undoneBy: string | null
-  undoneAt: number | null
-}
-
-export interface CodeBatchRow {
-  id: string
-  societyId: string
-  members: number
-  madeAt: number
-}
-
-declare module '../tables' {
-  interface Tables {
-    imports: ImportRow
-    codeBatches: CodeBatchRow
-  }
-}

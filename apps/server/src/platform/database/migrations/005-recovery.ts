@@ -1,5 +1,3 @@
-import type { CalendarDate, Decimal, MinorUnits, Month } from '@coop/domain'
-
 export const script = `
 create table "recoverySheets" (
   id text primary key,
@@ -45,51 +43,3 @@ create unique index recovery_rows_by_account on "recoveryRows" ("accountId", mon
 create index recovery_rows_unlinked on "recoveryRows" ("memberId", "numberKey", month)
   where "accountId" is null;
 `
-
-export interface SheetRecord {
-  id: string
-  societyId: string
-  month: Month
-  /** Rises with each replacement, posting and change of date. */
-  version: number
-  rowCount: number
-  outstandingRows: number
-  /** Totals are text, since a sum over a sheet can outgrow an integer. */
-  dueAmount: Decimal
-  recoveredAmount: Decimal
-  outstanding: Decimal
-  shortfall: Decimal
-  advance: Decimal
-  /** A name, which outlives the member. */
-  uploadedBy: string
-  uploadedAt: number
-  /** The date of its first posting. A row that was credited later has a date of its own. */
-  postedOn: CalendarDate | null
-}
-
-export interface SheetRowRecord {
-  sheetId: string
-  /** Counts from 1 without gaps, so that a page is a known stretch of the key. */
-  place: number
-  /** In the uploaded file. */
-  line: number
-  id: string
-  societyId: string
-  month: Month
-  memberId: string
-  /** Null until an upload or a posting finds the account. From then on it survives renumbering. */
-  accountId: string | null
-  /** As the file had it. */
-  accountNo: string
-  numberKey: string
-  searchText: string
-  due: MinorUnits
-  recovered: MinorUnits
-}
-
-declare module '../tables' {
-  interface Tables {
-    recoverySheets: SheetRecord
-    recoveryRows: SheetRowRecord
-  }
-}

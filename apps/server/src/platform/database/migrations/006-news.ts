@@ -1,5 +1,3 @@
-import type { NewsType } from '@coop/contracts'
-
 export const script = `
 -- An item outlives its author. The long text is last, so that Home need not read past it.
 create table news (
@@ -16,21 +14,3 @@ create table news (
 ) strict;
 create index news_by_society on news ("societyId", id);
 `
-
-export interface NewsRow {
-  id: string
-  societyId: string
-  type: NewsType
-  title: string
-  eventDate: number | null
-  publishedAt: number
-  authorId: string
-  attachmentKey: string | null
-  body: string
-}
-
-declare module '../tables' {
-  interface Tables {
-    news: NewsRow
-  }
-}

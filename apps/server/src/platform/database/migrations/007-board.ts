@@ -1,5 +1,3 @@
-import type { Director } from '@coop/contracts'
-
 export const script = `
 create table directors (
   id text primary key,
@@ -15,11 +13,3 @@ create table directors (
 ) strict;
 create index directors_in_order on directors ("societyId", "sortOrder", id);
 `
-
-export type DirectorRow = Director & { societyId: string }
-
-declare module '../tables' {
-  interface Tables {
-    directors: DirectorRow
-  }
-}

@@ -1,5 +1,3 @@
-import type { ApplicationStatus, ApplicationType } from '@coop/domain'
-
 export const script = `
 create table applications (
   id text primary key,
@@ -45,46 +43,3 @@ create table attachments (
   foreign key ("societyId", "fileKey") references "storedFiles" ("societyId", key)
 ) strict, without rowid;
 `
-
-export interface ApplicationRow {
-  id: string
-  societyId: string
-  memberId: string
-  type: ApplicationType
-  subject: string
-  status: ApplicationStatus
-  /** `isWaiting(status)`, stored so that the office's queue is one stretch of an index. */
-  waiting: 0 | 1
-  version: number
-  submittedAt: number
-  updatedAt: number
-  details: string
-}
-
-export interface StatusChangeRow {
-  societyId: string
-  applicationId: string
-  /** The version that the application reached by this change. */
-  version: number
-  status: ApplicationStatus
-  remark: string | null
-  /** A name, so that the history outlives an administrator. */
-  changedBy: string
-  changedAt: number
-}
-
-export interface AttachmentRow {
-  societyId: string
-  applicationId: string
-  uploadKey: string
-  id: string
-  fileKey: string
-}
-
-declare module '../tables' {
-  interface Tables {
-    applications: ApplicationRow
-    statusChanges: StatusChangeRow
-    attachments: AttachmentRow
-  }
-}

@@ -16,10 +16,3 @@ create index recovery_rows_to_link on "recoveryRows" ("societyId")
 create index recovery_rows_unlinked_text
   on "recoveryRows" ("sheetId", "accountId", "searchText", "memberId") where "accountId" is null;
 `
-
-declare module './005-recovery' {
-  interface SheetRowRecord {
-    /** 0 while no account of its member has ever had its number, as with a loan. Otherwise 1. */
-    hadAccount: number
-  }
-}

@@ -1,7 +1,7 @@
 import { sql } from 'kysely'
 import type { Db } from '../../platform/database/database'
 
-export interface AccountAudit {
+export interface SummedAccount {
   societyCode: string
   accountNo: string
   rows: number
@@ -17,8 +17,8 @@ export interface AccountAudit {
  * Sums each account from its first row, where the ledger shifts stored totals, so the two share no
  * arithmetic. It is for the operator, and so covers every society.
  */
-export async function auditAccounts(db: Db): Promise<AccountAudit[]> {
-  const { rows } = await sql<AccountAudit>`
+export async function sumAccounts(db: Db): Promise<SummedAccount[]> {
+  const { rows } = await sql<SummedAccount>`
     with moves as (
       select "accountId", position, "balanceAfter", "creditsAfter",
         case kind when 'credit' then amount else -amount end as change,

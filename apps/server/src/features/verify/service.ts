@@ -1,11 +1,11 @@
 import { countOf, dateAt } from '@coop/domain'
 import type { Db } from '../../platform/database/database'
 import { OperatorError } from '../../platform/refusal'
-import { auditAccounts, selectWrongSchemes, type AccountAudit } from './queries'
+import { sumAccounts, selectWrongSchemes, type SummedAccount } from './queries'
 
 const FAULTS_SHOWN = 50
 
-function faultOf(account: AccountAudit): string | null {
+function faultOf(account: SummedAccount): string | null {
   const { firstWrongRow: wrong, firstOverdrawnRow: overdrawn } = account
   if (wrong !== null) return `its running totals are wrong from ${dateAt(wrong)}`
   if (!account.totalsAgree) return 'its totals are not the sums of its transactions'
@@ -15,8 +15,8 @@ function faultOf(account: AccountAudit): string | null {
 }
 
 /** Says what was checked, or throws with the accounts that are wrong. */
-export async function auditLedger(db: Db): Promise<string> {
-  const accounts = await auditAccounts(db)
+export async function verifyLedger(db: Db): Promise<string> {
+  const accounts = await sumAccounts(db)
   const faults = accounts.flatMap((account) => {
     const fault = faultOf(account)
     return fault ? [`  ${account.societyCode} ${account.accountNo}: ${fault}`] : []
