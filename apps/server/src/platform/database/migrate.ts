@@ -2,6 +2,7 @@ import { sql } from 'kysely'
 import { OperatorError } from '../refusal'
 import type { Db, Engine, Tx } from './database'
 import * as migrationsByName from './migrations'
+import { conversions } from './migrations/conversions'
 
 /** In name order, which is the order that they run in. */
 export const migrations = Object.entries(migrationsByName).sort(([a], [b]) => (a < b ? -1 : 1))
@@ -39,6 +40,7 @@ export async function migrate(tx: Tx, only?: string[]): Promise<void> {
   for (const [name, script] of await pendingMigrations(tx)) {
     if (only && !only.includes(name)) continue
     await run(tx, script)
+    await conversions[name]?.(tx)
     await tx.insertInto('migrations').values({ name }).execute()
   }
 }
