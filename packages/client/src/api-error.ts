@@ -8,6 +8,7 @@ export class ApiError extends Error {
   readonly code: ErrorCode | 'no_answer'
   readonly fields: NonNullable<Details['fields']>
   readonly rows: NonNullable<Details['rows']>
+  readonly questions: NonNullable<Details['questions']>
   readonly current: NonNullable<Details['current']>
   readonly retryAt: string | undefined
 
@@ -18,6 +19,7 @@ export class ApiError extends Error {
     this.code = details.code as ErrorCode
     this.fields = details.fields ?? {}
     this.rows = details.rows ?? []
+    this.questions = details.questions ?? []
     this.current = details.current ?? {}
     this.retryAt = details.retryAt
   }

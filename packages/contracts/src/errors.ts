@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { questionSchema, rowErrorSchema } from './questions'
 
 /** Every error code, with the HTTP status that it travels under. */
 export const errorStatuses = {
@@ -32,6 +33,7 @@ export const errorStatuses = {
   date_out_of_range: 422,
   limit_exceeded: 422,
   managed_by_sheet: 422,
+  books_locked: 422,
   file_refused: 422,
 
   locked: 423,
@@ -43,13 +45,6 @@ export const errorStatuses = {
 } as const
 
 export type ErrorCode = keyof typeof errorStatuses
-
-export const rowErrorSchema = z.object({
-  line: z.int(),
-  column: z.string().nullable(),
-  message: z.string(),
-})
-export type RowError = z.infer<typeof rowErrorSchema>
 
 /** Some of an item's fields, as a reply gives them. */
 export const valuesSchema = z.record(
@@ -65,6 +60,7 @@ export const errorReplySchema = z.object({
     /** A message for each field at fault, by field name. */
     fields: z.record(z.string(), z.string()).optional(),
     rows: z.array(rowErrorSchema).optional(),
+    questions: z.array(questionSchema).optional(),
     /** In a conflict, what is saved now: the fields that differ, or the id that a key has made. */
     current: valuesSchema.optional(),
     retryAt: z.string().optional(),

@@ -1,4 +1,4 @@
-import { isCalendarDate, isMonth, MAX_MONEY, parseDecimal } from '@coop/domain'
+import { isCalendarDate, isMonth, isRate, MAX_MONEY, parseDecimal } from '@coop/domain'
 import { z } from 'zod'
 import { valuesSchema } from './errors'
 
@@ -64,6 +64,10 @@ export const amountField = z
     else if (units <= 0) context.addIssue('The amount must be more than zero')
     else if (units > MAX_MONEY) context.addIssue('An amount can be at most 999,999,999,999.99')
   })
+
+export const rateField = z
+  .string('Enter a rate, such as 7.25')
+  .refine(isRate, 'Enter a rate from 0 to 100, with at most four decimals')
 
 export const searchField = boundedText('A search', 100, NOT_IN_A_LINE).optional()
 

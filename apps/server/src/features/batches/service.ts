@@ -1,0 +1,1 @@
+export { Questions, type Doubt } from './questions'
