@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest'
+import { fileForm } from '../../../test/uploads'
 import { useServer } from '../../../test/use-server'
 
 const server = await useServer()
@@ -25,6 +26,18 @@ test('Home totals the active accounts by type, and lists the newest rows across 
   })
   const amounts = home.activity.map((row) => row.amount)
   expect(amounts).toEqual(['700.00', '0.50', '600.00', '500.00', '400.00'])
+})
+
+test('rows that were posted together come in the order of their accounts', async () => {
+  const { member, api } = await society.addMember()
+  const accounts = []
+  for (let made = 0; made < 8; made++) accounts.push(await openAccount(member.id))
+  const rows = accounts.map(({ accountNo }) => `${accountNo},2026-03-05,credit,10`).reverse()
+  const file = ['accountNo,date,kind,amount', ...rows].join('\n')
+  await admin.api.imports.transactions({ form: fileForm('a.csv', file) })
+
+  const { activity } = await api.home.get({})
+  expect(activity.map((row) => row.accountId)).toEqual(accounts.slice(0, 5).map(({ id }) => id))
 })
 
 test('a member with no accounts has an empty Home', async () => {

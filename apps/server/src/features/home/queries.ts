@@ -30,5 +30,7 @@ export const selectActivity: (db: Db, member: MemberScope) => Promise<ShownTrans
       .orderBy(sql`recent.position / ${sql.lit(POSTINGS_PER_ACCOUNT)}`, 'desc')
       .orderBy('recent.postedAt', 'desc')
       .orderBy('recent.position', 'desc')
+      // One import posts to several accounts at the same instant and position.
+      .orderBy('recent.accountId')
       .limit(sql.lit(ACTIVITY_ROWS))
   })
