@@ -7,6 +7,6 @@ export const healthEndpoints = defineEndpoints({
     path: '/health',
     summary: 'Answers 200 when the server and its database are ready',
     access: 'public',
-    reply: z.object({ status: z.literal('ready') }),
+    reply: z.object({ status: z.literal('ready'), lowSpace: z.boolean() }),
   },
 })

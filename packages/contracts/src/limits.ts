@@ -11,6 +11,7 @@ export const limits = {
   listedRowErrors: 10_000,
   attachments: 3,
   attachmentBytes: 10 * MB,
+  memberAttachmentBytes: 200 * MB,
   documentBytes: 25 * MB,
   pdfStatementRows: 20_000,
   printedSlips: 20_000,

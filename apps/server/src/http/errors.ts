@@ -4,6 +4,8 @@ import type { Platform } from '../platform/context'
 import { isDiskFull, isUnreachable } from '../platform/database/failures'
 import { Refusal } from '../platform/refusal'
 
+const USUAL_RETRY_SECONDS = 5
+
 function invalidInput({ validation = [], validationContext }: FastifyError): Refusal {
   if (validationContext === 'params') return new Refusal('not_found', 'No such item')
   const fields: Record<string, string> = {}
@@ -46,7 +48,7 @@ export function sendError(
   if (status >= 500) log.error({ err: error }, `${request.method} ${request.routeOptions.url}`)
   if (details.retryAt) {
     reply.header('retry-after', Math.ceil((Date.parse(details.retryAt) - clock.now()) / 1000))
-  }
+  } else if (status === 429) reply.header('retry-after', USUAL_RETRY_SECONDS)
   const body: ErrorReply = { error: { code, message, ...details } }
   void reply.code(status).type('application/json').send(body)
 }

@@ -7,6 +7,7 @@ import { contextOf, type Caller, type Platform } from '../platform/context'
 import { Refusal } from '../platform/refusal'
 import { sessionOfLink } from '../platform/signed-links'
 import type { Route, RouteInput } from './route'
+import { withinUploadLimits } from './upload-limits'
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -77,10 +78,10 @@ export function registerRoute(app: FastifyInstance, platform: Platform, route: R
       reply.code(status).header('cache-control', 'no-store')
       const idempotencyKey = headers['idempotency-key']
       const input = { params, query, body, idempotencyKey, request, reply }
-      return route.handle(
-        caller ? contextOf(platform, caller) : platform,
-        input as RouteInput<Endpoint>
-      )
+      const context = caller ? contextOf(platform, caller) : platform
+      const handle = (): Promise<unknown> => route.handle(context, input as RouteInput<Endpoint>)
+      if (!caller || !endpoint.upload) return handle()
+      return withinUploadLimits(request, caller, endpoint, handle)
     },
   })
 }

@@ -10,6 +10,15 @@ export interface UploadedFile {
   bytes: Buffer
 }
 
+/** A file that is still arriving. Its pieces can be read once. */
+export interface IncomingFile {
+  name: string
+  /** What is known of its size before it is read. */
+  leastBytes: number
+  mostBytes: number
+  pieces: AsyncIterable<Buffer> | Buffer[]
+}
+
 export interface CheckedFile extends UploadedFile {
   extension: FileExtension
   mimeType: string
@@ -17,6 +26,16 @@ export interface CheckedFile extends UploadedFile {
 
 const OLD_OFFICE_EXTENSIONS = ['doc', 'xls', 'ppt']
 const UTF16_MARKS = ['fffe', 'feff']
+
+export function asIncoming({ name, bytes }: UploadedFile): IncomingFile {
+  return { name, leastBytes: bytes.length, mostBytes: bytes.length, pieces: [bytes] }
+}
+
+export async function bytesOf(pieces: IncomingFile['pieces']): Promise<Buffer> {
+  const all: Buffer[] = []
+  for await (const piece of pieces) all.push(piece)
+  return Buffer.concat(all)
+}
 
 /** The name settles only what the content cannot: text that is CSV, and which old Office kind. */
 async function extensionOf({ name, bytes }: UploadedFile): Promise<string | undefined> {

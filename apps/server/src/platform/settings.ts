@@ -8,6 +8,8 @@ export interface Settings {
   port: number
   dataDir: string
   keyFile: string
+  /** Uploads are refused before they leave less than this free. */
+  diskReserveBytes?: number
   databaseUrl?: string
   smtpUrl?: string
   mailFrom?: string
@@ -47,6 +49,11 @@ const environmentSchema = z.object({
     .default(3000),
   COOP_DATA_DIR: z.string().optional(),
   COOP_KEY_FILE: z.string().optional(),
+  COOP_DISK_RESERVE_MB: z
+    .string()
+    .regex(/^\d+$/, 'must be a whole number of megabytes')
+    .transform((megabytes) => Number(megabytes) * 1024 * 1024)
+    .optional(),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
@@ -81,6 +88,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     port: values.PORT,
     dataDir: resolve(values.COOP_DATA_DIR ?? folders.data),
     keyFile: resolve(values.COOP_KEY_FILE ?? join(folders.config, 'server.key')),
+    diskReserveBytes: values.COOP_DISK_RESERVE_MB,
     databaseUrl: values.DATABASE_URL,
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM,

@@ -1,7 +1,7 @@
 import { applicationEndpoints as endpoints, limits } from '@coop/contracts'
 import { downloadRoutes } from '../../http/download'
 import { route, type Route } from '../../http/route'
-import { readUpload } from '../../http/upload'
+import { openUpload } from '../../http/upload'
 import * as service from './service'
 
 export const applicationRoutes: Route[] = [
@@ -18,7 +18,7 @@ export const applicationRoutes: Route[] = [
     service.withdrawApplication(context, params.id)
   ),
   route(endpoints.attach, async (context, { params, request, idempotencyKey }) => {
-    const { file } = await readUpload(request, limits.attachmentBytes)
+    const { file } = await openUpload(request, limits.attachmentBytes)
     return service.addAttachment(context, params.id, file, idempotencyKey)
   }),
   route(endpoints.detach, (context, { params }) => service.removeAttachment(context, params)),

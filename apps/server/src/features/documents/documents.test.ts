@@ -2,14 +2,14 @@ import { randomBytes } from 'node:crypto'
 import { readdir, readFile, writeFile } from 'node:fs/promises'
 import { request } from 'node:http'
 import { join } from 'node:path'
-import { limits } from '@coop/contracts'
+import { documentKinds, limits } from '@coop/contracts'
 import { describe, expect, it } from 'vitest'
 import { download } from '../../../test/files'
 import { signIn } from '../../../test/society'
 import { fileForm, samplePdf } from '../../../test/uploads'
 import { refusalOf, useServer } from '../../../test/use-server'
 import { HOUR_MS, MINUTE_MS } from '../../platform/clock'
-import { checkFile } from '../../platform/file-kinds'
+import { asIncoming } from '../../platform/file-kinds'
 import { filesDir, writeEncrypted } from '../../platform/files/folder'
 import { sweepFiles, writeWithFile } from '../../platform/files/store'
 import { authenticate } from '../sessions/service'
@@ -199,16 +199,14 @@ describe('the file store', () => {
 
   it('clears up after a crash, once no server can still be saving the file', async () => {
     const { platform } = server
-    await writeEncrypted(platform, 'unknown', samplePdf())
+    await writeEncrypted(platform, 'unknown', [samplePdf()])
     const before = await storedKeys()
     // A server that dies between the file and its record runs none of its own clearing up.
     const background = { run: () => undefined } as never
     const dying = { ...platform, background, caller: await authenticate(platform, admin.token) }
-    const file = await checkFile(
-      { name: 'a', bytes: samplePdf() },
-      { extensions: ['pdf'], refusal: '' }
-    )
-    await expect(writeWithFile(dying, file, () => Promise.reject(new Error()))).rejects.toThrow()
+    const file = asIncoming({ name: 'a', bytes: samplePdf() })
+    const die = () => Promise.reject(new Error('Died'))
+    await expect(writeWithFile(dying, file, documentKinds, die)).rejects.toThrow('Died')
 
     await sweepFiles(platform)
     expect(await storedKeys()).toHaveLength(before.length + 1)

@@ -4,10 +4,12 @@ import {
   documentEndpoints as endpoints,
   limits,
   newDocumentSchema,
+  type DocumentChanges,
+  type NewDocument,
 } from '@coop/contracts'
 import { downloadRoutes } from '../../http/download'
 import { route, type Route } from '../../http/route'
-import { readFields, readUpload } from '../../http/upload'
+import { readFields, openUpload } from '../../http/upload'
 import * as service from './service'
 
 /** A form's fields are text, so `seen` comes as JSON. */
@@ -33,16 +35,16 @@ export const documentRoutes: Route[] = [
   ),
   route(endpoints.search, (context, { query }) => service.searchDocuments(context, query)),
   route(endpoints.upload, async (context, { request, idempotencyKey }) => {
-    const upload = await readUpload(request, limits.documentBytes)
-    const details = readFields(upload, newDocumentSchema)
+    const upload = await openUpload(request, limits.documentBytes)
+    const details = (): NewDocument => readFields(upload, newDocumentSchema)
     return service.addDocument(context, details, upload.file, idempotencyKey)
   }),
   route(endpoints.update, (context, { params, body }) =>
     service.updateDocument(context, params.id, body)
   ),
   route(endpoints.replaceFile, async (context, { params, request }) => {
-    const upload = await readUpload(request, limits.documentBytes)
-    const changes = readFields(upload, replacementSchema)
+    const upload = await openUpload(request, limits.documentBytes)
+    const changes = (): DocumentChanges => readFields(upload, replacementSchema)
     return service.replaceDocumentFile(context, params.id, changes, upload.file)
   }),
   route(endpoints.remove, (context, { params }) => service.deleteDocument(context, params.id)),

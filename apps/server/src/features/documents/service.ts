@@ -1,4 +1,3 @@
-import { subtle } from 'node:crypto'
 import {
   documentKinds,
   documentTabs,
@@ -18,7 +17,7 @@ import type { Caller, Context } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import type { DocumentRow } from '../../platform/database/tables'
 import type { Download } from '../../platform/download'
-import { checkFile, type UploadedFile } from '../../platform/file-kinds'
+import type { IncomingFile } from '../../platform/file-kinds'
 import { discardFile, storedDownload, writeWithFile } from '../../platform/files/store'
 import { createOnce } from '../../platform/idempotency'
 import { newId } from '../../platform/ids'
@@ -117,17 +116,17 @@ export async function describeDocument(context: Context, id: string): Promise<Do
   return { ...(await storedDownload(context, fileKey)), name: title }
 }
 
-export async function addDocument(
+/** The details are read last, since a form may send them after its file. */
+export function addDocument(
   context: Context,
-  input: NewDocument,
-  upload: UploadedFile,
+  readDetails: () => NewDocument,
+  upload: IncomingFile,
   idempotencyKey?: string
 ): Promise<SocietyDocument> {
   const { caller, clock } = context
-  const file = await checkFile(upload, documentKinds)
-  const digest = Buffer.from(await subtle.digest('SHA-256', file.bytes as Buffer<ArrayBuffer>))
-  const attempt = { key: idempotencyKey, request: ['document', input, digest.toString('hex')] }
-  return writeWithFile(context, file, async (tx, keepFile) => {
+  return writeWithFile(context, upload, documentKinds, async (tx, keepFile, file) => {
+    const input = readDetails()
+    const attempt = { key: idempotencyKey, request: ['document', input, file.sha256] }
     const id = await createOnce(tx, caller, attempt, async () => {
       const details = await checkedDetails(tx, caller, input)
       const row = { ...details, id: newId(), societyId: caller.societyId, uploadedAt: clock.now() }
@@ -151,15 +150,15 @@ export function updateDocument(
 }
 
 /** The details change with the file, so that neither file is ever shown to the other's readers. */
-export async function replaceDocumentFile(
+export function replaceDocumentFile(
   context: Context,
   id: string,
-  changes: DocumentChanges,
-  upload: UploadedFile
+  readChanges: () => DocumentChanges,
+  upload: IncomingFile
 ): Promise<SocietyDocument> {
   const { caller, clock } = context
-  return writeWithFile(context, await checkFile(upload, documentKinds), async (tx, keepFile) => {
-    const row = await editedDocument(tx, caller, id, changes)
+  return writeWithFile(context, upload, documentKinds, async (tx, keepFile) => {
+    const row = await editedDocument(tx, caller, id, readChanges())
     const details = await checkedDetails(tx, caller, row)
     const stored = { fileKey: await keepFile(), uploadedAt: clock.now() }
     await queries.updateDocumentRow(tx, row, { ...details, ...stored })

@@ -1,7 +1,7 @@
 import { limits, newsEndpoints as endpoints } from '@coop/contracts'
 import { downloadRoutes } from '../../http/download'
 import { route, type Route } from '../../http/route'
-import { readUpload } from '../../http/upload'
+import { openUpload } from '../../http/upload'
 import * as news from './service'
 
 export const newsRoutes: Route[] = [
@@ -13,7 +13,7 @@ export const newsRoutes: Route[] = [
   route(endpoints.update, (context, { params, body }) => news.updateNews(context, params.id, body)),
   route(endpoints.remove, (context, { params }) => news.deleteNews(context, params.id)),
   route(endpoints.attach, async (context, { params, request }) => {
-    const { file } = await readUpload(request, limits.attachmentBytes)
+    const { file } = await openUpload(request, limits.attachmentBytes)
     return news.attachToNews(context, params.id, file)
   }),
   route(endpoints.detach, (context, { params }) => news.detachFromNews(context, params.id)),

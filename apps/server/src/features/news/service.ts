@@ -15,7 +15,7 @@ import { toInstant } from '../../platform/clock'
 import type { Context, Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
 import type { Download } from '../../platform/download'
-import { checkFile, type UploadedFile } from '../../platform/file-kinds'
+import type { IncomingFile } from '../../platform/file-kinds'
 import { discardFile, storedDownload, writeWithFile } from '../../platform/files/store'
 import { createOnce } from '../../platform/idempotency'
 import { AFTER_EVERY_ID, newId } from '../../platform/ids'
@@ -122,11 +122,10 @@ async function replaceFile(
 export async function attachToNews(
   context: Context,
   id: string,
-  upload: UploadedFile
+  upload: IncomingFile
 ): Promise<NewsItem> {
   await requireNews(context.db.read, context.caller, id)
-  const file = await checkFile(upload, attachmentKinds)
-  return writeWithFile(context, file, async (tx, keepFile) => {
+  return writeWithFile(context, upload, attachmentKinds, async (tx, keepFile) => {
     await replaceFile(tx, context, id, await keepFile())
     return toNewsItem(await requireNews(tx, context.caller, id))
   })

@@ -1,16 +1,18 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto'
 import { createReadStream } from 'node:fs'
-import { mkdir, open, rm, writeFile } from 'node:fs/promises'
+import { mkdir, open, rm } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
 import { buffer } from 'node:stream/consumers'
 import type { Platform } from '../context'
+import type { IncomingFile } from '../file-kinds'
 
 type Place = Pick<Platform, 'settings' | 'keys'>
 
 // A file is its nonce, then its tag, then its ciphertext.
 const CIPHER = 'aes-256-gcm'
 const NONCE_BYTES = 12
-const HEADER_BYTES = NONCE_BYTES + 16
+const TAG_BYTES = 16
+const HEADER_BYTES = NONCE_BYTES + TAG_BYTES
 
 export function filesDir(dataDir: string): string {
   return join(dataDir, 'files')
@@ -26,16 +28,23 @@ export async function syncFolder(path: string): Promise<void> {
 }
 
 /** The file's key is authenticated with it, so one file cannot be passed off as another. */
-export async function writeEncrypted(place: Place, key: string, bytes: Buffer): Promise<void> {
+export async function writeEncrypted(
+  place: Place,
+  key: string,
+  pieces: IncomingFile['pieces']
+): Promise<void> {
   const path = pathOf(place, key)
   const nonce = randomBytes(NONCE_BYTES)
   const cipher = createCipheriv(CIPHER, place.keys.for('files'), nonce).setAAD(Buffer.from(key))
-  const ciphertext = [cipher.update(bytes), cipher.final()]
   const madeFolder = await mkdir(dirname(path), { recursive: true, mode: 0o700 })
   if (madeFolder) await syncFolder(place.settings.dataDir)
   const file = await open(path, 'wx', 0o600)
   try {
-    await writeFile(file, [nonce, cipher.getAuthTag(), ...ciphertext])
+    // The tag is known only at the end, so its place is filled in last.
+    await file.writeFile(Buffer.concat([nonce], HEADER_BYTES))
+    for await (const piece of pieces) await file.writeFile(cipher.update(piece))
+    cipher.final()
+    await file.write(cipher.getAuthTag(), 0, TAG_BYTES, NONCE_BYTES)
     await file.sync()
   } finally {
     await file.close()

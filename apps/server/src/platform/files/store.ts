@@ -1,14 +1,17 @@
-import { randomBytes } from 'node:crypto'
+import { createHash, randomBytes } from 'node:crypto'
 import { parse } from 'node:path'
 import { Readable } from 'node:stream'
+import type { FileKinds } from '@coop/contracts'
 import type { UpdateQueryBuilder, UpdateResult } from 'kysely'
 import { HOUR_MS } from '../clock'
 import type { Context, Platform } from '../context'
 import type { Tx } from '../database/database'
 import type { StoredFileRow, Tables } from '../database/tables'
 import type { Download } from '../download'
-import type { CheckedFile } from '../file-kinds'
+import { bytesOf, checkFile, type CheckedFile, type IncomingFile } from '../file-kinds'
 import { found } from '../refusal'
+import { Turns } from '../turns'
+import { withRoomFor } from './disk-space'
 import { readDecrypted, removeFromFolder, writeEncrypted } from './folder'
 
 // A file's row is written before the file and deleted after it. So whatever a crash leaves behind
@@ -17,6 +20,12 @@ import { readDecrypted, removeFromFolder, writeEncrypted } from './folder'
 /** How long a file may wait for its record, here or on another server. */
 const GRACE_MS = HOUR_MS
 const AT_ONCE = 0
+
+/** A file that is on disk and has been judged by its content. */
+export interface NewFile extends Omit<CheckedFile, 'bytes'> {
+  sizeBytes: number
+  sha256: string
+}
 
 function sweepSociety(platform: Platform, societyId: string): Promise<void> {
   return platform.db.write(societyId, async (tx) => {
@@ -53,9 +62,10 @@ export async function discardFile(tx: Tx, context: Context, key: string): Promis
   context.background.run('remove a file', () => sweepSociety(context, context.caller.societyId))
 }
 
-async function keep(tx: Tx, context: Context, key: string): Promise<string> {
+async function keep(tx: Tx, context: Context, key: string, file: NewFile): Promise<string> {
+  const { name, extension, sizeBytes } = file
   await changeOf(tx, context, key)
-    .set({ discardAfter: null })
+    .set({ name, extension, sizeBytes, discardAfter: null })
     .where('discardAfter', '>', context.clock.now())
     .returning('key')
     .executeTakeFirstOrThrow()
@@ -76,35 +86,53 @@ function discardUnlessKept(context: Context, key: string): void {
   })
 }
 
+const inspections = new Turns()
+
+/** Some kinds can be told only from the whole file, so one file at a time is read back. */
+function inspect(context: Context, key: string, name: string, kinds: FileKinds): Promise<NewFile> {
+  return inspections.take('any file', async () => {
+    const sent = { name, bytes: await bytesOf(readDecrypted(context, key)) }
+    const { bytes, ...file } = await checkFile(sent, kinds)
+    const sha256 = createHash('sha256').update(bytes).digest('hex')
+    return { ...file, sizeBytes: bytes.length, sha256 }
+  })
+}
+
 /**
- * Puts a file safely on disk, then runs `work` as one write. `keepFile` gives the key for the
- * record to hold. If `work` fails, or never calls it, the file is removed.
+ * Streams a file safely to disk, checks that it is one of `kinds`, then runs `work` as one write.
+ * `keepFile` gives the key for the record to hold. If `work` fails, or never calls it, the file is
+ * removed.
  */
-export async function writeWithFile<Result>(
+export function writeWithFile<Result>(
   context: Context,
-  { name, extension, bytes }: CheckedFile,
-  work: (tx: Tx, keepFile: () => Promise<string>) => Promise<Result>
+  incoming: IncomingFile,
+  kinds: FileKinds,
+  work: (tx: Tx, keepFile: () => Promise<string>, file: NewFile) => Promise<Result>
 ): Promise<Result> {
-  const { db, clock } = context
+  const { db, clock, settings } = context
   const { societyId } = context.caller
   const key = randomBytes(16).toString('hex')
-  const row = { key, societyId, name, extension, sizeBytes: bytes.length }
-  await db.write(societyId, (tx) =>
-    tx
-      .insertInto('storedFiles')
-      .values({ ...row, discardAfter: clock.now() + GRACE_MS })
-      .execute()
-  )
-  try {
-    await writeEncrypted(context, key, bytes).catch(async (error: unknown) => {
-      // On a full disk, the database can record nothing until this room is back.
-      await removeFromFolder(context, key)
-      throw error
-    })
-    return await db.write(societyId, (tx) => work(tx, () => keep(tx, context, key)))
-  } finally {
-    discardUnlessKept(context, key)
-  }
+  // `keep` fills in what the file turns out to be.
+  const row = { key, societyId, name: '', extension: 'pdf', sizeBytes: 0 } as const
+  return withRoomFor(settings, incoming.mostBytes, async () => {
+    await db.write(societyId, (tx) =>
+      tx
+        .insertInto('storedFiles')
+        .values({ ...row, discardAfter: clock.now() + GRACE_MS })
+        .execute()
+    )
+    try {
+      await writeEncrypted(context, key, incoming.pieces).catch(async (error: unknown) => {
+        // On a full disk, the database can record nothing until this room is back.
+        await removeFromFolder(context, key)
+        throw error
+      })
+      const file = await inspect(context, key, incoming.name, kinds)
+      return await db.write(societyId, (tx) => work(tx, () => keep(tx, context, key, file), file))
+    } finally {
+      discardUnlessKept(context, key)
+    }
+  })
 }
 
 async function requireFile({ db, caller }: Context, key: string): Promise<StoredFileRow> {
