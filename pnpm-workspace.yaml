@@ -4,6 +4,7 @@ packages:
   - bench
   - e2e
 ignoredBuiltDependencies:
+  - better-sqlite3-multiple-ciphers
   - esbuild
   - sharp
   - unrs-resolver

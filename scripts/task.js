@@ -1,4 +1,5 @@
 import { basename, join } from 'node:path'
+import { prepareDriver } from './driver.js'
 import { build, install, root, run } from './workspace.js'
 
 // The scripts of package.json. Each first installs and builds whatever it needs.
@@ -6,10 +7,15 @@ import { build, install, root, run } from './workspace.js'
 const [name, ...args] = process.argv.slice(2)
 const passedOn = args.map((arg) => JSON.stringify(arg)).join(' ')
 
+function makeReady() {
+  install()
+  return build(prepareDriver())
+}
+
 /** A signal sent to npm ends only the shell in between, which would leave a server running. */
 async function serveWith(program) {
   const parent = process.ppid
-  build()
+  await makeReady()
   setInterval(() => process.ppid === parent || process.kill(process.pid), 500).unref()
   await import(program)
 }
@@ -18,18 +24,19 @@ const tasks = {
   serve: () => serveWith('../apps/server/dist/cli.mjs'),
   demo: () => serveWith('../apps/server/dist/cli.mjs'),
   phone: () => serveWith('./phone.js'),
-  build,
-  test() {
+  build: makeReady,
+  async test() {
     install()
+    await prepareDriver()
     run('vitest run')
     run('jest', { cwd: join(root, 'apps/mobile') })
   },
-  e2e() {
-    build()
+  async e2e() {
+    await makeReady()
     run(`playwright test -c e2e ${passedOn}`)
   },
-  bench() {
-    build()
+  async bench() {
+    await makeReady()
     run(`tsx bench/run.ts ${passedOn}`)
   },
   lint() {
@@ -41,8 +48,11 @@ const tasks = {
     run('turbo run type-check')
   },
   // npm runs this to pack the project or to install it from a git URL. pnpm runs it needlessly.
-  prepare() {
-    if (!basename(process.env.npm_execpath ?? '').startsWith('pnpm')) build()
+  // The driver is left out, since npm prepares it wherever the package is installed.
+  async prepare() {
+    if (basename(process.env.npm_execpath ?? '').startsWith('pnpm')) return
+    install()
+    await build()
   },
 }
 

@@ -1,4 +1,5 @@
-import { spawnSync } from 'node:child_process'
+import { spawn, spawnSync } from 'node:child_process'
+import { once } from 'node:events'
 import { existsSync, readFileSync } from 'node:fs'
 import { delimiter, dirname, join } from 'node:path'
 import { fileURLToPath } from 'node:url'
@@ -51,9 +52,10 @@ export function install() {
   run(`${pnpm} install --ignore-scripts --config.confirm-modules-purge=false`, asProgress)
 }
 
-/** Turborepo builds only what has changed. */
-export function build() {
-  install()
-  console.error('Building what has changed. The first time takes a minute or two.')
-  run('turbo run build', asProgress)
+/** Turborepo builds only what has changed. `alongside` is waited for, even if the build fails. */
+export async function build(alongside) {
+  console.error('Building what has changed. The first time takes a few minutes.')
+  const turbo = spawn('turbo run build', { cwd: root, shell: true, ...asProgress })
+  const [[status]] = await Promise.all([once(turbo, 'close'), alongside])
+  if (status !== 0) process.exit(status ?? 1)
 }

@@ -1,7 +1,8 @@
 import type { Db, Tx } from '../database/database'
 import { codeOf } from '../database/failures'
 import { migrate, migrations } from '../database/migrate'
-import { openDatabase } from '../database/open-database'
+import { embeddedDatabaseFile, openDatabase } from '../database/open-database'
+import { needsConversion } from '../database/sqlite-conversion'
 import { Keys } from '../keys'
 import { readAhead } from '../pacing'
 import { OperatorError } from '../refusal'
@@ -66,6 +67,9 @@ export async function restoreBackup<Verdict>(
   archive: Archive,
   check: (db: Db) => Promise<Verdict>
 ): Promise<{ madeAt: string; verdict: Verdict }> {
+  if (!settings.databaseUrl && (await needsConversion(embeddedDatabaseFile(settings.dataDir)))) {
+    throw holdsData(settings)
+  }
   const entries = readArchive(archive)
   const manifest = readManifest((await entries.next()).value)
   const target = new RestoreTarget(settings, keysOf(manifest))

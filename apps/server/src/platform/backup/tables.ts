@@ -1,5 +1,5 @@
+import Sqlite from 'better-sqlite3-multiple-ciphers'
 import { sql, type RawBuilder } from 'kysely'
-import Libsql from 'libsql'
 import type { Db, Tx } from '../database/database'
 import { migrations } from '../database/migrate'
 import { BATCH_ROWS, parsedRows } from '../database/row-sets'
@@ -22,9 +22,9 @@ export interface RowBatch {
  * `only` stops at an earlier schema.
  */
 export function ourTables(only?: string[]): TableShape[] {
-  const scratch = new Libsql(':memory:')
+  const scratch = new Sqlite(':memory:')
   for (const [name, script] of migrations) if (!only || only.includes(name)) scratch.exec(script)
-  const names = (query: string): string[] => scratch.prepare(query).raw().all().flat() as string[]
+  const names = (query: string): string[] => scratch.prepare<[], string>(query).pluck().all()
 
   const ordered: TableShape[] = []
   const seen = new Set<string>()

@@ -3,13 +3,7 @@ import type { Tables } from './tables'
 
 export type Engine = 'sqlite' | 'postgres'
 
-/** A connection on the request thread, reached with no promise in between. */
-export interface DirectReader {
-  all(sql: string, parameters: readonly unknown[]): unknown[]
-  first(sql: string, parameters: readonly unknown[]): unknown
-}
-
-export type Db = Kysely<Tables> & { engine: Engine; direct?: DirectReader }
+export type Db = Kysely<Tables> & { engine: Engine }
 
 /** A connection inside `write`. A query that changes anything asks for this. */
 export type Tx = Db & { writable: true }
@@ -34,8 +28,8 @@ export interface Database {
   close(): Promise<void>
 }
 
-export function asDb(kysely: Kysely<Tables>, engine: Engine, direct?: DirectReader): Db {
-  return Object.assign(kysely, { engine, direct })
+export function asDb(kysely: Kysely<Tables>, engine: Engine): Db {
+  return Object.assign(kysely, { engine })
 }
 
 export function asTx(kysely: Kysely<Tables>, engine: Engine): Tx {

@@ -8,6 +8,7 @@ import { codeOf } from './failures'
 import { migrate, pendingMigrations } from './migrate'
 import { openPostgres } from './postgres'
 import { openSqlite } from './sqlite'
+import { convert, needsConversion } from './sqlite-conversion'
 
 /** With `read`, the database is opened as it is, beside a running server. */
 export type Access = 'read' | 'write'
@@ -16,13 +17,27 @@ export function embeddedDatabaseFile(dataDir: string): string {
   return join(dataDir, 'coop-portal.db')
 }
 
-function connect({ databaseUrl, dataDir, keyFile }: Settings, access: Access): Database {
+function olderVersionError(): OperatorError {
+  return new OperatorError(
+    'This database is from an older version. Run `coop-portal serve` once to upgrade it, ' +
+      'or use the older version for this command.'
+  )
+}
+
+async function connect(settings: Settings, access: Access): Promise<Database> {
+  const { databaseUrl, dataDir, keyFile } = settings
   if (databaseUrl) return openPostgres(databaseUrl)
   const path = embeddedDatabaseFile(dataDir)
   const exists = existsSync(path)
   if (!exists && access === 'read') throw new OperatorError(`There is no database in ${dataDir}.`)
   const encryptionKey = loadKeys(keyFile, exists).for('database').toString('hex')
-  return openSqlite({ path, encryptionKey, writable: access === 'write' })
+  const file = { path, encryptionKey, writable: access === 'write' }
+  if (await needsConversion(path)) {
+    if (!file.writable) throw olderVersionError()
+    console.error('Upgrading the database. It is safe to stop this and start again.')
+    await convert(file)
+  }
+  return openSqlite(file)
 }
 
 async function matchingKeys(db: Db, keyFile: string): Promise<Keys> {
@@ -33,9 +48,7 @@ async function matchingKeys(db: Db, keyFile: string): Promise<Keys> {
 }
 
 async function prepareToRead({ read }: Database, keyFile: string): Promise<Keys> {
-  if ((await pendingMigrations(read)).length > 0) {
-    throw new OperatorError('This database is from an older version. Start the server once first.')
-  }
+  if ((await pendingMigrations(read)).length > 0) throw olderVersionError()
   return matchingKeys(read, keyFile)
 }
 
@@ -58,12 +71,16 @@ export async function openDatabase(
   access: Access
 ): Promise<{ db: Database; keys: Keys }> {
   if (access === 'write') mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 })
-  const db = connect(settings, access)
+  let db: Database | undefined
   try {
+    db = await connect(settings, access)
     const prepare = access === 'write' ? prepareToWrite : prepareToRead
     return { db, keys: await prepare(db, settings.keyFile) }
   } catch (error) {
-    await db.close()
-    throw codeOf(error) === 'SQLITE_NOTADB' ? wrongKeyError(settings.keyFile) : error
+    await db?.close()
+    if (codeOf(error) !== 'SQLITE_NOTADB') throw error
+    // The first page fails its check in both cases.
+    const { message } = wrongKeyError(settings.keyFile)
+    throw new OperatorError(`${message} If it is the right key, the database is damaged.`)
   }
 }

@@ -31,21 +31,13 @@ export function prepared<Args extends Values<Args>, Row>(
   build: Build<Args, Row>
 ): (db: Db, args: Args) => Promise<Row[]> {
   const bind = compileOnce(build)
-  return async (db, args) => {
-    const query = bind(db, args)
-    if (db.direct) return db.direct.all(query.sql, query.parameters) as Row[]
-    return (await db.executeQuery<Row>(query)).rows
-  }
+  return async (db, args) => (await db.executeQuery<Row>(bind(db, args))).rows
 }
 
-/** The same for at most one row, which the embedded driver fetches in fewer steps. */
+/** The same for at most one row. */
 export function preparedRow<Args extends Values<Args>, Row>(
   build: Build<Args, Row>
 ): (db: Db, args: Args) => Promise<Row | undefined> {
-  const bind = compileOnce(build)
-  return async (db, args) => {
-    const query = bind(db, args)
-    if (db.direct) return db.direct.first(query.sql, query.parameters) as Row | undefined
-    return (await db.executeQuery<Row>(query)).rows[0]
-  }
+  const select = prepared(build)
+  return async (db, args) => (await select(db, args))[0]
 }

@@ -17,18 +17,12 @@ test("a read that failed leaves nothing of its parameters to the next one's", ()
     rmSync(dir, { recursive: true })
   })
   reader.execute('pragma busy_timeout = 0', [])
-  const query = 'select name from people where token = ?'
-  const reads = [
-    (token: string) => reader.first(query, [token]),
-    (token: string) => JSON.parse(reader.json(query, [token]))[0],
-    (token: string) => reader.execute(query, [token]).rows[0],
-  ]
+  const read = (token: string) =>
+    reader.execute('select name from people where token = ?', [token]).rows
 
-  for (const read of reads) {
-    expect(read('A')).toEqual({ name: 'administrator' })
-    writer.execute('begin exclusive', [])
-    expect(() => read('A')).toThrow(/locked/)
-    writer.execute('rollback', [])
-    expect(read('M')).toEqual({ name: 'member' })
-  }
+  expect(read('A')).toEqual([{ name: 'administrator' }])
+  writer.execute('begin exclusive', [])
+  expect(() => read('A')).toThrow(/locked/)
+  writer.execute('rollback', [])
+  expect(read('M')).toEqual([{ name: 'member' }])
 })

@@ -1,7 +1,8 @@
-import Libsql from 'libsql'
+import Sqlite from 'better-sqlite3-multiple-ciphers'
 
 export interface SqliteFile {
   path: string
+  /** 32 random bytes, in hex. */
   encryptionKey: string
   writable: boolean
   /** `delete` suits filling a new file that nobody reads: each page is written once, as durably. */
@@ -14,20 +15,37 @@ export interface StatementResult {
 }
 
 interface Prepared {
-  statement: Libsql.Statement<unknown[]>
+  statement: Sqlite.Statement<unknown[], unknown[]>
   /** Null for a statement that returns no rows. */
   columns: string[] | null
-  asJson?: Libsql.Statement<unknown[]>
 }
 
 const CACHED_STATEMENTS = 400
-const BUSY_TIMEOUT_MS = 5000
-const PAGE_CACHE_KIB = 32_000
+const READER_CACHE_KIB = 32_000
+// A changed page that does not fit is encrypted and written again each time that it changes.
+const WRITER_CACHE_KIB = 128_000
 // For a writer that is never idle. Ten times the default, so a busy page is copied only once.
 const CHECKPOINT_PAGES = 10_000
 const KEPT_LOG_BYTES = 64 * 1024 * 1024
 
-/** libsql binds every number as a float and panics on a boolean. */
+/** ChaCha20-Poly1305 checks each page as it is read, so damage is an error and never a figure. */
+export function openEncrypted({ path, encryptionKey, writable }: SqliteFile): Sqlite.Database {
+  const db = new Sqlite(path, { readonly: !writable })
+  return db.exec(`pragma cipher = 'chacha20'; pragma key = 'raw:${encryptionKey}'`)
+}
+
+function pragmasFor({ writable, journal = 'wal' }: SqliteFile): string {
+  if (!writable) return `pragma cache_size = -${READER_CACHE_KIB}`
+  return `
+    pragma cache_size = -${WRITER_CACHE_KIB};
+    pragma journal_mode = ${journal};
+    pragma synchronous = full;
+    pragma foreign_keys = on;
+    pragma wal_autocheckpoint = ${CHECKPOINT_PAGES};
+    pragma journal_size_limit = ${KEPT_LOG_BYTES}`
+}
+
+/** The driver would bind a number as a float. */
 function toBinding(value: unknown): unknown {
   if (typeof value === 'string' || value === null) return value
   if (typeof value === 'number' || typeof value === 'bigint') return BigInt(value)
@@ -35,30 +53,26 @@ function toBinding(value: unknown): unknown {
 }
 
 /** Naming the columns here is faster than having the driver name them for each row. */
-function toRow(columns: string[] | null, values: unknown): Record<string, unknown> {
+function toRow(columns: string[], values: unknown[]): Record<string, unknown> {
   const row: Record<string, unknown> = {}
-  columns?.forEach((column, index) => (row[column] = (values as unknown[])[index]))
+  columns.forEach((column, index) => (row[column] = values[index]))
   return row
 }
 
 /** One synchronous connection to the embedded database, which keeps its statements prepared. */
 export class SqliteConnection {
-  readonly #db: Libsql.Database
+  readonly #db: Sqlite.Database
   readonly #statements = new Map<string, Prepared>()
 
-  constructor({ path, encryptionKey, writable, journal = 'wal' }: SqliteFile) {
-    this.#db = new Libsql(path, { encryptionKey } as Libsql.Options)
-    this.#db.exec(`
-      pragma busy_timeout = ${BUSY_TIMEOUT_MS};
-      pragma cache_size = -${PAGE_CACHE_KIB};
-      pragma temp_store = memory;
-    `)
-    this.#db.exec(
-      writable
-        ? `pragma journal_mode = ${journal}; pragma synchronous = full; pragma foreign_keys = on;
-           pragma wal_autocheckpoint = ${CHECKPOINT_PAGES}; pragma journal_size_limit = ${KEPT_LOG_BYTES};`
-        : 'pragma query_only = on;'
-    )
+  constructor(file: SqliteFile) {
+    this.#db = openEncrypted(file)
+    try {
+      // Temporary files would not be encrypted.
+      this.#db.exec(`pragma temp_store = memory; ${pragmasFor(file)}`)
+    } catch (error) {
+      this.#db.close()
+      throw error
+    }
   }
 
   execute(sql: string, parameters: readonly unknown[]): StatementResult {
@@ -66,30 +80,8 @@ export class SqliteConnection {
     if (sql === 'rollback' && !this.#db.inTransaction) return { rows: [] }
     const { statement, columns } = this.#prepare(sql)
     const bindings = parameters.map(toBinding)
-    if (!columns) return { rows: [], numAffectedRows: BigInt(statement.run(bindings).changes) }
-    return { rows: statement.all(bindings).map((values) => toRow(columns, values)) }
-  }
-
-  /**
-   * A select's rows as one JSON value, which crosses from the driver much faster than rows do.
-   * SQLite keeps a subquery's order under such an aggregate, as every paging test checks.
-   */
-  json(sql: string, parameters: readonly unknown[]): string {
-    const query = this.#prepare(sql)
-    if (!query.asJson) {
-      const fields = query.columns?.map((column) => `'${column}', "${column}"`).join(', ')
-      const gathered = `select json_group_array(json_object(${fields})) from (${sql})`
-      query.asJson = this.#db.prepare(gathered).raw()
-    }
-    const [[json]] = query.asJson.all(parameters.map(toBinding)) as [[string]]
-    return json
-  }
-
-  /** libsql's `get` is never used: once it has failed, its next call runs with the old parameters. */
-  first(sql: string, parameters: readonly unknown[]): unknown {
-    const { statement, columns } = this.#prepare(sql)
-    const [values] = statement.all(parameters.map(toBinding))
-    return values && toRow(columns, values)
+    if (columns) return { rows: statement.all(bindings).map((values) => toRow(columns, values)) }
+    return { rows: [], numAffectedRows: BigInt(statement.run(bindings).changes) }
   }
 
   /** Copies the log into the database. If it can't, as on a full disk, the log keeps it all. */
@@ -97,12 +89,11 @@ export class SqliteConnection {
     try {
       this.#db.exec('pragma wal_checkpoint(passive)')
     } catch (error) {
-      if (!(error instanceof Libsql.SqliteError)) throw error
+      if (!(error instanceof Sqlite.SqliteError)) throw error
     }
   }
 
   close(): void {
-    this.#statements.clear()
     this.#db.close()
   }
 
@@ -110,7 +101,7 @@ export class SqliteConnection {
     let prepared = this.#statements.get(sql)
     if (!prepared) {
       if (this.#statements.size >= CACHED_STATEMENTS) this.#statements.clear()
-      const statement = this.#db.prepare(sql)
+      const statement = this.#db.prepare<unknown[], unknown[]>(sql)
       const columns = statement.reader ? statement.columns().map((column) => column.name) : null
       prepared = { statement: columns ? statement.raw() : statement, columns }
       this.#statements.set(sql, prepared)

@@ -20,7 +20,6 @@ export class SqliteThreadLink {
       this.#worker.postMessage({ sql, parameters } satisfies ThreadRequest)
       this.#waiting.push(resolve)
     })
-    if ('json' in reply) return { rows: JSON.parse(reply.json) as unknown[] }
     if ('result' in reply) return reply.result
     throw Object.assign(new Error(reply.message), { code: reply.code })
   }

@@ -2,8 +2,7 @@ import { parentPort, workerData } from 'node:worker_threads'
 import { SqliteConnection, type SqliteFile, type StatementResult } from './sqlite-connection'
 
 export type ThreadRequest = { sql: string; parameters: readonly unknown[] } | 'close'
-export type ThreadReply =
-  { json: string } | { result: StatementResult } | { message: string; code: unknown }
+export type ThreadReply = { result: StatementResult } | { message: string; code: unknown }
 
 const IDLE_MS = 100
 
@@ -14,9 +13,6 @@ let idleCheckpoint: NodeJS.Timeout | undefined
 function answer(sql: string, parameters: readonly unknown[]): ThreadReply {
   try {
     connection ??= new SqliteConnection(file)
-    // One text also crosses between threads much faster than many rows do.
-    const givesRows = /^\s*select\b/.test(sql) && !sql.includes('json_group_array(')
-    if (givesRows) return { json: connection.json(sql, parameters) }
     return { result: connection.execute(sql, parameters) }
   } catch (error) {
     const { message, code } = error as Error & { code?: unknown }

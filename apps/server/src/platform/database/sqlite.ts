@@ -1,26 +1,26 @@
-import { dirname, join } from 'node:path'
-import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely'
-import Libsql from 'libsql'
-import { OperatorError } from '../refusal'
-import { asDb, asTx, type Database, type Db, type DirectReader } from './database'
-import { codeOf } from './failures'
+import { dirname } from 'node:path'
+import {
+  Kysely,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type LimitNode,
+} from 'kysely'
+import { asDb, asTx, type Database, type Db } from './database'
 import { SqliteConnection, type SqliteFile } from './sqlite-connection'
 import { SqlitePoolDriver, type SqliteLink } from './sqlite-driver'
 import { SqliteThreadLink } from './sqlite-thread-link'
 import type { Tables } from './tables'
+import { lockOutOtherWriters } from './writer-lock'
 
-const SCAN_THREADS = 2
+// Each is started only when all the others are busy.
+const SCAN_THREADS = 4
 
-/** The system drops this lock when its process dies, so a crash leaves nothing to clean up. */
-export function lockOutOtherWriters(dataDir: string): Libsql.Database {
-  const lock = new Libsql(join(dataDir, 'writer.lock'))
-  try {
-    lock.exec('pragma journal_mode = off; begin exclusive')
-    return lock
-  } catch (error) {
-    lock.close()
-    if (codeOf(error) !== 'SQLITE_BUSY') throw error
-    throw new OperatorError(`A server is already using ${dataDir}. Stop it first.`)
+class QueryCompiler extends SqliteQueryCompiler {
+  /** Given a bare `limit ?`, SQLite plans the statement again each time that it runs. */
+  protected override visitLimit({ limit }: LimitNode): void {
+    this.append('limit +')
+    this.visitNode(limit)
   }
 }
 
@@ -29,7 +29,7 @@ function pool(size: number, connect: () => SqliteLink): Kysely<Tables> {
     dialect: {
       createDriver: () => new SqlitePoolDriver(size, connect),
       createAdapter: () => new SqliteAdapter(),
-      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createQueryCompiler: () => new QueryCompiler(),
       createIntrospector: (db) => new SqliteIntrospector(db),
     },
   })
@@ -49,21 +49,17 @@ function snapshotsOn(read: Db, connect: () => SqliteConnection): Database['snaps
   }
 }
 
-/** Only one connection ever writes: this SQLite can corrupt a log that two write and checkpoint. */
+/** Only one connection ever writes, so no write waits on a lock or finds its reads out of date. */
 export function openSqlite(file: SqliteFile): Database {
   const lock = file.writable ? lockOutOtherWriters(dirname(file.path)) : null
   const readOnly = { ...file, writable: false }
   // Opened at the first read, which is after the writer has made the file.
   let connection: SqliteConnection | undefined
   const connect = (): SqliteConnection => (connection ??= new SqliteConnection(readOnly))
-  const direct: DirectReader = {
-    all: (sql, parameters) => JSON.parse(connect().json(sql, parameters)) as unknown[],
-    first: (sql, parameters) => connect().first(sql, parameters),
-  }
   const reader = pool(1, connect)
   const scanners = pool(SCAN_THREADS, () => new SqliteThreadLink(readOnly))
   const writer = pool(1, () => new SqliteThreadLink(file))
-  const read = asDb(reader, 'sqlite', direct)
+  const read = asDb(reader, 'sqlite')
 
   return {
     read,
