@@ -1,0 +1,161 @@
+import {
+  behindOf,
+  byMonth,
+  dueOf,
+  settleMonths,
+  shortBefore,
+  type Demand,
+  type MonthlyAmount,
+  type SettledMonth,
+} from './arrears'
+import { addDays, addMonths, monthOf, type CalendarDate, type Month } from './calendar'
+import {
+  afterMonth,
+  loanDemand,
+  scheduleFrom,
+  type Debt,
+  type Instalment,
+  type LoanTerms,
+} from './loans'
+import type { MinorUnits } from './money'
+
+export interface SavingTerms {
+  monthlyAmount: MinorUnits
+  firstMonth: Month
+  /** Null where it has no term. */
+  lastMonth: Month | null
+}
+
+export type MonthlyTerms = SavingTerms | LoanTerms
+
+export const isLoanTerms = (terms: MonthlyTerms): terms is LoanTerms => 'principal' in terms
+
+/** The last salary month that ends within a deposit's term, which has no more than its months. */
+export function lastSalaryMonth(first: Month, termMonths: number, maturesOn: CalendarDate): Month {
+  const [byDate, byCount] = [
+    addMonths(monthOf(addDays(maturesOn, 1)), -1),
+    addMonths(first, termMonths - 1),
+  ]
+  return byDate < byCount ? byDate : byCount
+}
+
+/** A sheet's row, as far as the sums need it. */
+export interface MonthRow {
+  month: Month
+  due: MinorUnits
+  arrears: MinorUnits
+  interest: MinorUnits
+  /** What it gives this account. Null until it is answered. */
+  recovered: MinorUnits | null
+  posted: boolean
+}
+
+/** Money from no sheet. A reversal is below zero. */
+export interface OtherMoney extends MonthlyAmount {
+  /** Whether `month` is a salary month that has a row. Otherwise it is the month of its date. */
+  hasRow: boolean
+}
+
+/** All that an account's standing is worked out from. */
+export interface AccountBooks {
+  terms: MonthlyTerms
+  /** From `firstMonth` on. A posted row that recovered just its own amount may be left out. */
+  rows: MonthRow[]
+  otherMoney: OtherMoney[]
+  /** Nothing, for an account that is no loan. */
+  debt: Debt
+}
+
+const expectedOf = (row: MonthRow): MinorUnits => row.recovered ?? row.due
+
+/** Only answered rows count. */
+export function settle({ terms, rows, otherMoney, debt }: AccountBooks): SettledMonth[] {
+  const gaps = new Map<Month, MinorUnits>()
+  const unanswered = new Set<Month>()
+  for (const { month, due, arrears, recovered } of rows) {
+    if (recovered === null) unanswered.add(month)
+    else gaps.set(month, due - arrears - recovered)
+  }
+  const loose = new Map<Month, MinorUnits>()
+  for (const { month, amount, hasRow } of otherMoney) {
+    if (hasRow && !unanswered.has(month)) gaps.set(month, (gaps.get(month) ?? 0) - amount)
+    else loose.set(month, (loose.get(month) ?? 0) + amount)
+  }
+  const months = [...gaps].map(([month, gap]) => ({ month, gap }))
+  if (!isLoanTerms(terms)) return settleMonths(months)
+  const payments = [...loose].map(([month, amount]) => ({ month, amount }))
+  return settleMonths(months, { loose: payments, owed: debt.owed })
+}
+
+const unpostedOf = (rows: MonthRow[]): MonthRow[] => rows.filter((row) => !row.posted).sort(byMonth)
+
+/** Earlier unposted rows count as posted: answered ones at their answer, and the others in full. */
+function aheadOf(books: AccountBooks, month: Month): { debt: Debt; behind: MinorUnits } {
+  const debt = unpostedOf(books.rows)
+    .filter((row) => row.month < month)
+    .reduce((owing, row) => afterMonth(owing, row.interest, expectedOf(row)), books.debt)
+  const rows = books.rows.map((row) => {
+    if (row.month < month) return { ...row, recovered: expectedOf(row) }
+    return row.month === month ? { ...row, recovered: null } : row
+  })
+  return { debt, behind: shortBefore(settle({ ...books, rows, debt }), month) }
+}
+
+/** What a month's sheet asks of an account. Null where it asks nothing. */
+export function demandFor(books: AccountBooks, month: Month): Demand | null {
+  const { terms } = books
+  if (month < terms.firstMonth) return null
+  const { debt, behind } = aheadOf(books, month)
+  if (isLoanTerms(terms)) return debt.owed > 0 ? loanDemand(terms, { month, debt, behind }) : null
+  if (terms.lastMonth && month > terms.lastMonth) return null
+  return { usual: terms.monthlyAmount, carried: behind, interest: null }
+}
+
+/** A loan's months to come: its unposted rows, then from `open`, the first month with no row yet. */
+export function scheduleOf(books: AccountBooks, open: Month): Instalment[] {
+  if (!isLoanTerms(books.terms)) return []
+  const waiting: Instalment[] = []
+  let { debt } = books
+  for (const row of unpostedOf(books.rows)) {
+    if (debt.owed === 0) break
+    const due = Math.min(expectedOf(row), debt.owed + row.interest)
+    debt = afterMonth(debt, row.interest, due)
+    waiting.push({ month: row.month, interest: row.interest, due, owedAfter: debt.owed })
+  }
+  return [...waiting, ...scheduleFrom(books.terms, { month: open, ...aheadOf(books, open) })]
+}
+
+export interface Deduction extends MonthlyAmount {
+  arrears: MinorUnits
+  interest: MinorUnits
+  /** Whether it is on a prepared sheet. Otherwise it is what preparing would ask today. */
+  isPrepared: boolean
+}
+
+function nextDeductionOf(books: AccountBooks, open: Month): Deduction | null {
+  const row = unpostedOf(books.rows).find(({ recovered }) => recovered === null)
+  if (row) {
+    const { month, due: amount, arrears, interest } = row
+    return { month, amount, arrears, interest, isPrepared: true }
+  }
+  const demand = demandFor(books, open)
+  if (!demand) return null
+  const { carried: arrears, interest } = demand
+  return { month: open, amount: dueOf(demand), arrears, interest: interest ?? 0, isPrepared: false }
+}
+
+export interface Standing {
+  behind: MinorUnits
+  oldestShortMonth: Month | null
+  next: Deduction | null
+}
+
+export function standingOf(books: AccountBooks, open: Month): Standing {
+  const settled = settle(books)
+  const isPaidOff = isLoanTerms(books.terms) && books.debt.owed === 0
+  return {
+    behind: behindOf(settled),
+    oldestShortMonth: settled.find(({ short }) => short > 0)?.month ?? null,
+    next: isPaidOff ? null : nextDeductionOf(books, open),
+  }
+}
