@@ -1,23 +1,66 @@
 import {
+  applicationActions,
   applicationStatuses,
   applicationTypes,
   decisions,
   needsRemark,
+  transactionKinds,
   type ApplicationStatus,
 } from '@coop/domain'
 import { z } from 'zod'
 import { attachmentSchema } from './attachments'
 import { defineEndpoints } from './endpoint'
-import { choice, clearable, instantValue, line, prose, versionField } from './fields'
+import {
+  choice,
+  clearable,
+  dateValue,
+  idField,
+  instantValue,
+  line,
+  moneyValue,
+  prose,
+  seenField,
+  versionField,
+} from './fields'
 import { signedLinkSchema } from './files'
 import { pageOf, pageQuerySchema } from './paging'
 
-export const statusChangeSchema = z.object({
+const applicationTextSchema = z.object({
+  type: z.enum(applicationTypes),
+  subject: z.string(),
+  details: z.string(),
+})
+export type ApplicationText = z.infer<typeof applicationTextSchema>
+
+export const applicationStepSchema = z.object({
+  action: z.enum(applicationActions),
+  /** The status after this step. */
   status: z.enum(applicationStatuses),
+  /** The office's words. */
   remark: z.string().nullable(),
+  /** The member's words. */
+  reply: z.string().nullable(),
+  /** What an edit replaced. */
+  earlierText: applicationTextSchema.nullable(),
   changedBy: z.string(),
   changedAt: instantValue,
 })
+export type ApplicationStep = z.infer<typeof applicationStepSchema>
+
+/** An entry as it was when the member asked about it, and what has become of it since. */
+export const askedEntrySchema = z.object({
+  accountId: z.string(),
+  accountNo: z.string(),
+  schemeName: z.string(),
+  date: dateValue,
+  kind: z.enum(transactionKinds),
+  amount: moneyValue,
+  reference: z.string().nullable(),
+  description: z.string().nullable(),
+  version: z.int(),
+  since: z.enum(['unchanged', 'corrected', 'deleted']),
+})
+export type AskedEntry = z.infer<typeof askedEntrySchema>
 
 export const applicationAttachmentSchema = attachmentSchema.extend({
   /** The `Idempotency-Key` that it was sent under, or one made for it. */
@@ -25,23 +68,26 @@ export const applicationAttachmentSchema = attachmentSchema.extend({
 })
 export type ApplicationAttachment = z.infer<typeof applicationAttachmentSchema>
 
-export const applicationSchema = z.object({
+export const applicationSchema = applicationTextSchema.extend({
   id: z.string(),
   memberId: z.string(),
   memberName: z.string(),
   membershipNo: z.string(),
-  type: z.enum(applicationTypes),
-  subject: z.string(),
-  details: z.string(),
   status: z.enum(applicationStatuses),
   /** The remark of the latest decision. */
   adminRemark: z.string().nullable(),
+  /** What the office asks, for as long as it waits for the member's answer. */
+  question: z.string().nullable(),
+  /** The entry that it asks about. */
+  transactionId: z.string().nullable(),
+  /** Only for the member and the administrators: the board sees nobody else's accounts. */
+  entry: askedEntrySchema.nullable(),
   submittedAt: instantValue,
   updatedAt: instantValue,
   /** Rises with every change. */
   version: z.int(),
   /** Oldest first. */
-  history: z.array(statusChangeSchema),
+  history: z.array(applicationStepSchema),
   attachments: z.array(applicationAttachmentSchema),
 })
 export type Application = z.infer<typeof applicationSchema>
@@ -52,11 +98,22 @@ export const newApplicationSchema = z.object({
   type: choice(applicationTypes),
   subject: line('Subject', 100),
   details: prose('Details', MAX_DETAILS_LENGTH),
+  /** One of the caller's own transactions, which the application asks about. */
+  transactionId: idField.optional(),
 })
 export type NewApplication = z.infer<typeof newApplicationSchema>
 
-export const applicationChangesSchema = newApplicationSchema.partial()
+/** The `question` that the member has read. If the office now asks another, nothing is saved. */
+const answering = z.string('Expected text').nullable().optional()
+
+export const applicationChangesSchema = newApplicationSchema
+  .omit({ transactionId: true })
+  .partial()
+  .extend({ seen: seenField, answering })
 export type ApplicationChanges = z.infer<typeof applicationChangesSchema>
+
+export const newReplySchema = z.object({ reply: prose('Reply', MAX_DETAILS_LENGTH), answering })
+export type NewReply = z.infer<typeof newReplySchema>
 
 export const remarkSchema = z.object({
   remark: clearable(prose('Remark', 1000)),
@@ -122,9 +179,17 @@ export const applicationEndpoints = defineEndpoints({
   update: {
     method: 'PATCH',
     path: '/applications/:id',
-    summary: "Edit one's own application, which answers a request for information",
+    summary: "Edit one's own application. The history keeps the earlier text",
     access: 'member',
     body: applicationChangesSchema,
+    reply: applicationSchema,
+  },
+  reply: {
+    method: 'POST',
+    path: '/applications/:id/reply',
+    summary: "Answer the office's request for information",
+    access: 'member',
+    body: newReplySchema,
     reply: applicationSchema,
   },
   withdraw: {
@@ -168,7 +233,7 @@ export const applicationEndpoints = defineEndpoints({
   editRemark: {
     method: 'PATCH',
     path: '/admin/applications/:id',
-    summary: 'Reword the remark of the latest decision',
+    summary: 'Reword the remark of the latest decision. The history keeps both',
     access: 'admin',
     body: remarkSchema,
     reply: applicationSchema,

@@ -14,6 +14,10 @@ export type Decision = (typeof decisions)[number]
 export const applicationStatuses = ['submitted', ...decisions, 'withdrawn'] as const
 export type ApplicationStatus = (typeof applicationStatuses)[number]
 
+/** What a line of an application's history records. `remark` is a remark that was reworded. */
+export const applicationActions = ['status', 'remark', 'reply', 'edit'] as const
+export type ApplicationAction = (typeof applicationActions)[number]
+
 export function isDecision(status: ApplicationStatus): status is Decision {
   return status !== 'submitted' && status !== 'withdrawn'
 }

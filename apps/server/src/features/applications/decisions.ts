@@ -1,10 +1,13 @@
 import { remarkProblem, type Application, type NewDecision, type Remark } from '@coop/contracts'
-import { isDecidable, type ApplicationStatus } from '@coop/domain'
-import type { Context } from '../../platform/context'
+import { isDecidable, isDecision, type ApplicationStatus } from '@coop/domain'
+import type { Caller, Context } from '../../platform/context'
+import type { Tx } from '../../platform/database/database'
+import type { ApplicationRow } from '../../platform/database/tables'
 import { discardFile } from '../../platform/files/store'
 import { fieldRefusal, Refusal } from '../../platform/refusal'
+import { hasOtherActiveAdmin } from '../members/service'
 import * as queries from './queries'
-import { changeApplication, latestDecision, readApplication, requireApplication } from './records'
+import { changeApplication, readApplication, remarkOf, requireApplication } from './records'
 
 function checkRemark(status: ApplicationStatus, remark: string | null): void {
   const problem = remarkProblem(status, remark)
@@ -14,6 +17,17 @@ function checkRemark(status: ApplicationStatus, remark: string | null): void {
 const changedTo = (status: ApplicationStatus): string =>
   `This application changed after you opened it. Its status is “${status.replace('_', ' ')}”.`
 
+async function requireDecidable(tx: Tx, caller: Caller, id: string): Promise<ApplicationRow> {
+  const row = await requireApplication(tx, caller, id)
+  if (row.memberId === caller.member.id && (await hasOtherActiveAdmin(tx, caller, row.memberId))) {
+    throw new Refusal(
+      'refused',
+      'This is your own application. Ask another administrator to decide it.'
+    )
+  }
+  return row
+}
+
 export function decideApplication(
   context: Context,
   id: string,
@@ -21,9 +35,9 @@ export function decideApplication(
 ): Promise<Application> {
   const { db, caller } = context
   return db.write(caller.societyId, async (tx) => {
-    const row = await requireApplication(tx, caller, id)
+    const row = await requireDecidable(tx, caller, id)
     checkRemark(status, remark)
-    const last = (await queries.selectStatusChanges(tx, caller, [id])).at(-1)
+    const last = (await queries.selectSteps(tx, caller, [id])).at(-1)
     const isRetry = last?.status === status && last.remark === remark
     if (isRetry) return readApplication(tx, caller, id)
     if (!isDecidable(row.status)) {
@@ -32,7 +46,7 @@ export function decideApplication(
     if (version !== undefined && version !== row.version) {
       throw new Refusal('stale_version', `${changedTo(row.status)} Read it again, then decide.`)
     }
-    await changeApplication(tx, context, row, { status, remark })
+    await changeApplication(tx, context, row, { status, step: { action: 'status', remark } })
     return readApplication(tx, caller, id)
   })
 }
@@ -44,14 +58,14 @@ export function editRemark(
 ): Promise<Application> {
   const { db, caller } = context
   return db.write(caller.societyId, async (tx) => {
-    const row = await requireApplication(tx, caller, id)
-    const decision = latestDecision(await queries.selectStatusChanges(tx, caller, [id]))
+    const row = await requireDecidable(tx, caller, id)
+    const steps = await queries.selectSteps(tx, caller, [id])
+    const decision = steps.findLast(({ status }) => isDecision(status))
     if (!decision) throw new Refusal('refused', 'There is no decision yet to add a remark to')
-    if (remark !== undefined && remark !== decision.remark) {
+    const current = remarkOf(steps)
+    if (remark !== undefined && remark !== current) {
       if (version !== undefined && version !== row.version) {
-        const now = decision.remark
-          ? `The remark now reads: “${decision.remark}”`
-          : 'It has no remark.'
+        const now = current ? `The remark now reads: “${current}”` : 'It has no remark.'
         throw fieldRefusal(
           'stale_version',
           'remark',
@@ -59,8 +73,7 @@ export function editRemark(
         )
       }
       checkRemark(decision.status, remark)
-      await queries.updateRemark(tx, { ...decision, remark })
-      await changeApplication(tx, context, row, {})
+      await changeApplication(tx, context, row, { step: { action: 'remark', remark } })
     }
     return readApplication(tx, caller, id)
   })

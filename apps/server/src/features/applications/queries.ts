@@ -4,8 +4,8 @@ import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
 import type {
   ApplicationRow,
+  ApplicationStepRow,
   AttachmentRow,
-  StatusChangeRow,
   StoredFileRow,
 } from '../../platform/database/tables'
 
@@ -51,13 +51,13 @@ export async function countWaiting(db: Db, { societyId }: Scope): Promise<number
   return Number(count)
 }
 
-export function selectStatusChanges(
+export function selectSteps(
   db: Db,
   { societyId }: Scope,
   applicationIds: string[]
-): Promise<StatusChangeRow[]> {
+): Promise<ApplicationStepRow[]> {
   return db
-    .selectFrom('statusChanges')
+    .selectFrom('applicationSteps')
     .selectAll()
     .where('societyId', '=', societyId)
     .where('applicationId', 'in', applicationIds)
@@ -111,18 +111,8 @@ export async function deleteApplicationRow(tx: Tx, row: ApplicationRow): Promise
     .execute()
 }
 
-export async function insertStatusChange(tx: Tx, row: StatusChangeRow): Promise<void> {
-  await tx.insertInto('statusChanges').values(row).execute()
-}
-
-export async function updateRemark(tx: Tx, row: StatusChangeRow): Promise<void> {
-  await tx
-    .updateTable('statusChanges')
-    .set({ remark: row.remark })
-    .where('societyId', '=', row.societyId)
-    .where('applicationId', '=', row.applicationId)
-    .where('version', '=', row.version)
-    .execute()
+export async function insertStep(tx: Tx, row: ApplicationStepRow): Promise<void> {
+  await tx.insertInto('applicationSteps').values(row).execute()
 }
 
 export async function insertAttachment(tx: Tx, row: AttachmentRow): Promise<void> {

@@ -1,11 +1,19 @@
-import { mimeTypes, type Application, type ApplicationAttachment } from '@coop/contracts'
+import {
+  mimeTypes,
+  type Application,
+  type ApplicationAttachment,
+  type ApplicationStep,
+  type ApplicationText,
+  type AskedEntry,
+} from '@coop/contracts'
 import { groupBy, hasRole, isChangeable, isDecision } from '@coop/domain'
 import { withChanges } from '../../platform/changes'
 import { toInstant } from '../../platform/clock'
-import type { Caller, Context, Scope } from '../../platform/context'
+import type { Caller, Context } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import type { ApplicationRow, StatusChangeRow } from '../../platform/database/tables'
+import type { ApplicationRow, ApplicationStepRow } from '../../platform/database/tables'
 import { found, Refusal } from '../../platform/refusal'
+import { readAskedEntry } from './asked-entries'
 import * as queries from './queries'
 
 type Row = queries.NamedApplicationRow
@@ -15,31 +23,47 @@ export function toAttachment(row: queries.AttachedFileRow): ApplicationAttachmen
   return { id, uploadKey, name, sizeBytes, mimeType: mimeTypes[row.extension] }
 }
 
-export function latestDecision(history: StatusChangeRow[]): StatusChangeRow | undefined {
-  return history.findLast(({ status }) => isDecision(status))
+/** The remark of the latest decision, as it was last worded. */
+export function remarkOf(steps: ApplicationStepRow[]): string | null {
+  const latest = steps.findLast(({ action, status }) => action === 'remark' || isDecision(status))
+  return latest?.remark ?? null
+}
+
+export function questionOf({ status }: ApplicationRow, steps: ApplicationStepRow[]): string | null {
+  return status === 'info_requested' ? remarkOf(steps) : null
+}
+
+function toStep(row: ApplicationStepRow): ApplicationStep {
+  const { action, status, remark, reply, changedBy } = row
+  const earlierText: ApplicationText | null = JSON.parse(row.earlierText ?? 'null')
+  const changedAt = toInstant(row.changedAt)
+  return { action, status, remark, reply, earlierText, changedBy, changedAt }
 }
 
 /** Reads the history and attachments of all these rows at once, and gives their converter. */
 export async function presenterFor(
   db: Db,
-  scope: Scope,
+  caller: Caller,
   rows: Row[]
 ): Promise<(row: Row) => Application> {
   const ids = rows.map((row) => row.id)
-  const changes = ids.length > 0 ? await queries.selectStatusChanges(db, scope, ids) : []
-  const files = ids.length > 0 ? await queries.selectAttachments(db, scope, ids) : []
-  const changesOf = groupBy(changes, (change) => change.applicationId)
+  const steps = ids.length > 0 ? await queries.selectSteps(db, caller, ids) : []
+  const files = ids.length > 0 ? await queries.selectAttachments(db, caller, ids) : []
+  const stepsOf = groupBy(steps, (step) => step.applicationId)
   const filesOf = groupBy(files, (file) => file.applicationId)
-  return ({ societyId: _societyId, waiting: _waiting, ...row }) => {
-    const history = changesOf.get(row.id) ?? []
+  const entries = new Map<string, AskedEntry | null>()
+  for (const row of rows) entries.set(row.id, await readAskedEntry(db, caller, row))
+  return (row) => {
+    const { societyId: _societyId, waiting: _waiting, ...shown } = row
+    const history = stepsOf.get(row.id) ?? []
     return {
-      ...row,
+      ...shown,
       submittedAt: toInstant(row.submittedAt),
       updatedAt: toInstant(row.updatedAt),
-      adminRemark: latestDecision(history)?.remark ?? null,
-      history: history.map(({ status, remark, changedBy, changedAt }) => {
-        return { status, remark, changedBy, changedAt: toInstant(changedAt) }
-      }),
+      adminRemark: remarkOf(history),
+      question: questionOf(row, history),
+      entry: entries.get(row.id) ?? null,
+      history: history.map(toStep),
       attachments: (filesOf.get(row.id) ?? []).map(toAttachment),
     }
   }
@@ -71,20 +95,25 @@ export function checkChangeable({ status }: ApplicationRow): void {
   throw new Refusal('refused', `This application is ${state}, so it can no longer be changed`)
 }
 
-export function recordStatus(
+type Step = Pick<ApplicationStepRow, 'action'> &
+  Partial<Pick<ApplicationStepRow, 'remark' | 'reply' | 'earlierText'>>
+
+export function recordStep(
   tx: Tx,
-  { caller }: Context,
+  { caller: { member } }: Context,
   row: Omit<ApplicationRow, 'waiting'>,
-  remark: string | null = null
+  { action, remark = null, reply = null, earlierText = null }: Step
 ): Promise<void> {
   const { societyId, id: applicationId, version, status, updatedAt: changedAt } = row
-  const change = { version, status, remark, changedBy: caller.member.fullName, changedAt }
-  return queries.insertStatusChange(tx, { societyId, applicationId, ...change })
+  return queries.insertStep(tx, {
+    ...{ societyId, applicationId, version, action, status, remark, reply, earlierText },
+    ...{ changedById: member.id, changedBy: member.fullName, changedAt },
+  })
 }
 
-type Changes = Partial<Pick<ApplicationRow, 'type' | 'subject' | 'details' | 'status'>> & {
-  /** Given, even as null, by a decision. A decision always enters the history. */
-  remark?: string | null
+type Changes = Partial<ApplicationText & Pick<ApplicationRow, 'status'>> & {
+  /** Its line in the history. A change of status gets one in any case. */
+  step?: Step
 }
 
 /** Every change to an application goes through here, so that version and history keep up. */
@@ -92,12 +121,12 @@ export async function changeApplication(
   tx: Tx,
   context: Context,
   current: ApplicationRow,
-  { remark, ...changes }: Changes
+  { step, ...changes }: Changes
 ): Promise<void> {
   const stamp = { version: current.version + 1, updatedAt: context.clock.now() }
   const row = withChanges(current, { ...changes, ...stamp })
   await queries.updateApplicationRow(tx, row)
-  if (row.status !== current.status || remark !== undefined) {
-    await recordStatus(tx, context, row, remark)
+  if (step || row.status !== current.status) {
+    await recordStep(tx, context, row, step ?? { action: 'status' })
   }
 }

@@ -14,6 +14,9 @@ export const applicationRoutes: Route[] = [
   route(endpoints.update, (context, { params, body }) =>
     service.editApplication(context, params.id, body)
   ),
+  route(endpoints.reply, (context, { params, body }) =>
+    service.replyToOffice(context, params.id, body)
+  ),
   route(endpoints.withdraw, (context, { params }) =>
     service.withdrawApplication(context, params.id)
   ),

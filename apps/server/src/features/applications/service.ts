@@ -1,25 +1,20 @@
-import type {
-  Application,
-  ApplicationChanges,
-  NewApplication,
-  Page,
-  PageQuery,
-  ReviewQuery,
-} from '@coop/contracts'
+import type { Application, NewApplication, Page, PageQuery, ReviewQuery } from '@coop/contracts'
 import type { Context } from '../../platform/context'
 import { createOnce } from '../../platform/idempotency'
 import { newId } from '../../platform/ids'
 import { readCursor, textKey, toPage } from '../../platform/paging'
+import { copyOwnEntry } from './asked-entries'
 import * as queries from './queries'
 import {
   changeApplication,
   checkChangeable,
   presenterFor,
   readApplication,
-  recordStatus,
+  recordStep,
   requireOwn,
 } from './records'
 
+export { editApplication, replyToOffice } from './answers'
 export { addAttachment, attachmentFile, removeAttachment } from './attachments'
 export { decideApplication, deleteApplication, editRemark } from './decisions'
 export { countWaiting as countApplicationsToDecide } from './queries'
@@ -56,25 +51,21 @@ export function submitApplication(
     const id = await createOnce(tx, caller, attempt, async () => {
       const now = clock.now()
       const start = { status: 'submitted', version: 1, submittedAt: now, updatedAt: now } as const
-      const row = { ...input, ...start, id: newId(), societyId, memberId: member.id }
+      const { transactionId = null } = input
+      const entry = transactionId && (await copyOwnEntry(tx, caller, transactionId))
+      const row = {
+        ...input,
+        ...start,
+        transactionId,
+        entry,
+        id: newId(),
+        societyId,
+        memberId: member.id,
+      }
       await queries.insertApplication(tx, row)
-      await recordStatus(tx, context, row)
+      await recordStep(tx, context, row, { action: 'status' })
       return row.id
     })
-    return readApplication(tx, caller, id)
-  })
-}
-
-export function editApplication(
-  context: Context,
-  id: string,
-  changes: ApplicationChanges
-): Promise<Application> {
-  const { db, caller } = context
-  return db.write(caller.societyId, async (tx) => {
-    const row = await requireOwn(tx, caller, id)
-    checkChangeable(row)
-    await changeApplication(tx, context, row, { ...changes, status: 'submitted' })
     return readApplication(tx, caller, id)
   })
 }

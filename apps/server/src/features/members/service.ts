@@ -30,7 +30,7 @@ import {
 } from './records'
 
 export * from './activation'
-export { countPendingMembers } from './queries'
+export { countPendingMembers, hasOtherActiveAdmin } from './queries'
 export * from './records'
 
 const isActiveAdmin = (row: MemberRow): boolean => row.role === 'admin' && row.status === 'active'

@@ -10,6 +10,7 @@ import type {
 import type {
   AccountStatus,
   AccountType,
+  ApplicationAction,
   ApplicationStatus,
   ApplicationType,
   CalendarDate,
@@ -286,16 +287,25 @@ export interface ApplicationRow {
   submittedAt: number
   updatedAt: number
   details: string
+  /** The entry that it asks about. No foreign key, since the question outlives the entry. */
+  transactionId: string | null
+  /** JSON: that entry as it was when the member asked. */
+  entry: string | null
 }
 
-export interface StatusChangeRow {
+export interface ApplicationStepRow {
   societyId: string
   applicationId: string
   /** The version that the application reached by this change. */
   version: number
+  action: ApplicationAction
   status: ApplicationStatus
   remark: string | null
-  /** A name, so that the history outlives an administrator. */
+  reply: string | null
+  /** JSON: the type, subject and details that an edit replaced. */
+  earlierText: string | null
+  changedById: string | null
+  /** The author's name at the time. */
   changedBy: string
   changedAt: number
 }
@@ -333,6 +343,6 @@ export interface Tables {
   news: NewsRow
   directors: DirectorRow
   applications: ApplicationRow
-  statusChanges: StatusChangeRow
+  applicationSteps: ApplicationStepRow
   attachments: AttachmentRow
 }

@@ -77,6 +77,7 @@ export const expectations: Record<string, Expectation> = {
   'GET /applications/review': ['reviewers'],
   'GET /applications/:id': ['ownerAndReviewers', on('application')],
   'PATCH /applications/:id': ['owner', on('application', { body: application })],
+  'POST /applications/:id/reply': ['owner', on('application', { body: { reply: 'A' } })],
   'POST /applications/:id/withdraw': ['owner', on('application')],
   'POST /applications/:id/attachments': ['owner', on('application', { body: make.pdfForm() })],
   'DELETE /applications/:id/attachments/:attachmentId': ['owner', onAttachment],
