@@ -1,9 +1,4 @@
-import {
-  keepPreviousData,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query'
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query'
 import type { AccountChanges, AccountSearch, HeldAccount, NewAccount } from '@coop/contracts'
 import { fold } from '@coop/domain'
 import { api } from './api'
@@ -27,27 +22,26 @@ export function useAccountSearch(
 
 const SUGGESTIONS = 5
 
-function suggestionOptions(q: string): {
-  queryKey: string[]
-  queryFn: () => Promise<HeldAccount[]>
-} {
-  return {
-    queryKey: ['office-accounts', 'suggestions', q],
-    queryFn: async () => (await api.accounts.search({ query: { q, limit: SUGGESTIONS } })).items,
-  }
+async function suggest(q: string, signal?: AbortSignal): Promise<HeldAccount[]> {
+  return (await api.accounts.search({ query: { q, limit: SUGGESTIONS }, signal })).items
 }
 
 export function useAccountSuggestions(q: string): UseQueryResult<HeldAccount[]> {
-  return useQuery({ ...suggestionOptions(q), enabled: q !== '', placeholderData: keepPreviousData })
+  return useQuery({
+    queryKey: ['office-accounts', 'suggestions', q],
+    queryFn: ({ signal }) => suggest(q, signal),
+    enabled: q !== '',
+    placeholderData: keepPreviousData,
+  })
 }
 
-/** Finds the account that has exactly this number, which a search gives first. */
-export function useAccountLookUp(): (number: string) => Promise<HeldAccount | undefined> {
-  const client = useQueryClient()
-  return async (number) => {
-    const [first] = await client.fetchQuery(suggestionOptions(number)).catch(() => [])
-    return first && fold(first.accountNo) === fold(number) ? first : undefined
-  }
+export function withNumber(accounts: HeldAccount[], number: string): HeldAccount | undefined {
+  return accounts.find(({ accountNo }) => fold(accountNo) === fold(number))
+}
+
+/** The account that has exactly this number, which a search always gives first. */
+export async function lookUpAccount(number: string): Promise<HeldAccount | undefined> {
+  return withNumber(await suggest(number), number)
 }
 
 /** For one form, which opens one account or edits the one given. */

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { useRef, useState } from 'react'
 import type { ApiError } from '@coop/client'
 import type {
@@ -18,31 +18,38 @@ import { useWrite, type Write } from './useWrite'
 
 export type Place = OutlookQuery & { accountId: string }
 
-function outlookOptions({ accountId: id, ...query }: Place): {
-  queryKey: unknown[]
-  queryFn: (request: { signal: AbortSignal }) => Promise<Outlook>
-  gcTime: number
-} {
-  return {
-    queryKey: ['outlook', id, query],
-    queryFn: ({ signal }) => api.ledger.outlook({ params: { id }, query, signal }),
-    // Each form starts from the server's figures, never from those of an earlier one.
-    gcTime: 0,
-  }
+export function readOutlook(
+  { accountId: id, ...query }: Place,
+  signal?: AbortSignal
+): Promise<Outlook> {
+  return api.ledger.outlook({ params: { id }, query, signal })
 }
 
 export function useOutlook(place: Place): UseQueryResult<Outlook> {
-  return useQuery({ ...outlookOptions(place), enabled: isCalendarDate(place.date) })
+  return useQuery({
+    queryKey: ['outlook', place],
+    queryFn: ({ signal }) => readOutlook(place, signal),
+    enabled: isCalendarDate(place.date),
+    // Each form starts from the server's figures, never from those of an earlier one.
+    gcTime: 0,
+  })
 }
 
-/** For a form that is submitted before its outlook has arrived. It fails rather than waits offline. */
-export function useOutlookReader(): (place: Place) => Promise<Outlook> {
-  const client = useQueryClient()
-  return (place) => client.fetchQuery({ ...outlookOptions(place), networkMode: 'always' })
+export interface Attempt {
+  accountId: string
+  entry: NewTransaction
+  /** The same on every try of one slip, so that a retry never posts twice. */
+  key: string
+  /** The office has said that this is not a slip that was already posted. */
+  mayRepeat: boolean
+}
+
+export function sendPosting({ accountId: id, entry, key }: Attempt): Promise<Transaction> {
+  return api.ledger.post({ params: { id }, body: entry, idempotencyKey: key })
 }
 
 export interface Posting {
-  post: (accountId: string, entry: NewTransaction) => Promise<Transaction>
+  post: (attempt: Omit<Attempt, 'key'>) => Promise<Transaction>
   /** The last try got no answer, so it may or may not have been saved. */
   unanswered: boolean
 }
@@ -71,10 +78,9 @@ async function explain(refusal: ApiError): Promise<Error> {
 export function usePosting(): Posting {
   const key = useRef<string>(undefined)
   const [unanswered, setUnanswered] = useState(false)
-  const { save } = useWrite(async ({ id, body }: { id: string; body: NewTransaction }) => {
-    const idempotencyKey = (key.current ??= randomId())
+  const { save } = useWrite(async (attempt: Omit<Attempt, 'key'>) => {
     try {
-      const row = await api.ledger.post({ params: { id }, body, idempotencyKey })
+      const row = await sendPosting({ ...attempt, key: (key.current ??= randomId()) })
       key.current = undefined
       setUnanswered(false)
       return row
@@ -86,7 +92,7 @@ export function usePosting(): Posting {
       throw await explain(error)
     }
   })
-  return { post: (id, body) => save({ id, body }), unanswered }
+  return { post: save, unanswered }
 }
 
 export function useEditTransaction(id: string): Write<TransactionChanges, Transaction> {

@@ -1,1 +1,1 @@
-export { PostScreen as default } from '@/components/office/posting/PostScreen'
+export { PostScreen as default } from '@/components/office/posting/pile/PostScreen'

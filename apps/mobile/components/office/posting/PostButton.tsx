@@ -3,15 +3,10 @@ import type { ReactElement } from 'react'
 import type { HeldAccount } from '@coop/contracts'
 import { SheetButton } from '@/components/office/admin/SheetButton'
 import { EntryForm } from './EntryForm'
-import { Holder } from './Holder'
 import { usePostingForm } from './usePostingForm'
 
 function PostForm({ account, onDone }: { account: HeldAccount; onDone: () => void }): ReactElement {
-  return (
-    <EntryForm {...usePostingForm(onDone, account.id)} account={account}>
-      <Holder account={account} />
-    </EntryForm>
-  )
+  return <EntryForm {...usePostingForm(account.id, onDone)} account={account} />
 }
 
 export function PostButton({ account }: { account: HeldAccount }): ReactElement {

@@ -1,17 +1,27 @@
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react'
 import { transactionChangesSchema, type Transaction, type TransactionDetail } from '@coop/contracts'
+import { fieldsOf } from '@/components/member/history/CorrectionRow'
 import { Button, Form, Notice, Text, TextField, toast } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { useDeleteTransaction, useEditTransaction } from '@/hooks/data/usePosting'
 import { useZodForm } from '@/hooks/ui/useZodForm'
 import { changedFields } from '@/lib/changedFields'
 import { isPassing } from '@/lib/errors'
+import type { Formats } from '@/lib/format'
 import { EntryForm, reasonProps } from './EntryForm'
 import { entryFormSchema, entryFrom, holds, inWords, type EntryValues } from './entryValues'
 import { ForecastCard } from './ForecastCard'
 import { Holder } from './Holder'
 
 const removalSchema = transactionChangesSchema.pick({ reason: true })
+
+function changesInWords(opened: Transaction, latest: Transaction, format: Formats): string {
+  const before = fieldsOf(opened, format)
+  return Object.entries(fieldsOf(latest, format))
+    .filter(([name, value]) => value !== before[name])
+    .map(([name, value]) => `${name} is now ${value}.`)
+    .join(' ')
+}
 
 interface NewerVersionProps {
   opened: Transaction
@@ -23,7 +33,7 @@ interface NewerVersionProps {
 function NewerVersion({ opened, latest, onReload }: NewerVersionProps): ReactNode {
   const format = useFormat()
   if (latest.version === opened.version) return null
-  const message = `This has changed since you opened it. It is now a ${inWords(latest, format)}.`
+  const message = `Someone has changed this since you opened it. ${changesInWords(opened, latest, format)}`
   return (
     <Notice kind="warning" message={message}>
       <Button variant="secondary" label="Reload" onPress={onReload} />
@@ -52,8 +62,7 @@ function useSaveCorrection(
     if (arrived) finish()
   }, [arrived])
   return async (values: EntryValues): Promise<void> => {
-    const { accountId: _, ...changes } = values
-    await edit.save({ ...changes, version: opened.version }).catch((error: unknown) => {
+    await edit.save({ ...values, version: opened.version }).catch((error: unknown) => {
       if (isPassing(error)) setUnanswered(values)
       throw error
     })
@@ -65,8 +74,11 @@ export function EditForm({ latest, onDone }: CorrectionFormProps): ReactElement 
   const [opened, setOpened] = useState(latest)
   const form = useZodForm(entryFormSchema, entryFrom(opened))
   const save = useSaveCorrection(opened, { latest, onDone })
+  const [theirs, setTheirs] = useState('')
+  const format = useFormat()
   const reload = (): void => {
     const typed = changedFields(entryFrom(opened), form.getValues())
+    setTheirs(changesInWords(opened, latest, format))
     form.reset(entryFrom(latest))
     form.reset({ ...entryFrom(latest), ...typed }, { keepDefaultValues: true })
     setOpened(latest)
@@ -78,10 +90,17 @@ export function EditForm({ latest, onDone }: CorrectionFormProps): ReactElement 
       account={latest.account}
       old={opened}
       onSave={save}
-      warning={<NewerVersion opened={opened} latest={latest} onReload={reload} />}
-    >
-      <Holder account={latest.account} />
-    </EntryForm>
+      warning={
+        <>
+          {theirs !== '' && latest.version === opened.version && (
+            <Notice
+              message={`In the books: ${theirs} Saving replaces it with what is in this form.`}
+            />
+          )}
+          <NewerVersion opened={opened} latest={latest} onReload={reload} />
+        </>
+      }
+    />
   )
 }
 

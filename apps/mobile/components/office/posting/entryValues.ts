@@ -1,28 +1,24 @@
 import type { UseFormReturn } from 'react-hook-form'
-import { z } from 'zod'
+import type { z } from 'zod'
 import { newTransactionSchema, reasonField, type Transaction } from '@coop/contracts'
 import { toMinor, type CalendarDate } from '@coop/domain'
 import { changedFields } from '@/lib/changedFields'
 import type { Formats } from '@/lib/format'
 
-export const entryFormSchema = z.object({
-  accountId: z.string().min(1, 'Choose an account'),
-  ...newTransactionSchema.shape,
-  reason: reasonField,
-})
+export const entryFormSchema = newTransactionSchema.extend({ reason: reasonField })
 
 export type EntryInput = z.input<typeof entryFormSchema>
 export type EntryValues = z.output<typeof entryFormSchema>
 export type EntryFormState = UseFormReturn<EntryInput, unknown, EntryValues>
 
-export function blankEntry(date: CalendarDate, accountId = ''): EntryInput {
-  return { accountId, date, kind: 'credit', amount: '', reference: '', description: '', reason: '' }
+export function blankEntry(date: CalendarDate): EntryInput {
+  return { date, kind: 'credit', amount: '', reference: '', description: '', reason: '' }
 }
 
 export function entryFrom(row: Transaction): EntryInput {
-  const { accountId, date, kind, amount } = row
+  const { date, kind, amount } = row
   const texts = { reference: row.reference ?? '', description: row.description ?? '' }
-  return { accountId, date, kind, amount, ...texts, reason: '' }
+  return { date, kind, amount, ...texts, reason: '' }
 }
 
 export function inWords({ kind, amount, date }: Transaction, format: Formats): string {

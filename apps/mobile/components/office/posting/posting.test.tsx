@@ -1,15 +1,4 @@
-import {
-  fill,
-  network,
-  openApp,
-  pickDate,
-  press,
-  screen,
-  see,
-  server,
-  settled,
-  TABLET,
-} from '@/test/app'
+import { fill, network, openApp, pickDate, press, screen, see, server, TABLET } from '@/test/app'
 
 async function depositOf(balance: string) {
   const society = await server.addSociety()
@@ -49,7 +38,7 @@ test('check 5, Overdraw: 150.00 from 100.00 is refused; a retried 50.00 posts on
   await see(/This would take TD-42 below zero/)
   expect(await rows()).toHaveLength(1)
 
-  await settled()
+  await press('Change: the slip for TD-42')
   await fill({ Amount: '50' })
   network.onReply = (reply) => {
     if (reply.status === 201) reply.status = 504
@@ -57,7 +46,7 @@ test('check 5, Overdraw: 150.00 from 100.00 is refused; a retried 50.00 posts on
   await press('Post debit')
   await see(/this may already be saved/)
   network.onReply = undefined
-  await press('Post debit')
+  await press('Send again: the slip for TD-42')
   await see('Just posted: 1')
   expect((await rows()).map((row) => row.balanceAfter)).toEqual(['50.00', '100.00'])
 })

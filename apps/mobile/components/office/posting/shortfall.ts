@@ -1,4 +1,4 @@
-import type { Account, Transaction } from '@coop/contracts'
+import { amountField, type Account, type Transaction } from '@coop/contracts'
 import {
   forecast,
   signedAmount,
@@ -8,8 +8,9 @@ import {
   type Movement,
   type Outlook,
 } from '@coop/domain'
-import type { Place } from '@/hooks/data/usePosting'
+import { readOutlook, type Place } from '@/hooks/data/usePosting'
 import type { Formats } from '@/lib/format'
+import type { EntryInput } from './entryValues'
 
 /** A posting has only a `row`, a deletion only an `old` one, and an edit both. */
 export interface Change {
@@ -17,6 +18,15 @@ export interface Change {
   date: CalendarDate
   row?: Movement
   old?: Transaction
+}
+
+export function changeOf(
+  account: Account,
+  { date, kind, amount }: Pick<EntryInput, 'date' | 'kind' | 'amount'>,
+  old?: Transaction
+): Change {
+  const row = amountField.safeParse(amount).success ? { kind, amount: toMinor(amount) } : undefined
+  return { account, date, row, old }
 }
 
 export function placeOf({ account, date, old }: Change): Place {
@@ -37,4 +47,10 @@ export function shortfallOf(change: Change, outlook: Outlook, format: Formats): 
   return account.type === 'deposit'
     ? `A deposit can’t go below zero, and this would leave ${lowest}.`
     : `This takes ${account.accountNo} below zero, to ${lowest}.`
+}
+
+/** What the office must agree to first. The server itself refuses a deposit's overdraft. */
+export async function shortfallToAgree(change: Change, format: Formats): Promise<string | null> {
+  if (change.account.type === 'deposit' || !canLower(change)) return null
+  return shortfallOf(change, await readOutlook(placeOf(change)), format)
 }

@@ -1,8 +1,9 @@
-import type { Transaction, TransactionDetail } from '@coop/contracts'
-import { confirm, toast } from '@/components/ui'
+import type { NewTransaction, Transaction, TransactionDetail } from '@coop/contracts'
+import { confirm, NOT_SENT, toast } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { AlreadyPosted, usePosting } from '@/hooks/data/usePosting'
 import { useZodForm } from '@/hooks/ui/useZodForm'
+import { isRefusal } from '@/lib/errors'
 import type { Formats } from '@/lib/format'
 import {
   blankEntry,
@@ -15,11 +16,8 @@ import {
 interface PostingForm {
   form: EntryFormState
   unanswered: boolean
-  onSave: (values: EntryValues) => Promise<void>
+  onSave: (values: EntryValues) => Promise<unknown>
 }
-
-/** The newest first. There are two where a try that got no answer turned out to be posted too. */
-type Posted = [Transaction, ...Transaction[]]
 
 function askToPostAnother(first: TransactionDetail, format: Formats): Promise<boolean> {
   return confirm({
@@ -31,27 +29,31 @@ function askToPostAnother(first: TransactionDetail, format: Formats): Promise<bo
   })
 }
 
-/** What an `EntryForm` needs to post a new transaction. */
-export function usePostingForm(
-  onPosted: (rows: Posted, form: EntryFormState) => void,
-  startingAccountId?: string
-): PostingForm {
+function askToRepeat(message: string): Promise<boolean> {
+  return confirm({ title: 'Is this a new slip?', message, confirmLabel: 'Post it again' })
+}
+
+/** What an `EntryForm` needs to post a new transaction to one account. */
+export function usePostingForm(accountId: string, onPosted: () => void): PostingForm {
   const format = useFormat()
-  const form = useZodForm(entryFormSchema, blankEntry(format.today(), startingAccountId))
+  const form = useZodForm(entryFormSchema, blankEntry(format.today()))
   const { post, unanswered } = usePosting()
-  const send = async ({ accountId, reason: _, ...entry }: EntryValues): Promise<Posted> => {
+  const send = async (entry: NewTransaction, mayRepeat = false): Promise<Transaction | null> => {
     try {
-      return [await post(accountId, entry)]
+      return await post({ accountId, entry, mayRepeat })
     } catch (error) {
-      if (!(error instanceof AlreadyPosted)) throw error
-      if (!(await askToPostAnother(error.row, format))) return [error.row]
-      return [await post(accountId, entry), error.row]
+      if (error instanceof AlreadyPosted) {
+        return (await askToPostAnother(error.row, format)) ? send(entry, true) : error.row
+      }
+      if (!isRefusal(error, 'confirmation_required')) throw error
+      return (await askToRepeat(error.message)) ? send(entry, true) : null
     }
   }
-  const onSave = async (values: EntryValues): Promise<void> => {
-    const rows = await send(values)
-    toast(`Posted a ${rows[0].kind} of ${format.money(rows[0].amount)}`)
-    onPosted(rows, form)
+  const onSave = async ({ reason: _, ...entry }: EntryValues): Promise<unknown> => {
+    const row = await send(entry)
+    if (!row) return NOT_SENT
+    toast(`Posted a ${row.kind} of ${format.money(row.amount)}`)
+    return onPosted()
   }
   return { form, unanswered, onSave }
 }
