@@ -128,7 +128,7 @@ test('a member retries an upload, answers a request and withdraws @phone', async
   await app.fill({ Details: 'I have moved house.' })
   await app.page.route('**/attachments', (route) => route.abort(), { times: 1 })
   await app.button('Submit').click()
-  await expect(app.text(/The text is saved, but a.pdf was not sent/)).toBeVisible()
+  await expect(app.text(/has gone to the office, but a.pdf may not have arrived/)).toBeVisible()
   await app.expectAccessible()
   await app.button('Retry upload').click()
   await expect(app.heading('Status history')).toBeVisible()

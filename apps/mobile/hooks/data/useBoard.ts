@@ -5,7 +5,7 @@ import { api } from './api'
 import { useFileGuard, useGuardedUpdate } from './useGuardedUpdate'
 import { useListedItem } from './useListedItem'
 import { usePagedQuery, type Paged } from './usePagedQuery'
-import { unsent, useRecordSaver } from './useRecordSaver'
+import { CHANGES_SAVED, unsent, useRecordSaver, type SavedPart } from './useRecordSaver'
 import { boardSource } from './useSavedLists'
 import { useRemoval } from './useRemoval'
 import { useWrite, type Write } from './useWrite'
@@ -21,6 +21,14 @@ export function useDirector(id: string): UseQueryResult<Director> {
 }
 
 type DirectorDraft = NewDirector & { file: FormFile | null }
+
+function listed(id: string): SavedPart {
+  const run = (): Promise<void> => api.board.remove({ params: { id } })
+  return {
+    news: 'The director is on the list',
+    takeBack: { label: 'Delete the director', done: 'Deleted', run },
+  }
+}
 
 /** Resolves to the director's id. */
 export function useSaveDirector(director?: Director): Write<DirectorDraft, string> {
@@ -41,7 +49,8 @@ export function useSaveDirector(director?: Director): Write<DirectorDraft, strin
       if (!isFileChanged(file, photo)) return id
       if (!file) await api.board.removePhoto({ params })
       if (file && isPicked(file)) {
-        await api.board.setPhoto({ params, form: formOf(file) }).catch(unsent(file.name))
+        const saved = director ? CHANGES_SAVED : listed(id)
+        await api.board.setPhoto({ params, form: formOf(file) }).catch(unsent(file.name, saved))
       }
       return id
     },

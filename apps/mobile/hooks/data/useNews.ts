@@ -7,7 +7,7 @@ import { useFileGuard, useGuardedUpdate } from './useGuardedUpdate'
 import { useListedItem } from './useListedItem'
 import { newsSource } from './useNewsAlerts'
 import { usePagedQuery, type Paged } from './usePagedQuery'
-import { unsent, useRecordSaver } from './useRecordSaver'
+import { CHANGES_SAVED, unsent, useRecordSaver, type SavedPart } from './useRecordSaver'
 import { useRemoval } from './useRemoval'
 import { useWrite, type Write } from './useWrite'
 
@@ -25,6 +25,14 @@ export function newsFile(id: string, attachmentId: string): RemoteFile {
 }
 
 type NewsDraft = NewNewsItem & { file: FormFile | null }
+
+function published(id: string): SavedPart {
+  const run = (): Promise<void> => api.news.remove({ params: { id } })
+  return {
+    news: 'The post is published',
+    takeBack: { label: 'Delete the post', done: 'Deleted', run },
+  }
+}
 
 /** Resolves to the item's id. */
 export function useSaveNews(item?: NewsItem): Write<NewsDraft, string> {
@@ -45,7 +53,8 @@ export function useSaveNews(item?: NewsItem): Write<NewsDraft, string> {
       if (!isFileChanged(file, attachment?.id ?? null)) return id
       if (!file) await api.news.detach({ params })
       if (file && isPicked(file)) {
-        await api.news.attach({ params, form: formOf(file) }).catch(unsent(file.name))
+        const saved = item ? CHANGES_SAVED : published(id)
+        await api.news.attach({ params, form: formOf(file) }).catch(unsent(file.name, saved))
       }
       return id
     },

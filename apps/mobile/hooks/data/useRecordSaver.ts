@@ -37,19 +37,36 @@ export function useRecordSaver<Body, Item extends { id: string }>(
   }
 }
 
+/** What a form has already done by the time that it sends a file. */
+export interface SavedPart {
+  /** Begins a sentence: "The post is published". */
+  news: string
+  /** Undoes it, for a record that this form has made. */
+  takeBack?: { label: string; done: string; run: () => Promise<unknown> }
+}
+
 /** The record is saved, and one of its files is not. */
 export class UnsentFileError extends Error {
   /** The server turned this file down, so sending it again will not help. */
   readonly refused: boolean
+  readonly saved: SavedPart
+  /** The message without its cause. */
+  readonly summary: string
 
-  constructor(name: string, cause: unknown) {
-    super(`The text is saved, but ${name} was not sent. ${messageOf(cause)}`)
-    this.refused = cause instanceof ApiError && cause.status >= 400 && cause.status < 500
+  constructor(name: string, saved: SavedPart, cause: unknown) {
+    const refused = cause instanceof ApiError && cause.status >= 400 && cause.status < 500
+    const summary = `${saved.news}, but ${name} ${refused ? 'was refused' : 'may not have arrived'}.`
+    super(`${summary} ${messageOf(cause)}`)
+    this.refused = refused
+    this.saved = saved
+    this.summary = summary
   }
 }
 
-export function unsent(name: string): (cause: unknown) => never {
+export function unsent(name: string, saved: SavedPart): (cause: unknown) => never {
   return (cause) => {
-    throw new UnsentFileError(name, cause)
+    throw new UnsentFileError(name, saved, cause)
   }
 }
+
+export const CHANGES_SAVED: SavedPart = { news: 'Your changes are saved' }

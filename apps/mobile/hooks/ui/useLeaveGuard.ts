@@ -42,8 +42,12 @@ function settleSendingQuestion(worked: boolean): void {
   if (question?.title === questions.sending.title) question.answer(worked)
 }
 
+type Risk = keyof typeof questions | Question
+
+const questionFor = (risk: Risk): Question => (typeof risk === 'string' ? questions[risk] : risk)
+
 /** While something is at risk, asks before the screen, the sheet or the browser tab is left. */
-export function useLeaveGuard(risk: keyof typeof questions | undefined): void {
+export function useLeaveGuard(risk: Risk | undefined): void {
   const navigation = useNavigation()
   const sheetGuardRef = use(SheetGuardContext)
   const latestRisk = useRef(risk)
@@ -58,7 +62,7 @@ export function useLeaveGuard(risk: keyof typeof questions | undefined): void {
 
   const mayLeave = useCallback<MayLeave>(async () => {
     if (latestRisk.current === 'sending') await new Promise((go) => setTimeout(go, SAVE_ENDS_MS))
-    return latestRisk.current === undefined || confirm(questions[latestRisk.current])
+    return latestRisk.current === undefined || confirm(questionFor(latestRisk.current))
   }, [])
 
   const attempts = useRef(0)

@@ -30,7 +30,7 @@ export function useRecordPaths(): RecordPaths {
 /** When a list turns to another `view`, the record beside it closes. A form stays open. */
 export function useCloseOnChange(view: string | undefined): void {
   const pane = usePane()
-  const isForm = /\/(new|edit)$/.test(usePathname())
+  const isForm = /\/(new|edit|reply)$/.test(usePathname())
   const shown = useRef(view)
   useEffect(() => {
     if (shown.current === view) return

@@ -1,5 +1,6 @@
 export { useRecordId, useRecordPaths } from '@/hooks/ui/useRecordPaths'
 export { ConfirmButton, DeleteButton } from './ConfirmButton'
 export { RecordActions } from './RecordActions'
+export { RecordForm } from './RecordForm'
 export { RecordList, type ListHeader } from './RecordList'
 export { NewRecordScreen, RecordScreen } from './RecordScreen'

@@ -1,3 +1,5 @@
+import { router } from 'expo-router'
+import Reply from 'lucide-react-native/icons/reply'
 import Undo from 'lucide-react-native/icons/undo-2'
 import type { ReactElement, ReactNode } from 'react'
 import type { Application } from '@coop/contracts'
@@ -9,10 +11,11 @@ import {
   RecordScreen,
   useRecordId,
 } from '@/components/layout/records'
-import { Badge, Card, Notice, SectionLabel, Text } from '@/components/ui'
+import { Badge, Button, Card, Notice, SectionLabel, Text } from '@/components/ui'
 import { applicationFile, useApplication, useWithdraw } from '@/hooks/data/useApplications'
 import { useIdentity } from '@/hooks/data/useIdentity'
-import { applicationTypeNames, statusLooks } from './applicationLooks'
+import { statusLook, typeNameOf } from './applicationLooks'
+import { AskedEntry } from './AskedEntry'
 import { StatusTracker } from './StatusTracker'
 
 const remarkKinds: Partial<Record<ApplicationStatus, 'success' | 'warning'>> = {
@@ -23,7 +26,10 @@ const remarkKinds: Partial<Record<ApplicationStatus, 'success' | 'warning'>> = {
 
 function Contents({ application }: { application: Application }): ReactElement {
   const { id, status, adminRemark, attachments } = application
-  const { label, tone } = statusLooks[status]
+  const isOwn = useIdentity().member.id === application.memberId
+  // The office reads the answer beside the request, without going down to the history.
+  const reply = !isOwn && application.history.at(-1)?.reply
+  const { label, tone } = statusLook(application)
   return (
     <>
       <Card className="gap-2">
@@ -32,8 +38,7 @@ function Contents({ application }: { application: Application }): ReactElement {
           {application.subject}
         </Text>
         <Text variant="caption" tone="muted">
-          {applicationTypeNames[application.type]} · {application.memberName}, no.{' '}
-          {application.membershipNo}
+          {typeNameOf(application)} · {application.memberName}, no. {application.membershipNo}
         </Text>
         <Text variant="large" selectable>
           {application.details}
@@ -42,6 +47,16 @@ function Contents({ application }: { application: Application }): ReactElement {
       {adminRemark !== null && isDecision(status) && (
         <Notice kind={remarkKinds[status]} message={`Remark from the office: ${adminRemark}`} />
       )}
+      {application.question !== null && isOwn && (
+        <Button
+          icon={Reply}
+          label="Reply"
+          needsInternet
+          onPress={() => router.push(`/applications/${id}/reply`)}
+        />
+      )}
+      {reply && <Notice message={`The member replied: ${reply}`} />}
+      <AskedEntry application={application} />
       {attachments.map((attachment) => (
         <AttachmentCard
           key={attachment.id}
@@ -79,20 +94,15 @@ function OwnActions({ application }: { application: Application }): ReactNode {
   const isOwn = useIdentity().member.id === memberId
   if (!isOwn || !isChangeable(status)) return null
   return (
-    <>
-      {status === 'info_requested' && (
-        <Text tone="muted">To reply, edit the application. It then goes back to the office.</Text>
-      )}
-      <RecordActions>
-        <ConfirmButton
-          icon={Undo}
-          label="Withdraw"
-          title="Withdraw this application?"
-          message="The office will not act on it. You can make a new one at any time."
-          write={withdraw}
-        />
-      </RecordActions>
-    </>
+    <RecordActions>
+      <ConfirmButton
+        icon={Undo}
+        label="Withdraw"
+        title="Withdraw this application?"
+        message="The office will not act on it. You can make a new one at any time."
+        write={withdraw}
+      />
+    </RecordActions>
   )
 }
 

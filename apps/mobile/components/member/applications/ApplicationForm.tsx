@@ -1,22 +1,25 @@
-import { useState, type ReactElement } from 'react'
-import { useFormState, useWatch } from 'react-hook-form'
+import { useLocalSearchParams } from 'expo-router'
+import type { ReactElement, ReactNode } from 'react'
+import { useWatch } from 'react-hook-form'
 import { z } from 'zod'
-import { MAX_DETAILS_LENGTH, newApplicationSchema, type Application } from '@coop/contracts'
-import { applicationTypes, countOf, isChangeable } from '@coop/domain'
 import {
-  NewRecordScreen,
-  RecordScreen,
-  useRecordId,
-  useRecordPaths,
-} from '@/components/layout/records'
-import { UploadProgress } from '@/components/office/tables/UploadProgress'
-import { ChoiceField, Form, Notice, TextField } from '@/components/ui'
+  MAX_DETAILS_LENGTH,
+  newApplicationSchema,
+  type Application,
+  type NewApplication,
+} from '@coop/contracts'
+import { applicationTypes, countOf } from '@coop/domain'
+import { NewRecordScreen, RecordForm, RecordScreen, useRecordId } from '@/components/layout/records'
+import { ChoiceField, QueryState, TextField } from '@/components/ui'
 import { useApplication } from '@/hooks/data/useApplications'
-import { UnsentFileError } from '@/hooks/data/useRecordSaver'
 import { useSubmitApplication, type AttachmentsDraft } from '@/hooks/data/useSubmitApplication'
+import { useTransaction } from '@/hooks/data/useTransaction'
+import { useFormat } from '@/hooks/ui/useFormat'
 import { useZodForm } from '@/hooks/ui/useZodForm'
-import { applicationTypeNames, statusLooks } from './applicationLooks'
+import { applicationTypeNames } from './applicationLooks'
+import { EntryCard } from './AskedEntry'
 import { AttachmentsField } from './AttachmentsField'
+import { FormNotice } from './FormNotice'
 
 const typeOptions = applicationTypes.map((value) => ({ value, label: applicationTypeNames[value] }))
 
@@ -27,41 +30,26 @@ function roomLeft(details: string): string {
   return `${countOf(Math.abs(left), 'character')} ${left < 0 ? 'too many' : 'left'}`
 }
 
-function ApplicationForm({ application }: { application?: Application }): ReactElement {
-  const { type = 'loan', subject = '', details = '', attachments: files = [] } = application ?? {}
-  const form = useZodForm(formSchema, {
-    type,
-    subject,
-    details,
-    attachments: { files, dropped: [] },
-  })
+interface ApplicationFormProps {
+  start: NewApplication
+  /** The one that is being edited. */
+  application?: Application
+  /** Above the fields. */
+  children?: ReactNode
+}
+
+function ApplicationForm({ start, application, children }: ApplicationFormProps): ReactElement {
+  const attachments = { files: application?.attachments ?? [], dropped: [] }
+  const form = useZodForm(formSchema, { ...start, attachments })
   const { control } = form
-  const { isSubmitting } = useFormState({ control })
-  const { submit, sending } = useSubmitApplication(application?.id)
-  const { showSaved } = useRecordPaths()
-  const [mayRetry, setMayRetry] = useState(false)
-
-  const send = async (values: z.output<typeof formSchema>): Promise<void> => {
-    const id = await submit(values).catch((error: unknown) => {
-      if (error instanceof UnsentFileError) setMayRetry(!error.refused)
-      throw error
-    })
-    showSaved(id)
-  }
-
-  const label = application ? 'Send changes' : 'Submit'
+  const { submit, sending } = useSubmitApplication(application)
+  const isAboutEntry = !!(start.transactionId ?? application?.transactionId)
   return (
-    <Form form={form} submitLabel={mayRetry ? 'Retry upload' : label} onSubmit={send}>
-      {application && !isChangeable(application.status) && (
-        <Notice
-          kind="warning"
-          message={`${statusLooks[application.status].label}: this can no longer be changed.`}
-        />
+    <RecordForm form={form} submitLabel={application ? 'Send changes' : 'Submit'} save={submit}>
+      {children}
+      {!isAboutEntry && (
+        <ChoiceField control={control} name="type" label="Type" options={typeOptions} />
       )}
-      {application?.status === 'info_requested' && (
-        <Notice kind="warning" message={`The office asks: ${application.adminRemark}`} />
-      )}
-      <ChoiceField control={control} name="type" label="Type" options={typeOptions} />
       <TextField control={control} name="subject" label="Subject" />
       <TextField
         control={control}
@@ -74,17 +62,41 @@ function ApplicationForm({ application }: { application?: Application }): ReactE
         control={control}
         name="attachments"
         label="Attachments"
-        disabled={isSubmitting}
+        sending={sending}
       />
-      {sending && <UploadProgress fraction={sending.share} label={`Checking ${sending.name}…`} />}
-    </Form>
+    </RecordForm>
+  )
+}
+
+function EntryQuestion({ transactionId }: { transactionId: string }): ReactElement {
+  const format = useFormat()
+  return (
+    <QueryState query={useTransaction(transactionId)}>
+      {({ account, ...row }) => (
+        <ApplicationForm
+          start={{
+            type: 'other',
+            subject: `About the entry of ${format.date(row.date)} in ${account.accountNo}`,
+            details: 'Please check this entry and explain it to me.',
+            transactionId,
+          }}
+        >
+          <EntryCard entry={{ ...account, ...row }} />
+        </ApplicationForm>
+      )}
+    </QueryState>
   )
 }
 
 export function NewApplicationScreen(): ReactElement {
+  const { transactionId } = useLocalSearchParams<{ transactionId?: string }>()
   return (
-    <NewRecordScreen title="New application">
-      <ApplicationForm />
+    <NewRecordScreen title={transactionId ? 'Ask about this entry' : 'New application'}>
+      {transactionId ? (
+        <EntryQuestion key={transactionId} transactionId={transactionId} />
+      ) : (
+        <ApplicationForm start={{ type: 'loan', subject: '', details: '' }} />
+      )}
     </NewRecordScreen>
   )
 }
@@ -92,7 +104,14 @@ export function NewApplicationScreen(): ReactElement {
 export function EditApplicationScreen(): ReactElement {
   return (
     <RecordScreen title="Edit application" query={useApplication(useRecordId())} editing>
-      {(application) => <ApplicationForm application={application} />}
+      {(application) => {
+        const { type, subject, details } = application
+        return (
+          <ApplicationForm start={{ type, subject, details }} application={application}>
+            <FormNotice application={application} />
+          </ApplicationForm>
+        )
+      }}
     </RecordScreen>
   )
 }

@@ -8,7 +8,7 @@ import { AddButton, Chips, ListRow, SegmentedTabs, type Option } from '@/compone
 import { useApplications, type ApplicationView } from '@/hooks/data/useApplications'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { useIdentity } from '@/hooks/data/useIdentity'
-import { applicationTypeNames, statusLooks } from './applicationLooks'
+import { statusLook, statusLooks, typeNameOf } from './applicationLooks'
 
 const whoseOptions: Option<ApplicationView>[] = [
   { value: 'mine', label: 'Mine' },
@@ -43,9 +43,9 @@ interface ApplicationListProps extends ListHeader {
 
 function ApplicationList({ view, ...frame }: ApplicationListProps): ReactElement {
   const format = useFormat()
-  const subtitleOf = ({ memberName, type, submittedAt }: Application): string => {
-    const facts = `${applicationTypeNames[type]} · ${format.dateOf(submittedAt)}`
-    return view === 'mine' ? facts : `${memberName}\n${facts}`
+  const subtitleOf = (application: Application): string => {
+    const facts = `${typeNameOf(application)} · ${format.dateOf(application.submittedAt)}`
+    return view === 'mine' ? facts : `${application.memberName}\n${facts}`
   }
   return (
     <RecordList
@@ -55,7 +55,7 @@ function ApplicationList({ view, ...frame }: ApplicationListProps): ReactElement
       view={view}
       empty={{ icon: Send, ...emptyWords(view) }}
       renderRow={(application, href) => {
-        const { icon, tone, label } = statusLooks[application.status]
+        const { icon, tone, label } = statusLook(application)
         return (
           <ListRow
             {...{ icon, tone }}

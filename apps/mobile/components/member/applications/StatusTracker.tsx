@@ -1,19 +1,31 @@
 import Clock from 'lucide-react-native/icons/clock'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Reply from 'lucide-react-native/icons/reply'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import type { Application } from '@coop/contracts'
+import type { Application, ApplicationStep } from '@coop/contracts'
 import type { ApplicationStatus } from '@coop/domain'
-import { Card, IconTile, Text, type Icon } from '@/components/ui'
+import { Card, IconTile, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
-import type { Tone } from '@/lib/theme'
-import { statusLooks } from './applicationLooks'
+import { applicationTypeNames, statusLook, type StatusLook } from './applicationLooks'
 
-interface Step {
-  label: string
-  icon: Icon
-  tone: Tone
+interface Step extends StatusLook {
   caption: string
-  remark?: string | null
+  words?: string | null
+}
+
+const actionLooks = {
+  reply: { label: 'Replied', icon: Reply, tone: 'link' },
+  edit: { label: 'Edited', icon: Pencil, tone: 'link' },
+  remark: { label: 'Remark changed', icon: Pencil, tone: 'link' },
+} as const
+
+function wordsOf({ action, remark, reply, earlierText }: ApplicationStep): string | null {
+  if (earlierText) {
+    const { type, subject, details } = earlierText
+    return `Before this it read:\n${applicationTypeNames[type]} · ${subject}\n${details}`
+  }
+  return remark ?? reply ?? (action === 'remark' ? 'The remark was removed.' : null)
 }
 
 const stepsAhead: Partial<Record<ApplicationStatus, string[]>> = {
@@ -36,7 +48,7 @@ function TrackerStep({ step, isLast }: { step: Step; isLast: boolean }): ReactEl
         <Text variant="caption" tone="muted">
           {step.caption}
         </Text>
-        {!!step.remark && <Text selectable>{step.remark}</Text>}
+        {!!step.words && <Text selectable>{step.words}</Text>}
       </View>
     </View>
   )
@@ -45,10 +57,11 @@ function TrackerStep({ step, isLast }: { step: Step; isLast: boolean }): ReactEl
 /** What has happened to an application, and what is still to come. */
 export function StatusTracker({ application }: { application: Application }): ReactElement {
   const format = useFormat()
-  const past = application.history.map(({ status, remark, changedAt, changedBy }): Step => {
+  const past = application.history.map((step): Step => {
+    const { action, status, changedAt, changedBy } = step
     return {
-      ...statusLooks[status],
-      remark,
+      ...(action === 'status' ? statusLook({ ...application, status }) : actionLooks[action]),
+      words: wordsOf(step),
       caption: `${format.dateTime(changedAt)} · ${changedBy}`,
     }
   })

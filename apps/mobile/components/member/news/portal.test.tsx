@@ -151,7 +151,7 @@ test('a refused camera still leaves PDF, and a lost answer doubles nothing', asy
   network.onReply = ({ config }) =>
     config.url?.endsWith('/attachments') && Promise.reject(new Error())
   await press('Submit')
-  await see(/The text is saved, but Lease पट्टा.pdf was not sent/)
+  await see(/has gone to the office, but Lease पट्टा.pdf may not have arrived/)
   network.onReply = undefined
   await press('Retry upload')
   await see('Status history')

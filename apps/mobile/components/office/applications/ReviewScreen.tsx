@@ -4,13 +4,15 @@ import { View } from 'react-native'
 import { type Application } from '@coop/contracts'
 import { isDecidable, isDecision, isWaiting } from '@coop/domain'
 import { DeleteButton } from '@/components/layout/records'
-import { Button, Sheet } from '@/components/ui'
+import { Button, Notice, Sheet } from '@/components/ui'
 import { useDeleteApplication } from '@/hooks/data/useApplications'
+import { useIdentity } from '@/hooks/data/useIdentity'
 import { ApplicationDetail } from '@/components/member/applications/ApplicationDetail'
 import { DecisionForm, RemarkForm } from './decisionForms'
 
 function Review({ application }: { application: Application }): ReactElement {
   const { id, status, history } = application
+  const isOwn = useIdentity().member.id === application.memberId
   const [sheet, setSheet] = useState<'decision' | 'remark' | null>(null)
   const close = (): void => setSheet(null)
   const opener = (label: string, name: typeof sheet): ReactElement => (
@@ -25,6 +27,9 @@ function Review({ application }: { application: Application }): ReactElement {
   )
   return (
     <>
+      {isOwn && isWaiting(status) && (
+        <Notice message="This is your own application. If the society has another administrator, they must decide it." />
+      )}
       <DecisionForm inline application={application} onDone={close} />
       <View className="flex-row flex-wrap gap-3">
         {!isWaiting(status) && isDecidable(status) && opener('Change decision', 'decision')}

@@ -21,12 +21,22 @@ const decisionOptions: Option<Decision>[] = [
   { value: 'under_review', label: 'Mark under review' },
 ]
 
+/** A question about an entry is answered in the remark. */
+const answerOptions = decisionOptions.map((option) =>
+  option.value === 'approved' ? { ...option, label: 'Answer' } : option
+)
+
 const decisionFormSchema = remarkSchema
   .extend({ status: z.string().pipe(z.enum(decisions, 'Choose a decision')) })
   .superRefine(({ status, remark }, context) => {
     const message = remarkProblem(status, remark)
     if (message) context.addIssue({ code: 'custom', path: ['remark'], message })
   })
+
+const answerFormSchema = decisionFormSchema.refine(
+  ({ status, remark }) => status !== 'approved' || !!remark,
+  { path: ['remark'], message: 'Write your answer to the member' }
+)
 
 interface PartProps {
   application: Application
@@ -51,7 +61,11 @@ function useVersionRead<Input>(
 /** `inline`, it shows while the application waits, and afterwards for as long as it holds typed text. */
 export function DecisionForm(props: PartProps & { inline?: boolean }): ReactNode {
   const { application, onDone, inline } = props
-  const form = useZodForm(decisionFormSchema, { status: '', remark: '' })
+  const isQuestion = application.transactionId !== null
+  const form = useZodForm(isQuestion ? answerFormSchema : decisionFormSchema, {
+    status: '',
+    remark: '',
+  })
   const { isDirty } = form.formState
   const decide = useVersionRead<NewDecision>(
     useDecide(application.id),
@@ -75,13 +89,17 @@ export function DecisionForm(props: PartProps & { inline?: boolean }): ReactNode
           control={form.control}
           name="status"
           label="Decision"
-          options={decisionOptions}
+          options={isQuestion ? answerOptions : decisionOptions}
         />
         <TextField
           control={form.control}
           name="remark"
           label="Remark"
-          hint="The member sees this. Rejecting or requesting info needs one."
+          hint={
+            isQuestion
+              ? 'The member sees this as your answer.'
+              : 'The member sees this. Rejecting or requesting info needs one.'
+          }
           multiline
         />
       </Form>

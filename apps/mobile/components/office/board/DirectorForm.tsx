@@ -1,13 +1,8 @@
 import type { ReactElement } from 'react'
 import { z } from 'zod'
 import { newDirectorSchema, type Director } from '@coop/contracts'
-import {
-  NewRecordScreen,
-  RecordScreen,
-  useRecordId,
-  useRecordPaths,
-} from '@/components/layout/records'
-import { DateField, FileField, Form, TextField, verbatim } from '@/components/ui'
+import { NewRecordScreen, RecordForm, RecordScreen, useRecordId } from '@/components/layout/records'
+import { DateField, FileField, TextField, verbatim } from '@/components/ui'
 import { useDirector, useSaveDirector } from '@/hooks/data/useBoard'
 import { useZodForm } from '@/hooks/ui/useZodForm'
 import { fileRules, type FormFile } from '@/lib/pickedFile'
@@ -34,10 +29,9 @@ function startingValues(director?: Director): z.input<typeof formSchema> {
 function DirectorForm({ director }: { director?: Director }): ReactElement {
   const form = useZodForm(formSchema, startingValues(director))
   const { control } = form
-  const { showSaved } = useRecordPaths()
   const { save } = useSaveDirector(director)
   return (
-    <Form form={form} submitLabel="Save" onSubmit={(values) => save(values).then(showSaved)}>
+    <RecordForm form={form} submitLabel="Save" save={save}>
       <TextField control={control} name="name" label="Name" autoCapitalize="words" />
       <TextField control={control} name="position" label="Position" />
       <TextField control={control} name="phone" label="Phone" inputMode="tel" optional />
@@ -60,7 +54,7 @@ function DirectorForm({ director }: { director?: Director }): ReactElement {
         withPhotos
         optional
       />
-    </Form>
+    </RecordForm>
   )
 }
 

@@ -1,13 +1,8 @@
 import type { ReactElement } from 'react'
 import { z } from 'zod'
 import { clearable, dateField, newNewsItemSchema, newsTypes, type NewsItem } from '@coop/contracts'
-import {
-  NewRecordScreen,
-  RecordScreen,
-  useRecordId,
-  useRecordPaths,
-} from '@/components/layout/records'
-import { ChoiceField, DateField, FileField, Form, TextField } from '@/components/ui'
+import { NewRecordScreen, RecordForm, RecordScreen, useRecordId } from '@/components/layout/records'
+import { ChoiceField, DateField, FileField, TextField } from '@/components/ui'
 import { useIdentity } from '@/hooks/data/useIdentity'
 import { useNewsItem, useSaveNews } from '@/hooks/data/useNews'
 import { useZodForm } from '@/hooks/ui/useZodForm'
@@ -33,16 +28,15 @@ function NewsForm({ item }: { item?: NewsItem }): ReactElement {
   const { date = '', time = '' } = item?.eventDate ? eventClock(item.eventDate, timeZone) : {}
   const form = useZodForm(formSchema, { type, title, body, eventDate: date, time, file })
   const { control } = form
-  const { showSaved } = useRecordPaths()
   const { save } = useSaveNews(item)
   // The form holds the society's clock and the item an instant, so only the form can tell a change.
   const { dirtyFields } = form.formState
   const kept = item && !dirtyFields.eventDate && !dirtyFields.time ? { eventDate: undefined } : {}
   return (
-    <Form
+    <RecordForm
       form={form}
       submitLabel={item ? 'Save' : 'Publish'}
-      onSubmit={(values) => save({ ...values, ...kept }).then(showSaved)}
+      save={(values) => save({ ...values, ...kept })}
     >
       <ChoiceField control={control} name="type" label="Type" options={typeOptions} />
       <TextField control={control} name="title" label="Title" />
@@ -65,7 +59,7 @@ function NewsForm({ item }: { item?: NewsItem }): ReactElement {
         withPhotos
         optional
       />
-    </Form>
+    </RecordForm>
   )
 }
 

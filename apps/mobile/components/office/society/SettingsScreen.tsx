@@ -1,7 +1,10 @@
-import { useState, type ReactElement } from 'react'
+import { useFocusEffect } from 'expo-router'
+import { useCallback, type ReactElement } from 'react'
 import { societyChangesSchema, type Society, type SocietyChanges } from '@coop/contracts'
 import { Screen } from '@/components/layout'
 import { DetailRow, Form, RowGroup, SwitchField, TextField } from '@/components/ui'
+import { UntilEdited } from '@/components/ui/fields/UntilEdited'
+import { useHome } from '@/hooks/data/useHome'
 import { useIdentity } from '@/hooks/data/useIdentity'
 import { useChangeSociety } from '@/hooks/data/useOffice'
 import { useZodForm } from '@/hooks/ui/useZodForm'
@@ -12,16 +15,11 @@ function settingsOf(society: Society): SocietyChanges {
   return { name, currency, locale, timeZone, yearStarts, activationRequired }
 }
 
-interface SettingsFormProps {
-  society: Society
-  onSaved: (society: Society) => void
-}
-
-function SettingsForm({ society, onSaved }: SettingsFormProps): ReactElement {
+function SettingsForm({ society }: { society: Society }): ReactElement {
   const form = useZodForm(societyChangesSchema, settingsOf(society))
   const { save } = useChangeSociety(society)
   return (
-    <Form form={form} submitLabel="Save settings" onSubmit={(values) => save(values).then(onSaved)}>
+    <Form form={form} submitLabel="Save settings" onSubmit={save}>
       <TextField control={form.control} name="name" label="Society name" autoCapitalize="words" />
       <RegionFields control={form.control} />
       <SwitchField
@@ -36,18 +34,15 @@ function SettingsForm({ society, onSaved }: SettingsFormProps): ReactElement {
 
 export function SettingsScreen(): ReactElement {
   const { society } = useIdentity()
-  // A save starts the form afresh, with any colleague's changes in it.
-  const [shown, setShown] = useState({ society, saves: 0 })
+  const { refetch } = useHome()
+  // A colleague may have changed the settings since Home brought them.
+  useFocusEffect(useCallback(() => void refetch(), [refetch]))
   return (
     <Screen title="Settings" back="/admin" narrow>
       <RowGroup>
         <DetailRow label="Society code" value={society.code} />
       </RowGroup>
-      <SettingsForm
-        key={shown.saves}
-        society={shown.society}
-        onSaved={(saved) => setShown({ society: saved, saves: shown.saves + 1 })}
-      />
+      <UntilEdited item={society}>{(latest) => <SettingsForm society={latest} />}</UntilEdited>
     </Screen>
   )
 }

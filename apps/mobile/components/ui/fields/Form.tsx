@@ -15,7 +15,8 @@ import { useStillOpen } from '@/hooks/ui/useStillOpen'
 import { dismissKeyboard } from '@/lib/device/keyboard'
 import { isPassing, messageOf } from '@/lib/errors'
 import { useOnline } from '@/store/connectivity'
-import { toast } from '@/store/overlays'
+import { toast, type Question } from '@/store/overlays'
+import { useHoldItem } from './UntilEdited'
 import { Button, type ButtonProps } from '../controls/Button'
 import { Notice } from '../states/Notice'
 
@@ -30,7 +31,7 @@ export const FormContext = createContext<FormLink | null>(null)
 /** For `onSubmit` to give when its user has thought better of it, so that the text stays unsaved. */
 export const NOT_SENT = Symbol('not sent')
 
-interface FormProps<Input extends FieldValues, Output> {
+export interface FormProps<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>
   /** If it rejects, the server's messages go to their fields, and any other above the button. */
   onSubmit: (values: Output) => Promise<unknown> | void
@@ -40,6 +41,8 @@ interface FormProps<Input extends FieldValues, Output> {
   needsInternet?: boolean
   /** Turn off where nothing worth keeping is typed. */
   askBeforeLeaving?: boolean
+  /** What to ask before leaving, where "Discard your changes?" would not be true. */
+  leaveQuestion?: Question
   children?: ReactNode
   /** Under the submit button. */
   footer?: ReactNode
@@ -48,7 +51,7 @@ interface FormProps<Input extends FieldValues, Output> {
 export function Form<Input extends FieldValues, Output>(
   props: FormProps<Input, Output>
 ): ReactElement {
-  const { form, needsInternet = true, askBeforeLeaving = true } = props
+  const { form, needsInternet = true, askBeforeLeaving = true, leaveQuestion } = props
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control })
   const [fields] = useState<FormLink['fields']>(() => new Map())
   const [failure, setFailure] = useState<string>()
@@ -58,10 +61,11 @@ export function Form<Input extends FieldValues, Output>(
   const stillOpen = useStillOpen()
   const blocked = !useOnline() && needsInternet
 
-  const unsaved = askBeforeLeaving && isDirty && !saved
-  const idleRisk = unanswered ? 'unanswered' : 'unsaved'
+  const unsaved = askBeforeLeaving && (isDirty || leaveQuestion !== undefined) && !saved
+  const idleRisk = leaveQuestion ?? (unanswered ? 'unanswered' : 'unsaved')
   const risk = isSubmitting ? 'sending' : idleRisk
   useLeaveGuard(unsaved ? risk : undefined)
+  useHoldItem(unsaved || isSubmitting)
   useEffect(
     () => form.watch((_, { type }) => type === 'change' && setSaved(false)).unsubscribe,
     [form]

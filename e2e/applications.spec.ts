@@ -1,0 +1,91 @@
+import { samplePdf } from '../apps/server/test/uploads'
+import { expect, test } from './support/fixtures'
+
+const loan = { type: 'loan', subject: 'Roof repair', details: 'I need 60,000' } as const
+const question = { status: 'info_requested', remark: 'Over how many months?' } as const
+
+test('a reply goes beside the request, and an open form undoes nothing @phone', async ({
+  app,
+  society,
+}) => {
+  const member = await society.addMember()
+  const own = member.api.applications
+  const params = await own.create({ body: loan })
+  await app.signIn(member, `/applications/${params.id}/edit`)
+  await app.fill({ Subject: 'A new roof' })
+  await own.update({ params, body: { details: 'I need 70,000' } })
+  await society.admin.api.applications.decide({ params, body: question })
+  await app.button('Send changes').click()
+  await expect(app.text(/the office asked: “Over how many months\?”/)).toBeVisible()
+  expect((await own.get({ params })).status).toBe('info_requested')
+  await app.button('Send changes').click()
+  await expect(app.text(/Before this it read:\s+Loan · Roof repair\s+I need 70,000/)).toBeVisible()
+
+  await society.admin.api.applications.decide({ params, body: question })
+  await app.button('Refresh').click()
+  await app.button('Edit').click()
+  await app.button('Send changes').click()
+  await expect(app.text('Nothing was changed')).toBeVisible()
+  await app.button('Reply').click()
+  await app.button('Send reply').click()
+  await expect(app.text('Write your reply, or attach a file')).toBeVisible()
+  await app.fill({ 'Your reply': '24 months' })
+  await app.expectAccessible()
+  await app.button('Send reply').click()
+  await expect(app.text('Replied')).toBeVisible()
+
+  await app.signIn(society.admin, `/admin/applications/${params.id}`)
+  await expect(app.heading('A new roof')).toBeVisible()
+  await expect(app.text(/^I need 70,000$/)).toBeVisible()
+  await expect(app.text('The member replied: 24 months')).toBeVisible()
+})
+
+test('when a file fails, the form says what has gone out and can take it back @phone', async ({
+  app,
+  society,
+}) => {
+  await app.page.route(/\/attachments?$/, (route) => route.abort())
+  const { applications, news } = society.admin.api
+  await app.signIn(society.admin, '/applications/new')
+  await app.fill({ Subject: 'Roof repair', Details: 'I need 60,000' })
+  await app.chooseFile('quote.pdf', samplePdf())
+  await app.button('Submit').click()
+  await expect(app.button('Retry upload')).toBeVisible()
+  await app.button('Back').click()
+  await expect(app.page.getByRole('dialog')).toContainText('has gone to the office, but quote.pdf')
+  await app.answer('Stay')
+  await app.button('Withdraw the application').click()
+  await expect(app.row('Roof repair')).toContainText('Withdrawn')
+  expect((await applications.mine()).items).toMatchObject([{ status: 'withdrawn' }])
+
+  await app.page.goto('/admin/news/new')
+  await app.fill({ Title: 'Meeting', Text: 'See the agenda' })
+  await app.chooseFile('agenda.pdf', samplePdf())
+  await app.button('Publish').click()
+  await expect(app.text(/The post is published, but agenda.pdf/)).toBeVisible()
+  await app.button('Delete the post').click()
+  await expect(app.text('No news yet')).toBeVisible()
+  expect((await news.list()).items).toEqual([])
+})
+
+test('the office answers a question with its entry beside it @tablet', async ({ app, society }) => {
+  const member = await society.addMember()
+  const account = await society.openAccount(member.member.id)
+  const row = await society.post(account.id, '2026-03-05', '500')
+  await app.signIn(member, `/applications/new?transactionId=${row.id}`)
+  await expect(app.field('Subject')).toHaveValue(/^About the entry of 5 Mar 2026/)
+  await app.button('Submit').click()
+  await expect(app.heading('Status history')).toBeVisible()
+
+  await app.signIn(society.admin, '/admin/applications')
+  await app.row(/500\.00/).click()
+  await expect(app.heading('Transaction')).toBeVisible()
+  await society.admin.api.ledger.remove({ params: row, query: { version: 1 } })
+  await app.page.goto('/admin/applications')
+  await expect(app.text('The office has deleted this entry since.')).toBeVisible()
+  await expect(app.text(/500\.00/)).toBeVisible()
+  await app.page.getByRole('radio', { name: 'Answer' }).click()
+  await app.fill({ Remark: 'It was a mistake, and is removed.' })
+  await app.button('Save decision').click()
+  await expect(app.text('Answered')).toBeVisible()
+})
