@@ -1,5 +1,14 @@
 import { expect, test } from './support/fixtures'
-import { chartOf, chooseDates, daily, figure, rowsOf, saverWith, search } from './support/history'
+import {
+  chartOf,
+  chooseDates,
+  daily,
+  figure,
+  figuresOf,
+  rowsOf,
+  saverWith,
+  search,
+} from './support/history'
 
 test('L3: after corrections the list, Home and the chart agree', async ({ app, society }) => {
   const { saver, id, posted } = await saverWith(society, [
@@ -29,6 +38,7 @@ test('L3: after corrections the list, Home and the chart agree', async ({ app, s
   await app.expectAccessible()
 
   await app.button('Back').click()
+  await app.tab('Details').click()
   await app.button('Corrections').click()
   await expect(app.text('Deleted: Twice over')).toBeVisible()
   await app.expectAccessible()
@@ -41,7 +51,7 @@ test('whichever screen first sees a change, the others follow @phone', async ({ 
   ])
   const { ledger, accounts } = society.admin.api
   const [first, second] = posted.map((row) => ({ id: row.id }))
-  const balance = app.text(/^Opened /).locator('..')
+  const balance = app.text(/^Opened /).locator('../..')
   const saved = app.page.waitForResponse('**/payments?*')
   await app.signIn(saver, `/accounts/${id}`)
   await (await saved).finished()
@@ -60,6 +70,7 @@ test('whichever screen first sees a change, the others follow @phone', async ({ 
   await expect(balance).toContainText('₹600.00')
 
   await society.post(id, '2025-01-01', '1')
+  await figuresOf(app).click()
   await app.button('Corrections').click()
   await expect(app.text('Deleted: Twice over')).toBeVisible()
   await app.button('Back').click()
@@ -69,7 +80,7 @@ test('whichever screen first sees a change, the others follow @phone', async ({ 
   await accounts.update({ params: { id }, body: { status: 'closed' } })
   await app.button('Statement').click()
   await app.answer('Close')
-  await expect(balance).toContainText('Closed')
+  await expect(app.text(/ · Closed$/)).toBeVisible()
   await app.tab('Payments').press('Enter')
   await expect(app.tab('Payments')).toBeFocused()
   await expect(app.text(/^This list is from .* The balance above is newer/)).toBeVisible()
@@ -92,17 +103,18 @@ test('an account never opened is there offline, and says what is missing @phone'
   await app.tab('Accounts').click()
   await app.row('Thrift Deposit').click()
   await expect(app.text(/^Offline · Last updated/)).toBeVisible()
-  await expect(figure(app, 'Money in')).toContainText('+₹1,300.00')
+  await expect(figuresOf(app)).toContainText('+₹1,300.00')
   await expect(app.text(/Only history from 1 Feb 2025 on is saved/)).toBeVisible()
 
   await chooseDates(app, '2025-03-01', '2025-03-02')
+  await figuresOf(app).click()
   await expect(figure(app, 'Opening')).toContainText('₹590.00')
   await expect(rowsOf(app)).toHaveCount(2)
   await expect(app.text(/Only history from/)).toBeHidden()
 
   await chooseDates(app, '2025-01-30', '2025-02-02')
   await expect(app.text(/The chart and figures start there/)).toBeVisible()
-  await expect(figure(app, 'Money in')).toContainText('+₹20.00')
+  await expect(figuresOf(app)).toContainText('+₹20.00')
   await app.expectAccessible()
   await app.row('Day 33').click()
   await expect(figure(app, 'Balance before')).toContainText('₹320.00')
@@ -113,7 +125,7 @@ test('an account never opened is there offline, and says what is missing @phone'
   await app.tab('History').click()
 
   await app.goOnline()
-  await expect(figure(app, 'Money in')).toContainText('+₹40.00')
+  await expect(figuresOf(app)).toContainText('+₹40.00')
   await expect(rowsOf(app)).toHaveCount(4)
   await expect(app.text(/Only history from/)).toBeHidden()
 

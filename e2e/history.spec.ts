@@ -1,13 +1,23 @@
 import { expect, test, type App } from './support/fixtures'
-import { chartOf, chooseDates, daily, figure, rowsOf, saverWith, search } from './support/history'
+import {
+  chartOf,
+  chooseDates,
+  daily,
+  figure,
+  figuresOf,
+  rowsOf,
+  saverWith,
+  search,
+  showOnly,
+} from './support/history'
 
 const scrollerOf = (app: App) => chartOf(app).locator('xpath=ancestor::div[@tabindex="0"][1]')
 
 /** The line and the area under it fill the plot, and have only level and upright edges. */
 async function expectSteps(app: App) {
-  const paths = chartOf(app).locator('path')
+  const paths = chartOf(app).locator('..').locator('path')
   await expect(paths).toHaveCount(2)
-  const plot = (await app.page.getByTestId('chart-pointer').boundingBox())!
+  const plot = (await chartOf(app).boundingBox())!
   const area = (await paths.first().boundingBox())!
   expect(Math.abs(area.width - plot.width)).toBeLessThan(3)
   expect(Math.abs(area.y + area.height - (plot.y + plot.height))).toBeLessThan(4)
@@ -46,7 +56,7 @@ test('a period drives the summary, the chart and the list together', async ({ ap
   )
   await expect(app.row('=1+1')).toContainText('=1+1')
   const isTable = app.page.viewportSize()!.width > 1000
-  await expect(isTable ? app.text(/^Details$/) : app.heading('June 2025')).toBeVisible()
+  await expect(app.text(isTable ? /^Debit$/ : '10 Jun 2025 · Debit')).toBeVisible()
   await app.expectAccessible()
 
   await chooseDates(app, '2025-05-20', '2025-05-10')
@@ -55,29 +65,30 @@ test('a period drives the summary, the chart and the list together', async ({ ap
   await app.answer('Show these dates')
   await app.row('Period: 20 May 2025 – 31 May 2025').click()
   await app.row(/^Month/).click()
-  await expect(app.button('May 2025')).toBeFocused()
+  await expect(app.button('Period: May 2025')).toBeFocused()
   await expect(rowsOf(app)).toHaveCount(1)
+  if (!isTable) await figuresOf(app).click()
   await expect(figure(app, 'Opening')).toContainText('₹1,23,46,178.50')
   await expect(figure(app, 'Closing')).toContainText('₹1,23,46,678.50')
   await expect(chartOf(app)).toHaveAccessibleName(/to ₹1,23,46,678.50 on 31 May 2025/)
-  await app.page.getByTestId('chart-pointer').hover({ position: { x: 1, y: 30 } })
-  await expect(chartOf(app)).toContainText('1 May 2025₹1,23,46,178.50')
+  await chartOf(app).hover({ position: { x: 1, y: 30 } })
+  await expect(app.text(/^₹1,23,46,178.50 on 1 May 2025$/)).toBeVisible()
 
   await expectSteps(app)
 
   await app.button('Next month').click()
-  await app.page.getByRole('radio', { name: 'Debits' }).click()
+  await showOnly(app, 'Debits')
   await expect(rowsOf(app)).toHaveAccessibleName(/^Withdrawal.*balance ₹1,23,46,478.50$/)
   await app.button('Next month').click()
-  await app.page.getByRole('radio', { name: 'All' }).click()
+  await showOnly(app, 'All entries')
   await expect(app.text('No transactions in this period')).toBeVisible()
   await search(app, '500')
   await app.button('Search all time').click()
   await expect(rowsOf(app)).toHaveCount(2)
   if (await app.button('Cancel search').isVisible()) {
-    await expect(app.text(/^Balance$/)).toBeHidden()
+    await expect(app.text(/^Opened /)).toBeHidden()
     await app.button('Cancel search').press('Enter')
-    await expect(app.text(/^Balance$/)).toBeVisible()
+    await expect(app.text(/^Opened /)).toBeVisible()
     await expect(app.button('Search')).toBeFocused()
   }
 })
@@ -96,7 +107,7 @@ for (const timezoneId of ['America/Chicago', 'Asia/Kolkata', 'Pacific/Kiritimati
       await expect(app.button('Next month')).toBeDisabled()
 
       await app.page.clock.setFixedTime('2026-03-31T19:00:00Z')
-      await app.page.getByRole('radio', { name: 'Credits' }).click()
+      await showOnly(app, 'Credits')
       await app.button('Next month').click()
       await expect(chartOf(app)).toHaveAccessibleName('Balance chart: ₹500.00 on 1 Apr 2026.')
     })
@@ -109,8 +120,8 @@ test('rotation keeps the account, the filter and the row in view @tablet', async
 }) => {
   const { saver, id } = await saverWith(society, daily(150))
   await app.signIn(saver, `/accounts/${id}`)
-  await app.page.getByRole('radio', { name: 'Credits' }).click()
-  await expect(app.text(/^Details$/)).toBeVisible()
+  await showOnly(app, 'Credits')
+  await expect(app.text(/^Debit$/)).toBeVisible()
 
   const scroller = scrollerOf(app)
   await expect(async () => {
@@ -121,7 +132,7 @@ test('rotation keeps the account, the filter and the row in view @tablet', async
 
   await scroller.evaluate((list) => (list.scrollTop -= 1600))
   await expect(app.row('Day 45,')).toBeInViewport()
-  await expect(app.page.getByText(/^Details$/).last()).toBeInViewport()
+  await expect(app.page.getByText(/^Debit$/).last()).toBeInViewport()
   // A jump lands on rows not yet measured. A finger goes on scrolling once they are.
   await scroller.evaluate(async (list) => {
     for (let step = 0; step < 12; step++) {
@@ -137,5 +148,51 @@ test('rotation keeps the account, the filter and the row in view @tablet', async
     await expect(app.row('Day 45,')).toContainText(size.width < 1000 ? '· Credit' : /^14 Feb/)
     await expect(app.row('Day 45,')).toBeInViewport()
   }
-  await expect(app.page.getByRole('radio', { name: 'Credits' })).toBeChecked()
+  await expect(app.button('Show: Credits')).toBeAttached()
+})
+
+test('a turn of the tablet leaves no table header over the balance, and a sheet open @tablet', async ({
+  app,
+  society,
+}) => {
+  const { saver, id } = await saverWith(society, daily(40))
+  await app.signIn(saver, `/accounts/${id}`)
+  const tableHeaders = app.page.getByText(/^Debit$/)
+  await expect(async () => {
+    await scrollerOf(app).evaluate((list) => (list.scrollTop = 900))
+    await expect(tableHeaders.last()).toBeInViewport({ timeout: 500 })
+    await expect(chartOf(app)).not.toBeInViewport({ timeout: 500 })
+  }).toPass()
+  await app.page.setViewportSize({ width: 820, height: 1180 })
+  await expect(async () => {
+    await scrollerOf(app).evaluate((list) => (list.scrollTop = 0))
+    await app.page.waitForTimeout(400)
+    await expect(chartOf(app)).toBeInViewport({ timeout: 100 })
+  }).toPass()
+  await app.row(/^Period/).click()
+  await app.page.setViewportSize({ width: 1180, height: 820 })
+  await expect(app.row('Day 40,')).toContainText(/^9 Feb/)
+  await expect(tableHeaders).toHaveCount(1)
+  await expect(app.heading('Period')).toBeVisible()
+})
+
+test('History keeps its place after Back, and after a refresh that brings a change @phone', async ({
+  app,
+  society,
+}) => {
+  const { saver, id } = await saverWith(society, daily(150))
+  await app.signIn(saver, `/accounts/${id}`)
+  await expect(async () => {
+    await scrollerOf(app).evaluate((list) => (list.scrollTop = list.scrollHeight))
+    await expect(app.row('Day 1,')).toBeInViewport({ timeout: 500 })
+  }).toPass({ timeout: 15_000 })
+  await scrollerOf(app).evaluate((list) => (list.scrollTop -= 600))
+  await app.row('Day 15,').click()
+  await expect(app.text('Posted by')).toBeVisible()
+  await app.button('Back').click()
+  await expect(app.row('Day 15,')).toBeInViewport()
+
+  await society.post(id, '2025-01-01', '5')
+  await app.button('Refresh').click()
+  await expect(app.row(/^Day 15,.*balance ₹155.00/)).toBeInViewport()
 })

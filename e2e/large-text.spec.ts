@@ -59,7 +59,7 @@ for (const { name, textSize } of cases) {
     const screens = {
       '/': 'Salary recovery',
       '/accounts': 'Thrift Deposit',
-      [`/accounts/${account.id}`]: 'Money in',
+      [`/accounts/${account.id}`]: 'Highest',
       [`/accounts/${account.id}/transactions/${row.id}`]: 'Posted by',
       [`/board/${director.id}`]: 'Since',
       '/profile': 'Change password',

@@ -24,11 +24,11 @@ export const daily = (count: number) =>
 
 export const rowsOf = (app: App) =>
   app.page.getByRole('button', { name: /(Credit|Debit) of .*, balance / })
-export const chartOf = (app: App) => app.page.getByRole('img', { name: /^Balance chart/ })
+export const chartOf = (app: App) => app.page.getByRole('slider', { name: /^Balance chart/ })
 export const figure = (app: App, label: string) => app.text(new RegExp(`^${label}$`)).locator('..')
 
 export async function chooseDates(app: App, From: string, To: string) {
-  await app.row(/^Period|^[A-Z][a-z]+ \d{4}$|^Financial year/).click()
+  await app.row(/^Period/).click()
   await app.fill({ From, To })
   await app.answer('Show these dates')
 }
@@ -37,3 +37,11 @@ export async function search(app: App, text: string) {
   if (!(await app.field('Search history').isVisible())) await app.button('Search').click()
   await app.field('Search history').fill(text)
 }
+
+export async function showOnly(app: App, entries: string) {
+  await app.row(/^Show:/).click()
+  await app.answer(entries)
+}
+
+/** The line of the period's figures, which opens. */
+export const figuresOf = (app: App) => app.page.locator('[aria-expanded]').filter({ visible: true })

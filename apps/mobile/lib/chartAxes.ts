@@ -32,13 +32,13 @@ export interface MoneyAxis {
   label: (value: MinorUnits) => string
 }
 
-/** Round ends that hold every balance, each of which a short label states exactly. */
+/** Round ends that hold zero and every balance, each of which a short label states exactly. */
 export function moneyAxis(balances: MinorUnits[], style: MoneyStyle): MoneyAxis {
-  const [least, most] = [Math.min(...balances), Math.max(...balances)]
+  const [least, most] = [Math.min(0, ...balances), Math.max(0, ...balances)]
   const largest = Math.max(most, -least)
   const units = style.upperGroupSize === 2 ? lakhs : thousands
   const [size, name] = units.find(([unit]) => largest >= unit) ?? ONE
-  const spread = most - least || largest || 100 * size
+  const spread = most - least || 100 * size
   const power = 10 ** Math.floor(Math.log10(spread))
   const step = Math.max(spread / power < 4 ? power / 2 : power, size / 100)
   const [low, high] = [Math.floor(least / step) * step, Math.ceil(most / step) * step]
@@ -46,8 +46,7 @@ export function moneyAxis(balances: MinorUnits[], style: MoneyStyle): MoneyAxis 
     const figure = String(Math.round((value * 100) / size) / 100)
     return value === 0 ? '0' : figure.replace('-', '−').replace('.', style.decimalMark) + name
   }
-  if (low < high) return { low, high, label }
-  return { low: low === 0 ? 0 : low - step, high: high + step, label }
+  return { low, high: low < high ? high : step, label }
 }
 
 export interface Tick {

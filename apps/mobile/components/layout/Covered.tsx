@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react'
+import { useIsFocused } from 'expo-router'
+import type { ReactElement, ReactNode } from 'react'
 import { View, type ViewProps } from 'react-native'
 
 /**
@@ -16,3 +17,16 @@ export function Covered(props: ViewProps & { when: boolean }): ReactElement {
     />
   )
 }
+
+function StackScene({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Covered when={!useIsFocused()} className="flex-1">
+      {children}
+    </Covered>
+  )
+}
+
+/** A stack's `screenLayout`, to go with `keptStackOptions`. */
+export const coveredScene = ({ children }: { children: ReactNode }): ReactElement => (
+  <StackScene>{children}</StackScene>
+)

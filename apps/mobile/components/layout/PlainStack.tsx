@@ -1,8 +1,9 @@
 import { Stack } from 'expo-router'
 import type { ReactElement } from 'react'
-import { stackOptions } from './navigation'
+import { coveredScene } from './Covered'
+import { keptStackOptions } from './navigation'
 
 /** The layout of a folder whose screens simply open over one another. */
 export function PlainStack(): ReactElement {
-  return <Stack screenOptions={stackOptions} />
+  return <Stack screenOptions={keptStackOptions} screenLayout={coveredScene} />
 }

@@ -3,8 +3,8 @@ import { useMemo, type ComponentProps, type ReactElement, type ReactNode } from 
 import { View } from 'react-native'
 import { useBreakpoint } from '@/hooks/ui/useBreakpoint'
 import { PaneContext, PaneWidthContext, usePaneWidth, type Pane } from '@/hooks/ui/usePane'
-import { Covered } from './Covered'
-import { stackOptions } from './navigation'
+import { Covered, coveredScene } from './Covered'
+import { keptStackOptions } from './navigation'
 
 const LIST_WIDTH = { least: 300, most: 380, share: 0.35 }
 
@@ -76,7 +76,8 @@ export function TwoPane(props: TwoPaneProps): ReactElement {
   const { isWide } = useBreakpoint()
   return (
     <Stack
-      screenOptions={{ ...stackOptions, animation: isWide ? 'none' : 'default' }}
+      screenOptions={{ ...keptStackOptions, animation: isWide ? 'none' : 'default' }}
+      screenLayout={coveredScene}
       layout={(stack) => <Panes {...props} {...stack} />}
     />
   )

@@ -1,5 +1,5 @@
 import { useInfiniteQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query'
-import { useMemo, useState } from 'react'
+import { useEffect, useEffectEvent, useMemo, useState } from 'react'
 import { limits, type HistoryFilter, type RecentHistory, type Transaction } from '@coop/contracts'
 import { filterRows, isSaved } from '@/lib/savedHistory'
 import { api } from './api'
@@ -19,6 +19,8 @@ export const olderKey = (accountId: string): QueryKey => ['history', accountId, 
 export interface HistoryRows extends Paged<Transaction> {
   /** Rows older than those on the device may match, and none of them has been fetched. */
   savedOnly: boolean
+  /** The rows are from before the account's latest change, while their pages are fetched again. */
+  outdated: boolean
   /** Names the stretch of history that is held; null for the newest. */
   stretch: string | null
   showEarlier?: () => void
@@ -82,14 +84,29 @@ export function useHistoryRows(
     if (isOvertaken) void recent.refetch({ cancelRefetch: false })
     else void older.fetchNextPage({ cancelRefetch: false })
   }
-  const isUnknown = savedOnly && items?.length === 0
+
+  // A change to the account outdates the older pages. The list stays as it was until as many have
+  // been fetched again, or it would shrink and lose the reader's place.
+  const list = search + stretch
+  const at = recent.dataUpdatedAt
+  const [drawn, setDrawn] = useState({ list, items, at, depth: 0 })
+  const isRefilling = drawn.list === list && pages.length < drawn.depth && hasMore
+  if (!isRefilling && drawn.items !== items) {
+    setDrawn({ list, items, at, depth: pages.length })
+  }
+  const refill = useEffectEvent(loadMore)
+  const needsPage = isRefilling && older.fetchStatus === 'idle' && !older.error && !isOvertaken
+  useEffect(() => void (needsPage && refill()), [needsPage, pages.length, revision])
+
+  const isUnknown = savedOnly && items?.length === 0 && !isRefilling
   return {
-    items: isUnknown ? undefined : items,
+    items: isUnknown ? undefined : isRefilling ? drawn.items : items,
+    outdated: isRefilling,
     hasMore: hasMore && !isUnknown,
     loadMore,
     error: older.error ?? recent.error,
     isFetching: older.isFetching || recent.isFetching,
-    dataUpdatedAt: recent.dataUpdatedAt,
+    dataUpdatedAt: isRefilling ? drawn.at : at,
     refetch: (how) => {
       if (older.error) loadMore()
       return recent.refetch(how)

@@ -15,7 +15,7 @@ export interface AccountAddress {
 
 export function CorrectionsLink({ base, accountId }: AccountAddress): ReactElement {
   const onPress = (): void => router.push(`${base}/${accountId}/corrections`)
-  return <Button variant="quiet" label="Corrections" onPress={onPress} className="-mr-3 ml-auto" />
+  return <Button variant="secondary" label="Corrections" onPress={onPress} />
 }
 
 export function AccountCorrections({ base, accountId }: AccountAddress): ReactElement {

@@ -1,27 +1,23 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { View } from 'react-native'
 import type { Account, HeldAccount } from '@coop/contracts'
-import { lifetimeOf } from '@coop/domain'
-import { accountCaption, accountStatusNames } from '@/components/member/accounts/accountLooks'
+import { AccountHero } from '@/components/member/accounts/AccountHero'
+import { accountStatusNames } from '@/components/member/accounts/accountLooks'
+import { DetailsTab } from '@/components/member/accounts/DetailsTab'
 import { Screen } from '@/components/layout'
 import { PaymentsTab } from '@/components/member/payments/PaymentsTab'
 import { StatementButton } from '@/components/member/statements/StatementButton'
-import { Card, Hero, QueryState, SegmentedTabs, Skeleton, SkeletonRows } from '@/components/ui'
-import { useFormat } from '@/hooks/ui/useFormat'
+import { QueryState, SegmentedTabs, Skeleton, SkeletonRows } from '@/components/ui'
 import { useHistoryRows } from '@/hooks/data/useHistoryRows'
-import { usePaneWidth, useTextRoom } from '@/hooks/ui/usePane'
-import { usePeriodSummary, type PeriodSummary } from '@/hooks/data/usePeriodSummary'
+import { useTextRoom } from '@/hooks/ui/usePane'
+import { usePeriodSummary } from '@/hooks/data/usePeriodSummary'
 import { useRecentHistory, type AccountState } from '@/hooks/data/useRecentHistory'
 import { isGone } from '@/lib/errors'
 import { CorrectionsLink } from './AccountCorrections'
-import { NarrowControls, WideControls } from './HistoryControls'
-import { HistoryList, WIDE_PANE } from './HistoryList'
-import { HistoryNotes } from './HistoryNotes'
-import { CARD_INSET, GUTTER, SummaryChart } from './SummaryParts'
+import { WIDE_PANE } from './HistoryList'
+import { HistoryTab } from './HistoryTab'
 import { transactionHref } from './TransactionRow'
 import { useFilters, type Filters } from './useFilters'
 
-const CHART_SHARE = 0.56
 /** More letters than two lines of a phone's header hold beside a labelled button. */
 const LONG_NAME = 28
 const ROOM_FOR_LABEL = 350
@@ -29,29 +25,8 @@ const ROOM_FOR_LABEL = 350
 const tabs = [
   { value: 'history', label: 'History' },
   { value: 'payments', label: 'Payments' },
+  { value: 'details', label: 'Details' },
 ] as const
-
-/** The balance, with the chart beside it in a wide pane. */
-function Balance({ account, chart }: { account: Account; chart?: PeriodSummary }): ReactElement {
-  const format = useFormat()
-  const chartWidth = Math.round((usePaneWidth() - 2 * GUTTER) * CHART_SHARE)
-  return (
-    <View className="flex-row gap-3">
-      <Hero
-        label="Balance"
-        amount={account.balance}
-        badge={accountStatusNames[account.status]}
-        caption={`Opened ${format.date(account.openedOn)}`}
-        className="flex-1"
-      />
-      {chart && (
-        <Card className="justify-center" style={{ width: chartWidth }}>
-          <SummaryChart {...chart} width={chartWidth - 2 * CARD_INSET} />
-        </Card>
-      )}
-    </View>
-  )
-}
 
 interface AccountBodyProps {
   account: Account
@@ -65,7 +40,6 @@ function AccountBody({ account, recent, filters, base, above }: AccountBodyProps
   const [chosenTab, setTab] = useState<(typeof tabs)[number]['value']>()
   const tab = chosenTab ?? 'history'
   const isWide = useTextRoom() >= WIDE_PANE
-  const lifetime = lifetimeOf(account, useFormat().today())
   const rows = useHistoryRows(account.id, recent, filters.filter)
   const summary = usePeriodSummary(account.id, recent.data, filters.range)
   // With no rows and none on their way, the list's own message says why.
@@ -73,15 +47,14 @@ function AccountBody({ account, recent, filters, base, above }: AccountBodyProps
   const corrections = recent.data?.hasCorrections && (
     <CorrectionsLink base={base} accountId={account.id} />
   )
-  const Controls = isWide ? WideControls : NarrowControls
   // On a phone, a search needs all the room above the keyboard.
   const makesRoom = !isWide && tab === 'history' && hasHistory && filters.searching
 
-  const top = (
+  const header = (
     <>
       {!makesRoom && above}
       {!makesRoom && (
-        <Balance account={account} chart={isWide && hasHistory ? summary : undefined} />
+        <AccountHero account={account} chart={hasHistory ? summary : undefined} isWide={isWide} />
       )}
       <SegmentedTabs
         label="Account"
@@ -94,21 +67,11 @@ function AccountBody({ account, recent, filters, base, above }: AccountBodyProps
   )
   if (tab === 'payments') {
     const hrefOf = (id: string): string => transactionHref(base, account.id, id)
-    return <PaymentsTab account={account} balance={recent} header={top} hrefOf={hrefOf} />
+    return <PaymentsTab account={account} balance={recent} header={header} hrefOf={hrefOf} />
   }
-  const notes = <HistoryNotes account={account} recent={recent} rows={rows} summary={summary} />
-  const header = (
-    <>
-      {top}
-      {!hasHistory && notes}
-      {hasHistory ? (
-        <Controls {...{ filters, lifetime, summary, corrections, notes }} />
-      ) : (
-        corrections
-      )}
-    </>
-  )
-  return <HistoryList {...{ rows, filters, base, header }} beforeBooks={!!summary.booksStart} />
+  const shared = { account, recent, header, corrections }
+  if (tab === 'details') return <DetailsTab {...shared} />
+  return <HistoryTab {...shared} {...{ rows, summary, filters, base, hasHistory, isWide }} />
 }
 
 export interface AccountViewProps {
@@ -121,7 +84,7 @@ export interface AccountViewProps {
   above?: (account: HeldAccount) => ReactNode
 }
 
-/** An account's balance, history and payments, as its holder and the office both see them. */
+/** An account's balance, history, payments and details, as its holder and the office both see them. */
 export function AccountView({ accountId, base, actions, above }: AccountViewProps): ReactElement {
   const { recent, account: known } = useRecentHistory(accountId)
   const filters = useFilters()
@@ -132,7 +95,7 @@ export function AccountView({ accountId, base, actions, above }: AccountViewProp
   return (
     <Screen
       title={account?.schemeName ?? 'Account'}
-      subtitle={account && accountCaption(account)}
+      subtitle={account && `${account.accountNo} · ${accountStatusNames[account.status]}`}
       back={base}
       scroll={!account}
       actions={

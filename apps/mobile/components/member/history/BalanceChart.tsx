@@ -1,112 +1,104 @@
-import { memo, useDeferredValue, type ReactElement } from 'react'
+import { memo, useMemo, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import type { Summary } from '@coop/contracts'
-import { toDecimal, toMinor } from '@coop/domain'
+import { toMinor } from '@coop/domain'
 import { Text } from '@/components/ui'
-import { useFormat } from '@/hooks/ui/useFormat'
+import { HeroLine } from '@/components/ui/display/Hero'
 import { useIdentity } from '@/hooks/data/useIdentity'
-import { moneyAxis, timeTicks } from '@/lib/chartAxes'
-import type { Formats } from '@/lib/format'
+import type { PeriodSummary } from '@/hooks/data/usePeriodSummary'
+import { useAfterPaint } from '@/hooks/ui/useAfterPaint'
+import { useFormat } from '@/hooks/ui/useFormat'
+import { moneyAxis } from '@/lib/chartAxes'
+import { chartSteps, highestOf, type Reading } from '@/lib/chartSteps'
+import { axisWidth, ChartAxes, TICKS_HEIGHT } from './ChartAxes'
 import { ChartPointer } from './ChartPointer'
 import { StepLine } from './StepLine'
 
-type Point = Summary['points'][number]
+const plotHeight = (hasAxes: boolean): number => (hasAxes ? 72 : 44)
+const blockHeight = (hasAxes: boolean): number => plotHeight(hasAxes) + (hasAxes ? TICKS_HEIGHT : 0)
 
-const PLOT_HEIGHT = 72
-const LABEL_HEIGHT = 16
-const TICK_ROOM = 64
-const LETTER_WIDTH = 7.5
-export const CHART_HEIGHT = LABEL_HEIGHT / 2 + PLOT_HEIGHT + 6 + LABEL_HEIGHT
-
-/** The chart's geometry is fixed, and its figures are all given again in full-size text. */
-function AxisLabel({ text, ...place }: { text: string; left: number; top: number }): ReactElement {
-  return (
-    <Text
-      tone="muted"
-      allowFontScaling={false}
-      className="absolute"
-      style={{ ...place, fontSize: 12, lineHeight: LABEL_HEIGHT }}
-    >
-      {text}
-    </Text>
-  )
-}
-
-function describe(first: Point, last: Point, balances: number[], format: Formats): string {
-  const on = ({ date, balance }: Point): string =>
-    `${format.money(balance)} on ${format.date(date)}`
-  if (first === last) return `Balance chart: ${on(first)}.`
-  const [lowest, highest] = [Math.min(...balances), Math.max(...balances)].map((units) =>
-    format.money(toDecimal(units))
-  )
-  return `Balance chart: from ${on(first)} to ${on(last)}. Its lowest point is ${lowest} and its highest ${highest}.`
-}
-
-interface BalanceChartProps {
-  points: Point[]
+interface Shape {
   width: number
+  /** In a wide pane. A phone's chart has room only for its two dates and its highest point. */
+  hasAxes: boolean
 }
 
-export const BalanceChart = memo(function BalanceChart(props: BalanceChartProps): ReactElement {
-  const { points, width } = props
-  const format = useFormat()
-  const { moneyStyle, dateOrder } = useIdentity().society
-  // The rows are what is waited for, so the line follows them.
-  const drawsLine = useDeferredValue(true, false)
-  const [first, last] = [points[0], points.at(-1)]
-  if (!first || !last) {
-    return (
-      <View className="justify-center" style={{ minHeight: CHART_HEIGHT }}>
-        <Text tone="muted" className="text-center">
-          The account has no balance to chart in this period.
-        </Text>
+function Placeholder({ width, hasAxes, message }: Shape & { message?: string }): ReactElement {
+  return (
+    <View className="gap-1" style={{ width }}>
+      <View className="justify-center" style={{ minHeight: blockHeight(hasAxes) }}>
+        {message !== undefined && <Text tone="heroCaption">{message}</Text>}
       </View>
-    )
+      <HeroLine parts={['\u00a0']} />
+    </View>
+  )
+}
+
+const Chart = memo(function Chart(props: Shape & { summary: Summary }): ReactElement {
+  const { summary, width, hasAxes } = props
+  const format = useFormat()
+  const { moneyStyle } = useIdentity().society
+  const [index, setIndex] = useState(-1)
+  const { steps, axis, plot } = useMemo(() => {
+    const steps = chartSteps(summary)
+    const balances = steps.map(({ balance }) => toMinor(balance))
+    const axis = moneyAxis(balances, moneyStyle)
+    const height = plotHeight(hasAxes)
+    const heights = balances.map((units) => ((units - axis.low) / (axis.high - axis.low)) * height)
+    return {
+      steps,
+      axis,
+      plot: { width: width - (hasAxes ? axisWidth(axis) : 0), height, heights },
+    }
+  }, [summary, moneyStyle, width, hasAxes])
+  const [first, last, highest] = [summary.points[0], steps.at(-1), highestOf(steps)]
+  if (!first || !last || !highest) {
+    return <Placeholder {...props} message="The account has no balance to chart in this period." />
   }
 
-  const balances = points.map((point) => toMinor(point.balance))
-  const { low, high, label } = moneyAxis(balances, moneyStyle)
-  const heightOf = (balance: number): number => ((balance - low) / (high - low)) * PLOT_HEIGHT
-  const crossesZero = low < 0 && high > 0
-  const rules = crossesZero ? [low, 0, high] : [low, high]
-  const crowdsZero = (rule: number): boolean =>
-    crossesZero && rule !== 0 && Math.abs(heightOf(rule) - heightOf(0)) < LABEL_HEIGHT
-  const labelled = rules.filter((rule) => !crowdsZero(rule))
-  const left = Math.max(...labelled.map((rule) => label(rule).length)) * LETTER_WIDTH + 8
-  const plot = { width: width - left, height: PLOT_HEIGHT, heights: balances.map(heightOf) }
-  const span = { from: first.date, to: last.date }
-  const ticks = timeTicks(span, Math.max(2, Math.floor(plot.width / TICK_ROOM)), dateOrder)
-
+  const said = ({ date, balance }: Reading): string =>
+    `${format.money(balance)} on ${format.date(date)}`
+  const description =
+    steps.length === 1
+      ? `Balance chart: ${said(first)}.`
+      : `Balance chart: from ${said(first)} to ${said(last)}. Its highest point is ${said(highest)}.`
+  const reading = steps[index]
+  const end = last.date === format.today() ? 'Today' : format.day(last.date)
+  const summed = hasAxes
+    ? [`Highest ${said(highest)}`]
+    : [format.date(first.date), `Highest ${format.money(highest.balance)}`, end]
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={describe(first, last, balances, format)}
-      style={{ height: CHART_HEIGHT }}
-    >
-      {labelled.map((rule) => (
-        <AxisLabel key={rule} text={label(rule)} left={0} top={PLOT_HEIGHT - heightOf(rule)} />
-      ))}
-      {ticks.map(({ at, label: text }) => {
-        const textWidth = text.length * LETTER_WIDTH
-        const x = Math.min(left + at * plot.width - textWidth / 2, width - textWidth)
-        return <AxisLabel key={at} text={text} left={x} top={CHART_HEIGHT - LABEL_HEIGHT} />
-      })}
-      <View
-        className="absolute"
-        style={{ left, top: LABEL_HEIGHT / 2, width: plot.width, height: PLOT_HEIGHT }}
-      >
-        {rules.map((rule) => (
-          <View
-            key={rule}
-            className="absolute inset-x-0 h-px bg-line"
-            style={{ bottom: heightOf(rule) }}
+    <View className="gap-1" style={{ width }}>
+      <View className="items-end" style={{ height: blockHeight(hasAxes) }}>
+        {hasAxes && <ChartAxes {...{ axis, plot, width }} from={first.date} to={last.date} />}
+        <View style={{ width: plot.width, height: plot.height }}>
+          {/* A fill would make a balance at or below zero look like savings. */}
+          <StepLine {...plot} filled={axis.low >= 0} />
+          <ChartPointer
+            {...{ plot, index, description }}
+            reading={said(reading ?? last)}
+            onPoint={setIndex}
           />
-        ))}
-        {/* A fill would make a balance at or below zero look like savings. */}
-        {drawsLine && <StepLine {...plot} filled={low >= 0} />}
-        <ChartPointer key={first.date + last.date} {...plot} points={points} />
+        </View>
+      </View>
+      <View className={hasAxes || reading ? 'items-center' : 'items-stretch'}>
+        <HeroLine parts={reading ? [said(reading)] : summed} />
       </View>
     </View>
   )
 })
+
+/** The period's balance from zero up, for the hero. The rows are waited for, so it follows them. */
+export function BalanceChart(props: PeriodSummary & Shape): ReactElement {
+  const { summary, isLoading, booksStart, width, hasAxes } = props
+  const shape = { width, hasAxes }
+  if (!useAfterPaint() || isLoading) return <Placeholder {...shape} />
+  if (summary) {
+    const span = `${summary.points[0]?.date} ${summary.points.at(-1)?.date}`
+    return <Chart key={span} summary={summary} {...shape} />
+  }
+  const why = booksStart
+    ? 'No figures for this period.'
+    : 'This period is not saved on your device.'
+  return <Placeholder {...shape} message={why} />
+}

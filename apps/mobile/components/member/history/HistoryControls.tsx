@@ -1,122 +1,136 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import Search from 'lucide-react-native/icons/search'
-import type { ReactElement, ReactNode } from 'react'
+import X from 'lucide-react-native/icons/x'
+import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
-import type { DateRange } from '@coop/domain'
-import { Card, Chips, SearchField, Stretch, Text } from '@/components/ui'
-import { usePaneWidth } from '@/hooks/ui/usePane'
-import type { PeriodSummary } from '@/hooks/data/usePeriodSummary'
+import {
+  financialYearName,
+  formatPeriod,
+  monthName,
+  stepPeriod,
+  type DateOrder,
+  type DateRange,
+  type Period,
+} from '@coop/domain'
+import { IconButton, SearchField, Stretch, Text, type Icon } from '@/components/ui'
+import { useIdentity } from '@/hooks/data/useIdentity'
+import { useSlimPane } from '@/hooks/ui/usePane'
 import { colors } from '@/lib/theme'
-import { PeriodPicker } from './PeriodPicker'
-import { CARD_INSET, GUTTER, SummaryChart, SummaryFigures } from './SummaryParts'
+import { entryFilterName } from './EntryChoices'
 import type { Filters } from './useFilters'
 
-const kinds = [
-  { value: undefined, label: 'All' },
-  { value: 'credit', label: 'Credits' },
-  { value: 'debit', label: 'Debits' },
-] as const
+const pillLook = (isSet: boolean): string =>
+  `max-w-full flex-row items-center rounded-sheet border ${isSet ? 'border-link bg-selected' : 'border-line bg-transparent'}`
+
+interface PillProps {
+  /** For a screen reader. */
+  name: string
+  label: string
+  icon?: Icon
+  className: string
+  onPress: () => void
+}
+
+function Pill({ name, label, icon: Glyph, className, onPress }: PillProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={name}
+      onPress={() => onPress()}
+      className={`min-h-11 shrink flex-row items-center gap-1.5 active:opacity-70 ${className}`}
+    >
+      {Glyph && <Glyph size={16} color={colors.link} />}
+      <Text compact aria-live="polite" className="shrink">
+        {label}
+      </Text>
+      <ChevronDown size={14} color={colors.muted} />
+    </Pressable>
+  )
+}
+
+function shortName(period: Period, order: DateOrder): string {
+  // The joiner keeps "2026–27" on one line.
+  if (period.kind === 'year') return financialYearName(period.first).replace('–', '–\u2060')
+  if (period.kind !== 'month') return formatPeriod(period, order)
+  return `${monthName(period.month).slice(0, 3)} ${period.month.slice(0, 4)}`
+}
 
 interface ControlsProps {
   filters: Filters
   lifetime: Required<DateRange>
-  summary: PeriodSummary
-  /** A link to the account's corrections, if it has any. */
-  corrections: ReactNode
-  /** Drawn under the period, whose arrows would otherwise move from under the thumb. */
-  notes: ReactNode
+  isWide: boolean
 }
 
-function partsOf({ filters, lifetime }: ControlsProps): Record<'period' | 'chips', ReactElement> {
-  const { choose } = filters
-  return {
-    period: (
-      <PeriodPicker
-        period={filters.period}
-        lifetime={lifetime}
-        onChange={(period) => choose({ period })}
+/** A month or a year has arrows, which step to the next. */
+function PeriodPill({ filters: { period, choose }, lifetime }: ControlsProps): ReactElement {
+  const { dateOrder } = useIdentity().society
+  const hasArrows = period.kind === 'month' || period.kind === 'year'
+  const hasIcon = !useSlimPane() && !hasArrows
+  const arrow = (step: -1 | 1): ReactElement => {
+    const next = stepPeriod(period, step, lifetime)
+    return (
+      <IconButton
+        icon={step < 0 ? ChevronLeft : ChevronRight}
+        label={`${step < 0 ? 'Previous' : 'Next'} ${period.kind}`}
+        disabled={!next}
+        onPress={() => next && choose({ period: next })}
       />
-    ),
-    chips: (
-      <Chips
-        label="Show"
-        options={kinds}
-        value={filters.kind}
-        onChange={(kind) => choose({ kind })}
-      />
-    ),
+    )
   }
-}
-
-export function WideControls(props: ControlsProps): ReactElement {
-  const { filters, summary } = props
-  const { period, chips } = partsOf(props)
   return (
-    <>
-      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className="max-w-full grow flex-row">{period}</View>
-        {chips}
-        <Stretch from={168}>
-          <SearchField
-            label="Search history"
-            value={filters.q}
-            onChange={(q) => filters.choose({ q })}
-          />
-        </Stretch>
-      </View>
-      {props.notes}
-      <Card className="flex-row items-center">
-        <SummaryFigures {...summary} inOneLine />
-        {props.corrections}
-      </Card>
-    </>
+    <View className={`-my-px ${pillLook(period.kind !== 'all')}`}>
+      {hasArrows && arrow(-1)}
+      <Pill
+        name={`Period: ${formatPeriod(period, dateOrder)}`}
+        label={shortName(period, dateOrder)}
+        icon={hasIcon ? CalendarDays : undefined}
+        // The arrows stay under the thumb as the name changes.
+        className={hasArrows ? '-mx-1.5 min-w-[88px] justify-center' : 'rounded-sheet px-3.5'}
+        onPress={() => choose({ openSheet: 'period' })}
+      />
+      {hasArrows && arrow(1)}
+    </View>
   )
 }
 
-/** A search takes the summary's place, so that its results show above the keyboard. */
-export function NarrowControls(props: ControlsProps): ReactElement {
-  const { filters, summary } = props
-  const { period, chips } = partsOf(props)
-  const { searching } = filters
-  const chartWidth = usePaneWidth() - 2 * (GUTTER + CARD_INSET)
-  const toggleSearch = (): void => filters.choose({ q: '', searchOpened: !searching })
+/** The period, the kind of entry and the search, on one line where they fit. */
+export function HistoryControls(props: ControlsProps): ReactElement {
+  const { filters, isWide } = props
+  const { entries, searching, choose } = filters
+  const field = (
+    <SearchField
+      label="Search history"
+      value={filters.q}
+      onChange={(q) => choose({ q })}
+      autoFocus={filters.searchOpened}
+    />
+  )
   return (
     <>
-      <View className="-my-2 flex-row items-center justify-between">
-        {period}
-        {/* One control in both states, so that the keyboard keeps its place. */}
-        <Pressable
-          role="button"
-          aria-label={searching ? 'Cancel search' : 'Search'}
-          onPress={toggleSearch}
-          className="-mr-3 min-h-11 justify-center rounded-full px-3 active:opacity-70"
-        >
-          {searching ? (
-            <Text compact strong tone="link">
-              Cancel
-            </Text>
-          ) : (
-            <Search size={20} color={colors.link} />
-          )}
-        </Pressable>
-      </View>
-      {props.notes}
-      {searching ? (
-        <SearchField
-          label="Search history"
-          value={filters.q}
-          onChange={(q) => filters.choose({ q })}
-          autoFocus={filters.searchOpened}
+      <View className="flex-row flex-wrap items-center gap-2">
+        <PeriodPill {...props} />
+        <Pill
+          name={`Show: ${entryFilterName(entries)}`}
+          label={entryFilterName(entries)}
+          className={`px-3.5 ${pillLook(Object.keys(entries).length > 0)}`}
+          onPress={() => choose({ openSheet: 'entries' })}
         />
-      ) : (
-        <Card className="gap-3">
-          <SummaryChart {...summary} width={chartWidth} />
-          <SummaryFigures {...summary} inOneLine={false} />
-        </Card>
-      )}
-      <View className="-my-1 flex-row flex-wrap items-center justify-between">
-        {chips}
-        {!searching && props.corrections}
+        {isWide ? (
+          <Stretch from={168}>{field}</Stretch>
+        ) : (
+          // One control in both states, so that the keyboard keeps its place.
+          <IconButton
+            icon={searching ? X : Search}
+            label={searching ? 'Cancel search' : 'Search'}
+            onPress={() => choose({ q: '', searchOpened: !searching })}
+            className="-mr-2 ml-auto"
+          />
+        )}
       </View>
+      {searching && !isWide && field}
     </>
   )
 }

@@ -1,8 +1,8 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useMemo, type ReactElement, type ReactNode } from 'react'
-import type { Transaction } from '@coop/contracts'
-import { ALL_TIME, monthOf } from '@coop/domain'
+import { useWindowDimensions } from 'react-native'
+import { ALL_TIME } from '@coop/domain'
 import { Button, PagedList, TableHeader, type EmptyStateProps } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import type { HistoryRows } from '@/hooks/data/useHistoryRows'
@@ -11,6 +11,8 @@ import { ledgerColumns, LedgerRow } from './LedgerRow'
 import type { Filters } from './useFilters'
 
 export const WIDE_PANE = 600
+/** About how tall the header, the hero and the controls are, and a row in each of its forms. */
+const HEIGHTS = { above: 460, tableRow: 45, row: 61 }
 
 function emptyStateOf({ filter, choose, clear }: Filters, beforeBooks: boolean): EmptyStateProps {
   const action = { label: 'Show all transactions', variant: 'secondary', onPress: clear } as const
@@ -25,7 +27,7 @@ function emptyStateOf({ filter, choose, clear }: Filters, beforeBooks: boolean):
     return { icon: SearchX, title: 'Nothing matches in this period', action: wider }
   }
   if (filter.q || filter.kind) {
-    const message = 'Try other words, another amount, or All.'
+    const message = 'Try other words, another amount, or all entries.'
     return { icon: SearchX, title: 'No transactions match', message, action }
   }
   if (hasPeriod) {
@@ -33,10 +35,6 @@ function emptyStateOf({ filter, choose, clear }: Filters, beforeBooks: boolean):
   }
   const message = 'Money in and out will show here once the office posts it.'
   return { icon: ReceiptText, title: 'No transactions yet', message }
-}
-
-function firstOfEachMonth(rows: Transaction[]): Set<Transaction> {
-  return new Set(rows.filter((row, at) => monthOf(row.date) !== monthOf(rows[at - 1]?.date ?? '')))
 }
 
 interface HistoryListProps {
@@ -53,7 +51,7 @@ export function HistoryList(props: HistoryListProps): ReactElement {
   const { items, stretch, showEarlier, showNewest } = rows
   const format = useFormat()
   const room = useTextRoom()
-  const monthOpeners = useMemo(() => firstOfEachMonth(items ?? []), [items])
+  const { height } = useWindowDimensions()
   const columns = useMemo(
     () => (room >= WIDE_PANE ? ledgerColumns(items ?? [], room, format) : null),
     [items, room, format]
@@ -62,6 +60,10 @@ export function HistoryList(props: HistoryListProps): ReactElement {
     <PagedList
       key={stretch}
       query={rows}
+      firstRows={Math.max(
+        1,
+        Math.ceil((height - HEIGHTS.above) / HEIGHTS[columns ? 'tableRow' : 'row'])
+      )}
       keyOf={(row) => row.id}
       empty={emptyStateOf(filters, beforeBooks)}
       header={
@@ -73,9 +75,7 @@ export function HistoryList(props: HistoryListProps): ReactElement {
         </>
       }
       tableHeader={columns && <TableHeader columns={columns} />}
-      renderRow={(row) => (
-        <LedgerRow row={row} base={base} opensMonth={monthOpeners.has(row)} columns={columns} />
-      )}
+      renderRow={(row) => <LedgerRow row={row} base={base} columns={columns} />}
       footer={
         showEarlier && (
           <Button

@@ -22,8 +22,8 @@ export function HistoryNotes({ account, recent, rows, summary }: HistoryNotesPro
   const online = useOnline()
   if (!recent.data) return null
 
-  if (account.revision > recent.data.account.revision) {
-    return <BehindNote older="This history" newer="The balance above" query={recent} />
+  if (rows.outdated || account.revision > recent.data.account.revision) {
+    return <BehindNote older="This history" newer="The balance above" query={rows} />
   }
 
   if (summary.booksStart || summary.summary?.opening === null) {

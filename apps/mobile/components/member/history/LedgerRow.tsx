@@ -1,8 +1,7 @@
 import { memo, type ReactElement } from 'react'
-import { View } from 'react-native'
 import type { Transaction } from '@coop/contracts'
-import { formatMonth, type Decimal, type TransactionKind } from '@coop/domain'
-import { Badge, Money, SectionLabel, TableRow, Text, type Column } from '@/components/ui'
+import { type Decimal, type TransactionKind } from '@coop/domain'
+import { Badge, Money, TableRow, Text, type Column } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import type { Formats } from '@/lib/format'
 import {
@@ -68,24 +67,13 @@ function TableLine({ row, href, columns }: TableLineProps): ReactElement {
 interface LedgerRowProps {
   row: Transaction
   base: string
-  opensMonth: boolean
   /** Null for the phone's form of the row. */
   columns: Column[] | null
 }
 
 export const LedgerRow = memo(function LedgerRow(props: LedgerRowProps): ReactElement {
-  const { row, base, opensMonth, columns } = props
+  const { row, base, columns } = props
   const href = transactionHref(base, row.accountId, row.id)
-  // A table's dates stand in a column, and need no headings to be found.
   if (columns) return <TableLine row={row} href={href} columns={columns} />
-  return (
-    <>
-      {opensMonth && (
-        <View className="bg-bar px-3.5 py-1">
-          <SectionLabel title={formatMonth(row.date)} />
-        </View>
-      )}
-      <TransactionRow row={row} href={href} />
-    </>
-  )
+  return <TransactionRow row={row} href={href} />
 })

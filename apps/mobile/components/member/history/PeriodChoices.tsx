@@ -8,6 +8,7 @@ import {
   formatRange,
   monthPeriod,
   rangeOf,
+  stepPeriod,
   yearPeriod,
   type DateRange,
   type Period,
@@ -22,7 +23,7 @@ const customRangeSchema = z
   .transform(({ from, to }): DateRange => ({ from: from || undefined, to: to || undefined }))
   .pipe(dateRangeSchema)
 
-export interface PeriodProps {
+interface PeriodProps {
   period: Period
   /** From the account's opening to today. */
   lifetime: Required<DateRange>
@@ -48,36 +49,52 @@ function CustomRange({ period, onChange }: PeriodProps): ReactElement {
   )
 }
 
+interface ChoiceRowProps {
+  title: string
+  subtitle?: string
+  chosen: boolean
+  onPress: () => void
+}
+
+export function ChoiceRow({ chosen, ...row }: ChoiceRowProps): ReactElement {
+  const tick = chosen ? <Check size={20} color={colors.link} /> : null
+  return <ListRow {...row} selected={chosen} value={tick} />
+}
+
 export function PeriodChoices(props: PeriodProps): ReactElement {
   const { period, lifetime, onChange } = props
   const { yearStarts, dateOrder } = useIdentity().society
-  // Going from a past year to months, or back, stays in that time.
+  const thisYear = yearPeriod(lifetime.to, yearStarts)
+  // Going from a past year to months stays in that year.
   const { to = lifetime.to } = rangeOf(period)
-  const day = to < lifetime.to ? to : lifetime.to
-  const choices: [string, Period][] = [
+  const choices: [string, Period | null][] = [
     ['All time', ALL_TIME],
-    ['Month', monthPeriod(day)],
-    ['Financial year', yearPeriod(day, yearStarts)],
+    ['This year', thisYear],
+    ['Last year', stepPeriod(thisYear, -1, lifetime)],
+    ['Month', monthPeriod(to < lifetime.to ? to : lifetime.to)],
   ]
-  const captionOf = (choice: Period): string => {
-    if (choice.kind === 'month') return formatPeriod(choice, dateOrder)
-    return formatRange({ from: lifetime.from, ...rangeOf(choice) }, dateOrder)
-  }
+  const nameOf = (choice: Period): string => formatPeriod(choice, dateOrder)
+  const captionOf = (choice: Period): string =>
+    choice.kind === 'month'
+      ? nameOf(choice)
+      : formatRange({ from: lifetime.from, ...rangeOf(choice) }, dateOrder)
   return (
     <>
       <RowGroup>
-        {choices.map(([title, choice]) => (
-          <ListRow
-            key={title}
-            title={title}
-            subtitle={captionOf(choice)}
-            selected={choice.kind === period.kind}
-            value={choice.kind === period.kind ? <Check size={20} color={colors.link} /> : null}
-            onPress={() => onChange(choice)}
-          />
-        ))}
+        {choices.map(
+          ([title, choice]) =>
+            choice && (
+              <ChoiceRow
+                key={title}
+                title={title}
+                subtitle={captionOf(choice)}
+                chosen={nameOf(choice) === nameOf(period)}
+                onPress={() => onChange(choice)}
+              />
+            )
+        )}
       </RowGroup>
-      <SectionLabel title="Custom range" />
+      <SectionLabel title="Your own dates" />
       <CustomRange {...props} />
     </>
   )

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 // The package's index would bring in its eight other kinds of chart.
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart'
@@ -16,17 +16,17 @@ const EDGE = 2
 /** The library draws this far above its own box. */
 const LIFT = 1
 
-export function StepLine({
-  width,
-  height,
-  heights,
-  filled,
-}: Plot & { filled: boolean }): ReactElement {
+export const StepLine = memo(function StepLine(props: Plot & { filled: boolean }): ReactElement {
+  const { width, height, heights, filled } = props
   // A step runs from its point to the next, so the last needs one more to have any width.
   // Equal points are not merged: the library draws steps rightly only at an even spacing.
   const data = [...heights, ...heights.slice(-1)].map((value) => ({ value: value + EDGE }))
   return (
-    <View className="absolute" style={{ top: LIFT - EDGE, width, pointerEvents: 'none' }}>
+    <View
+      aria-hidden
+      className="absolute"
+      style={{ top: LIFT - EDGE, width, pointerEvents: 'none' }}
+    >
       <LineChart
         data={data}
         stepChart
@@ -46,13 +46,13 @@ export function StepLine({
         disableScroll
         // Even when it is not animated, it would keep timers running for seconds.
         animationDuration={0}
-        color={colors.link}
+        color={colors.heroCaption}
         thickness={2}
-        startFillColor={colors.link}
-        endFillColor={colors.link}
-        startOpacity={0.28}
-        endOpacity={0.04}
+        startFillColor={colors.heroCaption}
+        endFillColor={colors.heroCaption}
+        startOpacity={0.3}
+        endOpacity={0.12}
       />
     </View>
   )
-}
+})

@@ -16,6 +16,7 @@ import {
   Skeleton,
   Text,
 } from '@/components/ui'
+import { HERO_MARGINS } from '@/components/ui/display/Hero'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { usePaneWidth } from '@/hooks/ui/usePane'
 import { useRecentHistory } from '@/hooks/data/useRecentHistory'
@@ -24,14 +25,13 @@ import { balanceBefore } from '@/lib/savedHistory'
 import { useOnline } from '@/store/connectivity'
 import type { AccountAddress } from './AccountCorrections'
 import { CorrectionRow } from './CorrectionRow'
-import { CARD_INSET, GUTTER } from './SummaryParts'
 import { CORRECTED, isCorrected, kindLooks } from './TransactionRow'
 
 const NARROW_WIDTH = 592
 
 function Headline({ row }: { row: Transaction }): ReactElement {
   const { name, icon } = kindLooks[row.kind]
-  const width = Math.min(usePaneWidth(), NARROW_WIDTH) - 2 * (GUTTER + CARD_INSET)
+  const width = Math.min(usePaneWidth(), NARROW_WIDTH) - HERO_MARGINS
   return (
     <Card className="items-center gap-1.5 py-5">
       <IconTile icon={icon} tone={row.kind} size={48} />

@@ -1,13 +1,18 @@
 import { useMemo, useState } from 'react'
 import type { HistoryFilter } from '@coop/contracts'
-import { ALL_TIME, rangeOf, type DateRange, type Period, type TransactionKind } from '@coop/domain'
+import { ALL_TIME, rangeOf, type DateRange, type Period } from '@coop/domain'
+
+export type EntryFilter = Pick<HistoryFilter, 'kind'>
 
 interface Choices {
   period: Period
-  kind: TransactionKind | undefined
+  entries: EntryFilter
   q: string
   /** Whether the search field has been asked for, where it is not always there. */
   searchOpened: boolean
+  /** These two are kept here, so that they outlast a turn of the device. */
+  openSheet: 'period' | 'entries' | null
+  figuresOpened: boolean
 }
 
 export interface Filters extends Choices {
@@ -18,19 +23,21 @@ export interface Filters extends Choices {
   clear: () => void
 }
 
-const EVERYTHING: Choices = { period: ALL_TIME, kind: undefined, q: '', searchOpened: false }
+const EVERYTHING = { period: ALL_TIME, entries: {}, q: '', searchOpened: false }
+const AT_FIRST: Choices = { ...EVERYTHING, openSheet: null, figuresOpened: false }
 
 export function useFilters(): Filters {
-  const [choices, setChoices] = useState(EVERYTHING)
-  const { period, kind, q } = choices
+  const [choices, setChoices] = useState(AT_FIRST)
+  const { period, entries, q } = choices
   const range = useMemo(() => rangeOf(period), [period])
-  const filter = useMemo(() => ({ ...range, kind, q: q || undefined }), [range, kind, q])
+  const filter = useMemo(() => ({ ...range, ...entries, q: q || undefined }), [range, entries, q])
+  const choose: Filters['choose'] = (changed) => setChoices((now) => ({ ...now, ...changed }))
   return {
     ...choices,
     searching: choices.searchOpened || q !== '',
     range,
     filter,
-    choose: (changed) => setChoices((current) => ({ ...current, ...changed })),
-    clear: () => setChoices(EVERYTHING),
+    choose,
+    clear: () => choose(EVERYTHING),
   }
 }

@@ -1,51 +1,67 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { View, type ViewProps } from 'react-native'
 import { usePaneWidth } from '@/hooks/ui/usePane'
 import { HeroGradient } from './HeroGradient'
 import { LargeMoney, Money } from './Money'
 import { Text } from './Text'
 
-const PADDING = 20
+/** A pane's gutters and the hero's own padding. */
+export const HERO_MARGINS = 64
+
+export interface HeroFigure {
+  label: string
+  amount: string
+}
+
+export function HeroCard({ className = '', children, ...rest }: ViewProps): ReactElement {
+  return (
+    <View className={`overflow-hidden rounded-card bg-heroFrom px-4 py-3.5 ${className}`} {...rest}>
+      <HeroGradient />
+      {children}
+    </View>
+  )
+}
+
+/** Small words at the two ends of a line of the hero, and between them. */
+export function HeroLine({ parts }: { parts: (string | undefined | false)[] }): ReactElement {
+  return (
+    <View className="flex-row flex-wrap justify-between gap-x-3">
+      {parts.filter(Boolean).map((part, index) => (
+        <Text key={index} variant="caption" tone="heroCaption" className="shrink">
+          {part}
+        </Text>
+      ))}
+    </View>
+  )
+}
 
 interface HeroProps {
   label: string
   /** A decimal string, as the server sends it. */
   amount: string
+  /** At the other end of the label's line. */
   badge?: string
   caption?: string
-  figures?: { label: string; amount: string }[]
+  figures?: HeroFigure[]
   children?: ReactNode
   className?: string
 }
 
 export function Hero(props: HeroProps): ReactElement {
   const { label, amount, badge, caption, figures, children, className = '' } = props
-  const [width, setWidth] = useState(usePaneWidth() - 32)
+  const [width, setWidth] = useState(usePaneWidth() - HERO_MARGINS / 2)
   return (
-    <View
+    <HeroCard
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-      className={`justify-center gap-1 overflow-hidden rounded-card bg-heroFrom px-5 py-4 ${className}`}
+      className={`justify-center gap-0.5 ${className}`}
     >
-      <HeroGradient />
-      <View className="absolute -right-14 -top-16 h-36 w-36 rounded-full bg-ink/10" />
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text variant="caption" tone="heroCaption" className="shrink">
-          {label}
-        </Text>
-        {badge !== undefined && (
-          <View className="rounded-full bg-heroTo px-2 py-0.5">
-            <Text variant="caption">{badge}</Text>
-          </View>
-        )}
-      </View>
-      <LargeMoney amount={amount} width={width - 2 * PADDING} />
-      {caption !== undefined && (
-        <Text variant="caption" tone="heroCaption">
-          {caption}
-        </Text>
-      )}
-      {figures && (
-        <View className="mt-1.5 flex-row flex-wrap justify-between gap-x-4 gap-y-2">
+      <HeroLine parts={[label, badge]} />
+      <LargeMoney amount={amount} width={width - HERO_MARGINS / 2} />
+      {caption !== undefined && <HeroLine parts={[caption]} />}
+      {figures && figures.length > 0 && (
+        <View
+          className={`mt-1 flex-row flex-wrap gap-y-2 ${figures.length > 2 ? 'justify-between gap-x-3' : 'justify-start gap-x-8'}`}
+        >
           {figures.map((figure) => (
             <View key={figure.label} accessible className="max-w-full">
               <Text variant="caption" tone="heroCaption">
@@ -57,6 +73,6 @@ export function Hero(props: HeroProps): ReactElement {
         </View>
       )}
       {children}
-    </View>
+    </HeroCard>
   )
 }

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
-import { useState, type ReactElement, type ReactNode } from 'react'
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react'
 import { View, type ScrollViewProps } from 'react-native'
+import { useAfterPaint } from '@/hooks/ui/useAfterPaint'
 import { Divider } from '../display/Card'
 import { SectionLabel } from '../display/SectionLabel'
 import { useKeptPlace } from './useKeptPlace'
@@ -20,18 +21,22 @@ export interface CardListProps<Item> {
   placeholder?: ReactNode
   footer?: ReactNode
   onEndReached?: () => void
+  /** Draws this many rows in the first frame without measuring them, and the rest after it. */
+  firstRows?: number
 }
 
 /** A virtualised list drawn as cards. It scrolls itself, so its `Screen` takes `scroll={false}`. */
 export function CardList<Item>(props: CardListProps<Item>): ReactElement {
-  const { items, renderRow, headingOf, header, tableHeader } = props
+  const { items, renderRow, headingOf, header, tableHeader, firstRows } = props
   const refreshControl = usePullToRefresh()
   const keptPlace = useKeptPlace<Item>()
   const [isPastTop, setPastTop] = useState(false)
+  const isFirstFrame = !useAfterPaint() && firstRows !== undefined && items.length > 0
   const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
     keptPlace.onScroll()
+    // Followed with no table too, since turning the device may bring one.
     const top = keptPlace.ref.current?.getFirstItemOffset() ?? Infinity
-    if (tableHeader) setPastTop(nativeEvent.contentOffset.y > top)
+    setPastTop(nativeEvent.contentOffset.y > top)
   }
   const sharesCard = (item: Item, other: Item | undefined): boolean =>
     other !== undefined && headingOf?.(item) === headingOf?.(other)
@@ -54,18 +59,28 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
     )
   }
 
+  const withoutRows = isFirstFrame ? (
+    <>
+      {items.slice(0, firstRows).map((item, index) => (
+        <Fragment key={props.keyOf(item)}>{renderItem({ item, index })}</Fragment>
+      ))}
+    </>
+  ) : (
+    <View className="px-4 pb-3">{props.placeholder}</View>
+  )
+
   return (
     <View className="flex-1">
       <FlashList
         ref={keptPlace.ref}
         onScroll={onScroll}
-        data={items}
+        data={isFirstFrame ? [] : items}
         keyExtractor={props.keyOf}
         renderItem={renderItem}
         ListHeaderComponent={header ? <View className="gap-3 px-4 pb-3">{header}</View> : null}
-        ListEmptyComponent={<View className="px-4 pb-3">{props.placeholder}</View>}
+        ListEmptyComponent={withoutRows}
         ListFooterComponent={<View className="gap-3 px-4 pb-3">{props.footer}</View>}
-        onEndReached={props.onEndReached}
+        onEndReached={isFirstFrame ? undefined : props.onEndReached}
         onEndReachedThreshold={1.5}
         // A new row at the top must come into view, not push in unseen above the old first row.
         maintainVisibleContentPosition={{ disabled: true }}

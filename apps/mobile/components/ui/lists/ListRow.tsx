@@ -14,6 +14,8 @@ import { Text } from '../display/Text'
 interface ListRowProps extends RowAction {
   title: string
   subtitle?: string
+  /** For a subtitle that is good news or a warning. */
+  subtitleTone?: Tone
   icon?: Icon
   tone?: Tone
   /** In place of the icon: an avatar or a photo. */
@@ -35,7 +37,8 @@ function roomFor({ title, subtitle = '', badge }: ListRowProps): number {
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
-  const { title, subtitle, icon, tone, leading, badge, value, note, actions, ...action } = props
+  const { title, subtitle, subtitleTone, icon, tone, leading, badge, ...rest } = props
+  const { value, note, actions, ...action } = rest
   const textScale = useTextScale()
   const hasRoom = useRoomForIcon()
   const first = hasRoom && (icon ? <IconTile icon={icon} tone={tone} /> : leading)
@@ -43,21 +46,26 @@ export function ListRow(props: ListRowProps): ReactElement {
   const hasValue = value !== undefined || note !== undefined
   const { isOpen, opensBeside } = useOpenLink(action.href)
   const leadsOn = !opensBeside && (action.href !== undefined || action.onPress !== undefined)
+  const caption = subtitle !== undefined && (
+    <Text variant="caption" tone={subtitleTone ?? 'muted'} className="max-w-full shrink">
+      {subtitle}
+    </Text>
+  )
   const row = (
-    <RowFrame {...action} className="min-h-14 flex-row items-center gap-3 px-3.5 py-3">
+    <RowFrame {...action} className="min-h-14 flex-row items-center gap-3 px-3.5 py-2.5">
       {first}
       {/* Wraps, so that a long amount drops to its own line and is never cut short. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <View className="shrink grow gap-0.5" style={{ flexBasis: wordsWidth }}>
           <Text strong={action.selected}>{title}</Text>
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            {subtitle !== undefined && (
-              <Text variant="caption" tone="muted" className="max-w-full shrink">
-                {subtitle}
-              </Text>
-            )}
-            {badge && <Badge {...badge} />}
-          </View>
+          {badge ? (
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+              {caption}
+              <Badge {...badge} />
+            </View>
+          ) : (
+            caption
+          )}
         </View>
         {hasValue && (
           <View className="ml-auto max-w-full items-end gap-0.5">

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import type { Account } from '@coop/contracts'
+import { BalanceChart } from '@/components/member/history/BalanceChart'
+import { LargeMoney } from '@/components/ui'
+import { HERO_MARGINS, HeroCard, HeroLine } from '@/components/ui/display/Hero'
+import type { PeriodSummary } from '@/hooks/data/usePeriodSummary'
+import { useFormat } from '@/hooks/ui/useFormat'
+import { usePaneWidth } from '@/hooks/ui/usePane'
+
+const CHART_SHARE = 0.56
+const GAP = 16
+
+interface AccountHeroProps {
+  account: Account
+  /** Left out for an account with no history to draw. */
+  chart?: PeriodSummary
+  isWide: boolean
+}
+
+/** The balance with its chart: under it on a phone, and beside it in a wide pane. */
+export function AccountHero({ account, chart, isWide }: AccountHeroProps): ReactElement {
+  const opened = `Opened ${useFormat().date(account.openedOn)}`
+  const width = usePaneWidth() - HERO_MARGINS
+  if (isWide && chart) {
+    const chartWidth = Math.round(width * CHART_SHARE)
+    return (
+      <HeroCard className="flex-row items-center gap-4">
+        <View className="flex-1 gap-1">
+          <HeroLine parts={['Balance']} />
+          <LargeMoney amount={account.balance} width={width - chartWidth - GAP} />
+          <HeroLine parts={[opened]} />
+        </View>
+        <BalanceChart {...chart} width={chartWidth} hasAxes />
+      </HeroCard>
+    )
+  }
+  return (
+    <HeroCard className="gap-0.5">
+      <HeroLine parts={['Balance', opened]} />
+      <LargeMoney amount={account.balance} width={width} />
+      {chart && <BalanceChart {...chart} width={width} hasAxes={false} />}
+    </HeroCard>
+  )
+}
