@@ -30,10 +30,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }))
 
-jest.mock('@/hooks/api', () => {
+jest.mock('@/hooks/data/api', () => {
   const axios = require('axios')
   const create = jest.spyOn(axios, 'create')
-  const actual = jest.requireActual('@/hooks/api')
+  const actual = jest.requireActual('@/hooks/data/api')
   require('./fakes/network').throughNetwork(create.mock.results[0]!.value)
   create.mockRestore()
   return actual
