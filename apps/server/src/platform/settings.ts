@@ -17,6 +17,7 @@ export interface Settings {
   /** The addresses of the proxies in front, or true for one on this machine or network. */
   trustProxy: boolean | string[]
   logLevel: string
+  nightlyBackup?: { dir: string; passphraseFile: string }
 }
 
 const PORT_MESSAGE = 'must be a number from 0 to 65535'
@@ -49,6 +50,8 @@ const environmentSchema = z.object({
     .default(3000),
   COOP_DATA_DIR: z.string().optional(),
   COOP_KEY_FILE: z.string().optional(),
+  COOP_BACKUP_DIR: z.string().optional(),
+  COOP_BACKUP_PASSPHRASE_FILE: z.string().optional(),
   COOP_DISK_RESERVE_MB: z
     .string()
     .regex(/^\d+$/, 'must be a whole number of megabytes')
@@ -74,6 +77,12 @@ function tlsFiles(certFile?: string, keyFile?: string): Settings['tls'] {
   return undefined
 }
 
+function nightlyBackup(dir?: string, passphraseFile?: string): Settings['nightlyBackup'] {
+  if (dir && passphraseFile) return { dir: resolve(dir), passphraseFile: resolve(passphraseFile) }
+  if (!dir && !passphraseFile) return undefined
+  throw new OperatorError('Set COOP_BACKUP_DIR and COOP_BACKUP_PASSPHRASE_FILE together.')
+}
+
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value))
   const parsed = environmentSchema.safeParse(given)
@@ -95,5 +104,6 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     tls: tlsFiles(values.TLS_CERT_FILE, values.TLS_KEY_FILE),
     trustProxy: values.TRUST_PROXY,
     logLevel: values.LOG_LEVEL,
+    nightlyBackup: nightlyBackup(values.COOP_BACKUP_DIR, values.COOP_BACKUP_PASSPHRASE_FILE),
   }
 }

@@ -11,6 +11,7 @@ import { useOverview } from '@/hooks/data/useOffice'
 import { Columns } from './Columns'
 import { SchemeTotals } from './SchemeTotals'
 import { adminSections } from './sections'
+import { ServerNotices } from './ServerNotices'
 import { Waiting } from './Waiting'
 
 function Figures({ overview }: { overview: Overview }): ReactElement {
@@ -23,6 +24,7 @@ function Figures({ overview }: { overview: Overview }): ReactElement {
         caption={countOf(active, 'active account')}
       />
       <Waiting overview={overview} />
+      <ServerNotices />
     </>
   )
 }

@@ -11,6 +11,11 @@ export function isDiskFull(error: unknown): boolean {
   return ['SQLITE_FULL', 'ENOSPC', 'EDQUOT', '53100'].includes(codeOf(error))
 }
 
+/** What was read from the database's disk is not what was written. */
+export function isDamaged(error: unknown): boolean {
+  return /^(SQLITE_CORRUPT|SQLITE_NOTADB|XX00[12])/.test(codeOf(error))
+}
+
 const UNREACHABLE_CODE = /^(08...|57P0.|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EAI_AGAIN)$/
 // The pg driver gives these no code.
 const UNREACHABLE_MESSAGE = /Connection terminated|not queryable|timeout exceeded when trying/

@@ -85,6 +85,7 @@ export const expectations: Record<string, Expectation> = {
 
   'GET /admin/overview': ['admin'],
   'GET /admin/mail': ['admin'],
+  'GET /admin/server-status': ['admin'],
   'GET /admin/corrections': ['admin'],
   'GET /admin/corrections/:id': ['admin', on('correction')],
   'PATCH /admin/society': ['admin', given({ body: { yearStarts: 1 } })],
