@@ -1,22 +1,25 @@
 import type { HistoryFilter, RecentHistory, Summary, Transaction } from '@coop/contracts'
 import {
   addDays,
+  addTotals,
   chartDates,
   isFound,
   isInRange,
-  isOpeningKnown,
+  laterStartOf,
   lifetimeOf,
+  mapFigures,
+  NO_TOTALS,
+  periodFigures,
   readHistorySearch,
   searchTextOf,
   signedAmount,
-  sumMoney,
   toDecimal,
   toMinor,
+  totalsOfEntry,
   type CalendarDate,
   type DateRange,
   type Decimal,
   type MoneyStyle,
-  type TransactionKind,
 } from '@coop/domain'
 
 // What can be answered from the rows on the device, with the same results as the server gives.
@@ -38,7 +41,8 @@ export function filterRows(
   style: MoneyStyle
 ): Transaction[] {
   const search = readHistorySearch(filter.q ?? '', style)
-  return rows.filter(({ date, kind, amount, reference, description }) => {
+  return rows.filter(({ date, kind, category, amount, reference, description }) => {
+    if (filter.category && category !== filter.category) return false
     if (!isInRange(date, filter) || (filter.kind && kind !== filter.kind)) return false
     if (!search) return true
     const searchText = searchTextOf(description, reference)
@@ -60,17 +64,16 @@ export function summariseSaved(
   const earliest = oldest ? balanceBefore(oldest) : toDecimal(0)
   const balanceOn = (to: CalendarDate | undefined): Decimal =>
     items.find((row) => isInRange(row.date, { to }))?.balanceAfter ?? earliest
-  const totalOf = (kind: TransactionKind): Decimal => {
-    const rows = items.filter((row) => row.kind === kind && isInRange(row.date, range))
-    return toDecimal(sumMoney(rows.map((row) => toMinor(row.amount))))
-  }
-  const dates = chartDates(range, lifetimeOf(account, today))
   const opening = range.from ? balanceOn(addDays(range.from, -1)) : earliest
+  const before = { ...NO_TOTALS, balance: toMinor(opening) }
+  const after = items
+    .filter((row) => isInRange(row.date, range))
+    .map((row) => totalsOfEntry({ ...row, amount: toMinor(row.amount) }))
+    .reduce(addTotals, before)
+  const dates = chartDates(range, lifetimeOf(account, today))
   return {
-    opening: isOpeningKnown(account, range) ? opening : null,
-    credits: totalOf('credit'),
-    debits: totalOf('debit'),
-    closing: balanceOn(range.to),
+    ...mapFigures(periodFigures(before, after), toDecimal),
+    startsOn: laterStartOf(account, range),
     points: dates.map((date) => ({ date, balance: balanceOn(date) })),
     revision: account.revision,
   }

@@ -1,32 +1,52 @@
-import { accountStatuses, accountTypes } from '@coop/domain'
+import { accountStatuses, accountTypes, repayments } from '@coop/domain'
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
 import {
+  amountField,
+  amountOrZeroField,
   choice,
   clearable,
+  countField,
   dateField,
   dateValue,
   idField,
   line,
   moneyValue,
+  monthField,
+  rateField,
   searchField,
   seenField,
 } from './fields'
 import { pageOf, pageQuerySchema } from './paging'
+import { schemeNameField } from './schemes'
 
 export const accountSchema = z.object({
   id: z.string(),
   memberId: z.string(),
   accountNo: z.string(),
+  schemeId: z.string(),
   schemeName: z.string(),
   type: z.enum(accountTypes),
   openedOn: dateValue,
-  /** The date of an imported opening balance. Earlier rows are refused: it already counts them. */
+  /** The date of its opening balance. Earlier rows are refused: it already counts them. */
   balanceDate: dateValue.nullable(),
   status: z.enum(accountStatuses),
   balance: moneyValue,
   /** Rises with every change to the account or its transactions. */
   revision: z.int(),
+  /** The terms in force: the account's own, or else its scheme's. */
+  monthlyAmount: moneyValue.nullable(),
+  ratePercent: z.string().nullable(),
+  /** Those that were set on the account itself. */
+  ownMonthlyAmount: moneyValue.nullable(),
+  ownRatePercent: z.string().nullable(),
+  /** The first salary month in which it is due. */
+  firstMonth: z.string().nullable(),
+  termMonths: z.int().nullable(),
+  /** A loan's terms. */
+  principal: moneyValue.nullable(),
+  instalments: z.int().nullable(),
+  repayment: z.enum(repayments).nullable(),
 })
 export type Account = z.infer<typeof accountSchema>
 
@@ -38,12 +58,24 @@ export type HeldAccount = z.infer<typeof heldAccountSchema>
 
 export const accountNoField = line('Account number', 40)
 
+const MAX_MONTHS = 600
+
 export const newAccountSchema = z.object({
   memberId: idField,
   accountNo: accountNoField,
-  schemeName: line('Scheme name', 80),
-  type: choice(accountTypes),
+  /** Either this, or a name and a type, which find the scheme or make it. */
+  schemeId: idField.optional(),
+  schemeName: schemeNameField.optional(),
+  type: choice(accountTypes).optional(),
   openedOn: dateField,
+  /** Zero says that this account pays nothing monthly, though its scheme does. */
+  monthlyAmount: clearable(amountOrZeroField),
+  firstMonth: clearable(monthField),
+  ratePercent: clearable(rateField),
+  termMonths: countField('The term in months', MAX_MONTHS).nullish(),
+  principal: clearable(amountField),
+  instalments: countField('The number of instalments', MAX_MONTHS).nullish(),
+  repayment: choice(repayments).nullish(),
 })
 export type NewAccount = z.infer<typeof newAccountSchema>
 
@@ -56,6 +88,7 @@ export const accountSearchSchema = pageQuerySchema.extend({
   q: searchField,
   status: choice(accountStatuses).optional(),
   memberId: idField.optional(),
+  schemeId: idField.optional(),
 })
 export type AccountSearch = z.infer<typeof accountSearchSchema>
 

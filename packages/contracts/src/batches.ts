@@ -1,5 +1,7 @@
 import { z } from 'zod'
-import { flagField } from './fields'
+import { defineEndpoints } from './endpoint'
+import { flagField, instantValue, moneyValue } from './fields'
+import { pageOf, pageQuerySchema } from './paging'
 import { answersField } from './questions'
 
 /** The query of every step that can be previewed. */
@@ -10,3 +12,41 @@ export const batchOptionsSchema = z.object({
   answers: answersField,
 })
 export type BatchOptions = z.infer<typeof batchOptionsSchema>
+
+/** What a batch posts to one scheme. Entries that it takes out count below zero. */
+export const batchTotalSchema = z.object({
+  schemeId: z.string(),
+  schemeName: z.string(),
+  entries: z.int(),
+  credits: moneyValue,
+  debits: moneyValue,
+})
+export type BatchTotal = z.infer<typeof batchTotalSchema>
+
+export const batchKinds = ['import', 'sheet', 'interest'] as const
+export type BatchKind = (typeof batchKinds)[number]
+
+export const batchSchema = z.object({
+  id: z.string(),
+  kind: z.enum(batchKinds),
+  /** The import, sheet or interest run, through which it is undone. */
+  sourceId: z.string(),
+  title: z.string(),
+  totals: z.array(batchTotalSchema),
+  postedBy: z.string(),
+  postedAt: instantValue,
+  undoneBy: z.string().nullable(),
+  undoneAt: instantValue.nullable(),
+})
+export type Batch = z.infer<typeof batchSchema>
+
+export const batchEndpoints = defineEndpoints({
+  list: {
+    method: 'GET',
+    path: '/admin/batches',
+    summary: 'Imports, posted sheets and interest runs, newest first, with their totals by scheme',
+    access: 'admin',
+    query: pageQuerySchema,
+    reply: pageOf(batchSchema),
+  },
+})

@@ -29,6 +29,7 @@ export const errorStatuses = {
   wrong_reset_code: 422,
   last_administrator: 422,
   overdraft: 422,
+  overpayment: 422,
   account_closed: 422,
   date_out_of_range: 422,
   limit_exceeded: 422,

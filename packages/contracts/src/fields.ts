@@ -65,6 +65,19 @@ export const amountField = z
     else if (units > MAX_MONEY) context.addIssue('An amount can be at most 999,999,999,999.99')
   })
 
+/** An amount that may be zero. */
+export const amountOrZeroField = z
+  .string('Give the amount as text, such as "1234.50"')
+  .superRefine((text, context) => {
+    const issue = parseDecimal(text) === 0 ? null : amountField.safeParse(text).error?.issues[0]
+    if (issue) context.addIssue(issue.message)
+  })
+
+export function countField(label: string, most: number): z.ZodInt {
+  const message = `${label} must be a whole number from 1 to ${most}`
+  return z.int(message).min(1, message).max(most, message)
+}
+
 export const rateField = z
   .string('Enter a rate, such as 7.25')
   .refine(isRate, 'Enter a rate from 0 to 100, with at most four decimals')

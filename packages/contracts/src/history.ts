@@ -1,26 +1,23 @@
-import { transactionKinds } from '@coop/domain'
+import { categories, movementCategories, transactionKinds } from '@coop/domain'
 import { z } from 'zod'
 import { heldAccountSchema } from './accounts'
 import { defineEndpoints } from './endpoint'
-import {
-  choice,
-  dateRangeFields,
-  datesInOrder,
-  dateValue,
-  instantValue,
-  moneyValue,
-  searchField,
-} from './fields'
+import { choice, dateRangeFields, datesInOrder, dateValue, moneyValue, searchField } from './fields'
 import { correctionSchema, transactionSchema } from './ledger'
 import { pageOf, pageQuerySchema } from './paging'
 
 export const dateRangeSchema = z.object(dateRangeFields).check(datesInOrder)
 
 export const historyQuerySchema = pageQuerySchema
-  .extend({ ...dateRangeFields, kind: choice(transactionKinds).optional(), q: searchField })
+  .extend({
+    ...dateRangeFields,
+    kind: choice(transactionKinds).optional(),
+    category: choice(categories).optional(),
+    q: searchField,
+  })
   .check(datesInOrder)
 export type HistoryQuery = z.output<typeof historyQuerySchema>
-export type HistoryFilter = Pick<HistoryQuery, 'from' | 'to' | 'kind' | 'q'>
+export type HistoryFilter = Pick<HistoryQuery, 'from' | 'to' | 'kind' | 'category' | 'q'>
 
 /** The account's revision that a reply was read at. Replies with the same one agree. */
 const revision = z.int()
@@ -29,16 +26,19 @@ export const historyPageSchema = pageOf(transactionSchema).extend({ revision })
 export type HistoryPage = z.infer<typeof historyPageSchema>
 
 export const periodTotalsSchema = z.object({
+  /** An opening entry in the period is counted here, and never as money in or out. */
   opening: moneyValue,
   credits: moneyValue,
   debits: moneyValue,
+  /** Each category's credits less its debits. With `opening`, they add up to `closing`. */
+  byCategory: z.record(z.enum(movementCategories), moneyValue),
   closing: moneyValue,
 })
 export type PeriodTotals = z.infer<typeof periodTotalsSchema>
 
 export const summarySchema = periodTotalsSchema.extend({
-  /** Null where the period begins before the account's imported opening balance. */
-  opening: moneyValue.nullable(),
+  /** Set where the period asked for begins before the opening balance, and so starts on this day. */
+  startsOn: dateValue.nullable(),
   /** The balance at the end of evenly spaced days, oldest first. */
   points: z.array(z.object({ date: dateValue, balance: moneyValue })),
   revision,
@@ -57,7 +57,6 @@ export const transactionDetailSchema = transactionSchema.extend({
   balanceBefore: moneyValue,
   /** Null once that administrator has been deleted. */
   postedByName: z.string().nullable(),
-  postedAt: instantValue,
   account: heldAccountSchema,
   /** Newest first. */
   corrections: z.array(correctionSchema),

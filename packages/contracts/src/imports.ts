@@ -1,9 +1,11 @@
 import { transactionKinds } from '@coop/domain'
 import { z } from 'zod'
+import { batchOptionsSchema } from './batches'
 import { defineEndpoints, type Endpoint } from './endpoint'
-import { choice, dateValue, flagField, instantValue, moneyValue } from './fields'
+import { choice, dateValue, instantValue, moneyValue } from './fields'
 import { signedLinkSchema } from './files'
 import { pageOf, pageQuerySchema } from './paging'
+import { questionSchema } from './questions'
 
 export const importKinds = ['members', 'accounts', 'transactions'] as const
 export type ImportKind = (typeof importKinds)[number]
@@ -42,6 +44,7 @@ export const importOutcomeSchema = fileSchema.extend({
   /** How many rows seem to be there already. Any at all need `confirm=true`. */
   matches: z.int(),
   warning: z.string().nullable(),
+  questions: z.array(questionSchema),
 })
 export type ImportOutcome = z.infer<typeof importOutcomeSchema>
 
@@ -54,7 +57,7 @@ export const pastImportSchema = fileSchema.extend({
 })
 export type PastImport = z.infer<typeof pastImportSchema>
 
-export const importOptionsSchema = z.object({ dryRun: flagField, confirm: flagField })
+export const importOptionsSchema = batchOptionsSchema
 export type ImportOptions = z.infer<typeof importOptionsSchema>
 
 /** Rows done of all. Each stage counts from nothing again. */

@@ -1,4 +1,4 @@
-import { transactionKinds } from '@coop/domain'
+import { categories, chosenCategories, transactionKinds } from '@coop/domain'
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
 import {
@@ -11,6 +11,7 @@ import {
   instantValue,
   line,
   moneyValue,
+  monthField,
   versionField,
 } from './fields'
 import { pageOf, pageQuerySchema } from './paging'
@@ -22,6 +23,9 @@ export const entrySchema = z.object({
   amount: moneyValue,
   reference: z.string().nullable(),
   description: z.string().nullable(),
+  category: z.enum(categories),
+  /** The salary month that a payment is for. */
+  forMonth: z.string().nullable(),
 })
 export type Entry = z.infer<typeof entrySchema>
 
@@ -33,15 +37,24 @@ export const transactionSchema = entrySchema.extend({
   version: z.int(),
   /** The recovery sheet that it came from, and through which it is changed. */
   sheetId: z.string().nullable(),
+  /** The category that it is totalled under: its own or, for a reversal, its original's. */
+  countsAs: z.enum(categories).exclude(['reversal']),
+  /** The other entry of a transfer, or of a transfer's reversal. */
+  pairedId: z.string().nullable(),
+  reversesId: z.string().nullable(),
+  reversedById: z.string().nullable(),
+  postedAt: instantValue,
+  /** When it was posted or last corrected. */
+  changedAt: instantValue,
 })
 export type Transaction = z.infer<typeof transactionSchema>
 
-export const correctionActions = ['edit', 'delete', 'undo_import'] as const
+export const correctionActions = ['edit', 'delete', 'undo_import', 'undo_batch', 'unlock'] as const
 
 export const correctionSchema = z.object({
   id: z.string(),
   action: z.enum(correctionActions),
-  /** These four are null for the `undo_import` that is about a whole file, not one of its rows. */
+  /** These are null for an `unlock`, and for an undo that is about a whole batch, not one row. */
   accountId: z.string().nullable(),
   accountNo: z.string().nullable(),
   transactionId: z.string().nullable(),
@@ -59,6 +72,9 @@ export const newTransactionSchema = z.object({
   amount: amountField,
   reference: clearable(line('Reference', 80)),
   description: clearable(line('Description', 200)),
+  /** By default a credit is a `payment` and a debit a `withdrawal`. */
+  category: choice(chosenCategories).optional(),
+  forMonth: clearable(monthField),
 })
 export type NewTransaction = z.infer<typeof newTransactionSchema>
 
@@ -76,6 +92,25 @@ export const transactionRemovalSchema = z.object({
   reason: reasonField,
 })
 export type TransactionRemoval = z.infer<typeof transactionRemovalSchema>
+
+export const newTransferSchema = newTransactionSchema
+  .pick({ date: true, amount: true, reference: true, description: true })
+  .extend({ fromAccountId: idField, toAccountId: idField })
+export type NewTransfer = z.infer<typeof newTransferSchema>
+
+export const transferSchema = z.object({ from: transactionSchema, to: transactionSchema })
+export type Transfer = z.infer<typeof transferSchema>
+
+export const newReversalSchema = z.object({ date: dateField, reason: line('Reason', 200) })
+export type NewReversal = z.infer<typeof newReversalSchema>
+
+export const lockSchema = z.object({
+  /** Null takes the lock off. */
+  through: dateField.nullable(),
+  /** Needed to move the lock back. */
+  reason: reasonField,
+})
+export type LockChange = z.infer<typeof lockSchema>
 
 export const outlookQuerySchema = z.object({
   date: dateField,
@@ -126,6 +161,34 @@ export const ledgerEndpoints = defineEndpoints({
     summary: 'Delete a transaction, recomputing later balances',
     access: 'admin',
     query: transactionRemovalSchema,
+  },
+  transfer: {
+    method: 'POST',
+    path: '/admin/transfers',
+    summary: 'Move money between two accounts, as two linked entries',
+    access: 'admin',
+    idempotent: true,
+    body: newTransferSchema,
+    reply: transferSchema,
+    status: 201,
+  },
+  reverse: {
+    method: 'POST',
+    path: '/admin/transactions/:id/reversal',
+    summary: 'Post the linked opposite of an entry, or of both entries of a transfer',
+    access: 'admin',
+    idempotent: true,
+    body: newReversalSchema,
+    reply: transactionSchema,
+    status: 201,
+  },
+  lock: {
+    method: 'PUT',
+    path: '/admin/lock',
+    summary: 'Lock the books through a date, so that no entry up to it can change',
+    access: 'admin',
+    body: lockSchema,
+    reply: z.object({ through: dateValue.nullable() }),
   },
   accountCorrections: {
     method: 'GET',

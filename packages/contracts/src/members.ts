@@ -17,6 +17,8 @@ export const memberSchema = z.object({
   id: z.string(),
   societyId: z.string(),
   membershipNo: z.string(),
+  /** The number by which payroll knows them. */
+  employeeNo: z.string().nullable(),
   fullName: z.string(),
   email: z.string().nullable(),
   phone: z.string().nullable(),
@@ -32,9 +34,11 @@ export const invitedMemberSchema = memberSchema.extend({ activationCode: z.strin
 export type InvitedMember = z.infer<typeof invitedMemberSchema>
 
 export const membershipNoField = line('Membership number', 40)
+export const employeeNoField = line('Employee number', 40)
 
 const detailsSchema = z.object({
   membershipNo: membershipNoField,
+  employeeNo: clearable(employeeNoField),
   fullName: line('Full name', 120),
   email: clearable(emailField),
   phone: clearable(phoneField),

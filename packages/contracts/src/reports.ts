@@ -5,6 +5,7 @@ import { dateField, dateRangeFields, datesInOrder, moneyValue } from './fields'
 import { signedLinkSchema } from './files'
 
 export const schemeTotalSchema = z.object({
+  schemeId: z.string(),
   schemeName: z.string(),
   type: z.enum(accountTypes),
   activeAccounts: z.int(),
@@ -15,7 +16,9 @@ export const schemeTotalSchema = z.object({
 export type SchemeTotal = z.infer<typeof schemeTotalSchema>
 
 export const overviewSchema = z.object({
+  /** Of savings. `owed` is what the loans owe, as a positive figure. */
   total: moneyValue,
+  owed: moneyValue,
   schemes: z.array(schemeTotalSchema),
   pendingMembers: z.int(),
   applicationsToDecide: z.int(),

@@ -2,7 +2,7 @@ import { dateOrders } from '@coop/domain'
 import { z } from 'zod'
 import { newPasswordField, societyCodeField, usernameField } from './credentials'
 import { defineEndpoints } from './endpoint'
-import { clearable, emailField, instantValue, line, seenField } from './fields'
+import { clearable, dateValue, emailField, instantValue, line, seenField } from './fields'
 
 export const societySchema = z.object({
   id: z.string(),
@@ -14,6 +14,8 @@ export const societySchema = z.object({
   /** The month, 1 to 12, that starts the financial year. */
   yearStarts: z.int(),
   activationRequired: z.boolean(),
+  /** No entry dated on or before this day can change. */
+  lockedThrough: dateValue.nullable(),
   moneyStyle: z.object({
     currency: z.string(),
     prefix: z.string(),

@@ -1,6 +1,6 @@
 import type { CalendarDate } from './calendar'
-import { signedAmount, type Movement } from './ledger'
 import { toMinor, type Decimal, type MinorUnits } from './money'
+import { signedAmount, type Movement } from './totals'
 
 export interface DatedBalance<Amount = Decimal> {
   date: CalendarDate

@@ -2,7 +2,7 @@ import { readAmount } from './amount-text'
 import { addDays, daysBetween, type CalendarDate } from './calendar'
 import type { MinorUnits } from './money'
 import type { MoneyStyle } from './money-style'
-import type { DateRange } from './periods'
+import { isInRange, type DateRange } from './periods'
 import { fold } from './text'
 
 export const MAX_CHART_POINTS = 120
@@ -28,9 +28,10 @@ export function booksStartAfter(
   return day && balanceDate && balanceDate > openedOn && day < balanceDate ? balanceDate : null
 }
 
-/** An account is known to have held nothing before it was opened. */
-export function isOpeningKnown(account: AccountDates, { from }: DateRange): boolean {
-  return !from || from <= account.openedOn || !booksStartAfter(account, from)
+/** The day on which a period starts instead, if it begins before the account's opening balance. */
+export function laterStartOf({ balanceDate }: AccountDates, range: DateRange): CalendarDate | null {
+  const beginsBefore = balanceDate && range.from && range.from < balanceDate
+  return beginsBefore && isInRange(balanceDate, range) ? balanceDate : null
 }
 
 /** Evenly spaced days, so that equal steps along the chart are equal times. Both ends are in. */

@@ -37,3 +37,14 @@ export function sumMoney(amounts: Iterable<MinorUnits>): bigint {
   for (const amount of amounts) sum += BigInt(amount)
   return sum
 }
+
+/** Null and undefined pass through, as a field that is cleared or left out. */
+export function toOptionalMinor<None extends null | undefined>(
+  decimal: Decimal | None
+): MinorUnits | None {
+  return typeof decimal === 'string' ? toMinor(decimal) : decimal
+}
+
+export function toOptionalDecimal(units: MinorUnits | null): Decimal | null {
+  return units === null ? null : toDecimal(units)
+}

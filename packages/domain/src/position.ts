@@ -8,6 +8,9 @@ export type Position = number
 
 export const POSTINGS_PER_ACCOUNT = 100_000_000
 
+/** An opening entry takes this number, which puts it first in its day whenever it is posted. */
+export const OPENING_POSTING_NO = 0
+
 /** After every row. */
 export const LAST_POSITION: Position = Number.MAX_SAFE_INTEGER
 
@@ -26,7 +29,7 @@ export function dateAt(position: Position): CalendarDate {
 
 /** Before every row of that date, and after all earlier ones. */
 export function startOfDay(date: CalendarDate): Position {
-  return positionOf(date, 0)
+  return positionOf(date, OPENING_POSTING_NO) - 1
 }
 
 /** After every row of that date, and before all later ones. */

@@ -4,9 +4,6 @@ export type Role = (typeof roles)[number]
 export const memberStatuses = ['pending', 'active', 'disabled'] as const
 export type MemberStatus = (typeof memberStatuses)[number]
 
-export const accountTypes = ['deposit', 'contribution', 'extra'] as const
-export type AccountType = (typeof accountTypes)[number]
-
 export const accountStatuses = ['active', 'closed'] as const
 export type AccountStatus = (typeof accountStatuses)[number]
 

@@ -3,6 +3,11 @@ export function fold(text: string): string {
   return text.trim().normalize('NFKC').toLowerCase()
 }
 
+/** What identifies a name, such as a scheme's, whatever its letter case and spacing. */
+export function nameKeyOf(name: string): string {
+  return fold(name).replace(/\s+/g, '')
+}
+
 /** What a search looks through. A line break keeps a match from spanning two fields. */
 export function searchTextOf(...fields: (string | null | undefined)[]): string {
   return fold(fields.filter(Boolean).join('\n'))

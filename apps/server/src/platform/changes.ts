@@ -8,19 +8,12 @@ export function withChanges<Row extends object>(row: Row, changes: Partial<Row>)
   return { ...row, ...Object.fromEntries(given) }
 }
 
-const EDITED = '/edited'
-
-/** What an import's member or account holds as its `importId` once it has been edited. */
-export function editedSince(importId: string): string {
-  return importId.endsWith(EDITED) ? importId : importId + EDITED
-}
-
 /** For a row that an import may have made: undoing the import must not take an edit with it. */
-export function withEdits<Row extends { importId: string | null }>(
+export function withEdits<Row extends { editedSinceImport: number }>(
   row: Row,
   changes: Partial<Row>
 ): Row {
   const edited = withChanges(row, changes)
   if (isDeepStrictEqual(edited, { ...row })) return row
-  return { ...edited, importId: row.importId && editedSince(row.importId) }
+  return { ...edited, editedSinceImport: 1 }
 }

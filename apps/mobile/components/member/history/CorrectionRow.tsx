@@ -1,4 +1,5 @@
 import FileX from 'lucide-react-native/icons/file-x'
+import LockOpen from 'lucide-react-native/icons/lock-open'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactElement } from 'react'
@@ -14,6 +15,8 @@ const actionLooks = {
   edit: { name: 'Edited', icon: Pencil, tone: 'warning' },
   delete: { name: 'Deleted', icon: Trash, tone: 'debit' },
   undo_import: { name: 'Import undone', icon: FileX, tone: 'debit' },
+  undo_batch: { name: 'Posting undone', icon: FileX, tone: 'debit' },
+  unlock: { name: 'Lock moved back', icon: LockOpen, tone: 'warning' },
 } as const
 
 const quoted = (text: string | null): string => (text === null ? 'none' : `“${text}”`)

@@ -38,7 +38,7 @@ function KnownSchemes({
     <Chips
       label="Existing schemes"
       options={options}
-      value={byName.get(name)}
+      value={byName.get(name ?? '')}
       onChange={(scheme) => {
         if (!scheme) return
         form.setValue('schemeName', scheme.schemeName, { shouldDirty: true, shouldValidate: true })

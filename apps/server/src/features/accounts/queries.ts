@@ -1,40 +1,48 @@
-import type { Account, AccountSearch } from '@coop/contracts'
-import type { Position } from '@coop/domain'
-import { sql, type RawBuilder, type SqlBool } from 'kysely'
+import type { AccountSearch } from '@coop/contracts'
+import type { AccountRules, MinorUnits, Position, Rate, Rounding } from '@coop/domain'
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Database, Db, Tx } from '../../platform/database/database'
-import type { AccountRow } from '../../platform/database/tables'
+import type { AccountRow, Tables } from '../../platform/database/tables'
 import { prepared, preparedRow } from '../../platform/database/prepared'
 import { inBatches, textSet } from '../../platform/database/row-sets'
 import { selectHits, type Hit, type TermSearch } from '../../platform/database/term-search'
 
-export type HeldAccountRow = AccountRow & { memberName: string; membershipNo: string }
+/** An account, with the terms of its scheme. */
+export interface AccountRecord extends AccountRow {
+  schemeMonthlyAmount: MinorUnits | null
+  schemeRatePercent: Rate | null
+  roundTo: Rounding
+}
 
+export type HeldAccountRow = AccountRecord & { memberName: string; membershipNo: string }
+
+type AccountRecords = SelectQueryBuilder<Tables, 'accounts' | 'schemes', AccountRecord>
 type OwnPage = Scope & { memberId: string; afterId: string; limit: number }
 
-export const selectOwnAccounts: (
-  db: Db,
-  page: OwnPage
-) => Promise<Pick<AccountRow, keyof Account>[]> = prepared(
-  (db, { societyId, memberId, afterId, limit }: OwnPage) =>
-    db
-      .selectFrom('accounts')
-      .select(['id', 'memberId', 'accountNo', 'schemeName', 'type', 'openedOn'])
-      .select(['balanceDate', 'status', 'balance', 'revision'])
-      .where('societyId', '=', societyId)
-      .where('memberId', '=', memberId)
-      .where('id', '>', afterId)
-      .orderBy('id')
-      .limit(limit)
-)
-
-const heldAccounts = (db: Db, { societyId }: Scope) =>
+/** The society's accounts as `AccountRecord`s. */
+export const accountRecords = (db: Db, { societyId }: Scope): AccountRecords =>
   db
     .selectFrom('accounts')
-    .innerJoin('members', 'members.id', 'accounts.memberId')
+    .innerJoin('schemes', 'schemes.id', 'accounts.schemeId')
     .selectAll('accounts')
-    .select(['members.fullName as memberName', 'members.membershipNo'])
+    .select(['schemes.monthlyAmount as schemeMonthlyAmount', 'schemes.roundTo'])
+    .select('schemes.ratePercent as schemeRatePercent')
     .where('accounts.societyId', '=', societyId)
+
+export const selectOwnAccounts: (db: Db, page: OwnPage) => Promise<AccountRecord[]> = prepared(
+  (db, page: OwnPage) =>
+    accountRecords(db, page)
+      .where('accounts.memberId', '=', page.memberId)
+      .where('accounts.id', '>', page.afterId)
+      .orderBy('accounts.id')
+      .limit(page.limit)
+)
+
+const heldAccounts = (db: Db, scope: Scope) =>
+  accountRecords(db, scope)
+    .innerJoin('members', 'members.id', 'accounts.memberId')
+    .select(['members.fullName as memberName', 'members.membershipNo'])
 
 export const selectAccount: (
   db: Db,
@@ -54,7 +62,7 @@ export function selectAccountByNumber(
 export function selectAccounts(
   db: Db,
   scope: Scope,
-  { status, memberId, limit }: AccountSearch,
+  { status, memberId, schemeId, limit }: AccountSearch,
   afterKey = ''
 ): Promise<HeldAccountRow[]> {
   // For one member's few, an expression keeps SQLite from walking all accounts in number order.
@@ -63,6 +71,7 @@ export function selectAccounts(
     : sql.ref<string>('accounts.numberKey')
   let query = heldAccounts(db, scope).where(key, '>', afterKey)
   if (status) query = query.where('accounts.status', '=', status)
+  if (schemeId) query = query.where('accounts.schemeId', '=', schemeId)
   if (memberId) query = query.where('accounts.memberId', '=', memberId)
   return query
     .orderBy(key)
@@ -73,7 +82,7 @@ export function selectAccounts(
 export function searchAccountRows(
   db: Database,
   scope: Scope,
-  { status, memberId, limit }: AccountSearch,
+  { status, memberId, schemeId, limit }: AccountSearch,
   search: TermSearch
 ): Promise<Hit<HeldAccountRow>[]> {
   const joins = [
@@ -81,10 +90,14 @@ export function searchAccountRows(
   ]
   const filters: RawBuilder<SqlBool>[] = []
   if (memberId) filters.push(sql`accounts."memberId" = ${memberId}`)
+  if (schemeId) filters.push(sql`accounts."schemeId" = ${schemeId}`)
   if (status) filters.push(sql`accounts.status = ${status}`)
   const from = sql`accounts cross join members`
   return selectHits(db, scope, search, {
-    columns: sql`accounts.*, members."fullName" as "memberName", members."membershipNo"`,
+    columns: sql`accounts.*, members."fullName" as "memberName", members."membershipNo",
+      (select "monthlyAmount" from schemes where id = accounts."schemeId") as "schemeMonthlyAmount",
+      (select "ratePercent" from schemes where id = accounts."schemeId") as "schemeRatePercent",
+      (select "roundTo" from schemes where id = accounts."schemeId") as "roundTo"`,
     table: 'accounts',
     from,
     joins,
@@ -97,18 +110,20 @@ export function searchAccountRows(
   })
 }
 
-/** The position of the account's oldest row, or of its oldest row below zero. */
+/** The position of the account's oldest row, or of its oldest row outside a range. */
 export async function selectFirstPosition(
   db: Db,
   account: Scope & { id: string },
-  which: 'any' | 'negative'
+  outside?: Pick<AccountRules, 'lowest' | 'highest'>
 ): Promise<Position | undefined> {
   const row = await db
     .selectFrom('transactions')
     .select('position')
     .where('societyId', '=', account.societyId)
     .where('accountId', '=', account.id)
-    .$if(which === 'negative', (query) => query.where('balanceAfter', '<', 0))
+    .where(({ not, between, and }) =>
+      outside ? not(between('balanceAfter', outside.lowest, outside.highest)) : and([])
+    )
     .orderBy('position')
     .limit(1)
     .executeTakeFirst()
@@ -117,12 +132,15 @@ export async function selectFirstPosition(
 
 /** Leaves the balance and its last position to the ledger. */
 export async function updateAccountRow(tx: Tx, row: AccountRow): Promise<void> {
-  const { memberId, accountNo, numberKey, schemeName, searchText } = row
-  const { type, openedOn, balanceDate, status, importId } = row
+  const { memberId, accountNo, numberKey, schemeId, schemeName, searchText } = row
+  const { type, openedOn, balanceDate, status, editedSinceImport } = row
+  const { monthlyAmount, firstMonth, ratePercent, termMonths } = row
+  const { principal, instalments, repayment } = row
   await tx
     .updateTable('accounts')
-    .set({ memberId, accountNo, numberKey, schemeName, searchText })
-    .set({ type, openedOn, balanceDate, status, importId })
+    .set({ memberId, accountNo, numberKey, schemeId, schemeName, searchText })
+    .set({ type, openedOn, balanceDate, status, editedSinceImport })
+    .set({ monthlyAmount, firstMonth, ratePercent, termMonths, principal, instalments, repayment })
     .set((account) => ({ revision: account('revision', '+', 1) }))
     .where('societyId', '=', row.societyId)
     .where('id', '=', row.id)

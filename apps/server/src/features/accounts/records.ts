@@ -1,22 +1,32 @@
-import type { Account, HeldAccount, NewAccount } from '@coop/contracts'
-import { numberKeyOf, searchTextOf, toDecimal, type CalendarDate } from '@coop/domain'
+import type { Account, HeldAccount } from '@coop/contracts'
+import {
+  keepsItsRate,
+  NO_TOTALS,
+  numberKeyOf,
+  searchTextOf,
+  termsInForce,
+  toDecimal,
+  toOptionalDecimal,
+} from '@coop/domain'
 import type { Caller, Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
 import type { AccountRow } from '../../platform/database/tables'
 import { insertRows } from '../../platform/database/row-sets'
 import { addTerms, replaceTerms } from '../../platform/database/terms'
 import { newId } from '../../platform/ids'
-import { forEachPaced } from '../../platform/pacing'
 import { found } from '../../platform/refusal'
-import { deleteAccountRows, selectAccount, updateAccountRow, type HeldAccountRow } from './queries'
+import { countInSchemes, type SchemeRecord } from '../schemes/service'
+import { deleteAccountRows, selectAccount, updateAccountRow } from './queries'
+import type { AccountRecord, HeldAccountRow } from './queries'
 import { markSheetRows, releaseSheetRows } from './sheet-queries'
-import { countInTotals } from './total-queries'
 
-export function toAccount(row: Pick<AccountRow, keyof Account>): Account {
+export function toAccount(row: AccountRecord): Account {
+  const terms = termsInForce(row)
   return {
     id: row.id,
     memberId: row.memberId,
     accountNo: row.accountNo,
+    schemeId: row.schemeId,
     schemeName: row.schemeName,
     type: row.type,
     openedOn: row.openedOn,
@@ -24,6 +34,15 @@ export function toAccount(row: Pick<AccountRow, keyof Account>): Account {
     status: row.status,
     balance: toDecimal(row.balance),
     revision: row.revision,
+    monthlyAmount: toOptionalDecimal(terms.monthlyAmount),
+    ratePercent: terms.ratePercent,
+    ownMonthlyAmount: toOptionalDecimal(row.monthlyAmount),
+    ownRatePercent: row.ratePercent,
+    firstMonth: row.firstMonth,
+    termMonths: row.termMonths,
+    principal: toOptionalDecimal(row.principal),
+    instalments: row.instalments,
+    repayment: row.repayment,
   }
 }
 
@@ -31,7 +50,9 @@ export function toHeldAccount(row: HeldAccountRow): HeldAccount {
   return { ...toAccount(row), memberName: row.memberName, membershipNo: row.membershipNo }
 }
 
-function keysOf(account: NewAccount): Pick<AccountRow, 'numberKey' | 'searchText'> {
+function keysOf(
+  account: Pick<AccountRow, 'accountNo' | 'schemeName'>
+): Pick<AccountRow, 'numberKey' | 'searchText'> {
   const { accountNo, schemeName } = account
   return { numberKey: numberKeyOf(accountNo), searchText: searchTextOf(accountNo, schemeName) }
 }
@@ -43,46 +64,59 @@ export async function requireAccount(db: Db, caller: Caller, id: string): Promis
   return found(visible ? row : null, 'account')
 }
 
-/** Adds empty accounts and gives their ids. The caller has checked numbers, holders and dates. */
-export async function addAccounts(
-  tx: Tx,
-  origin: Scope & { importId?: string },
-  accounts: readonly (NewAccount & { balanceDate?: CalendarDate | null })[]
-): Promise<string[]> {
-  const rows: AccountRow[] = []
-  await forEachPaced(accounts, (account) => {
-    rows.push({
-      id: newId(),
-      societyId: origin.societyId,
-      memberId: account.memberId,
-      accountNo: account.accountNo,
-      schemeName: account.schemeName,
-      ...keysOf(account),
-      type: account.type,
-      openedOn: account.openedOn,
-      balanceDate: account.balanceDate ?? null,
-      status: 'active',
-      balance: 0,
-      credits: 0,
-      postings: 0,
-      lastPosition: 0,
-      revision: 0,
-      importId: origin.importId ?? null,
-    })
-  })
+export type AccountDetails = Pick<AccountRow, 'memberId' | 'accountNo' | 'openedOn'> &
+  Partial<Pick<AccountRow, 'importId' | 'balanceDate' | TermName>>
+
+export type TermName =
+  | 'monthlyAmount'
+  | 'firstMonth'
+  | 'ratePercent'
+  | 'termMonths'
+  | 'principal'
+  | 'instalments'
+  | 'repayment'
+
+/** An empty account, not yet saved. */
+export function newAccountRow(scheme: SchemeRecord, details: AccountDetails): AccountRow {
+  const { memberId, accountNo, openedOn, termMonths = null } = details
+  const { societyId, name: schemeName, type } = scheme
+  const copiedRate = keepsItsRate({ type, termMonths }) ? scheme.ratePercent : null
+  return {
+    ...{ id: newId(), societyId, memberId, accountNo, schemeId: scheme.id, schemeName, type },
+    ...keysOf({ accountNo, schemeName }),
+    ...NO_TOTALS,
+    openedOn,
+    balanceDate: details.balanceDate ?? null,
+    status: 'active',
+    monthlyAmount: details.monthlyAmount ?? null,
+    firstMonth: details.firstMonth ?? null,
+    ratePercent: details.ratePercent ?? copiedRate,
+    termMonths,
+    principal: details.principal ?? null,
+    instalments: details.instalments ?? null,
+    repayment: details.repayment ?? null,
+    postings: 0,
+    lastPosition: 0,
+    revision: 0,
+    importId: details.importId ?? null,
+    editedSinceImport: 0,
+  }
+}
+
+/** The one way that accounts are added. The caller has checked numbers, holders and dates. */
+export async function addAccounts(tx: Tx, rows: AccountRow[]): Promise<void> {
   await insertRows(tx, 'accounts', rows)
   await addTerms(tx, 'accountTerms', rows)
   const ids = rows.map((row) => row.id)
-  await countInTotals(tx, origin, ids, 1)
+  await countInSchemes(tx, ids, 1)
   await markSheetRows(tx, ids)
-  return ids
 }
 
 export async function saveAccount(tx: Tx, account: AccountRow): Promise<void> {
   const row = { ...account, ...keysOf(account) }
-  await countInTotals(tx, row, [row.id], -1)
+  await countInSchemes(tx, [row.id], -1)
   await updateAccountRow(tx, row)
-  await countInTotals(tx, row, [row.id], 1)
+  await countInSchemes(tx, [row.id], 1)
   await replaceTerms(tx, 'accountTerms', row)
   await releaseSheetRows(tx, row)
   await markSheetRows(tx, [row.id])
@@ -90,6 +124,6 @@ export async function saveAccount(tx: Tx, account: AccountRow): Promise<void> {
 
 /** The one way that accounts are deleted. It fails on one that still has transactions. */
 export async function removeAccounts(tx: Tx, scope: Scope, ids: string[]): Promise<void> {
-  await countInTotals(tx, scope, ids, -1)
+  await countInSchemes(tx, ids, -1)
   await deleteAccountRows(tx, scope, ids)
 }

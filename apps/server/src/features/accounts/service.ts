@@ -7,21 +7,21 @@ import type {
   Page,
   PageQuery,
 } from '@coop/contracts'
-import { dateAt, formatDate, numberKeyOf } from '@coop/domain'
+import { keepsItsRate } from '@coop/domain'
 import { withEdits } from '../../platform/changes'
-import { todayFor, type Context } from '../../platform/context'
-import type { Tx } from '../../platform/database/database'
+import type { Context } from '../../platform/context'
 import { isStillReferenced } from '../../platform/database/failures'
-import type { AccountRow } from '../../platform/database/tables'
 import { placeOf, termSearchOf } from '../../platform/database/term-search'
 import { createOnce } from '../../platform/idempotency'
 import { readCursor, textKey, toPage } from '../../platform/paging'
-import { fieldRefusal, found, Refusal } from '../../platform/refusal'
+import { Refusal } from '../../platform/refusal'
 import { refuseIfStale } from '../../platform/stale-edits'
-import { findMemberById } from '../members/service'
+import { checkAgainstHistory, checkDetails } from './checks'
+import { chosenScheme, givenTerms } from './input'
 import * as queries from './queries'
 import {
   addAccounts,
+  newAccountRow,
   removeAccounts,
   requireAccount,
   saveAccount,
@@ -29,57 +29,11 @@ import {
   toHeldAccount,
 } from './records'
 
-export { selectFirstPosition, selectOwnAccounts, type HeldAccountRow } from './queries'
-export { addAccounts, removeAccounts, requireAccount, toAccount, toHeldAccount } from './records'
-export { moveTotals, selectSchemeTotals, type BalanceMove } from './total-queries'
-
-async function checkDetails(
-  tx: Tx,
-  context: Context,
-  account: NewAccount & Partial<Pick<AccountRow, 'id' | 'balanceDate'>>
-): Promise<void> {
-  const { caller } = context
-  found(await findMemberById(tx, caller, account.memberId), 'member')
-  if (account.openedOn > todayFor(context)) {
-    throw fieldRefusal('date_out_of_range', 'openedOn', "The opening date can't be after today")
-  }
-  const { openedOn, balanceDate } = account
-  if (balanceDate && (balanceDate < openedOn || balanceDate > todayFor(context))) {
-    const message = "The opening balance's date must be from the account's opening date to today"
-    throw fieldRefusal('date_out_of_range', 'balanceDate', message)
-  }
-  const twin = await queries.selectAccountByNumber(tx, caller, numberKeyOf(account.accountNo))
-  if (twin && twin.id !== account.id) {
-    const message = `${twin.accountNo} is already the number of an account of ${twin.memberName}`
-    throw fieldRefusal('already_exists', 'accountNo', message)
-  }
-}
-
-/** An edit must leave the rows that are already there within the ledger's rules. */
-async function checkAgainstHistory(
-  tx: Tx,
-  { caller }: Context,
-  current: AccountRow,
-  row: AccountRow
-): Promise<void> {
-  const { dateOrder } = caller.society
-  const first = await queries.selectFirstPosition(tx, row, 'any')
-  if (first === undefined) return
-  if (row.memberId !== current.memberId) {
-    throw fieldRefusal('refused', 'memberId', "An account with transactions can't change hands")
-  }
-  for (const field of ['openedOn', 'balanceDate'] as const) {
-    if ((row[field] ?? '') <= dateAt(first)) continue
-    const message = `The first transaction is on ${formatDate(dateAt(first), dateOrder)}`
-    throw fieldRefusal('date_out_of_range', field, `${message}, so this can't be later`)
-  }
-  if (row.type !== 'deposit' || current.type === 'deposit') return
-  const negative = await queries.selectFirstPosition(tx, row, 'negative')
-  if (negative !== undefined) {
-    const message = `This account was below zero on ${formatDate(dateAt(negative), dateOrder)}`
-    throw fieldRefusal('overdraft', 'type', `${message}, which a deposit can't be`)
-  }
-}
+export { checkDetails } from './checks'
+export { accountRecords, selectFirstPosition, selectOwnAccounts } from './queries'
+export type { AccountRecord, HeldAccountRow } from './queries'
+export { addAccounts, newAccountRow, removeAccounts, requireAccount, saveAccount } from './records'
+export { toAccount, toHeldAccount, type AccountDetails } from './records'
 
 export async function listOwnAccounts(context: Context, page: PageQuery): Promise<Page<Account>> {
   const { societyId, member } = context.caller
@@ -118,11 +72,24 @@ export function openAccount(
   const { db, caller } = context
   return db.write(caller.societyId, async (tx) => {
     const id = await createOnce(tx, caller, { key, request: input }, async () => {
-      await checkDetails(tx, context, input)
-      return found((await addAccounts(tx, caller, [input]))[0], 'account')
+      const scheme = await chosenScheme(tx, caller, input)
+      const row = newAccountRow(scheme, { ...input, ...givenTerms(input) })
+      await checkDetails(tx, context, row)
+      await addAccounts(tx, [row])
+      return row.id
     })
     return toHeldAccount(await requireAccount(tx, caller, id))
   })
+}
+
+/** An edit sets the account's own terms, so those are what it is compared with. */
+function asEdited(row: queries.AccountRecord): Account {
+  const account = toAccount(row)
+  return {
+    ...account,
+    monthlyAmount: account.ownMonthlyAmount,
+    ratePercent: account.ownRatePercent,
+  }
 }
 
 export function updateAccount(
@@ -133,10 +100,13 @@ export function updateAccount(
   const { db, caller } = context
   return db.write(caller.societyId, async (tx) => {
     const current = await requireAccount(tx, caller, id)
-    const row = withEdits(current, changes)
+    const scheme = await chosenScheme(tx, caller, changes, current)
+    const inScheme = { schemeId: scheme.id, schemeName: scheme.name, type: scheme.type }
+    const row = withEdits(current, { ...changes, ...givenTerms(changes), ...inScheme })
+    if (keepsItsRate(row) && !keepsItsRate(current)) row.ratePercent ??= scheme.ratePercent
     refuseIfStale(
       changes,
-      { before: toAccount(current), after: toAccount(row) },
+      { before: asEdited(current), after: asEdited(row) },
       { memberId: `The holder was changed to ${current.memberName}` }
     )
     await checkDetails(tx, context, row)

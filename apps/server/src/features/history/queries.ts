@@ -1,4 +1,13 @@
-import type { HistorySearch, MinorUnits, Position, Totals, TransactionKind } from '@coop/domain'
+import type { HistoryFilter } from '@coop/contracts'
+import {
+  netNames,
+  type Category,
+  type HistorySearch,
+  type MinorUnits,
+  type Position,
+  type Totals,
+  type TransactionKind,
+} from '@coop/domain'
 import { sql } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
@@ -53,17 +62,48 @@ export const selectNewestOfKind: StretchQuery<KindStretch> = prepared((db, stret
     .orderBy('position', 'desc')
 )
 
+/** Spelled as in the index of these categories, which is used only for these very words. */
+const NOT_EVERYDAY = sql<boolean>`category not in ('payment', 'withdrawal')`
+
+export function selectNewestOfCategory(
+  db: Db,
+  stretch: Stretch,
+  category: Category,
+  kind: TransactionKind | undefined
+): Promise<ShownTransactionRow[]> {
+  let positions = db
+    .selectFrom('transactions')
+    .select('position')
+    .where('accountId', '=', stretch.accountId)
+    .where('category', '=', category)
+    .where('position', '>', stretch.after)
+    .where('position', '<', stretch.before)
+    .orderBy('position', 'desc')
+    .limit(stretch.limit)
+  if (kind) positions = positions.where('kind', '=', kind)
+  positions =
+    category === 'payment' || category === 'withdrawal'
+      ? positions.where('kind', '=', category === 'payment' ? 'credit' : 'debit')
+      : positions.where(NOT_EVERYDAY)
+  return rowsOf(db, stretch)
+    .select(transactionColumns)
+    .where('position', 'in', positions)
+    .orderBy('position', 'desc')
+    .execute()
+}
+
 export function selectNewestFound(
   db: Db,
   stretch: Stretch,
   { words, amounts }: HistorySearch,
-  kind: TransactionKind | undefined
+  { kind, category }: HistoryFilter
 ): Promise<ShownTransactionRow[]> {
   let query = rowsIn(db, stretch).where((any) => {
     const byWords = any.and(words.map((word) => contains('searchText', word)))
     return amounts ? any.or([any.between('amount', amounts.least, amounts.most), byWords]) : byWords
   })
   if (kind) query = query.where('kind', '=', kind)
+  if (category) query = query.where('category', '=', category)
   return query.orderBy('position', 'desc').execute()
 }
 
@@ -73,7 +113,7 @@ type Place = AccountScope & { position: Position }
 export const selectTotalsBefore: (db: Db, place: Place) => Promise<Totals[]> = prepared(
   (db, place: Place) =>
     rowsOf(db, place)
-      .select(['balanceAfter as balance', 'creditsAfter as credits'])
+      .select(['balanceAfter as balance', 'creditsAfter as credits', ...netNames])
       .where('position', '<', place.position)
       .orderBy('position', 'desc')
       .limit(1)

@@ -9,7 +9,6 @@ import {
   type TransactionDetail,
 } from '@coop/contracts'
 import { readHistorySearch, signedAmount, toDecimal, type DateRange } from '@coop/domain'
-import { toInstant } from '../../platform/clock'
 import { todayFor, type Context } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import { integerKey, readCursor, toPage } from '../../platform/paging'
@@ -52,10 +51,11 @@ export async function listTransactions(
   const account = await requireAccount(db.read, caller, accountId)
   const stretch = stretchOf(account, query)
   const search = readHistorySearch(query.q ?? '', caller.society.moneyStyle)
-  const { kind } = query
+  const { kind, category } = query
 
   function select(reader: Db): Promise<ShownTransactionRow[]> {
-    if (search) return queries.selectNewestFound(reader, stretch, search, kind)
+    if (search) return queries.selectNewestFound(reader, stretch, search, query)
+    if (category) return queries.selectNewestOfCategory(reader, stretch, category, kind)
     if (kind) return queries.selectNewestOfKind(reader, { ...stretch, kind })
     return queries.selectNewest(reader, stretch)
   }
@@ -102,7 +102,6 @@ export async function getTransaction(context: Context, id: string): Promise<Tran
     ...toTransaction(row),
     balanceBefore: toDecimal(row.balanceAfter - signedAmount(row)),
     postedByName: poster?.fullName ?? null,
-    postedAt: toInstant(row.postedAt),
     account: toHeldAccount(account),
     corrections: (await listCorrections(context, { transactionId: id }, page)).items,
   }

@@ -4,9 +4,12 @@ import {
   chartDates,
   endOfDay,
   formatDate,
-  isOpeningKnown,
   LAST_POSITION,
+  laterStartOf,
   lifetimeOf,
+  mapFigures,
+  NO_TOTALS,
+  periodFigures,
   startOfDay,
   toDecimal,
   type CalendarDate,
@@ -44,7 +47,7 @@ export function refuseIfBeforeBooks(
 
 async function totalsBefore(db: Db, account: AccountKey, position: Position): Promise<Totals> {
   const [totals] = await selectTotalsBefore(db, { ...scopeOf(account), position })
-  return totals ?? { balance: 0, credits: 0 }
+  return totals ?? NO_TOTALS
 }
 
 /** Two index probes. `db` must be a snapshot, and `account` must come from `requireAccount`. */
@@ -56,13 +59,7 @@ export async function periodTotals(
   const { after, before } = boundsOf(range)
   const opening = await totalsBefore(db, account, after)
   const closing = await totalsBefore(db, account, before)
-  const credits = closing.credits - opening.credits
-  return {
-    opening: toDecimal(opening.balance),
-    credits: toDecimal(credits),
-    debits: toDecimal(credits - (closing.balance - opening.balance)),
-    closing: toDecimal(closing.balance),
-  }
+  return mapFigures(periodFigures(opening, closing), toDecimal)
 }
 
 export async function summarise(
@@ -76,7 +73,7 @@ export async function summarise(
   const totals = await periodTotals(db, account, range)
   return {
     ...totals,
-    opening: isOpeningKnown(account, range) ? totals.opening : null,
+    startsOn: laterStartOf(account, range),
     points: dates.map((date, index) => ({ date, balance: toDecimal(balances[index] ?? 0) })),
     revision: account.revision,
   }

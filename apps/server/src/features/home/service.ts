@@ -1,5 +1,5 @@
 import type { Home } from '@coop/contracts'
-import { sumMoney, toDecimal, type AccountType, type Decimal } from '@coop/domain'
+import { accountRules, sumMoney, toDecimal, type AccountType, type Decimal } from '@coop/domain'
 import type { Context } from '../../platform/context'
 import { selectOwnAccounts, toAccount } from '../accounts/service'
 import { toTransaction } from '../ledger/service'
@@ -20,7 +20,9 @@ export async function getHome({ db, caller }: Context): Promise<Home> {
 
   function totalOf(type?: AccountType): Decimal {
     const counted = accounts.filter(
-      (account) => account.status === 'active' && (!type || account.type === type)
+      (account) =>
+        account.status === 'active' &&
+        (type ? account.type === type : accountRules[account.type].isSavings)
     )
     return toDecimal(sumMoney(counted.map((account) => account.balance)))
   }
@@ -33,6 +35,7 @@ export async function getHome({ db, caller }: Context): Promise<Home> {
       deposit: totalOf('deposit'),
       contribution: totalOf('contribution'),
       extra: totalOf('extra'),
+      loan: totalOf('loan'),
     },
     accounts: accounts.map(toAccount),
     activity: activity.map(toTransaction),

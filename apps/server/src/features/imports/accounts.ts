@@ -1,21 +1,29 @@
-import { newAccountSchema, type ImportTotals, type SampleRow } from '@coop/contracts'
-import { formatDate, fold, lowestBalanceFor, toDecimal, type DateOrder } from '@coop/domain'
+import { schemeNameField, type ImportTotals, type SampleRow } from '@coop/contracts'
+import {
+  accountRules,
+  allowsBalance,
+  formatDate,
+  nameKeyOf,
+  toDecimal,
+  type DateOrder,
+} from '@coop/domain'
 import { todayFor } from '../../platform/context'
+import type { AccountRow } from '../../platform/database/tables'
 import { forEachPaced } from '../../platform/pacing'
-import { addAccounts, removeAccounts } from '../accounts/service'
-import { applyChanges, type LedgerChange, type LedgerEntry } from '../ledger/service'
+import { addAccounts, newAccountRow, removeAccounts } from '../accounts/service'
+import type { LedgerChange, LedgerEntry } from '../ledger/service'
+import { SchemeBook } from '../schemes/service'
 import { accountNoColumn, indexAccounts, indexMembers, membershipNoColumn } from '../tables/service'
 import type { Layout, RowOf, RowProblems } from '../tables/service'
 import { cannotUndo, onceOnly, refuseEdited, sampleOf, saveInParts, Tally } from './plan'
 import type { Importer, Job, Plan } from './plan'
 import * as queries from './queries'
-import { removePostings } from './remove-postings'
 
 const layout = {
   columns: {
     membershipNo: membershipNoColumn,
     accountNo: accountNoColumn,
-    schemeName: { type: 'text', aliases: ['scheme'], rule: newAccountSchema.shape.schemeName },
+    schemeName: { type: 'text', aliases: ['scheme'], rule: schemeNameField },
     type: {
       type: 'choice',
       aliases: ['account type', 'scheme type'],
@@ -67,16 +75,18 @@ function checkRow(
   if (balanceDate && openedOn && balanceDate < openedOn) {
     problems.add(line, 'balanceDate', 'This is before the account was opened')
   }
-  if (type && (openingBalance ?? 0) < lowestBalanceFor(type)) {
-    problems.add(line, 'openingBalance', "A deposit account can't be below zero")
+  if (type && !allowsBalance(type, openingBalance ?? 0)) {
+    const { name, isSavings } = accountRules[type]
+    const message = `A ${name.toLowerCase()} account can't be ${isSavings ? 'below' : 'above'} zero`
+    problems.add(line, 'openingBalance', message)
   }
 }
 
 async function checkRows(job: Job<Row>): Promise<{ held: HeldRow[]; lookalikes: number[] }> {
-  const { tx, context, table } = job
+  const { db, context, table } = job
   const { problems } = table
-  const members = await indexMembers(tx, context.caller)
-  const accounts = await indexAccounts(tx, context.caller)
+  const members = await indexMembers(db, context.caller)
+  const accounts = await indexAccounts(db, context.caller)
   const checkOnce = onceOnly(problems, 'accountNo')
   const today = todayFor(context)
   const lookalikes: number[] = []
@@ -110,7 +120,14 @@ function openingEntry({ openingBalance, balanceDate }: Row): LedgerEntry | null 
   if (!openingBalance || !balanceDate) return null
   const kind = openingBalance > 0 ? 'credit' : 'debit'
   const amount = Math.abs(openingBalance)
-  return { date: balanceDate, kind, amount, reference: null, description: 'Opening balance' }
+  return {
+    date: balanceDate,
+    kind,
+    amount,
+    reference: null,
+    description: 'Opening balance',
+    category: 'opening',
+  }
 }
 
 async function totalsOf(rows: HeldRow[]): Promise<ImportTotals> {
@@ -118,7 +135,7 @@ async function totalsOf(rows: HeldRow[]): Promise<ImportTotals> {
   const schemes = new Map<string, { name: string; accounts: number; sum: bigint }>()
   await forEachPaced(rows, (row) => {
     tally.add(row.memberId, row.openedOn, openingEntry(row))
-    const key = fold(row.schemeName)
+    const key = nameKeyOf(row.schemeName)
     const { name, accounts, sum } = schemes.get(key) ?? {
       name: row.schemeName,
       accounts: 0,
@@ -146,14 +163,35 @@ function toSample(row: Row, order: DateOrder): SampleRow {
   }
 }
 
-async function save({ tx, context, importId }: Job<Row>, rows: HeldRow[]): Promise<void> {
-  const ids = await addAccounts(tx, { societyId: context.caller.societyId, importId }, rows)
-  const changes: LedgerChange[] = []
-  await forEachPaced(rows, (row, index) => {
-    const [entry, accountId] = [openingEntry(row), ids[index]]
-    if (entry && accountId) changes.push({ action: 'post', accountId, entry, importId })
+async function openings(
+  job: Job<Row>,
+  rows: HeldRow[]
+): Promise<Pick<Plan, 'newAccounts' | 'changes' | 'blame' | 'before'>> {
+  const { db, context, importId, table } = job
+  const schemes = await SchemeBook.read(db, context.caller)
+  const newAccounts: AccountRow[] = []
+  const changes: (LedgerChange & { line: number })[] = []
+  await forEachPaced(rows, (row) => {
+    const scheme = schemes.findOrMake(row.schemeName, row.type)
+    const account = newAccountRow(scheme, { ...row, importId })
+    newAccounts.push(account)
+    const entry = openingEntry(row)
+    if (entry) changes.push({ action: 'post', accountId: account.id, entry, line: row.line })
   })
-  await applyChanges(tx, context, changes)
+  return {
+    newAccounts,
+    // What is wrong with a row has been said already, and the ledger would say it again.
+    changes: table.problems.count === 0 ? changes : [],
+    blame(problems) {
+      for (const { index, message } of problems) {
+        table.problems.add(changes[index]?.line ?? 0, 'balanceDate', message)
+      }
+    },
+    async before(tx) {
+      await schemes.saveNew(tx)
+      await saveInParts(job, newAccounts, (part) => addAccounts(tx, part))
+    },
+  }
 }
 
 function balanceNote(rows: Row[]): string[] {
@@ -177,7 +215,7 @@ async function plan(job: Job<Row>): Promise<Plan> {
       lines: lookalikes,
       because: 'the member has an account with the same number, but for zeros or punctuation',
     },
-    save: () => saveInParts(job, held, (part) => save(job, part)),
+    ...(await openings(job, held)),
   }
 }
 
@@ -185,15 +223,18 @@ export const accountsImporter: Importer<typeof layout> = {
   layout,
   template: Object.keys(layout.columns),
   plan,
-  async undo(tx, context, past) {
-    const { caller } = context
-    const used = await queries.selectAccountPostedTo(tx, caller, past.id)
+  async undo(db, { caller }, id) {
+    const used = await queries.selectAccountPostedTo(db, caller, id)
     if (used) throw cannotUndo(`${used.accountNo} has been posted to. Undo that first.`)
-    const edited = await queries.selectEdited(tx, caller, { id: past.id, table: 'accounts' })
-    if (edited.first) refuseEdited(edited.count, 'accounts', edited.first)
-    const ids = await queries.selectImportedAccountIds(tx, caller, past.id)
-    await removePostings(tx, context, past)
-    await removeAccounts(tx, caller, ids)
-    return ids.length
+    const { all, edited, first } = await queries.countImported(db, caller, {
+      id,
+      table: 'accounts',
+    })
+    if (first) refuseEdited(edited, 'accounts', first)
+    return {
+      removes: all,
+      remove: async (tx) =>
+        removeAccounts(tx, caller, await queries.selectImportedAccountIds(tx, caller, id)),
+    }
   },
 }

@@ -35,8 +35,8 @@ const layout = {
 type Row = RowOf<typeof layout>
 
 /** Gives the lines that look like a member who is already there under a slightly other number. */
-async function checkNumbers({ tx, context, table, advance }: Job<Row>): Promise<number[]> {
-  const known = await indexMembers(tx, context.caller)
+async function checkNumbers({ db, context, table, advance }: Job<Row>): Promise<number[]> {
+  const known = await indexMembers(db, context.caller)
   const checkOnce = onceOnly(table.problems, 'membershipNo')
   const lookalikes: number[] = []
   await forEachPaced([...table.rows, ...table.faultyRows], (row, index) => {
@@ -62,8 +62,9 @@ function mailNote({ context, table }: Job<Row>): string[] {
 }
 
 async function plan(job: Job<Row>): Promise<Plan> {
-  const { tx, context, importId, table } = job
+  const { context, importId, table } = job
   const { society, societyId } = context.caller
+  let invitations: Awaited<ReturnType<typeof addMembers>> = []
   return {
     matches: {
       lines: await checkNumbers(job),
@@ -75,16 +76,16 @@ async function plan(job: Job<Row>): Promise<Plan> {
       return { line, title: fullName, detail, kind: null, amount: null }
     }),
     notes: mailNote(job),
-    async save() {
-      const invitations: Awaited<ReturnType<typeof addMembers>> = []
+    async before(tx) {
+      invitations = []
       await saveInParts(job, table.rows, async (part) => {
         const members = part.map((row) => ({ ...row, role: 'member' }) as const)
         const added = await addMembers(tx, context, { societyId, importId }, members)
         invitations.push(...added.filter(({ row }) => row.email !== null))
       })
       await keepCodeBatch(tx, context, importId, table.rows.length)
-      return () => mailInvitations(context, society, invitations)
     },
+    committed: () => mailInvitations(context, society, invitations),
   }
 }
 
@@ -92,18 +93,22 @@ export const membersImporter: Importer<typeof layout> = {
   layout,
   template: Object.keys(layout.columns),
   plan,
-  async undo(tx, { caller }, { id }) {
-    const registered = await queries.selectRegisteredMember(tx, caller, id)
+  async undo(db, { caller }, id) {
+    const registered = await queries.selectRegisteredMember(db, caller, id)
     if (registered) throw cannotUndo(`${registered.fullName} has registered.`)
-    const held = await queries.selectAccountOfImportedMember(tx, caller, id)
+    const held = await queries.selectAccountOfImportedMember(db, caller, id)
     if (held) {
       throw cannotUndo(`${held.fullName} has the account ${held.accountNo}. Remove accounts first.`)
     }
-    const { count, first } = await queries.selectEdited(tx, caller, { id, table: 'members' })
-    if (first) refuseEdited(count, 'members', `number ${first}`)
-    return queries.deleteImportedMembers(tx, caller, id).catch((error: unknown) => {
-      if (!isStillReferenced(error)) throw error
-      throw cannotUndo('one of its members is on a recovery sheet or has a document.')
-    })
+    const { all, edited, first } = await queries.countImported(db, caller, { id, table: 'members' })
+    if (first) refuseEdited(edited, 'members', `number ${first}`)
+    return {
+      removes: all,
+      remove: (tx) =>
+        queries.deleteImportedMembers(tx, caller, id).catch((error: unknown) => {
+          if (!isStillReferenced(error)) throw error
+          throw cannotUndo('one of its members is on a recovery sheet or has a document.')
+        }),
+    }
   },
 }

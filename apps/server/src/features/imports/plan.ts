@@ -1,26 +1,40 @@
 import type { ImportProgress, ImportTotals, SampleRow } from '@coop/contracts'
 import { chunks, countOf, fold, toDecimal, type CalendarDate, type Movement } from '@coop/domain'
 import type { Context } from '../../platform/context'
-import type { Tx } from '../../platform/database/database'
-import type { ImportRow } from '../../platform/database/tables'
+import type { Db, Tx } from '../../platform/database/database'
 import { Refusal } from '../../platform/refusal'
+import type { Plan as BatchPlan, Questions } from '../batches/service'
+import type { LedgerProblem } from '../ledger/service'
 import type { Layout, RowOf, RowProblems, Table } from '../tables/service'
 
-/** What a file would do, worked out inside the write that may then do it. */
-export interface Plan {
+type Writes = Partial<
+  Pick<
+    BatchPlan<unknown>,
+    'changes' | 'newAccounts' | 'stillHolds' | 'before' | 'after' | 'committed'
+  >
+>
+
+/** What a file would do. */
+export interface Plan extends Writes {
   totals: ImportTotals
   sample: SampleRow[]
   notes: string[]
   /** The lines that seem to be there already, and what to say of them. */
   matches: { lines: number[]; because: string }
-  /** Finds what only the ledger can tell. The write must be rolled back afterwards. */
-  rehearse?(): Promise<void>
-  /** It may give back something to do once the write is committed. */
-  save(): Promise<(() => void) | void>
+  /** Adds what the ledger refuses to the problems of the file's lines. */
+  blame?(problems: LedgerProblem[]): void
+}
+
+/** What an undo does besides deleting the import's entries. */
+export interface Undoing {
+  /** How many members or accounts it removes. Those that were deleted by hand are gone already. */
+  removes: number
+  remove(tx: Tx): Promise<void>
 }
 
 export interface Job<Row> {
-  tx: Tx
+  db: Db
+  questions: Questions
   context: Context
   importId: string
   table: Table<Row>
@@ -34,8 +48,8 @@ export interface Importer<L extends Layout = Layout> {
   /** The headings of its template. */
   template: readonly string[]
   plan(job: Job<RowOf<L>>): Promise<Plan>
-  /** Gives how many rows it removed. Those that were deleted by hand are gone already. */
-  undo(tx: Tx, context: Context, past: ImportRow): Promise<number>
+  /** Refuses what has been built on or edited. It is asked again inside the write. */
+  undo?(db: Db, context: Context, importId: string): Promise<Undoing>
 }
 
 const SAMPLE_ENDS = 3

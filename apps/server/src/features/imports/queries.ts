@@ -1,51 +1,48 @@
 import type { Movement, Position } from '@coop/domain'
 import { sql } from 'kysely'
-import { editedSince } from '../../platform/changes'
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import type { ImportRow, TransactionRow } from '../../platform/database/tables'
-import { BATCH_ROWS, inBatches, inPages, rowSet } from '../../platform/database/row-sets'
+import type { BatchRow, ImportRow } from '../../platform/database/tables'
+import { inBatches, inPages, rowSet } from '../../platform/database/row-sets'
 
 export type Probe = Movement & { line: number; accountId: string; from: Position; to: Position }
 
-export function selectImport(db: Db, scope: Scope, id: string): Promise<ImportRow | undefined> {
-  return db
+export type ImportRecord = ImportRow &
+  Pick<BatchRow, 'postedBy' | 'postedAt' | 'undoneBy' | 'undoneAt'>
+
+const importsOf = (db: Db, { societyId }: Scope) =>
+  db
     .selectFrom('imports')
-    .selectAll()
-    .where('societyId', '=', scope.societyId)
-    .where('id', '=', id)
-    .executeTakeFirst()
+    .innerJoin('batches', (join) =>
+      join.onRef('batches.societyId', '=', 'imports.societyId').onRef('sourceId', '=', 'imports.id')
+    )
+    .selectAll('imports')
+    .select(['postedBy', 'postedAt', 'undoneBy', 'undoneAt'])
+    .where('imports.societyId', '=', societyId)
+
+export function selectImport(db: Db, scope: Scope, id: string): Promise<ImportRecord | undefined> {
+  return importsOf(db, scope).where('imports.id', '=', id).executeTakeFirst()
 }
 
 export function selectSameFile(
   db: Db,
-  { societyId, kind, fingerprint }: Pick<ImportRow, 'societyId' | 'kind' | 'fingerprint'>
-): Promise<ImportRow | undefined> {
-  return db
-    .selectFrom('imports')
-    .selectAll()
-    .where((row) => row.and({ societyId, kind, fingerprint }))
+  file: Pick<ImportRow, 'societyId' | 'kind' | 'fingerprint'>
+): Promise<ImportRecord | undefined> {
+  return importsOf(db, file)
+    .where('imports.kind', '=', file.kind)
+    .where('fingerprint', '=', file.fingerprint)
     .where('undoneAt', 'is', null)
     .executeTakeFirst()
 }
 
 export function selectImports(
   db: Db,
-  { societyId }: Scope,
+  scope: Scope,
   page: { beforeId: string | undefined; limit: number }
-): Promise<ImportRow[]> {
-  let query = db.selectFrom('imports').selectAll().where('societyId', '=', societyId)
-  if (page.beforeId) query = query.where('id', '<', page.beforeId)
-  return query.orderBy('id', 'desc').limit(page.limit).execute()
-}
-
-export async function markUndone(tx: Tx, row: ImportRow): Promise<void> {
-  const { societyId, id, undoneAt, undoneBy } = row
-  await tx
-    .updateTable('imports')
-    .set({ undoneAt, undoneBy })
-    .where((each) => each.and({ societyId, id }))
-    .execute()
+): Promise<ImportRecord[]> {
+  let query = importsOf(db, scope)
+  if (page.beforeId) query = query.where('imports.id', '<', page.beforeId)
+  return query.orderBy('imports.id', 'desc').limit(page.limit).execute()
 }
 
 /** How many transactions each probe describes. Its account id came from a scoped query. */
@@ -61,30 +58,6 @@ export function countTwins(db: Db, probes: Probe[]): Promise<{ line: number; cou
       group by probe.line`.execute(db)
     return rows
   })
-}
-
-export async function* importedTransactions(
-  db: Db,
-  { societyId }: Scope,
-  importId: string
-): AsyncGenerator<TransactionRow[]> {
-  let last: Pick<TransactionRow, 'accountId' | 'position'> | undefined = {
-    accountId: '',
-    position: 0,
-  }
-  while (last) {
-    const rows: TransactionRow[] = await db
-      .selectFrom('transactions')
-      .selectAll()
-      .where((row) => row.and({ societyId, importId }))
-      .where(sql<boolean>`("accountId", position) > (${last.accountId}, ${last.position})`)
-      .orderBy('accountId')
-      .orderBy('position')
-      .limit(BATCH_ROWS)
-      .execute()
-    yield rows
-    last = rows[BATCH_ROWS - 1]
-  }
 }
 
 export function selectRegisteredMember(
@@ -116,31 +89,31 @@ export function selectAccountOfImportedMember(
     .executeTakeFirst()
 }
 
-/** How many of an import's members or accounts have been edited, and the number of one. */
-export function selectEdited(
+/** How many of an import's members or accounts are left, how many are edited, and one of those. */
+export function countImported(
   db: Db,
   { societyId }: Scope,
   { id, table }: { id: string; table: 'members' | 'accounts' }
-): Promise<{ count: number; first: string | null }> {
+): Promise<{ all: number; edited: number; first: string | null }> {
   const number = sql.ref(table === 'members' ? 'membershipNo' : 'accountNo')
+  const edited = sql`filter (where "editedSinceImport" = 1)`
   return db
     .selectFrom(table)
-    .select([sql<number>`count(*)`.as('count'), sql<string | null>`min(${number})`.as('first')])
-    .where((row) => row.and({ societyId, importId: editedSince(id) }))
+    .select([sql<number>`count(*)`.as('all'), sql<number>`count(*) ${edited}`.as('edited')])
+    .select(sql<string | null>`min(${number}) ${edited}`.as('first'))
+    .where((row) => row.and({ societyId, importId: id }))
     .executeTakeFirstOrThrow()
 }
 
-/** Gives how many there were. */
 export async function deleteImportedMembers(
   tx: Tx,
   { societyId }: Scope,
   importId: string
-): Promise<number> {
-  const { numDeletedRows } = await tx
+): Promise<void> {
+  await tx
     .deleteFrom('members')
     .where((row) => row.and({ societyId, importId }))
-    .executeTakeFirstOrThrow()
-  return Number(numDeletedRows)
+    .execute()
 }
 
 /** One of the import's accounts that has a transaction other than its opening balance. */
@@ -149,6 +122,7 @@ export function selectAccountPostedTo(
   { societyId }: Scope,
   importId: string
 ): Promise<{ accountNo: string } | undefined> {
+  const batch = db.selectFrom('batches').select('id').where('sourceId', '=', importId)
   return db
     .selectFrom('accounts')
     .select('accountNo')
@@ -158,7 +132,7 @@ export function selectAccountPostedTo(
         selectFrom('transactions')
           .select('position')
           .whereRef('accountId', '=', 'accounts.id')
-          .where('transactions.importId', 'is distinct from', importId)
+          .where('batchId', 'is distinct from', batch)
       )
     )
     .limit(1)

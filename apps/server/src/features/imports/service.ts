@@ -4,7 +4,7 @@ import { countOf, formatDate, todayIn } from '@coop/domain'
 import { toInstant } from '../../platform/clock'
 import type { Context } from '../../platform/context'
 import { csvStream } from '../../platform/csv'
-import type { Tx } from '../../platform/database/database'
+import type { Db } from '../../platform/database/database'
 import type { ImportRow } from '../../platform/database/tables'
 import { insertRows } from '../../platform/database/row-sets'
 import type { Download } from '../../platform/download'
@@ -12,9 +12,7 @@ import type { UploadedFile } from '../../platform/file-kinds'
 import { newId } from '../../platform/ids'
 import { readCursor, textKey, toPage } from '../../platform/paging'
 import { found, Refusal } from '../../platform/refusal'
-import { writeOrRehearse } from '../../platform/rehearsal'
-import { dropCodeBatch } from '../activation-codes/service'
-import { recordUndoneImport } from '../ledger/service'
+import { runBatch } from '../batches/service'
 import { readTable } from '../tables/service'
 import { accountsImporter } from './accounts'
 import { membersImporter } from './members'
@@ -22,6 +20,7 @@ import { nameLines, type Importer, type Job, type Plan } from './plan'
 import type { ReportProgress } from './progress'
 import * as queries from './queries'
 import { transactionsImporter } from './transactions'
+import { planUndo } from './undo'
 
 const importers: Record<ImportKind, Importer> = {
   members: membersImporter,
@@ -31,28 +30,28 @@ const importers: Record<ImportKind, Importer> = {
 
 const LONGEST_NAME = 120
 
-function toPastImport(row: ImportRow): PastImport {
-  const { id, kind, fileName, importedBy, undoneBy, undoneAt } = row
+function toPastImport(row: queries.ImportRecord): PastImport {
+  const { id, kind, fileName, undoneBy, undoneAt } = row
   return {
     ...(JSON.parse(row.totals) as ImportTotals),
-    ...{ id, kind, fileName, importedBy, undoneBy },
-    importedAt: toInstant(row.importedAt),
+    ...{ id, kind, fileName, importedBy: row.postedBy, undoneBy },
+    importedAt: toInstant(row.postedAt),
     undoneAt: undoneAt === null ? null : toInstant(undoneAt),
   }
 }
 
 async function refuseSameFile(
-  tx: Tx,
+  db: Db,
   { caller }: Context,
   file: Pick<ImportRow, 'kind' | 'fingerprint'>
 ): Promise<void> {
-  const same = await queries.selectSameFile(tx, { societyId: caller.societyId, ...file })
+  const same = await queries.selectSameFile(db, { societyId: caller.societyId, ...file })
   if (!same) return
   const { timeZone, dateOrder } = caller.society
-  const day = formatDate(todayIn(timeZone, same.importedAt), dateOrder)
+  const day = formatDate(todayIn(timeZone, same.postedAt), dateOrder)
   throw new Refusal(
     'already_imported',
-    `These rows were already imported on ${day} by ${same.importedBy}, from ${same.fileName}. ` +
+    `These rows were already imported on ${day} by ${same.postedBy}, from ${same.fileName}. ` +
       'To import them again, undo that import first.'
   )
 }
@@ -63,30 +62,11 @@ function warningOf({ lines, because }: Plan['matches']): string | null {
   return `${count} to be there already (${nameLines(lines)}): ${because}.`
 }
 
-async function recordImport(
-  tx: Tx,
-  { caller, clock }: Context,
-  file: Pick<ImportRow, 'id' | 'kind' | 'fileName' | 'fingerprint'>,
-  { totals }: Plan
-): Promise<void> {
-  const row: ImportRow = {
-    ...file,
-    societyId: caller.societyId,
-    totals: JSON.stringify(totals),
-    importedBy: caller.member.fullName,
-    importedAt: clock.now(),
-    undoneBy: null,
-    undoneAt: null,
-  }
-  await insertRows(tx, 'imports', [row])
-}
-
 type Upload = ImportOptions & { kind: ImportKind; file: UploadedFile }
 
-/** Checks and saves a file in one write, so that a preview sees exactly what saving would. */
 export async function importFile(
   context: Context,
-  { kind, file, dryRun, confirm }: Upload,
+  { kind, file, ...options }: Upload,
   report: ReportProgress
 ): Promise<ImportOutcome> {
   const table = await readTable(context, file.bytes, importers[kind].layout, (done, total) =>
@@ -98,43 +78,50 @@ export async function importFile(
   const { problems, fingerprint } = table
   const fileName = file.name.slice(-LONGEST_NAME).replace(/\p{C}/gu, '') || kind
 
-  const { outcome, afterwards } = await writeOrRehearse(context, dryRun, async (tx) => {
-    if (problems.count === 0) await refuseSameFile(tx, context, { kind, fingerprint })
+  return runBatch(context, { ...options, onProgress: advance }, async (db, questions) => {
+    if (problems.count === 0) await refuseSameFile(db, context, { kind, fingerprint })
     const id = newId()
-    const plan = await importers[kind].plan({ tx, context, importId: id, table, advance })
-    const warning = warningOf(plan.matches)
-    const unconfirmed = confirm ? null : warning
-    if (dryRun || unconfirmed || problems.count > 0) await plan.rehearse?.()
-    problems.refuseIfAny()
-
-    const notes = [...table.notes, ...plan.notes]
-    const review = { sample: plan.sample, notes, matches: plan.matches.lines.length, warning }
-    const outcome = { id, kind, fileName, ...plan.totals, ...review }
-    if (dryRun) return { outcome: { ...outcome, id: null }, afterwards: undefined }
-    if (unconfirmed) throw new Refusal('confirmation_required', `${unconfirmed} Confirm to import.`)
-    advance('saving', 0)
-    await recordImport(tx, context, { id, kind, fileName, fingerprint }, plan)
-    return { outcome, afterwards: await plan.save() }
+    const plan = await importers[kind].plan({
+      db,
+      questions,
+      context,
+      importId: id,
+      table,
+      advance,
+    })
+    const { totals, sample, matches } = plan
+    const warning = warningOf(matches)
+    if (warning) {
+      const message = `${warning} Confirm to import.`
+      questions.confirm({ topic: 'already_there', message, covers: [fingerprint, matches.lines] })
+    }
+    const row = { id, societyId: context.caller.societyId, kind, fileName, fingerprint }
+    return {
+      ...plan,
+      source: { kind: 'import', id, title: fileName },
+      changes: plan.changes ?? [],
+      conclude(review) {
+        plan.blame?.(review.problems)
+        problems.refuseIfAny()
+        return {
+          ...{ id: options.dryRun ? null : id, kind, fileName, ...totals, sample },
+          notes: [...table.notes, ...plan.notes],
+          ...{ matches: matches.lines.length, warning, questions: review.questions },
+        }
+      },
+      stillHolds: async (tx) => !(await queries.selectSameFile(tx, row)),
+      after: (tx) => insertRows(tx, 'imports', [{ ...row, totals: JSON.stringify(totals) }]),
+    }
   })
-  afterwards?.()
-  return outcome
 }
 
 /** Undoing twice is harmless, so a retry after a lost reply gets the same answer. */
-export function undoImport(context: Context, id: string): Promise<PastImport> {
-  const { db, caller, clock } = context
-  return db.write(caller.societyId, async (tx) => {
-    const row = found(await queries.selectImport(tx, caller, id), 'import')
-    const past = toPastImport(row)
-    if (past.undoneAt) return past
-    const removed = await importers[row.kind].undo(tx, context, row)
-    await dropCodeBatch(tx, caller, id)
-    const what = countOf(removed, row.kind.slice(0, -1))
-    await recordUndoneImport(tx, context, `${what} from ${row.fileName}`)
-    const undone = { ...row, undoneBy: caller.member.fullName, undoneAt: clock.now() }
-    await queries.markUndone(tx, undone)
-    return toPastImport(undone)
+export async function undoImport(context: Context, id: string): Promise<PastImport> {
+  await runBatch(context, {}, async (db) => {
+    const past = found(await queries.selectImport(db, context.caller, id), 'import')
+    return planUndo(db, context, past, importers[past.kind])
   })
+  return getImport(context, id)
 }
 
 export async function getImport({ db, caller }: Context, id: string): Promise<PastImport> {

@@ -2,11 +2,10 @@ import { newTransactionSchema, type SampleRow } from '@coop/contracts'
 import { countOf, formatDate, runsNewestFirst, toDecimal } from '@coop/domain'
 import type { DateOrder, Movement } from '@coop/domain'
 import { forEachPaced } from '../../platform/pacing'
-import { applyChanges, checkChanges, LedgerRefusal } from '../ledger/service'
+import type { LedgerProblem } from '../ledger/service'
 import { accountNoColumn, indexAccounts, type Layout, type RowOf } from '../tables/service'
 import { findLookalikes, type Posting } from './lookalikes'
 import { nameLines, sampleOf, Tally, type Importer, type Job, type Plan } from './plan'
-import { removePostings } from './remove-postings'
 
 const { reference, description } = newTransactionSchema.shape
 const amountColumn = (
@@ -95,8 +94,8 @@ function movementOf({ kind, amount, debit, credit }: Row, twoSided: boolean): Mo
 
 /** `unsure` are the accounts that lack a row, whose balances therefore prove nothing. */
 async function readPostings(job: Job<Row>): Promise<{ postings: Posting[]; unsure: Set<string> }> {
-  const { tx, context, importId, table } = job
-  const accounts = await indexAccounts(tx, context.caller)
+  const { db, context, table } = job
+  const accounts = await indexAccounts(db, context.caller)
   const twoSided = table.columns.includes('debit')
   const postings: Posting[] = []
   const unsure = new Set<string>()
@@ -116,19 +115,18 @@ async function readPostings(job: Job<Row>): Promise<{ postings: Posting[]; unsur
     if (Array.isArray(movement)) table.problems.add(line, ...movement)
     if (!account || Array.isArray(movement)) return leaveOut(row)
     const entry = { date, kind: movement.kind, amount: movement.amount, reference, description }
-    postings.push({ action: 'post', accountId: account.id, entry, importId, line, account })
+    postings.push({ action: 'post', accountId: account.id, entry, line, account })
   })
   return { postings, unsure }
 }
 
 /** Turns the ledger's refusal into problems of the file's lines. */
-async function blameLines(
+function blameLines(
   { table }: Job<Row>,
   { postings, unsure }: Awaited<ReturnType<typeof readPostings>>,
-  error: unknown
-): Promise<void> {
-  if (!(error instanceof LedgerRefusal)) throw error
-  await forEachPaced(error.problems, ({ index, field, message }) => {
+  problems: LedgerProblem[]
+): void {
+  problems.forEach(({ index, field, message }) => {
     const posting = postings[index]
     if (!posting || (field === 'amount' && unsure.has(posting.accountId))) return
     const amountColumn = table.columns.includes('amount') ? 'amount' : posting.entry.kind
@@ -138,8 +136,6 @@ async function blameLines(
       message
     )
   })
-  table.problems.refuseIfAny()
-  throw error
 }
 
 function toSample({ line, account, entry }: Posting, order: DateOrder): SampleRow {
@@ -149,11 +145,11 @@ function toSample({ line, account, entry }: Posting, order: DateOrder): SampleRo
 }
 
 async function plan(job: Job<Row>): Promise<Plan> {
-  const { tx, context } = job
+  const { db, context } = job
   const read = await readPostings(job)
   const { postings } = read
   const sample = sampleOf(postings).map((each) => toSample(each, context.caller.society.dateOrder))
-  const { repeats, matches } = await findLookalikes(tx, postings)
+  const { repeats, matches } = await findLookalikes(db, postings)
   const tally = new Tally()
   await forEachPaced(postings, ({ accountId, entry }) => tally.add(accountId, entry.date, entry))
 
@@ -166,18 +162,13 @@ async function plan(job: Job<Row>): Promise<Plan> {
     postings.reverse()
     notes.push('The dates run newest first, so the file is read from the bottom up.')
   }
-  const blame = (error: unknown): Promise<void> => blameLines(job, read, error)
   return {
     totals: tally.totals(postings.length),
     sample,
     notes,
     matches: { lines: matches, because: 'the account has that amount on that date' },
-    rehearse: () =>
-      checkChanges(tx, context, postings, (done) => job.advance('checking', done)).catch(blame),
-    async save() {
-      const onProgress = (done: number): void => job.advance('saving', done)
-      await applyChanges(tx, context, postings, { onProgress }).catch(blame)
-    },
+    changes: postings,
+    blame: (problems) => blameLines(job, read, problems),
   }
 }
 
@@ -185,5 +176,4 @@ export const transactionsImporter: Importer<typeof layout> = {
   layout,
   template: ['accountNo', 'date', 'kind', 'amount', 'reference', 'description'],
   plan,
-  undo: removePostings,
 }

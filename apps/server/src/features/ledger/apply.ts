@@ -1,186 +1,126 @@
-import {
-  addTotals,
-  lowestBalanceFor,
-  MAX_LIFETIME_CREDITS,
-  MAX_MONEY,
-  planLedger,
-  type Position,
-  type Shift,
-  type Totals,
-} from '@coop/domain'
-import type { Context } from '../../platform/context'
-import type { Tx } from '../../platform/database/database'
-import type { TransactionRow } from '../../platform/database/tables'
-import { insertRows } from '../../platform/database/row-sets'
+import type { BatchTotal } from '@coop/contracts'
+import type { CalendarDate } from '@coop/domain'
+import type { CompiledQuery } from 'kysely'
+import { todayFor, type Context } from '../../platform/context'
+import type { Db, Tx } from '../../platform/database/database'
+import type { AccountRow } from '../../platform/database/tables'
 import { forEachPaced } from '../../platform/pacing'
 import { found } from '../../platform/refusal'
-import { moveTotals, type BalanceMove } from '../accounts/service'
-import { LedgerRefusal, type LedgerChange, type LedgerProblem } from './changes'
-import { recordCorrections } from './corrections'
-import { draftChanges, type AccountDraft, type Draft } from './draft'
+import { workOutBalances } from './balances'
+import { refuseProblems, type LedgerChange, type LedgerProblem } from './changes'
+import { correctionsOf, type Cause } from './corrections'
+import { draftAccount, type AccountDraft } from './draft'
 import * as queries from './queries'
-import { balanceProblem, limitFault, type BadBalance } from './rules'
+import { SchemeTally } from './scheme-tally'
 import { sliceByAccount } from './slices'
+import { statementsFor } from './write-queries'
 
-interface Writes {
-  removedIds: string[]
-  shifts: (Shift & { accountId: string })[]
-  added: TransactionRow[]
-  counters: queries.AccountCounters[]
-  moves: BalanceMove[]
-  /** Where rows that were already there have moved, and so need checking. */
-  stretches: (queries.Place & { lowest: number })[]
-  badBalances: Map<string, BadBalance>
+export interface PlanOptions extends Cause {
+  /** The batch that new entries belong to. */
+  batchId?: string
+  /** Accounts that are added in the same write, before the plan is. */
+  newAccounts?: readonly AccountRow[]
+  /** A preview needs the problems and the totals, and nothing to write. */
+  dryRun?: boolean
+  /** Told how many of the changes have been dealt with. */
+  onProgress?(done: number): void
 }
 
-type TotalsAt = (share: AccountDraft, position: Position) => Totals
-
-const NOTHING: Totals = { balance: 0, credits: 0 }
-
-/** A row that goes after all others starts from the account's totals, and needs no look-up. */
-async function lookUpTotals(tx: Tx, shares: AccountDraft[]): Promise<TotalsAt> {
-  const places: queries.Place[] = []
-  await forEachPaced(shares, ({ account, steps }) => {
-    for (const { action, position } of steps) {
-      if (action === 'add' && position < account.lastPosition) {
-        places.push({ accountId: account.id, position })
-      }
-    }
-  })
-  const known = new Map<string, Totals>()
-  await forEachPaced(await queries.selectTotalsAt(tx, places), (row) => {
-    known.set(row.accountId + row.position, row)
-  })
-  return ({ account }, position) =>
-    position < account.lastPosition ? (known.get(account.id + position) ?? NOTHING) : account
-}
-
-/** Adds one account's part to `writes`. False if its totals would outgrow exact arithmetic. */
-function planAccount(share: AccountDraft, totalsAt: TotalsAt, writes: Writes): boolean {
-  const { account, steps, postings } = share
-  const { id: accountId } = account
-  const plan = planLedger(steps, account.lastPosition, (position) => totalsAt(share, position))
-  const totals = addTotals(account, plan.change)
-  if (Math.max(totals.credits, totals.credits - totals.balance) > MAX_LIFETIME_CREDITS) return false
-
-  const lowest = lowestBalanceFor(account.type)
-  let { lastPosition } = account
-  for (const { step, totals: after } of plan.added) {
-    step.row.balanceAfter = after.balance
-    step.row.creditsAfter = after.credits
-    writes.added.push(step.row)
-    lastPosition = Math.max(lastPosition, step.position)
-    const allowed = after.balance >= lowest && after.balance <= MAX_MONEY
-    if (!allowed && !writes.badBalances.has(accountId)) {
-      writes.badBalances.set(accountId, { position: step.position, balance: after.balance })
-    }
-  }
-  for (const step of steps) if (step.action === 'remove') writes.removedIds.push(step.row.id)
-  for (const shift of plan.shifts) writes.shifts.push({ accountId, ...shift })
-  if (plan.shifts[0]) writes.stretches.push({ accountId, position: plan.shifts[0].after, lowest })
-  writes.counters.push({ id: accountId, ...totals, postings, lastPosition })
-  writes.moves.push({ accountId, by: plan.change.balance })
-  return true
-}
-
-async function planWrites(tx: Tx, { caller }: Context, draft: Draft): Promise<Writes> {
-  const shares = [...draft.accounts.values()].filter((share) => !share.faulty)
-  const totalsAt = await lookUpTotals(tx, shares)
-  const writes: Writes = {
-    removedIds: [],
-    shifts: [],
-    added: [],
-    counters: [],
-    moves: [],
-    stretches: [],
-    badBalances: new Map(),
-  }
-  await forEachPaced(shares, (share) => {
-    if (planAccount(share, totalsAt, writes)) return
-    const index = share.steps.at(-1)?.index ?? 0
-    draft.problems.push({ index, ...limitFault(share.account, caller.society) })
-  })
-  return writes
-}
-
-async function addBalanceProblems(
-  tx: Tx,
-  context: Context,
-  draft: Draft,
-  writes: Writes
-): Promise<void> {
-  const { badBalances } = writes
-  for (const bad of await queries.selectBadBalances(tx, writes.stretches)) {
-    const known = badBalances.get(bad.accountId)
-    if (!known || bad.position < known.position) badBalances.set(bad.accountId, bad)
-  }
-  await forEachPaced(badBalances, ([accountId, bad]) => {
-    const { account, steps } = found(draft.accounts.get(accountId), 'account')
-    draft.problems.push(balanceProblem(account, steps, bad, context.caller.society))
-  })
-}
-
-/** Told how many of the changes have been dealt with. */
-type OnProgress = (done: number) => void
-
-type SaveSlice = (changes: LedgerChange[], draft: Draft, writes: Writes) => Promise<void>
-
-/** After a faulty slice the rest are only checked, so that the refusal lists every problem. */
-async function runChanges(
-  tx: Tx,
-  context: Context,
-  changes: readonly LedgerChange[],
-  { save, onProgress }: { save?: SaveSlice; onProgress?: OnProgress }
-): Promise<string[]> {
-  const ids = new Array<string>(changes.length)
-  const problems: LedgerProblem[] = []
-  let done = 0
-  for (const slice of await sliceByAccount(changes)) {
-    const sliced = slice.map(([, change]) => change)
-    const draft = await draftChanges(tx, context, sliced)
-    const writes = await planWrites(tx, context, draft)
-    await queries.deleteTransactions(tx, writes.removedIds)
-    await queries.shiftBalances(tx, writes.shifts)
-    await addBalanceProblems(tx, context, draft, writes)
-    for (const problem of draft.problems) {
-      problems.push({ ...problem, index: slice[problem.index]?.[0] ?? 0 })
-    }
-    if (problems.length === 0) await save?.(sliced, draft, writes)
-    slice.forEach(([index], at) => (ids[index] = draft.ids[at] ?? ''))
-    done += slice.length
-    onProgress?.(done)
-  }
-  const [first, ...rest] = problems.sort((left, right) => left.index - right.index)
-  if (first) throw new LedgerRefusal([first, ...rest])
-  return ids
-}
-
-/** Refuses what `applyChanges` would, for a preview. Its write must roll back. */
-export async function checkChanges(
-  tx: Tx,
-  context: Context,
-  changes: readonly LedgerChange[],
-  onProgress?: OnProgress
-): Promise<void> {
-  await runChanges(tx, context, changes, { onProgress })
+/** All that a set of changes would do, worked out by reading alone. */
+export interface LedgerPlan {
+  /** The transaction that each change is about. */
+  ids: string[]
+  /** In the order of the changes. With any, there is nothing to write. */
+  problems: LedgerProblem[]
+  totals: BatchTotal[]
+  /** What was read. While none of it has changed, the plan holds. */
+  basis: { lockedThrough: CalendarDate | null; accounts: queries.AccountRevision[] }
+  writes: { statements: CompiledQuery[]; done: number }[]
 }
 
 /**
- * The one way that transactions and balances change: any mix of postings, edits and deletions,
- * over any accounts. Postings on one day keep the order given. It gives each change's transaction
- * id, or throws a `LedgerRefusal` with every problem, which must be let roll the write back.
+ * Plans any mix of postings, edits and deletions, over any accounts. Postings on one day keep the
+ * order given. After a problem the rest are still checked, so that every problem is listed.
  */
-export function applyChanges(
+export async function planChanges(
+  db: Db,
+  context: Context,
+  changes: readonly LedgerChange[],
+  options: PlanOptions = {}
+): Promise<LedgerPlan> {
+  const { caller, clock } = context
+  const lockedThrough = await queries.selectLock(db, caller)
+  const batchId = options.batchId ?? null
+  const setting = { caller, now: clock.now(), today: todayFor(context), lockedThrough, batchId }
+  const ids = new Array<string>(changes.length)
+  const basis: LedgerPlan['basis'] = { lockedThrough, accounts: [] }
+  const plan: LedgerPlan = { ids, problems: [], totals: [], basis, writes: [] }
+  const unsaved = new Map(options.newAccounts?.map((account) => [account.id, account]))
+  const tally = new SchemeTally()
+  let done = 0
+
+  for await (const slice of sliceByAccount(changes)) {
+    const saved = await queries.selectLedgerAccounts(db, caller, [...slice.keys()])
+    const accounts = new Map(saved.map((account) => [account.id, account]))
+    for (const { id, revision } of saved) basis.accounts.push({ id, revision })
+    const drafts: AccountDraft[] = []
+    for (const [id, own] of slice) {
+      const account = found(accounts.get(id) ?? unsaved.get(id), 'account')
+      drafts.push(await draftAccount(setting, account, own))
+      done += own.length
+    }
+    const worked = await workOutBalances(db, caller, drafts)
+    for (const draft of drafts) {
+      tally.addSteps(draft)
+      for (const { index, row } of draft.steps) ids[index] = row.id
+      for (const problem of draft.problems) plan.problems.push(problem)
+    }
+    if (!options.dryRun && plan.problems.length === 0) {
+      const corrections = await correctionsOf(context, worked, options)
+      const statements: CompiledQuery[] = []
+      await forEachPaced(statementsFor(db, worked, corrections), (each) => statements.push(each))
+      plan.writes.push({ statements, done })
+    }
+    options.onProgress?.(done)
+  }
+  plan.problems.sort((left, right) => left.index - right.index)
+  return { ...plan, totals: tally.totals }
+}
+
+/** Whether a plan that was made outside this write is still true inside it. */
+export async function stillHolds(
+  tx: Tx,
+  context: Context,
+  { basis }: LedgerPlan
+): Promise<boolean> {
+  if ((await queries.selectLock(tx, context.caller)) !== basis.lockedThrough) return false
+  return (await queries.selectChangedAccounts(tx, basis.accounts)).length === 0
+}
+
+/** The one way that transactions and balances change. The plan must hold in this write. */
+export async function writePlan(
+  tx: Tx,
+  plan: LedgerPlan,
+  onProgress?: (done: number) => void
+): Promise<void> {
+  refuseProblems(plan.problems)
+  for (const { statements, done } of plan.writes) {
+    for (const statement of statements) await tx.executeQuery(statement)
+    onProgress?.(done)
+  }
+}
+
+/**
+ * Plans and writes a few changes at once; many go through `batches`. It gives each change's
+ * transaction id, or throws a `LedgerRefusal`.
+ */
+export async function applyChanges(
   tx: Tx,
   context: Context,
   changes: readonly LedgerChange[],
-  { reason = null, onProgress }: { reason?: string | null; onProgress?: OnProgress } = {}
+  cause: Cause = {}
 ): Promise<string[]> {
-  const save: SaveSlice = async (sliced, { accounts }, writes) => {
-    await insertRows(tx, 'transactions', writes.added)
-    await moveTotals(tx, context.caller, writes.moves)
-    await queries.saveCounters(tx, writes.counters)
-    await recordCorrections(tx, context, { changes: sliced, accounts, reason })
-  }
-  return runChanges(tx, context, changes, { save, onProgress })
+  const plan = await planChanges(tx, context, changes, cause)
+  await writePlan(tx, plan)
+  return plan.ids
 }

@@ -1,5 +1,12 @@
 import type { ErrorCode } from '@coop/contracts'
-import type { CalendarDate, MinorUnits, TransactionKind } from '@coop/domain'
+import {
+  defaultCategory,
+  type CalendarDate,
+  type Category,
+  type MinorUnits,
+  type Month,
+  type TransactionKind,
+} from '@coop/domain'
 import type { TransactionRow } from '../../platform/database/tables'
 import { Refusal } from '../../platform/refusal'
 
@@ -9,19 +16,33 @@ export interface LedgerEntry {
   amount: MinorUnits
   reference: string | null
   description: string | null
+  /** By default a credit is a payment and a debit a withdrawal. */
+  category?: Category
+  forMonth?: Month | null
 }
 
-/** `row` is the transaction as read in the same write, and no row is changed twice in one call. */
+export interface Posting {
+  action: 'post'
+  accountId: string
+  entry: LedgerEntry
+  /** For an entry that something else must name before it is posted. */
+  id?: string
+  sheetId?: string
+  pairedId?: string
+  reverses?: TransactionRow
+}
+
+/** `row` is the transaction as the plan's own snapshot read it. No row is changed twice. */
 export type LedgerChange =
-  | { action: 'post'; accountId: string; entry: LedgerEntry; importId?: string; sheetId?: string }
+  | Posting
   | { action: 'edit'; row: TransactionRow; entry: LedgerEntry }
-  | { action: 'delete'; row: TransactionRow; undoesImport?: boolean }
+  | { action: 'delete'; row: TransactionRow }
 
 export interface LedgerProblem {
   /** Which of the given changes is at fault. */
   index: number
   code: ErrorCode
-  field?: 'date' | 'amount'
+  field?: 'date' | 'amount' | 'category' | 'forMonth'
   message: string
 }
 
@@ -33,6 +54,14 @@ export class LedgerRefusal extends Refusal {
   }
 }
 
+export function refuseProblems([first, ...rest]: readonly LedgerProblem[]): void {
+  if (first) throw new LedgerRefusal([first, ...rest])
+}
+
 export function accountIdOf(change: LedgerChange): string {
   return change.action === 'post' ? change.accountId : change.row.accountId
+}
+
+export function categoryOf(entry: LedgerEntry): Category {
+  return entry.category ?? defaultCategory(entry.kind)
 }

@@ -10,9 +10,9 @@ export interface CorrectionFilter {
 }
 
 /** Spelled as in the society's index, which is used only for these very words. */
-const NO_ROWS_OF_UNDONE_IMPORTS = sql<boolean>`(action <> 'undo_import' or "accountId" is null)`
+const NO_ROWS_OF_UNDONE_BATCHES = sql<boolean>`(action not in ('undo_import', 'undo_batch') or "accountId" is null)`
 
-/** Newest first. The society's own list has an undone import as one entry. */
+/** Newest first. The society's own list has an undone batch as one entry. */
 export function selectCorrections(
   db: Db,
   { societyId }: Scope,
@@ -23,7 +23,7 @@ export function selectCorrections(
   if (id) query = query.where('id', '=', id)
   if (accountId) query = query.where('accountId', '=', accountId)
   if (transactionId) query = query.where('transactionId', '=', transactionId)
-  if (!id && !accountId && !transactionId) query = query.where(NO_ROWS_OF_UNDONE_IMPORTS)
+  if (!id && !accountId && !transactionId) query = query.where(NO_ROWS_OF_UNDONE_BATCHES)
   if (page.beforeId) query = query.where('id', '<', page.beforeId)
   return query.orderBy('id', 'desc').limit(page.limit).execute()
 }

@@ -7,9 +7,8 @@ import { newId } from '../../platform/ids'
 import { forEachPaced } from '../../platform/pacing'
 import { readCursor, textKey, toPage } from '../../platform/paging'
 import { found } from '../../platform/refusal'
-import type { LedgerChange } from './changes'
 import { selectCorrections, type CorrectionFilter } from './correction-queries'
-import type { Draft } from './draft'
+import type { AccountDraft } from './draft'
 import { entryOf, toCorrection, toEntry } from './view'
 
 function correctionBy(
@@ -33,31 +32,44 @@ function correctionBy(
   }
 }
 
-export async function recordCorrections(
-  tx: Tx,
-  context: Context,
-  made: { changes: readonly LedgerChange[]; accounts: Draft['accounts']; reason: string | null }
-): Promise<void> {
-  const rows: CorrectionRow[] = []
-  await forEachPaced(made.changes, (change) => {
-    if (change.action === 'post') return
-    const { accountId, id } = change.row
-    const action = change.action === 'delete' && change.undoesImport ? 'undo_import' : change.action
-    rows.push({
-      ...correctionBy(context, action, made.reason),
-      accountId,
-      accountNo: made.accounts.get(accountId)?.account.accountNo ?? null,
-      transactionId: id,
-      oldEntry: JSON.stringify(toEntry(entryOf(change.row))),
-      newEntry: change.action === 'edit' ? JSON.stringify(toEntry(change.entry)) : null,
-    })
-  })
-  await insertRows(tx, 'corrections', rows)
+/** Why entries are being edited or deleted. */
+export interface Cause {
+  reason?: string | null
+  /** Set where the deletions undo a whole batch. */
+  undo?: 'undo_import' | 'undo_batch'
 }
 
-/** Keeps the undoing of a whole import in the society's corrections. */
-export function recordUndoneImport(tx: Tx, context: Context, description: string): Promise<void> {
-  return insertRows(tx, 'corrections', [correctionBy(context, 'undo_import', description)])
+/** Each edit and deletion is kept as a correction, which outlives its row. */
+export async function correctionsOf(
+  context: Context,
+  drafts: AccountDraft[],
+  { reason = null, undo }: Cause
+): Promise<CorrectionRow[]> {
+  const rows: CorrectionRow[] = []
+  for (const { account, changes } of drafts) {
+    await forEachPaced(changes, ([, change]) => {
+      if (change.action === 'post') return
+      const isEdit = change.action === 'edit'
+      const row = correctionBy(context, isEdit ? 'edit' : (undo ?? 'delete'), reason)
+      row.accountId = account.id
+      row.accountNo = account.accountNo
+      row.transactionId = change.row.id
+      row.oldEntry = JSON.stringify(toEntry(entryOf(change.row)))
+      row.newEntry = isEdit ? JSON.stringify(toEntry(change.entry)) : null
+      rows.push(row)
+    })
+  }
+  return rows
+}
+
+/** Lists something that is about no one entry with the society's corrections. */
+export function recordEvent(
+  tx: Tx,
+  context: Context,
+  action: 'undo_import' | 'undo_batch' | 'unlock',
+  description: string
+): Promise<void> {
+  return insertRows(tx, 'corrections', [correctionBy(context, action, description)])
 }
 
 /** The caller has checked that the account or transaction in `filter` may be seen. */

@@ -1,13 +1,20 @@
-import { positionOf, postingNoOf, searchTextOf, type LedgerStep } from '@coop/domain'
-import { todayFor, type Context } from '../../platform/context'
-import type { Tx } from '../../platform/database/database'
+import {
+  OPENING_POSTING_NO,
+  openingIn,
+  positionOf,
+  postingNoOf,
+  searchTextOf,
+  type CalendarDate,
+  type CountedCategory,
+  type LedgerStep,
+} from '@coop/domain'
 import type { TransactionRow } from '../../platform/database/tables'
 import { newId } from '../../platform/ids'
 import { forEachPaced } from '../../platform/pacing'
-import { found } from '../../platform/refusal'
-import { accountIdOf, type LedgerChange, type LedgerProblem } from './changes'
-import { selectLedgerAccounts, type LedgerAccount } from './queries'
-import { faultOf } from './rules'
+import { categoryOf, type LedgerChange, type LedgerProblem } from './changes'
+import type { LedgerAccount } from './queries'
+import { faultOf, secondOpeningFault, type Setting } from './rules'
+import type { PlacedChange } from './slices'
 
 export interface Step extends LedgerStep {
   /** Of the change that it comes from. */
@@ -18,83 +25,100 @@ export interface Step extends LedgerStep {
 /** One account's share of the changes. */
 export interface AccountDraft {
   account: LedgerAccount
+  changes: PlacedChange[]
   steps: Step[]
   postings: number
-  /** Its balances are not worked out, since they would leave out the faulty change. */
-  faulty: boolean
-}
-
-export interface Draft {
-  accounts: Map<string, AccountDraft>
-  /** The transaction that each change is about. */
-  ids: string[]
+  /** It follows the opening entry. Left behind, it would let in history that is counted already. */
+  balanceDate: CalendarDate | null
   problems: LedgerProblem[]
 }
 
+type Addition = Exclude<LedgerChange, { action: 'delete' }>
+
+function countedCategoryOf(change: Addition): CountedCategory {
+  const category = categoryOf(change.entry)
+  if (category !== 'reversal') return category
+  const original = change.action === 'edit' ? change.row : change.reverses
+  if (!original) throw new Error('A reversal needs the entry that it reverses')
+  return original.countsAs
+}
+
 /** The row that a change puts in, without its running totals yet. An edit keeps its place in line. */
-function rowAfter(
-  { caller, clock }: Context,
-  draft: AccountDraft,
-  change: Exclude<LedgerChange, { action: 'delete' }>
-): TransactionRow {
-  const { date, kind, amount, reference, description } = change.entry
+function rowAfter(setting: Setting, draft: AccountDraft, change: Addition): TransactionRow {
+  const { date, kind, amount, reference, description, forMonth } = change.entry
+  const category = categoryOf(change.entry)
   const old = change.action === 'edit' ? change.row : null
   const origin = change.action === 'post' ? change : change.row
+  const postingNo = old ? postingNoOf(old.position) : ++draft.postings
   return {
     accountId: origin.accountId,
-    position: positionOf(date, old ? postingNoOf(old.position) : ++draft.postings),
-    id: old?.id ?? newId(),
-    societyId: caller.societyId,
+    position: positionOf(date, category === 'opening' ? OPENING_POSTING_NO : postingNo),
+    id: origin.id ?? newId(),
+    societyId: setting.caller.societyId,
     kind,
     amount,
+    category,
+    countsAs: countedCategoryOf(change),
+    forMonth: forMonth ?? null,
     balanceAfter: 0,
     creditsAfter: 0,
+    paymentNet: 0,
+    withdrawalNet: 0,
+    interestNet: 0,
+    dividendNet: 0,
+    feeNet: 0,
+    transferNet: 0,
     reference,
     description,
     searchText: searchTextOf(description, reference),
     version: (old?.version ?? 0) + 1,
-    importId: origin.importId ?? null,
+    batchId: old ? old.batchId : setting.batchId,
     sheetId: origin.sheetId ?? null,
-    postedBy: old?.postedBy ?? caller.member.id,
-    postedAt: old?.postedAt ?? clock.now(),
+    pairedId: origin.pairedId ?? null,
+    reversesId: change.action === 'post' ? (change.reverses?.id ?? null) : change.row.reversesId,
+    reversedById: null,
+    postedBy: old?.postedBy ?? setting.caller.member.id,
+    postedAt: old?.postedAt ?? setting.now,
+    changedAt: setting.now,
+    changedIn: draft.account.revision + 1,
   }
 }
 
 function stepOf(action: Step['action'], index: number, row: TransactionRow): Step {
-  return { action, index, row, position: row.position, kind: row.kind, amount: row.amount }
+  const { position, kind, amount, countsAs } = row
+  return { action, index, row, position, kind, amount, countsAs }
 }
 
-/** Sorts changes by account, checks each on its own, and turns them into steps. */
-export async function draftChanges(
-  tx: Tx,
-  context: Context,
-  changes: readonly LedgerChange[]
-): Promise<Draft> {
-  const { caller } = context
-  const draft: Draft = { accounts: new Map(), ids: [], problems: [] }
-  const accountIds = new Set<string>()
-  await forEachPaced(changes, (change) => accountIds.add(accountIdOf(change)))
-  await forEachPaced(await selectLedgerAccounts(tx, caller, [...accountIds]), (account) => {
-    draft.accounts.set(account.id, {
-      account,
-      steps: [],
-      postings: account.postings,
-      faulty: false,
-    })
-  })
+function followOpening(draft: AccountDraft): void {
+  const { account, changes } = draft
+  const isTakenOut = changes.some(
+    ([, change]) => change.action !== 'post' && change.row.category === 'opening'
+  )
+  if (isTakenOut) draft.balanceDate = null
+  let hasOpening = !isTakenOut && openingIn(account) !== 0
+  for (const [index, change] of changes) {
+    if (change.action === 'delete' || change.entry.category !== 'opening') continue
+    if (hasOpening) draft.problems.push({ index, ...secondOpeningFault(account) })
+    else draft.balanceDate = change.entry.date
+    hasOpening = true
+  }
+}
 
-  const today = todayFor(context)
-  await forEachPaced(changes, (change, index) => {
-    const share = found(draft.accounts.get(accountIdOf(change)), 'account')
-    const fault = faultOf(share.account, change, caller.society, today)
-    if (fault) {
-      draft.problems.push({ index, ...fault })
-      share.faulty = true
-    }
-    if (change.action !== 'post') share.steps.push(stepOf('remove', index, change.row))
-    const row = change.action === 'delete' ? change.row : rowAfter(context, share, change)
-    if (change.action !== 'delete') share.steps.push(stepOf('add', index, row))
-    draft.ids.push(row.id)
+/** Checks each of an account's changes on its own, and turns them into steps. */
+export async function draftAccount(
+  setting: Setting,
+  account: LedgerAccount,
+  changes: PlacedChange[]
+): Promise<AccountDraft> {
+  const { postings, balanceDate } = account
+  const draft: AccountDraft = { account, changes, steps: [], postings, balanceDate, problems: [] }
+  followOpening(draft)
+  await forEachPaced(changes, ([index, change]) => {
+    const fault = faultOf(setting, draft, change)
+    if (fault) draft.problems.push({ index, ...fault })
+    if (change.action !== 'post') draft.steps.push(stepOf('remove', index, change.row))
+    if (change.action === 'delete') return
+    draft.steps.push(stepOf('add', index, rowAfter(setting, draft, change)))
   })
   return draft
 }

@@ -1,20 +1,24 @@
-import { MAX_MONEY, type MinorUnits, type Position, type Shift, type Totals } from '@coop/domain'
+import {
+  netNames,
+  type CalendarDate,
+  type MinorUnits,
+  type Position,
+  type Totals,
+} from '@coop/domain'
 import { sql } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import type { AccountRow, TransactionRow } from '../../platform/database/tables'
 import { inBatches, rowSet, textSet } from '../../platform/database/row-sets'
+import type { AccountRow, TransactionRow } from '../../platform/database/tables'
 
 const ledgerColumns = [
-  ...['id', 'accountNo', 'type', 'status', 'openedOn', 'balanceDate'],
-  ...['balance', 'credits', 'postings', 'lastPosition'],
+  ...['id', 'accountNo', 'schemeId', 'schemeName', 'type', 'status', 'openedOn', 'balanceDate'],
+  ...['balance', 'credits', 'postings', 'lastPosition', 'revision'],
+  ...netNames,
 ] as const
 
 export type LedgerAccount = Pick<AccountRow, (typeof ledgerColumns)[number]>
-export type AccountCounters = Pick<
-  AccountRow,
-  'id' | 'balance' | 'credits' | 'postings' | 'lastPosition'
->
+export type AccountRevision = Pick<AccountRow, 'id' | 'revision'>
 
 export interface Place {
   accountId: string
@@ -56,7 +60,8 @@ export function selectTotalsAt(db: Db, places: Place[]): Promise<(Place & Totals
   return inBatches(places, async (batch) => {
     const { rows } = await sql<Place & Totals>`
       select place."accountId", place.position,
-        found."balanceAfter" as balance, found."creditsAfter" as credits
+        found."balanceAfter" as balance, found."creditsAfter" as credits,
+        ${sql.join(netNames.map((name) => sql.id('found', name)))}
       from ${rowSet(db, batch)} as place
       cross join transactions as found
       where found."accountId" = place."accountId" and found.position = (
@@ -67,79 +72,73 @@ export function selectTotalsAt(db: Db, places: Place[]): Promise<(Place & Totals
   })
 }
 
-export async function deleteTransactions(tx: Tx, ids: string[]): Promise<void> {
-  await inBatches(ids, (batch) =>
-    tx.deleteFrom('transactions').where('id', 'in', textSet(tx, batch)).execute()
-  )
+/** Rows strictly between two positions, which are to move by `by` and must stay in a range. */
+interface MovedStretch {
+  accountId: string
+  after: Position
+  before: Position
+  by: MinorUnits
+  lowest: MinorUnits
+  highest: MinorUnits
 }
 
-type AccountShift = Shift & { accountId: string }
-
-/** The most that one edit makes. */
-const FEW_SHIFTS = 2
-
-function shiftOne(tx: Tx, shift: AccountShift): Promise<unknown> {
-  return tx
-    .updateTable('transactions')
-    .set((column) => ({
-      balanceAfter: column('balanceAfter', '+', shift.balance),
-      creditsAfter: column('creditsAfter', '+', shift.credits),
-    }))
-    .where('accountId', '=', shift.accountId)
-    .where('position', '>', shift.after)
-    .where('position', '<', shift.before)
-    .execute()
-}
-
-/** A join suits many shifts, but SQLite moves a long stretch much faster without one. */
-export async function shiftBalances(tx: Tx, shifts: AccountShift[]): Promise<void> {
-  if (shifts.length <= FEW_SHIFTS) {
-    for (const shift of shifts) await shiftOne(tx, shift)
-    return
-  }
-  await inBatches(shifts, async (batch) => {
-    const { rows } = await sql`
-      with shift as materialized ${rowSet(tx, batch)}
-      update transactions
-      set "balanceAfter" = "balanceAfter" + shift.balance,
-        "creditsAfter" = "creditsAfter" + shift.credits
-      from shift
-      where transactions."accountId" = shift."accountId"
-        and position > shift."after" and position < shift."before"`.execute(tx)
-    return rows
-  })
-}
-
-/** For each stretch of an account, its first row with a balance outside the allowed range. */
+/** For each stretch, its first row that would leave the range, with the balance it would have. */
 export function selectBadBalances(
   db: Db,
-  stretches: (Place & { lowest: MinorUnits })[]
+  stretches: MovedStretch[]
 ): Promise<(Place & { balance: MinorUnits })[]> {
   return inBatches(stretches, async (batch) => {
     // Unless it is materialized, SQLite reads a stretch out of its JSON again for each row.
     const { rows } = await sql<Place & { balance: MinorUnits }>`
       with stretch as materialized ${rowSet(db, batch)}
-      select bad."accountId", bad.position, bad."balanceAfter" as balance
+      select bad."accountId", bad.position, bad."balanceAfter" + stretch."by" as balance
       from stretch cross join transactions as bad
       where bad."accountId" = stretch."accountId" and bad.position = (
         select min(position) from transactions
-        where "accountId" = stretch."accountId" and position >= stretch.position
-          and ("balanceAfter" < stretch.lowest or "balanceAfter" > ${MAX_MONEY})
+        where "accountId" = stretch."accountId"
+          and position > stretch."after" and position < stretch."before"
+          and "balanceAfter" + stretch."by" not between stretch.lowest and stretch.highest
       )`.execute(db)
     return rows
   })
 }
 
-export async function saveCounters(tx: Tx, counters: AccountCounters[]): Promise<void> {
-  await inBatches(counters, async (batch) => {
-    const { rows } = await sql`
-      update accounts
-      set balance = given.balance, credits = given.credits, postings = given.postings,
-        "lastPosition" = given."lastPosition", revision = revision + 1
-      from ${rowSet(tx, batch)} as given
-      where accounts.id = given.id`.execute(tx)
+export async function hasOtherRowUpTo(db: Db, place: Place, exceptIds: string[]): Promise<boolean> {
+  const rows = await db
+    .selectFrom('transactions')
+    .select('id')
+    .where('accountId', '=', place.accountId)
+    .where('position', '<=', place.position)
+    .where('id', 'not in', textSet(db, exceptIds))
+    .limit(1)
+    .execute()
+  return rows.length > 0
+}
+
+/** Those of the accounts that have moved on from these revisions, or are gone. */
+export function selectChangedAccounts(db: Db, known: AccountRevision[]): Promise<{ id: string }[]> {
+  return inBatches(known, async (batch) => {
+    const { rows } = await sql<{ id: string }>`
+      select id from ${rowSet(db, batch)} as known
+      where revision is distinct from (select revision from accounts where id = known.id)`.execute(
+      db
+    )
     return rows
   })
+}
+
+/** Read afresh, since the lock may have moved after the request began. */
+export async function selectLock(db: Db, { societyId }: Scope): Promise<CalendarDate | null> {
+  const society = db.selectFrom('societies').select('lockedThrough').where('id', '=', societyId)
+  return (await society.executeTakeFirstOrThrow()).lockedThrough
+}
+
+export async function updateLock(
+  tx: Tx,
+  { societyId }: Scope,
+  lockedThrough: CalendarDate | null
+): Promise<void> {
+  await tx.updateTable('societies').set({ lockedThrough }).where('id', '=', societyId).execute()
 }
 
 /** The first of the lowest rows strictly between two positions. */

@@ -16,6 +16,13 @@ export const ledgerRoutes: Route[] = [
   route(endpoints.remove, (context, { params, query }) =>
     ledger.deleteTransaction(context, params.id, query)
   ),
+  route(endpoints.transfer, (context, { body, idempotencyKey }) =>
+    ledger.postTransfer(context, body, idempotencyKey)
+  ),
+  route(endpoints.reverse, (context, { params, body, idempotencyKey }) =>
+    ledger.postReversal(context, params.id, body, idempotencyKey)
+  ),
+  route(endpoints.lock, (context, { body }) => ledger.setLock(context, body)),
   route(endpoints.accountCorrections, (context, { params, query }) =>
     ledger.listAccountCorrections(context, params.id, query)
   ),

@@ -8,39 +8,45 @@ import type {
   TransactionChanges,
   TransactionRemoval,
 } from '@coop/contracts'
-import { toMinor } from '@coop/domain'
+import { defaultCategory, toMinor, toOptionalMinor } from '@coop/domain'
 import { withChanges } from '../../platform/changes'
 import type { Caller, Context } from '../../platform/context'
-import type { Db, Tx } from '../../platform/database/database'
+import type { Tx } from '../../platform/database/database'
 import type { TransactionRow } from '../../platform/database/tables'
-import { createOnce } from '../../platform/idempotency'
-import { found, Refusal } from '../../platform/refusal'
+import { fieldRefusal, Refusal } from '../../platform/refusal'
 import { requireAccount } from '../accounts/service'
 import { applyChanges } from './apply'
-import type { LedgerEntry } from './changes'
+import { categoryOf, type LedgerChange, type LedgerEntry } from './changes'
 import { listCorrections } from './corrections'
-import { followOpeningBalance } from './opening-balance'
-import { selectTransaction } from './queries'
-import { entryOf, toEntry, toTransaction } from './view'
+import { linkedEdits } from './links'
+import { postOnce, requireTransaction } from './postings'
+import { entryOf, toTransaction } from './view'
 
-export { applyChanges, checkChanges } from './apply'
-export { LedgerRefusal, type LedgerChange, type LedgerEntry } from './changes'
-export { getCorrection, listCorrections, recordUndoneImport } from './corrections'
+export { applyChanges, planChanges, stillHolds, writePlan } from './apply'
+export { LedgerRefusal, refuseProblems } from './changes'
+export type { LedgerChange, LedgerEntry, LedgerProblem, Posting } from './changes'
+export { getCorrection, listCorrections, recordEvent } from './corrections'
+export { postReversal, postTransfer, transferPostings } from './links'
+export { setLock } from './lock'
 export { getOutlook } from './outlook'
+export { requireTransaction } from './postings'
+export { selectTotalsAt } from './queries'
+export { SchemeTally } from './scheme-tally'
 export { entryOf, toTransaction, transactionColumns, type ShownTransactionRow } from './view'
 
-function ledgerEntry(input: NewTransaction): LedgerEntry {
-  const { date, kind, amount, reference = null, description = null } = input
-  return { date, kind, amount: toMinor(amount), reference, description }
+function checked(entry: LedgerEntry): LedgerEntry {
+  if (!entry.forMonth || ['payment', 'reversal'].includes(categoryOf(entry))) return entry
+  throw fieldRefusal('refused', 'forMonth', 'Only a payment can be for a salary month')
 }
 
-/** A row of the caller's society. Whether they may see its account is `requireAccount`'s to say. */
-export async function requireTransaction(
-  db: Db,
-  caller: Caller,
-  id: string
-): Promise<TransactionRow> {
-  return found(await selectTransaction(db, caller, id), 'transaction')
+/** A payment that becomes a debit becomes a withdrawal, unless the edit says otherwise. */
+function edited(row: TransactionRow, changes: Partial<NewTransaction>): LedgerEntry {
+  const old = entryOf(row)
+  const entry = withChanges(old, { ...changes, amount: toOptionalMinor(changes.amount) })
+  const hadDefault = old.category === defaultCategory(old.kind)
+  const category = changes.category ?? (hadDefault ? defaultCategory(entry.kind) : old.category)
+  const losesMonth = category !== old.category && changes.forMonth === undefined
+  return checked({ ...entry, category, forMonth: losesMonth ? null : entry.forMonth })
 }
 
 async function rowToChange(
@@ -66,16 +72,13 @@ export function postTransaction(
   key?: string
 ): Promise<Transaction> {
   const { db, caller } = context
-  const change = { action: 'post', accountId, entry: ledgerEntry(input) } as const
-  return db.write(caller.societyId, async (tx) => {
-    const id = await createOnce(tx, caller, { key, request: change }, async () => {
-      const [posted = ''] = await applyChanges(tx, context, [change])
-      return posted
-    })
-    const row = await selectTransaction(tx, caller, id)
-    if (row) return toTransaction(row)
-    throw new Refusal('idempotency_key_reused', 'This was already posted, and then deleted.')
-  })
+  const { date, kind, reference = null, description = null, category, forMonth } = input
+  const amount = toMinor(input.amount)
+  const entry = checked({ date, kind, amount, reference, description, category, forMonth })
+  const posting = { action: 'post', accountId, entry } as const
+  return db.write(caller.societyId, async (tx) =>
+    toTransaction(await postOnce(tx, context, { key, request: posting }, async () => [posting]))
+  )
 }
 
 export function editTransaction(
@@ -86,11 +89,10 @@ export function editTransaction(
   const { db, caller } = context
   return db.write(caller.societyId, async (tx) => {
     const row = await rowToChange(tx, caller, id, version)
-    const entry = ledgerEntry(withChanges(toEntry(entryOf(row)), changes))
+    const entry = edited(row, changes)
     // Saving a form untouched must not mark the row as corrected.
     if (isDeepStrictEqual(entry, entryOf(row))) return toTransaction(row)
-    await followOpeningBalance(tx, row, entry.date)
-    await applyChanges(tx, context, [{ action: 'edit', row, entry }], { reason })
+    await applyChanges(tx, context, await linkedEdits(tx, context, row, entry), { reason })
     return toTransaction(await requireTransaction(tx, caller, id))
   })
 }
@@ -103,8 +105,9 @@ export function deleteTransaction(
   const { db, caller } = context
   return db.write(caller.societyId, async (tx) => {
     const row = await rowToChange(tx, caller, id, version)
-    await followOpeningBalance(tx, row, null)
-    await applyChanges(tx, context, [{ action: 'delete', row }], { reason })
+    const pair = row.pairedId ? [row, await requireTransaction(tx, caller, row.pairedId)] : [row]
+    const changes = pair.map((row): LedgerChange => ({ action: 'delete', row }))
+    await applyChanges(tx, context, changes, { reason })
   })
 }
 

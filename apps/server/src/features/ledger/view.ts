@@ -2,23 +2,26 @@ import type { Correction, Entry, Transaction } from '@coop/contracts'
 import { dateAt, toDecimal } from '@coop/domain'
 import { toInstant } from '../../platform/clock'
 import type { CorrectionRow, TransactionRow } from '../../platform/database/tables'
-import type { LedgerEntry } from './changes'
+import { categoryOf, type LedgerEntry } from './changes'
 
 /** The columns that `toTransaction` needs. */
 export const transactionColumns = [
   ...['id', 'accountId', 'position', 'kind', 'amount', 'balanceAfter'],
-  ...['reference', 'description', 'version', 'sheetId'],
+  ...['reference', 'description', 'version', 'sheetId', 'postedAt', 'changedAt'],
+  ...['category', 'countsAs', 'forMonth', 'pairedId', 'reversesId', 'reversedById'],
 ] as const
 
 export type ShownTransactionRow = Pick<TransactionRow, (typeof transactionColumns)[number]>
 
-export function entryOf(row: ShownTransactionRow): LedgerEntry {
-  const { kind, amount, reference, description } = row
-  return { date: dateAt(row.position), kind, amount, reference, description }
+export function entryOf(row: ShownTransactionRow): Required<LedgerEntry> {
+  const { kind, amount, reference, description, category, forMonth } = row
+  return { date: dateAt(row.position), kind, amount, reference, description, category, forMonth }
 }
 
-export function toEntry({ date, kind, amount, reference, description }: LedgerEntry): Entry {
-  return { date, kind, amount: toDecimal(amount), reference, description }
+export function toEntry(entry: LedgerEntry): Entry {
+  const { date, kind, reference, description, forMonth = null } = entry
+  const [amount, category] = [toDecimal(entry.amount), categoryOf(entry)]
+  return { date, kind, amount, reference, description, category, forMonth }
 }
 
 export function toTransaction(row: ShownTransactionRow): Transaction {
@@ -33,6 +36,14 @@ export function toTransaction(row: ShownTransactionRow): Transaction {
     description: row.description,
     version: row.version,
     sheetId: row.sheetId,
+    category: row.category,
+    countsAs: row.countsAs,
+    forMonth: row.forMonth,
+    pairedId: row.pairedId,
+    reversesId: row.reversesId,
+    reversedById: row.reversedById,
+    postedAt: toInstant(row.postedAt),
+    changedAt: toInstant(row.changedAt),
   }
 }
 

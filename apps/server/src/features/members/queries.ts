@@ -8,7 +8,7 @@ import { selectHits, type Hit, type TermSearch } from '../../platform/database/t
 export function selectMemberBy(
   db: Db,
   { societyId }: Scope,
-  column: 'id' | 'numberKey' | 'usernameKey',
+  column: 'id' | 'numberKey' | 'usernameKey' | 'employeeKey',
   value: string
 ): Promise<MemberRow | undefined> {
   return db

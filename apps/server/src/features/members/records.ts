@@ -12,12 +12,13 @@ import { withNewCode, type Invitation } from './activation'
 import { selectMemberBy, updateMemberRow } from './queries'
 
 function withKeys(row: MemberRow): MemberRow {
-  const { membershipNo, fullName, username, email, phone } = row
+  const { membershipNo, employeeNo, fullName, username, email, phone } = row
   return {
     ...row,
     numberKey: numberKeyOf(membershipNo),
+    employeeKey: employeeNo && fold(employeeNo),
     usernameKey: username && fold(username),
-    searchText: searchTextOf(membershipNo, fullName, username, email, phone),
+    searchText: searchTextOf(membershipNo, fullName, username, email, phone, employeeNo),
   }
 }
 
@@ -33,12 +34,15 @@ export async function addMembers(
   members: readonly NewMember[]
 ): Promise<Invitation[]> {
   const invitations: Invitation[] = []
-  await forEachPaced(members, ({ membershipNo, fullName, role, email = null, phone = null }) => {
+  await forEachPaced(members, (member) => {
+    const { membershipNo, employeeNo = null, fullName, role, email = null, phone = null } = member
     const row = withKeys({
       id: newId(),
       societyId: origin.societyId,
       membershipNo,
       numberKey: '',
+      employeeNo,
+      employeeKey: null,
       fullName,
       email,
       phone,
@@ -52,6 +56,7 @@ export async function addMembers(
       activationExpiresAt: null,
       signInWasReset: 0,
       importId: origin.importId ?? null,
+      editedSinceImport: 0,
       createdAt: platform.clock.now(),
     })
     invitations.push(withNewCode(platform, row, origin.codeSeed ?? origin.importId))

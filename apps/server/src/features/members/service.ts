@@ -6,7 +6,7 @@ import type {
   NewMember,
   Page,
 } from '@coop/contracts'
-import type { MemberStatus } from '@coop/domain'
+import { fold, type MemberStatus } from '@coop/domain'
 import { withEdits } from '../../platform/changes'
 import type { Context, Platform, Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
@@ -20,7 +20,13 @@ import { fieldRefusal, found, Refusal } from '../../platform/refusal'
 import { refuseIfStale } from '../../platform/stale-edits'
 import { endSessions, endSessionsByDisabling, toMember } from '../sessions/service'
 import { batchCodeOf, mailInvitations, withNewCode, type Invitation } from './activation'
-import { deleteMemberRow, hasOtherActiveAdmin, searchMembers, selectMembers } from './queries'
+import {
+  deleteMemberRow,
+  hasOtherActiveAdmin,
+  searchMembers,
+  selectMemberBy,
+  selectMembers,
+} from './queries'
 import {
   addMembers,
   findMemberById,
@@ -39,11 +45,20 @@ async function requireMember(db: Db, scope: Scope, id: string): Promise<MemberRo
   return found(await findMemberById(db, scope, id), 'member')
 }
 
-async function requireFreeNumber(tx: Tx, scope: Scope, number: string, ownId = ''): Promise<void> {
-  const holder = await findMemberByNumber(tx, scope, number)
-  if (holder && holder.id !== ownId) {
+async function requireFreeNumbers(
+  tx: Tx,
+  scope: Scope,
+  { id, membershipNo, employeeNo }: Pick<NewMember, 'membershipNo' | 'employeeNo'> & { id?: string }
+): Promise<void> {
+  const holder = await findMemberByNumber(tx, scope, membershipNo)
+  if (holder && holder.id !== id) {
     const message = `${holder.fullName} already has the number ${holder.membershipNo}`
     throw fieldRefusal('already_exists', 'membershipNo', message)
+  }
+  const employee = employeeNo && (await selectMemberBy(tx, scope, 'employeeKey', fold(employeeNo)))
+  if (employee && employee.id !== id) {
+    const message = `${employee.fullName} already has the employee number ${employee.employeeNo}`
+    throw fieldRefusal('already_exists', 'employeeNo', message)
   }
 }
 
@@ -102,7 +117,7 @@ export async function createMember(
   let added: Invitation[] = []
   const row = await db.write(caller.societyId, async (tx) => {
     const id = await createOnce(tx, caller, { key, request: input }, async () => {
-      await requireFreeNumber(tx, caller, input.membershipNo)
+      await requireFreeNumbers(tx, caller, input)
       added = await addMembers(tx, context, { societyId: caller.societyId, codeSeed }, [input])
       return found(added[0], 'member').row.id
     })
@@ -126,7 +141,7 @@ export function updateMember(
     const status = statusAfter(current, changes.status)
     const row = withEdits(current, { ...changes, status })
     refuseIfStale(changes, { before: toMember(current), after: toMember(row) })
-    await requireFreeNumber(tx, caller, row.membershipNo, id)
+    await requireFreeNumbers(tx, caller, row)
     if (!isActiveAdmin(row)) await keepAnAdministrator(tx, current)
     if (status === 'disabled') await endSessionsByDisabling(tx, { ...caller, memberId: id })
     await saveMember(tx, row)

@@ -86,6 +86,7 @@ export async function selectMoneyIn(db: Db, stretches: Stretch[]): Promise<Money
       select position from transactions
       where "accountId" = stretch."accountId"
         and position > stretch."after" and position < stretch."before" and kind = 'credit'
+        and category <> 'opening'
       order by position ${sql.raw(end)} limit 1
     )`
   const { rows } = await sql<MoneyIn>`

@@ -73,7 +73,7 @@ async function timelineOf(db: Db, account: AccountRow, now: Month): Promise<Time
   const [first] = named
   if (first) return { first, last: onTo(named.at(-1) ?? first), fill: fromSheets }
 
-  const oldest = await selectFirstPosition(db, account, 'any')
+  const oldest = await selectFirstPosition(db, account)
   if (oldest === undefined) return null
   const last = onTo(monthOf(dateAt(account.lastPosition)))
   return { first: monthOf(dateAt(oldest)), last, fill: fromCredits }

@@ -18,7 +18,13 @@ import type { Tx } from '../../platform/database/database'
 import type { SheetRecord } from '../../platform/database/tables'
 import { forEachPaced } from '../../platform/pacing'
 import { found, Refusal } from '../../platform/refusal'
-import { applyChanges, checkChanges, LedgerRefusal, type LedgerChange } from '../ledger/service'
+import {
+  applyChanges,
+  LedgerRefusal,
+  planChanges,
+  refuseProblems,
+  type LedgerChange,
+} from '../ledger/service'
 import { selectBroughtInAfter, selectLookalikes } from './credit-queries'
 import type { SheetLine } from './row-queries'
 import { toListing, toNote } from './view'
@@ -51,7 +57,14 @@ export function creditFor(
 ): LedgerChange {
   const description = `Salary recovery, ${monthName(sheet.month)}`
   const reference = `Sheet ${sheet.month}`
-  const entry = { date, kind: 'credit', amount, reference, description } as const
+  const entry = {
+    date,
+    kind: 'credit',
+    amount,
+    reference,
+    description,
+    forMonth: sheet.month,
+  } as const
   return { action: 'post', accountId, entry, sheetId: sheet.id }
 }
 
@@ -149,7 +162,7 @@ export async function settle(
   const changes = moves.map((move) => move.change)
   const reason = step.reason ? `${cause}: ${step.reason}` : cause
   try {
-    if (step.dryRun) await checkChanges(tx, context, changes)
+    if (step.dryRun) refuseProblems((await planChanges(tx, context, changes, step)).problems)
     else await applyChanges(tx, context, changes, { reason })
   } catch (error) {
     if (!(error instanceof LedgerRefusal)) throw error

@@ -1,5 +1,5 @@
 import type { Overview } from '@coop/contracts'
-import { toDecimal, type CalendarDate, type DateRange } from '@coop/domain'
+import { accountRules, toDecimal, type CalendarDate, type DateRange } from '@coop/domain'
 import { DAY_MS } from '../../platform/clock'
 import { todayFor, type Context } from '../../platform/context'
 import { csvStream, type CsvTable } from '../../platform/csv'
@@ -8,11 +8,11 @@ import type { Download } from '../../platform/download'
 import { fieldRefusal } from '../../platform/refusal'
 import { spooled } from '../../platform/spool'
 import { Turns } from '../../platform/turns'
-import { selectSchemeTotals } from '../accounts/service'
 import { countApplicationsToDecide } from '../applications/service'
 import { mailStatus } from '../mail/service'
 import { countSheetsToPost } from '../recovery/service'
 import { countPendingMembers } from '../members/service'
+import { selectSchemes } from '../schemes/service'
 import { balancesTable, transactionsTable } from './tables'
 
 const MAIL_FAILURE_SHOWN_MS = 7 * DAY_MS
@@ -29,10 +29,20 @@ async function mailState(context: Context): Promise<Overview['mail']> {
 
 export async function getOverview(context: Context): Promise<Overview> {
   const { db, caller } = context
-  const schemes = await selectSchemeTotals(db.read, caller)
+  const schemes = (await selectSchemes(db.read, caller)).filter(
+    (scheme) => scheme.activeAccounts + scheme.closedAccounts > 0
+  )
+  const sumOf = (isSavings: boolean): bigint =>
+    schemes
+      .filter(({ type }) => accountRules[type].isSavings === isSavings)
+      .reduce((sum, { balance }) => sum + BigInt(balance), 0n)
   return {
-    total: toDecimal(schemes.reduce((sum, { balance }) => sum + BigInt(balance), 0n)),
-    schemes: schemes.map((row) => ({ ...row, balance: toDecimal(BigInt(row.balance)) })),
+    total: toDecimal(sumOf(true)),
+    owed: toDecimal(-sumOf(false)),
+    schemes: schemes.map(({ id, name, type, activeAccounts, closedAccounts, balance }) => ({
+      ...{ schemeId: id, schemeName: name, type, activeAccounts, closedAccounts },
+      balance: toDecimal(BigInt(balance)),
+    })),
     pendingMembers: await countPendingMembers(db.read, caller),
     applicationsToDecide: await countApplicationsToDecide(db.read, caller),
     sheetsToPost: await countSheetsToPost(db.read, caller),

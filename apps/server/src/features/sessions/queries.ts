@@ -15,9 +15,9 @@ const sessionLookup = (column: 'sessions.tokenHash' | 'sessions.id') =>
       .innerJoin('societies', 'societies.id', 'sessions.societyId')
       .select(['sessions.id as sessionId', 'endedByDisabling', 'lastSeenAt'])
       .select(['members.id', 'members.societyId', 'membershipNo', 'fullName', 'email', 'phone'])
-      .select(['username', 'role', 'status', 'members.createdAt'])
+      .select(['employeeNo', 'username', 'role', 'status', 'members.createdAt'])
       .select(['code', 'name', 'currency', 'locale', 'timeZone', 'yearStarts'])
-      .select(['activationRequired', 'societies.createdAt as societyCreatedAt'])
+      .select(['activationRequired', 'lockedThrough', 'societies.createdAt as societyCreatedAt'])
       .where(column, '=', value)
   )
 

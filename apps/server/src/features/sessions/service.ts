@@ -49,6 +49,7 @@ function callerOf(platform: Platform, session: queries.SessionView | undefined):
     timeZone,
     yearStarts,
     activationRequired,
+    lockedThrough: session.lockedThrough,
     createdAt,
   }
   const society = toSociety(settings)

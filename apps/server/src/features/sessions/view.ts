@@ -7,6 +7,7 @@ export function toMember(row: Pick<MemberRow, keyof Member>): Member {
     id: row.id,
     societyId: row.societyId,
     membershipNo: row.membershipNo,
+    employeeNo: row.employeeNo,
     fullName: row.fullName,
     email: row.email,
     phone: row.phone,

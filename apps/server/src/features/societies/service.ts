@@ -55,6 +55,7 @@ export async function addSociety(tx: Tx, { clock }: Platform, input: NewSociety)
     timeZone,
     yearStarts,
     activationRequired: 1,
+    lockedThrough: null,
     createdAt: clock.now(),
   }
   checkRegion(row)

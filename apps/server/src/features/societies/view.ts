@@ -29,6 +29,7 @@ export function toSociety(row: SocietyRow): Society {
     timeZone: row.timeZone,
     yearStarts: row.yearStarts,
     activationRequired: row.activationRequired === 1,
+    lockedThrough: row.lockedThrough,
     moneyStyle,
     dateOrder,
     createdAt: toInstant(row.createdAt),

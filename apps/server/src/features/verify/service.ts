@@ -1,4 +1,4 @@
-import { countOf, dateAt } from '@coop/domain'
+import { allowsBalance, countOf, dateAt, toDecimal } from '@coop/domain'
 import type { Db } from '../../platform/database/database'
 import { OperatorError } from '../../platform/refusal'
 import { sumAccounts, selectWrongSchemes, type SummedAccount } from './queries'
@@ -6,12 +6,14 @@ import { sumAccounts, selectWrongSchemes, type SummedAccount } from './queries'
 const FAULTS_SHOWN = 50
 
 function faultOf(account: SummedAccount): string | null {
-  const { firstWrongRow: wrong, firstOverdrawnRow: overdrawn } = account
+  const { firstWrongRow: wrong, type, lowest, highest } = account
   if (wrong !== null) return `its running totals are wrong from ${dateAt(wrong)}`
   if (!account.totalsAgree) return 'its totals are not the sums of its transactions'
   if (!account.countersAgree) return 'its posting counters are behind its transactions'
-  if (overdrawn !== null) return `it is a deposit that is below zero on ${dateAt(overdrawn)}`
-  return null
+  const outside = [lowest, highest].find((balance) => !allowsBalance(type, balance))
+  return outside
+    ? `its balance reaches ${toDecimal(outside)}, which its type (${type}) forbids`
+    : null
 }
 
 /** Says what was checked, or throws with the accounts that are wrong. */

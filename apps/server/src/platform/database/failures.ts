@@ -7,6 +7,11 @@ export function isStillReferenced(error: unknown): boolean {
   return ['SQLITE_CONSTRAINT_FOREIGNKEY', '23503'].includes(codeOf(error))
 }
 
+/** A row that was to be added has a twin by now, or has lost a row that it points at. */
+export function isConflict(error: unknown): boolean {
+  return isStillReferenced(error) || ['SQLITE_CONSTRAINT_UNIQUE', '23505'].includes(codeOf(error))
+}
+
 export function isDiskFull(error: unknown): boolean {
   return ['SQLITE_FULL', 'ENOSPC', 'EDQUOT', '53100'].includes(codeOf(error))
 }

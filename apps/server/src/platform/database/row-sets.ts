@@ -16,6 +16,17 @@ export function parsedRows(db: Db, json: string): RawBuilder<unknown> {
     select value from parsed)`
 }
 
+/** The database would cut 7.25 down to 7 without a word. */
+function typeOf(cells: readonly Cell[]): 'bigint' | 'text' {
+  let type: 'bigint' | 'text' = 'text'
+  for (const cell of cells) {
+    if (typeof cell !== 'number') continue
+    if (!Number.isSafeInteger(cell)) throw new RangeError(`Only whole numbers are stored: ${cell}`)
+    type = 'bigint'
+  }
+  return type
+}
+
 /**
  * Rows from memory as a table to select from or join to: `rowSet(db, rows).as('given')`. They
  * travel as one JSON value, so the statement's text is the same for one row or a batch.
@@ -23,12 +34,18 @@ export function parsedRows(db: Db, json: string): RawBuilder<unknown> {
  */
 export function rowSet<Row extends Cells<Row>>(db: Db, rows: readonly Row[]): RawBuilder<Row> {
   const names = Object.keys(rows[0] ?? {}) as (keyof Row & string)[]
-  const columns = names.map((name, index) => {
-    const type = rows.some((row) => typeof row[name] === 'number') ? 'bigint' : 'text'
-    return `cast(value ->> ${index} as ${type}) as "${name}"`
-  })
-  const json = JSON.stringify(rows.map((row) => names.map((name) => row[name])))
-  return sql<Row>`(select ${sql.raw(columns.join(', '))} from ${parsedRows(db, json)})`
+  const columns: RawBuilder<unknown>[] = []
+  const varying: typeof names = []
+  for (const name of names) {
+    const cells = rows.map((row): Cell => row[name])
+    const type = sql.raw(typeOf(cells))
+    // A value that every row shares is sent once.
+    const isShared = cells.every((cell) => cell === cells[0])
+    const cell = isShared ? cells[0] : sql.raw(`value ->> ${varying.push(name) - 1}`)
+    columns.push(sql`cast(${cell} as ${type}) as ${sql.id(name)}`)
+  }
+  const json = JSON.stringify(rows.map((row) => varying.map((name) => row[name])))
+  return sql<Row>`(select ${sql.join(columns)} from ${parsedRows(db, json)})`
 }
 
 /** For `where(column, 'in', textSet(db, values))`, with any number of values. */
@@ -39,23 +56,29 @@ export function textSet(db: Db, values: readonly string[]): RawBuilder<string> {
     : sql`(select jsonb_array_elements_text(${json}::jsonb))`
 }
 
-/** Inserts any number of rows that have the same fields, yielding between batches. */
+/** The statement that inserts one batch of rows, which have the same fields. */
+export function insertion<Table extends keyof Tables>(
+  db: Db,
+  table: Table,
+  rows: readonly Insertable<Tables[Table]>[]
+): RawBuilder<unknown> {
+  const batch = rows as readonly Record<string, Cell>[]
+  // A column that is null throughout has no type to cast to, and needs none.
+  const filled = Object.keys(batch[0] ?? {}).filter((name) =>
+    batch.some((row) => row[name] !== null)
+  )
+  const columns = sql.raw(filled.map((name) => `"${name}"`).join(', '))
+  const given = rowSet(db, batch)
+  return sql`insert into ${sql.table(table)} (${columns}) select ${columns} from ${given} as given`
+}
+
+/** Inserts any number of rows, yielding between batches. */
 export async function insertRows<Table extends keyof Tables>(
   tx: Tx,
   table: Table,
   rows: readonly Insertable<Tables[Table]>[]
 ): Promise<void> {
-  for (const batch of chunks(rows as readonly Record<string, Cell>[], BATCH_ROWS)) {
-    // A column that is null throughout has no type to cast to, and needs none.
-    const filled = Object.keys(batch[0] ?? {}).filter((name) =>
-      batch.some((row) => row[name] !== null)
-    )
-    const columns = sql.raw(filled.map((name) => `"${name}"`).join(', '))
-    const given = rowSet(tx, batch)
-    await sql`insert into ${sql.table(table)} (${columns}) select ${columns} from ${given} as given`.execute(
-      tx
-    )
-  }
+  for (const batch of chunks(rows, BATCH_ROWS)) await insertion(tx, table, batch).execute(tx)
 }
 
 /** Runs a query once for each batch of `items`, and joins the results. */

@@ -1,4 +1,5 @@
 import type {
+  BatchKind,
   Correction,
   Director,
   DocumentCategory,
@@ -14,12 +15,20 @@ import type {
   ApplicationStatus,
   ApplicationType,
   CalendarDate,
+  Category,
+  CountedCategory,
   Decimal,
+  InterestMethod,
   MemberStatus,
   MinorUnits,
   Month,
+  Nets,
   Position,
+  Rate,
+  Repayment,
   Role,
+  Rounding,
+  Totals,
   TransactionKind,
 } from '@coop/domain'
 
@@ -35,6 +44,7 @@ export interface SocietyRow {
   timeZone: string
   yearStarts: number
   activationRequired: number
+  lockedThrough: CalendarDate | null
   createdAt: number
 }
 
@@ -44,6 +54,9 @@ export interface MemberRow {
   membershipNo: string
   /** `numberKeyOf(membershipNo)`. */
   numberKey: string
+  employeeNo: string | null
+  /** `fold(employeeNo)`. */
+  employeeKey: string | null
   fullName: string
   email: string | null
   phone: string | null
@@ -56,8 +69,9 @@ export interface MemberRow {
   activationHash: string | null
   activationExpiresAt: number | null
   signInWasReset: number
-  /** The import that made the row, until the row is edited. */
+  /** The import that made the row. */
   importId: string | null
+  editedSinceImport: number
   createdAt: number
 }
 
@@ -97,42 +111,61 @@ export interface MailFailureRow {
   failedAt: number
 }
 
-export interface AccountRow {
+export interface AccountRow extends Totals {
   id: string
   societyId: string
   memberId: string
   accountNo: string
   /** `numberKeyOf(accountNo)`. */
   numberKey: string
+  schemeId: string
+  /** This and `type` are copies of the scheme's. */
   schemeName: string
   searchText: string
   type: AccountType
   openedOn: CalendarDate
   balanceDate: CalendarDate | null
   status: AccountStatus
-  balance: MinorUnits
-  /** The total of all its credits. */
-  credits: MinorUnits
+  /** The account's own terms. `termsInForce` adds its scheme's. */
+  monthlyAmount: MinorUnits | null
+  firstMonth: Month | null
+  ratePercent: Rate | null
+  termMonths: number | null
+  principal: MinorUnits | null
+  instalments: number | null
+  repayment: Repayment | null
   /** How many posting numbers have been handed out. */
   postings: number
   /** No row lies beyond it, though a deletion can leave none at it. */
   lastPosition: Position
   revision: number
-  /** The import that made the row, until the row is edited. */
+  /** The import that made the row. */
   importId: string | null
+  editedSinceImport: number
 }
 
-export interface SchemeTotalRow {
+export interface SchemeRow {
+  id: string
   societyId: string
-  schemeName: string
+  name: string
+  /** `nameKeyOf(name)`. */
+  nameKey: string
   type: AccountType
+  numberPrefix: string | null
+  compulsory: number
+  monthlyAmount: MinorUnits | null
+  ratePercent: Rate | null
+  method: InterestMethod | null
+  day: number | null
+  roundTo: Rounding
   activeAccounts: number
   closedAccounts: number
   /** It can outgrow a safe integer, so it is read as text. */
   balance: MinorUnits
 }
 
-export interface TransactionRow {
+/** Its `Nets`, like its balance and credits, are running totals up to and including this row. */
+export interface TransactionRow extends Nets {
   accountId: string
   /** Holds the date too: see `dateAt`. */
   position: Position
@@ -140,17 +173,42 @@ export interface TransactionRow {
   societyId: string
   kind: TransactionKind
   amount: MinorUnits
+  category: Category
+  countsAs: CountedCategory
+  forMonth: Month | null
   balanceAfter: MinorUnits
-  /** The total of credits up to and including this row. */
   creditsAfter: MinorUnits
   reference: string | null
   description: string | null
   searchText: string
   version: number
-  importId: string | null
+  batchId: string | null
   sheetId: string | null
+  pairedId: string | null
+  reversesId: string | null
+  reversedById: string | null
   postedBy: string
   postedAt: number
+  /** When it was posted or last corrected. */
+  changedAt: number
+  /** The account's revision that last changed it. Unlike a time, this follows the order of commits. */
+  changedIn: number
+}
+
+export interface BatchRow {
+  id: string
+  societyId: string
+  kind: BatchKind
+  /** The import, sheet or run. */
+  sourceId: string
+  title: string
+  /** `BatchTotal[]` as JSON. */
+  totals: string
+  postedById: string | null
+  postedBy: string
+  postedAt: number
+  undoneBy: string | null
+  undoneAt: number | null
 }
 
 export interface CorrectionRow {
@@ -204,10 +262,6 @@ export interface ImportRow {
   fingerprint: string
   /** `ImportTotals` as JSON. */
   totals: string
-  importedBy: string
-  importedAt: number
-  undoneBy: string | null
-  undoneAt: number | null
 }
 
 export interface CodeBatchRow {
@@ -330,7 +384,8 @@ export interface Tables {
   mailFailures: MailFailureRow
   accounts: AccountRow
   accountTerms: TermRow
-  schemeTotals: SchemeTotalRow
+  schemes: SchemeRow
+  batches: BatchRow
   transactions: TransactionRow
   corrections: CorrectionRow
   idempotencyKeys: { societyId: string; keyHash: string; requestHash: string; resultId: string }
