@@ -86,10 +86,11 @@ test('the books begin with the opening balance, wherever it is moved', async () 
     api.history.summary({ params: account, query: { from, to } })
   expect(await refusalOf(summary('2026-02-01', '2026-02-28'))).toMatchObject(outOfRange)
   expect(await summary('2026-02-01', '2026-03-31')).toMatchObject({
-    opening: null,
+    opening: '100.00',
+    credits: '0.00',
     closing: '100.00',
   })
-  expect((await summary('2020-01-01', '2026-03-31')).opening).toBe('0.00')
+  expect((await summary('2020-01-01', '2026-03-31')).opening).toBe('100.00')
   expect((await summary('2026-03-02', '2026-03-31')).opening).toBe('100.00')
   await move('2025-12-01', 2)
   await post(account.id, '2026-02-01', '5')

@@ -4,9 +4,10 @@ import Papa from 'papaparse'
 import { expect, test } from 'vitest'
 import type { Person } from '../../../test/society'
 import { refusalOf, useServer } from '../../../test/use-server'
-import { addAccounts } from '../accounts/service'
+import { addAccounts, newAccountRow } from '../accounts/service'
 import { verifyLedger } from '../verify/service'
 import { applyChanges } from '../ledger/service'
+import { SchemeBook } from '../schemes/service'
 import { authenticate } from '../sessions/service'
 
 const server = await useServer()
@@ -23,14 +24,18 @@ const download = async (link: Promise<{ url: string }>) =>
 /** Accounts B-1 and up, each with `rows` credits of `amount` minor units on successive days. */
 async function fill(admin: Person, counts: { accounts: number; rows: number }, amount: number) {
   const context = { ...server.platform, caller: await authenticate(server.platform, admin.token) }
-  const usual = { schemeName: 'Bulk', type: 'deposit', openedOn: '2010-01-01' } as const
-  const accounts = Array.from({ length: counts.accounts }, (_, at) => ({
-    ...usual,
-    memberId: admin.member.id,
-    accountNo: `B-${at + 1}`,
-  }))
   return context.db.write(admin.society.id, async (tx) => {
-    const ids = await addAccounts(tx, context.caller, accounts)
+    const book = await SchemeBook.read(tx, context.caller)
+    const accounts = Array.from({ length: counts.accounts }, (_, at) =>
+      newAccountRow(book.findOrMake('Bulk', 'deposit'), {
+        memberId: admin.member.id,
+        accountNo: `B-${at + 1}`,
+        openedOn: '2010-01-01',
+      })
+    )
+    await book.saveNew(tx)
+    await addAccounts(tx, accounts)
+    const ids = accounts.map((account) => account.id)
     const entry = { kind: 'credit', amount, reference: null, description: null } as const
     const changes = ids.flatMap((accountId) =>
       Array.from({ length: counts.rows }, (_, day) => ({
@@ -50,7 +55,9 @@ test('totals by scheme follow every kind of change, and leave other societies ou
   await other.post((await other.openAccount(other.admin.member.id)).id, '2026-01-01', '999')
   const { api } = admin
   const schemes = async () =>
-    (await api.reports.overview({})).schemes.map((row) => Object.values(row).join(' '))
+    (await api.reports.overview({})).schemes.map(({ schemeId, ...row }) =>
+      Object.values(row).join(' ')
+    )
   expect(await api.reports.overview({})).toMatchObject({ total: '0.00', schemes: [] })
 
   const { id: memberId } = await addPendingMember()
@@ -170,7 +177,7 @@ test('verifying the books finds a kept total that has drifted', async () => {
   expect(await db.scan(verifyLedger)).toContain('Every balance agrees')
   await db.write(admin.society.id, (tx) =>
     tx
-      .updateTable('schemeTotals')
+      .updateTable('schemes')
       .set({ balance: 1 })
       .where('societyId', '=', admin.society.id)
       .execute()

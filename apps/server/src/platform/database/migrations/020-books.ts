@@ -112,7 +112,7 @@ create table openings (
   debit integer not null
 ) strict;
 insert into openings
-select brought."accountId", brought.id, substr(cast(position as text), 1, 8),
+select brought."accountId", brought.id, substr(cast(position as varchar), 1, 8),
   case brought.kind when 'credit' then amount else 0 end,
   case brought.kind when 'debit' then amount else 0 end
 from imports cross join transactions as brought
@@ -120,6 +120,7 @@ where imports.kind = 'accounts' and brought."importId" = imports.id
   and position = (select min(position) from transactions where "accountId" = brought."accountId");
 
 drop index transactions_by_import;
+drop index transactions_by_sheet;
 alter table transactions rename column "importId" to "batchId";
 alter table transactions add column category text not null default '';
 alter table transactions add column "countsAs" text not null default '';
@@ -159,6 +160,8 @@ drop table openings;
 
 create index transactions_by_batch on transactions ("batchId", "accountId", position)
   where "batchId" is not null;
+create index transactions_by_sheet on transactions ("sheetId", "accountId")
+  where "sheetId" is not null;
 -- The two everyday categories are found through the index by kind.
 create index transactions_by_category on transactions ("accountId", category, position)
   where category not in ('payment', 'withdrawal');
