@@ -23,7 +23,7 @@ const HEIGHT = (A4.height - 2 * MARGIN) / ROWS
 function drawSlip(pdf: Pdf, society: Society, slip: Slip, area: Area): void {
   const [left, width] = [area.x + PADDING, area.width - 2 * PADDING]
   const hint = { size: 8, ink: 'muted' } as const
-  pdf.outline(area, { dashed: true })
+  pdf.outline(area)
   pdf.place(
     pdf.fit(society.name, { size: 9, strong: true, ink: 'brand' }, width),
     left,
@@ -51,13 +51,14 @@ function drawSlip(pdf: Pdf, society: Society, slip: Slip, area: Area): void {
 }
 
 /** Ten slips to a page, with lines to cut along. */
-export default function printSlips({ society, slips }: SlipsInput): Promise<Buffer> {
+export default function printSlips({ society, slips }: SlipsInput): Buffer {
   const pdf = new Pdf({ title: 'Activation codes', author: society.name })
   if (slips.length === 0) {
+    pdf.addPage()
     pdf.place(pdf.line('All these codes have been used or replaced.', { size: 12 }), MARGIN, 60)
   }
-  Array.from(chunks(slips, COLUMNS * ROWS)).forEach((page, number) => {
-    if (number > 0) pdf.addPage()
+  Array.from(chunks(slips, COLUMNS * ROWS)).forEach((page) => {
+    pdf.addPage()
     page.forEach((slip, at) => {
       const x = MARGIN + (at % COLUMNS) * WIDTH
       const y = MARGIN + Math.floor(at / COLUMNS) * HEIGHT

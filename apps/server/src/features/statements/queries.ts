@@ -18,6 +18,16 @@ const rowsIn = (db: Db, stretch: Stretch) =>
     .where('position', '<', stretch.before)
     .orderBy('position')
 
+export async function selectPosition(db: Db, { societyId }: Scope, id: string): Promise<Position> {
+  const { position } = await db
+    .selectFrom('transactions')
+    .select('position')
+    .where('societyId', '=', societyId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow()
+  return position
+}
+
 export async function hasMoreRowsThan(db: Db, stretch: Stretch, count: number): Promise<boolean> {
   const beyond = await rowsIn(db, stretch).select('position').limit(1).offset(count).execute()
   return beyond.length > 0

@@ -1,39 +1,35 @@
 import type { TransactionDetail } from '@coop/contracts'
-import { formatDate } from '@coop/domain'
-import * as paper from './paper'
+import { Paper } from '../../platform/pdf/paper'
+import { formatInstant } from '../../platform/pdf/wording'
+import { drawAccountFacts, subjectOf, type AccountIssue } from './account-facts'
+import { amountInWords } from './amount-in-words'
 
-export interface ReceiptInput extends paper.Issue {
+export interface ReceiptInput extends AccountIssue {
   transaction: TransactionDetail
+  receiptNo: string
 }
 
-function transactionFacts({ transaction, society }: ReceiptInput): paper.Fact[] {
-  const at = (instant: string): string => paper.formatInstant(Date.parse(instant), society)
+export default function renderReceipt(input: ReceiptInput): Buffer {
+  const { transaction, society, account, receiptNo } = input
+  const at = (instant: string): string => formatInstant(Date.parse(instant), society)
   const [correction] = transaction.corrections
-  const facts: [string, string | null | undefined][] = [
-    ['Date', formatDate(transaction.date, society.dateOrder)],
+  const paper = new Paper(input, { title: `Receipt ${receiptNo}` })
+  paper.begin({ title: 'Receipt', subtitle: `No. ${receiptNo}`, subject: subjectOf(account) })
+  drawAccountFacts(paper, input)
+  paper.figures([
+    [transaction.kind === 'credit' ? 'Amount credited' : 'Amount debited', transaction.amount],
+    ['Balance before', transaction.balanceBefore],
+    ['Balance after', transaction.balanceAfter],
+  ])
+  paper.facts([
+    ['In words', amountInWords(transaction.amount, society.moneyStyle)],
+    ['Date', paper.date(transaction.date)],
     ['Details', transaction.description],
     ['Reference', transaction.reference],
     ['Recorded', at(transaction.postedAt)],
     ['Recorded by', transaction.postedByName],
     ['Last corrected', correction && at(correction.correctedAt)],
-    ['Transaction id', transaction.id],
-  ]
-  return facts.filter((fact): fact is paper.Fact => Boolean(fact[1]))
-}
-
-export default function renderReceipt(input: ReceiptInput): Promise<Buffer> {
-  const { transaction, society } = input
-  const money = paper.moneyWriter(society)
-  const date = formatDate(transaction.date, society.dateOrder)
-  const { pdf, y } = paper.startPaper(input, 'Transaction receipt', date)
-  const movement = transaction.kind === 'credit' ? 'Amount credited' : 'Amount debited'
-  const figures: paper.Fact[] = [
-    [movement, money(transaction.amount)],
-    ['Balance before', money(transaction.balanceBefore)],
-    ['Balance after', money(transaction.balanceAfter)],
-  ]
-  const belowFacts = paper.drawFacts(pdf, paper.accountFacts(input), y)
-  const belowFigures = paper.drawFigures(pdf, figures, belowFacts + 8)
-  paper.drawFacts(pdf, [transactionFacts(input)], belowFigures + 16)
-  return paper.finishPaper(pdf, input)
+  ])
+  paper.signature()
+  return paper.finish()
 }

@@ -3,6 +3,7 @@ import { limits, type StatementQuery } from '@coop/contracts'
 import {
   booksStartAfter,
   countOf,
+  postingNoOf,
   type CalendarDate,
   type DateRange,
   type Decimal,
@@ -12,7 +13,7 @@ import { csvStream, type CsvCell, type CsvRow } from '../../platform/csv'
 import type { Download } from '../../platform/download'
 import { readAhead } from '../../platform/pacing'
 import { renderPdf } from '../../platform/pdf/render'
-import { Refusal } from '../../platform/refusal'
+import { fieldRefusal, Refusal } from '../../platform/refusal'
 import { spooled } from '../../platform/spool'
 import { requireAccount, toHeldAccount, type HeldAccountRow } from '../accounts/service'
 import { boundsOf, getTransaction, periodTotals, refuseIfBeforeBooks } from '../history/service'
@@ -22,6 +23,12 @@ import { toStatementRow, type StoredRow } from './rows'
 import type { StatementInput } from './statement.thread'
 
 const CSV_HEADER = ['Date', 'Description', 'Reference', 'Debit', 'Credit', 'Balance']
+
+export function refuseIfNotBegun(context: Context, { from }: DateRange): void {
+  if (from && from > todayFor(context)) {
+    throw fieldRefusal('date_out_of_range', 'from', 'This period has not begun yet')
+  }
+}
 
 function knownPart(account: HeldAccountRow, range: DateRange, { society }: Caller): DateRange {
   refuseIfBeforeBooks(account, range, society.dateOrder)
@@ -36,8 +43,7 @@ function periodOf(
 ): Required<DateRange> {
   const to = range.to && range.to < today ? range.to : today
   const first = account.balanceDate ?? account.openedOn
-  const from = range.from ?? (first < to ? first : to)
-  return { from, to: from <= to ? to : (range.to ?? from) }
+  return { from: range.from ?? (first < to ? first : to), to }
 }
 
 function stretchOf({ societyId, id }: HeldAccountRow, range: DateRange): queries.Stretch {
@@ -95,6 +101,7 @@ export async function describeStatement(
   { format, ...asked }: StatementQuery
 ): Promise<Download> {
   const account = await requireAccount(context.db.read, context.caller, id)
+  refuseIfNotBegun(context, asked)
   const range = knownPart(account, asked, context.caller)
   const { from, to } = periodOf(account, range, todayFor(context))
   const stretch = stretchOf(account, range)
@@ -113,7 +120,11 @@ export async function describeReceipt(context: Context, id: string): Promise<Dow
   const transaction = await getTransaction(context, id)
   const { account } = transaction
   const { society } = context.caller
-  const input: ReceiptInput = { society, account, transaction, issuedAt: context.clock.now() }
+  const position = await queries.selectPosition(context.db.read, context.caller, id)
+  // An account numbers its postings in turn. A correction keeps the number, and none is used twice.
+  const receiptNo = `${account.accountNo}/${postingNoOf(position)}`
+  const issuedAt = context.clock.now()
+  const input: ReceiptInput = { society, account, transaction, receiptNo, issuedAt }
   return {
     name: `Receipt ${account.accountNo} ${transaction.date}`,
     extension: 'pdf',

@@ -1,8 +1,8 @@
 import { limits } from '@coop/contracts'
-import { addDays, toMinor } from '@coop/domain'
+import { addDays, todayIn, toMinor } from '@coop/domain'
 import Papa from 'papaparse'
 import { describe, expect, it } from 'vitest'
-import { download, pdfPages } from '../../../test/files'
+import { copiedWords, download, pdfPages } from '../../../test/files'
 import type { TestSociety } from '../../../test/society'
 import { refusalOf, useServer } from '../../../test/use-server'
 import { applyChanges } from '../ledger/service'
@@ -70,16 +70,32 @@ describe('a PDF statement', () => {
     expect(page).not.toContain('□')
   })
 
-  it('prints Devanagari, and marks and explains what no font has', async () => {
-    const known = await society.addMember({ fullName: 'नमन Zoë Иван' })
-    const [page] = await pagesOf((await society.openAccount(known.member.id)).id, {}, known)
-    expect(page).toContain('नमन Zoë Иван')
+  it('prints Indian scripts as text to copy, and marks and explains what no font has', async () => {
+    const words = 'त्रिपाठी সৌমিত্র ત્રિવેદી ਸਿੰਘ ಮೂರ್ತಿ ജോസഫ് ସୌମ୍ୟ கோவிந்த் శాస్త్రి'
+    const known = await society.addMember({ fullName: `Zoë Иван ${words}` })
+    const { id } = await society.openAccount(known.member.id)
+    const bytes = await download(server.url, linkTo(id, {}, known))
+    const [page] = await pdfPages(bytes)
+    expect(page).toContain('Zoë Иван')
     expect(page).not.toContain('□')
+    expect(copiedWords(bytes).join(' ')).toBe(words)
+    expect(new Set(String(bytes).match(/NotoSans[A-Za-z]+/g)).size).toBe(9)
 
     const other = await society.addMember({ fullName: 'Sample 山田' })
     const [marked] = await pagesOf((await society.openAccount(other.member.id)).id, {}, other)
     expect(marked).toContain('Sample □□')
     expect(marked).toContain('□ stands for a character that cannot be printed')
+  })
+
+  it('refuses a period that has not begun, and ends a running one today', async () => {
+    const { id } = await society.openAccount(asha.member.id)
+    const today = todayIn('Asia/Kolkata', server.platform.clock.now())
+    for (const format of ['pdf', 'csv']) {
+      const refusal = await refusalOf(linkTo(id, { from: addDays(today, 1), format }))
+      expect([refusal.status, refusal.message]).toEqual([422, 'This period has not begun yet'])
+    }
+    const { fileName } = await linkTo(id, { from: today, to: '2999-03-31' })
+    expect(fileName).toContain(`${today} to ${today}`)
   })
 
   it('names a currency whose sign the font lacks by its code', async () => {
@@ -144,7 +160,7 @@ it('stops a PDF at its limit, and gives a CSV of one moment while someone posts'
 }, 60_000)
 
 it('gives a receipt that shows a transaction, and that it was corrected', async () => {
-  const { id } = await society.openAccount(asha.member.id)
+  const { id, accountNo } = await society.openAccount(asha.member.id)
   await society.post(id, '2026-03-01', '1000')
   const row = await society.post(id, '2026-03-05', '-200', { reference: 'CHQ 12' })
   const params = { id: row.id }
@@ -155,6 +171,9 @@ it('gives a receipt that shows a transaction, and that it was corrected', async 
   expect(page).toContain('Amount debited ₹250.00 Balance before ₹1,000.00 Balance after ₹750.00')
   expect(page).toContain('Date 5 Mar 2026 Reference CHQ 12')
   expect(page).toContain('Last corrected')
+  expect(page).toContain(`Receipt No. ${accountNo}/2`)
+  expect(page).toContain('In words Rupees Two Hundred Fifty Only')
+  expect(page).not.toContain(row.id)
 
   const director = await society.addMember({ role: 'board' })
   expect((await refusalOf(director.api.statements.receiptLink({ params }))).status).toBe(404)

@@ -1,19 +1,19 @@
-import { buffer } from 'node:stream/consumers'
-import PDFDocument from 'pdfkit'
+import { CopyableDocument } from './document'
 import { openFont } from './fonts'
-import { Typesetter, type Run } from './typesetter'
+import { MISSING_MARK, runsOf, type Run } from './runs'
 
 /** In points, from the top left corner. */
 export const A4 = { width: 595.28, height: 841.89 } as const
 
 /** For paper: they stay distinct on a black-and-white printer. */
-export const inks = {
-  text: '0.06 0.09 0.16',
-  muted: '0.33 0.38 0.47',
-  brand: '0.09 0.18 0.49',
-  rule: '0.80 0.83 0.89',
-  tint: '0.93 0.95 0.99',
-  white: '1 1 1',
+const inks = {
+  text: '#0f1729',
+  muted: '#546178',
+  brand: '#172e7d',
+  rule: '#ccd4e3',
+  tint: '#edf2fc',
+  alert: '#a31515',
+  white: '#ffffff',
 } as const
 export type Ink = keyof typeof inks
 
@@ -25,7 +25,8 @@ export interface TextStyle {
 
 /** One line of text, measured and ready to be placed. */
 export interface Line {
-  run: Run
+  /** Each with its width for a font size of 1. */
+  runs: (Run & { width: number })[]
   style: TextStyle
   width: number
 }
@@ -37,80 +38,80 @@ export interface Area {
   height: number
 }
 
+export interface PdfOptions {
+  title: string
+  author: string
+  landscape?: boolean
+}
+
+type Page = (() => void)[]
+
 const graphemes = new Intl.Segmenter()
-const round = (points: number): number => Math.round(points * 100) / 100
+
+// pdfkit keeps every word that it has laid out, unless features are named. Inter needs no such
+// help, and a long file has very many different amounts.
+const optionsFor = ({ face }: Run): PDFKit.Mixins.TextOptions => ({
+  lineBreak: false,
+  baseline: 'alphabetic',
+  features: face === 'Inter' ? [] : undefined,
+})
 
 /** A4 pages of text, fills and rules. Use it only in a worker: see `renderPdf`. */
 export class Pdf {
-  readonly #document: PDFKit.PDFDocument
-  readonly #regular: Typesetter
-  readonly #strong: Typesetter
-  readonly #pages: Buffer[][] = []
-  #page: Buffer[] = []
-  /** What has been drawn since the page was turned to. */
-  #operators = ''
-  #ink: Ink | undefined
+  readonly size: { width: number; height: number }
+  /** Whether the pages not yet taken show any character as `MISSING_MARK`. */
+  missedCharacters = false
 
-  constructor({ title, author }: { title: string; author: string }) {
-    const document = new PDFDocument({
-      size: 'A4',
+  readonly #document: CopyableDocument
+  /** What is drawn waits here until it is taken, so that a footer can count the pages. */
+  #pages: Page[] = []
+  #page: Page = []
+
+  constructor({ title, author, landscape }: PdfOptions) {
+    this.size = landscape ? { width: A4.height, height: A4.width } : A4
+    this.#document = new CopyableDocument({
+      size: [this.size.width, this.size.height],
       autoFirstPage: false,
       pdfVersion: '1.5',
       displayTitle: true,
       lang: 'en',
-      font: openFont('inter') as unknown as string,
+      // pdfkit takes an opened font, though its types do not say so yet.
+      font: openFont('Inter') as unknown as string,
       info: { Title: title, Author: author, Creator: 'Coop Portal' },
     })
-    this.#document = document
-    this.#regular = new Typesetter(document, { latin: 'inter', devanagari: 'devanagari' })
-    this.#strong = new Typesetter(document, {
-      latin: 'interStrong',
-      devanagari: 'devanagariStrong',
-    })
-    this.addPage()
-  }
-
-  get missedCharacters(): boolean {
-    return this.#regular.missedAny || this.#strong.missedAny
   }
 
   addPage(): void {
-    this.#turnTo([])
+    this.#page = []
     this.#pages.push(this.#page)
   }
 
-  /** A page that is left becomes bytes: as many small strings it would keep the collector busy. */
-  #turnTo(page: Buffer[]): void {
-    this.#page.push(Buffer.from(this.#operators, 'latin1'))
-    this.#page = page
-    this.#operators = ''
-    this.#ink = undefined
-  }
-
-  #paint(ink: Ink, operators: string): void {
-    if (ink !== this.#ink) this.#operators += `${inks[ink]} rg `
-    this.#ink = ink
-    this.#operators += `${operators}\n`
-  }
-
-  /** Goes back over the pages, for what needs their count. */
+  /** Goes back over the pages that have not been taken, for what needs their count. */
   onEachPage(draw: (number: number, count: number) => void): void {
     this.#pages.forEach((page, index) => {
-      this.#turnTo(page)
+      this.#page = page
       draw(index + 1, this.#pages.length)
     })
   }
 
+  #inFont({ face }: Run, { strong, size }: TextStyle): PDFKit.PDFDocument {
+    return this.#document.font(openFont(face, strong) as unknown as string, size)
+  }
+
   line(text: string, style: TextStyle): Line {
-    const run = (style.strong ? this.#strong : this.#regular).set(text)
-    return { run, style, width: run.width * style.size }
+    const runs = runsOf(text).map((run) => {
+      this.missedCharacters ||= run.text.includes(MISSING_MARK)
+      const width = this.#inFont(run, style).widthOfString(run.text, optionsFor(run))
+      return { ...run, width: width / style.size }
+    })
+    return { runs, style, width: runs.reduce((sum, run) => sum + run.width, 0) * style.size }
   }
 
   /** One line, made smaller if that is what it takes. An amount is never broken or cut. */
   fit(text: string, style: TextStyle, width: number): Line {
     const line = this.line(text, style)
     if (line.width <= width) return line
-    return { run: line.run, style: { ...style, size: width / line.run.width }, width }
+    return { ...line, style: { ...style, size: (style.size * width) / line.width }, width }
   }
 
   /** Breaks between words, and inside only a word that is wider than the room. */
@@ -139,11 +140,17 @@ export class Pdf {
   }
 
   /** `y` is the baseline. */
-  place({ run, style }: Line, x: number, y: number): void {
-    if (!run.operators) return
-    const size = round(style.size)
-    const matrix = `${size} 0 0 -${size} ${round(x)} ${round(y)} Tm`
-    this.#paint(style.ink ?? 'text', `BT ${matrix}${run.operators}ET`)
+  place({ runs, style }: Line, left: number, y: number): void {
+    this.#page.push(() => {
+      this.#document.fillColor(inks[style.ink ?? 'text'])
+      let x = left
+      for (const run of runs) {
+        this.#document.typed = run.face === 'Inter' ? undefined : run.text
+        this.#inFont(run, style).text(run.text, x, y, optionsFor(run))
+        this.#document.typed = undefined
+        x += run.width * style.size
+      }
+    })
   }
 
   placeEndingAt(line: Line, right: number, y: number): void {
@@ -159,24 +166,40 @@ export class Pdf {
   }
 
   fill({ x, y, width, height }: Area, ink: Ink): void {
-    this.#paint(ink, `${[x, y, width, height].map(round).join(' ')} re f`)
+    this.#page.push(() => this.#document.rect(x, y, width, height).fill(inks[ink]))
   }
 
-  outline({ x, y, width, height }: Area, { dashed = false } = {}): void {
-    const box = [x, y, width, height].map(round).join(' ')
-    this.#operators += `${inks.rule} RG 0.75 w [${dashed ? 3 : ''}] 0 d ${box} re S\n`
+  /** A dashed line to cut along. */
+  outline({ x, y, width, height }: Area): void {
+    this.#page.push(() =>
+      this.#document.rect(x, y, width, height).lineWidth(0.75).dash(3, {}).stroke(inks.rule)
+    )
   }
 
-  finish(): Promise<Buffer> {
-    this.#turnTo([])
-    const fonts = [...this.#regular.fonts.values(), ...this.#strong.fonts.values()]
-    for (const page of this.#pages) {
+  #writePages(): void {
+    for (const page of this.#pages.splice(0)) {
       this.#document.addPage()
-      const pageFonts = this.#document.page.fonts as Record<string, unknown>
-      for (const font of fonts) pageFonts[font.id] = font.ref()
-      this.#document.page.write(Buffer.concat(page))
+      for (const draw of page.splice(0)) draw()
     }
+    this.missedCharacters = false
+  }
+
+  #read(): Buffer {
+    const pieces: Buffer[] = []
+    for (let piece; (piece = this.#document.read() as Buffer | null);) pieces.push(piece)
+    return Buffer.concat(pieces)
+  }
+
+  /** The next bytes of the file. The pages drawn so far are forgotten, and can't be changed. */
+  take(): Buffer {
+    this.#writePages()
+    return this.#read()
+  }
+
+  /** The rest of the file. */
+  finish(): Buffer {
+    this.#writePages()
     this.#document.end()
-    return buffer(this.#document)
+    return this.#read()
   }
 }

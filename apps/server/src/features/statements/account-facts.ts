@@ -1,0 +1,29 @@
+import type { HeldAccount } from '@coop/contracts'
+import type { Issue, Paper } from '../../platform/pdf/paper'
+
+/** What a statement and a receipt both start from. */
+export interface AccountIssue extends Issue {
+  account: HeldAccount
+}
+
+const typeNames = { deposit: 'Deposit', contribution: 'Contribution', extra: 'Extra' }
+
+export function subjectOf({ memberName, schemeName, accountNo }: HeldAccount): string {
+  return `${memberName} · ${schemeName} · Account ${accountNo}`
+}
+
+export function drawAccountFacts(paper: Paper, { account, society }: AccountIssue): void {
+  paper.facts(
+    [
+      ['Member', account.memberName],
+      ['Membership no.', account.membershipNo],
+      ['Currency', society.currency],
+    ],
+    [
+      ['Account no.', account.accountNo],
+      ['Scheme', account.schemeName],
+      ['Type', `${typeNames[account.type]}, ${account.status}`],
+      ['Opened on', paper.date(account.openedOn)],
+    ]
+  )
+}
