@@ -4,36 +4,47 @@ import type { DateRange } from '@coop/domain'
 import type { RemoteFile } from '@/lib/downloads'
 import { api } from './api'
 import { useFormat } from '@/hooks/ui/useFormat'
-import { recentKey, useCatchUp } from './useRecentHistory'
+import { useIdentity } from './useIdentity'
+import { recentKey, useCatchUp, useRecentHistory } from './useRecentHistory'
 
-/** Asks for the account again, so that a saved statement is judged by what the server has now. */
+/**
+ * Asks for the account again, so that a saved copy is judged by what the server has now. `heading`
+ * stands for all that is printed above the figures.
+ */
+function usePrintedAccount(id: string): { revision: number | undefined; heading: string } {
+  const { data: latest } = useQuery({
+    queryKey: ['statement', id],
+    queryFn: ({ signal }) => api.accounts.get({ params: { id }, signal }),
+    gcTime: 0,
+  })
+  const saved = useRecentHistory(id).recent.data?.account
+  useCatchUp(recentKey(id), saved?.revision, latest?.revision)
+  const { memberName, membershipNo, accountNo, schemeName } = latest ?? saved ?? {}
+  const heading = [useIdentity().society.name, memberName, membershipNo, accountNo, schemeName]
+  return { revision: latest?.revision, heading: heading.join('/') }
+}
+
 export function useStatementFiles(
   shown: Account,
   { from, to }: DateRange
 ): Record<StatementFormat, RemoteFile> {
   const params = { id: shown.id }
-  const { data: latest } = useQuery({
-    queryKey: ['statement', shown.id],
-    queryFn: ({ signal }) => api.accounts.get({ params, signal }),
-    gcTime: 0,
-  })
-  useCatchUp(recentKey(shown.id), shown.revision, latest?.revision)
-  const revision = Math.max(shown.revision, latest?.revision ?? 0)
+  const { revision = 0, heading } = usePrintedAccount(shown.id)
   const today = useFormat().today()
   const lastDay = to && to < today ? to : today
   const fileOf = (format: StatementFormat): RemoteFile => ({
     key: ['statement', shown.id, from, to, format].join('/'),
-    version: `${revision}/${lastDay}`,
+    version: [Math.max(shown.revision, revision), lastDay, heading].join('/'),
     getLink: () => api.statements.link({ params, query: { from, to, format } }),
   })
   return { pdf: fileOf('pdf'), csv: fileOf('csv') }
 }
 
 /** A back-dated posting changes the balances on a receipt without changing the row's version. */
-export function receiptFile({ id, version, balanceAfter }: Transaction): RemoteFile {
+export function useReceiptFile({ id, accountId, version, balanceAfter }: Transaction): RemoteFile {
   return {
     key: `receipt/${id}`,
-    version: `${version}/${balanceAfter}`,
+    version: [version, balanceAfter, usePrintedAccount(accountId).heading].join('/'),
     getLink: () => api.statements.receiptLink({ params: { id } }),
   }
 }

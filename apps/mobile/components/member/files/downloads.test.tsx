@@ -96,6 +96,8 @@ test('a download that is cut, cancelled or too big for the device leaves nothing
   disk.freeBytes = Infinity
   const release = holdDownload()
   await press('Download March receipt')
+  // A double tap finds no Cancel under the finger.
+  expect(screen.queryByRole('button', { name: 'Cancel March receipt' })).toBeNull()
   await fileCountIs(1)
   expect(screen.getByRole('progressbar').props['aria-valuenow']).toBeLessThan(100)
   await press('Cancel March receipt')
@@ -111,7 +113,7 @@ test('a download that is cut, cancelled or too big for the device leaves nothing
   await fileCountIs(0)
 })
 
-test('a saved statement is not opened as current once the account has changed', async () => {
+test('a saved statement is not opened as current once the account or its holder has changed', async () => {
   const society = await server.addSociety()
   const asha = await society.addMember()
   const { id } = await society.openAccount(asha.member.id)
@@ -129,4 +131,10 @@ test('a saved statement is not opened as current once the account has changed', 
   await press('Download CSV')
   expect(String((await opened('Open CSV')).bytes)).toContain('750.00')
   await fileCountIs(1)
+  await press('Close')
+
+  const body = { fullName: 'Corrected Name' }
+  await society.admin.api.members.update({ params: { id: asha.member.id }, body })
+  await press('Statement')
+  await see(/may be out of date/)
 })
