@@ -17,10 +17,14 @@ function usePrintedAccount(id: string): { revision: number | undefined; heading:
     queryFn: ({ signal }) => api.accounts.get({ params: { id }, signal }),
     gcTime: 0,
   })
-  const saved = useRecentHistory(id).recent.data?.account
-  useCatchUp(recentKey(id), saved?.revision, latest?.revision)
-  const { memberName, membershipNo, accountNo, schemeName } = latest ?? saved ?? {}
-  const heading = [useIdentity().society.name, memberName, membershipNo, accountNo, schemeName]
+  const { member, society } = useIdentity()
+  const { recent, account } = useRecentHistory(id)
+  useCatchUp(recentKey(id), account?.revision, latest?.revision)
+  // Only a member's own account can be on screen before the server has named its holder.
+  const own = { memberName: member.fullName, membershipNo: member.membershipNo }
+  const { memberName, membershipNo } = latest ?? recent.data?.account ?? own
+  const { accountNo, schemeName } = latest ?? account ?? {}
+  const heading = [society.name, memberName, membershipNo, accountNo, schemeName]
   return { revision: latest?.revision, heading: heading.join('/') }
 }
 

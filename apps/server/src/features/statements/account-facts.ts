@@ -6,7 +6,7 @@ export interface AccountIssue extends Issue {
   account: HeldAccount
 }
 
-const typeNames = { deposit: 'Deposit', contribution: 'Contribution', extra: 'Extra' }
+const typeNames = { deposit: 'Deposit', contribution: 'Contribution', extra: 'Extra', loan: 'Loan' }
 
 export function subjectOf({ memberName, schemeName, accountNo }: HeldAccount): string {
   return `${memberName} · ${schemeName} · Account ${accountNo}`
