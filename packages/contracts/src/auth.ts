@@ -51,6 +51,7 @@ export const authEndpoints = defineEndpoints({
     path: '/auth/register',
     summary: 'Choose a username and password for a pending membership',
     access: 'public',
+    idempotent: true,
     body: registrationSchema,
     reply: memberSchema,
     status: 201,
@@ -62,6 +63,13 @@ export const authEndpoints = defineEndpoints({
     access: 'public',
     body: loginSchema,
     reply: sessionSchema,
+  },
+  options: {
+    method: 'GET',
+    path: '/auth/options',
+    summary: 'Whether this server can e-mail a reset code',
+    access: 'public',
+    reply: z.object({ sendsMail: z.boolean() }),
   },
   forgot: {
     method: 'POST',
@@ -76,6 +84,7 @@ export const authEndpoints = defineEndpoints({
     path: '/auth/reset',
     summary: 'Set a new password with a reset code, ending every session',
     access: 'public',
+    idempotent: true,
     body: passwordResetSchema,
   },
   changePassword: {
@@ -83,6 +92,7 @@ export const authEndpoints = defineEndpoints({
     path: '/auth/change-password',
     summary: 'Change the password, ending the other sessions',
     access: 'member',
+    idempotent: true,
     body: passwordChangeSchema,
   },
   logout: { method: 'POST', path: '/auth/logout', summary: 'End this session', access: 'member' },

@@ -16,4 +16,7 @@ export const limits = {
   pdfStatementRows: 20_000,
   printedSlips: 20_000,
   linkMinutes: 5,
+  lockMinutes: 15,
+  resetCodeMinutes: 10,
+  resetCodesPerDay: 5,
 } as const

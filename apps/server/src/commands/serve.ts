@@ -9,7 +9,7 @@ import { withPlatform } from './support/with-platform'
 function describeStorage({ dataDir, keyFile, databaseUrl, smtpUrl }: Settings): void {
   console.log(databaseUrl ? `Data: PostgreSQL, with files in ${dataDir}` : `Data: ${dataDir}`)
   console.log(`Key:  ${keyFile} (the data cannot be read without it)`)
-  if (!smtpUrl) console.log("Mail: not set up, so letters go to the data folder's outbox")
+  if (!smtpUrl) console.log('Mail: not set up, so the office hands out activation codes')
   if (keyFile.startsWith(dataDir + sep)) {
     console.warn('The key is inside the data folder, so a copy of that folder is not protected.')
   }

@@ -6,10 +6,10 @@ import type { Platform } from '../platform/context'
 import { webAppDir } from '../platform/paths'
 import { compressReplies } from './compression'
 import { sendError } from './errors'
-import { sweepFilesRegularly } from './file-sweeping'
 import { speakJson } from './json'
 import { describeApi } from './openapi'
 import { registerRoute } from './register-route'
+import { sweepRegularly } from './sweeping'
 import { insistOnHttps, transportOptions } from './transport'
 import { serveWebApp } from './web-app'
 
@@ -27,7 +27,7 @@ export async function buildApp(platform: Platform): Promise<FastifyInstance> {
   speakJson(app)
   await compressReplies(app)
   await app.register(multipart)
-  sweepFilesRegularly(app, platform)
+  sweepRegularly(app, platform)
   await describeApi(app)
   for (const route of Object.values(routesByFeature).flat()) registerRoute(app, platform, route)
   await app.register((web) => serveWebApp(web, webAppDir))

@@ -4,8 +4,8 @@ import { once } from 'node:events'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { fastify } from 'fastify'
-import { generate } from 'selfsigned'
 import { expect, onTestFinished, test } from 'vitest'
+import { certificateFor } from '../../test/mail-server'
 import { startServer } from '../../test/server'
 import { useServer } from '../../test/use-server'
 import { readSettings } from '../platform/settings'
@@ -59,13 +59,10 @@ test('plain HTTP is for loopback only, and transport settings are checked', () =
 
 test('with a certificate it speaks HTTPS, and tells browsers to keep to it', async () => {
   const folder = await mkdtemp(join(tmpdir(), 'coop-tls-'))
-  const pem = await generate([{ name: 'commonName', value: 'localhost' }], {
-    keyType: 'ec',
-    algorithm: 'sha256',
-  })
+  const pem = await certificateFor('localhost')
   const env = { TLS_CERT_FILE: join(folder, 'cert.pem'), TLS_KEY_FILE: join(folder, 'key.pem') }
   await writeFile(env.TLS_CERT_FILE, pem.cert)
-  await writeFile(env.TLS_KEY_FILE, pem.private)
+  await writeFile(env.TLS_KEY_FILE, pem.key)
   const secure = await startServer(env)
   onTestFinished(() => secure.stop().then(() => rm(folder, { recursive: true })))
 

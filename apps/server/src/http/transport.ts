@@ -3,13 +3,13 @@ import { createSecureContext } from 'node:tls'
 import proxyAddr from '@fastify/proxy-addr'
 import type { FastifyInstance, FastifyRequest, FastifyServerOptions } from 'fastify'
 import { MINUTE_MS } from '../platform/clock'
+import { isLoopback } from '../platform/loopback'
 import { OperatorError, Refusal } from '../platform/refusal'
 import type { Settings } from '../platform/settings'
 
 type Trust = (address: string, hop: number) => boolean
 
 const HSTS = 'max-age=31536000'
-const isLoopback = proxyAddr.compile('loopback')
 const isNearby = proxyAddr.compile(['loopback', 'linklocal', 'uniquelocal'])
 
 /** With `true`, one nearby proxy is believed, so a client cannot add a hop of its own. */
@@ -36,7 +36,7 @@ function certificateOf({ tls }: Settings): { cert: Buffer; key: Buffer } | undef
 /** Run before anything is opened or made. */
 export function requireEncryptedTransit(settings: Settings): void {
   const { host, trustProxy } = settings
-  if (certificateOf(settings) || trustProxy || host === 'localhost' || isLoopback(host, 0)) return
+  if (certificateOf(settings) || trustProxy || isLoopback(host)) return
   throw new OperatorError(
     `Plain HTTP on ${host} would let others read passwords and balances. Do one of these:\n` +
       '  - For HTTPS, set TLS_CERT_FILE and TLS_KEY_FILE to a certificate and its key.\n' +
@@ -62,7 +62,7 @@ export function transportOptions(settings: Settings): FastifyServerOptions {
 function cameInTheClear({ socket, headers, protocol }: FastifyRequest, trust: Trust): boolean {
   if (protocol === 'https') return false
   const peer = socket.remoteAddress ?? ''
-  return trust(peer, 0) ? 'x-forwarded-proto' in headers : !isLoopback(peer, 0)
+  return trust(peer, 0) ? 'x-forwarded-proto' in headers : !isLoopback(peer)
 }
 
 /** Plain loopback gets no hook at all. */

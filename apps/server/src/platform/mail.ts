@@ -1,7 +1,6 @@
-import { mkdir, rename, writeFile } from 'node:fs/promises'
-import { join } from 'node:path'
 import { createTransport } from 'nodemailer'
-import { newId } from './ids'
+import { isLoopback } from './loopback'
+import { keepInOutbox } from './outbox'
 import type { Settings } from './settings'
 
 /** Plain text only, so that nothing a user typed can become markup. */
@@ -10,10 +9,12 @@ export interface Letter {
   to: string
   subject: string
   text: string
+  /** Without a mail server, a letter waits in the outbox until this time. Any other is dropped. */
+  outboxUntil?: number
 }
 
 export interface Mailer {
-  /** False while letters go to the outbox folder instead of a mail server. */
+  /** False while there is no mail server. */
   configured: boolean
   send(letter: Letter): Promise<void>
 }
@@ -26,25 +27,26 @@ function senderAddress({ mailFrom, smtpUrl }: Settings): string {
   return mailFrom ?? (user.includes('@') ? user : `no-reply@${smtp.hostname}`)
 }
 
-async function keepInOutbox(dataDir: string, message: Buffer): Promise<void> {
-  const outbox = join(dataDir, 'outbox')
-  const file = join(outbox, newId())
-  await mkdir(outbox, { recursive: true, mode: 0o700 })
-  await writeFile(file, message, { mode: 0o600 })
-  await rename(file, `${file}.eml`)
+/** Verified TLS for any other machine, unless the URL makes that choice itself. */
+export function smtpOptions(url: string): { url: string; requireTLS?: true } {
+  const { hostname, searchParams } = new URL(url)
+  const chosen = searchParams.has('requireTLS') || searchParams.get('ignoreTLS') === 'true'
+  return chosen || isLoopback(hostname) ? { url } : { url, requireTLS: true }
 }
 
 export function createMailer(settings: Settings): Mailer {
   const { smtpUrl, dataDir } = settings
   const address = senderAddress(settings)
-  const compose = ({ fromName, ...letter }: Letter): object => ({
-    ...letter,
+  const compose = ({ fromName, to, subject, text }: Letter): object => ({
+    to,
+    subject,
+    text,
     from: { name: fromName, address },
   })
 
   if (smtpUrl) {
     const smtp = createTransport({
-      url: smtpUrl,
+      ...smtpOptions(smtpUrl),
       connectionTimeout: SMTP_TIMEOUT_MS,
       greetingTimeout: SMTP_TIMEOUT_MS,
       socketTimeout: SMTP_TIMEOUT_MS,
@@ -55,8 +57,9 @@ export function createMailer(settings: Settings): Mailer {
   return {
     configured: false,
     async send(letter) {
+      if (letter.outboxUntil === undefined) return
       const { message } = await composer.sendMail(compose(letter))
-      await keepInOutbox(dataDir, message as Buffer)
+      await keepInOutbox(dataDir, message as Buffer, letter.outboxUntil)
     },
   }
 }

@@ -3,7 +3,7 @@ import { OperatorError, Refusal } from '../../platform/refusal'
 
 // A wrong role, password, database, schema or privilege, or a name that does not resolve.
 const POSTGRES_SETUP_CODE = /^(28...|3D000|3F000|42501|ENOTFOUND|EHOSTUNREACH|ENETUNREACH)$/
-const POSTGRES_SETUP_MESSAGE = /SASL|SSL|certificate/
+const POSTGRES_SETUP_MESSAGE = /SASL|SSL/
 
 function isPostgresTrouble(error: Error): boolean {
   return (
@@ -20,6 +20,12 @@ export function explain(error: unknown): string {
   if (error.name === 'ExitPromptError') return 'Cancelled.'
   if (isDiskFull(error)) return 'The disk is full, so nothing was saved. Free some space first.'
   if ('path' in error) return `Could not use a file or folder. ${error.message}`
+  if (/SSL connections|certificate/.test(error.message)) {
+    return (
+      `Could not reach the database over verified TLS (${error.message}). In DATABASE_URL, give ` +
+      'its authority with sslrootcert=FILE, or add sslmode=disable if the network is private.'
+    )
+  }
   if (isPostgresTrouble(error)) {
     const cause = error.message || codeOf(error)
     return `Could not use the database (${cause}). Check DATABASE_URL, and that PostgreSQL is running.`

@@ -17,6 +17,14 @@ export async function insertAttempt(tx: Tx, subject: string, madeAt: number): Pr
   await tx.insertInto('attempts').values({ id: newId(), subject, madeAt }).execute()
 }
 
+export async function moveAttemptsBack(tx: Tx, subject: string, byMs: number): Promise<void> {
+  await tx
+    .updateTable('attempts')
+    .set((column) => ({ madeAt: column('madeAt', '-', byMs) }))
+    .where('subject', '=', subject)
+    .execute()
+}
+
 export async function deleteAttemptsOn(tx: Tx, subject: string): Promise<void> {
   await tx.deleteFrom('attempts').where('subject', '=', subject).execute()
 }

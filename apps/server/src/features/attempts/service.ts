@@ -1,17 +1,16 @@
-import type { SignInName } from '@coop/contracts'
+import { limits, type SignInName } from '@coop/contracts'
 import { countOf, fold } from '@coop/domain'
 import { DAY_MS, MINUTE_MS, toInstant } from '../../platform/clock'
 import type { Platform } from '../../platform/context'
-import type { Db, Tx } from '../../platform/database/database'
+import type { Tx } from '../../platform/database/database'
 import { Refusal } from '../../platform/refusal'
 import { Turns } from '../../platform/turns'
 import * as queries from './queries'
 
-const WINDOW_MS = 15 * MINUTE_MS
+export { throttleAddress } from './addresses'
+
+const WINDOW_MS = limits.lockMinutes * MINUTE_MS
 const FAILURES_PER_NAME = 5
-// High, since a whole office shares one address.
-const FAILURES_PER_ADDRESS = 100
-const RESET_CODES_PER_DAY = 5
 
 const turns = new Turns()
 
@@ -25,41 +24,49 @@ function nameSubject(platform: Platform, { societyCode, username }: SignInName):
   return subjectOf(platform, 'password', societyCode.toUpperCase(), username)
 }
 
-/** Too many failures within the window block the subject for one window from the last. */
-async function refuseIfBlocked(
-  db: Db,
-  now: number,
-  block: { subject: string; failures: number; code: 'locked' | 'too_many_requests' }
-): Promise<void> {
-  const times = await queries.selectAttemptTimes(db, block.subject, block.failures)
-  const [newest = 0, oldest] = [times[0], times[block.failures - 1]]
-  const until = newest + WINDOW_MS
-  if (oldest === undefined || newest - oldest >= WINDOW_MS || now >= until) return
+/** Newest first. If the clock has stepped back, they step back too, so that no wait grows. */
+async function attemptTimes(tx: Tx, subject: string, most: number, now: number): Promise<number[]> {
+  const times = await queries.selectAttemptTimes(tx, subject, most)
+  const aheadMs = (times[0] ?? now) - now
+  if (aheadMs <= 0) return times
+  await queries.moveAttemptsBack(tx, subject, aheadMs)
+  return times.map((time) => time - aheadMs)
+}
+
+/** Too many failures within the window lock a name for one window from the last. */
+function lockEnd(times: number[]): number {
+  const [newest = 0, oldest] = [times[0], times[FAILURES_PER_NAME - 1]]
+  return oldest !== undefined && newest - oldest < WINDOW_MS ? newest + WINDOW_MS : 0
+}
+
+function lockedRefusal(until: number, now: number): Refusal {
   const wait = countOf(Math.ceil((until - now) / MINUTE_MS), 'minute')
-  const cause = block.code === 'locked' ? 'This account is locked' : 'This network is paused'
-  throw new Refusal(block.code, `${cause} after too many failed attempts. Try again in ${wait}.`, {
-    retryAt: toInstant(until),
-  })
+  const message = `This account is locked after too many failed attempts. Try again in ${wait}.`
+  return new Refusal('locked', message, { retryAt: toInstant(until) })
 }
 
 /**
  * Counts a guess at a password before `check` runs, so that parallel guesses cannot get past the
  * limit. A right one must call `forgiveGuesses`. Taking turns keeps parallel right ones from
- * locking each other out.
+ * locking each other out. `check` is given the end of the lock that a wrong guess would begin.
  */
 export function guessPassword<Result>(
   platform: Platform,
   name: SignInName,
-  check: () => Promise<Result>
+  check: (retryAt: string | undefined) => Promise<Result>
 ): Promise<Result> {
   const subject = nameSubject(platform, name)
   return turns.take(subject, async () => {
-    await platform.db.write(subject, async (tx) => {
+    // A refusal is returned rather than thrown, so that a step of the clock is committed.
+    const outcome = await platform.db.write(subject, async (tx) => {
       const now = platform.clock.now()
-      await refuseIfBlocked(tx, now, { subject, failures: FAILURES_PER_NAME, code: 'locked' })
+      const times = await attemptTimes(tx, subject, FAILURES_PER_NAME, now)
+      if (lockEnd(times) > now) return lockedRefusal(lockEnd(times), now)
       await queries.insertAttempt(tx, subject, now)
+      return lockEnd([now, ...times])
     })
-    return check()
+    if (outcome instanceof Refusal) throw outcome
+    return check(outcome > 0 ? toInstant(outcome) : undefined)
   })
 }
 
@@ -67,29 +74,8 @@ export function forgiveGuesses(tx: Tx, platform: Platform, name: SignInName): Pr
   return queries.deleteAttemptsOn(tx, nameSubject(platform, name))
 }
 
-const WRONG_GUESSES = ['wrong_login', 'registration_refused', 'wrong_reset_code', 'forbidden']
-
-/** Slows an address that keeps guessing wrongly, under whatever names. */
-export async function throttleAddress<Result>(
-  platform: Platform,
-  address: string,
-  attempt: () => Promise<Result>
-): Promise<Result> {
-  const { db, clock } = platform
-  const subject = subjectOf(platform, 'address', address)
-  const block = { subject, failures: FAILURES_PER_ADDRESS, code: 'too_many_requests' } as const
-  await refuseIfBlocked(db.read, clock.now(), block)
-  try {
-    return await attempt()
-  } catch (error) {
-    if (error instanceof Refusal && WRONG_GUESSES.includes(error.code)) {
-      await db.write('failures', async (tx) => {
-        await queries.deleteAttemptsBefore(tx, clock.now() - DAY_MS)
-        await queries.insertAttempt(tx, subject, clock.now())
-      })
-    }
-    throw error
-  }
+export function forgetOldAttempts({ db, clock }: Platform): Promise<void> {
+  return db.write('attempts', (tx) => queries.deleteAttemptsBefore(tx, clock.now() - DAY_MS))
 }
 
 /** Takes one of a member's reset codes for the day, if the last is a minute old. */
@@ -100,8 +86,8 @@ export async function takeResetAllowance(
 ): Promise<boolean> {
   const now = platform.clock.now()
   const subject = subjectOf(platform, 'reset', memberId)
-  const times = await queries.selectAttemptTimes(tx, subject, RESET_CODES_PER_DAY)
-  const [newest = 0, oldest = 0] = [times[0], times[RESET_CODES_PER_DAY - 1]]
+  const times = await attemptTimes(tx, subject, limits.resetCodesPerDay, now)
+  const [newest = 0, oldest = 0] = [times[0], times[limits.resetCodesPerDay - 1]]
   if (now - newest < MINUTE_MS || now - oldest < DAY_MS) return false
   await queries.insertAttempt(tx, subject, now)
   return true

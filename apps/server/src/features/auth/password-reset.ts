@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto'
-import type { PasswordReset, SignInName } from '@coop/contracts'
+import { limits, type PasswordReset, type SignInName } from '@coop/contracts'
 import { MINUTE_MS } from '../../platform/clock'
 import type { Platform } from '../../platform/context'
 import type { MemberRow } from '../../platform/database/tables'
@@ -12,9 +12,9 @@ import { saveMember } from '../members/service'
 import { endSessions } from '../sessions/service'
 import { findSociety } from '../societies/service'
 import { deleteResetCode, replaceResetCode, spendResetAttempt } from './queries'
+import { onceForKey, type NoteDone } from './retries'
 import { findActiveMember, samePasswordRefusal } from './sign-in'
 
-const VALID_MINUTES = 10
 const ATTEMPTS_PER_CODE = 3
 
 /** Tied to the password and address, so that a change to either ends the code. */
@@ -27,6 +27,7 @@ async function issueCode(platform: Platform, name: SignInName): Promise<void> {
   if (!known?.row.email) return
   const { society, row } = known
   const code = String(randomInt(1_000_000)).padStart(6, '0')
+  const expiresAt = platform.clock.now() + limits.resetCodeMinutes * MINUTE_MS
   const issued = await platform.db.write(society.id, async (tx) => {
     if (!(await takeResetAllowance(tx, platform, row.id))) return false
     await replaceResetCode(tx, {
@@ -34,18 +35,18 @@ async function issueCode(platform: Platform, name: SignInName): Promise<void> {
       memberId: row.id,
       codeHash: hashOf(platform, row, code),
       attemptsLeft: ATTEMPTS_PER_CODE,
-      expiresAt: platform.clock.now() + VALID_MINUTES * MINUTE_MS,
+      expiresAt,
     })
     return true
   })
   if (!issued) return
   const text = [
     `Your password reset code is ${code}`,
-    `It lasts ${VALID_MINUTES} minutes. If you did not ask for it, ignore this mail: your ` +
-      'password stays as it is.',
+    `It lasts ${limits.resetCodeMinutes} minutes. If you did not ask for it, ignore this mail: ` +
+      'your password stays as it is.',
   ].join('\n\n')
   const subject = `Your password reset code for ${society.name}`
-  sendMail(platform, society, [{ to: known.row.email, subject, text }])
+  sendMail(platform, society, [{ to: known.row.email, subject, text, outboxUntil: expiresAt }])
 }
 
 /** All of it happens after the reply, so not even the time taken shows whether the name exists. */
@@ -53,26 +54,39 @@ export function requestResetCode(platform: Platform, name: SignInName): void {
   platform.background.run('issue a reset code', () => issueCode(platform, name))
 }
 
-export async function resetPassword(platform: Platform, reset: PasswordReset): Promise<void> {
+async function spendCode(
+  platform: Platform,
+  reset: PasswordReset,
+  noteDone: NoteDone
+): Promise<string> {
   const { db, clock } = platform
   const passwordHash = await hashPassword(reset.newPassword)
   const society = await findSociety(db.read, reset.societyCode)
   // A wrong code returns rather than throws, so that the attempt it spent is committed.
-  const done = await db.write(society?.id ?? 'no society', async (tx) => {
+  const memberId = await db.write(society?.id ?? 'no society', async (tx) => {
     const row = (await findActiveMember(tx, reset))?.row
-    if (!row) return false
+    if (!row) return null
     const owner = { societyId: row.societyId, memberId: row.id }
     const codeHash = await spendResetAttempt(tx, owner, clock.now())
-    if (!sameSecret(hashOf(platform, row, reset.code), codeHash ?? '')) return false
+    if (!sameSecret(hashOf(platform, row, reset.code), codeHash ?? '')) return null
     if (await passwordMatches(row.passwordHash, reset.newPassword)) throw samePasswordRefusal()
     await saveMember(tx, { ...row, passwordHash })
     await deleteResetCode(tx, owner)
     await endSessions(tx, owner)
     await forgiveGuesses(tx, platform, reset)
-    return true
+    await noteDone(tx, row)
+    return row.id
   })
-  if (!done) {
-    const message = 'This code is wrong, expired or used up. Check it, or ask for a new one.'
-    throw fieldRefusal('wrong_reset_code', 'code', message)
-  }
+  if (memberId) return memberId
+  const message = 'This code is wrong, expired or used up. Check it, or ask for a new one.'
+  throw fieldRefusal('wrong_reset_code', 'code', message)
+}
+
+export async function resetPassword(
+  platform: Platform,
+  reset: PasswordReset,
+  idempotencyKey?: string
+): Promise<void> {
+  const retry = { idempotencyKey, societyCode: reset.societyCode, request: reset }
+  await onceForKey(platform, retry, (noteDone) => spendCode(platform, reset, noteDone))
 }

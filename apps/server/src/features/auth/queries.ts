@@ -1,4 +1,5 @@
-import type { Tx } from '../../platform/database/database'
+import type { Scope } from '../../platform/context'
+import type { Db, Tx } from '../../platform/database/database'
 import type { ResetCodeRow } from '../../platform/database/tables'
 
 type Owner = Pick<ResetCodeRow, 'societyId' | 'memberId'>
@@ -32,4 +33,27 @@ export async function spendResetAttempt(
     .returning('codeHash')
     .executeTakeFirst()
   return row?.codeHash
+}
+
+export async function selectReceipt(
+  db: Db,
+  { societyId }: Scope,
+  keyHash: string
+): Promise<string | undefined> {
+  const row = await db
+    .selectFrom('idempotencyKeys')
+    .select('resultId')
+    .where((key) => key.and({ societyId, keyHash }))
+    .executeTakeFirst()
+  return row?.resultId
+}
+
+export async function insertReceipt(
+  tx: Tx,
+  { societyId }: Scope,
+  keyHash: string,
+  resultId: string
+): Promise<void> {
+  const row = { societyId, keyHash, requestHash: keyHash, resultId }
+  await tx.insertInto('idempotencyKeys').values(row).execute()
 }

@@ -13,14 +13,10 @@ function register(society: TestSociety, membershipNo: string, more: Partial<Regi
   })
 }
 
-test('the activation code is asked for, mailed, and works once', async () => {
+test('the activation code is asked for, and works once', async () => {
   const society = await server.addSociety()
-  const { activationCode } = await society.addPendingMember({
-    membershipNo: 'A73',
-    email: 'member@example.org',
-  })
+  const { activationCode } = await society.addPendingMember({ membershipNo: 'A73' })
   expect(activationCode).toMatch(/^[2-9A-HJKMNP-Z]{8}$/)
-  expect((await server.mails()).at(-1)).toContain(`Activation code: ${activationCode}`)
   for (const number of ['A73', 'unknown']) {
     expect((await refusalOf(register(society, number))).code).toBe('activation_code_required')
   }
@@ -56,6 +52,16 @@ test('with the step off, only board, admin and reset members need a code', async
   const { activationCode } = await society.admin.api.members.resetSignIn({ params: { id } })
   expect((await refusalOf(register(society, '0073'))).code).toBe('activation_code_required')
   expect(await register(society, '0073', { activationCode })).toMatchObject({ id })
+})
+
+test('after Reset sign-in an old session is told to register, and never works again', async () => {
+  const society = await server.addSociety()
+  const { member, api } = await society.addMember()
+  const { activationCode } = await society.admin.api.members.resetSignIn({ params: member })
+  const ended = { code: 'session_ended', current: { status: 'pending' } }
+  expect(await refusalOf(api.auth.me())).toMatchObject(ended)
+  await register(society, member.membershipNo, { activationCode })
+  expect((await refusalOf(api.auth.me())).message).toContain('Sign in again')
 })
 
 test('a code ends when it is reissued, and after 30 days', async () => {

@@ -3,11 +3,12 @@ import type { Platform } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import type { MemberRow } from '../../platform/database/tables'
 import { hashPassword } from '../../platform/passwords'
-import { fieldRefusal, Refusal } from '../../platform/refusal'
+import { fieldRefusal, found, Refusal } from '../../platform/refusal'
 import { forgiveGuesses } from '../attempts/service'
 import * as members from '../members/service'
-import { toMember } from '../sessions/service'
+import { endSessions, toMember } from '../sessions/service'
 import { findSociety } from '../societies/service'
+import { onceForKey, type NoteDone } from './retries'
 
 /** One message for a wrong code, an unknown number and one that is already registered. */
 function mismatch(gaveCode: boolean): Refusal {
@@ -38,12 +39,13 @@ async function pendingMember(
   return pending
 }
 
-export async function register(platform: Platform, input: Registration): Promise<Member> {
+async function activate(
+  platform: Platform,
+  society: Society,
+  input: Registration,
+  noteDone: NoteDone
+): Promise<string> {
   const { db } = platform
-  const society = await findSociety(db.read, input.societyCode)
-  if (!society) {
-    throw fieldRefusal('registration_refused', 'societyCode', 'No society has this code')
-  }
   // Once before the costly hash, and again where it counts.
   await pendingMember(db.read, platform, society, input)
   const passwordHash = await hashPassword(input.password)
@@ -56,6 +58,28 @@ export async function register(platform: Platform, input: Registration): Promise
       throw fieldRefusal('already_exists', 'username', 'This username is taken. Choose another.')
     }
     await forgiveGuesses(tx, platform, input)
-    return toMember(await members.activateMember(tx, row, { username, passwordHash }))
+    // Sessions from before a reset are refused while the member is pending. They must not revive.
+    await endSessions(tx, { societyId: society.id, memberId: row.id })
+    await members.activateMember(tx, row, { username, passwordHash })
+    await noteDone(tx, row)
+    return row.id
   })
+}
+
+export async function register(
+  platform: Platform,
+  input: Registration,
+  idempotencyKey?: string
+): Promise<Member> {
+  const { db } = platform
+  const society = await findSociety(db.read, input.societyCode)
+  if (!society) {
+    throw fieldRefusal('registration_refused', 'societyCode', 'No society has this code')
+  }
+  const retry = { idempotencyKey, societyCode: society.code, request: input }
+  const id = await onceForKey(platform, retry, (noteDone) =>
+    activate(platform, society, input, noteDone)
+  )
+  const row = await members.findMemberById(db.read, { societyId: society.id }, id)
+  return toMember(found(row, 'member'))
 }

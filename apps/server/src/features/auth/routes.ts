@@ -5,17 +5,20 @@ import { signOut } from '../sessions/service'
 import { changePassword, register, requestResetCode, resetPassword, signIn } from './service'
 
 export const authRoutes: Route[] = [
-  route(endpoints.register, (platform, { body, request }) =>
-    throttleAddress(platform, request.ip, () => register(platform, body))
+  route(endpoints.register, (platform, { body, request, idempotencyKey }) =>
+    throttleAddress(platform, request.ip, () => register(platform, body, idempotencyKey))
   ),
   route(endpoints.login, (platform, { body, request }) =>
     throttleAddress(platform, request.ip, () => signIn(platform, body))
   ),
+  route(endpoints.options, async ({ mailer }) => ({ sendsMail: mailer.configured })),
   route(endpoints.forgot, async (platform, { body }) => requestResetCode(platform, body)),
-  route(endpoints.reset, (platform, { body, request }) =>
-    throttleAddress(platform, request.ip, () => resetPassword(platform, body))
+  route(endpoints.reset, (platform, { body, request, idempotencyKey }) =>
+    throttleAddress(platform, request.ip, () => resetPassword(platform, body, idempotencyKey))
   ),
-  route(endpoints.changePassword, (context, { body }) => changePassword(context, body)),
+  route(endpoints.changePassword, (context, { body, idempotencyKey }) =>
+    changePassword(context, body, idempotencyKey)
+  ),
   route(endpoints.logout, signOut),
   route(endpoints.me, async ({ caller }) => ({ member: caller.member, society: caller.society })),
 ]

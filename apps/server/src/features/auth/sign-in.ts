@@ -15,6 +15,7 @@ import { forgiveGuesses, guessPassword } from '../attempts/service'
 import { findMemberById, findMemberByUsername, saveMember } from '../members/service'
 import { endSessions, startSession, toMember } from '../sessions/service'
 import { findSociety } from '../societies/service'
+import { onceForKey } from './retries'
 
 export interface ActiveMember {
   society: Society
@@ -31,16 +32,17 @@ export async function findActiveMember(db: Db, name: SignInName): Promise<Active
 function withPassword<Result>(
   platform: Platform,
   login: Login,
-  wrong: () => Refusal,
+  wrong: (retryAt?: string) => Refusal,
   work: (tx: Tx, member: ActiveMember) => Promise<Result>
 ): Promise<Result> {
-  return guessPassword(platform, login, async () => {
+  return guessPassword(platform, login, async (retryAt) => {
     const known = await findActiveMember(platform.db.read, login)
     const matches = await passwordMatches(known?.row.passwordHash ?? null, login.password)
-    if (!known || !matches) throw wrong()
+    if (!known || !matches) throw wrong(retryAt)
     return platform.db.write(known.society.id, async (tx) => {
       const row = await findMemberById(tx, known.row, known.row.id)
-      if (row?.status !== 'active' || row.passwordHash !== known.row.passwordHash) throw wrong()
+      if (row?.status !== 'active' || row.passwordHash !== known.row.passwordHash)
+        throw wrong(retryAt)
       await forgiveGuesses(tx, platform, login)
       return work(tx, { society: known.society, row })
     })
@@ -48,7 +50,8 @@ function withPassword<Result>(
 }
 
 export function signIn(platform: Platform, login: Login): Promise<Session> {
-  const wrong = (): Refusal => new Refusal('wrong_login', messages.wrongLogin)
+  const wrong = (retryAt?: string): Refusal =>
+    new Refusal('wrong_login', messages.wrongLogin, { retryAt })
   return withPassword(platform, login, wrong, async (tx, { society, row }) => {
     const token = await startSession(tx, platform, { societyId: society.id, memberId: row.id })
     return { token, member: toMember(row), society }
@@ -60,7 +63,11 @@ export function samePasswordRefusal(): Refusal {
 }
 
 /** Wrong guesses count towards the lockout, so a borrowed phone cannot be used to find it. */
-export async function changePassword(context: Context, change: PasswordChange): Promise<void> {
+export async function changePassword(
+  context: Context,
+  change: PasswordChange,
+  idempotencyKey?: string
+): Promise<void> {
   const { society, member, sessionId } = context.caller
   if (change.newPassword === change.currentPassword) throw samePasswordRefusal()
   const passwordHash = await hashPassword(change.newPassword)
@@ -69,10 +76,16 @@ export async function changePassword(context: Context, change: PasswordChange): 
     username: member.username ?? '',
     password: change.currentPassword,
   }
-  const wrong = (): Refusal =>
-    fieldRefusal('wrong_password', 'currentPassword', 'This is not your current password')
-  await withPassword(context, login, wrong, async (tx, { row }) => {
-    await saveMember(tx, { ...row, passwordHash })
-    await endSessions(tx, { societyId: society.id, memberId: row.id }, sessionId)
-  })
+  const message = 'This is not your current password'
+  const wrong = (retryAt?: string): Refusal =>
+    new Refusal('wrong_password', message, { fields: { currentPassword: message }, retryAt })
+  const retry = { idempotencyKey, societyCode: society.code, request: [member.id, change] }
+  await onceForKey(context, retry, (noteDone) =>
+    withPassword(context, login, wrong, async (tx, { row }) => {
+      await saveMember(tx, { ...row, passwordHash })
+      await endSessions(tx, { societyId: society.id, memberId: row.id }, sessionId)
+      await noteDone(tx, row)
+      return row.id
+    })
+  )
 }

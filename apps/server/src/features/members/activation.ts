@@ -51,6 +51,16 @@ export function activationCodeMatches(platform: Platform, row: MemberRow, code: 
   return live && sameSecret(hashOf(platform, row.id, code), row.activationHash ?? '')
 }
 
+/** Whoever reads the old address must not be able to register with the code that went there. */
+export function withCodeForNewAddress(
+  platform: Platform,
+  before: MemberRow,
+  after: MemberRow
+): Invitation | null {
+  const corrected = before.email && before.email.toLowerCase() !== after.email?.toLowerCase()
+  return corrected && !after.passwordHash ? withNewCode(platform, after) : null
+}
+
 function* lettersTo(society: Society, invitations: Invitation[]): Generator<SocietyLetter> {
   for (const { row, activationCode } of invitations) {
     if (!row.email) continue
@@ -71,5 +81,5 @@ export function mailInvitations(
   society: Society,
   invitations: Invitation[]
 ): void {
-  sendMail(platform, society, lettersTo(society, invitations))
+  if (platform.mailer.configured) sendMail(platform, society, lettersTo(society, invitations))
 }

@@ -18,8 +18,14 @@ import { newId } from '../../platform/ids'
 import { readCursor, textKey, toPage } from '../../platform/paging'
 import { fieldRefusal, found, Refusal } from '../../platform/refusal'
 import { refuseIfStale } from '../../platform/stale-edits'
-import { endSessions, endSessionsByDisabling, toMember } from '../sessions/service'
-import { batchCodeOf, mailInvitations, withNewCode, type Invitation } from './activation'
+import { endSessionsByDisabling, toMember } from '../sessions/service'
+import {
+  batchCodeOf,
+  mailInvitations,
+  withCodeForNewAddress,
+  withNewCode,
+  type Invitation,
+} from './activation'
 import {
   deleteMemberRow,
   hasOtherActiveAdmin,
@@ -130,13 +136,13 @@ export async function createMember(
   throw new Refusal('already_exists', message)
 }
 
-export function updateMember(
+export async function updateMember(
   context: Context,
   id: string,
   changes: MemberChanges
 ): Promise<Member> {
   const { db, caller } = context
-  return db.write(caller.societyId, async (tx) => {
+  const saved = await db.write(caller.societyId, async (tx) => {
     const current = await requireMember(tx, caller, id)
     const status = statusAfter(current, changes.status)
     const row = withEdits(current, { ...changes, status })
@@ -144,9 +150,12 @@ export function updateMember(
     await requireFreeNumbers(tx, caller, row)
     if (!isActiveAdmin(row)) await keepAnAdministrator(tx, current)
     if (status === 'disabled') await endSessionsByDisabling(tx, { ...caller, memberId: id })
-    await saveMember(tx, row)
-    return toMember(row)
+    const invitation = withCodeForNewAddress(context, current, row)
+    await saveMember(tx, invitation?.row ?? row)
+    return { row, invitations: invitation && status === 'pending' ? [invitation] : [] }
   })
+  mailInvitations(context, caller.society, saved.invitations)
+  return toMember(saved.row)
 }
 
 export function deleteMember({ db, caller }: Context, id: string): Promise<void> {
@@ -163,7 +172,10 @@ export function deleteMember({ db, caller }: Context, id: string): Promise<void>
   })
 }
 
-/** The username stays theirs, so that nobody else takes it before they register again. */
+/**
+ * The username stays theirs, so that nobody else takes it before they register again. Their sessions
+ * stop working but stay on record until then, so that the app can say what to do.
+ */
 export async function returnToPending(
   tx: Tx,
   platform: Platform,
@@ -172,7 +184,6 @@ export async function returnToPending(
   const pending: MemberRow = { ...row, status: 'pending', passwordHash: null, signInWasReset: 1 }
   const invitation = withNewCode(platform, pending)
   await saveMember(tx, invitation.row)
-  await endSessions(tx, { societyId: row.societyId, memberId: row.id })
   return invitation
 }
 

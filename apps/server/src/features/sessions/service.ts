@@ -34,6 +34,11 @@ function callerOf(platform: Platform, session: queries.SessionView | undefined):
   if (session?.endedByDisabling) {
     throw new Refusal('member_disabled', 'Your access has been switched off. Ask the office.')
   }
+  if (session?.status === 'pending') {
+    const message =
+      'The office has reset your sign-in. Register again with the code from the office.'
+    throw new Refusal('session_ended', message, { current: { status: 'pending' } })
+  }
   if (session?.status !== 'active' || platform.clock.now() - session.lastSeenAt >= IDLE_LIMIT_MS) {
     throw new Refusal('session_ended', 'Your session has ended. Sign in again.')
   }

@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect, sql } from 'kysely'
 import pg from 'pg'
+import { isLoopback } from '../loopback'
 import { Turns } from '../turns'
 import { asDb, asTx, type Database, type Db } from './database'
 import type { Tables } from './tables'
@@ -8,6 +9,14 @@ const CONNECT_TIMEOUT_MS = 10_000
 // Our reads follow indexes that stay in memory, where the defaults would scan or compile instead.
 const PLANNING = 'set random_page_cost = 1.1; set jit = off'
 
+/** Verified TLS for any other machine. An `sslmode` in the URL takes the place of this. */
+export function connectionOptions(connectionString: string): pg.ClientConfig {
+  // The driver knows best where it would connect: the host may also be a parameter, or PGHOST.
+  const { host } = new pg.Client(connectionString)
+  const isLocal = isLoopback(host) || host.startsWith('/')
+  return { connectionString, ...(!isLocal && { ssl: true }) }
+}
+
 function pool(connectionString: string, size: number): Kysely<Tables> {
   const types = new pg.TypeOverrides()
   // Every stored integer is a safe one. Sums that may not be go through exactSum.
@@ -15,7 +24,7 @@ function pool(connectionString: string, size: number): Kysely<Tables> {
   // A lost connection fails its own query and is replaced; unheard, it would end the process.
   const ignore = (): void => undefined
   const clients = new pg.Pool({
-    connectionString,
+    ...connectionOptions(connectionString),
     types,
     max: size,
     keepAlive: true,

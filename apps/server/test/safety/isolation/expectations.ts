@@ -38,6 +38,7 @@ export const openToAll = [
   'POST /setup',
   'POST /auth/register',
   'POST /auth/login',
+  'GET /auth/options',
   'POST /auth/forgot',
   'POST /auth/reset',
 ]
