@@ -8,10 +8,10 @@ import { TwoPane } from '@/components/layout'
 import { RecordList, type ListHeader } from '@/components/layout/records'
 import { AddButton, IconButton, RowFrame, Text } from '@/components/ui'
 import { useBoard, useMoveDirector } from '@/hooks/data/useBoard'
-import { useFormat } from '@/hooks/ui/useFormat'
 import { useOpenLink, usePaneWidth, useRoomForIcon } from '@/hooks/ui/usePane'
-import { contactsOf, termText } from './directorFacts'
+import { contactsOf } from './directorFacts'
 import { Portrait } from './Portrait'
+import { Term } from './Term'
 
 /** In a narrower pane a row's two buttons stand one above the other. */
 const ROOM_FOR_BUTTONS = 360
@@ -50,7 +50,6 @@ interface DirectorRowProps {
 }
 
 function DirectorRow({ director, href, children }: DirectorRowProps): ReactElement {
-  const format = useFormat()
   const { isOpen } = useOpenLink(href)
   const hasRoom = useRoomForIcon()
   const direction = usePaneWidth() >= ROOM_FOR_BUTTONS || !hasRoom ? 'flex-row' : 'flex-col'
@@ -66,9 +65,7 @@ function DirectorRow({ director, href, children }: DirectorRowProps): ReactEleme
         <View className="flex-1 gap-0.5">
           <Text strong>{director.name}</Text>
           <Text tone="link">{director.position}</Text>
-          <Text variant="caption" tone="muted">
-            {termText(director, format)}
-          </Text>
+          <Term director={director} />
         </View>
       </RowFrame>
       <View className={`pr-1 ${direction}`}>{children}</View>

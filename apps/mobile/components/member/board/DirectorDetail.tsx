@@ -3,12 +3,11 @@ import type { Director } from '@coop/contracts'
 import { DeleteButton, RecordActions, RecordScreen, useRecordId } from '@/components/layout/records'
 import { Card, ListRow, RowGroup, Text } from '@/components/ui'
 import { useDeleteDirector, useDirector } from '@/hooks/data/useBoard'
-import { useFormat } from '@/hooks/ui/useFormat'
-import { contactsOf, termText } from './directorFacts'
+import { contactsOf } from './directorFacts'
 import { Portrait } from './Portrait'
+import { Term } from './Term'
 
 function DirectorCard({ director }: { director: Director }): ReactElement {
-  const format = useFormat()
   const contacts = contactsOf(director)
   return (
     <>
@@ -20,9 +19,7 @@ function DirectorCard({ director }: { director: Director }): ReactElement {
         <Text variant="large" tone="link" className="text-center">
           {director.position}
         </Text>
-        <Text tone="muted" className="text-center">
-          {termText(director, format)}
-        </Text>
+        <Term director={director} centred />
       </Card>
       {contacts.length > 0 && (
         <RowGroup>

@@ -7,7 +7,7 @@ import { RecordList } from '@/components/layout/records'
 import { ListRow, SegmentedTabs } from '@/components/ui'
 import { documentFile, useDocuments } from '@/hooks/data/useDocuments'
 import { useFormat } from '@/hooks/ui/useFormat'
-import { documentCaption, tabNames } from './documentLooks'
+import { documentCaption, documentName, tabNames } from './documentLooks'
 
 const tabs = documentTabs.map((value) => ({ value, label: tabNames[value] }))
 
@@ -38,9 +38,9 @@ function DocumentList(): ReactElement {
       renderRow={(document, href) => (
         <ListRow
           href={href}
-          title={document.title}
+          title={documentName(document)}
           subtitle={documentCaption(document, format)}
-          actions={<DownloadButton file={documentFile(document)} name={document.title} />}
+          actions={<DownloadButton file={documentFile(document)} name={documentName(document)} />}
         />
       )}
     />

@@ -33,3 +33,8 @@ export function documentCaption(document: SocietyDocument, format: Formats): str
   const facts = `${format.dateOf(uploadedAt)} · ${formatFileSize(sizeBytes)}`
   return `${categoryLooks[category].name}\n${facts}`
 }
+
+/** Many documents differ only by their period. */
+export function documentName({ title, periodLabel }: SocietyDocument): string {
+  return periodLabel === null || title.endsWith(periodLabel) ? title : `${title}, ${periodLabel}`
+}

@@ -1,9 +1,10 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import type { ReactElement, ReactNode } from 'react'
+import { View } from 'react-native'
 import type { NewsItem } from '@coop/contracts'
 import { AttachmentCard } from '@/components/member/files/AttachmentCard'
 import { DeleteButton, RecordActions, RecordScreen, useRecordId } from '@/components/layout/records'
-import { Card, ListRow, RowGroup, Text } from '@/components/ui'
+import { Card, IconTile, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { useIdentity } from '@/hooks/data/useIdentity'
 import { newsFile, useDeleteNews, useNewsItem } from '@/hooks/data/useNews'
@@ -26,6 +27,17 @@ function Article({ item }: { item: NewsItem }): ReactElement {
         >
           {item.title}
         </Text>
+        {eventDate !== null && (
+          <View accessible className="flex-row items-center gap-3">
+            <IconTile icon={CalendarDays} />
+            <View className="flex-1">
+              <Text strong>{eventText(eventDate, timeZone, format)}</Text>
+              <Text variant="caption" tone="muted">
+                Event date
+              </Text>
+            </View>
+          </View>
+        )}
         <Text variant="caption" tone="muted">
           Published {format.dateTime(item.publishedAt)}
         </Text>
@@ -33,15 +45,6 @@ function Article({ item }: { item: NewsItem }): ReactElement {
           {item.body}
         </Text>
       </Card>
-      {eventDate !== null && (
-        <RowGroup>
-          <ListRow
-            icon={CalendarDays}
-            title={eventText(eventDate, timeZone, format)}
-            subtitle="Event date"
-          />
-        </RowGroup>
-      )}
       {attachment && (
         <AttachmentCard attachment={attachment} file={newsFile(item.id, attachment.id)} />
       )}

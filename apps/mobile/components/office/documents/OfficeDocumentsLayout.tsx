@@ -8,6 +8,7 @@ import { useFormat } from '@/hooks/ui/useFormat'
 import {
   categoryLooks,
   documentCaption,
+  documentName,
   readerOf,
 } from '@/components/member/documents/documentLooks'
 
@@ -33,7 +34,7 @@ function OfficeDocumentList(): ReactElement {
         <ListRow
           href={href}
           icon={categoryLooks[document.category].icon}
-          title={document.title}
+          title={documentName(document)}
           subtitle={`${readerOf(document)} · ${documentCaption(document, format)}`}
         />
       )}

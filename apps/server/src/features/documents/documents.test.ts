@@ -79,6 +79,11 @@ describe('a signed link', () => {
     expect(bytes.equals(Buffer.from(await response.arrayBuffer()))).toBe(true)
   })
 
+  it('names the period, which even a long title does not push out', async () => {
+    const { id } = await upload({ title: 'Annual report '.repeat(8), periodLabel: '2025-26' })
+    expect((await linkTo(id)).fileName).toMatch(/^2025-26 Annual report/)
+  })
+
   it('is refused once altered, and after five minutes', async () => {
     const [{ id }, other] = [await upload(), await upload()]
     const { url } = await linkTo(id)

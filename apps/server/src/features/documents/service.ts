@@ -112,8 +112,10 @@ export async function getDocument({ db, caller }: Context, id: string): Promise<
 }
 
 export async function describeDocument(context: Context, id: string): Promise<Download> {
-  const { fileKey, title } = await requireDocument(context.db.read, context.caller, id)
-  return { ...(await storedDownload(context, fileKey)), name: title }
+  const { fileKey, title, periodLabel } = await requireDocument(context.db.read, context.caller, id)
+  // The period goes first, since a long file name is cut short at its end.
+  const name = periodLabel === null ? title : `${periodLabel} ${title}`
+  return { ...(await storedDownload(context, fileKey)), name }
 }
 
 /** The details are read last, since a form may send them after its file. */
