@@ -12,6 +12,16 @@ const forbidClasses = (pattern, message) =>
     message,
   }))
 
+// Node and browsers have these, so no test would notice that a phone does not.
+const notInHermes = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property })
+  ),
+].map((use) => ({ ...use, message: "Hermes, the phone app's JavaScript engine, lacks it." }))
+
 // No rule here needs type information, which keeps linting quick: tsc checks the types.
 export default defineConfig(
   globalIgnores([
@@ -53,14 +63,15 @@ export default defineConfig(
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   {
+    files: ['{apps/mobile,packages}/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: { 'no-restricted-properties': ['error', ...notInHermes] },
+  },
+  {
     files: ['apps/mobile/components/**/*.{ts,tsx}'],
     rules: {
       'no-restricted-syntax': [
         'error',
-        ...forbidClasses(
-          /(^| )(active:)?(animate-|transition-|duration-)/,
-          'A phone would crash, since reanimated is left out of its bundle. Prefix it with web:.'
-        ),
         ...forbidClasses(
           /(^| )(basis|w|min-w)-\[[\d.]+rem/,
           'On a phone rem does not grow with the text. Use Stretch or useTextScale.'

@@ -45,6 +45,7 @@ module.exports = {
     // Expo's template and libraries ask for these, and the app has no use for them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'com.google.android.c2dm.permission.RECEIVE',
@@ -54,6 +55,9 @@ module.exports = {
   plugins: [
     // First, because the first plugin has the last word.
     './bundling/leastPermissions',
+    './bundling/downloadsOutOfBackups',
+    // An app built with the iOS 27 SDK stops at launch unless it has adopted scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
     [
       'expo-splash-screen',

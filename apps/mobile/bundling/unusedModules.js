@@ -1,14 +1,18 @@
-// Metro bundles all that a library's index mentions. These parts never run in this app. To start
-// using one, take it off its list. Paths are under node_modules.
+// Metro bundles all that a library's index mentions. These parts never run in the web build, whose
+// tests drive the real bundle. To start using one, take it off its list. Paths are under
+// node_modules. Nothing is left out for phones, since no test runs their bundles.
 
-const everywhere = [
+const libraries = [
   'zod/v4/locales/index',
   'zod/v4/core/(compile|serialize|to-json-schema|json-schema-processors|json-schema-generator)',
   'zod/v4/classic/(from-json-schema|deserialize|deep-partial|in-out)',
   'axios/lib/adapters/fetch',
-  // NativeWind needs it only for `transition-` and `animate-` classes, which the linter refuses.
+  // In a browser, NativeWind's animations are CSS.
   'react-native-reanimated/.*',
   '@expo-google-fonts/material-symbols/.*',
+  'react-native-svg/lib/module/(xml|deprecated|lib/extract/transform|lib/extract/transformToRn)',
+  'react-native-web/dist/(exports|vendor/react-native)/(Flat|Section|Virtualized)List/index',
+  'react-native-web/dist/exports/(CheckBox|Picker|ProgressBar|Switch|TouchableHighlight)/index',
 ]
 
 const router = [
@@ -26,16 +30,7 @@ const router = [
   'react-navigation/native/(NavigationContainer|createStaticNavigation|ServerContainer|Link)',
 ]
 
-const inBrowsers = [
-  'react-native-svg/lib/module/(xml|deprecated|lib/extract/transform|lib/extract/transformToRn)',
-  'react-native-web/dist/(exports|vendor/react-native)/(Flat|Section|Virtualized)List/index',
-  'react-native-web/dist/exports/(CheckBox|Picker|ProgressBar|Switch|TouchableHighlight)/index',
-  ...router.map((path) => `expo-router/build/${path}`),
-]
+const paths = [...libraries, ...router.map((path) => `expo-router/build/${path}`)]
+const unused = new RegExp(`/node_modules/(${paths.join('|')})\\.[cm]?[jt]sx?$`)
 
-const matcher = (paths) => new RegExp(`/node_modules/(${paths.join('|')})\\.[cm]?[jt]sx?$`)
-const onPhones = matcher(everywhere)
-const onWeb = matcher([...everywhere, ...inBrowsers])
-
-exports.isUnused = (file, platform) =>
-  (platform === 'web' ? onWeb : onPhones).test(file.replaceAll('\\', '/'))
+exports.isUnused = (file, platform) => platform === 'web' && unused.test(file.replaceAll('\\', '/'))

@@ -1,7 +1,7 @@
 import { globalAgent } from 'node:http'
 import { configure } from '@testing-library/react-native'
 import { stored } from './fakes/asyncStorage'
-import { finger } from './fakes/biometrics'
+import { resetFinger } from './fakes/biometrics'
 import './fakes/fileSystem'
 import { resetNetwork } from './fakes/network'
 import { resetTray } from './fakes/notifications'
@@ -19,6 +19,7 @@ jest.mock('expo-document-picker', () => require('./fakes/pickers'))
 jest.mock('expo-image-picker', () => require('./fakes/pickers'))
 jest.mock('expo-notifications', () => require('./fakes/notifications'))
 jest.mock('expo-local-authentication', () => require('./fakes/biometrics'))
+jest.mock('expo-screen-capture', () => require('./fakes/switcher'))
 jest.mock('expo-sharing', () => require('./fakes/viewer'))
 jest.mock('expo-secure-store', () => require('./fakes/secureStore'))
 
@@ -59,7 +60,7 @@ beforeEach(() => {
   resetNetwork()
   resetTray()
   resetPickers()
-  finger.matches = true
+  resetFinger()
 })
 
 // The chart library starts a half-second fade as it mounts, and does not stop it when it unmounts.

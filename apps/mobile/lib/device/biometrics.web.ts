@@ -2,6 +2,6 @@ export async function hasBiometrics(): Promise<boolean> {
   return false
 }
 
-export async function verifyOwner(): Promise<boolean> {
-  return false
+export async function verifyOwner(): Promise<'notSetUp'> {
+  return 'notSetUp'
 }

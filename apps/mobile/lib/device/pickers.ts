@@ -34,7 +34,9 @@ async function choosePhoto(source: FileSource): Promise<Choice | undefined> {
   const photo = (await launch(photoOptions)).assets?.[0]
   if (!photo) return undefined
   const name = (source === 'photos' && photo.fileName) || 'Photo.jpg'
-  return { uri: photo.uri, name, mimeType: photo.mimeType }
+  // Android turns HEIC into JPEG, and still reports the old name and type. The copy's ending is true.
+  if (!/\.jpe?g$/i.test(photo.uri)) return { uri: photo.uri, name, mimeType: photo.mimeType }
+  return { uri: photo.uri, name: name.replace(/(\.\w+)?$/, '.jpg'), mimeType: 'image/jpeg' }
 }
 
 async function chooseDocument(rules: FileRules): Promise<Choice | undefined> {

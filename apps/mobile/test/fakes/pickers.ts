@@ -10,11 +10,19 @@ export const camera = { allowed: true, timesAsked: 0 }
 
 let next: { uri: string; name: string; fileName: string; mimeType: string } | undefined
 
+interface Choice {
+  name: string
+  mimeType: string
+  bytes: Uint8Array | string
+  /** The name of the picker's copy, which Android gives the ending of what it converted to. */
+  copyName?: string
+}
+
 /** What the person chooses from the next picker that opens. Without it, they cancel. */
-export function willPick(file: { name: string; mimeType: string; bytes: Uint8Array | string }) {
+export function willPick(file: Choice) {
   const folder = join(Paths.cache.path, 'DocumentPicker')
   mkdirSync(folder, { recursive: true })
-  const path = join(mkdtempSync(join(folder, 'copy-')), 'content')
+  const path = join(mkdtempSync(join(folder, 'copy-')), file.copyName ?? 'content')
   writeFileSync(path, file.bytes)
   const { name, mimeType } = file
   next = { uri: pathToFileURL(path).href, name, fileName: name, mimeType }

@@ -59,6 +59,7 @@ test('Android asks only for what the app uses, is not backed up, and rotates', a
     'ACCESS_NETWORK_STATE',
     'ACCESS_WIFI_STATE',
     'CAMERA',
+    'DETECT_SCREEN_CAPTURE',
     'INTERNET',
     'POST_NOTIFICATIONS',
     'USE_BIOMETRIC',
@@ -97,4 +98,13 @@ test('iOS explains each permission, has no entitlement, and runs on a tablet eit
   const project = read('ios/Thrift.xcodeproj/project.pbxproj')
   expect(project).toMatch(/PRODUCT_BUNDLE_IDENTIFIER = "?org.example.thrift/)
   expect(project).toContain('TARGETED_DEVICE_FAMILY = "1,2"')
+})
+
+test('iOS adopts the scene life cycle, and keeps downloads out of its backups', () => {
+  const { UIApplicationSceneManifest: scenes } = plist.parse(read('ios/Thrift/Info.plist'))
+  expect(scenes.UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1)
+  const delegate = read('ios/Thrift/AppDelegate.swift')
+  expect(delegate).toContain('ExpoReactNativeFactoryProvider')
+  expect(delegate).not.toContain('UIWindow(frame:')
+  expect(delegate).toMatch(/"downloads"[^}]*isExcludedFromBackup = true/)
 })

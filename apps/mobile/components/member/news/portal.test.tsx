@@ -18,6 +18,8 @@ import {
 import { disk } from '@/test/fakes/fileSystem'
 import { tray } from '@/test/fakes/notifications'
 import { camera, willPick } from '@/test/fakes/pickers'
+import { pickFile } from '@/lib/device/pickers'
+import { fileRules } from '@/lib/pickedFile'
 import { noticeOf } from '@/lib/newsNotice'
 import type { TestSociety } from '../../../../server/test/society'
 import { fileForm, samplePdf, samplePhoto } from '../../../../server/test/uploads'
@@ -173,9 +175,13 @@ test('the board shows offline with its photos, and a tap calls or mails', async 
   const contact = { phone: '+44 (0) 20 7946-0000', email: 'chair@example.org' }
   const body = { name: 'Sample Chair', position: 'Chair', termFrom: '2025-04-01', ...contact }
   const params = await board.create({ body })
+  const term = { position: 'Treasurer', termFrom: '2020-04-01' }
+  await board.create({ body: { ...term, name: 'Former Treasurer', termTo: '2021-03-31' } })
+  await board.create({ body: { ...term, name: 'Sample Treasurer', termTo: '2099-03-31' } })
   const { photo } = await board.setPhoto({ params, form: fileForm('me.png', samplePhoto()) })
   await openApp({ as: await society.addMember(), path: '/board' })
   await see('Since 1 Apr 2025')
+  expect(screen.getAllByText('Term ended')).toHaveLength(1)
   await saved()
 
   setOnline(false)
@@ -190,4 +196,13 @@ test('the board shows offline with its photos, and a tap calls or mails', async 
   await see('No app on this device can do that. Use chair@example.org.')
   const portrait = screen.getByTestId('portrait', { includeHiddenElements: true })
   expect(portrait.props.source).toEqual({ uri: photo })
+})
+
+test("a HEIC photo that Android has turned into JPEG will do for a director's photo", async () => {
+  const heic = { name: 'IMG_7.HEIC', mimeType: 'image/heic', bytes: samplePhoto() }
+  willPick({ ...heic, copyName: 'a1.jpeg' })
+  const picked = await pickFile(fileRules.photo, 'photos')
+  expect(picked).toMatchObject({ name: 'IMG_7.jpg', mimeType: 'image/jpeg' })
+  willPick({ ...heic, copyName: 'a1.heic' })
+  await expect(pickFile(fileRules.photo, 'photos')).rejects.toThrow("IMG_7.HEIC can't be used")
 })

@@ -25,7 +25,7 @@ export function TopLayer(props: ModalProps): ReactElement {
   useEffect(dismissKeyboard, [])
   if (!inline) return <FullModal {...props} />
   return (
-    <View aria-modal className="absolute inset-0">
+    <View accessibilityViewIsModal className="absolute inset-0">
       {props.children}
     </View>
   )

@@ -1,0 +1,4 @@
+/** A browser has no app lock. */
+export function hideInSwitcher(): () => void {
+  return () => undefined
+}
