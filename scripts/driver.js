@@ -20,9 +20,9 @@ function driverLoads() {
   return spawnSync(process.execPath, ['-e', trial], { cwd: folder }).status === 0
 }
 
-/** Runs the driver's own install step, which downloads a binary if there is one, or else compiles. */
+/** Whether it is ready. Its own install step downloads a binary if there is one, or else compiles. */
 export async function prepareDriver() {
-  if (driverLoads()) return
+  if (driverLoads()) return true
   console.error('Compiling the database driver. This takes about two minutes, and is done once.')
   const started = Date.now()
   const report = (what) => console.error(`${what} (${Math.round((Date.now() - started) / 1000)} s)`)
@@ -36,9 +36,7 @@ export async function prepareDriver() {
   }
   const [status] = await once(compiler, 'close')
   clearInterval(progress)
-  if (status !== 0) {
-    console.error(Buffer.concat(output) + NEEDS)
-    process.exit(1)
-  }
-  report('The database driver is ready')
+  if (status === 0) report('The database driver is ready')
+  else console.error(Buffer.concat(output) + NEEDS)
+  return status === 0
 }

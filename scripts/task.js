@@ -7,9 +7,11 @@ import { build, install, root, run } from './workspace.js'
 const [name, ...args] = process.argv.slice(2)
 const passedOn = args.map((arg) => JSON.stringify(arg)).join(' ')
 
-function makeReady() {
+/** Installs, then runs the steps side by side. If one fails, this process ends once all have. */
+async function makeReady(steps = [build, prepareDriver]) {
   install()
-  return build(prepareDriver())
+  const outcomes = await Promise.all(steps.map((step) => step()))
+  if (outcomes.includes(false)) process.exit(1)
 }
 
 /** A signal sent to npm ends only the shell in between, which would leave a server running. */
@@ -26,8 +28,7 @@ const tasks = {
   phone: () => serveWith('./phone.js'),
   build: makeReady,
   async test() {
-    install()
-    await prepareDriver()
+    await makeReady([prepareDriver])
     run('vitest run')
     run('jest', { cwd: join(root, 'apps/mobile') })
   },
@@ -50,9 +51,7 @@ const tasks = {
   // npm runs this to pack the project or to install it from a git URL. pnpm runs it needlessly.
   // The driver is left out, since npm prepares it wherever the package is installed.
   async prepare() {
-    if (basename(process.env.npm_execpath ?? '').startsWith('pnpm')) return
-    install()
-    await build()
+    if (!basename(process.env.npm_execpath ?? '').startsWith('pnpm')) await makeReady([build])
   },
 }
 

@@ -52,10 +52,10 @@ export function install() {
   run(`${pnpm} install --ignore-scripts --config.confirm-modules-purge=false`, asProgress)
 }
 
-/** Turborepo builds only what has changed. `alongside` is waited for, even if the build fails. */
-export async function build(alongside) {
+/** Whether it worked. Turborepo builds only what has changed. */
+export async function build() {
   console.error('Building what has changed. The first time takes a few minutes.')
   const turbo = spawn('turbo run build', { cwd: root, shell: true, ...asProgress })
-  const [[status]] = await Promise.all([once(turbo, 'close'), alongside])
-  if (status !== 0) process.exit(status ?? 1)
+  const [status] = await once(turbo, 'close')
+  return status === 0
 }

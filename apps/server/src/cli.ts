@@ -14,7 +14,8 @@ program
     'after',
     `
 Settings are environment variables: HOST, PORT, COOP_DATA_DIR, COOP_KEY_FILE, DATABASE_URL,
-SMTP_URL, MAIL_FROM, TLS_CERT_FILE, TLS_KEY_FILE, TRUST_PROXY, LOG_LEVEL. See docs/operator.md.`
+SMTP_URL, MAIL_FROM, TLS_CERT_FILE, TLS_KEY_FILE, TRUST_PROXY, LOG_LEVEL, COOP_BACKUP_DIR,
+COOP_BACKUP_PASSPHRASE_FILE. See docs/operator.md.`
   )
 
 program
@@ -59,7 +60,7 @@ program
 
 program
   .command('backup <file>')
-  .description('write the database, the stored files and the key to one encrypted file')
+  .description('write everything to one encrypted file, and check that it restores')
   .option('--passphrase-stdin', 'read the passphrase from standard input instead of asking')
   .action(async (file: string, options: { passphraseStdin?: boolean }) =>
     (await import('./commands/backup')).backup(file, options)
@@ -75,7 +76,7 @@ program
 
 program
   .command('verify')
-  .description('recompute every balance, and exit with 0 if all agree')
+  .description('check the database, every balance and every stored file')
   .action(async () => (await import('./commands/verify')).verify())
 
 try {

@@ -1,14 +1,12 @@
 import { existsSync } from 'node:fs'
 import { dirname, resolve } from 'node:path'
 import { countOf } from '@coop/domain'
-import { z } from 'zod'
-import { writeBackup } from '../platform/backup/write-backup'
+import { verifyLedger } from '../features/verify/service'
+import { writeCheckedBackup } from '../platform/backup/checked-backup'
 import { OperatorError } from '../platform/refusal'
 import { readSettings } from '../platform/settings'
-import { readSecret } from './support/secrets'
+import { passphraseRules, readSecret } from './support/secrets'
 import { withPlatform } from './support/with-platform'
-
-const passphraseRules = z.string().min(8, 'A passphrase has at least 8 characters')
 
 export async function backup(file: string, options: { passphraseStdin?: boolean }): Promise<void> {
   const path = resolve(file)
@@ -21,14 +19,13 @@ export async function backup(file: string, options: { passphraseStdin?: boolean 
     async (platform) => {
       const fromStdin = options.passphraseStdin
       const passphrase = await readSecret({ name: 'passphrase', fromStdin, rules: passphraseRules })
-      return writeBackup(platform, path, passphrase)
+      return writeCheckedBackup(platform, { path, passphrase }, verifyLedger)
     }
   )
   console.log(`Saved ${countOf(rows, 'row')}, ${countOf(files, 'file')} and the key to ${path}`)
-  console.log('Keep it on another machine. It cannot be opened without the passphrase.')
+  console.log('A trial restore worked. Keep the file on another machine, and the passphrase safe.')
   if (lost.length > 0) {
-    throw new OperatorError(
-      `These stored files are gone from the data folder, so the backup lacks them:\n${lost.join('\n')}`
-    )
+    const heading = 'These stored files could not be read, so the backup lacks them:'
+    throw new OperatorError([heading, ...lost.map((file) => file.description)].join('\n'))
   }
 }

@@ -4,6 +4,7 @@ import { buildApp } from '../http/app'
 import { requireEncryptedTransit } from '../http/transport'
 import { readSettings, type Settings } from '../platform/settings'
 import { listenUntilStopped } from './support/listening'
+import { backUpNightly } from './support/nightly-backups'
 import { withPlatform } from './support/with-platform'
 
 function describeStorage({ dataDir, keyFile, databaseUrl, smtpUrl }: Settings): void {
@@ -20,7 +21,9 @@ export async function serve(): Promise<void> {
   requireEncryptedTransit(settings)
   await withPlatform(settings, 'write', async (platform) => {
     const token = await setupToken(platform)
-    await listenUntilStopped(await buildApp(platform), settings, (url) => {
+    const app = await buildApp(platform)
+    await backUpNightly(app, platform)
+    await listenUntilStopped(app, settings, (url) => {
       describeStorage(settings)
       if (token) console.log(`\nSet up your society at ${url}/setup?token=${token}\n`)
     })

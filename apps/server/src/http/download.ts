@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream'
+import { TLSSocket } from 'node:tls'
 import { mimeTypes, type Endpoint, type signedLinkSchema, type SignedLink } from '@coop/contracts'
 import { safeFileName } from '@coop/domain'
 import type { FastifyReply, FastifyRequest } from 'fastify'
@@ -33,8 +35,25 @@ function attachment(fileName: string): string {
   return `attachment; filename="${fileName.replace(/[^ -~]/g, '_')}"; filename*=UTF-8''${encoded}`
 }
 
-async function sendDownload(reply: FastifyReply, download: Download): Promise<FastifyReply> {
+/**
+ * Before the first byte, the reply becomes a plain error. After it, the connection is reset, since
+ * a proxy that speaks HTTP/1.0 would take an ordinary close for the end of the file.
+ */
+function failVisibly({ log }: Context, reply: FastifyReply, error: Error): void {
+  if (!reply.raw.headersSent) return void reply.removeHeader('content-disposition')
+  log.error({ err: error }, `A download failed part-way: ${reply.request.routeOptions.url}`)
+  const { socket } = reply.request.raw
+  if (!(socket instanceof TLSSocket) && !socket.destroyed) socket.resetAndDestroy()
+}
+
+async function sendDownload(
+  context: Context,
+  reply: FastifyReply,
+  download: Download
+): Promise<FastifyReply> {
   const content = await download.content()
+  if (content instanceof Readable)
+    content.once('error', (error) => failVisibly(context, reply, error))
   const fileName = safeFileName(download.name, download.extension)
   if (download.sizeBytes !== undefined) reply.header('content-length', download.sizeBytes)
   return reply
@@ -71,7 +90,7 @@ export function downloadRoutes<E extends LinkEndpoint>(
         status: 200,
       },
       handle: async (context: Context, input) =>
-        sendDownload(input.reply, await describe(context, input as RouteInput<E>)),
+        sendDownload(context, input.reply, await describe(context, input as RouteInput<E>)),
     },
   ]
 }

@@ -2,6 +2,7 @@ import { errorStatuses, limits, type ErrorReply } from '@coop/contracts'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import type { Platform } from '../platform/context'
 import { isDamaged, isDiskFull, isUnreachable } from '../platform/database/failures'
+import { DamagedFile } from '../platform/files/folder'
 import { Refusal } from '../platform/refusal'
 
 const USUAL_RETRY_SECONDS = 5
@@ -30,8 +31,11 @@ function toRefusal(error: FastifyError): Refusal {
   if (isDiskFull(error)) {
     return new Refusal('disk_full', "The server's disk is full, so nothing was saved")
   }
-  if (isDamaged(error)) {
-    return new Refusal('server_error', 'The database is damaged. Tell whoever runs the server.')
+  if (isDamaged(error) || error instanceof DamagedFile) {
+    return new Refusal(
+      'server_error',
+      "The server's data is damaged. Tell whoever runs the server."
+    )
   }
   if (isUnreachable(error)) {
     return new Refusal('unavailable', 'The database is not answering. Try again in a moment.')

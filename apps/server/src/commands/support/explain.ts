@@ -1,4 +1,4 @@
-import { codeOf, isDiskFull, isUnreachable } from '../../platform/database/failures'
+import { codeOf, isDamaged, isDiskFull, isUnreachable } from '../../platform/database/failures'
 import { OperatorError, Refusal } from '../../platform/refusal'
 
 // A wrong role, password, database, schema or privilege, or a name that does not resolve.
@@ -33,6 +33,8 @@ export function explain(error: unknown): string {
   if ('syscall' in error || /^SQLITE_(IOERR|CANTOPEN|READONLY)/.test(codeOf(error))) {
     return `Could not read or write (${error.message}). Check the disk, and this user's rights.`
   }
-  if (codeOf(error) === 'SQLITE_CORRUPT') return 'The database is damaged. Restore a backup.'
+  if (isDamaged(error)) {
+    return 'The database is damaged. Keep it as it is, and restore a backup into an empty place.'
+  }
   return error.stack ?? error.message
 }

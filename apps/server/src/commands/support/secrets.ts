@@ -1,7 +1,9 @@
 import { text } from 'node:stream/consumers'
 import password from '@inquirer/password'
-import type { z } from 'zod'
+import { z } from 'zod'
 import { OperatorError } from '../../platform/refusal'
+
+export const passphraseRules = z.string().min(8, 'A passphrase has at least 8 characters')
 
 interface SecretRequest {
   name: 'password' | 'passphrase'
@@ -24,11 +26,15 @@ async function ask({ name, rules }: SecretRequest): Promise<string> {
   return secret
 }
 
-/** Never an argument, since other users of the machine can read those. */
-export async function readSecret(request: SecretRequest): Promise<string> {
-  if (!request.fromStdin) return ask(request)
-  const secret = (await text(process.stdin)).replace(/\r?\n$/, '')
-  const fault = request.rules?.safeParse(secret).error?.issues[0]
+/** The secret in a file or a pipe, without the line break that ends it. */
+export function secretIn(given: string, rules?: z.ZodType<string>): string {
+  const secret = given.replace(/\r?\n$/, '')
+  const fault = rules?.safeParse(secret).error?.issues[0]
   if (fault) throw new OperatorError(fault.message)
   return secret
+}
+
+/** Never an argument, since other users of the machine can read those. */
+export async function readSecret(request: SecretRequest): Promise<string> {
+  return request.fromStdin ? secretIn(await text(process.stdin), request.rules) : ask(request)
 }

@@ -1,5 +1,4 @@
 import { createReadStream, createWriteStream } from 'node:fs'
-import { rename, rm } from 'node:fs/promises'
 import { Readable, type Writable } from 'node:stream'
 import { buffer } from 'node:stream/consumers'
 import { pipeline } from 'node:stream/promises'
@@ -30,7 +29,6 @@ function toWeb(stream: Readable): ReadableStream<Uint8Array> {
   return Readable.toWeb(stream, { strategy }) as ReadableStream<Uint8Array>
 }
 
-/** `path` appears only once it is whole and on the disk. */
 export async function writeArchive<Result>(
   { path, passphrase }: Archive,
   fill: (add: AddEntry) => Promise<Result>
@@ -41,8 +39,7 @@ export async function writeArchive<Result>(
   encrypter.setPassphrase(passphrase.normalize())
   const sealed = await encrypter.encrypt(toWeb(gzip))
 
-  const partial = `${path}.${process.pid}.partial`
-  const output = createWriteStream(partial, { mode: 0o600, flush: true })
+  const output = createWriteStream(path, { mode: 0o600, flush: true })
   const written = Promise.all([pipeline(pack, gzip), pipeline(sealed, output)])
   const add: AddEntry = ({ name, bytes }) =>
     new Promise((done, fail) => {
@@ -54,12 +51,10 @@ export async function writeArchive<Result>(
   })
   try {
     const [result] = await Promise.all([filled, written])
-    await rename(partial, path)
     return result
   } catch (error) {
     pack.destroy()
     await Promise.allSettled([filled, written])
-    await rm(partial, { force: true })
     throw output.errored && 'syscall' in output.errored ? output.errored : error
   }
 }

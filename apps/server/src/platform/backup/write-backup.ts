@@ -5,6 +5,7 @@ import type { Platform } from '../context'
 import type { Db } from '../database/database'
 import { codeOf } from '../database/failures'
 import { migrations } from '../database/migrate'
+import { findLostFiles, heldFiles, type LostFile } from '../files/check'
 import { filesDir } from '../files/folder'
 import { readAhead } from '../pacing'
 import { OperatorError } from '../refusal'
@@ -15,8 +16,8 @@ import { ourTables, rowBatches } from './tables'
 export interface BackupSummary {
   rows: number
   files: number
-  /** Files that the database lists but the folder lacks. */
-  lost: string[]
+  /** Stored files that are missing or damaged, which the backup therefore lacks. */
+  lost: LostFile[]
 }
 
 const ATTEMPTS = 3
@@ -24,31 +25,23 @@ const ATTEMPTS = 3
 /** The server deleted a file that the snapshot still lists. */
 class FileDeletedMeanwhile extends OperatorError {}
 
-async function heldFiles(db: Db): Promise<string[]> {
-  const query = db.selectFrom('storedFiles').select('key').where('discardAfter', 'is', null)
-  return (await query.execute()).map((row) => row.key)
-}
-
 async function addFiles(
-  { db, settings }: Platform,
+  platform: Platform,
   snapshot: Db,
   add: AddEntry
 ): Promise<Omit<BackupSummary, 'rows'>> {
-  const keys = await heldFiles(snapshot)
-  const missing: string[] = []
-  const pathOf = (key: string): string => join(filesDir(settings.dataDir), key)
-  for (const key of keys) {
-    const bytes = await readFile(pathOf(key)).catch((error: unknown) => {
+  const files = await heldFiles(snapshot)
+  const lost = await findLostFiles(platform, files)
+  for (const { key } of lost) files.delete(key)
+  for (const key of files.keys()) {
+    const path = join(filesDir(platform.settings.dataDir), key)
+    const bytes = await readFile(path).catch((error: unknown) => {
       if (codeOf(error) !== 'ENOENT') throw error
+      throw new FileDeletedMeanwhile('Files keep being deleted during the backup. Try again later.')
     })
-    if (bytes) await add({ name: `files/${key}`, bytes })
-    else missing.push(key)
+    await add({ name: `files/${key}`, bytes })
   }
-  const stillHeld = new Set(await heldFiles(db.read))
-  if (missing.some((key) => !stillHeld.has(key))) {
-    throw new FileDeletedMeanwhile('Files keep being deleted during the backup. Try again later.')
-  }
-  return { files: keys.length - missing.length, lost: missing.map(pathOf) }
+  return { files: files.size, lost }
 }
 
 async function addTables(snapshot: Db, add: AddEntry): Promise<number> {

@@ -52,10 +52,14 @@ export async function writeEncrypted(
   await syncFolder(dirname(path))
 }
 
+/** Its message is the file's path, for the log. */
+export class DamagedFile extends Error {}
+
 /** The last piece waits for the tag's check, so a damaged file never arrives looking whole. */
 export async function* readDecrypted(place: Place, key: string): AsyncGenerator<Buffer> {
   const path = pathOf(place, key)
   const header = await buffer(createReadStream(path, { end: HEADER_BYTES - 1 }))
+  if (header.length < HEADER_BYTES) throw new DamagedFile(path)
   const nonce = header.subarray(0, NONCE_BYTES)
   const decipher = createDecipheriv(CIPHER, place.keys.for('files'), nonce, { authTagLength: 16 })
   decipher.setAAD(Buffer.from(key)).setAuthTag(header.subarray(NONCE_BYTES))
@@ -64,7 +68,11 @@ export async function* readDecrypted(place: Place, key: string): AsyncGenerator<
     if (held) yield held
     held = decipher.update(piece as Buffer)
   }
-  decipher.final()
+  try {
+    decipher.final()
+  } catch {
+    throw new DamagedFile(path)
+  }
   if (held) yield held
 }
 
