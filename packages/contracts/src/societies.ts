@@ -2,12 +2,16 @@ import { dateOrders } from '@coop/domain'
 import { z } from 'zod'
 import { newPasswordField, societyCodeField, usernameField } from './credentials'
 import { defineEndpoints } from './endpoint'
-import { clearable, dateValue, emailField, instantValue, line, seenField } from './fields'
+import { clearable, dateValue, emailField, instantValue, line, prose, seenField } from './fields'
 
+/** A phone keeps this with its session, so a new field needs a default or it signs people out. */
 export const societySchema = z.object({
   id: z.string(),
   code: z.string(),
   name: z.string(),
+  /** These two are printed under the name on statements, receipts and reports. */
+  address: z.string().nullable().default(null),
+  registrationNo: z.string().nullable().default(null),
   currency: z.string(),
   locale: z.string(),
   timeZone: z.string(),
@@ -15,7 +19,7 @@ export const societySchema = z.object({
   yearStarts: z.int(),
   activationRequired: z.boolean(),
   /** No entry dated on or before this day can change. */
-  lockedThrough: dateValue.nullable(),
+  lockedThrough: dateValue.nullable().default(null),
   moneyStyle: z.object({
     currency: z.string(),
     prefix: z.string(),
@@ -40,7 +44,12 @@ const settingsSchema = z.object({
 })
 
 export const societyChangesSchema = settingsSchema
-  .extend({ activationRequired: z.boolean('Give true or false'), seen: seenField })
+  .extend({
+    address: clearable(prose('Address', 300)),
+    registrationNo: clearable(line('Registration number', 80)),
+    activationRequired: z.boolean('Give true or false'),
+    seen: seenField,
+  })
   .partial()
 export type SocietyChanges = z.infer<typeof societyChangesSchema>
 

@@ -1,11 +1,14 @@
 import { useQuery } from '@tanstack/react-query'
-import type { Account, StatementFormat, Transaction } from '@coop/contracts'
+import type { Account, Society, StatementFormat, Transaction } from '@coop/contracts'
 import type { DateRange } from '@coop/domain'
 import type { RemoteFile } from '@/lib/downloads'
 import { api } from './api'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { useIdentity } from './useIdentity'
 import { recentKey, useCatchUp, useRecentHistory } from './useRecentHistory'
+
+const letterheadOf = ({ name, address, registrationNo }: Society): string =>
+  [name, address, registrationNo].join('/')
 
 /**
  * Asks for the account again, so that a saved copy is judged by what the server has now. `heading`
@@ -24,7 +27,7 @@ function usePrintedAccount(id: string): { revision: number | undefined; heading:
   const own = { memberName: member.fullName, membershipNo: member.membershipNo }
   const { memberName, membershipNo } = latest ?? recent.data?.account ?? own
   const { accountNo, schemeName } = latest ?? account ?? {}
-  const heading = [society.name, memberName, membershipNo, accountNo, schemeName]
+  const heading = [letterheadOf(society), memberName, membershipNo, accountNo, schemeName]
   return { revision: latest?.revision, heading: heading.join('/') }
 }
 

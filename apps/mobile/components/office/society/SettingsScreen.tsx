@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router'
 import { useCallback, type ReactElement } from 'react'
 import { societyChangesSchema, type Society, type SocietyChanges } from '@coop/contracts'
 import { Screen } from '@/components/layout'
-import { DetailRow, Form, RowGroup, SwitchField, TextField } from '@/components/ui'
+import { DetailRow, Form, RowGroup, SwitchField, TextField, verbatim } from '@/components/ui'
 import { UntilEdited } from '@/components/ui/fields/UntilEdited'
 import { useHome } from '@/hooks/data/useHome'
 import { useIdentity } from '@/hooks/data/useIdentity'
@@ -12,7 +12,8 @@ import { RegionFields } from './RegionFields'
 
 function settingsOf(society: Society): SocietyChanges {
   const { name, currency, locale, timeZone, yearStarts, activationRequired } = society
-  return { name, currency, locale, timeZone, yearStarts, activationRequired }
+  const letterhead = { address: society.address, registrationNo: society.registrationNo }
+  return { name, ...letterhead, currency, locale, timeZone, yearStarts, activationRequired }
 }
 
 function SettingsForm({ society }: { society: Society }): ReactElement {
@@ -21,6 +22,21 @@ function SettingsForm({ society }: { society: Society }): ReactElement {
   return (
     <Form form={form} submitLabel="Save settings" onSubmit={save}>
       <TextField control={form.control} name="name" label="Society name" autoCapitalize="words" />
+      <TextField
+        control={form.control}
+        name="address"
+        label="Address"
+        optional
+        multiline
+        hint="Printed on statements and receipts, with the registration number."
+      />
+      <TextField
+        control={form.control}
+        name="registrationNo"
+        label="Registration number"
+        optional
+        {...verbatim}
+      />
       <RegionFields control={form.control} />
       <SwitchField
         control={form.control}

@@ -17,6 +17,7 @@ const sessionLookup = (column: 'sessions.tokenHash' | 'sessions.id') =>
       .select(['members.id', 'members.societyId', 'membershipNo', 'fullName', 'email', 'phone'])
       .select(['employeeNo', 'username', 'role', 'status', 'members.createdAt'])
       .select(['code', 'name', 'currency', 'locale', 'timeZone', 'yearStarts'])
+      .select(['societies.address', 'registrationNo'])
       .select(['activationRequired', 'lockedThrough', 'societies.createdAt as societyCreatedAt'])
       .where(column, '=', value)
   )

@@ -54,6 +54,8 @@ function callerOf(platform: Platform, session: queries.SessionView | undefined):
     timeZone,
     yearStarts,
     activationRequired,
+    address: session.address,
+    registrationNo: session.registrationNo,
     lockedThrough: session.lockedThrough,
     createdAt,
   }

@@ -55,6 +55,8 @@ export async function addSociety(tx: Tx, { clock }: Platform, input: NewSociety)
     timeZone,
     yearStarts,
     activationRequired: 1,
+    address: null,
+    registrationNo: null,
     lockedThrough: null,
     createdAt: clock.now(),
   }

@@ -24,6 +24,8 @@ export function toSociety(row: SocietyRow): Society {
     id: row.id,
     code: row.code,
     name: row.name,
+    address: row.address,
+    registrationNo: row.registrationNo,
     currency: row.currency,
     locale: row.locale,
     timeZone: row.timeZone,

@@ -98,6 +98,17 @@ describe('a PDF statement', () => {
     expect(fileName).toContain(`${today} to ${today}`)
   })
 
+  it('carries the address and registration number from Settings', async () => {
+    const { admin, openAccount } = await server.addSociety()
+    const { id } = await openAccount(admin.member.id)
+    const body = { address: '1 School Road,\nRiverside', registrationNo: 'CS/12 of 1974' }
+    await admin.api.societies.update({ body })
+    const [page] = await pagesOf(id, {}, admin)
+    expect(page).toContain('1 School Road, Riverside Registration no. CS/12 of 1974')
+    await admin.api.societies.update({ body: { registrationNo: '' } })
+    expect((await pagesOf(id, {}, admin))[0]).not.toContain('Registration')
+  })
+
   it('names a currency whose sign the font lacks by its code', async () => {
     const bengali = await server.addSociety({ currency: 'BDT', locale: 'bn-BD' })
     const { id } = await bengali.openAccount(bengali.admin.member.id)

@@ -44,6 +44,8 @@ export interface SocietyRow {
   timeZone: string
   yearStarts: number
   activationRequired: number
+  address: string | null
+  registrationNo: string | null
   lockedThrough: CalendarDate | null
   createdAt: number
 }

@@ -55,7 +55,7 @@ export class Paper {
   /** Starts a document on a new page, under the letterhead. */
   begin(heading: Heading): void {
     const { pdf } = this
-    const { name, code } = this.#society
+    const { name, address, registrationNo } = this.#society
     this.#heading = heading
     pdf.addPage()
     const title = pdf.line(heading.title, { size: 13, strong: true })
@@ -64,7 +64,10 @@ export class Paper {
     const top = MARGIN + 4
     pdf.fill({ x: 0, y: 0, width: pdf.size.width, height: 8 }, 'brand')
     let y = pdf.paragraph(name, { size: 15, strong: true, ink: 'brand' }, { ...column, y: top })
-    const lines = [`Society code ${code}`]
+    const lines = [
+      address?.replace(/,?\s*\n\s*/g, ', '),
+      registrationNo && `Registration no. ${registrationNo}`,
+    ]
     for (const text of lines) {
       if (text) y = pdf.paragraph(text, { size: 9, ink: 'muted' }, { ...column, y })
     }
