@@ -11,7 +11,7 @@ import { SqliteConnection, type SqliteFile } from './sqlite-connection'
 import { SqlitePoolDriver, type SqliteLink } from './sqlite-driver'
 import { SqliteThreadLink } from './sqlite-thread-link'
 import type { Tables } from './tables'
-import { lockOutOtherWriters } from './writer-lock'
+import { claimFolder } from './writer-lock'
 
 // Each is started only when all the others are busy.
 const SCAN_THREADS = 4
@@ -51,7 +51,7 @@ function snapshotsOn(read: Db, connect: () => SqliteConnection): Database['snaps
 
 /** Only one connection ever writes, so no write waits on a lock or finds its reads out of date. */
 export function openSqlite(file: SqliteFile): Database {
-  const lock = file.writable ? lockOutOtherWriters(dirname(file.path)) : null
+  const lock = file.writable ? claimFolder(dirname(file.path)) : null
   const readOnly = { ...file, writable: false }
   // Opened at the first read, which is after the writer has made the file.
   let connection: SqliteConnection | undefined
