@@ -43,6 +43,11 @@ export const accountSchema = z.object({
   /** The first salary month in which it is due. */
   firstMonth: z.string().nullable(),
   termMonths: z.int().nullable(),
+  /** For a deposit with a term. Each is worked out, unless the office has typed its own. */
+  maturesOn: dateValue.nullable(),
+  maturityValue: moneyValue.nullable(),
+  ownMaturesOn: dateValue.nullable(),
+  ownMaturityValue: moneyValue.nullable(),
   /** A loan's terms. */
   principal: moneyValue.nullable(),
   instalments: z.int().nullable(),
@@ -73,6 +78,8 @@ export const newAccountSchema = z.object({
   firstMonth: clearable(monthField),
   ratePercent: clearable(rateField),
   termMonths: countField('The term in months', MAX_MONTHS).nullish(),
+  maturesOn: clearable(dateField),
+  maturityValue: clearable(amountField),
   principal: clearable(amountField),
   instalments: countField('The number of instalments', MAX_MONTHS).nullish(),
   repayment: choice(repayments).nullish(),

@@ -28,6 +28,9 @@ export async function checkDetails(tx: Tx, context: Context, account: AccountRow
     throw fieldRefusal('date_out_of_range', 'balanceDate', message)
   }
   checkTermsFitType(account)
+  if (account.maturesOn && account.maturesOn <= openedOn) {
+    throw fieldRefusal('date_out_of_range', 'maturesOn', 'A deposit matures after it is opened')
+  }
   const twin = await queries.selectAccountByNumber(tx, caller, numberKeyOf(account.accountNo))
   if (twin && twin.id !== account.id) {
     const message = `${twin.accountNo} is already the number of an account of ${twin.memberName}`

@@ -9,9 +9,10 @@ import { requireScheme, SchemeBook, type SchemeRecord } from '../schemes/service
 /** The amounts of a request as they are stored. One that is left out stays undefined. */
 export function givenTerms(
   input: AccountChanges
-): Record<'monthlyAmount' | 'principal', MinorUnits | null | undefined> {
+): Record<'monthlyAmount' | 'principal' | 'maturityValue', MinorUnits | null | undefined> {
   return {
     monthlyAmount: toOptionalMinor(input.monthlyAmount),
+    maturityValue: toOptionalMinor(input.maturityValue),
     principal: toOptionalMinor(input.principal),
   }
 }

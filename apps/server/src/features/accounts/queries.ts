@@ -135,12 +135,13 @@ export async function updateAccountRow(tx: Tx, row: AccountRow): Promise<void> {
   const { memberId, accountNo, numberKey, schemeId, schemeName, searchText } = row
   const { type, openedOn, balanceDate, status, editedSinceImport } = row
   const { monthlyAmount, firstMonth, ratePercent, termMonths } = row
-  const { principal, instalments, repayment } = row
+  const { maturesOn, maturityValue, principal, instalments, repayment } = row
   await tx
     .updateTable('accounts')
     .set({ memberId, accountNo, numberKey, schemeId, schemeName, searchText })
     .set({ type, openedOn, balanceDate, status, editedSinceImport })
     .set({ monthlyAmount, firstMonth, ratePercent, termMonths, principal, instalments, repayment })
+    .set({ maturesOn, maturityValue })
     .set((account) => ({ revision: account('revision', '+', 1) }))
     .where('societyId', '=', row.societyId)
     .where('id', '=', row.id)

@@ -16,6 +16,7 @@ import { addTerms, replaceTerms } from '../../platform/database/terms'
 import { newId } from '../../platform/ids'
 import { found } from '../../platform/refusal'
 import { countInSchemes, type SchemeRecord } from '../schemes/service'
+import { maturesOnOf, maturityValueOf } from './maturity'
 import { deleteAccountRows, selectAccount, updateAccountRow } from './queries'
 import type { AccountRecord, HeldAccountRow } from './queries'
 import { markSheetRows, releaseSheetRows } from './sheet-queries'
@@ -40,6 +41,10 @@ export function toAccount(row: AccountRecord): Account {
     ownRatePercent: row.ratePercent,
     firstMonth: row.firstMonth,
     termMonths: row.termMonths,
+    maturesOn: maturesOnOf(row),
+    maturityValue: toOptionalDecimal(maturityValueOf(row)),
+    ownMaturesOn: row.maturesOn,
+    ownMaturityValue: toOptionalDecimal(row.maturityValue),
     principal: toOptionalDecimal(row.principal),
     instalments: row.instalments,
     repayment: row.repayment,
@@ -72,6 +77,8 @@ export type TermName =
   | 'firstMonth'
   | 'ratePercent'
   | 'termMonths'
+  | 'maturesOn'
+  | 'maturityValue'
   | 'principal'
   | 'instalments'
   | 'repayment'
@@ -92,6 +99,8 @@ export function newAccountRow(scheme: SchemeRecord, details: AccountDetails): Ac
     firstMonth: details.firstMonth ?? null,
     ratePercent: details.ratePercent ?? copiedRate,
     termMonths,
+    maturesOn: details.maturesOn ?? null,
+    maturityValue: details.maturityValue ?? null,
     principal: details.principal ?? null,
     instalments: details.instalments ?? null,
     repayment: details.repayment ?? null,

@@ -30,6 +30,7 @@ import {
 } from './records'
 
 export { checkDetails } from './checks'
+export { depositTermsOf, maturesOnOf, maturityValueOf } from './maturity'
 export { accountRecords, selectFirstPosition, selectOwnAccounts } from './queries'
 export type { AccountRecord, HeldAccountRow } from './queries'
 export { addAccounts, newAccountRow, removeAccounts, requireAccount, saveAccount } from './records'
@@ -89,6 +90,8 @@ function asEdited(row: queries.AccountRecord): Account {
     ...account,
     monthlyAmount: account.ownMonthlyAmount,
     ratePercent: account.ownRatePercent,
+    maturesOn: account.ownMaturesOn,
+    maturityValue: account.ownMaturityValue,
   }
 }
 

@@ -133,6 +133,9 @@ export interface AccountRow extends Totals {
   firstMonth: Month | null
   ratePercent: Rate | null
   termMonths: number | null
+  /** Null unless the office has typed over what is worked out. */
+  maturesOn: CalendarDate | null
+  maturityValue: MinorUnits | null
   principal: MinorUnits | null
   instalments: number | null
   repayment: Repayment | null
@@ -211,6 +214,36 @@ export interface BatchRow {
   postedAt: number
   undoneBy: string | null
   undoneAt: number | null
+}
+
+export interface InterestRunRow {
+  id: string
+  societyId: string
+  schemeId: string
+  category: 'interest' | 'dividend'
+  fromMonth: Month
+  toMonth: Month
+  date: CalendarDate
+  ratePercent: Rate
+  method: InterestMethod
+  day: number | null
+  roundTo: Rounding
+  payToSchemeId: string | null
+}
+
+/** How an interest or dividend entry was worked out. */
+export interface WorkingRow {
+  transactionId: string
+  societyId: string
+  /** Null for the interest of a deposit that was paid out. */
+  runId: string | null
+  /** The account that earned it, which may not be the one that was paid. */
+  accountId: string
+  paidToId: string
+  /** As it was posted. It is below zero where a recalculation took some back. */
+  amount: MinorUnits
+  /** JSON, whose shape the feature that posted it knows. */
+  figures: string
 }
 
 export interface CorrectionRow {
@@ -388,6 +421,8 @@ export interface Tables {
   accountTerms: TermRow
   schemes: SchemeRow
   batches: BatchRow
+  interestRuns: InterestRunRow
+  workings: WorkingRow
   transactions: TransactionRow
   corrections: CorrectionRow
   idempotencyKeys: { societyId: string; keyHash: string; requestHash: string; resultId: string }

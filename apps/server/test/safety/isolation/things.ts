@@ -68,6 +68,9 @@ export async function makeThings(society: TestSociety, owner: Person) {
   const members = csvForm('membershipNo,fullName', `${unique('I')},${PRIVATE}`)
   return {
     owner,
+    scheme: await society.admin.api.schemes.create({
+      body: { name: unique(PRIVATE), type: 'extra' },
+    }),
     pending: await society.addPendingMember({ fullName: PRIVATE }),
     imported: await society.admin.api.imports.members({ form: members }),
     ...(await makeLedger(society, owner)),

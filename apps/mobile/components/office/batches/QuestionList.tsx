@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+import { YES, type Answers, type Question } from '@coop/contracts'
+import { Button, Chips, Notice, SwitchRow, Text } from '@/components/ui'
+
+const ROWS_AT_FIRST = 3
+
+interface QuestionListProps {
+  questions: readonly Question[]
+  answers: Answers
+  onChange: (answers: Answers) => void
+  /** What saying yes does, such as "Import them anyway". */
+  yesLabel?: string
+}
+
+export function areAnswered(questions: readonly Question[], answers: Answers): boolean {
+  return questions.every(({ id }) => id in answers)
+}
+
+function QuestionRows({ rows }: Pick<Question, 'rows'>): ReactElement {
+  const [showsAll, setShowsAll] = useState(false)
+  return (
+    <View className="gap-1">
+      {rows.slice(0, showsAll ? undefined : ROWS_AT_FIRST).map(({ line, message }, index) => (
+        <Text key={index} variant="caption" tone="muted" selectable>
+          {line > 0 ? `Line ${line}: ${message}` : message}
+        </Text>
+      ))}
+      {!showsAll && rows.length > ROWS_AT_FIRST && (
+        <Button
+          label="Show more"
+          variant="secondary"
+          className="self-start"
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </View>
+  )
+}
+
+/** What a preview asks. An answer is kept under its question's id, and so lapses if that changes. */
+export function QuestionList(props: QuestionListProps): ReactElement {
+  const { questions, answers, onChange, yesLabel = 'Yes, go ahead' } = props
+  const answer = (id: string, value: string | undefined): void => {
+    const { [id]: _old, ...others } = answers
+    onChange(value === undefined ? others : { ...others, [id]: value })
+  }
+  return (
+    <>
+      {questions.map(({ id, message, rows, choices }) => (
+        <Notice key={id} kind={id in answers ? 'info' : 'warning'} message={message}>
+          {rows.length > 0 && <QuestionRows rows={rows} />}
+          {choices ? (
+            <Chips<string | undefined>
+              label="Your answer"
+              options={choices}
+              value={answers[id]}
+              onChange={(value) => answer(id, value)}
+            />
+          ) : (
+            <SwitchRow
+              label={yesLabel}
+              value={answers[id] === YES}
+              onChange={(isYes) => answer(id, isYes ? YES : undefined)}
+            />
+          )}
+        </Notice>
+      ))}
+    </>
+  )
+}
