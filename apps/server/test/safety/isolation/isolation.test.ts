@@ -5,7 +5,14 @@ import { ourTables, rowBatches } from '../../../src/platform/backup/tables'
 import { MINUTE_MS } from '../../../src/platform/clock'
 import { signIn } from '../../society'
 import { refusalOf, useServer } from '../../use-server'
-import { audiences, expectations, openToAll, ownSessionOnly, type Call } from './expectations'
+import { booksExpectations } from './books'
+import {
+  audiences,
+  expectations as general,
+  openToAll,
+  ownSessionOnly,
+  type Call,
+} from './expectations'
 import { DATE, makeThings, PRIVATE, SHARED, type Things } from './things'
 
 const served: string[] = []
@@ -97,6 +104,7 @@ async function thingsFor(route: string, callOn: (things: Things) => Call) {
   return reads || callOn.length === 0 ? lasting : makeThings(society, people.owner)
 }
 
+const expectations = { ...general, ...booksExpectations }
 const linkRoutes = Object.keys(expectations).filter((route) => route.endsWith('/link'))
 const fileRouteOf = (route: string) => route.replace(/link$/, 'file')
 
