@@ -3,9 +3,13 @@ import { toMinor } from '@coop/domain'
 
 export type Reading = Summary['points'][number]
 
-/** What the chart draws, as steps of equal width. */
-export function chartSteps({ points }: Summary): Reading[] {
-  return points
+/** What the chart draws, as steps of equal width. A peak takes the first half of its point's time. */
+export function chartSteps({ points, peaks }: Summary): Reading[] {
+  if (peaks.length === 0) return points
+  return points.flatMap((point, index) => {
+    const after = points[index - 1]?.date ?? ''
+    return [peaks.find(({ date }) => date > after && date <= point.date) ?? point, point]
+  })
 }
 
 /** The first of the highest. */

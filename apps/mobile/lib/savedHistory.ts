@@ -21,6 +21,7 @@ import {
   type Decimal,
   type MoneyStyle,
 } from '@coop/domain'
+import { highestOf } from './chartSteps'
 
 // What can be answered from the rows on the device, with the same results as the server gives.
 
@@ -54,6 +55,17 @@ export function balanceBefore({ kind, amount, balanceAfter }: Transaction): Deci
   return toDecimal(toMinor(balanceAfter) - signedAmount({ kind, amount: toMinor(amount) }))
 }
 
+function peaksBetween(points: Summary['points'], oldestFirst: Transaction[]): Summary['peaks'] {
+  return points.flatMap((end, index) => {
+    const start = points[index - 1]
+    const step = { from: start ? addDays(start.date, 1) : end.date, to: end.date }
+    const rows = oldestFirst.filter((row) => isInRange(row.date, step))
+    const top = highestOf(rows.map(({ date, balanceAfter }) => ({ date, balance: balanceAfter })))
+    const drawn = Math.max(toMinor((start ?? end).balance), toMinor(end.balance))
+    return top && toMinor(top.balance) > drawn ? [top] : []
+  })
+}
+
 /** For a range that `isSaved`. */
 export function summariseSaved(
   { account, items }: RecentHistory,
@@ -70,11 +82,15 @@ export function summariseSaved(
     .filter((row) => isInRange(row.date, range))
     .map((row) => totalsOfEntry({ ...row, amount: toMinor(row.amount) }))
     .reduce(addTotals, before)
-  const dates = chartDates(range, lifetimeOf(account, today))
+  const points = chartDates(range, lifetimeOf(account, today)).map((date) => ({
+    date,
+    balance: balanceOn(date),
+  }))
   return {
     ...mapFigures(periodFigures(before, after), toDecimal),
     startsOn: laterStartOf(account, range),
-    points: dates.map((date) => ({ date, balance: balanceOn(date) })),
+    points,
+    peaks: peaksBetween(points, [...items].reverse()),
     revision: account.revision,
   }
 }

@@ -36,11 +36,15 @@ export const periodTotalsSchema = z.object({
 })
 export type PeriodTotals = z.infer<typeof periodTotalsSchema>
 
+const datedBalance = z.object({ date: dateValue, balance: moneyValue })
+
 export const summarySchema = periodTotalsSchema.extend({
   /** Set where the period asked for begins before the opening balance, and so starts on this day. */
   startsOn: dateValue.nullable(),
   /** The balance at the end of evenly spaced days, oldest first. */
-  points: z.array(z.object({ date: dateValue, balance: moneyValue })),
+  points: z.array(datedBalance),
+  /** The highest balance after one point and up to the next, where it is above them both. */
+  peaks: z.array(datedBalance),
   revision,
 })
 export type Summary = z.infer<typeof summarySchema>

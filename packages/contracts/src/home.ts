@@ -1,20 +1,37 @@
 import { accountTypes } from '@coop/domain'
 import { z } from 'zod'
 import { accountSchema } from './accounts'
+import { activityEntrySchema } from './activity'
 import { identitySchema } from './auth'
 import { defineEndpoints } from './endpoint'
-import { moneyValue } from './fields'
-import { transactionSchema } from './ledger'
+import { instantValue, moneyValue } from './fields'
 import { headlineSchema } from './news'
 
+const unseenSchema = z.object({
+  /** Entries posted or corrected since the member last looked, up to `limits.newEntriesCounted`. */
+  count: z.int(),
+  /** When that was. */
+  since: instantValue.nullable(),
+  /** By account id. An entry is new if its `changedIn` is greater. */
+  seenRevisions: z.record(z.string(), z.int()),
+})
+export type Unseen = z.infer<typeof unseenSchema>
+
 export const homeSchema = identitySchema.extend({
-  /** Across active accounts, as are `totalsByType`. */
+  /** Across active accounts, as are `owed` and `totalsByType`. It leaves loans out. */
   total: moneyValue,
+  /** On loans, as a positive figure. */
+  owed: moneyValue,
+  /** On savings, in the financial year so far. */
+  earnedThisYear: z.object({ interest: moneyValue, dividend: moneyValue }),
   totalsByType: z.record(z.enum(accountTypes), moneyValue),
   /** All of the member's accounts, closed ones too, oldest first. */
   accounts: z.array(accountSchema),
-  /** The newest transactions across those accounts. */
-  activity: z.array(transactionSchema),
+  /** The transactions of those accounts that were posted or corrected last. */
+  activity: z.array(activityEntrySchema),
+  unseen: unseenSchema,
+  /** The member's applications that wait for their answer. */
+  waitingApplications: z.array(z.object({ id: z.string(), subject: z.string() })),
   /** The latest three items. */
   news: z.array(headlineSchema),
 })

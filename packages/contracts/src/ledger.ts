@@ -46,6 +46,8 @@ export const transactionSchema = entrySchema.extend({
   postedAt: instantValue,
   /** When it was posted or last corrected. */
   changedAt: instantValue,
+  /** The account's revision in which that happened. */
+  changedIn: z.int(),
 })
 export type Transaction = z.infer<typeof transactionSchema>
 

@@ -4,6 +4,8 @@ const MB = 1024 * 1024
 export const limits = {
   jsonBodyBytes: 100 * KB,
   pageRows: 50,
+  /** Home stops counting new entries here. */
+  newEntriesCounted: 100,
   maxPageRows: 200,
   tableBytes: 20 * MB,
   tableUnpackedBytes: 100 * MB,

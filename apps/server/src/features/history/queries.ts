@@ -3,7 +3,6 @@ import {
   netNames,
   type Category,
   type HistorySearch,
-  type MinorUnits,
   type Position,
   type Totals,
   type TransactionKind,
@@ -119,23 +118,41 @@ export const selectTotalsBefore: (db: Db, place: Place) => Promise<Totals[]> = p
       .limit(1)
 )
 
+type Running = Pick<Totals, 'balance' | 'credits'> & { position: Position }
+
 /** One index probe for each position, however long the account. The answers are in order. */
-export async function selectBalancesBefore(
+export async function selectRunningBefore(
   db: Db,
-  scope: AccountScope,
+  { societyId, accountId }: AccountScope,
   positions: Position[]
-): Promise<MinorUnits[]> {
-  if (positions.length === 0) return []
-  const balance = rowsOf(db, scope)
-    .select('balanceAfter')
-    .where('position', '<', sql.ref<Position>('place.at'))
-    .orderBy('position', 'desc')
-    .limit(1)
+): Promise<Running[]> {
   const places = positions.map((at) => ({ at }))
-  const { rows } = await sql<{ balance: MinorUnits | null }>`
-    select ${balance} as balance from ${rowSet(db, places)} as place order by place.at`.execute(db)
-  return rows.map((row) => row.balance ?? 0)
+  const { rows } = await sql<Running>`
+    select place.at as position,
+      coalesce(found."balanceAfter", 0) as balance, coalesce(found."creditsAfter", 0) as credits
+    from ${rowSet(db, places)} as place
+    left join transactions as found
+    on found."societyId" = ${societyId} and found."accountId" = ${accountId} and found.position = (
+      select max(position) from transactions where "accountId" = ${accountId} and position < place.at
+    )
+    order by place.at`.execute(db)
+  return rows
 }
+
+type Between = Omit<Stretch, 'limit'>
+type HighestRow = Pick<ShownTransactionRow, 'position' | 'balanceAfter'>
+
+/** The first of the highest rows. It reads the whole stretch. */
+export const selectHighestBetween: (db: Db, stretch: Between) => Promise<HighestRow[]> = prepared(
+  (db, stretch: Between) =>
+    rowsOf(db, stretch)
+      .select(['position', 'balanceAfter'])
+      .where('position', '>', stretch.after)
+      .where('position', '<', stretch.before)
+      .orderBy('balanceAfter', 'desc')
+      .orderBy('position')
+      .limit(1)
+)
 
 export const selectAnyCorrection: (db: Db, scope: AccountScope) => Promise<{ id: string }[]> =
   prepared((db, { societyId, accountId }: AccountScope) =>

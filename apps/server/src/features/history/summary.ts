@@ -21,7 +21,8 @@ import {
 import type { Db } from '../../platform/database/database'
 import type { AccountRow } from '../../platform/database/tables'
 import { fieldRefusal } from '../../platform/refusal'
-import { selectBalancesBefore, selectTotalsBefore, type AccountScope } from './queries'
+import { chartOf } from './chart'
+import { selectTotalsBefore, type AccountScope } from './queries'
 
 export type AccountKey = Pick<AccountRow, 'societyId' | 'id'>
 
@@ -69,12 +70,10 @@ export async function summarise(
   today: CalendarDate
 ): Promise<Summary> {
   const dates = chartDates(range, lifetimeOf(account, today))
-  const balances = await selectBalancesBefore(db, scopeOf(account), dates.map(endOfDay))
-  const totals = await periodTotals(db, account, range)
   return {
-    ...totals,
+    ...(await periodTotals(db, account, range)),
+    ...(await chartOf(db, account, dates)),
     startsOn: laterStartOf(account, range),
-    points: dates.map((date, index) => ({ date, balance: toDecimal(balances[index] ?? 0) })),
     revision: account.revision,
   }
 }

@@ -1,44 +1,80 @@
-import type { Home } from '@coop/contracts'
-import { accountRules, sumMoney, toDecimal, type AccountType, type Decimal } from '@coop/domain'
-import type { Context } from '../../platform/context'
+import type { Account, Home } from '@coop/contracts'
+import {
+  accountRules,
+  rangeOf,
+  sumMoney,
+  toDecimal,
+  toMinor,
+  yearPeriod,
+  type AccountType,
+  type Decimal,
+} from '@coop/domain'
+import { todayFor, type Context } from '../../platform/context'
+import type { Db } from '../../platform/database/database'
 import { selectOwnAccounts, toAccount } from '../accounts/service'
-import { toTransaction } from '../ledger/service'
+import { latestActivity } from '../activity/service'
+import { periodTotals } from '../history/service'
 import { latestHeadlines } from '../news/service'
-import { selectActivity } from './queries'
+import { selectAskedAbout } from './queries'
 
 /** The total must count every account, so they are not paged. */
 const EVERY_ACCOUNT = { afterId: '', limit: Number.MAX_SAFE_INTEGER }
+const ACTIVITY_ROWS = 5
 
-export async function getHome({ db, caller }: Context): Promise<Home> {
-  const { societyId, member, society } = caller
-  const holder = { societyId, memberId: member.id }
-  const { accounts, activity, news } = await db.snapshot(async (reader) => ({
-    accounts: await selectOwnAccounts(reader, { ...holder, ...EVERY_ACCOUNT }),
-    activity: await selectActivity(reader, holder),
-    news: await latestHeadlines(reader, caller),
-  }))
+const sumOf = (amounts: Decimal[]): bigint => sumMoney(amounts.map(toMinor))
+const isSavings = ({ type }: Account): boolean => accountRules[type].isSavings
 
-  function totalOf(type?: AccountType): Decimal {
-    const counted = accounts.filter(
-      (account) =>
-        account.status === 'active' &&
-        (type ? account.type === type : accountRules[account.type].isSavings)
-    )
-    return toDecimal(sumMoney(counted.map((account) => account.balance)))
+/** Closed accounts count too: a deposit that matured this year earned this year. */
+async function earnedThisYear(
+  db: Db,
+  context: Context,
+  accounts: Account[]
+): Promise<Home['earnedThisYear']> {
+  const { societyId, society } = context.caller
+  const year = rangeOf(yearPeriod(todayFor(context), society.yearStarts))
+  const figures = []
+  for (const { id } of accounts.filter(isSavings)) {
+    figures.push((await periodTotals(db, { societyId, id }, year)).byCategory)
   }
-
   return {
-    member,
-    society,
-    total: totalOf(),
+    interest: toDecimal(sumOf(figures.map(({ interest }) => interest))),
+    dividend: toDecimal(sumOf(figures.map(({ dividend }) => dividend))),
+  }
+}
+
+function totalsOf(accounts: Account[]): Pick<Home, 'total' | 'owed' | 'totalsByType'> {
+  const active = accounts.filter(({ status }) => status === 'active')
+  const sumWhere = (counts: (account: Account) => boolean): bigint =>
+    sumOf(active.filter(counts).map(({ balance }) => balance))
+  const totalOf = (wanted: AccountType): Decimal =>
+    toDecimal(sumWhere(({ type }) => type === wanted))
+  return {
+    total: toDecimal(sumWhere(isSavings)),
+    owed: toDecimal(-sumWhere((account) => !isSavings(account))),
     totalsByType: {
       deposit: totalOf('deposit'),
       contribution: totalOf('contribution'),
       extra: totalOf('extra'),
       loan: totalOf('loan'),
     },
-    accounts: accounts.map(toAccount),
-    activity: activity.map(toTransaction),
-    news,
   }
+}
+
+export function getHome(context: Context): Promise<Home> {
+  const { caller } = context
+  const { societyId, member, society } = caller
+  const holder = { societyId, memberId: member.id }
+  return context.db.snapshot(async (db) => {
+    const accounts = (await selectOwnAccounts(db, { ...holder, ...EVERY_ACCOUNT })).map(toAccount)
+    return {
+      member,
+      society,
+      accounts,
+      ...totalsOf(accounts),
+      earnedThisYear: await earnedThisYear(db, context, accounts),
+      ...(await latestActivity(db, caller, ACTIVITY_ROWS)),
+      waitingApplications: await selectAskedAbout(db, holder),
+      news: await latestHeadlines(db, caller),
+    }
+  })
 }

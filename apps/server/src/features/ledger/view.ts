@@ -7,7 +7,7 @@ import { categoryOf, type LedgerEntry } from './changes'
 /** The columns that `toTransaction` needs. */
 export const transactionColumns = [
   ...['id', 'accountId', 'position', 'kind', 'amount', 'balanceAfter'],
-  ...['reference', 'description', 'version', 'sheetId', 'postedAt', 'changedAt'],
+  ...['reference', 'description', 'version', 'sheetId', 'postedAt', 'changedAt', 'changedIn'],
   ...['category', 'countsAs', 'forMonth', 'pairedId', 'reversesId', 'reversedById'],
 ] as const
 
@@ -44,6 +44,7 @@ export function toTransaction(row: ShownTransactionRow): Transaction {
     reversedById: row.reversedById,
     postedAt: toInstant(row.postedAt),
     changedAt: toInstant(row.changedAt),
+    changedIn: row.changedIn,
   }
 }
 

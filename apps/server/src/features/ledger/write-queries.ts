@@ -45,14 +45,13 @@ function shiftMany(db: Db, shifts: AccountShift[]): Statement {
 
 /** An original says whether it is reversed, so that a list of entries needs no join. */
 function reversalMarks(worked: WorkedAccount[]): Statement[] {
-  return worked.flatMap(({ account, steps }) =>
+  return worked.flatMap(({ steps }) =>
     steps
       .filter(({ row }) => row.reversesId)
       .map(
         ({ action, row }) => sql`
         update transactions
-        set "reversedById" = ${action === 'add' ? row.id : null},
-          "changedIn" = ${account.revision + 1}
+        set "reversedById" = ${action === 'add' ? row.id : null}
         where id = ${row.reversesId}`
       )
   )

@@ -246,6 +246,14 @@ export interface WorkingRow {
   figures: string
 }
 
+/** How far a member has looked at an account: entries changed in a later revision are new. */
+export interface SeenAccountRow {
+  accountId: string
+  societyId: string
+  revision: number
+  seenAt: number
+}
+
 export interface CorrectionRow {
   id: string
   societyId: string
@@ -424,6 +432,7 @@ export interface Tables {
   interestRuns: InterestRunRow
   workings: WorkingRow
   transactions: TransactionRow
+  seenAccounts: SeenAccountRow
   corrections: CorrectionRow
   idempotencyKeys: { societyId: string; keyHash: string; requestHash: string; resultId: string }
   storedFiles: StoredFileRow

@@ -50,6 +50,8 @@ export const ownSessionOnly = ['POST /auth/logout', 'POST /auth/change-password'
 export const expectations: Record<string, Expectation> = {
   'GET /me': ['members'],
   'GET /home': ['members'],
+  'GET /activity': ['members'],
+  'POST /activity/seen': ['members'],
   'GET /accounts': ['members'],
   'GET /accounts/:id': ['ownerAndAdmin', on('account')],
   'GET /accounts/:id/transactions': ['ownerAndAdmin', on('account')],

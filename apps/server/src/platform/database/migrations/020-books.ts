@@ -17,6 +17,11 @@ const withCategory = (entry: string): string => `"${entry}" =
     when "${entry}" like '%"kind":"credit"%' then 'payment' else 'withdrawal' end || '"}'`
 
 // Its conversion makes the schemes, and the totals of the batches.
+const CHANGED_AT = `case when version = 1 then "postedAt" else coalesce((
+    select max("correctedAt") from corrections
+    where "societyId" = transactions."societyId" and "transactionId" = transactions.id
+  ), "postedAt") end`
+
 export const script = `
 alter table societies add column "lockedThrough" text;
 
@@ -140,10 +145,9 @@ update transactions set
   "withdrawalNet" = "balanceAfter" - "creditsAfter" + ${opening('debit', 'transactions."accountId"')},
   "batchId" = coalesce("batchId", "sheetId"),
   "forMonth" = (select month from "recoverySheets" where id = transactions."sheetId"),
-  "changedAt" = case when version = 1 then "postedAt" else coalesce((
-    select max("correctedAt") from corrections
-    where "societyId" = transactions."societyId" and "transactionId" = transactions.id
-  ), "postedAt") end;
+  "changedAt" = ${CHANGED_AT},
+  -- Below every revision, so that none is new to its member, and in the order of their changes.
+  "changedIn" = ${CHANGED_AT} - 10000000000000;
 
 update accounts set
   credits = credits - ${opening('credit', 'accounts.id')},
