@@ -19,8 +19,9 @@ import {
 } from './fields'
 import { pageOf, pageQuerySchema } from './paging'
 import { schemeNameField } from './schemes'
+import { standingSchema } from './standing'
 
-export const accountSchema = z.object({
+const accountFactsSchema = z.object({
   id: z.string(),
   memberId: z.string(),
   accountNo: z.string(),
@@ -53,6 +54,9 @@ export const accountSchema = z.object({
   instalments: z.int().nullable(),
   repayment: z.enum(repayments).nullable(),
 })
+export type AccountFacts = z.infer<typeof accountFactsSchema>
+
+export const accountSchema = accountFactsSchema.extend(standingSchema.shape)
 export type Account = z.infer<typeof accountSchema>
 
 export const heldAccountSchema = accountSchema.extend({
@@ -60,6 +64,7 @@ export const heldAccountSchema = accountSchema.extend({
   membershipNo: z.string(),
 })
 export type HeldAccount = z.infer<typeof heldAccountSchema>
+export type HeldAccountFacts = Omit<HeldAccount, keyof typeof standingSchema.shape>
 
 export const accountNoField = line('Account number', 40)
 
@@ -73,6 +78,8 @@ export const newAccountSchema = z.object({
   schemeName: schemeNameField.optional(),
   type: choice(accountTypes).optional(),
   openedOn: dateField,
+  /** For a loan from older books, whose principal and instalments are what remained that day. */
+  balanceDate: clearable(dateField),
   /** Zero says that this account pays nothing monthly, though its scheme does. */
   monthlyAmount: clearable(amountOrZeroField),
   firstMonth: clearable(monthField),
@@ -87,7 +94,7 @@ export const newAccountSchema = z.object({
 export type NewAccount = z.infer<typeof newAccountSchema>
 
 export const accountChangesSchema = newAccountSchema
-  .extend({ status: choice(accountStatuses), balanceDate: clearable(dateField), seen: seenField })
+  .extend({ status: choice(accountStatuses), seen: seenField })
   .partial()
 export type AccountChanges = z.infer<typeof accountChangesSchema>
 

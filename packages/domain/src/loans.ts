@@ -9,13 +9,14 @@ import {
   type Rate,
   type Rounding,
 } from './rates'
+import type { Repayment } from './terms'
 
 export interface LoanTerms {
   principal: MinorUnits
   ratePercent: Rate
   instalments: number
   firstMonth: Month
-  repayment: 'equal_principal' | 'equal_instalments'
+  repayment: Repayment
   roundTo: Rounding
 }
 

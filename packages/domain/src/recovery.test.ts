@@ -1,27 +1,29 @@
 import { expect, test } from 'vitest'
-import { compareSheets, outstandingOf, paymentStatusOf } from './recovery'
+import { rowStatusOf, shareOut, suggestPostingDate } from './recovery'
 
 test.each([
-  [2500, 2500, true, 'credited', 0],
-  [2500, 1500, true, 'part_paid', 1000],
-  [2500, 3000, true, 'advance', -500],
-  [0, 100, true, 'advance', -100],
-  [2500, 0, false, 'not_recovered', 2500],
-  [2500, 2500, false, 'recovered_not_credited', 0],
-  [2500, 1500, false, 'recovered_not_credited', 1000],
-])('due %i, recovered %i, credited %s is %s', (due, recovered, credited, status, outstanding) => {
-  expect(paymentStatusOf({ due, recovered }, credited)).toBe(status)
-  expect(outstandingOf({ due, recovered })).toBe(outstanding)
+  [2500, 2500, false, 'credited'],
+  [2500, 1500, false, 'part_paid'],
+  [2500, 3000, false, 'advance'],
+  [0, 100, false, 'advance'],
+  [2500, 0, false, 'not_recovered'],
+  [2500, 2500, true, 'recovered_not_credited'],
+  [2500, 1500, true, 'recovered_not_credited'],
+])('due %i, recovered %i, waiting %s is %s', (due, recovered, waiting, status) => {
+  expect(rowStatusOf({ due, recovered, waiting, answered: true })).toBe(status)
 })
 
-test('two sheets differ by their amounts, not by their order', () => {
-  const row = (key: string, due: number, recovered: number) => ({ key, due, recovered })
-  const old = [row('a', 5, 5), row('b', 5, 5), row('c', 5, 5), row('d', 5, 5)]
-  const current = [row('e', 1, 1), row('c', 6, 5), row('b', 5, 4), row('a', 5, 5)]
-  expect([...compareSheets(old, current, ({ key }) => key)].filter(Boolean)).toEqual([
-    { change: 'added', before: null, after: current[0] },
-    { change: 'changed', before: old[2], after: current[1] },
-    { change: 'changed', before: old[1], after: current[2] },
-    { change: 'removed', before: old[3], after: null },
-  ])
+test('a short total fills the first rows', () => {
+  expect(shareOut(1500, [1120, 500, 2500])).toEqual([1120, 380, 0])
+})
+
+test.each([
+  [undefined, '2026-06-15', '2026-02-28'],
+  ['2026-02-05', '2026-06-15', '2026-03-05'],
+  ['2026-02-05', '2026-03-02', '2026-03-02'],
+  ['2026-01-31', '2026-06-15', '2026-02-28'],
+  ['2026-05-05', '2026-06-15', '2026-02-28'],
+])("January's posting on %s, seen on %s, suggests %s for February", (postedOn, today, date) => {
+  const last = postedOn ? { month: '2026-01', postedOn } : undefined
+  expect(suggestPostingDate('2026-02', last, today)).toBe(date)
 })

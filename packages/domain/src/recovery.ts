@@ -1,3 +1,5 @@
+import type { SettledMonth } from './arrears'
+import { addMonths, lastDayOf, type CalendarDate, type Month } from './calendar'
 import type { MinorUnits } from './money'
 
 export const paymentStatuses = [
@@ -7,8 +9,12 @@ export const paymentStatuses = [
   'not_recovered',
   'recovered_not_credited',
   'no_sheet',
-  /** For an account that no sheet names: the month's credits, whatever they were for. */
+  /** For a month with no row: the payments dated in it, whatever they were for. */
   'money_in',
+  /** On a prepared sheet that payroll has not answered. */
+  'due',
+  /** It fell short, and other months' money has cleared it. */
+  'made_up',
 ] as const
 export type PaymentStatus = (typeof paymentStatuses)[number]
 
@@ -22,42 +28,58 @@ export function outstandingOf({ due, recovered }: Recovery): MinorUnits {
   return due - recovered
 }
 
-/** Money that has not reached the account is never shown as paid, in full or in part. */
-export function paymentStatusOf(row: Recovery, credited: boolean): PaymentStatus {
-  if (row.recovered === 0) return 'not_recovered'
-  if (!credited) return 'recovered_not_credited'
-  if (row.recovered === row.due) return 'credited'
-  return row.recovered < row.due ? 'part_paid' : 'advance'
+export interface RowState extends Recovery {
+  answered: boolean
+  /** Whether some of what it recovered has not reached the account. */
+  waiting: boolean
+}
+
+/** A row by itself. Money that has not reached the account is never shown as paid. */
+export function rowStatusOf({ due, recovered, answered, waiting }: RowState): PaymentStatus {
+  if (!answered) return 'due'
+  if (waiting) return 'recovered_not_credited'
+  if (recovered === 0) return 'not_recovered'
+  if (recovered === due) return 'credited'
+  return recovered < due ? 'part_paid' : 'advance'
+}
+
+/** A row among the account's other months. `carriesShort` if earlier months are still short. */
+export function monthStatusOf(
+  row: RowState,
+  { short, spare, fellShort }: Pick<SettledMonth, 'short' | 'spare'> & { fellShort: boolean },
+  carriesShort: boolean
+): PaymentStatus {
+  if (!row.answered || row.waiting || short > 0) return rowStatusOf(row)
+  if (fellShort) return 'made_up'
+  if (spare > 0) return 'advance'
+  return carriesShort && row.recovered < row.due ? rowStatusOf(row) : 'credited'
 }
 
 export const sheetChanges = ['added', 'changed', 'removed'] as const
 
-export type SheetDifference<Row> =
-  | { change: 'added'; before: null; after: Row }
-  | { change: 'changed'; before: Row; after: Row }
-  | { change: 'removed'; before: Row; after: null }
+/** Shares out what payroll recovered in the order given, each up to what is due. */
+export function shareOut(total: MinorUnits, dues: readonly MinorUnits[]): MinorUnits[] {
+  let left = total
+  return dues.map((due) => {
+    const share = Math.min(due, left)
+    left -= share
+    return share
+  })
+}
 
-/**
- * Compares two versions of a sheet, whatever their order. It yields null for a row that is the
- * same in both, so that a caller can pause between the rows of a long sheet.
- */
-export function* compareSheets<Row extends Recovery>(
-  old: readonly Row[],
-  current: readonly Row[],
-  keyOf: (row: Row) => string
-): Generator<SheetDifference<Row> | null> {
-  const unmatched = new Map<string, Row>()
-  for (const row of old) {
-    unmatched.set(keyOf(row), row)
-    yield null
-  }
-  for (const after of current) {
-    const key = keyOf(after)
-    const before = unmatched.get(key)
-    unmatched.delete(key)
-    if (!before) yield { change: 'added', before: null, after }
-    else if (before.due === after.due && before.recovered === after.recovered) yield null
-    else yield { change: 'changed', before, after }
-  }
-  for (const before of unmatched.values()) yield { change: 'removed', before, after: null }
+/** The same day, counted from the salary month, as the last sheet was posted on. */
+export function suggestPostingDate(
+  month: Month,
+  last: { month: Month; postedOn: CalendarDate } | undefined,
+  today: CalendarDate
+): CalendarDate {
+  const lag = [0, 1].find((months) => last?.postedOn.startsWith(addMonths(last.month, months)))
+  const postingMonth = addMonths(month, lag ?? 0)
+  const usual = last && lag !== undefined ? postingMonth + last.postedOn.slice(7) : today
+  return [usual, lastDayOf(postingMonth), today].sort()[0] ?? today
+}
+
+/** As large as one zero too many would make it. */
+export function isOddlyLarge({ due, recovered }: Recovery): boolean {
+  return due > 0 && recovered >= due * 10
 }

@@ -4,9 +4,9 @@ import { arrearsIn, behindOf, dueOf, settleMonths } from './arrears'
 import { addMonths } from './calendar'
 import { afterMonth, fullSchedule, NO_DEBT, unpaidCharges, type LoanTerms } from './loans'
 import { toDecimal } from './money'
+import { lastSalaryMonth } from './monthly-terms'
 import {
   demandFor,
-  lastSalaryMonth,
   scheduleOf,
   settle,
   standingOf,

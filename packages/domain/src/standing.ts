@@ -8,36 +8,10 @@ import {
   type MonthlyAmount,
   type SettledMonth,
 } from './arrears'
-import { addDays, addMonths, monthOf, type CalendarDate, type Month } from './calendar'
-import {
-  afterMonth,
-  loanDemand,
-  scheduleFrom,
-  type Debt,
-  type Instalment,
-  type LoanTerms,
-} from './loans'
+import type { Month } from './calendar'
+import { afterMonth, loanDemand, scheduleFrom, type Debt, type Instalment } from './loans'
 import type { MinorUnits } from './money'
-
-export interface SavingTerms {
-  monthlyAmount: MinorUnits
-  firstMonth: Month
-  /** Null where it has no term. */
-  lastMonth: Month | null
-}
-
-export type MonthlyTerms = SavingTerms | LoanTerms
-
-export const isLoanTerms = (terms: MonthlyTerms): terms is LoanTerms => 'principal' in terms
-
-/** The last salary month that ends within a deposit's term, which has no more than its months. */
-export function lastSalaryMonth(first: Month, termMonths: number, maturesOn: CalendarDate): Month {
-  const [byDate, byCount] = [
-    addMonths(monthOf(addDays(maturesOn, 1)), -1),
-    addMonths(first, termMonths - 1),
-  ]
-  return byDate < byCount ? byDate : byCount
-}
+import { isLoanTerms, type MonthlyTerms } from './monthly-terms'
 
 /** A sheet's row, as far as the sums need it. */
 export interface MonthRow {

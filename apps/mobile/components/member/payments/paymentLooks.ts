@@ -35,7 +35,10 @@ export function outstandingWords(outstanding: Decimal, format: Formats): string 
 
 const quiet = (words: string): PaymentLook => ({ icon: Minus, tone: 'muted', words })
 
-export function lookOf(payment: Omit<Payment, 'month'>, format: Formats): PaymentLook {
+export function lookOf(
+  payment: Pick<Payment, 'due' | 'recovered' | 'outstanding' | 'creditedOn' | 'status'>,
+  format: Formats
+): PaymentLook {
   const { due, recovered, outstanding, creditedOn } = payment
   const day = creditedOn ? ` ${format.day(creditedOn)}` : ''
   const { amount } = outstandingFigure(outstanding ?? '0.00')
@@ -55,6 +58,10 @@ export function lookOf(payment: Omit<Payment, 'month'>, format: Formats): Paymen
       if (due === null) return quiet("Not recovered · not on this month's sheet")
       if (isZero(due)) return quiet('Nothing was due')
       return { icon: X, tone: 'debit', words: 'Not recovered' }
+    case 'due':
+      return { icon: Clock, tone: 'link', words: 'Due' }
+    case 'made_up':
+      return { icon: CheckCheck, tone: 'credit', words: 'Made up' }
     case 'no_sheet':
       return { icon: Clock, tone: 'link', words: 'No sheet yet' }
     case 'money_in':

@@ -1,4 +1,11 @@
-import { accountRules, dateAt, formatDate, numberKeyOf, openingIn } from '@coop/domain'
+import {
+  accountRules,
+  dateAt,
+  formatDate,
+  numberKeyOf,
+  openingIn,
+  termsProblem,
+} from '@coop/domain'
 import { todayFor, type Context } from '../../platform/context'
 import type { Tx } from '../../platform/database/database'
 import type { AccountRow } from '../../platform/database/tables'
@@ -31,6 +38,8 @@ export async function checkDetails(tx: Tx, context: Context, account: AccountRow
   if (account.maturesOn && account.maturesOn <= openedOn) {
     throw fieldRefusal('date_out_of_range', 'maturesOn', 'A deposit matures after it is opened')
   }
+  const problem = termsProblem(account)
+  if (problem) throw fieldRefusal('refused', problem.field, problem.message)
   const twin = await queries.selectAccountByNumber(tx, caller, numberKeyOf(account.accountNo))
   if (twin && twin.id !== account.id) {
     const message = `${twin.accountNo} is already the number of an account of ${twin.memberName}`

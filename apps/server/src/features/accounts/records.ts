@@ -1,4 +1,4 @@
-import type { Account, HeldAccount } from '@coop/contracts'
+import type { AccountFacts, HeldAccount, HeldAccountFacts } from '@coop/contracts'
 import {
   keepsItsRate,
   NO_TOTALS,
@@ -8,7 +8,7 @@ import {
   toDecimal,
   toOptionalDecimal,
 } from '@coop/domain'
-import type { Caller, Scope } from '../../platform/context'
+import type { Caller, Context, Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
 import type { AccountRow } from '../../platform/database/tables'
 import { insertRows } from '../../platform/database/row-sets'
@@ -16,12 +16,13 @@ import { addTerms, replaceTerms } from '../../platform/database/terms'
 import { newId } from '../../platform/ids'
 import { found } from '../../platform/refusal'
 import { countInSchemes, type SchemeRecord } from '../schemes/service'
+import { setFirstMonths, withStandings } from '../standing/service'
 import { maturesOnOf, maturityValueOf } from './maturity'
 import { deleteAccountRows, selectAccount, updateAccountRow } from './queries'
 import type { AccountRecord, HeldAccountRow } from './queries'
-import { markSheetRows, releaseSheetRows } from './sheet-queries'
+import { linkSheetRows, releaseSheetRows } from './sheet-queries'
 
-export function toAccount(row: AccountRecord): Account {
+export function toAccount(row: AccountRecord): AccountFacts {
   const terms = termsInForce(row)
   return {
     id: row.id,
@@ -51,8 +52,18 @@ export function toAccount(row: AccountRecord): Account {
   }
 }
 
-export function toHeldAccount(row: HeldAccountRow): HeldAccount {
+export function toHeldAccount(row: HeldAccountRow): HeldAccountFacts {
   return { ...toAccount(row), memberName: row.memberName, membershipNo: row.membershipNo }
+}
+
+/** With its standing. Give it the snapshot or the write that the row was read in. */
+export async function showAccount(
+  db: Db,
+  context: Context,
+  row: HeldAccountRow
+): Promise<HeldAccount> {
+  const [account] = await withStandings(db, context, [toHeldAccount(row)])
+  return found(account, 'account')
 }
 
 function keysOf(
@@ -118,7 +129,8 @@ export async function addAccounts(tx: Tx, rows: AccountRow[]): Promise<void> {
   await addTerms(tx, 'accountTerms', rows)
   const ids = rows.map((row) => row.id)
   await countInSchemes(tx, ids, 1)
-  await markSheetRows(tx, ids)
+  if (rows[0]) await setFirstMonths(tx, rows[0], ids)
+  await linkSheetRows(tx, ids)
 }
 
 export async function saveAccount(tx: Tx, account: AccountRow): Promise<void> {
@@ -127,8 +139,9 @@ export async function saveAccount(tx: Tx, account: AccountRow): Promise<void> {
   await updateAccountRow(tx, row)
   await countInSchemes(tx, [row.id], 1)
   await replaceTerms(tx, 'accountTerms', row)
+  await setFirstMonths(tx, row, [row.id])
   await releaseSheetRows(tx, row)
-  await markSheetRows(tx, [row.id])
+  await linkSheetRows(tx, [row.id])
 }
 
 /** The one way that accounts are deleted. It fails on one that still has transactions. */

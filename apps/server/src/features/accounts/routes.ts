@@ -1,5 +1,6 @@
 import { accountEndpoints as endpoints } from '@coop/contracts'
 import { route, type Route } from '../../http/route'
+import { followPrincipal } from '../loans/service'
 import * as accounts from './service'
 
 export const accountRoutes: Route[] = [
@@ -7,10 +8,10 @@ export const accountRoutes: Route[] = [
   route(endpoints.get, (context, { params }) => accounts.getAccount(context, params.id)),
   route(endpoints.search, (context, { query }) => accounts.searchAccounts(context, query)),
   route(endpoints.create, (context, { body, idempotencyKey }) =>
-    accounts.openAccount(context, body, idempotencyKey)
+    accounts.openAccount(context, body, idempotencyKey, followPrincipal)
   ),
   route(endpoints.update, (context, { params, body }) =>
-    accounts.updateAccount(context, params.id, body)
+    accounts.updateAccount(context, params.id, body, followPrincipal)
   ),
   route(endpoints.remove, (context, { params }) => accounts.deleteAccount(context, params.id)),
 ]

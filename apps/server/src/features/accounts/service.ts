@@ -1,21 +1,26 @@
 import type {
   Account,
   AccountChanges,
+  AccountFacts,
   AccountSearch,
   HeldAccount,
+  HeldAccountFacts,
   NewAccount,
   Page,
   PageQuery,
 } from '@coop/contracts'
-import { keepsItsRate } from '@coop/domain'
+import { keepsItsRate, monthOf } from '@coop/domain'
 import { withEdits } from '../../platform/changes'
 import type { Context } from '../../platform/context'
+import type { Db, Tx } from '../../platform/database/database'
+import type { AccountRow } from '../../platform/database/tables'
 import { isStillReferenced } from '../../platform/database/failures'
 import { placeOf, termSearchOf } from '../../platform/database/term-search'
 import { createOnce } from '../../platform/idempotency'
 import { readCursor, textKey, toPage } from '../../platform/paging'
 import { Refusal } from '../../platform/refusal'
 import { refuseIfStale } from '../../platform/stale-edits'
+import { withStandings } from '../standing/service'
 import { checkAgainstHistory, checkDetails } from './checks'
 import { chosenScheme, givenTerms } from './input'
 import * as queries from './queries'
@@ -25,6 +30,7 @@ import {
   removeAccounts,
   requireAccount,
   saveAccount,
+  showAccount,
   toAccount,
   toHeldAccount,
 } from './records'
@@ -34,27 +40,56 @@ export { depositTermsOf, maturesOnOf, maturityValueOf } from './maturity'
 export { accountRecords, selectFirstPosition, selectOwnAccounts } from './queries'
 export type { AccountRecord, HeldAccountRow } from './queries'
 export { addAccounts, newAccountRow, removeAccounts, requireAccount, saveAccount } from './records'
-export { toAccount, toHeldAccount, type AccountDetails } from './records'
+export { showAccount, toAccount, toHeldAccount, type AccountDetails } from './records'
 
-export async function listOwnAccounts(context: Context, page: PageQuery): Promise<Page<Account>> {
-  const { societyId, member } = context.caller
-  const rows = await queries.selectOwnAccounts(context.db.read, {
-    societyId,
-    memberId: member.id,
-    afterId: readCursor(page.cursor, textKey) ?? '',
-    limit: page.limit + 1,
-  })
-  return toPage(rows, page.limit, (row) => row.id, toAccount)
+/** What else a change to an account calls for, in the same write. Accounts cannot post money. */
+export type Sequel = (
+  tx: Tx,
+  context: Context,
+  saved: AccountRow,
+  before?: AccountRow
+) => Promise<void>
+
+async function showPage<Shown extends AccountFacts>(
+  db: Db,
+  context: Context,
+  page: Page<Shown>
+): Promise<Page<Shown & Account>> {
+  return { ...page, items: await withStandings(db, context, page.items) }
 }
 
-export async function getAccount({ db, caller }: Context, id: string): Promise<HeldAccount> {
-  return toHeldAccount(await requireAccount(db.read, caller, id))
+export function listOwnAccounts(context: Context, page: PageQuery): Promise<Page<Account>> {
+  const { societyId, member } = context.caller
+  const afterId = readCursor(page.cursor, textKey) ?? ''
+  const own = { societyId, memberId: member.id, afterId, limit: page.limit + 1 }
+  return context.db.snapshot(async (db) => {
+    const rows = await queries.selectOwnAccounts(db, own)
+    return showPage(
+      db,
+      context,
+      toPage(rows, page.limit, (row) => row.id, toAccount)
+    )
+  })
+}
+
+export function getAccount(context: Context, id: string): Promise<HeldAccount> {
+  return context.db.snapshot(async (db) =>
+    showAccount(db, context, await requireAccount(db, context.caller, id))
+  )
 }
 
 export async function searchAccounts(
-  { db, caller }: Context,
+  context: Context,
   query: AccountSearch
 ): Promise<Page<HeldAccount>> {
+  const page = await findAccounts(context, query)
+  return context.db.snapshot((db) => showPage(db, context, page))
+}
+
+async function findAccounts(
+  { db, caller }: Context,
+  query: AccountSearch
+): Promise<Page<HeldAccountFacts>> {
   const search = termSearchOf(query)
   if (search) {
     const hits = await queries.searchAccountRows(db, caller, query, search)
@@ -68,7 +103,8 @@ export async function searchAccounts(
 export function openAccount(
   context: Context,
   input: NewAccount,
-  key?: string
+  key?: string,
+  sequel?: Sequel
 ): Promise<HeldAccount> {
   const { db, caller } = context
   return db.write(caller.societyId, async (tx) => {
@@ -77,14 +113,15 @@ export function openAccount(
       const row = newAccountRow(scheme, { ...input, ...givenTerms(input) })
       await checkDetails(tx, context, row)
       await addAccounts(tx, [row])
+      await sequel?.(tx, context, row)
       return row.id
     })
-    return toHeldAccount(await requireAccount(tx, caller, id))
+    return showAccount(tx, context, await requireAccount(tx, caller, id))
   })
 }
 
 /** An edit sets the account's own terms, so those are what it is compared with. */
-function asEdited(row: queries.AccountRecord): Account {
+function asEdited(row: queries.AccountRecord): AccountFacts {
   const account = toAccount(row)
   return {
     ...account,
@@ -98,7 +135,8 @@ function asEdited(row: queries.AccountRecord): Account {
 export function updateAccount(
   context: Context,
   id: string,
-  changes: AccountChanges
+  changes: AccountChanges,
+  sequel?: Sequel
 ): Promise<HeldAccount> {
   const { db, caller } = context
   return db.write(caller.societyId, async (tx) => {
@@ -112,10 +150,15 @@ export function updateAccount(
       { before: asEdited(current), after: asEdited(row) },
       { memberId: `The holder was changed to ${current.memberName}` }
     )
+    // A first month that nobody chose is found afresh for a loan's first terms, or a later opening.
+    const isOutdated =
+      (row.principal && !current.principal) || (row.firstMonth ?? '') < monthOf(row.openedOn)
+    if (isOutdated && changes.firstMonth === undefined) row.firstMonth = null
     await checkDetails(tx, context, row)
     await checkAgainstHistory(tx, context, current, row)
     await saveAccount(tx, row)
-    return toHeldAccount(await requireAccount(tx, caller, id))
+    await sequel?.(tx, context, row, current)
+    return showAccount(tx, context, await requireAccount(tx, caller, id))
   })
 }
 

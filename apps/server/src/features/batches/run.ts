@@ -28,6 +28,8 @@ export interface Plan<Outcome> {
   reason?: string | null
   /** Set, the source's batch is marked as undone, and this is listed with the corrections. */
   undoes?: string
+  /** With `undoes`, each entry is listed as a correction of its own instead. */
+  listsEach?: boolean
   /** Accounts that `before` adds, and that the changes may name. */
   newAccounts?: readonly AccountRow[]
   /**
@@ -99,7 +101,12 @@ async function prepare<Outcome>(
     source ? selectBatchOf(reader, context.caller, source.id) : undefined
   const earlier = await readBatch(db)
   const record = recordOf(context, plan, earlier)
-  const undo = undoes ? (source?.kind === 'import' ? 'undo_import' : 'undo_batch') : undefined
+  const undo =
+    undoes && !plan.listsEach
+      ? source?.kind === 'import'
+        ? 'undo_import'
+        : 'undo_batch'
+      : undefined
   const posting = await ledger.planChanges(db, context, plan.changes, {
     ...{ reason, undo, newAccounts, batchId: record?.id },
     dryRun: dryRun || !questions.areAnswered,

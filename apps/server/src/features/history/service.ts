@@ -13,7 +13,7 @@ import { todayFor, type Context } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import { integerKey, readCursor, toPage } from '../../platform/paging'
 import { Refusal } from '../../platform/refusal'
-import { requireAccount, toHeldAccount } from '../accounts/service'
+import { requireAccount, showAccount } from '../accounts/service'
 import {
   listCorrections,
   requireTransaction,
@@ -79,7 +79,7 @@ export function getRecentHistory(context: Context, id: string): Promise<RecentHi
     const rows = await queries.selectNewest(db, stretchOf(account, { limit: RECENT_ROWS }))
     return {
       ...pageOfRows(rows, RECENT_ROWS),
-      account: toHeldAccount(account),
+      account: await showAccount(db, context, account),
       summary: await summarise(db, account, {}, todayFor(context)),
       hasCorrections: (await queries.selectAnyCorrection(db, scopeOf(account))).length > 0,
     }
@@ -102,7 +102,7 @@ export async function getTransaction(context: Context, id: string): Promise<Tran
     ...toTransaction(row),
     balanceBefore: toDecimal(row.balanceAfter - signedAmount(row)),
     postedByName: poster?.fullName ?? null,
-    account: toHeldAccount(account),
+    account: await showAccount(db.read, context, account),
     corrections: (await listCorrections(context, { transactionId: id }, page)).items,
   }
 }

@@ -15,6 +15,7 @@ import { selectOwnAccounts, toAccount } from '../accounts/service'
 import { latestActivity } from '../activity/service'
 import { periodTotals } from '../history/service'
 import { latestHeadlines } from '../news/service'
+import { withStandings } from '../standing/service'
 import { selectAskedAbout } from './queries'
 
 /** The total must count every account, so they are not paged. */
@@ -65,7 +66,8 @@ export function getHome(context: Context): Promise<Home> {
   const { societyId, member, society } = caller
   const holder = { societyId, memberId: member.id }
   return context.db.snapshot(async (db) => {
-    const accounts = (await selectOwnAccounts(db, { ...holder, ...EVERY_ACCOUNT })).map(toAccount)
+    const rows = await selectOwnAccounts(db, { ...holder, ...EVERY_ACCOUNT })
+    const accounts = await withStandings(db, context, rows.map(toAccount))
     return {
       member,
       society,

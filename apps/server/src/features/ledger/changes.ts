@@ -35,7 +35,7 @@ export interface Posting {
 /** `row` is the transaction as the plan's own snapshot read it. No row is changed twice. */
 export type LedgerChange =
   | Posting
-  | { action: 'edit'; row: TransactionRow; entry: LedgerEntry }
+  | { action: 'edit'; row: TransactionRow; entry: LedgerEntry; sheetId?: string | null }
   | { action: 'delete'; row: TransactionRow }
 
 export interface LedgerProblem {

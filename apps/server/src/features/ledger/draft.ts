@@ -73,7 +73,7 @@ function rowAfter(setting: Setting, draft: AccountDraft, change: Addition): Tran
     searchText: searchTextOf(description, reference),
     version: (old?.version ?? 0) + 1,
     batchId: old ? old.batchId : setting.batchId,
-    sheetId: origin.sheetId ?? null,
+    sheetId: change.sheetId === undefined ? (old?.sheetId ?? null) : change.sheetId,
     pairedId: origin.pairedId ?? null,
     reversesId: change.action === 'post' ? (change.reverses?.id ?? null) : change.row.reversesId,
     reversedById: null,

@@ -55,7 +55,12 @@ test('asks first where an opening balance may count the month already', async ()
   const refusal = await refusalOf(post(await upload('2026-03', march), '2026-06-01'))
   expect([refusal.code, refusal.rows]).toMatchObject([
     'confirmation_required',
-    [{ line: 2, message: 'It may be part of the opening balance of 1 May 2026' }],
+    [
+      {
+        line: 2,
+        message: 'Asha Rao, TD-0073: It may be part of the opening balance of 1 May 2026',
+      },
+    ],
   ])
 })
 
@@ -65,7 +70,7 @@ test('one blocked row stops them all, and is listed with its remedy', async () =
   await change(shares, { status: 'closed' })
   await change(bens, { openedOn: '2026-04-10' })
   expect((await post(sheet, '2026-04-05', { dryRun: true })).blocked.items).toMatchObject([
-    { line: 3, message: expect.stringMatching(/is closed. Reopen it.*without this row/) },
+    { line: 3, message: expect.stringMatching(/is closed. Reopen it.*remove this row/) },
     { line: 4, message: expect.stringMatching(/opened, on 10 Apr 2026. Choose a later date/) },
   ])
   const refusal = await refusalOf(post(sheet, '2026-04-05'))

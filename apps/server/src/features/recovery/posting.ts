@@ -1,79 +1,72 @@
-import type { Redating, SheetOutcome, SheetStep } from '@coop/contracts'
-import { dateAt, formatDate, formatMonth, type CalendarDate } from '@coop/domain'
+import type { Redating, SheetOutcome, SheetPosting, SheetStep } from '@coop/contracts'
+import { countOf, dateAt, formatDate, type CalendarDate } from '@coop/domain'
 import { todayFor, type Context } from '../../platform/context'
-import type { Tx } from '../../platform/database/database'
-import type { SheetRecord, TransactionRow } from '../../platform/database/tables'
-import { forEachPaced } from '../../platform/pacing'
+import type { Db } from '../../platform/database/database'
+import type { SheetRecord } from '../../platform/database/tables'
 import { fieldRefusal, Refusal } from '../../platform/refusal'
-import { writeOrRehearse } from '../../platform/rehearsal'
-import { entryOf, type LedgerChange } from '../ledger/service'
-import { selectCredits } from './credit-queries'
-import { requireSheet } from './reading'
-import { linkLines, selectAllLines, type SheetLine } from './row-queries'
-import { creditFor, requireVersion, settle, type Move } from './settle'
-import { deleteSheetRecord, saveSheetRecord } from './sheet-queries'
-import { toSheet } from './view'
+import { entryOf } from '../ledger/service'
+import { selectTermsAccounts } from '../standing/service'
+import { readEntries } from './entries'
+import { selectAllLines, type Line } from './line-queries'
+import { demandedLines, isLoan, placedAfter, withAnswer } from './lines'
+import { ownEntriesOf, type Move } from './reconcile'
+import { reviseSheet } from './revise'
+import { selectLoansWithoutRow } from './sheet-queries'
 
 function requirePastDate(context: Context, date: CalendarDate): void {
   if (date <= todayFor(context)) return
   throw fieldRefusal('date_out_of_range', 'date', "The posting date can't be after today")
 }
 
-/** A preview gives the sheet as it stands, with the version to send back. */
-async function advance(
-  tx: Tx,
-  sheet: SheetRecord,
-  postedOn: CalendarDate,
-  { dryRun }: SheetStep
-): Promise<SheetRecord> {
-  if (dryRun) return sheet
-  const next = { ...sheet, postedOn, version: sheet.version + 1 }
-  await saveSheetRecord(tx, next)
-  return next
-}
-
-async function movesOfCredits(
-  tx: Tx,
-  sheet: SheetRecord,
-  changeOf: (credit: TransactionRow) => LedgerChange | null
-): Promise<Move[]> {
-  const lines = await selectAllLines(tx, sheet)
-  const credits = await selectCredits(tx, lines)
-  const moves: Move[] = []
-  await forEachPaced(lines, (line) => {
-    const credit = credits.get(line.transactionId)
-    const change = credit && changeOf(credit)
-    if (change) moves.push({ line, change })
-  })
-  return moves
-}
-
 /** Credits only what is not yet credited, so a second press, from anywhere, finds nothing to do. */
 export function postSheet(
   context: Context,
   id: string,
-  date: CalendarDate,
-  step: SheetStep
+  { date, match, addLoans }: SheetPosting,
+  step: Partial<SheetStep>
 ): Promise<SheetOutcome> {
-  return writeOrRehearse(context, step.dryRun, async (tx) => {
-    const sheet = await requireSheet(tx, context.caller, id)
+  return reviseSheet(context, id, step, async (db, sheet) => {
     requirePastDate(context, date)
-    const lines = await selectAllLines(tx, sheet)
-    const moves: Move[] = []
-    const leftOut: SheetLine[] = []
-    await forEachPaced(lines, (line) => {
-      const { accountId, recovered: amount } = line
-      if (amount === 0 || line.transactionId) return
-      if (accountId) moves.push({ line, change: creditFor(sheet, accountId, { date, amount }) })
-      else leftOut.push(line)
-    })
+    if (sheet.unansweredRows > 0) {
+      const what = countOf(sheet.unansweredRows, 'deduction has', 'deductions have')
+      throw new Refusal(
+        'refused',
+        `${what} no answer from payroll. Enter what was recovered first.`
+      )
+    }
+    const lines = await selectAllLines(db, sheet)
+    const loans = await selectTermsAccounts(db, sheet, await selectLoansWithoutRow(db, sheet))
+    const leftOut = await demandedLines(db, sheet, loans)
+    const added = addLoans ? placedAfter(lines.at(-1)?.place ?? 0, leftOut) : []
+    const edits = [
+      ...lines.map((line) => ({ before: line, after: line })),
+      ...added.map((line) => ({ before: null, after: withAnswer(line, 0) })),
+    ]
+    const header = { postedOn: sheet.postedOn ?? date }
+    return { edits, header, date, match, cause: 'posted', loansLeftOut: addLoans ? [] : leftOut }
+  })
+}
 
-    const done = sheet.postedOn !== null && moves.length === 0
-    if (!done) requireVersion(sheet, step.version)
-    const effect = await settle(tx, context, { sheet, moves, leftOut, cause: 'Posted' }, step)
-    await linkLines(tx, sheet, lines)
-    const after = done ? sheet : await advance(tx, sheet, sheet.postedOn ?? date, step)
-    return { ...toSheet(after), ...effect }
+async function movesFrom(
+  db: Db,
+  sheet: SheetRecord,
+  from: CalendarDate,
+  date: CalendarDate
+): Promise<Move[]> {
+  const lines = await selectAllLines(db, sheet)
+  const entries = await readEntries(db, sheet, lines)
+  const isOwn = await ownEntriesOf(db, sheet)
+  return lines.flatMap((line) => {
+    const { charge, credit, excess } = entries.get(line.id) ?? {}
+    const held = [charge, credit, excess].filter((row) => row !== undefined)
+    // A reversed entry keeps its date, and so do the others of its row.
+    if (held.some((row) => row.reversedById)) return []
+    return held
+      .filter((row) => isOwn(row) && dateAt(row.position) === from)
+      .map((row): Move => ({
+        line,
+        change: { action: 'edit', row, entry: { ...entryOf(row), date } },
+      }))
   })
 }
 
@@ -81,30 +74,42 @@ export function redateSheet(
   context: Context,
   id: string,
   { date, from: given }: Redating,
-  step: SheetStep
+  step: Partial<SheetStep>
 ): Promise<SheetOutcome> {
-  const { caller } = context
-  return writeOrRehearse(context, step.dryRun, async (tx) => {
-    const sheet = await requireSheet(tx, caller, id)
-    requireVersion(sheet, step.version)
+  return reviseSheet(context, id, step, async (db, sheet) => {
     requirePastDate(context, date)
     if (!sheet.postedOn) throw new Refusal('refused', 'This sheet has not been posted yet')
     const from = given ?? sheet.postedOn
-    const found = await movesOfCredits(tx, sheet, (row) =>
-      dateAt(row.position) === from
-        ? { action: 'edit', row, entry: { ...entryOf(row), date } }
-        : null
-    )
-    if (found.length === 0 && from !== sheet.postedOn) {
-      const day = formatDate(from, caller.society.dateOrder)
+    const moves = await movesFrom(db, sheet, from, date)
+    if (moves.length === 0 && from !== sheet.postedOn) {
+      const day = formatDate(from, context.caller.society.dateOrder)
       throw fieldRefusal('refused', 'from', `This sheet has no credits on ${day}`)
     }
+    const header = { postedOn: from === sheet.postedOn ? date : sheet.postedOn }
+    return {
+      edits: [],
+      moves: date === from ? [] : moves,
+      header,
+      date,
+      cause: 'given another date',
+    }
+  })
+}
 
-    const moves = date === from ? [] : found
-    const cause = `Posting date of the ${formatMonth(sheet.month)} recovery sheet changed`
-    const effect = await settle(tx, context, { sheet, moves, leftOut: [], cause }, step)
-    const postedOn = from === sheet.postedOn ? date : sheet.postedOn
-    return { ...toSheet(await advance(tx, sheet, postedOn, step)), ...effect }
+/** A savings row that was matched to an opening balance is in doubt again. */
+function unposted(line: Line): Line {
+  return { ...line, posted: 0, excess: 0, isHistory: isLoan(line.accountType) ? line.isHistory : 0 }
+}
+
+export function undoPosting(
+  context: Context,
+  id: string,
+  step: Partial<SheetStep>
+): Promise<SheetOutcome> {
+  return reviseSheet(context, id, step, async (db, sheet) => {
+    const lines = await selectAllLines(db, sheet)
+    const edits = lines.map((before) => ({ before, after: unposted(before) }))
+    return { edits, header: { postedOn: null }, cause: 'posting undone' }
   })
 }
 
@@ -113,13 +118,8 @@ export function deleteSheet(
   id: string,
   step: Partial<SheetStep>
 ): Promise<SheetOutcome> {
-  return writeOrRehearse(context, step.dryRun === true, async (tx) => {
-    const sheet = await requireSheet(tx, context.caller, id)
-    requireVersion(sheet, step.version)
-    const moves = await movesOfCredits(tx, sheet, (row) => ({ action: 'delete', row }))
-    const cause = `${formatMonth(sheet.month)} recovery sheet deleted`
-    const effect = await settle(tx, context, { sheet, moves, leftOut: [], cause }, step)
-    await deleteSheetRecord(tx, sheet)
-    return { ...toSheet(sheet), ...effect }
+  return reviseSheet(context, id, step, async (db, sheet) => {
+    const edits = (await selectAllLines(db, sheet)).map((before) => ({ before, after: null }))
+    return { edits, header: { postedOn: null }, cause: 'deleted', deletesSheet: true }
   })
 }

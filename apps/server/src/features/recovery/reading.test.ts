@@ -38,7 +38,7 @@ test('members see their own rows, the board all, and other societies none', asyn
   expect((await outsider.api.recovery.list()).items).toEqual([])
 })
 
-test('a search finds the start of any word, whether few members have it or many', async () => {
+test('a search finds any part of what a row shows, and nothing else about its member', async () => {
   const { society, api, asha, ben, upload, rowsOf, change, thrift } = await setUp()
   await api.members.update({ params: { id: ben.id }, body: { email: 'aul@example.org' } })
   const loans = Array.from({ length: 400 }, (_, at) => `74,${at % 2 ? 'CAR' : 'SCAR'}-L${at},1,1`)
@@ -48,12 +48,12 @@ test('a search finds the start of any word, whether few members have it or many'
 
   expect(await found('0073')).toEqual(['TD-0073', 'SC-0073'])
   expect(await found('0073', { outstandingOnly: true })).toEqual(['SC-0073'])
-  expect(await found('aul')).toEqual([])
+  expect(await found('example')).toEqual([])
   expect(await found('car ben 399')).toEqual(['CAR-L399'])
-  const query = { q: 'car', limit: 3 }
+  const query = { q: 'ben l39', limit: 3 }
   const { items, nextCursor } = await api.recovery.rows({ params: { id: sheet.id }, query })
-  expect(items.map((row) => row.accountNo)).toEqual(['CAR-L1', 'CAR-L3', 'CAR-L5'])
-  expect(await found('car', { limit: 1, cursor: nextCursor })).toEqual(['CAR-L7'])
+  expect(items.map((row) => row.accountNo)).toEqual(['CAR-L39', 'SCAR-L390', 'CAR-L391'])
+  expect(await found(query.q, { limit: 1, cursor: nextCursor })).toEqual(['SCAR-L392'])
 
   await society.openAccount(ben.id, { accountNo: 'RD-9', schemeName: 'Recurring' })
   await change(thrift, { memberId: ben.id, accountNo: 'NEW-1' })

@@ -6,28 +6,70 @@ import {
   type Page,
   type PageQuery,
   type RecoveryRow,
+  type RecoverySheet,
   type RowSearch,
 } from '@coop/contracts'
-import { dateAt, groupBy, hasRole, toDecimal } from '@coop/domain'
-import type { Caller, Context, Scope } from '../../platform/context'
+import {
+  dateAt,
+  groupBy,
+  hasRole,
+  isInSpan,
+  salarySpanOf,
+  suggestPostingDate,
+  toDecimal,
+} from '@coop/domain'
+import { toInstant } from '../../platform/clock'
+import { todayFor, type Caller, type Context, type Scope } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import type { SheetRecord } from '../../platform/database/tables'
 import { integerKey, readCursor, toPage } from '../../platform/paging'
 import { found } from '../../platform/refusal'
-import { selectPostings } from './credit-queries'
-import { selectOwnLines, selectWaitingSheetIds } from './row-queries'
-import { searchLines } from './row-search'
-import { selectSheetBy, selectSheets } from './sheet-queries'
-import { toRow, toSheet, totalsOf } from './view'
+import { selectTermsAccounts } from '../standing/service'
+import { selectPostings } from './entry-queries'
+import { searchLines, selectAllLines, selectOwnLines, selectRowMonths } from './line-queries'
+import * as queries from './sheet-queries'
+import { asCounted, toRow, totalsAfter, totalsByScheme, totalsOf } from './view'
 
 const seesAllRows = ({ member }: Caller): boolean => hasRole(member.role, 'board')
 
 export async function requireSheet(db: Db, scope: Scope, id: string): Promise<SheetRecord> {
-  return found(await selectSheetBy(db, scope, 'id', id), 'recovery sheet')
+  return found(await queries.selectSheetBy(db, scope, 'id', id), 'recovery sheet')
+}
+
+/** The stored totals count every credit, so those that have been reversed are taken off here. */
+function toSheet(record: SheetRecord, reversed: queries.ReversedRow[]): RecoverySheet {
+  const { id, month, version, uploadedBy, postedOn } = record
+  const own = reversed.filter((row) => row.sheetId === id)
+  const totals = totalsAfter(
+    record,
+    own.map((before) => ({ before, after: { ...before, recovered: 0 } }))
+  )
+  return {
+    id,
+    month,
+    version,
+    uploadedBy,
+    uploadedAt: toInstant(record.uploadedAt),
+    postedOn,
+    ...totals,
+  }
+}
+
+const reversedIn = (db: Db, sheets: SheetRecord[]): Promise<queries.ReversedRow[]> =>
+  queries.selectReversedRows(
+    db,
+    sheets.map((sheet) => sheet.id)
+  )
+
+export async function showSheet(db: Db, sheet: SheetRecord): Promise<RecoverySheet> {
+  return toSheet(sheet, await reversedIn(db, [sheet]))
 }
 
 function sheetsOnPage(db: Db, scope: Scope, { cursor, limit }: PageQuery): Promise<SheetRecord[]> {
-  return selectSheets(db, scope, { before: readCursor(cursor, monthField), limit: limit + 1 })
+  return queries.selectSheets(db, scope, {
+    before: readCursor(cursor, monthField),
+    limit: limit + 1,
+  })
 }
 
 /** Gives the way to show each of `sheets`, which run newest first, to this caller. */
@@ -36,18 +78,31 @@ async function ownViewOf(
   caller: Caller,
   sheets: SheetRecord[]
 ): Promise<(sheet: SheetRecord) => OwnSheet> {
-  const lines = await selectOwnLines(db, {
-    societyId: caller.societyId,
-    memberId: caller.member.id,
-    from: sheets.at(-1)?.month ?? '',
-    to: sheets[0]?.month ?? '',
-  })
+  const { societyId, member } = caller
+  const months = { from: sheets.at(-1)?.month ?? '', to: sheets[0]?.month ?? '' }
+  const lines = await selectOwnLines(db, { societyId, memberId: member.id, ...months })
   lines.sort((left, right) => left.place - right.place)
   const bySheet = groupBy(lines, (line) => line.sheetId)
+  const reversed = seesAllRows(caller) ? await reversedIn(db, sheets) : []
+  const rowMonths = await selectRowMonths(db, caller, member.id)
+  const accounts = await selectTermsAccounts(
+    db,
+    caller,
+    rowMonths.map(({ id }) => id)
+  )
+  const paying = rowMonths.flatMap((rows) => {
+    const account = accounts.find(({ id }) => id === rows.id)
+    return account ? { ...account, span: salarySpanOf(account, rows) } : []
+  })
   return (sheet) => {
     const own = bySheet.get(sheet.id) ?? []
-    const totals = seesAllRows(caller) ? {} : totalsOf(own)
-    return { ...toSheet(sheet), ...totals, ownRows: own.map(toRow) }
+    const totals = seesAllRows(caller) ? {} : totalsOf(own.map(asCounted))
+    const leftOut = paying
+      .filter(
+        ({ id, span }) => isInSpan(sheet.month, span) && !own.some((line) => line.accountId === id)
+      )
+      .map(({ id: accountId, accountNo, schemeName }) => ({ accountId, accountNo, schemeName }))
+    return { ...toSheet(sheet, reversed), ...totals, ownRows: own.map(toRow), leftOut }
   }
 }
 
@@ -68,14 +123,14 @@ export function getSheet({ db, caller }: Context, id: string): Promise<OwnSheet>
 export function listRows(
   { db, caller }: Context,
   id: string,
-  { cursor, limit, ...search }: RowSearch
+  { cursor, limit, ...filter }: RowSearch
 ): Promise<Page<RecoveryRow>> {
   const memberId = seesAllRows(caller) ? undefined : caller.member.id
   const page = { after: readCursor(cursor, integerKey), limit: limit + 1 }
-  const mayReadAll = !memberId && (search.q || search.outstandingOnly)
+  const mayReadAll = !memberId && Object.values(filter).some(Boolean)
   return db[mayReadAll ? 'scan' : 'snapshot'](async (read) => {
     const sheet = await requireSheet(read, caller, id)
-    const lines = await searchLines(read, sheet, { ...search, memberId }, page)
+    const lines = await searchLines(read, sheet, { ...filter, memberId }, page)
     return toPage(lines, limit, (row) => row.place, toRow)
   })
 }
@@ -86,24 +141,38 @@ export function listOfficeSheets(
 ): Promise<Page<OfficeSheet>> {
   return db.snapshot(async (read) => {
     const sheets = await sheetsOnPage(read, caller, page)
-    const waiting = await selectWaitingSheetIds(read, caller)
+    const waiting = await queries.selectWaitingSheetIds(read, caller)
+    const reversed = await reversedIn(read, sheets)
     const show = (row: SheetRecord): OfficeSheet => ({
-      ...toSheet(row),
+      ...toSheet(row, reversed),
       waiting: waiting.has(row.id),
     })
     return toPage(sheets, page.limit, (row) => row.month, show)
   })
 }
 
-export function getOfficeSheet({ db, caller }: Context, id: string): Promise<OfficeSheetDetail> {
-  return db.scan(async (read) => {
-    const sheet = await requireSheet(read, caller, id)
-    const waiting = (await selectWaitingSheetIds(read, caller)).has(id)
-    const postings = (await selectPostings(read, sheet)).map(({ day, credits, amount }) => ({
-      date: dateAt(day),
-      credits,
-      amount: toDecimal(BigInt(amount)),
-    }))
-    return { ...toSheet(sheet), waiting, postings }
+export function getOfficeSheet(context: Context, id: string): Promise<OfficeSheetDetail> {
+  const { caller } = context
+  return context.db.scan(async (db) => {
+    const sheet = await requireSheet(db, caller, id)
+    const reversed = await reversedIn(db, [sheet])
+    const reversedIds = new Set(reversed.map((row) => row.id))
+    const lines = await selectAllLines(db, sheet)
+    const earlier = (await queries.selectSheetMonths(db, caller)).filter(
+      ({ month }) => month < sheet.month
+    )
+    const posted = earlier.flatMap(({ month, postedOn }) => (postedOn ? { month, postedOn } : []))
+    return {
+      ...toSheet(sheet, reversed),
+      waiting: (await queries.selectWaitingSheetIds(db, caller)).has(id),
+      postings: (await selectPostings(db, sheet)).map(({ day, credits, amount }) => {
+        return { date: dateAt(day), credits, amount: toDecimal(BigInt(amount)) }
+      }),
+      schemes: totalsByScheme(
+        lines.map((line) => (reversedIds.has(line.id) ? { ...line, recovered: 0 } : line))
+      ),
+      suggestedDate: suggestPostingDate(sheet.month, posted.at(-1), todayFor(context)),
+      unpostedBefore: earlier.filter(({ postedOn }) => !postedOn).map(({ month }) => month),
+    }
   })
 }

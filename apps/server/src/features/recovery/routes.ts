@@ -1,13 +1,10 @@
-import { limits, paymentEndpoints, recoveryEndpoints as endpoints } from '@coop/contracts'
+import { limits, recoveryEndpoints as endpoints } from '@coop/contracts'
 import { downloadRoutes } from '../../http/download'
 import { route, type Route } from '../../http/route'
 import { readUpload } from '../../http/upload'
 import * as recovery from './service'
 
 export const recoveryRoutes: Route[] = [
-  route(paymentEndpoints.list, (context, { params, query }) =>
-    recovery.listPayments(context, params.id, query)
-  ),
   route(endpoints.list, (context, { query }) => recovery.listSheets(context, query)),
   route(endpoints.get, (context, { params }) => recovery.getSheet(context, params.id)),
   route(endpoints.rows, (context, { params, query }) =>
@@ -18,10 +15,27 @@ export const recoveryRoutes: Route[] = [
   route(endpoints.upload, async (context, { query, request, reply }) => {
     const { file } = await readUpload(request, limits.tableBytes)
     if (query.dryRun) reply.code(200)
-    return recovery.uploadSheet(context, file.bytes, query)
+    return recovery.uploadSheet(context, await recovery.readSheetFile(context, file.bytes), query)
   }),
+  route(endpoints.prepare, (context, { body }) => recovery.prepareSheet(context, body.month)),
+  route(endpoints.allRecovered, (context, { params, query }) =>
+    recovery.markAllRecovered(context, params.id, query)
+  ),
+  route(endpoints.addRow, (context, { params, query, body, reply }) => {
+    if (query.dryRun) reply.code(200)
+    return recovery.addRow(context, params.id, body, query)
+  }),
+  route(endpoints.editRow, (context, { params, query, body }) =>
+    recovery.editRow(context, params, body, query)
+  ),
+  route(endpoints.removeRow, (context, { params, query }) =>
+    recovery.removeRow(context, params, query)
+  ),
+  route(endpoints.undo, (context, { params, query }) =>
+    recovery.undoPosting(context, params.id, query)
+  ),
   route(endpoints.post, (context, { params, query, body }) =>
-    recovery.postSheet(context, params.id, body.date, query)
+    recovery.postSheet(context, params.id, body, query)
   ),
   route(endpoints.redate, (context, { params, query, body }) =>
     recovery.redateSheet(context, params.id, body, query)
@@ -32,6 +46,9 @@ export const recoveryRoutes: Route[] = [
   route(endpoints.remove, async (context, { params, query }) => {
     await recovery.deleteSheet(context, params.id, query)
   }),
+  ...downloadRoutes(endpoints.payrollLink, (context, { params }) =>
+    recovery.payrollListOf(context, params.id)
+  ),
   ...downloadRoutes(endpoints.nextSheetLink, (context, { params }) =>
     recovery.nextSheetOf(context, params.id)
   ),

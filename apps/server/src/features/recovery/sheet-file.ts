@@ -1,29 +1,43 @@
-import {
-  fold,
-  isNearMiss,
-  nearMissHint,
-  numberKeyOf,
-  type CalendarDate,
-  type NumberIndex,
-} from '@coop/domain'
-import type { Scope } from '../../platform/context'
-import type { Db } from '../../platform/database/database'
-import { forEachPaced } from '../../platform/pacing'
+import type { MinorUnits, Month } from '@coop/domain'
+import type { Context } from '../../platform/context'
+import type { Db, Tx } from '../../platform/database/database'
+import type { Questions } from '../batches/service'
 import {
   accountNoColumn,
-  indexAccounts,
   indexMembers,
   membershipNoColumn,
-  type IndexedAccount,
-  type IndexedMember,
-  type Layout,
-  type RowOf,
+  readTable,
   type RowProblems,
-  type Table,
+  type Layout,
 } from '../tables/service'
-import type { SavedLine, SheetLine } from './row-queries'
 
-export const sheetLayout = {
+/** One amount that a file gives: for an account by its number, for a scheme, or for a whole member. */
+export interface FileRow {
+  line: number
+  /** The heading to name in an error. */
+  column: string
+  memberId: string
+  accountNo?: string
+  schemeId?: string
+  due?: MinorUnits
+  recovered: MinorUnits
+  arrears?: MinorUnits
+}
+
+export type FileProblems = Pick<RowProblems, 'add' | 'refuseIfAny'> & {
+  nameOf(line: number): string
+}
+
+export interface SheetFile {
+  rowsIn(
+    db: Db,
+    month: Month,
+    questions: Questions
+  ): Promise<{ rows: FileRow[]; problems: FileProblems; notes: string[] }>
+  remember(tx: Tx): Promise<void>
+}
+
+const sheetLayout = {
   columns: {
     membershipNo: membershipNoColumn,
     accountNo: accountNoColumn,
@@ -35,98 +49,24 @@ export const sheetLayout = {
   },
 } as const satisfies Layout
 
-export type FileRow = RowOf<typeof sheetLayout>
-
-export interface FileLine extends SheetLine {
-  /** The first date on which its account takes a credit. */
-  openFrom: CalendarDate | null
-}
-
-interface Books {
-  members: NumberIndex<IndexedMember>
-  accounts: NumberIndex<IndexedAccount>
-  byHolder: Map<string, IndexedAccount[]>
-  /** Today's number of each account that the earlier sheet names by an old one. */
-  renumbered: Map<string, string>
-  /** The line on which each account has been met. */
-  seen: Map<string, number>
-  problems: RowProblems
-}
-
-/** What makes two rows the same row, within a sheet and from one version to the next. */
-export function lineKeyOf(line: Pick<SheetLine, 'accountId' | 'memberId' | 'accountNo'>): string {
-  return line.accountId ?? line.memberId + fold(line.accountNo)
-}
-
-/** The member's account, null for a number that is no scheme account, or what is wrong. */
-function accountFor(
-  books: Books,
-  memberId: string,
-  accountNo: string
-): IndexedAccount | null | string {
-  const today = books.renumbered.get(memberId + numberKeyOf(accountNo))
-  const account = books.accounts.get(accountNo) ?? (today ? books.accounts.get(today) : undefined)
-  if (account?.memberId === memberId) return account
-  const meant = books.byHolder.get(memberId)?.find((own) => isNearMiss(accountNo, own.accountNo))
-  const hint = meant ? ` ${nearMissHint(accountNo, meant.accountNo)}` : ''
-  if (account) return `${account.accountNo} belongs to another member.${hint}`
-  return meant ? `This member has no account ${accountNo}.${hint}` : null
-}
-
-function checkRow(books: Books, row: Partial<FileRow> & { line: number }): FileLine | undefined {
-  const { line, membershipNo, accountNo, due = 0, recovered = 0 } = row
-  const fault = (column: keyof FileRow, message: string): undefined =>
-    void books.problems.add(line, column, message)
-  if (due < 0) fault('due', "The amount due can't be negative")
-  if (recovered < 0) fault('recovered', "The amount recovered can't be negative")
-  if (!membershipNo) return undefined
-  const member = books.members.get(membershipNo)
-  if (!member) return fault('membershipNo', books.members.explainUnknown(membershipNo, 'member'))
-  if (!accountNo) return undefined
-  const account = accountFor(books, member.id, accountNo)
-  if (typeof account === 'string') return fault('accountNo', account)
-
-  const owner = { memberId: member.id, accountId: account?.id ?? null, accountNo }
-  const first = books.seen.get(lineKeyOf(owner))
-  if (first) return fault('accountNo', `${accountNo} is also on line ${first}`)
-  books.seen.set(lineKeyOf(owner), line)
-  const openFrom = account && (account.balanceDate ?? account.openedOn)
-  const holder = { membershipNo: member.membershipNo, fullName: member.fullName }
-  return { line, ...owner, ...holder, due, recovered, openFrom }
-}
-
-/** Ties each row to its member and account, or refuses the file with all that is wrong in it. */
-export async function checkSheet(
-  db: Db,
-  scope: Scope,
-  { rows, faultyRows, problems }: Table<FileRow>,
-  earlier: SavedLine[]
-): Promise<FileLine[]> {
-  const accounts = await indexAccounts(db, scope)
-  const books: Books = {
-    members: await indexMembers(db, scope),
-    accounts,
-    byHolder: new Map(),
-    renumbered: new Map(),
-    seen: new Map(),
-    problems,
+export async function readSheetFile(context: Context, bytes: Uint8Array): Promise<SheetFile> {
+  const table = await readTable(context, bytes, sheetLayout)
+  return {
+    remember: () => Promise.resolve(),
+    async rowsIn(db) {
+      const problems = Object.assign(table.problems, { nameOf: (line: number) => `line ${line}` })
+      const members = await indexMembers(db, context.caller)
+      const rows = [...table.rows, ...table.faultyRows].flatMap((row): FileRow[] => {
+        const { line, membershipNo, accountNo, due = 0, recovered = 0 } = row
+        if (!membershipNo) return []
+        const memberId = members.get(membershipNo)?.id
+        if (!memberId)
+          problems.add(line, 'membershipNo', members.explainUnknown(membershipNo, 'member'))
+        return memberId && accountNo
+          ? [{ line, column: 'accountNo', memberId, accountNo, due, recovered }]
+          : []
+      })
+      return { rows, problems, notes: table.notes }
+    },
   }
-  await forEachPaced(accounts.values(), (account) => {
-    const held = books.byHolder.get(account.memberId)
-    if (held) held.push(account)
-    else books.byHolder.set(account.memberId, [account])
-  })
-  await forEachPaced(earlier, ({ memberId, accountId, accountNo, numberKey }) => {
-    if (!accountId || numberKeyOf(accountNo) === numberKey) return
-    books.renumbered.set(memberId + numberKey, accountNo)
-  })
-
-  const lines: FileLine[] = []
-  await forEachPaced(rows, (row) => {
-    const line = checkRow(books, row)
-    if (line) lines.push(line)
-  })
-  await forEachPaced(faultyRows, (row) => void checkRow(books, row))
-  problems.refuseIfAny()
-  return lines
 }

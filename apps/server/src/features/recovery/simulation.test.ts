@@ -52,6 +52,7 @@ async function simulate(steps: Step[]) {
       const lines = step.rows.map(([at, recovered]) => `1,${prefix}${at},100,${recovered}`)
       const { id, creditsChanged } = await sheets.replace(step.month, lines, {
         dryRun: step.dryRun,
+        confirm: true,
       })
       tally.corrected += creditsChanged
       if (!step.dryRun) model.set(step.month, { ...sheet, id, rows: step.rows })

@@ -75,7 +75,7 @@ test('a sheet longer than one batch is posted, corrected and deleted whole', asy
 test('totals stay exact where a number could not hold them', async () => {
   const { upload } = await setUp()
   const lines = Array.from({ length: 101 }, (_, at) => `74,L${at},999999999999.99,0.01`)
-  expect((await upload('2026-03', lines)).outstanding).toBe('100999999999997.98')
+  expect((await upload('2026-03', lines, { confirm: true })).outstanding).toBe('100999999999997.98')
 })
 
 test("next month's sheet has today's numbers, no closed account, and reads back", async () => {

@@ -1,127 +1,139 @@
-import type { SheetUpload, UploadOutcome } from '@coop/contracts'
-import {
-  addMonths,
-  chunks,
-  formatMonth,
-  monthOf,
-  numberKeyOf,
-  searchTextOf,
-  type Month,
-} from '@coop/domain'
-import { todayFor, type Context } from '../../platform/context'
-import type { Tx } from '../../platform/database/database'
-import type { SheetRecord, SheetRowRecord } from '../../platform/database/tables'
-import { BATCH_ROWS, insertRows } from '../../platform/database/row-sets'
-import { newId } from '../../platform/ids'
-import { fieldRefusal, Refusal } from '../../platform/refusal'
-import { writeOrRehearse } from '../../platform/rehearsal'
-import { readTable } from '../tables/service'
-import { correctionsFor, differencesOf, type Versions } from './replacement'
-import { selectAllLines } from './row-queries'
-import { requireVersion, settle, type Settlement } from './settle'
-import { checkSheet, sheetLayout, type FileLine } from './sheet-file'
-import { deleteSheetRows, saveSheetRecord, selectSheetBy } from './sheet-queries'
-import { toSheet, totalsOf } from './view'
+import type { RowDifference, SheetUpload, UploadOutcome } from '@coop/contracts'
+import { countOf, formatMonth, toDecimal } from '@coop/domain'
+import type { Context } from '../../platform/context'
+import { Refusal } from '../../platform/refusal'
+import { runBatch } from '../batches/service'
+import { linesOfFile, readRegister, type Register } from './file-lines'
+import type { SheetFile } from './sheet-file'
+import { selectAllLines, selectKnownNumbers, type Line } from './line-queries'
+import type { RowEdit } from './line-writes'
+import { demandedLines, withAnswer } from './lines'
+import { toRowError } from './outcome'
+import { showSheet } from './reading'
+import { authorOf, planRevision, sheetForMonth, type Desk } from './revise'
+import { toListing, totalsByScheme } from './view'
 
-const MONTHS_AHEAD = 12
-
-async function saveLines(
-  tx: Tx,
-  { sheet, after }: Versions,
-  heldBack: Set<FileLine>
+/** A number that is new, where one of the member's accounts has no row, may be mistyped. */
+async function askAboutNewNumbers(
+  { db, questions }: Desk,
+  { byHolder }: Register,
+  lines: Line[]
 ): Promise<void> {
-  let place = 0
-  const toRecord = (line: FileLine): SheetRowRecord => ({
-    sheetId: sheet.id,
-    place: ++place,
-    line: line.line,
-    id: newId(),
-    societyId: sheet.societyId,
-    month: sheet.month,
-    memberId: line.memberId,
-    accountId: heldBack.has(line) ? null : line.accountId,
-    hadAccount: line.accountId ? 1 : 0,
-    accountNo: line.accountNo,
-    numberKey: numberKeyOf(line.accountNo),
-    searchText: searchTextOf(line.accountNo),
-    due: line.due,
-    recovered: line.recovered,
+  const named = new Set(lines.map((line) => line.accountId))
+  const missedBy = ({ memberId }: Line): string[] =>
+    (byHolder.get(memberId) ?? [])
+      .filter(({ id, status }) => status === 'active' && !named.has(id))
+      .map((account) => account.accountNo)
+  const doubtful = lines.filter((line) => !line.accountId && missedBy(line).length > 0)
+  const known = await selectKnownNumbers(db, doubtful)
+  const rows = doubtful
+    .filter((line) => !known.has(line.id))
+    .map((line) => {
+      const missed = missedBy(line).join(' and ')
+      const message = `${line.fullName} has no account ${line.accountNo}, and the sheet leaves out ${missed}`
+      return toRowError({ line, message })
+    })
+  if (rows.length === 0) return
+  const what = countOf(rows.length, 'new number is', 'new numbers are')
+  const message = `${what} no account, and may be mistyped. Such money is not credited. Save the sheet as it is?`
+  questions.confirm({ topic: 'new_number', message, rows })
+}
+
+/** A file with account numbers is the whole sheet, in its own order. */
+function editsToReplace(saved: Line[], lines: Line[]): RowEdit[] {
+  const left = new Map(saved.map((line) => [line.id, line]))
+  const edits = lines.map((line, at): RowEdit => {
+    const before = left.get(line.id) ?? null
+    left.delete(line.id)
+    return { before, after: { ...line, place: at + 1 } }
   })
-  await saveSheetRecord(tx, sheet)
-  await deleteSheetRows(tx, sheet)
-  for (const batch of chunks(after, BATCH_ROWS)) {
-    await insertRows(tx, 'recoveryRows', batch.map(toRecord))
-  }
+  return edits.concat([...left.values()].map((before) => ({ before, after: null })))
 }
 
-/** A replacement keeps the sheet's id, and so its credits. */
-function recordFor(
-  { caller, clock }: Context,
-  month: Month,
-  lines: FileLine[],
-  earlier: SheetRecord | undefined
-): SheetRecord {
+/** A file without them answers the sheet's rows. What it does not mention was not recovered. */
+function editsToAnswer({ questions }: Desk, saved: Line[], lines: Line[]): RowEdit[] {
+  const given = new Map(lines.map((line) => [line.id, line]))
+  const missed = saved.filter(
+    (line) => !given.has(line.id) && (!line.answered || line.recovered > 0)
+  )
+  if (missed.length > 0) {
+    const what = countOf(missed.length, 'deduction is', 'deductions are')
+    const message = `${what} on the sheet but not in this file. Was nothing recovered for them?`
+    const rows = missed.map((line) =>
+      toRowError({ line, message: `${line.fullName}, ${line.currentNo}` })
+    )
+    questions.confirm({ topic: 'not_in_file', message, rows })
+  }
+  let last = saved.at(-1)?.place ?? 0
+  const added = lines.filter((line) => line.place === 0)
+  return [
+    ...saved.map((before) => ({ before, after: given.get(before.id) ?? withAnswer(before, 0) })),
+    ...added.map((line) => ({ before: null, after: { ...line, place: ++last } })),
+  ]
+}
+
+function differs({ before, after }: RowEdit): boolean {
+  if (!before || !after) return true
+  // An unanswered row is expected in full, so only the exceptions are differences.
+  return (
+    before.due !== after.due ||
+    (before.answered ? before.recovered : before.due) !== after.recovered
+  )
+}
+
+function toDifference({ before, after }: RowEdit): RowDifference {
+  const { membershipNo = '', fullName = '', currentNo: accountNo = '' } = before ?? after ?? {}
+  const amounts = (line: Line | null): RowDifference['after'] =>
+    line && { dueAmount: toDecimal(line.due), recoveredAmount: toDecimal(line.recovered) }
+  const change = !before ? 'added' : after ? 'changed' : 'removed'
   return {
-    id: earlier?.id ?? newId(),
-    societyId: caller.societyId,
-    month,
-    version: (earlier?.version ?? 0) + 1,
-    ...totalsOf(lines),
-    uploadedBy: caller.member.fullName,
-    uploadedAt: clock.now(),
-    postedOn: earlier?.postedOn ?? null,
+    change,
+    membershipNo,
+    fullName,
+    accountNo,
+    before: amounts(before),
+    after: amounts(after),
   }
-}
-
-async function applyUpload(
-  tx: Tx,
-  context: Context,
-  versions: Versions,
-  options: SheetUpload
-): ReturnType<typeof settle> {
-  const { sheet, after } = versions
-  const { moves, heldBack } = sheet.postedOn
-    ? await correctionsFor(tx, versions, sheet.postedOn)
-    : { moves: [], heldBack: new Set<FileLine>() }
-  const settlement: Settlement = {
-    sheet,
-    moves,
-    leftOut: after.filter((line) => line.recovered > 0 && (!line.accountId || heldBack.has(line))),
-    cause: `${formatMonth(sheet.month)} recovery sheet replaced`,
-  }
-  const effect = await settle(tx, context, settlement, options)
-  if (!options.dryRun) await saveLines(tx, versions, heldBack)
-  return effect
 }
 
 /** Moves no money, unless it replaces a posted sheet: then it corrects just the differences. */
-export async function uploadSheet(
+export function uploadSheet(
   context: Context,
-  bytes: Uint8Array,
-  options: SheetUpload
+  file: SheetFile,
+  step: Partial<SheetUpload> & Pick<SheetUpload, 'month'>
 ): Promise<UploadOutcome> {
-  const { caller } = context
-  const { month, dryRun } = options
-  if (month > addMonths(monthOf(todayFor(context)), MONTHS_AHEAD)) {
-    throw fieldRefusal('date_out_of_range', 'month', 'This month is more than a year ahead')
-  }
-  const table = await readTable(context, bytes, sheetLayout)
-  return writeOrRehearse(context, dryRun, async (tx) => {
-    const earlier = await selectSheetBy(tx, caller, 'month', month)
-    const before = earlier ? await selectAllLines(tx, earlier) : []
-    const after = await checkSheet(tx, caller, table, before)
-    if (earlier && !options.replace && !dryRun) {
+  const { month, dryRun } = step
+  return runBatch(context, step, async (db, questions) => {
+    const desk = { db, context, questions, step }
+    const sheet = await sheetForMonth(db, context, month)
+    const saved = await selectAllLines(db, sheet)
+    const { rows, problems, notes } = await file.rowsIn(db, month, questions)
+    const { moneyStyle } = context.caller.society
+    const register = await readRegister(db, { sheet, moneyStyle }, saved, rows)
+    const lines = await linesOfFile(register, rows, problems)
+    const replaces = sheet.version > 0 ? await showSheet(db, sheet) : null
+    if (replaces && !step.replace && !dryRun) {
       const message = `${formatMonth(month)} already has a sheet. Confirm to replace it.`
       throw new Refusal('already_exists', message)
     }
-    requireVersion(earlier, options.version)
-    const versions = { sheet: recordFor(context, month, after, earlier), before, after }
+
+    const hasNumbers = rows.some((row) => row.accountNo)
+    if (hasNumbers) await askAboutNewNumbers(desk, register, lines)
+    const edits = hasNumbers ? editsToReplace(saved, lines) : editsToAnswer(desk, saved, lines)
+    const kept = edits.flatMap((edit) => edit.after ?? [])
+    const named = new Set(kept.map((line) => line.accountId))
+    const others = [...register.byNumber.values()].filter(
+      (one) => one.instalments && !named.has(one.id)
+    )
+    const loansLeftOut = await demandedLines(db, sheet, others)
+    const header = authorOf(context)
+    const plan = await planRevision(desk, { sheet, header, edits, loansLeftOut, cause: 'replaced' })
+    const differences = toListing(replaces ? plan.edits.filter(differs) : [], toDifference)
+    const more = { replaces, differences, schemes: totalsByScheme(kept), notes }
     return {
-      ...toSheet(versions.sheet),
-      ...(await applyUpload(tx, context, versions, options)),
-      replaces: earlier ? toSheet(earlier) : null,
-      differences: await differencesOf(versions),
-      notes: table.notes,
+      ...plan,
+      conclude: (review) => ({ ...plan.conclude(review), ...more }),
+      after: (tx) => file.remember(tx),
     }
   })
 }

@@ -1,15 +1,15 @@
-import type { Listing, RecoveryRow, RecoverySheet, RowNote, SheetTotals } from '@coop/contracts'
+import type { Listing, RecoveryRow, RowNote, SheetScheme, SheetTotals } from '@coop/contracts'
 import {
   dateAt,
-  outstandingOf,
-  paymentStatusOf,
+  groupBy,
+  rowStatusOf,
   sumMoney,
   toDecimal,
+  type Decimal,
   type Recovery,
+  type RowState,
 } from '@coop/domain'
-import { toInstant } from '../../platform/clock'
-import type { SheetRecord } from '../../platform/database/tables'
-import type { SavedLine, SheetLine } from './row-queries'
+import type { CreditedLine, Line } from './line-queries'
 
 const LISTED_ROWS = 200
 
@@ -17,19 +17,48 @@ export function toListing<Row, Item>(rows: Row[], toItem: (row: Row) => Item): L
   return { count: rows.length, items: rows.slice(0, LISTED_ROWS).map((row) => toItem(row)) }
 }
 
-export function toNote(row: SheetLine, message: string): RowNote {
-  const { line, membershipNo, fullName, accountNo, recovered } = row
-  return { line, membershipNo, fullName, accountNo, recoveredAmount: toDecimal(recovered), message }
+export function toNote({ line: row, message }: { line: Line; message: string }): RowNote {
+  const { id: rowId, line, memberId, membershipNo, fullName, currentNo: accountNo } = row
+  const recoveredAmount = toDecimal(row.recovered)
+  return { rowId, line, memberId, membershipNo, fullName, accountNo, recoveredAmount, message }
 }
 
-export function totalsOf(rows: readonly Recovery[]): SheetTotals {
-  const due = sumMoney(rows.map((row) => row.due))
-  const recovered = sumMoney(rows.map((row) => row.recovered))
-  const short = rows.map(outstandingOf).filter((amount) => amount > 0)
-  const shortfall = sumMoney(short)
+type Counted = Recovery & { answered: number }
+
+const NO_ROWS: SheetTotals = {
+  ...{ rowCount: 0, unansweredRows: 0, outstandingRows: 0 },
+  ...{ dueAmount: '0.00', recoveredAmount: '0.00' },
+  ...{ outstanding: '0.00', shortfall: '0.00', advance: '0.00' },
+}
+
+/** A sheet's totals once some of its rows have changed, without reading the others. */
+export function totalsAfter(
+  totals: SheetTotals,
+  edits: readonly { before: Counted | null; after: Counted | null }[]
+): SheetTotals {
+  const exact = (amount: Decimal): bigint => BigInt(amount.replace('.', ''))
+  let { rowCount, unansweredRows, outstandingRows } = totals
+  let [due, recovered, shortfall] = [
+    exact(totals.dueAmount),
+    exact(totals.recoveredAmount),
+    exact(totals.shortfall),
+  ]
+  function count(row: Counted | null, sign: 1 | -1): void {
+    if (!row) return
+    rowCount += sign
+    if (!row.answered) unansweredRows += sign
+    due += BigInt(sign * row.due)
+    recovered += BigInt(sign * row.recovered)
+    if (row.due <= row.recovered) return
+    outstandingRows += sign
+    shortfall += BigInt(sign * (row.due - row.recovered))
+  }
+  for (const { before, after } of edits) {
+    count(before, -1)
+    count(after, 1)
+  }
   return {
-    rowCount: rows.length,
-    outstandingRows: short.length,
+    ...{ rowCount, unansweredRows, outstandingRows },
     dueAmount: toDecimal(due),
     recoveredAmount: toDecimal(recovered),
     outstanding: toDecimal(due - recovered),
@@ -38,24 +67,64 @@ export function totalsOf(rows: readonly Recovery[]): SheetTotals {
   }
 }
 
-export function toSheet({ societyId: _, uploadedAt, ...sheet }: SheetRecord): RecoverySheet {
-  return { ...sheet, uploadedAt: toInstant(uploadedAt) }
+export function totalsOf(rows: readonly Counted[]): SheetTotals {
+  return totalsAfter(
+    NO_ROWS,
+    rows.map((after) => ({ before: null, after }))
+  )
 }
 
-export function toRow(row: SavedLine): RecoveryRow {
+/** By the schemes' names, and last the numbers that are no account. */
+export function totalsByScheme(lines: readonly Line[]): SheetScheme[] {
+  const schemes = [...groupBy(lines, (line) => line.schemeId)].map(([schemeId, own]) => {
+    const sum = (name: 'due' | 'recovered' | 'interest'): Decimal =>
+      toDecimal(sumMoney(own.map((line) => line[name] ?? 0)))
+    const amounts = {
+      dueAmount: sum('due'),
+      recoveredAmount: sum('recovered'),
+      interest: sum('interest'),
+    }
+    return { schemeId, schemeName: own[0]?.schemeName ?? null, rowCount: own.length, ...amounts }
+  })
+  return schemes.sort(({ schemeName: left }, { schemeName: right }) =>
+    left && right ? left.localeCompare(right) : Number(!left) - Number(!right)
+  )
+}
+
+/** A row whose credit was reversed counts as recovering nothing. */
+export function asCounted(line: CreditedLine): CreditedLine {
+  return line.reversedById ? { ...line, recovered: 0, excess: 0 } : line
+}
+
+export function stateOf({ due, recovered, ...line }: CreditedLine): RowState {
+  const waiting = recovered > line.excess && !line.transactionId && !line.isHistory
+  return { due, recovered, answered: line.answered === 1, waiting }
+}
+
+export function toRow(line: CreditedLine): RecoveryRow {
+  const row = asCounted(line)
   return {
     id: row.id,
     sheetId: row.sheetId,
+    version: row.version,
     memberId: row.memberId,
     membershipNo: row.membershipNo,
     fullName: row.fullName,
-    accountNo: row.accountNo,
+    accountNo: row.currentNo,
     dueAmount: toDecimal(row.due),
     recoveredAmount: toDecimal(row.recovered),
-    outstanding: toDecimal(outstandingOf(row)),
+    answered: row.answered === 1,
+    outstanding: toDecimal(row.due - row.recovered),
+    arrears: toDecimal(row.arrears),
+    interest: toDecimal(row.interest ?? 0),
     accountId: row.accountId,
     schemeName: row.schemeName,
-    status: paymentStatusOf(row, row.transactionId !== null),
+    accountType: row.accountType,
+    status: rowStatusOf(stateOf(row)),
+    isReversed: row.reversedById !== null,
+    isHistory: row.isHistory === 1,
+    excess: toDecimal(line.excess),
+    excessAccountId: row.excessAccountId,
     transactionId: row.transactionId,
     creditedOn: row.position === null ? null : dateAt(row.position),
   }

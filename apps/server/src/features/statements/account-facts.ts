@@ -1,14 +1,14 @@
-import type { HeldAccount } from '@coop/contracts'
+import type { HeldAccountFacts } from '@coop/contracts'
 import type { Issue, Paper } from '../../platform/pdf/paper'
 
 /** What a statement and a receipt both start from. */
 export interface AccountIssue extends Issue {
-  account: HeldAccount
+  account: HeldAccountFacts
 }
 
 const typeNames = { deposit: 'Deposit', contribution: 'Contribution', extra: 'Extra', loan: 'Loan' }
 
-export function subjectOf({ memberName, schemeName, accountNo }: HeldAccount): string {
+export function subjectOf({ memberName, schemeName, accountNo }: HeldAccountFacts): string {
   return `${memberName} · ${schemeName} · Account ${accountNo}`
 }
 

@@ -6,6 +6,7 @@ import { MINUTE_MS } from '../../../src/platform/clock'
 import { signIn } from '../../society'
 import { refusalOf, useServer } from '../../use-server'
 import { booksExpectations } from './books'
+import { monthsExpectations } from './months'
 import {
   audiences,
   expectations as general,
@@ -104,7 +105,7 @@ async function thingsFor(route: string, callOn: (things: Things) => Call) {
   return reads || callOn.length === 0 ? lasting : makeThings(society, people.owner)
 }
 
-const expectations = { ...general, ...booksExpectations }
+const expectations = { ...general, ...monthsExpectations, ...booksExpectations }
 const linkRoutes = Object.keys(expectations).filter((route) => route.endsWith('/link'))
 const fileRouteOf = (route: string) => route.replace(/link$/, 'file')
 

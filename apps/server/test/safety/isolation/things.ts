@@ -38,13 +38,17 @@ async function makeLedger(society: TestSociety, owner: Person) {
   await ledger.remove({ params: mistake, query: { version: 1 } })
   const correction = (await ledger.accountCorrections({ params: account })).items[0]!
   const upload = (accountNo: string) =>
-    recovery.upload({ form: sheetForm(owner, accountNo), query: { month: unusedMonth() } })
+    recovery.upload({
+      form: sheetForm(owner, accountNo),
+      query: { month: unusedMonth(), confirm: true },
+    })
   const [postedSheet, sheet] = [
     await upload(account.accountNo),
     await upload((await open()).accountNo),
   ]
   await recovery.post({ params: { id: postedSheet.id! }, body: { date: DATE } })
-  return { account, emptyAccount, transaction, correction, sheet, postedSheet }
+  const sheetRow = (await recovery.rows({ params: { id: sheet.id! } })).items[0]!
+  return { sheetRow, account, emptyAccount, transaction, correction, sheet, postedSheet }
 }
 
 async function makePortal({ admin }: TestSociety, owner: Person) {

@@ -1,0 +1,111 @@
+import { monthField, type PageQuery, type PaymentPage } from '@coop/contracts'
+import {
+  accountRules,
+  addMonths,
+  dateAt,
+  isInSpan,
+  laterMonth,
+  monthOf,
+  salarySpanOf,
+  settle,
+  type Month,
+  type SalarySpan,
+} from '@coop/domain'
+import { todayFor, type Context } from '../../platform/context'
+import type { Db } from '../../platform/database/database'
+import { readCursor, toPage } from '../../platform/paging'
+import { found } from '../../platform/refusal'
+import { requireAccount } from '../accounts/service'
+import { selectOwnLines, selectRowMonths, selectSheetMonths } from '../recovery/service'
+import { readBooks, selectTermsAccounts, type TermsAccount } from '../standing/service'
+import { selectMoneyIn, type MoneyIn } from './queries'
+import { toPayment, type MonthFacts } from './view'
+
+/** The months in which the account belongs on a sheet, from the society's first sheet until now. */
+async function readSpan(
+  db: Db,
+  context: Context,
+  account: TermsAccount,
+  firstSheet: Month | undefined
+): Promise<SalarySpan | null> {
+  const all = await selectRowMonths(db, context.caller, account.memberId)
+  const rows = found(
+    all.find(({ id }) => id === account.id),
+    'account'
+  )
+  const span = salarySpanOf(account, rows)
+  if (!span || !firstSheet) return null
+  const latest = laterMonth(monthOf(todayFor(context)), rows.lastRow ?? '')
+  return {
+    from: laterMonth(span.from, firstSheet),
+    to: span.to && span.to < latest ? span.to : latest,
+  }
+}
+
+function monthsIn(span: SalarySpan | null): Month[] {
+  const months: Month[] = []
+  for (let month = span?.from; month && isInSpan(month, span); month = addMonths(month, 1)) {
+    months.push(month)
+  }
+  return months
+}
+
+async function readPayments(
+  db: Db,
+  context: Context,
+  accountId: string,
+  { cursor, limit }: PageQuery
+): Promise<PaymentPage> {
+  const { caller } = context
+  const before = readCursor(cursor, monthField) ?? '9999'
+  const { revision, memberId } = await requireAccount(db, caller, accountId)
+  const account = found((await selectTermsAccounts(db, caller, [accountId]))[0], 'account')
+  const sheets = (await selectSheetMonths(db, caller)).map((sheet) => sheet.month)
+  const span = await readSpan(db, context, account, sheets[0])
+  const [byHand, otherIn] = [new Map<Month, MoneyIn>(), new Map<Month, MoneyIn>()]
+  const withTransfers = !accountRules[account.type].isSavings
+  for (const money of await selectMoneyIn(db, account, { withTransfers })) {
+    if (money.forMonth) byHand.set(money.forMonth, money)
+    else otherIn.set(monthOf(dateAt(money.position)), money)
+  }
+
+  // Outside its span, only the months in which it was paid something are listed.
+  const months = [...new Set([...monthsIn(span), ...byHand.keys(), ...otherIn.keys()])]
+    .filter((month) => month < before)
+    .sort()
+    .reverse()
+    .slice(0, limit + 1)
+  const [from = '', to = ''] = [months.at(-1), months[0]]
+  const lines = await selectOwnLines(db, { societyId: caller.societyId, memberId, from, to })
+  const books = (await readBooks(db, [account])).get(accountId)
+  const settled = books && settle(books)
+  const now = monthOf(todayFor(context))
+  const factsOf = (month: Month): MonthFacts => ({
+    month,
+    line: lines.find((line) => line.accountId === accountId && line.month === month),
+    byHand: byHand.get(month),
+    otherIn: otherIn.get(month),
+    ...(isInSpan(month, span) && {
+      ifMissing: sheets.includes(month) ? 'not_recovered' : 'no_sheet',
+    }),
+    isPast: month < now,
+    settled: books && month >= books.terms.firstMonth ? settled : undefined,
+  })
+  return {
+    ...toPage(
+      months,
+      limit,
+      (month) => month,
+      (month) => toPayment(factsOf(month))
+    ),
+    revision,
+  }
+}
+
+export function listPayments(
+  context: Context,
+  accountId: string,
+  page: PageQuery
+): Promise<PaymentPage> {
+  return context.db.scan((db) => readPayments(db, context, accountId, page))
+}

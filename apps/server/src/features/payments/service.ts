@@ -1,0 +1,2 @@
+export { behindDownload, listBehind } from './behind'
+export { listPayments } from './months'

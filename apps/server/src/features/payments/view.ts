@@ -1,0 +1,91 @@
+import type { Payment } from '@coop/contracts'
+import {
+  dateAt,
+  monthStatusOf,
+  rowStatusOf,
+  shortBefore,
+  toDecimal,
+  type Month,
+  type PaymentStatus,
+  type SettledMonth,
+} from '@coop/domain'
+import { asCounted, stateOf, type CreditedLine } from '../recovery/service'
+import type { MoneyIn } from './queries'
+
+/** All that is known of one of an account's months. */
+export interface MonthFacts {
+  month: Month
+  line?: CreditedLine
+  /** Posted by hand or imported for this salary month. */
+  byHand?: MoneyIn
+  /** Dated in it, for no month. */
+  otherIn?: MoneyIn
+  /** What it shows if it has no row, where the account belongs on its sheet. */
+  ifMissing?: 'not_recovered' | 'no_sheet'
+  isPast: boolean
+  /** The account's months that count, if this is one of them. */
+  settled?: SettledMonth[]
+}
+
+function creditOf(money?: MoneyIn): Pick<Payment, 'transactionId' | 'creditedOn'> {
+  if (money?.count !== 1) return { transactionId: null, creditedOn: null }
+  return { transactionId: money.id, creditedOn: dateAt(money.position) }
+}
+
+function blankPayment({ month, byHand, otherIn }: MonthFacts, status: PaymentStatus): Payment {
+  return {
+    ...{
+      month,
+      status,
+      due: null,
+      recovered: null,
+      outstanding: null,
+      arrears: null,
+      interest: null,
+    },
+    ...{ short: null, madeUpIn: null, paidFor: [], isReversed: false, isHistory: false },
+    byHand: toDecimal(byHand?.amount ?? 0),
+    otherIn: toDecimal(otherIn?.amount ?? 0),
+    ...creditOf(byHand),
+  }
+}
+
+function withoutRow(facts: MonthFacts): Payment {
+  const { byHand, otherIn, ifMissing = 'money_in', isPast } = facts
+  if (byHand) return { ...blankPayment(facts, 'credited'), recovered: toDecimal(byHand.amount) }
+  if (!otherIn || (ifMissing === 'no_sheet' && !isPast)) return blankPayment(facts, ifMissing)
+  const blank = blankPayment({ ...facts, otherIn: undefined }, 'money_in')
+  return { ...blank, recovered: toDecimal(otherIn.amount), ...creditOf(otherIn) }
+}
+
+function withRow(facts: MonthFacts, line: CreditedLine): Payment {
+  const { month, byHand, settled } = facts
+  const row = asCounted(line)
+  const state = { ...stateOf(row), recovered: row.recovered + (byHand?.amount ?? 0) }
+  const {
+    short = 0,
+    spare = 0,
+    madeUpIn = null,
+    paidFor = [],
+  } = settled?.find((one) => one.month === month) ?? {}
+  const fellShort = state.recovered < row.due - row.arrears
+  const status = settled
+    ? monthStatusOf(state, { short, spare, fellShort }, shortBefore(settled, month) > 0)
+    : rowStatusOf(state)
+  const { transactionId, position } = row
+  return {
+    ...blankPayment(facts, status),
+    due: toDecimal(row.due),
+    recovered: toDecimal(state.recovered),
+    outstanding: toDecimal(row.due - state.recovered),
+    arrears: toDecimal(row.arrears),
+    interest: toDecimal(row.interest ?? 0),
+    short: settled && state.answered ? toDecimal(short) : null,
+    ...{ madeUpIn, paidFor, isReversed: row.reversedById !== null, isHistory: row.isHistory === 1 },
+    ...(position !== null && { transactionId, creditedOn: dateAt(position) }),
+  }
+}
+
+export function toPayment(facts: MonthFacts): Payment {
+  return facts.line ? withRow(facts, facts.line) : withoutRow(facts)
+}

@@ -1,0 +1,69 @@
+import { POSTINGS_PER_ACCOUNT, type MinorUnits, type Position } from '@coop/domain'
+import { sql } from 'kysely'
+import type { Db } from '../../platform/database/database'
+import { exactSum } from '../../platform/database/expressions'
+import { inBatches, rowSet } from '../../platform/database/row-sets'
+import type { SheetRecord, TransactionRow } from '../../platform/database/tables'
+
+// Every id here has come through a query that took the caller's scope.
+
+/** What a sheet has posted to these accounts. */
+export function selectSheetEntries(
+  db: Db,
+  sheet: SheetRecord,
+  accountIds: Iterable<string>
+): Promise<TransactionRow[]> {
+  return inBatches([...new Set(accountIds)], async (batch) => {
+    const given = rowSet(
+      db,
+      batch.map((id) => ({ id }))
+    )
+    const { rows } = await sql<TransactionRow>`
+      select entry.* from ${given} as given cross join transactions as entry
+      where entry."sheetId" = ${sheet.id} and entry."accountId" = given.id`.execute(db)
+    return rows
+  })
+}
+
+export interface Wanted {
+  accountId: string
+  after: Position
+  before: Position
+  kind: TransactionRow['kind']
+  category: TransactionRow['category']
+  amount: MinorUnits
+}
+
+/** The entries like those wanted that came from no sheet, and are for no other month. */
+export function selectLookalikes(
+  db: Db,
+  sheet: SheetRecord,
+  wanted: Wanted[]
+): Promise<TransactionRow[]> {
+  return inBatches(wanted, async (batch) => {
+    const { rows } = await sql<TransactionRow>`
+      select entry.* from ${rowSet(db, batch)} as wanted cross join transactions as entry
+      where entry."accountId" = wanted."accountId"
+        and position > wanted."after" and position < wanted."before"
+        and entry.kind = wanted.kind and entry.category = wanted.category
+        and entry.amount = wanted.amount and "sheetId" is null and "reversedById" is null
+        and coalesce("forMonth", ${sheet.month}) = ${sheet.month}`.execute(db)
+    return rows
+  })
+}
+
+/** A sheet's credits, added up by their date. */
+export function selectPostings(
+  db: Db,
+  sheet: SheetRecord
+): Promise<{ day: Position; credits: number; amount: string }[]> {
+  return db
+    .selectFrom('transactions')
+    .select(sql<Position>`min(position)`.as('day'))
+    .select([sql<number>`count(*)`.as('credits'), exactSum('amount').as('amount')])
+    .where('sheetId', '=', sheet.id)
+    .where('kind', '=', 'credit')
+    .groupBy(sql`position / ${sql.lit(POSTINGS_PER_ACCOUNT)}`)
+    .orderBy('day')
+    .execute()
+}
