@@ -45,6 +45,54 @@ test('Back returns to the section that opened a detail @phone', async ({ app, so
   await expect(app.heading('Thrift Deposit')).toBeVisible()
 })
 
+test("the browser's Back retraces every tab, and Admin's Back returns to its opener @phone", async ({
+  app,
+  society,
+}) => {
+  await app.signIn(society.admin)
+  const visits = ['Accounts', 'News', 'Home', 'Accounts', 'More']
+  for (const tab of visits) {
+    await app.tab(tab).click()
+    await expect(app.tab(tab)).toHaveAttribute('aria-selected', 'true')
+  }
+  for (const tab of ['Home', ...visits].reverse().slice(1)) {
+    await app.page.goBack()
+    await expect(app.tab(tab)).toHaveAttribute('aria-selected', 'true')
+  }
+
+  for (const [tab, path] of Object.entries({ Home: '/', More: '/more' })) {
+    await app.tab(tab).click()
+    await app.row(/^Admin/).click()
+    await expect(app.heading('Admin')).toBeVisible()
+    await app.button('Back').click()
+    await app.page.waitForURL(path)
+  }
+})
+
+test('an empty list has no blank pane, a lost record has a way on, and a toast covers nothing @tablet', async ({
+  app,
+  society,
+}) => {
+  await app.signIn(society.admin, '/admin/news')
+  const empty = await app.text('No news yet').boundingBox()
+  expect(empty!.x).toBeGreaterThan(app.page.viewportSize()!.width / 3)
+
+  await app.button(/^(New|Add)/).click()
+  await app.fill({ Title: 'Picnic', Text: 'A long day out.\n'.repeat(60) })
+  await app.button('Publish').click()
+  const toast = await app.page.getByRole('alert').filter({ hasText: 'Published' }).boundingBox()
+  const scroller = app.page
+    .locator('[tabindex="0"]')
+    .filter({ has: app.button('Delete') })
+    .last()
+  const { y, height } = (await scroller.boundingBox())!
+  expect(y + height).toBeLessThanOrEqual(toast!.y)
+
+  await app.page.goto(`/admin/news/${crypto.randomUUID()}`)
+  await app.button('Go to the list').click()
+  await expect(app.heading('Picnic')).toBeVisible()
+})
+
 // In the second browser, since the first fails a test for any error in the page.
 test('a wrong address and a crash each have a way on @phone', async ({
   otherApp: app,

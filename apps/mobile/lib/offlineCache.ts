@@ -1,6 +1,6 @@
 import type { Query, QueryClient } from '@tanstack/react-query'
-import Constants from 'expo-constants'
 import { z } from 'zod'
+import { appVersion } from './appVersion'
 import { createCipher } from './device/cipher'
 import { memberStorage } from './device/storage'
 import { isGone, warn } from './errors'
@@ -16,8 +16,7 @@ const BUDGET_BYTES = 1_400_000
 const entrySchema = z.object({ key: z.array(z.unknown()), data: z.unknown(), at: z.number() })
 const pagedSchema = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) })
 // Another version of the app may expect other shapes.
-const version = Constants.expoConfig?.version ?? ''
-const snapshotSchema = z.object({ version: z.literal(version), entries: z.array(entrySchema) })
+const snapshotSchema = z.object({ version: z.literal(appVersion), entries: z.array(entrySchema) })
 
 function firstPages(data: unknown): unknown {
   const paged = pagedSchema.safeParse(data).data
@@ -46,7 +45,7 @@ function snapshotOf(client: QueryClient): string {
     entries.push(entry)
     room -= size
   }
-  return `{"version":${JSON.stringify(version)},"entries":[${entries.join(',')}]}`
+  return `{"version":${JSON.stringify(appVersion)},"entries":[${entries.join(',')}]}`
 }
 
 /** Fills the client from the device. Each answer shows at once and is fetched again behind. */

@@ -6,6 +6,8 @@ notifyManager.setScheduler((notify) => void Promise.resolve().then(notify))
 
 export const FRESH_FOR_MS = 30_000
 
+export const homeKey = ['home']
+
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: { persist?: boolean }

@@ -163,3 +163,17 @@ test('H7: a hung or failing server leaves the cached figure with its time; being
   await see(/Your sign-in has been disabled/)
   await waitFor(() => expect([...secrets.keys(), ...stored.keys()]).toEqual(['societyCode']))
 })
+
+test('a demoted administrator leaves Admin at the first refusal, and keeps none of its lists', async () => {
+  const { society } = await societyWithSavers()
+  const clerk = await society.addMember({ role: 'admin', fullName: 'Sample Clerk' })
+  await openApp({ as: clerk, path: '/admin/members' })
+  await see('Asha Rao')
+  await society.admin.api.members.update({ params: clerk.member, body: { role: 'member' } })
+  await press(/Asha Rao/)
+  await see(/The office has changed your role/)
+  await see('No scheme accounts yet.')
+  expect(timesShown('Asha Rao')).toBe(0)
+  const queries = useSession.getState().queryClient.getQueryCache().getAll()
+  expect(JSON.stringify(queries.map(({ state }) => state.data))).not.toContain('Asha')
+})

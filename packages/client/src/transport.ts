@@ -1,13 +1,17 @@
-import type { Endpoint, ParamsOf, ReplyOf } from '@coop/contracts'
+import { APP_VERSION_HEADER, type Endpoint, type ParamsOf, type ReplyOf } from '@coop/contracts'
 import { create, type AxiosResponse } from 'axios'
 import { ApiError } from './api-error'
 
 export interface ClientOptions {
   /** The server's origin, without `/api`. Empty in a browser served by the same server. */
   serverUrl: string
+  /** A server refuses every call from a version that cannot read its replies. */
+  appVersion?: string
   getToken?: () => string | null
   /** The server has said that the session behind this token is over. */
   onSessionEnded?: (ended: { token: string; disabled: boolean }) => void
+  /** A call for the board or the office was refused, so the caller's role may have changed. */
+  onRoleRefused?: () => void
 }
 
 interface CallOptions {
@@ -56,7 +60,8 @@ function readReply(endpoint: Endpoint, { status, data }: AxiosResponse<unknown>)
   return reply.data
 }
 
-export function createTransport({ serverUrl, getToken, onSessionEnded }: ClientOptions): Send {
+export function createTransport(options: ClientOptions): Send {
+  const { serverUrl, appVersion, getToken, onSessionEnded, onRoleRefused } = options
   const http = create({ baseURL: `${serverUrl}/api`, validateStatus: null })
 
   return async (endpoint, input = {}) => {
@@ -72,6 +77,7 @@ export function createTransport({ serverUrl, getToken, onSessionEnded }: ClientO
         data: input.form ?? input.body,
         headers: {
           Authorization: token ? `Bearer ${token}` : undefined,
+          [APP_VERSION_HEADER]: appVersion,
           'Idempotency-Key': input.idempotencyKey,
           'Content-Type': input.form ? 'multipart/form-data' : !!input.body && 'application/json',
         },
@@ -88,6 +94,7 @@ export function createTransport({ serverUrl, getToken, onSessionEnded }: ClientO
       const disabled = code === 'member_disabled'
       if (disabled || code === 'session_ended') onSessionEnded?.({ token, disabled })
     }
+    if (token && response.status === 403 && endpoint.access !== 'member') onRoleRefused?.()
     return readReply(endpoint, response)
   }
 }

@@ -1,6 +1,9 @@
 import type { Role } from '@coop/domain'
 import type { z } from 'zod'
 
+/** The app states its version here, so that a server which it is too old for can say so. */
+export const APP_VERSION_HEADER = 'x-app-version'
+
 /** One HTTP call. The server's route, the client's call and the OpenAPI entry all come from it. */
 export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'

@@ -38,6 +38,7 @@ export const errorStatuses = {
   file_refused: 422,
 
   locked: 423,
+  update_required: 426,
   too_many_requests: 429,
 
   server_error: 500,

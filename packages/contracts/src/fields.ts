@@ -51,7 +51,10 @@ export const seenField = valuesSchema.optional()
 export const emailField = z.email('Enter an e-mail address such as name@example.org').max(254)
 export const phoneField = z
   .string()
-  .regex(/^\+?[\d ().-]{3,25}$/, 'Enter a phone number with digits, such as +91 98765 43210')
+  .regex(
+    /^(?=(\D*\d){3})\+?[\d ().-]{3,25}$/,
+    'Enter a phone number with digits, such as +91 98765 43210'
+  )
 
 /** A switch in a query string. */
 export const flagField = z.union([z.boolean(), z.stringbool()], 'Give true or false').default(false)

@@ -4,6 +4,7 @@ export const messages = {
   noAccounts: 'No scheme accounts yet.',
   needsInternet: 'Needs internet',
   loadFailed: "Couldn't load — try again",
+  updateApp: 'Update the app',
   noSpace: 'Not enough space on device.',
   lastUpdated: (time: string): string => `Last updated ${time}`,
 } as const

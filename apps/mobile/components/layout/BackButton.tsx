@@ -44,7 +44,9 @@ export function BackButton({ parent }: { parent: string }): ReactNode {
   const goBack = (): void => {
     if (returnToSection()) return
     const state = navigation.getState()
-    const hasPrevious = state?.type === 'stack' ? state.index > 0 : navigation.canGoBack()
+    // Before a section's first screen, such as Admin's, comes the section that opened it.
+    const isInner = state?.type === 'stack' && state.routes[state.index]?.name !== 'index'
+    const hasPrevious = isInner ? state.index > 0 : navigation.canGoBack()
     const outer = navigation.getParent()?.getState()
     // Opened from another list of the office, as an account is from its holder's page.
     const cameAcross =

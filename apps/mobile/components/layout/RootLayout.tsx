@@ -6,6 +6,7 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { EmptyState } from '@/components/ui/states/EmptyState'
 import { Overlays } from '@/components/ui/overlays/Overlays'
+import { ToastBar } from '@/components/ui/overlays/ToastBar'
 import { useAutoLock } from '@/hooks/ui/useAppLock'
 import { useStartUp } from '@/hooks/data/useStartUp'
 import { serverProblem } from '@/lib/serverUrl'
@@ -33,7 +34,8 @@ export function RootLayout(): ReactElement {
   const ready = useStartUp()
   const queryClient = useSession((state) => state.queryClient)
   const locked = useAutoLock()
-  const { left, right } = useSafeAreaInsets()
+  const signedOut = useSession((state) => state.session === null)
+  const { left, right, bottom } = useSafeAreaInsets()
   return (
     <QueryClientProvider client={queryClient}>
       <ThemeProvider value={navigationTheme}>
@@ -46,6 +48,7 @@ export function RootLayout(): ReactElement {
           >
             {ready && <Routes />}
           </Covered>
+          {signedOut && <ToastBar inset={bottom} />}
           <Overlays id="app" />
         </View>
       </ThemeProvider>

@@ -1,8 +1,10 @@
 import { useIsFocused } from 'expo-router'
 import { Tabs } from 'expo-router/js-tabs'
 import type { ReactElement, ReactNode } from 'react'
+import { Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { Identity } from '@coop/contracts'
+import { ToastBar } from '@/components/ui/overlays/ToastBar'
 import { useBreakpoint } from '@/hooks/ui/useBreakpoint'
 import { IdentityContext, useIdentityRefresh } from '@/hooks/data/useIdentity'
 import { PaneWidthContext } from '@/hooks/ui/usePane'
@@ -12,10 +14,17 @@ import { useSession } from '@/store/session'
 import { Covered } from './Covered'
 import { RAIL_WIDTH, TabBar } from './TabBar'
 
+// A browser's Back retraces every step. Android's visits each tab once, and then leaves the app.
+const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'history'
+
 function TabScene({ children }: { children: ReactNode }): ReactElement {
+  const focused = useIsFocused()
+  const { isWide } = useBreakpoint()
+  const { bottom } = useSafeAreaInsets()
   return (
-    <Covered when={!useIsFocused()} className="flex-1 bg-page">
-      {children}
+    <Covered when={!focused} className="flex-1 bg-page">
+      <View className="flex-1">{children}</View>
+      {focused && <ToastBar inset={isWide ? bottom : 0} />}
     </Covered>
   )
 }
@@ -30,7 +39,7 @@ function Sections({ identity }: { identity: Identity }): ReactElement {
     <IdentityContext value={identity}>
       <PaneWidthContext value={width - left - right - (isWide ? RAIL_WIDTH : 0)}>
         <Tabs
-          backBehavior="history"
+          backBehavior={BACK_BEHAVIOR}
           tabBar={(props) => <TabBar {...props} />}
           screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
           screenLayout={({ children }) => <TabScene>{children}</TabScene>}

@@ -1,5 +1,5 @@
 import { router, Stack } from 'expo-router'
-import { useMemo, type ComponentProps, type ReactElement, type ReactNode } from 'react'
+import { useMemo, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useBreakpoint } from '@/hooks/ui/useBreakpoint'
 import { PaneContext, PaneWidthContext, usePaneWidth, type Pane } from '@/hooks/ui/usePane'
@@ -37,12 +37,15 @@ function Panes({
   const { isWide: split } = useBreakpoint()
   const width = usePaneWidth()
   const { least, most, share } = LIST_WIDTH
-  const listWidth = split ? Math.round(Math.min(most, Math.max(least, width * share))) : width
   const detailOpen = state.routes[state.index]?.name !== 'index'
+  const [empty, setEmpty] = useState(false)
+  const beside = split && (detailOpen || !empty)
+  const sideWidth = Math.round(Math.min(most, Math.max(least, width * share)))
+  const listWidth = beside ? sideWidth : width
   const panes = useMemo((): Record<Pane['side'], Pane> => {
     const open = (href: string): void =>
       split ? replaceDetail(navigation, href) : router.push(href)
-    const pane = { base, split, detailOpen, open }
+    const pane = { base, split, detailOpen, open, setEmpty }
     return { list: { ...pane, side: 'list' }, detail: { ...pane, side: 'detail' } }
   }, [base, split, detailOpen, navigation])
 
@@ -51,8 +54,8 @@ function Panes({
     <View className="flex-1">
       <Covered
         when={!split && detailOpen}
-        className={`absolute inset-y-0 left-0 border-line ${split ? 'border-r' : 'border-r-0'}`}
-        style={{ width: split ? listWidth : '100%' }}
+        className={`absolute inset-y-0 left-0 border-line ${beside ? 'border-r' : 'border-r-0'}`}
+        style={{ width: beside ? listWidth : '100%' }}
       >
         <PaneContext value={panes.list}>
           <PaneWidthContext value={listWidth}>{list}</PaneWidthContext>
@@ -61,10 +64,10 @@ function Panes({
       <Covered
         when={!detailOpen}
         className="flex-1"
-        style={{ marginLeft: split ? listWidth : 0, pointerEvents: detailOpen ? 'auto' : 'none' }}
+        style={{ marginLeft: split ? sideWidth : 0, pointerEvents: detailOpen ? 'auto' : 'none' }}
       >
         <PaneContext value={panes.detail}>
-          <PaneWidthContext value={split ? width - listWidth : width}>{children}</PaneWidthContext>
+          <PaneWidthContext value={split ? width - sideWidth : width}>{children}</PaneWidthContext>
         </PaneContext>
       </Covered>
     </View>

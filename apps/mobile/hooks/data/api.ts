@@ -1,4 +1,6 @@
 import { createClient } from '@coop/client'
+import { appVersion } from '@/lib/appVersion'
+import { homeKey } from '@/lib/queryClient'
 import { serverUrl } from '@/lib/serverUrl'
 import { endSession, useSession } from '@/store/session'
 
@@ -6,9 +8,15 @@ const currentToken = (): string | null => useSession.getState().session?.token ?
 
 export const api = createClient({
   serverUrl,
+  appVersion,
   getToken: currentToken,
   onSessionEnded: ({ token, disabled }) => {
     // A late answer to the previous member's request must not sign the next one out.
     if (token === currentToken()) void endSession(disabled ? 'disabled' : 'ended')
   },
+  // Home tells the role, and `useIdentityRefresh` acts on it.
+  onRoleRefused: () =>
+    void useSession
+      .getState()
+      .queryClient.invalidateQueries({ queryKey: homeKey }, { cancelRefetch: false }),
 })

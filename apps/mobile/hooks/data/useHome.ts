@@ -1,9 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import type { Home } from '@coop/contracts'
-import { keptOffline } from '@/lib/queryClient'
+import { homeKey, keptOffline } from '@/lib/queryClient'
 import { api } from './api'
 
-export const homeKey = ['home']
+export { homeKey }
 
 /** Feeds the Accounts list too, so the two cannot disagree. */
 export function useHome(): UseQueryResult<Home> {

@@ -1,7 +1,10 @@
+import { useQueryClient } from '@tanstack/react-query'
 import { createContext, use, useEffect } from 'react'
 import type { Identity } from '@coop/contracts'
-import { updateSession } from '@/store/session'
-import { useHome } from './useHome'
+import { hasRole } from '@coop/domain'
+import { toast } from '@/store/overlays'
+import { updateSession, useSession } from '@/store/session'
+import { homeKey, useHome } from './useHome'
 
 export const IdentityContext = createContext<Identity | null>(null)
 
@@ -15,7 +18,14 @@ export function useIdentity(): Identity {
 /** Follows changes that the office makes to the member's name or role, or to the society. */
 export function useIdentityRefresh(): void {
   const { member, society } = useHome().data ?? {}
+  const client = useQueryClient()
   useEffect(() => {
-    if (member && society) updateSession({ member, society })
-  }, [member, society])
+    const { session } = useSession.getState()
+    if (!member || !society || !session) return
+    updateSession({ member, society })
+    if (hasRole(member.role, session.member.role)) return
+    // What the former role could read leaves the screens and the device.
+    void client.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== homeKey[0] })
+    toast('The office has changed your role, so some screens are now closed to you.', 'info')
+  }, [client, member, society])
 }

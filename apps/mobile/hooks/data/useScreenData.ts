@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query'
 import { useFocusEffect } from 'expo-router'
 import { createContext, use, useCallback, useEffect, useId, useMemo, useRef, useState } from 'react'
-import { isGone } from '@/lib/errors'
+import { isGone, isRefusal } from '@/lib/errors'
 import { FRESH_FOR_MS } from '@/lib/queryClient'
-import { useOnline } from '@/store/connectivity'
+import { useOnline, useReconnectedAt } from '@/store/connectivity'
 
 /** The part of a query's result that loading, error and offline states need. */
 export interface Loadable {
@@ -14,10 +14,13 @@ export interface Loadable {
   refetch: (options?: { cancelRefetch: boolean }) => Promise<unknown>
 }
 
+/** Why the data on a screen may be old though the device is online, the gravest first. */
+const troubles = ['appTooOld', 'failed', 'slow', 'catchingUp'] as const
+export type Trouble = (typeof troubles)[number]
+
 interface Source {
   updatedAt: number
-  failed: boolean
-  slow: boolean
+  trouble: Trouble | null
   refetch: Loadable['refetch']
 }
 
@@ -31,10 +34,7 @@ interface ScreenData extends ScreenRefresh {
   hasSources: boolean
   /** When the oldest data on the screen was fetched. */
   updatedAt: number | null
-  /** Some of it could not be refreshed. */
-  failed: boolean
-  /** Some of it has been waiting a while for an answer. */
-  slow: boolean
+  trouble: Trouble | null
 }
 
 const SLOW_AFTER_MS = 5000
@@ -51,13 +51,23 @@ function useSlowAnswer({ isFetching, dataUpdatedAt }: Loadable): boolean {
   return isFetching && slowAt === dataUpdatedAt
 }
 
+function useTrouble(query: Loadable): Trouble | null {
+  const { dataUpdatedAt, error, isFetching } = query
+  const slow = useSlowAnswer(query)
+  const reconnectedAt = useReconnectedAt()
+  const hasData = dataUpdatedAt > 0
+  if (hasData && isRefusal(error, 'update_required')) return 'appTooOld'
+  if (hasData && error !== null && !isGone(error)) return 'failed'
+  if (slow) return 'slow'
+  return hasData && isFetching && dataUpdatedAt < reconnectedAt ? 'catchingUp' : null
+}
+
 /** Ties a query to the screen around it, for "Last updated" and for refreshing. */
 export function useScreenData(query: Loadable): void {
-  const { dataUpdatedAt, error, refetch, isEnabled = true } = query
+  const { dataUpdatedAt, refetch, isEnabled = true } = query
   const id = useId()
   const report = use(ScreenDataContext)?.report
-  const failed = error !== null && !isGone(error) && dataUpdatedAt > 0
-  const slow = useSlowAnswer(query)
+  const trouble = useTrouble(query)
   const latestRefetch = useRef(refetch)
   useEffect(() => {
     latestRefetch.current = refetch
@@ -66,12 +76,11 @@ export function useScreenData(query: Loadable): void {
     if (!isEnabled) return undefined
     report?.(id, {
       updatedAt: dataUpdatedAt,
-      failed,
-      slow,
+      trouble,
       refetch: (how) => latestRefetch.current(how),
     })
     return () => report?.(id, null)
-  }, [report, id, dataUpdatedAt, failed, slow, isEnabled])
+  }, [report, id, dataUpdatedAt, trouble, isEnabled])
 }
 
 export function useScreenRefresh(): ScreenRefresh {
@@ -119,8 +128,7 @@ export function useScreenSources(): ScreenData {
       refreshing: waiting && online,
       hasSources: sources.length > 0,
       updatedAt: times.length > 0 ? Math.min(...times) : null,
-      failed: sources.some((source) => source.failed),
-      slow: sources.some((source) => source.slow),
+      trouble: troubles.find((kind) => sources.some(({ trouble }) => trouble === kind)) ?? null,
     }
   }, [byId, client, online, report, waiting])
 }

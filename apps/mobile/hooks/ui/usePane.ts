@@ -11,6 +11,8 @@ export interface Pane {
   split: boolean
   detailOpen: boolean
   open: (href: string) => void
+  /** A list with nothing to open takes the whole width, so that no blank pane is beside it. */
+  setEmpty: (empty: boolean) => void
 }
 
 export const PaneContext = createContext<Pane | null>(null)
@@ -91,4 +93,9 @@ export function useOpenFirst(href: string | undefined, settled = true): void {
     hadDetail.current ||= detailOpen
     if (vacant && href !== undefined && (settled || !hadDetail.current)) router.replace(href)
   }, [vacant, detailOpen, href, settled])
+
+  const setEmpty = pane?.side === 'list' ? pane.setEmpty : undefined
+  useEffect(() => {
+    if (settled || href !== undefined) setEmpty?.(href === undefined)
+  }, [setEmpty, href, settled])
 }

@@ -6,6 +6,7 @@ import { authenticate, resumeSession } from '../features/sessions/service'
 import { contextOf, type Caller, type Platform } from '../platform/context'
 import { Refusal } from '../platform/refusal'
 import { sessionOfLink } from '../platform/signed-links'
+import { refuseOldApp } from './app-version'
 import type { Route, RouteInput } from './route'
 import { withinUploadLimits } from './upload-limits'
 
@@ -53,6 +54,7 @@ async function admit(
   request: FastifyRequest,
   { access, signed }: Endpoint
 ): Promise<void> {
+  refuseOldApp(request)
   if (access === 'public') return
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
   request.caller = signed

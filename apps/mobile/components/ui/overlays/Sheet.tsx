@@ -10,6 +10,7 @@ import { useSession } from '@/store/session'
 import { FullModal, SheetRootContext } from './FullModal'
 import { IconButton } from '../controls/IconButton'
 import { Overlays } from './Overlays'
+import { ToastBar } from './ToastBar'
 import { Text } from '../display/Text'
 
 interface SheetProps {
@@ -63,7 +64,7 @@ function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): Rea
             onResponderRelease={() => void close()}
           />
           <View
-            className={`w-full max-w-form shrink border border-line bg-bar ${isWide ? 'rounded-sheet' : 'rounded-t-sheet'} ${scroll ? '' : 'h-[640px]'}`}
+            className={`w-full max-w-form shrink overflow-hidden border border-line bg-bar ${isWide ? 'rounded-sheet' : 'rounded-t-sheet'} ${scroll ? '' : 'h-[640px]'}`}
             style={{ paddingBottom: isWide ? 0 : insets.bottom }}
           >
             <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
@@ -91,6 +92,7 @@ function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): Rea
                 )}
               </ButtonsOffContext>
             </SheetGuardContext>
+            <ToastBar host={id} />
           </View>
         </View>
       </KeyboardAvoidingView>

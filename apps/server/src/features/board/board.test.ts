@@ -83,3 +83,12 @@ test("a photo is made small and upright, and loses the camera's notes", async ()
   await board.removePhoto({ params })
   expect((await board.get({ params })).photo).toBeNull()
 })
+
+test('a phone number needs digits', async () => {
+  const { board } = (await server.addSociety()).admin.api
+  const director = { name: 'Sample Chair', position: 'Chair', termFrom: '2025-04-01' }
+  for (const phone of ['---', '(..)', '+ 1 -']) {
+    const refusal = await refusalOf(board.create({ body: { ...director, phone } }))
+    expect(Object.keys(refusal.fields)).toEqual(['phone'])
+  }
+})
