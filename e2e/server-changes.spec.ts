@@ -5,12 +5,12 @@ test('after a short cut the total is fetched again, under a banner until it come
   app,
   society,
 }) => {
-  const { saver, account } = await saverWith(society, [['2025-03-01', '500', 'March deposit']])
+  const { saver, id } = await saverWith(society, [['2025-03-01', '500', 'March deposit']])
   await app.signIn(saver)
   await expect(app.text('₹500.00')).toBeVisible()
   await app.goOffline()
   await expect(app.text(/^Offline/)).toBeVisible()
-  await society.post(account.id, '2025-04-01', '250')
+  await society.post(id, '2025-04-01', '250')
 
   let release = () => {}
   const released = new Promise<void>((resolve) => (release = resolve))

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query'
+import { useQueryClient, type Query, type QueryClient } from '@tanstack/react-query'
 import { createContext, use, useEffect } from 'react'
 import type { Identity } from '@coop/contracts'
 import { hasRole } from '@coop/domain'
@@ -15,6 +15,14 @@ export function useIdentity(): Identity {
   return identity
 }
 
+/** What a former role could read leaves the screens and the device. */
+function forgetAllButHome(client: QueryClient): void {
+  const isOther = ({ queryKey }: Query): boolean => queryKey[0] !== homeKey[0]
+  void client.resetQueries({ predicate: isOther })
+  // A reset gives an item back the copy that it took from its list.
+  client.removeQueries({ predicate: (query) => isOther(query) && query.state.data !== undefined })
+}
+
 /** Follows changes that the office makes to the member's name or role, or to the society. */
 export function useIdentityRefresh(): void {
   const { member, society } = useHome().data ?? {}
@@ -24,8 +32,7 @@ export function useIdentityRefresh(): void {
     if (!member || !society || !session) return
     updateSession({ member, society })
     if (hasRole(member.role, session.member.role)) return
-    // What the former role could read leaves the screens and the device.
-    void client.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== homeKey[0] })
+    forgetAllButHome(client)
     toast('The office has changed your role, so some screens are now closed to you.', 'info')
   }, [client, member, society])
 }
