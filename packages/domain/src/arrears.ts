@@ -107,6 +107,8 @@ export interface Demand {
   carried: MinorUnits
   /** Null where the account is no loan with terms. */
   interest: MinorUnits | null
+  /** The principal that the interest is on. */
+  interestOn: MinorUnits | null
 }
 
 export const dueOf = ({ usual, carried }: Demand): MinorUnits => usual + carried

@@ -87,11 +87,17 @@ export function loanDemand(
   { month, debt, behind }: LoanMonth,
   fixedPart = fixedPartOf(terms)
 ): Demand & { interest: MinorUnits } {
-  const interest = interestFor(principalOf(debt), terms.ratePercent, 12, terms.roundTo)
+  const interestOn = principalOf(debt)
+  const interest = interestFor(interestOn, terms.ratePercent, 12, terms.roundTo)
   const carried = Math.min(behind, debt.owed)
   const rest = debt.owed + interest - carried
   const usual = terms.repayment === 'equal_principal' ? fixedPart + interest : fixedPart
-  return { usual: month >= lastMonthOf(terms) ? rest : Math.min(usual, rest), carried, interest }
+  return {
+    usual: month >= lastMonthOf(terms) ? rest : Math.min(usual, rest),
+    carried,
+    interest,
+    interestOn,
+  }
 }
 
 export interface Instalment {

@@ -82,7 +82,7 @@ export function demandFor(books: AccountBooks, month: Month): Demand | null {
   const { debt, behind } = aheadOf(books, month)
   if (isLoanTerms(terms)) return debt.owed > 0 ? loanDemand(terms, { month, debt, behind }) : null
   if (terms.lastMonth && month > terms.lastMonth) return null
-  return { usual: terms.monthlyAmount, carried: behind, interest: null }
+  return { usual: terms.monthlyAmount, carried: behind, interest: null, interestOn: null }
 }
 
 /** A loan's months to come: its unposted rows, then from `open`, the first month with no row yet. */

@@ -15,7 +15,15 @@ test('the printed sign-ins work, and a later start adds only the days since', as
     expect((await signIn(server.url, societyCode, username, password)).member.role).toBe(role)
   }
   const first = await accountsOf('member')
-  expect(first.map((account) => account.status)).toEqual(['active', 'active', 'active', 'closed'])
+  expect(first.map((account) => account.status)).toEqual([
+    'active',
+    'active',
+    'active',
+    'active',
+    'closed',
+  ])
+  expect(first[0]).toMatchObject({ behind: '1000.00', nextDeduction: { amount: '3500.00' } })
+  expect(first[3]).toMatchObject({ type: 'loan', behind: '0.00', principal: '120000.00' })
 
   await seedDemo(server.platform)
   expect(await accountsOf('member')).toEqual(first)

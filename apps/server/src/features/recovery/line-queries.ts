@@ -118,7 +118,7 @@ export async function selectAllLines(db: Db, sheet: SheetRecord): Promise<Line[]
 
 export function selectLineBy(
   db: Db,
-  sheet: SheetRecord,
+  sheet: { id: string },
   column: 'id' | 'accountId',
   value: string
 ): Promise<Line | undefined> {

@@ -12,7 +12,17 @@ export interface RowEdit {
 }
 
 const changeable = [
-  ...['line', 'due', 'recovered', 'answered', 'arrears', 'interest', 'usual', 'carried'],
+  ...[
+    'line',
+    'due',
+    'recovered',
+    'answered',
+    'arrears',
+    'interest',
+    'interestOn',
+    'usual',
+    'carried',
+  ],
   ...['edited', 'posted', 'isHistory', 'excess', 'excessAccountId', 'version'],
 ] as const
 

@@ -44,8 +44,8 @@ export async function readDemands(
   return demands
 }
 
-export function withDemand(line: Line, demand: Demand): Line {
-  return { ...line, ...demand, due: dueOf(demand), arrears: demand.carried }
+export function withDemand(line: Line, { usual, carried, interest, interestOn }: Demand): Line {
+  return { ...line, usual, carried, interest, interestOn, due: usual + carried, arrears: carried }
 }
 
 /** Its arrears follow, out of what was carried when it was first made. */
@@ -64,7 +64,7 @@ export function newLine(
   sheet: SheetRecord,
   holder: Holder,
   target: TermsAccount | string,
-  demand: Demand = { usual: 0, carried: 0, interest: null }
+  demand: Demand = { usual: 0, carried: 0, interest: null, interestOn: null }
 ): Line {
   const account = typeof target === 'string' ? null : target
   const accountNo = typeof target === 'string' ? target : target.accountNo
@@ -83,6 +83,7 @@ export function newLine(
     due: dueOf(demand),
     arrears: demand.carried,
     interest: demand.interest,
+    interestOn: demand.interestOn,
     usual: demand.usual,
     carried: demand.carried,
     recovered: 0,

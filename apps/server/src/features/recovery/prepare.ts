@@ -31,8 +31,7 @@ async function editsToPrepare(db: Db, sheet: SheetRecord): Promise<RowEdit[]> {
     if (isTouched(before)) return []
     const line = fresh.get(before.accountId)
     fresh.delete(before.accountId)
-    const demand = line && { usual: line.usual, carried: line.carried, interest: line.interest }
-    return { before, after: demand ? withDemand(before, demand) : null }
+    return { before, after: line ? withDemand(before, line) : null }
   })
   const added = placedAfter(lines.at(-1)?.place ?? 0, [...fresh.values()])
   return [...refreshed, ...added.map((after) => ({ before: null, after }))]

@@ -86,7 +86,8 @@ async function fillInterest(db: Db, sheet: SheetRecord, works: Work[]): Promise<
   const demands: Map<string | null, Demand> = await readDemands(db, loans, sheet.month)
   for (const work of lacking) {
     const demand = work.after && demands.get(work.after.accountId)
-    if (work.after && demand) work.after = { ...work.after, interest: demand.interest }
+    if (!work.after || !demand) continue
+    work.after = { ...work.after, interest: demand.interest, interestOn: demand.interestOn }
   }
 }
 

@@ -1,5 +1,6 @@
 export { nextSheetOf, payrollListOf } from './downloads'
 export { selectOwnLines, selectRowMonths, type CreditedLine } from './line-queries'
+export { loanChargeOf, type LoanCharge } from './loan-charge'
 export { deleteSheet, postSheet, redateSheet, undoPosting } from './posting'
 export { markAllRecovered, prepareSheet } from './prepare'
 export { getOfficeSheet, getSheet, listOfficeSheets, listRows, listSheets } from './reading'

@@ -359,8 +359,9 @@ export interface SheetRowRecord {
   /** 0 or 1, like the other switches. Until it is answered, `recovered` is zero. */
   answered: number
   arrears: MinorUnits
-  /** Null unless it charges a loan. */
+  /** Null unless it charges a loan, like the principal that it was worked out on. */
   interest: MinorUnits | null
+  interestOn: MinorUnits | null
   /** The month's own amount, and what earlier months fell short by, when the row was first made. */
   usual: MinorUnits
   carried: MinorUnits

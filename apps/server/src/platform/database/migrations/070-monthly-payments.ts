@@ -7,6 +7,7 @@ alter table "recoverySheets" add column "removedAccounts" text not null default 
 alter table ${SHEET_ROW} add column answered integer not null default 1;
 alter table ${SHEET_ROW} add column arrears integer not null default 0;
 alter table ${SHEET_ROW} add column interest integer;
+alter table ${SHEET_ROW} add column "interestOn" integer;
 alter table ${SHEET_ROW} add column usual integer not null default 0;
 alter table ${SHEET_ROW} add column carried integer not null default 0;
 alter table ${SHEET_ROW} add column edited integer not null default 0;
