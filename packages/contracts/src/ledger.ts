@@ -6,12 +6,16 @@ import {
   choice,
   clearable,
   dateField,
+  dateRangeFields,
+  datesInOrder,
   dateValue,
+  flagField,
   idField,
   instantValue,
   line,
   moneyValue,
   monthField,
+  searchField,
   versionField,
 } from './fields'
 import { pageOf, pageQuerySchema } from './paging'
@@ -60,6 +64,8 @@ export const correctionSchema = z.object({
   accountId: z.string().nullable(),
   accountNo: z.string().nullable(),
   transactionId: z.string().nullable(),
+  memberName: z.string().nullable(),
+  membershipNo: z.string().nullable(),
   before: entrySchema.nullable(),
   after: entrySchema.nullable(),
   reason: z.string().nullable(),
@@ -67,6 +73,12 @@ export const correctionSchema = z.object({
   correctedAt: instantValue,
 })
 export type Correction = z.infer<typeof correctionSchema>
+
+/** The dates are those on which the corrections were made. */
+export const correctionFilterSchema = z
+  .object({ ...dateRangeFields, q: searchField })
+  .check(datesInOrder)
+export type CorrectionFilter = z.infer<typeof correctionFilterSchema>
 
 export const newTransactionSchema = z.object({
   date: dateField,
@@ -79,6 +91,11 @@ export const newTransactionSchema = z.object({
   forMonth: clearable(monthField),
 })
 export type NewTransaction = z.infer<typeof newTransactionSchema>
+
+export const postingOptionsSchema = z.object({
+  /** Answers `confirmation_required` if the account has an entry that looks the same. */
+  askIfRepeated: flagField,
+})
 
 export const reasonField = clearable(line('Reason', 200))
 
@@ -145,6 +162,7 @@ export const ledgerEndpoints = defineEndpoints({
     summary: 'Post a transaction, on any date from the opening date to today',
     access: 'admin',
     idempotent: true,
+    query: postingOptionsSchema,
     body: newTransactionSchema,
     reply: transactionSchema,
     status: 201,
@@ -212,7 +230,7 @@ export const ledgerEndpoints = defineEndpoints({
     path: '/admin/corrections',
     summary: "The society's edits, deletions and undone imports, newest first",
     access: 'admin',
-    query: pageQuerySchema,
+    query: pageQuerySchema.extend(correctionFilterSchema.shape).check(datesInOrder),
     reply: pageOf(correctionSchema),
   },
 })

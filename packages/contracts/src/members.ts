@@ -47,6 +47,12 @@ const detailsSchema = z.object({
 export const newMemberSchema = detailsSchema.extend({ role: choice(roles).default('member') })
 export type NewMember = z.infer<typeof newMemberSchema>
 
+export const joiningSchema = newMemberSchema.extend({
+  /** Give false to add the member without their accounts in the compulsory schemes. */
+  openAccounts: z.boolean('Give true or false').optional(),
+})
+export type Joining = z.infer<typeof joiningSchema>
+
 export const memberChangesSchema = detailsSchema
   .extend({ role: choice(roles), status: choice(memberStatuses), seen: seenField })
   .partial()
@@ -74,13 +80,20 @@ export const memberEndpoints = defineEndpoints({
     access: 'admin',
     reply: memberSchema,
   },
+  nextNumber: {
+    method: 'GET',
+    path: '/admin/members/next-number',
+    summary: "A free membership number that follows the society's others, or null",
+    access: 'admin',
+    reply: z.object({ membershipNo: z.string().nullable() }),
+  },
   create: {
     method: 'POST',
     path: '/admin/members',
-    summary: 'Add a pending member',
+    summary: 'Add a pending member, with an account in each compulsory scheme',
     access: 'admin',
     idempotent: true,
-    body: newMemberSchema,
+    body: joiningSchema,
     reply: invitedMemberSchema,
     status: 201,
   },

@@ -3,6 +3,7 @@ import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
 import { dateField, dateRangeFields, datesInOrder, moneyValue } from './fields'
 import { signedLinkSchema } from './files'
+import { correctionFilterSchema } from './ledger'
 
 export const schemeTotalSchema = z.object({
   schemeId: z.string(),
@@ -44,6 +45,14 @@ export const reportEndpoints = defineEndpoints({
     summary: "A link to a CSV of every account's balance at the end of a date",
     access: 'admin',
     query: balancesReportSchema,
+    reply: signedLinkSchema,
+  },
+  correctionsLink: {
+    method: 'GET',
+    path: '/admin/reports/corrections/link',
+    summary: "A link to a CSV of the society's corrections, newest first",
+    access: 'admin',
+    query: correctionFilterSchema,
     reply: signedLinkSchema,
   },
   transactionsLink: {

@@ -3,7 +3,7 @@ import { addDays, daysBetween, type CalendarDate } from './calendar'
 import type { MinorUnits } from './money'
 import type { MoneyStyle } from './money-style'
 import { isInRange, type DateRange } from './periods'
-import { fold } from './text'
+import { searchWords } from './text'
 
 export const MAX_CHART_POINTS = 120
 
@@ -54,7 +54,7 @@ export interface HistorySearch {
 
 /** "2,500" finds 2,500.00 to 2,500.99, as people remember sums; "2500.50" finds only that. */
 export function readHistorySearch(text: string, style: MoneyStyle): HistorySearch | null {
-  const words = fold(text).split(/\s+/).filter(Boolean)
+  const words = searchWords(text)
   if (words.length === 0) return null
   const amount = readAmount(text, style)
   if (!amount.ok) return { words, amounts: null }

@@ -1,3 +1,5 @@
+import { groupBy } from './collections'
+
 /** The form in which codes, usernames, numbers and searches are compared. */
 export function fold(text: string): string {
   return text.trim().normalize('NFKC').toLowerCase()
@@ -8,9 +10,17 @@ export function nameKeyOf(name: string): string {
   return fold(name).replace(/\s+/g, '')
 }
 
-/** What a search looks through. A line break keeps a match from spanning two fields. */
+// Accents only. The marks of Indian scripts are vowels, and lie outside this range.
+const ACCENTS = /[\u0300-\u036f]/g
+
+/** What a search looks through: "Zoë" is "zoe". A line break keeps a match within one field. */
 export function searchTextOf(...fields: (string | null | undefined)[]): string {
-  return fold(fields.filter(Boolean).join('\n'))
+  return fold(fields.filter(Boolean).join('\n')).normalize('NFD').replace(ACCENTS, '').normalize()
+}
+
+/** The words of a search, in the form of `searchTextOf`. */
+export function searchWords(search: string | undefined): string[] {
+  return searchTextOf(search).split(/\s+/).filter(Boolean)
 }
 
 export function formatCount(count: number): string {
@@ -33,6 +43,21 @@ export function numberKeyOf(number: string): string {
     return String(value.length).padStart(2, '0') + value
   })
   return `${sortable}\t${folded}`
+}
+
+/** Continues the longest run of numbers that start alike: "M-0099" is followed by "M-0100". */
+export function nextNumberAfter(numbers: readonly string[]): string | null {
+  const parts = numbers.flatMap((number) => {
+    const [, start = '', digits] = /^(.*?)(\d+)$/.exec(number) ?? []
+    return digits ? { start, digits } : []
+  })
+  const runs = [...groupBy(parts, ({ start }) => fold(start)).values()]
+  const [longest] = runs.sort((left, right) => right.length - left.length)
+  if (!longest) return null
+  const { start, digits } = longest.reduce((last, part) =>
+    BigInt(part.digits) > BigInt(last.digits) ? part : last
+  )
+  return start + String(BigInt(digits) + 1n).padStart(digits.length, '0')
 }
 
 const MAX_FILE_STEM = 60

@@ -1,5 +1,5 @@
-import { type UseQueryResult } from '@tanstack/react-query'
-import type { InvitedMember, Member, MemberChanges, NewMember } from '@coop/contracts'
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import type { InvitedMember, Joining, Member, MemberChanges, NewMember } from '@coop/contracts'
 import type { MemberStatus } from '@coop/domain'
 import { keptOffline } from '@/lib/queryClient'
 import { api } from './api'
@@ -23,10 +23,19 @@ export function useMember(id: string): UseQueryResult<Member> {
   return useListedItem('members', id, api.members.get, keptOffline)
 }
 
+export function useNextMembershipNo(): UseQueryResult<string | null> {
+  return useQuery({
+    queryKey: ['next-membership-no'],
+    queryFn: async ({ signal }) => (await api.members.nextNumber({ signal })).membershipNo,
+    // The last form's suggestion has been used by now.
+    gcTime: 0,
+  })
+}
+
 /** For one form, which adds one member. */
-export function useAddMember(): Write<NewMember, InvitedMember> {
+export function useAddMember(): Write<Joining, InvitedMember> {
   return useWrite(
-    useRecordSaver<NewMember, InvitedMember>({
+    useRecordSaver<Joining, InvitedMember>({
       create: api.members.create,
       marks: (body) => [body.membershipNo, body.fullName],
       // The first code may have gone to an address that has now been corrected.

@@ -1,7 +1,9 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
 import type {
   Correction,
+  CorrectionFilter,
   Home,
+  LockChange,
   MailStatus,
   Overview,
   Society,
@@ -46,11 +48,27 @@ export function useChangeSociety(opened: Society): Write<SocietyChanges, Society
   )
 }
 
-export function useSocietyCorrections(): Paged<Correction> {
+export function useSetLock(): Write<LockChange, unknown> {
+  const client = useQueryClient()
+  return useWrite(
+    async (body: LockChange) => {
+      const { through: lockedThrough } = await api.ledger.lock({ body })
+      client.setQueryData<Home>(
+        homeKey,
+        (home) => home && { ...home, society: { ...home.society, lockedThrough } }
+      )
+    },
+    { done: 'Lock saved' }
+  )
+}
+
+export function useSocietyCorrections(filter: CorrectionFilter): Paged<Correction> {
   return usePagedQuery({
-    queryKey: ['society-corrections'],
-    persist: true,
-    fetchPage: ({ cursor, signal }) => api.ledger.societyCorrections({ query: { cursor }, signal }),
+    queryKey: ['society-corrections', 'list', filter],
+    persist: Object.values(filter).every((value) => !value),
+    keepPrevious: true,
+    fetchPage: ({ cursor, signal }) =>
+      api.ledger.societyCorrections({ query: { ...filter, cursor }, signal }),
   })
 }
 
@@ -68,4 +86,8 @@ export function balancesFile(date: CalendarDate): RemoteFile {
 
 export function transactionsFile(query: DateRange): RemoteFile {
   return { key: 'report/transactions', getLink: () => api.reports.transactionsLink({ query }) }
+}
+
+export function correctionsFile(query: CorrectionFilter): RemoteFile {
+  return { key: 'report/corrections', getLink: () => api.reports.correctionsLink({ query }) }
 }

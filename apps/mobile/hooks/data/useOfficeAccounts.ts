@@ -9,7 +9,7 @@ import { useRemoval } from './useRemoval'
 import { useWrite, type Write } from './useWrite'
 
 export function useAccountSearch(
-  filter: Pick<AccountSearch, 'q' | 'status' | 'memberId'>
+  filter: Pick<AccountSearch, 'q' | 'status' | 'memberId' | 'schemeId'>
 ): Paged<HeldAccount> {
   return usePagedQuery({
     queryKey: ['office-accounts', filter],
@@ -44,13 +44,24 @@ export async function lookUpAccount(number: string): Promise<HeldAccount | undef
   return withNumber(await suggest(number), number)
 }
 
+/** An edit sets the account's own terms, and not those that it takes from its scheme. */
+export function withOwnTerms(account: HeldAccount): HeldAccount {
+  return {
+    ...account,
+    monthlyAmount: account.ownMonthlyAmount,
+    ratePercent: account.ownRatePercent,
+    maturesOn: account.ownMaturesOn,
+    maturityValue: account.ownMaturityValue,
+  }
+}
+
 /** For one form, which opens one account or edits the one given. */
 export function useSaveAccount(account?: HeldAccount): Write<NewAccount, HeldAccount> {
-  const guard = useGuardedUpdate(account)
+  const guard = useGuardedUpdate(account && withOwnTerms(account))
   const save = useRecordSaver<NewAccount, HeldAccount>(
     {
       create: api.accounts.create,
-      marks: (body) => [body.accountNo, `${body.memberId} ${body.schemeName}`],
+      marks: (body) => [body.accountNo, `${body.memberId} ${body.schemeId}`],
       update: ({ params, body }) => guard(body, (body) => api.accounts.update({ params, body })),
     },
     account?.id

@@ -2,7 +2,9 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { useRef, useState } from 'react'
 import type { ApiError } from '@coop/client'
 import type {
+  NewReversal,
   NewTransaction,
+  NewTransfer,
   OutlookQuery,
   Transaction,
   TransactionChanges,
@@ -44,8 +46,14 @@ export interface Attempt {
   mayRepeat: boolean
 }
 
-export function sendPosting({ accountId: id, entry, key }: Attempt): Promise<Transaction> {
-  return api.ledger.post({ params: { id }, body: entry, idempotencyKey: key })
+export function sendPosting({
+  accountId: id,
+  entry,
+  key,
+  mayRepeat,
+}: Attempt): Promise<Transaction> {
+  const query = { askIfRepeated: !mayRepeat }
+  return api.ledger.post({ params: { id }, query, body: entry, idempotencyKey: key })
 }
 
 export interface Posting {
@@ -93,6 +101,39 @@ export function usePosting(): Posting {
     }
   })
   return { post: save, unanswered }
+}
+
+interface OnceOnly<Body> extends Pick<Posting, 'unanswered'> {
+  save: (body: Body) => Promise<unknown>
+}
+
+/** For a form that closes when it has saved, and so needs one key for all of its tries. */
+function useOnceOnly<Body>(
+  send: (request: { body: Body; idempotencyKey: string }) => Promise<unknown>,
+  done: string
+): OnceOnly<Body> {
+  const [idempotencyKey] = useState(randomId)
+  const [unanswered, setUnanswered] = useState(false)
+  const { save } = useWrite(
+    (body: Body) =>
+      send({ body, idempotencyKey }).catch((error: unknown) => {
+        setUnanswered(isPassing(error))
+        throw error
+      }),
+    { done }
+  )
+  return { save, unanswered }
+}
+
+export function useTransfer(): OnceOnly<NewTransfer> {
+  return useOnceOnly<NewTransfer>(api.ledger.transfer, 'Transfer posted')
+}
+
+export function useReversal(id: string): OnceOnly<NewReversal> {
+  return useOnceOnly<NewReversal>(
+    (request) => api.ledger.reverse({ params: { id }, ...request }),
+    'Reversal posted'
+  )
 }
 
 export function useEditTransaction(id: string): Write<TransactionChanges, Transaction> {

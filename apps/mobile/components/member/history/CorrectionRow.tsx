@@ -46,7 +46,7 @@ function linesOf({ before, after }: Correction, format: Formats): string[] {
 interface CorrectionRowProps {
   correction: Correction
   href?: string
-  /** Names the account, in a list that mixes several. */
+  /** Names the member and the account, in a list that mixes several. */
   showAccount?: boolean
 }
 
@@ -55,19 +55,21 @@ export function CorrectionRow({ correction, href, showAccount }: CorrectionRowPr
   const format = useFormat()
   const { name, icon, tone } = actionLooks[action]
   const [row, ...changes] = linesOf(correction, format)
-  const byline = [showAccount && accountNo, correctedBy, format.dateTime(correctedAt)]
+  const byline = [correctedBy, format.dateTime(correctedAt)]
+  const account = [correction.memberName, accountNo].filter(Boolean).join(' · ')
   return (
     <RowFrame href={href} className="flex-row gap-3 px-3.5 py-3">
       {useRoomForIcon() && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1 gap-1">
         <Text strong>{before ? `${name}: ${titleOf(before)}` : name}</Text>
+        {showAccount && account !== '' && <Text>{account}</Text>}
         {row !== undefined && <Text tone="muted">{row}</Text>}
         {changes.map((change) => (
           <Text key={change}>{change}</Text>
         ))}
         {reason !== null && <Text>{before ? `Reason: ${reason}` : reason}</Text>}
         <Text variant="caption" tone="muted">
-          {byline.filter(Boolean).join(' · ')}
+          {byline.join(' · ')}
         </Text>
       </View>
     </RowFrame>

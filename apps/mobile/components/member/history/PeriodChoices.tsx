@@ -30,7 +30,7 @@ interface PeriodProps {
   onChange: (period: Period) => void
 }
 
-function CustomRange({ period, onChange }: PeriodProps): ReactElement {
+export function CustomRange({ period, onChange }: Omit<PeriodProps, 'lifetime'>): ReactElement {
   const { from = '', to = '' } = rangeOf(period)
   const form = useZodForm(customRangeSchema, { from, to })
   return (

@@ -1,52 +1,26 @@
-import type { ReactElement, ReactNode } from 'react'
-import { useWatch, type UseFormReturn } from 'react-hook-form'
-import { z } from 'zod'
-import { accountChangesSchema, newAccountSchema, type HeldAccount } from '@coop/contracts'
-import { accountTypes } from '@coop/domain'
-import { accountLooks } from '@/components/member/accounts/accountLooks'
+import Layers from 'lucide-react-native/icons/layers'
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'
+import { useWatch } from 'react-hook-form'
+import type { HeldAccount, NewAccount, Scheme } from '@coop/contracts'
+import { accountRules } from '@coop/domain'
 import { MemberPicker, type PickedMember } from '@/components/office/members/MemberPicker'
-import { Chips, ChoiceField, DateField, Form, TextField, verbatim } from '@/components/ui'
-import { useFormat } from '@/hooks/ui/useFormat'
-import { useOverview } from '@/hooks/data/useOffice'
+import { SchemeForm } from '@/components/office/schemes/SchemeForm'
+import {
+  DateField,
+  Form,
+  Notice,
+  QueryState,
+  SelectField,
+  TextField,
+  verbatim,
+} from '@/components/ui'
 import { useSaveAccount } from '@/hooks/data/useOfficeAccounts'
+import { useSchemes } from '@/hooks/data/useSchemes'
+import { useFormat } from '@/hooks/ui/useFormat'
 import { useZodForm } from '@/hooks/ui/useZodForm'
-
-const SCHEMES_OFFERED = 6
-
-const types = accountTypes.map((value) => ({ value, label: accountLooks[value].name }))
-
-const schema = newAccountSchema.extend({
-  memberId: z.string().min(1, 'Choose a member'),
-  balanceDate: accountChangesSchema.shape.balanceDate,
-})
-type Values = z.output<typeof schema>
-
-/** Picking a scheme that exists keeps its spelling, and so its totals, in one piece. */
-function KnownSchemes({
-  form,
-}: {
-  form: UseFormReturn<z.input<typeof schema>, unknown, Values>
-}): ReactNode {
-  const name = useWatch({ control: form.control, name: 'schemeName' })
-  const byName = new Map(useOverview().data?.schemes.map((scheme) => [scheme.schemeName, scheme]))
-  const options = [...byName.values()]
-    .sort((left, right) => right.activeAccounts - left.activeAccounts)
-    .slice(0, SCHEMES_OFFERED)
-    .map((scheme) => ({ value: scheme, label: scheme.schemeName }))
-  if (options.length === 0) return null
-  return (
-    <Chips
-      label="Existing schemes"
-      options={options}
-      value={byName.get(name ?? '')}
-      onChange={(scheme) => {
-        if (!scheme) return
-        form.setValue('schemeName', scheme.schemeName, { shouldDirty: true, shouldValidate: true })
-        form.setValue('type', scheme.type, { shouldDirty: true })
-      }}
-    />
-  )
-}
+import { SheetButton } from '../admin/SheetButton'
+import { accountFormSchema, accountValues } from './accountValues'
+import { OwnTerms } from './OwnTerms'
 
 interface AccountFormProps {
   account?: HeldAccount
@@ -55,41 +29,58 @@ interface AccountFormProps {
   footer?: (edited: boolean) => ReactNode
 }
 
-export function AccountForm({ account, holder, onSaved, footer }: AccountFormProps): ReactElement {
+function withoutStrayMaturity(values: NewAccount): NewAccount {
+  return values.termMonths ? values : { ...values, maturesOn: null, maturityValue: null }
+}
+
+function Fields(props: AccountFormProps & { schemes: Scheme[] }): ReactElement {
+  const { account, holder, schemes, onSaved, footer } = props
   const today = useFormat().today()
-  const form = useZodForm(schema, {
-    memberId: holder?.id ?? '',
-    accountNo: account?.accountNo ?? '',
-    schemeName: account?.schemeName ?? '',
-    type: account?.type ?? 'deposit',
-    openedOn: account?.openedOn ?? today,
-    balanceDate: account?.balanceDate ?? '',
+  const form = useZodForm(accountFormSchema, {
+    ...accountValues(account, today),
+    ...(holder && { memberId: holder.id }),
+    ...(schemes.length === 1 && { schemeId: schemes[0]?.id }),
   })
   const { control } = form
   const { save } = useSaveAccount(account)
+  const [member, setMember] = useState(holder)
+  const schemeId = useWatch({ control, name: 'schemeId' })
+  const scheme = schemes.find(({ id }) => id === schemeId)
+
+  // The usual number follows the scheme and the member, until another is typed over it.
+  const usualNo =
+    !account && member && scheme?.numberPrefix ? scheme.numberPrefix + member.membershipNo : ''
+  const suggested = useRef('')
+  useEffect(() => {
+    if (form.getValues('accountNo') === suggested.current) form.setValue('accountNo', usualNo)
+    suggested.current = usualNo
+  }, [form, usualNo])
+
+  const options = schemes.map(({ id, name, type }) => {
+    const hasNamesake = schemes.some((other) => other.name === name && other.id !== id)
+    return { value: id, label: hasNamesake ? `${name} (${accountRules[type].name})` : name }
+  })
   return (
     <Form
       form={form}
       footer={footer?.(form.formState.isDirty)}
       submitLabel={account ? 'Save' : 'Open account'}
-      onSubmit={(values) => save(values).then(onSaved)}
+      onSubmit={(values) => save(withoutStrayMaturity(values)).then(onSaved)}
     >
-      <MemberPicker control={control} name="memberId" label="Member" initial={holder} />
+      <MemberPicker
+        control={control}
+        name="memberId"
+        label="Member"
+        initial={holder}
+        onPick={setMember}
+      />
+      <SelectField control={control} name="schemeId" label="Scheme" options={options} />
       <TextField
         {...verbatim}
         control={control}
         name="accountNo"
         label="Account number"
         autoComplete="off"
-      />
-      <TextField control={control} name="schemeName" label="Scheme name" autoCapitalize="words" />
-      {!account && <KnownSchemes form={form} />}
-      <ChoiceField
-        control={control}
-        name="type"
-        label="Type"
-        options={types}
-        hint="A deposit can never go below zero. The others can, after a warning."
       />
       <DateField
         control={control}
@@ -108,6 +99,31 @@ export function AccountForm({ account, holder, onSaved, footer }: AccountFormPro
           hint="The opening balance already counts everything before it"
         />
       )}
+      {scheme && accountRules[scheme.type].isSavings && (
+        <OwnTerms control={control} scheme={scheme} />
+      )}
     </Form>
+  )
+}
+
+function FirstScheme(): ReactElement {
+  return (
+    <Notice message="Every account belongs to a scheme, such as Thrift Deposit. Add one first.">
+      <SheetButton title="Add a scheme" label="Add a scheme" icon={Layers} variant="primary">
+        {(close) => <SchemeForm onSaved={close} />}
+      </SheetButton>
+    </Notice>
+  )
+}
+
+/** Opens a savings account, or edits any account. A loan is opened by a form of its own. */
+export function AccountForm(props: AccountFormProps): ReactElement {
+  return (
+    <QueryState query={useSchemes()}>
+      {(all) => {
+        const schemes = props.account ? all : all.filter(({ type }) => accountRules[type].isSavings)
+        return schemes.length === 0 ? <FirstScheme /> : <Fields {...props} schemes={schemes} />
+      }}
+    </QueryState>
   )
 }

@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import type { HeldAccount } from '@coop/contracts'
-import { toMinor } from '@coop/domain'
+import { accountRules, shownBalance, toMinor } from '@coop/domain'
 import { isActive } from '@/components/member/accounts/accountLooks'
 import { deleteOrOffer } from '@/components/office/admin/deleteOrOffer'
 import { SheetButton } from '@/components/office/admin/SheetButton'
@@ -40,7 +40,7 @@ function Endings({
   account: HeldAccount
   onClosed?: () => void
 }): ReactElement {
-  const { id, accountNo: name, balance } = account
+  const { id, accountNo: name, type, balance } = account
   const format = useFormat()
   const [change, remove] = [useChangeAccount(id), useDeleteAccount(id)]
 
@@ -49,10 +49,11 @@ function Endings({
     onClosed?.()
     toast(`${name} closed`)
   }
-  const held =
-    toMinor(balance) === 0
-      ? ''
-      : ` Its balance of ${format.money(balance)} will leave the member’s total.`
+  const left = format.money(shownBalance(type, balance))
+  const leaving = accountRules[type].isSavings
+    ? ` Its balance of ${left} will leave the member’s total.`
+    : ` The ${left} that is still owed will no longer be collected.`
+  const held = toMinor(balance) === 0 ? '' : leaving
   const askToClose = async (): Promise<void> => {
     const message = `${name} will take no transactions until it is reopened.${held}`
     const question = { title: 'Close this account?', message, confirmLabel: 'Close account' }
@@ -90,7 +91,7 @@ function Endings({
 export function ManageAccount({ account }: { account: HeldAccount }): ReactElement {
   const { memberId: id, memberName: fullName, membershipNo } = account
   return (
-    <SheetButton title="Edit account" label="Edit account" icon={Pencil}>
+    <SheetButton title="Edit account" label="Edit account" icon={Pencil} className="grow">
       {(done) => (
         <AccountForm
           account={account}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import type { HeldAccount } from '@coop/contracts'
+import { accountRules, shownBalance } from '@coop/domain'
 import { isActive } from '@/components/member/accounts/accountLooks'
 import { ListRow, Money } from '@/components/ui'
 import type { RowAction } from '@/components/ui/lists/RowFrame'
@@ -19,7 +20,8 @@ export function OfficeAccountRow({
       title={account.memberName}
       subtitle={`${account.accountNo} · ${account.schemeName}`}
       badge={isActive(account) ? undefined : { label: 'Closed', tone: 'muted' }}
-      value={<Money strong amount={account.balance} />}
+      value={<Money strong amount={shownBalance(account.type, account.balance)} />}
+      note={accountRules[account.type].isSavings ? undefined : 'owed'}
     />
   )
 }

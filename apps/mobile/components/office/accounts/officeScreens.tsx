@@ -9,6 +9,7 @@ import { TransactionView } from '@/components/member/history/TransactionView'
 import { Screen } from '@/components/layout'
 import { PostButton } from '@/components/office/posting/PostButton'
 import { TransactionActions } from '@/components/office/posting/TransactionActions'
+import { TransferButton } from '@/components/office/posting/TransferForm'
 import { ListRow, RowGroup, Stretch } from '@/components/ui'
 import { useRecordPaths } from '@/hooks/ui/useRecordPaths'
 import { AccountForm } from './AccountForm'
@@ -39,6 +40,7 @@ function OfficeBar({ account }: { account: HeldAccount }): ReactElement {
           />
         </RowGroup>
       </Stretch>
+      {isActive(account) && <TransferButton from={account} />}
       <ManageAccount account={account} />
     </View>
   )

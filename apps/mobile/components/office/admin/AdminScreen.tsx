@@ -2,8 +2,9 @@ import { router } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import { Fragment, type ReactElement, type ReactNode } from 'react'
 import type { Overview } from '@coop/contracts'
-import { countOf } from '@coop/domain'
+import { accountRules, countOf } from '@coop/domain'
 import { Screen } from '@/components/layout'
+import { BooksLock } from '@/components/office/society/BooksLock'
 import { Button, Hero, ListRow, QueryState, RowGroup, SectionLabel } from '@/components/ui'
 import { useBreakpoint } from '@/hooks/ui/useBreakpoint'
 import { useIdentity } from '@/hooks/data/useIdentity'
@@ -15,14 +16,18 @@ import { ServerNotices } from './ServerNotices'
 import { Waiting } from './Waiting'
 
 function Figures({ overview }: { overview: Overview }): ReactElement {
-  const active = overview.schemes.reduce((sum, scheme) => sum + scheme.activeAccounts, 0)
+  const savings = overview.schemes.filter(({ type }) => accountRules[type].isSavings)
+  const owes = savings.length < overview.schemes.length
+  const active = savings.reduce((sum, scheme) => sum + scheme.activeAccounts, 0)
   return (
     <>
       <Hero
-        label="Total in all accounts"
+        label={owes ? 'Total savings' : 'Total in all accounts'}
         amount={overview.total}
         caption={countOf(active, 'active account')}
+        figures={owes ? [{ label: 'Owed on loans', amount: overview.owed }] : undefined}
       />
+      {overview.schemes.length > 0 && <BooksLock />}
       <Waiting overview={overview} />
       <ServerNotices />
     </>

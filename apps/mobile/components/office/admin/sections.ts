@@ -3,6 +3,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet'
 import FileText from 'lucide-react-native/icons/file-text'
 import FileUp from 'lucide-react-native/icons/file-up'
 import Landmark from 'lucide-react-native/icons/landmark'
+import Layers from 'lucide-react-native/icons/layers'
 import Mail from 'lucide-react-native/icons/mail'
 import Newspaper from 'lucide-react-native/icons/newspaper'
 import PencilLine from 'lucide-react-native/icons/pencil-line'
@@ -30,6 +31,7 @@ export const adminSections: Record<string, AdminLink[]> = {
   'The books': [
     link('members', Users, 'Members', 'Add, edit and let in'),
     link('accounts', Wallet, 'Accounts', 'Open, close and correct'),
+    link('schemes', Layers, 'Schemes', 'Monthly amounts and rates'),
     link('recovery', CalendarCheck, 'Recovery sheets', 'Upload a month and post it'),
     link('imports', FileUp, 'Import', 'Bring in your spreadsheets'),
   ],

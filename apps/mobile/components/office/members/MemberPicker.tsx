@@ -9,6 +9,7 @@ export type PickedMember = Pick<Member, 'id' | 'fullName' | 'membershipNo'>
 interface MemberPickerProps<Values extends FieldValues> extends FieldProps<Values> {
   /** The member whose id the form starts with. */
   initial?: PickedMember | null
+  onPick?: (member: Member) => void
 }
 
 /** A form field that holds a member's id, chosen from a search. */
@@ -22,6 +23,7 @@ export function MemberPicker<Values extends FieldValues>(
   const member = picked?.id === field.value ? picked : undefined
   const choose = (chosen: Member): void => {
     setPicked(chosen)
+    props.onPick?.(chosen)
     field.onChange(chosen.id)
     setOpen(false)
   }

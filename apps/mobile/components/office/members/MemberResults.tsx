@@ -36,9 +36,9 @@ export function MemberResults(props: MemberResultsProps): ReactElement {
       }
       empty={{
         icon: SearchX,
-        title: search ? 'No member matches' : `No ${status} members`,
+        title: search ? 'No member matches' : 'Nobody is in this list',
         message: search
-          ? 'Type the start of a name, number, phone or e-mail.'
+          ? 'Type any part of a name, number, phone or e-mail.'
           : 'Choose All to see everyone.',
       }}
       renderRow={(member) => (

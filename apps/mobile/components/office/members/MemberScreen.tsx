@@ -27,6 +27,7 @@ function MemberDetails({ member }: { member: Member }): ReactElement {
       <SectionLabel title="Details" />
       <RowGroup>
         <DetailRow label="Name" value={member.fullName} />
+        {member.employeeNo && <DetailRow label="Employee number" value={member.employeeNo} />}
         <DetailRow label="Status" value={<Badge {...memberBadges[member.status]} />} />
         <DetailRow label="Role" value={roleNames[member.role]} />
         <DetailRow label="Username" value={member.username ?? 'Not chosen yet'} />

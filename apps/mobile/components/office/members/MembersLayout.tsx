@@ -30,7 +30,7 @@ function MemberList({ asked }: { asked: unknown }): ReactElement {
             {status === 'pending' && (
               <Button
                 variant="secondary"
-                label="New codes for all pending"
+                label="New codes for all of them"
                 onPress={() => open('/admin/imports/codes')}
               />
             )}

@@ -2,14 +2,19 @@ import { router } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import type { InvitedMember } from '@coop/contracts'
 import { Screen } from '@/components/layout'
-import { Button } from '@/components/ui'
-import { useAddMember } from '@/hooks/data/useMembers'
+import { Button, SkeletonRows } from '@/components/ui'
+import { useAddMember, useNextMembershipNo } from '@/hooks/data/useMembers'
 import { ActivationCode } from './ActivationCode'
 import { MemberForm } from './MemberForm'
 
 function AddMember({ onAdded }: { onAdded: (member: InvitedMember) => void }): ReactElement {
   const add = useAddMember()
-  return <MemberForm onSubmit={(values) => add.save(values).then(onAdded)} />
+  const { data: suggestedNo, isLoading, isFetched } = useNextMembershipNo()
+  // The form works without a suggestion, so only the first try is waited for.
+  if (isLoading && !isFetched) return <SkeletonRows />
+  return (
+    <MemberForm suggestedNo={suggestedNo} onSubmit={(values) => add.save(values).then(onAdded)} />
+  )
 }
 
 export function NewMemberScreen(): ReactElement {

@@ -4,7 +4,7 @@ import { roleNames } from '@/components/member/profile/roleNames'
 import type { Tone } from '@/lib/theme'
 
 export const memberBadges: Record<MemberStatus, { label: string; tone: Tone }> = {
-  pending: { label: 'Pending', tone: 'warning' },
+  pending: { label: 'Not registered', tone: 'warning' },
   active: { label: 'Active', tone: 'credit' },
   disabled: { label: 'Disabled', tone: 'debit' },
 }

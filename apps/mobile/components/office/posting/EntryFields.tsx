@@ -15,6 +15,7 @@ import {
 } from '@/components/ui'
 import type { InputProps } from '@/components/ui/fields/Input'
 import { useToday } from '@/hooks/ui/useToday'
+import { CategoryFields } from './CategoryFields'
 import type { EntryFormState } from './entryValues'
 import { ForecastCard } from './ForecastCard'
 import { NotToday } from './NotToday'
@@ -42,16 +43,24 @@ export function EntryFields(props: EntryFieldsProps): ReactElement {
   const { errors, isSubmitting } = useFormState({ control, name: 'amount' })
   const [date, kind, amount] = useWatch({ control, name: ['date', 'kind', 'amount'] })
   const change = account && changeOf(account, { date, kind, amount }, old)
+  const isLinked = !!(old?.pairedId ?? old?.reversesId)
   return (
     <>
+      {old?.pairedId && <Notice message="The other account of this transfer changes with it." />}
       <View className="flex-row flex-wrap gap-x-3 gap-y-4">
-        <ChoiceField control={control} name="kind" label="Kind" options={kinds} />
+        <ChoiceField
+          control={control}
+          name="kind"
+          label="Kind"
+          options={kinds}
+          disabled={isLinked}
+        />
         <Stretch from={152}>
           <AmountField
             control={control}
             name="amount"
             label="Amount"
-            readOnly={isSubmitting}
+            readOnly={isSubmitting || !!old?.reversesId}
             {...props.amountInput}
           />
         </Stretch>
@@ -82,6 +91,7 @@ export function EntryFields(props: EntryFieldsProps): ReactElement {
         </Stretch>
       </View>
       {!old && !unanswered && <NotToday date={date} onChange={(to) => form.setValue('date', to)} />}
+      <CategoryFields form={form} account={account} />
       <TextField control={control} name="description" label="Description" optional />
     </>
   )

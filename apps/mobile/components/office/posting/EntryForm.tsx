@@ -1,13 +1,13 @@
 import { useRef, type ReactElement, type ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import type { HeldAccount } from '@coop/contracts'
-import { confirm, Form, NOT_SENT, TextField } from '@/components/ui'
+import { Form, NOT_SENT, TextField } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { changedFields } from '@/lib/changedFields'
 import { EntryFields, type EntryFieldsProps } from './EntryFields'
 import type { EntryValues } from './entryValues'
 import { Holder } from './Holder'
-import { changeOf, shortfallToAgree } from './shortfall'
+import { changeOf, isAgreed } from './shortfall'
 
 export const reasonProps = {
   name: 'reason',
@@ -32,13 +32,9 @@ export function EntryForm({ onSave, warning, ...fields }: EntryFormProps): React
   const lastSent = useRef<EntryValues>(undefined)
   const isRetry = (values: EntryValues): boolean =>
     !!unanswered && Object.keys(changedFields(lastSent.current ?? {}, values)).length === 0
-  const isAgreed = async (values: EntryValues): Promise<boolean> => {
-    if (isRetry(values)) return true
-    const message = await shortfallToAgree(changeOf(account, values, old), format)
-    return !message || confirm({ title: 'Go below zero?', message, confirmLabel: 'Go below zero' })
-  }
   const submit = async (values: EntryValues): Promise<unknown> => {
-    if (!(await isAgreed(values))) return NOT_SENT
+    if (!isRetry(values) && !(await isAgreed(changeOf(account, values, old), format)))
+      return NOT_SENT
     lastSent.current = values
     return onSave(values)
   }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { messages } from '@coop/contracts'
-import { forecast, toDecimal, type Decimal } from '@coop/domain'
+import { accountRules, forecast, shownBalance, toDecimal, type Decimal } from '@coop/domain'
 import { Button, DetailRow, Money, Notice, RowGroup, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { useOutlook } from '@/hooks/data/usePosting'
-import { placeOf, shortfallOf, type Change } from './shortfall'
+import { mayGoBelowZero, placeOf, shortfallOf, type Change } from './shortfall'
 
 function Figure({
   label,
@@ -47,20 +47,25 @@ export function ForecastCard({ change, complete, refused }: ForecastCardProps): 
   }
   const result = outlook && complete ? forecast(outlook, row && { ...row, date }) : undefined
   const shortfall = outlook && complete && !refused && shortfallOf(change, outlook, format)
+  const [now, next] = accountRules[account.type].isSavings
+    ? ['Balance now', 'New balance']
+    : ['Owed now', 'Owed after this']
+  const shown = (balance?: Decimal): Decimal | undefined =>
+    balance && shownBalance(account.type, balance)
   return (
     <>
       <RowGroup>
-        <Figure label="Balance now" amount={old ? account.balance : outlook?.balance} />
+        <Figure label={now} amount={shown(old ? account.balance : outlook?.balance)} />
         {row && outlook?.lowestLater && (
           <Figure
             label={`After this, on ${format.date(date)}`}
-            amount={result && toDecimal(result.after)}
+            amount={shown(result && toDecimal(result.after))}
           />
         )}
-        <Figure strong label="New balance" amount={result && toDecimal(result.balance)} />
+        <Figure strong label={next} amount={shown(result && toDecimal(result.balance))} />
       </RowGroup>
       {shortfall && (
-        <Notice kind={account.type === 'deposit' ? 'error' : 'warning'} message={shortfall} />
+        <Notice kind={mayGoBelowZero(account) ? 'warning' : 'error'} message={shortfall} />
       )}
     </>
   )

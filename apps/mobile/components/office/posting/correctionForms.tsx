@@ -121,6 +121,7 @@ export function DeleteForm({ latest, onDone }: CorrectionFormProps): ReactElemen
       <Holder account={account} />
       <Text>
         The {inWords(opened, format)} will leave the history, and be kept as a correction.
+        {opened.pairedId && ' So will its other half, in the other account.'}
       </Text>
       <ForecastCard complete change={{ account, date: opened.date, old: opened }} />
       <TextField control={form.control} {...reasonProps} />

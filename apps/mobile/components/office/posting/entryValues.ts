@@ -1,7 +1,7 @@
 import type { UseFormReturn } from 'react-hook-form'
 import type { z } from 'zod'
 import { newTransactionSchema, reasonField, type Transaction } from '@coop/contracts'
-import { toMinor, type CalendarDate } from '@coop/domain'
+import { chosenCategories, toMinor, type CalendarDate } from '@coop/domain'
 import { changedFields } from '@/lib/changedFields'
 import type { Formats } from '@/lib/format'
 
@@ -12,13 +12,16 @@ export type EntryValues = z.output<typeof entryFormSchema>
 export type EntryFormState = UseFormReturn<EntryInput, unknown, EntryValues>
 
 export function blankEntry(date: CalendarDate): EntryInput {
-  return { date, kind: 'credit', amount: '', reference: '', description: '', reason: '' }
+  const texts = { amount: '', reference: '', description: '', reason: '' }
+  return { date, kind: 'credit', category: 'payment', ...texts }
 }
 
 export function entryFrom(row: Transaction): EntryInput {
   const { date, kind, amount } = row
   const texts = { reference: row.reference ?? '', description: row.description ?? '' }
-  return { date, kind, amount, ...texts, reason: '' }
+  // A transfer and a reversal have no category to choose.
+  const category = chosenCategories.find((each) => each === row.category)
+  return { date, kind, amount, category, forMonth: row.forMonth ?? '', ...texts, reason: '' }
 }
 
 export function inWords({ kind, amount, date }: Transaction, format: Formats): string {

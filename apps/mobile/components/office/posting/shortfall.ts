@@ -1,5 +1,6 @@
 import { amountField, type Account, type Transaction } from '@coop/contracts'
 import {
+  accountRules,
   forecast,
   signedAmount,
   toDecimal,
@@ -8,6 +9,7 @@ import {
   type Movement,
   type Outlook,
 } from '@coop/domain'
+import { confirm } from '@/components/ui'
 import { readOutlook, type Place } from '@/hooks/data/usePosting'
 import type { Formats } from '@/lib/format'
 import type { EntryInput } from './entryValues'
@@ -39,18 +41,35 @@ function canLower({ date, row, old }: Change): boolean {
   return (row ? signedAmount(row) : 0) < taken || (old !== undefined && old.date !== date)
 }
 
-export function shortfallOf(change: Change, outlook: Outlook, format: Formats): string | null {
-  const { account, date, row } = change
-  const { shortfall } = forecast(outlook, row && { ...row, date })
-  if (!shortfall || !canLower(change)) return null
-  const lowest = `${format.money(toDecimal(shortfall.balance))} on ${format.date(shortfall.date)}`
-  return account.type === 'deposit'
-    ? `A deposit can’t go below zero, and this would leave ${lowest}.`
-    : `This takes ${account.accountNo} below zero, to ${lowest}.`
+/** Only such an account may go below zero by the office's word. The server refuses the others. */
+export function mayGoBelowZero({ type }: Account): boolean {
+  return accountRules[type].isSavings && accountRules[type].lowest < 0
 }
 
-/** What the office must agree to first. The server itself refuses a deposit's overdraft. */
+/** Says how a change would take a balance past zero: savings below it, or a loan above it. */
+export function shortfallOf(change: Change, outlook: Outlook, format: Formats): string | null {
+  const { account, date, row } = change
+  const { shortfall, after, balance } = forecast(outlook, row && { ...row, date })
+  if (!accountRules[account.type].isSavings) {
+    const excess = Math.max(after, balance)
+    return excess > 0
+      ? `This would repay ${format.money(toDecimal(excess))} more than is owed.`
+      : null
+  }
+  if (!shortfall || !canLower(change)) return null
+  const lowest = `${format.money(toDecimal(shortfall.balance))} on ${format.date(shortfall.date)}`
+  return mayGoBelowZero(account)
+    ? `This takes ${account.accountNo} below zero, to ${lowest}.`
+    : `A deposit can’t go below zero, and this would leave ${lowest}.`
+}
+
+/** What the office must agree to before the change is sent, if anything. */
 export async function shortfallToAgree(change: Change, format: Formats): Promise<string | null> {
-  if (change.account.type === 'deposit' || !canLower(change)) return null
+  if (!mayGoBelowZero(change.account) || !canLower(change)) return null
   return shortfallOf(change, await readOutlook(placeOf(change)), format)
+}
+
+export async function isAgreed(change: Change, format: Formats): Promise<boolean> {
+  const message = await shortfallToAgree(change, format)
+  return !message || confirm({ title: 'Go below zero?', message, confirmLabel: 'Go below zero' })
 }

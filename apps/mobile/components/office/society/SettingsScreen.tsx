@@ -8,6 +8,7 @@ import { useHome } from '@/hooks/data/useHome'
 import { useIdentity } from '@/hooks/data/useIdentity'
 import { useChangeSociety } from '@/hooks/data/useOffice'
 import { useZodForm } from '@/hooks/ui/useZodForm'
+import { BooksLock } from './BooksLock'
 import { RegionFields } from './RegionFields'
 
 function settingsOf(society: Society): SocietyChanges {
@@ -42,7 +43,7 @@ function SettingsForm({ society }: { society: Society }): ReactElement {
         control={form.control}
         name="activationRequired"
         label="Ask for an activation code"
-        hint="Without it, anyone who knows the society code and a pending member’s number can register as them and see their savings."
+        hint="Without it, anyone who knows the society code and the number of a member who has not registered can register as them and see their savings."
       />
     </Form>
   )
@@ -58,6 +59,7 @@ export function SettingsScreen(): ReactElement {
       <RowGroup>
         <DetailRow label="Society code" value={society.code} />
       </RowGroup>
+      <BooksLock />
       <UntilEdited item={society}>{(latest) => <SettingsForm society={latest} />}</UntilEdited>
     </Screen>
   )

@@ -4,7 +4,7 @@ import { Chips, type Option } from '../controls/Chips'
 import { FieldFrame, useField, type FieldProps } from './Field'
 
 export interface ChoiceFieldProps<Values extends FieldValues> extends FieldProps<Values> {
-  options: readonly Option<string | number | boolean>[]
+  options: readonly Option<string | number | boolean | null>[]
   disabled?: boolean
 }
 

@@ -5,6 +5,7 @@ import type { FieldValues } from 'react-hook-form'
 import { Pressable } from 'react-native'
 import { dismissKeyboard } from '@/lib/device/keyboard'
 import { colors } from '@/lib/theme'
+import type { ChoiceProps } from '../controls/Chips'
 import { RowGroup } from '../display/Card'
 import type { ChoiceFieldProps } from './ChoiceField'
 import { FieldFrame, useField } from './Field'
@@ -44,37 +45,53 @@ export function SelectButton(props: SelectButtonProps): ReactElement {
   )
 }
 
-export function SelectField<Values extends FieldValues>(
-  props: ChoiceFieldProps<Values>
+/** One of many options, chosen in a sheet. */
+export function SelectInput<Value>(
+  props: ChoiceProps<Value> & Pick<SelectButtonProps, 'invalid' | 'disabled'>
 ): ReactElement {
-  const { label, hint, options, disabled } = props
-  const { field, error } = useField(props)
+  const { label, options, value, onChange, invalid, disabled } = props
   const [open, setOpen] = useState(false)
-  const chosen = options.find((option) => option.value === field.value)
+  const chosen = options.find((option) => option.value === value)
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <>
       <SelectButton
-        {...{ label, disabled }}
+        {...{ label, invalid, disabled }}
         chosen={chosen?.label}
-        invalid={error !== undefined}
         onPress={() => setOpen(true)}
       />
       <Sheet title={label} visible={open} onClose={() => setOpen(false)}>
         <RowGroup>
           {options.map((option) => (
             <ListRow
-              key={option.label}
+              key={String(option.value)}
               title={option.label}
               selected={option === chosen}
               value={option === chosen && <Check size={18} color={colors.link} />}
               onPress={() => {
-                field.onChange(option.value)
+                onChange(option.value)
                 setOpen(false)
               }}
             />
           ))}
         </RowGroup>
       </Sheet>
+    </>
+  )
+}
+
+export function SelectField<Values extends FieldValues>(
+  props: ChoiceFieldProps<Values>
+): ReactElement {
+  const { label, hint, options, disabled } = props
+  const { field, error } = useField(props)
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <SelectInput
+        {...{ label, options, disabled }}
+        value={field.value}
+        onChange={field.onChange}
+        invalid={error !== undefined}
+      />
     </FieldFrame>
   )
 }

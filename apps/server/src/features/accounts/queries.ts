@@ -1,12 +1,21 @@
 import type { AccountSearch } from '@coop/contracts'
-import type { AccountRules, MinorUnits, Position, Rate, Rounding } from '@coop/domain'
-import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely'
+import {
+  fold,
+  numberKeyOf,
+  type AccountRules,
+  type MinorUnits,
+  type Position,
+  type Rate,
+  type Rounding,
+} from '@coop/domain'
+import { sql, type SelectQueryBuilder } from 'kysely'
 import type { Scope } from '../../platform/context'
-import type { Database, Db, Tx } from '../../platform/database/database'
+import type { Db, Tx } from '../../platform/database/database'
 import type { AccountRow, Tables } from '../../platform/database/tables'
+import { contains } from '../../platform/database/expressions'
 import { prepared, preparedRow } from '../../platform/database/prepared'
 import { inBatches, textSet } from '../../platform/database/row-sets'
-import { selectHits, type Hit, type TermSearch } from '../../platform/database/term-search'
+import { hasWords, selectRanked, type Ranked } from '../../platform/database/search'
 
 /** An account, with the terms of its scheme. */
 export interface AccountRecord extends AccountRow {
@@ -59,55 +68,49 @@ export function selectAccountByNumber(
   return heldAccounts(db, scope).where('accounts.numberKey', '=', numberKey).executeTakeFirst()
 }
 
+function filteredAccounts(
+  db: Db,
+  scope: Scope,
+  { status, memberId, schemeId }: AccountSearch
+): ReturnType<typeof heldAccounts> {
+  let query = heldAccounts(db, scope)
+  if (status) query = query.where('accounts.status', '=', status)
+  if (schemeId) query = query.where('accounts.schemeId', '=', schemeId)
+  return memberId ? query.where('accounts.memberId', '=', memberId) : query
+}
+
 export function selectAccounts(
   db: Db,
   scope: Scope,
-  { status, memberId, schemeId, limit }: AccountSearch,
+  filter: AccountSearch,
   afterKey = ''
 ): Promise<HeldAccountRow[]> {
   // For one member's few, an expression keeps SQLite from walking all accounts in number order.
-  const key = memberId
+  const key = filter.memberId
     ? sql<string>`(accounts."numberKey" || '')`
     : sql.ref<string>('accounts.numberKey')
-  let query = heldAccounts(db, scope).where(key, '>', afterKey)
-  if (status) query = query.where('accounts.status', '=', status)
-  if (schemeId) query = query.where('accounts.schemeId', '=', schemeId)
-  if (memberId) query = query.where('accounts.memberId', '=', memberId)
-  return query
+  return filteredAccounts(db, scope, filter)
+    .where(key, '>', afterKey)
     .orderBy(key)
-    .limit(limit + 1)
+    .limit(filter.limit + 1)
     .execute()
 }
 
 export function searchAccountRows(
-  db: Database,
+  db: Db,
   scope: Scope,
-  { status, memberId, schemeId, limit }: AccountSearch,
-  search: TermSearch
-): Promise<Hit<HeldAccountRow>[]> {
-  const joins = [
-    sql<SqlBool>`members."societyId" = accounts."societyId" and members.id = accounts."memberId"`,
+  search: AccountSearch
+): Promise<Ranked<HeldAccountRow>[]> {
+  const { q = '' } = search
+  const matches = filteredAccounts(db, scope, search).where(
+    hasWords(q, ['accounts.searchText', 'members.searchText'])
+  )
+  const best = [
+    sql<boolean>`accounts."numberKey" = ${numberKeyOf(q)}`,
+    sql<boolean>`members."numberKey" = ${numberKeyOf(q)}`,
+    contains(sql`lower("accountNo")`, fold(q)),
   ]
-  const filters: RawBuilder<SqlBool>[] = []
-  if (memberId) filters.push(sql`accounts."memberId" = ${memberId}`)
-  if (schemeId) filters.push(sql`accounts."schemeId" = ${schemeId}`)
-  if (status) filters.push(sql`accounts.status = ${status}`)
-  const from = sql`accounts cross join members`
-  return selectHits(db, scope, search, {
-    columns: sql`accounts.*, members."fullName" as "memberName", members."membershipNo",
-      (select "monthlyAmount" from schemes where id = accounts."schemeId") as "schemeMonthlyAmount",
-      (select "ratePercent" from schemes where id = accounts."schemeId") as "schemeRatePercent",
-      (select "roundTo" from schemes where id = accounts."schemeId") as "roundTo"`,
-    table: 'accounts',
-    from,
-    joins,
-    filters,
-    limit: limit + 1,
-    sources: [
-      { terms: 'accountTerms', from },
-      { terms: 'memberTerms', from: sql`members cross join accounts` },
-    ],
-  })
+  return selectRanked(matches, { best, numberKey: 'accounts.numberKey' }, search)
 }
 
 /** The position of the account's oldest row, or of its oldest row outside a range. */

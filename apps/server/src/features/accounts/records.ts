@@ -12,7 +12,6 @@ import type { Caller, Context, Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
 import type { AccountRow } from '../../platform/database/tables'
 import { insertRows } from '../../platform/database/row-sets'
-import { addTerms, replaceTerms } from '../../platform/database/terms'
 import { newId } from '../../platform/ids'
 import { found } from '../../platform/refusal'
 import { countInSchemes, type SchemeRecord } from '../schemes/service'
@@ -126,7 +125,6 @@ export function newAccountRow(scheme: SchemeRecord, details: AccountDetails): Ac
 /** The one way that accounts are added. The caller has checked numbers, holders and dates. */
 export async function addAccounts(tx: Tx, rows: AccountRow[]): Promise<void> {
   await insertRows(tx, 'accounts', rows)
-  await addTerms(tx, 'accountTerms', rows)
   const ids = rows.map((row) => row.id)
   await countInSchemes(tx, ids, 1)
   if (rows[0]) await setFirstMonths(tx, rows[0], ids)
@@ -138,7 +136,6 @@ export async function saveAccount(tx: Tx, account: AccountRow): Promise<void> {
   await countInSchemes(tx, [row.id], -1)
   await updateAccountRow(tx, row)
   await countInSchemes(tx, [row.id], 1)
-  await replaceTerms(tx, 'accountTerms', row)
   await setFirstMonths(tx, row, [row.id])
   await releaseSheetRows(tx, row)
   await linkSheetRows(tx, [row.id])

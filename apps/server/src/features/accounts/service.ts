@@ -15,7 +15,7 @@ import type { Context } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
 import type { AccountRow } from '../../platform/database/tables'
 import { isStillReferenced } from '../../platform/database/failures'
-import { placeOf, termSearchOf } from '../../platform/database/term-search'
+import { toRankedPage } from '../../platform/database/search'
 import { createOnce } from '../../platform/idempotency'
 import { readCursor, textKey, toPage } from '../../platform/paging'
 import { Refusal } from '../../platform/refusal'
@@ -38,6 +38,7 @@ import {
 export { checkDetails } from './checks'
 export { depositTermsOf, maturesOnOf, maturityValueOf } from './maturity'
 export { accountRecords, selectFirstPosition, selectOwnAccounts } from './queries'
+export { selectAccountByNumber } from './queries'
 export type { AccountRecord, HeldAccountRow } from './queries'
 export { addAccounts, newAccountRow, removeAccounts, requireAccount, saveAccount } from './records'
 export { showAccount, toAccount, toHeldAccount, type AccountDetails } from './records'
@@ -90,10 +91,9 @@ async function findAccounts(
   { db, caller }: Context,
   query: AccountSearch
 ): Promise<Page<HeldAccountFacts>> {
-  const search = termSearchOf(query)
-  if (search) {
-    const hits = await queries.searchAccountRows(db, caller, query, search)
-    return toPage(hits, query.limit, placeOf, toHeldAccount)
+  if (query.q) {
+    const matches = await db.scan((scan) => queries.searchAccountRows(scan, caller, query))
+    return toRankedPage(matches, query.limit, toHeldAccount)
   }
   const after = readCursor(query.cursor, textKey)
   const rows = await queries.selectAccounts(db.read, caller, query, after)

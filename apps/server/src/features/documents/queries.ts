@@ -1,7 +1,7 @@
 import type { DocumentSearch, DocumentTab } from '@coop/contracts'
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
-import { contains, searchWords } from '../../platform/database/expressions'
+import { hasWords } from '../../platform/database/search'
 import type { DocumentRow, StoredFileRow } from '../../platform/database/tables'
 
 export type ShownDocumentRow = DocumentRow &
@@ -51,12 +51,9 @@ export function searchDocumentRows(
   { q, limit }: DocumentSearch,
   beforeId: string | undefined
 ): Promise<ShownDocumentRow[]> {
-  let query = newestFirst(db, scope, beforeId)
-  for (const word of searchWords(q)) {
-    query = query.where((any) =>
-      any.or([contains('documents.searchText', word), contains('members.searchText', word)])
-    )
-  }
+  const query = newestFirst(db, scope, beforeId).where(
+    hasWords(q, ['documents.searchText', 'members.searchText'])
+  )
   return query.limit(limit + 1).execute()
 }
 

@@ -1,12 +1,22 @@
 import { sql } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
+import { hasWords } from '../../platform/database/search'
 import type { CorrectionRow } from '../../platform/database/tables'
 
-export interface CorrectionFilter {
+export interface CorrectionSearch {
   id?: string
   accountId?: string
   transactionId?: string
+  q?: string
+  /** Instants: the first that is wanted, and the first that is not. */
+  madeFrom?: number
+  madeBefore?: number
+}
+
+export type NamedCorrection = CorrectionRow & {
+  memberName: string | null
+  membershipNo: string | null
 }
 
 /** Spelled as in the society's index, which is used only for these very words. */
@@ -16,14 +26,22 @@ const NO_ROWS_OF_UNDONE_BATCHES = sql<boolean>`(action not in ('undo_import', 'u
 export function selectCorrections(
   db: Db,
   { societyId }: Scope,
-  { id, accountId, transactionId }: CorrectionFilter,
+  { id, accountId, transactionId, q, madeFrom, madeBefore }: CorrectionSearch,
   page: { beforeId: string | undefined; limit: number }
-): Promise<CorrectionRow[]> {
-  let query = db.selectFrom('corrections').selectAll().where('societyId', '=', societyId)
-  if (id) query = query.where('id', '=', id)
+): Promise<NamedCorrection[]> {
+  let query = db
+    .selectFrom('corrections')
+    .leftJoin('members', 'members.id', 'corrections.memberId')
+    .selectAll('corrections')
+    .select(['members.fullName as memberName', 'members.membershipNo'])
+    .where('corrections.societyId', '=', societyId)
+    .where(hasWords(q, ['corrections.searchText', 'members.searchText']))
+  if (id) query = query.where('corrections.id', '=', id)
   if (accountId) query = query.where('accountId', '=', accountId)
   if (transactionId) query = query.where('transactionId', '=', transactionId)
   if (!id && !accountId && !transactionId) query = query.where(NO_ROWS_OF_UNDONE_BATCHES)
-  if (page.beforeId) query = query.where('id', '<', page.beforeId)
-  return query.orderBy('id', 'desc').limit(page.limit).execute()
+  if (madeFrom !== undefined) query = query.where('correctedAt', '>=', madeFrom)
+  if (madeBefore !== undefined) query = query.where('correctedAt', '<', madeBefore)
+  if (page.beforeId) query = query.where('corrections.id', '<', page.beforeId)
+  return query.orderBy('corrections.id', 'desc').limit(page.limit).execute()
 }

@@ -1,13 +1,14 @@
-import type { Correction, Page, PageQuery } from '@coop/contracts'
-import type { Context } from '../../platform/context'
-import type { Tx } from '../../platform/database/database'
+import type { Correction, CorrectionFilter, Entry, Page, PageQuery } from '@coop/contracts'
+import { addDays, instantAt, searchTextOf } from '@coop/domain'
+import type { Caller, Context } from '../../platform/context'
+import type { Db, Tx } from '../../platform/database/database'
 import type { CorrectionRow } from '../../platform/database/tables'
 import { insertRows } from '../../platform/database/row-sets'
 import { newId } from '../../platform/ids'
 import { forEachPaced } from '../../platform/pacing'
 import { readCursor, textKey, toPage } from '../../platform/paging'
 import { found } from '../../platform/refusal'
-import { selectCorrections, type CorrectionFilter } from './correction-queries'
+import { selectCorrections, type CorrectionSearch } from './correction-queries'
 import type { AccountDraft } from './draft'
 import { entryOf, toCorrection, toEntry } from './view'
 
@@ -22,6 +23,8 @@ function correctionBy(
     action,
     accountId: null,
     accountNo: null,
+    memberId: null,
+    formerMemberName: null,
     transactionId: null,
     oldEntry: null,
     newEntry: null,
@@ -29,7 +32,16 @@ function correctionBy(
     correctedById: caller.member.id,
     correctedBy: caller.member.fullName,
     correctedAt: clock.now(),
+    searchText: '',
   }
+}
+
+function searchTextFor(
+  { accountNo, reason, correctedBy }: CorrectionRow,
+  entries: Entry[]
+): string {
+  const ofEntries = entries.flatMap((entry) => [entry.amount, entry.description, entry.reference])
+  return searchTextOf(accountNo, reason, correctedBy, ...ofEntries)
 }
 
 /** Why entries are being edited or deleted. */
@@ -54,8 +66,13 @@ export async function correctionsOf(
       row.accountId = account.id
       row.accountNo = account.accountNo
       row.transactionId = change.row.id
-      row.oldEntry = JSON.stringify(toEntry(entryOf(change.row)))
-      row.newEntry = isEdit ? JSON.stringify(toEntry(change.entry)) : null
+      row.memberId = account.memberId
+      const before = toEntry(entryOf(change.row))
+      const after = isEdit ? toEntry(change.entry) : null
+      row.oldEntry = JSON.stringify(before)
+      row.newEntry = after && JSON.stringify(after)
+      // The rows of an undone batch are not in the list that is searched.
+      if (isEdit || !undo) row.searchText = searchTextFor(row, after ? [before, after] : [before])
       rows.push(row)
     })
   }
@@ -69,18 +86,41 @@ export function recordEvent(
   action: 'undo_import' | 'undo_batch' | 'unlock',
   description: string
 ): Promise<void> {
-  return insertRows(tx, 'corrections', [correctionBy(context, action, description)])
+  const row = correctionBy(context, action, description)
+  return insertRows(tx, 'corrections', [{ ...row, searchText: searchTextFor(row, []) }])
 }
 
-/** The caller has checked that the account or transaction in `filter` may be seen. */
-export async function listCorrections(
-  { db, caller }: Context,
-  filter: CorrectionFilter,
+async function correctionsPage(
+  db: Db,
+  caller: Caller,
+  search: CorrectionSearch,
   { cursor, limit }: PageQuery
 ): Promise<Page<Correction>> {
   const beforeId = readCursor(cursor, textKey)
-  const rows = await selectCorrections(db.read, caller, filter, { beforeId, limit: limit + 1 })
+  const rows = await selectCorrections(db, caller, search, { beforeId, limit: limit + 1 })
   return toPage(rows, limit, (row) => row.id, toCorrection)
+}
+
+/** The caller has checked that the account or transaction in `search` may be seen. */
+export function listCorrections(
+  { db, caller }: Context,
+  search: CorrectionSearch,
+  page: PageQuery
+): Promise<Page<Correction>> {
+  return correctionsPage(db.read, caller, search, page)
+}
+
+/** The society's list. A filter may pass over every correction, so `db` is a `scan`. */
+export function searchCorrections(
+  db: Db,
+  caller: Caller,
+  { q, from, to, ...page }: CorrectionFilter & PageQuery
+): Promise<Page<Correction>> {
+  const startOf = (date: string): number =>
+    instantAt(caller.society.timeZone, { date, time: '00:00' })
+  const madeFrom = from ? startOf(from) : undefined
+  const madeBefore = to ? startOf(addDays(to, 1)) : undefined
+  return correctionsPage(db, caller, { q, madeFrom, madeBefore }, page)
 }
 
 export async function getCorrection(context: Context, id: string): Promise<Correction> {

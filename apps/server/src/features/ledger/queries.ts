@@ -1,5 +1,7 @@
 import {
+  endOfDay,
   netNames,
+  positionOf,
   type CalendarDate,
   type MinorUnits,
   type Position,
@@ -10,10 +12,12 @@ import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
 import { inBatches, rowSet, textSet } from '../../platform/database/row-sets'
 import type { AccountRow, TransactionRow } from '../../platform/database/tables'
+import type { Posting } from './changes'
 
 const ledgerColumns = [
   ...['id', 'accountNo', 'schemeId', 'schemeName', 'type', 'status', 'openedOn', 'balanceDate'],
   ...['balance', 'credits', 'postings', 'lastPosition', 'revision'],
+  'memberId',
   ...netNames,
 ] as const
 
@@ -40,6 +44,21 @@ export function selectLedgerAccounts(
       .where('id', 'in', textSet(db, batch))
       .execute()
   )
+}
+
+/** The account's entries of a posting's date, kind and amount, but for those since reversed. */
+export function selectLikeEntries(
+  db: Db,
+  { societyId }: Scope,
+  { accountId, entry: { date, kind, amount } }: Posting
+): Promise<Pick<TransactionRow, 'reference'>[]> {
+  return db
+    .selectFrom('transactions')
+    .select('reference')
+    .where((row) => row.and({ societyId, accountId, kind, amount }))
+    .where((row) => row.between('position', positionOf(date, 0), endOfDay(date)))
+    .where('reversedById', 'is', null)
+    .execute()
 }
 
 export function selectTransaction(

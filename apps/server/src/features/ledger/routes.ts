@@ -7,8 +7,8 @@ export const ledgerRoutes: Route[] = [
     ledger.getOutlook(context, params.id, query)
   ),
   route(endpoints.correction, (context, { params }) => ledger.getCorrection(context, params.id)),
-  route(endpoints.post, (context, { params, body, idempotencyKey }) =>
-    ledger.postTransaction(context, params.id, body, idempotencyKey)
+  route(endpoints.post, (context, { params, query, body, idempotencyKey }) =>
+    ledger.postTransaction(context, params.id, body, { ...query, key: idempotencyKey })
   ),
   route(endpoints.edit, (context, { params, body }) =>
     ledger.editTransaction(context, params.id, body)
@@ -26,7 +26,7 @@ export const ledgerRoutes: Route[] = [
   route(endpoints.accountCorrections, (context, { params, query }) =>
     ledger.listAccountCorrections(context, params.id, query)
   ),
-  route(endpoints.societyCorrections, (context, { query }) =>
-    ledger.listCorrections(context, {}, query)
+  route(endpoints.societyCorrections, ({ db, caller }, { query }) =>
+    db.scan((scan) => ledger.searchCorrections(scan, caller, query))
   ),
 ]

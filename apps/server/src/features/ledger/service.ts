@@ -20,12 +20,13 @@ import { categoryOf, type LedgerChange, type LedgerEntry } from './changes'
 import { listCorrections } from './corrections'
 import { linkedEdits } from './links'
 import { postOnce, requireTransaction } from './postings'
+import { refuseRepeat } from './repeats'
 import { entryOf, toTransaction } from './view'
 
 export { applyChanges, planChanges, stillHolds, writePlan } from './apply'
 export { LedgerRefusal, refuseProblems } from './changes'
 export type { LedgerChange, LedgerEntry, LedgerProblem, Posting } from './changes'
-export { getCorrection, listCorrections, recordEvent } from './corrections'
+export { getCorrection, listCorrections, recordEvent, searchCorrections } from './corrections'
 export { postReversal, postTransfer, transferPostings } from './links'
 export { setLock } from './lock'
 export { getOutlook } from './outlook'
@@ -69,16 +70,20 @@ export function postTransaction(
   context: Context,
   accountId: string,
   input: NewTransaction,
-  key?: string
+  { key, askIfRepeated }: { key?: string; askIfRepeated?: boolean } = {}
 ): Promise<Transaction> {
   const { db, caller } = context
   const { date, kind, reference = null, description = null, category, forMonth } = input
   const amount = toMinor(input.amount)
   const entry = checked({ date, kind, amount, reference, description, category, forMonth })
   const posting = { action: 'post', accountId, entry } as const
-  return db.write(caller.societyId, async (tx) =>
-    toTransaction(await postOnce(tx, context, { key, request: posting }, async () => [posting]))
-  )
+  return db.write(caller.societyId, async (tx) => {
+    const row = await postOnce(tx, context, { key, request: posting }, async () => {
+      if (askIfRepeated) await refuseRepeat(tx, caller, posting)
+      return [posting]
+    })
+    return toTransaction(row)
+  })
 }
 
 export function editTransaction(

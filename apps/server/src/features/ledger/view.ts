@@ -1,7 +1,8 @@
 import type { Correction, Entry, Transaction } from '@coop/contracts'
 import { dateAt, toDecimal } from '@coop/domain'
 import { toInstant } from '../../platform/clock'
-import type { CorrectionRow, TransactionRow } from '../../platform/database/tables'
+import type { TransactionRow } from '../../platform/database/tables'
+import type { NamedCorrection } from './correction-queries'
 import { categoryOf, type LedgerEntry } from './changes'
 
 /** The columns that `toTransaction` needs. */
@@ -48,13 +49,15 @@ export function toTransaction(row: ShownTransactionRow): Transaction {
   }
 }
 
-export function toCorrection(row: CorrectionRow): Correction {
+export function toCorrection(row: NamedCorrection): Correction {
   return {
     id: row.id,
     action: row.action,
     accountId: row.accountId,
     accountNo: row.accountNo,
     transactionId: row.transactionId,
+    memberName: row.memberName ?? row.formerMemberName,
+    membershipNo: row.membershipNo,
     before: JSON.parse(row.oldEntry ?? 'null') as Entry | null,
     after: JSON.parse(row.newEntry ?? 'null') as Entry | null,
     reason: row.reason,

@@ -4,7 +4,6 @@ import type { Platform, Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
 import type { MemberRow } from '../../platform/database/tables'
 import { insertRows } from '../../platform/database/row-sets'
-import { addTerms, replaceTerms } from '../../platform/database/terms'
 import { newId } from '../../platform/ids'
 import { forEachPaced } from '../../platform/pacing'
 import { toMember } from '../sessions/service'
@@ -63,14 +62,11 @@ export async function addMembers(
   })
   const rows = invitations.map(({ row }) => row)
   await insertRows(tx, 'members', rows)
-  await addTerms(tx, 'memberTerms', rows)
   return invitations
 }
 
-export async function saveMember(tx: Tx, row: MemberRow): Promise<void> {
-  const keyed = withKeys(row)
-  await updateMemberRow(tx, keyed)
-  if (keyed.searchText !== row.searchText) await replaceTerms(tx, 'memberTerms', keyed)
+export function saveMember(tx: Tx, row: MemberRow): Promise<void> {
+  return updateMemberRow(tx, withKeys(row))
 }
 
 export async function activateMember(

@@ -12,34 +12,21 @@ import type { Context, Platform, Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
 import { isStillReferenced } from '../../platform/database/failures'
 import type { MemberRow } from '../../platform/database/tables'
-import { placeOf, termSearchOf } from '../../platform/database/term-search'
-import { createOnce } from '../../platform/idempotency'
-import { newId } from '../../platform/ids'
+import { toRankedPage } from '../../platform/database/search'
 import { readCursor, textKey, toPage } from '../../platform/paging'
 import { fieldRefusal, found, Refusal } from '../../platform/refusal'
 import { refuseIfStale } from '../../platform/stale-edits'
 import { endSessionsByDisabling, toMember } from '../sessions/service'
-import {
-  batchCodeOf,
-  mailInvitations,
-  withCodeForNewAddress,
-  withNewCode,
-  type Invitation,
-} from './activation'
+import { mailInvitations, withCodeForNewAddress, withNewCode, type Invitation } from './activation'
 import {
   deleteMemberRow,
   hasOtherActiveAdmin,
+  isNamedInBooks,
   searchMembers,
   selectMemberBy,
   selectMembers,
 } from './queries'
-import {
-  addMembers,
-  findMemberById,
-  findMemberByNumber,
-  saveMember,
-  toInvitedMember,
-} from './records'
+import { findMemberById, findMemberByNumber, saveMember, toInvitedMember } from './records'
 
 export * from './activation'
 export { countPendingMembers, hasOtherActiveAdmin } from './queries'
@@ -47,11 +34,11 @@ export * from './records'
 
 const isActiveAdmin = (row: MemberRow): boolean => row.role === 'admin' && row.status === 'active'
 
-async function requireMember(db: Db, scope: Scope, id: string): Promise<MemberRow> {
+export async function requireMember(db: Db, scope: Scope, id: string): Promise<MemberRow> {
   return found(await findMemberById(db, scope, id), 'member')
 }
 
-async function requireFreeNumbers(
+export async function requireFreeNumbers(
   tx: Tx,
   scope: Scope,
   { id, membershipNo, employeeNo }: Pick<NewMember, 'membershipNo' | 'employeeNo'> & { id?: string }
@@ -99,10 +86,9 @@ export async function listMembers(
   { db, caller }: Context,
   query: MemberSearch
 ): Promise<Page<Member>> {
-  const search = termSearchOf(query)
-  if (search) {
-    const hits = await searchMembers(db, caller, query, search)
-    return toPage(hits, query.limit, placeOf, toMember)
+  if (query.q) {
+    const matches = await db.scan((scan) => searchMembers(scan, caller, query))
+    return toRankedPage(matches, query.limit, toMember)
   }
   const rows = await selectMembers(db.read, caller, query, readCursor(query.cursor, textKey))
   return toPage(rows, query.limit, (row) => row.numberKey, toMember)
@@ -110,30 +96,6 @@ export async function listMembers(
 
 export async function getMember({ db, caller }: Context, id: string): Promise<Member> {
   return toMember(await requireMember(db.read, caller, id))
-}
-
-/** The code is drawn from the request's key, so a retry shows the one that has been mailed. */
-export async function createMember(
-  context: Context,
-  input: NewMember,
-  key?: string
-): Promise<InvitedMember> {
-  const { db, caller } = context
-  const codeSeed = key || newId()
-  let added: Invitation[] = []
-  const row = await db.write(caller.societyId, async (tx) => {
-    const id = await createOnce(tx, caller, { key, request: input }, async () => {
-      await requireFreeNumbers(tx, caller, input)
-      added = await addMembers(tx, context, { societyId: caller.societyId, codeSeed }, [input])
-      return found(added[0], 'member').row.id
-    })
-    return requireMember(tx, caller, id)
-  })
-  mailInvitations(context, caller.society, added)
-  const activationCode = batchCodeOf(context, row, codeSeed)
-  if (activationCode) return toInvitedMember({ row, activationCode })
-  const message = `${row.fullName} has been added, and that code has since been used or replaced`
-  throw new Refusal('already_exists', message)
 }
 
 export async function updateMember(
@@ -162,13 +124,18 @@ export function deleteMember({ db, caller }: Context, id: string): Promise<void>
   return db.write(caller.societyId, async (tx) => {
     const row = await requireMember(tx, caller, id)
     await keepAnAdministrator(tx, row)
-    await deleteMemberRow(tx, caller, id).catch((error: unknown) => {
+    await deleteMemberRow(tx, row).catch((error: unknown) => {
       if (!isStillReferenced(error)) throw error
       throw new Refusal(
         'has_history',
         `${row.fullName} still has accounts or other records. Disable the member instead.`
       )
     })
+    // Last, because it may read every entry. Refusing takes the deletion back.
+    if (await isNamedInBooks(tx, row)) {
+      const message = `${row.fullName}’s name is on entries or corrections in the books. Disable the member instead.`
+      throw new Refusal('has_history', message)
+    }
   })
 }
 

@@ -8,6 +8,9 @@ export const reportRoutes: Route[] = [
   ...downloadRoutes(endpoints.balancesLink, (context, { query }) =>
     Promise.resolve(reports.balancesReport(context, query.date))
   ),
+  ...downloadRoutes(endpoints.correctionsLink, (context, { query }) =>
+    Promise.resolve(reports.correctionsReport(context, query))
+  ),
   ...downloadRoutes(endpoints.transactionsLink, (context, { query }) =>
     Promise.resolve(reports.transactionsReport(context, query))
   ),

@@ -1,4 +1,4 @@
-import type { Overview } from '@coop/contracts'
+import type { CorrectionFilter, Overview } from '@coop/contracts'
 import { accountRules, toDecimal, type CalendarDate, type DateRange } from '@coop/domain'
 import { DAY_MS } from '../../platform/clock'
 import { todayFor, type Context } from '../../platform/context'
@@ -13,6 +13,7 @@ import { mailStatus } from '../mail/service'
 import { countSheetsToPost } from '../recovery/service'
 import { countPendingMembers } from '../members/service'
 import { selectSchemes } from '../schemes/service'
+import { correctionsTable } from './corrections-table'
 import { balancesTable, transactionsTable } from './tables'
 
 const MAIL_FAILURE_SHOWN_MS = 7 * DAY_MS
@@ -76,4 +77,9 @@ export function balancesReport(context: Context, date: CalendarDate): Download {
 export function transactionsReport(context: Context, range: DateRange): Download {
   const title = `transactions ${range.from ?? 'start'} to ${range.to ?? todayFor(context)}`
   return csvReport(context, title, (db) => transactionsTable(db, context.caller, range))
+}
+
+export function correctionsReport(context: Context, filter: CorrectionFilter): Download {
+  const title = `corrections ${filter.from ?? 'start'} to ${filter.to ?? todayFor(context)}`
+  return csvReport(context, title, (db) => correctionsTable(db, context.caller, filter))
 }

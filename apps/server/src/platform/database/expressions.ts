@@ -1,16 +1,9 @@
-import { fold } from '@coop/domain'
 import { sql, type RawBuilder, type SqlBool } from 'kysely'
 import type { Db } from './database'
 
 /** A sum of money as digits, for `BigInt`: across accounts it can outgrow a safe integer. */
 export function exactSum(column: string): RawBuilder<string> {
   return sql`cast(coalesce(sum(${sql.ref(column)}), 0) as text)`
-}
-
-export function searchWords(search: string | undefined): string[] {
-  return fold(search ?? '')
-    .split(/\s+/)
-    .filter(Boolean)
 }
 
 /** Whether a column of folded text holds this folded text, taken literally. */

@@ -77,15 +77,6 @@ export interface MemberRow {
   createdAt: number
 }
 
-/** One word by which a member or an account is found. */
-export interface TermRow {
-  societyId: string
-  term: string
-  numberKey: string
-  /** The same owner's term that sorts just before this one, or the empty text. */
-  previousTerm: string
-}
-
 export interface SessionRow {
   id: string
   societyId: string
@@ -260,6 +251,9 @@ export interface CorrectionRow {
   action: Correction['action']
   accountId: string | null
   accountNo: string | null
+  memberId: string | null
+  /** Set when that member is deleted. */
+  formerMemberName: string | null
   transactionId: string | null
   /** An `Entry` as JSON. */
   oldEntry: string | null
@@ -268,6 +262,7 @@ export interface CorrectionRow {
   correctedById: string
   correctedBy: string
   correctedAt: number
+  searchText: string
 }
 
 export interface StoredFileRow {
@@ -442,13 +437,11 @@ export interface Tables {
   serverKey: { fingerprint: string }
   societies: SocietyRow
   members: MemberRow
-  memberTerms: TermRow
   sessions: SessionRow
   resetCodes: ResetCodeRow
   attempts: { id: string; subject: string; madeAt: number }
   mailFailures: MailFailureRow
   accounts: AccountRow
-  accountTerms: TermRow
   schemes: SchemeRow
   batches: BatchRow
   interestRuns: InterestRunRow

@@ -90,6 +90,7 @@ export const expectations: Record<string, Expectation> = {
   'GET /admin/mail': ['admin'],
   'GET /admin/server-status': ['admin'],
   'GET /admin/corrections': ['admin'],
+  'GET /admin/reports/corrections/link': ['admin'],
   'GET /admin/corrections/:id': ['admin', on('correction')],
   'PATCH /admin/society': ['admin', given({ body: { yearStarts: 1 } })],
   'GET /admin/reports/balances/link': ['admin', given({ query: `date=${DATE}` })],
@@ -97,6 +98,7 @@ export const expectations: Record<string, Expectation> = {
 
   'GET /admin/members': ['admin', given({ query: `q=${make.PRIVATE}` })],
   'POST /admin/members': ['admin', () => ({ body: { membershipNo: unique('N'), fullName: 'N' } })],
+  'GET /admin/members/next-number': ['admin'],
   'GET /admin/members/:id': ['admin', on('pending')],
   'PATCH /admin/members/:id': ['admin', on('pending', { body: { role: 'admin' } })],
   'DELETE /admin/members/:id': ['admin', on('pending')],

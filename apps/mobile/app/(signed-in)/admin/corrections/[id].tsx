@@ -1,1 +1,1 @@
-export { CorrectionScreen as default } from '@/components/office/reports/corrections'
+export { CorrectionScreen as default } from '@/components/office/corrections/CorrectionScreen'

@@ -1,1 +1,1 @@
-export { CorrectionsLayout as default } from '@/components/office/reports/corrections'
+export { CorrectionsLayout as default } from '@/components/office/corrections/CorrectionsLayout'

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react'
 import { amountField } from '@coop/contracts'
-import { isCalendarDate, toDecimal, toMinor } from '@coop/domain'
+import { accountRules, defaultCategory, isCalendarDate, toDecimal, toMinor } from '@coop/domain'
 import { ListRow, Money } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { useToday } from '@/hooks/ui/useToday'
@@ -11,15 +11,20 @@ type SlipRowProps = { slip: TypedSlip } & Pick<ComponentProps<typeof ListRow>, '
 /** A slip as it was typed, even where its amount or date cannot be read. */
 export function SlipRow({ slip, ...row }: SlipRowProps): ReactElement {
   const { account, number, values } = slip
-  const { amount, kind, date, reference } = values
+  const { amount, kind, date, reference, category = defaultCategory(kind) } = values
   const format = useFormat()
   const shownDate = isCalendarDate(date) ? format.date(date) : date
+  const names = accountRules[account?.type ?? 'deposit'].categoryNames
   const isAmount = amountField.safeParse(amount).success
   return (
     <ListRow
       {...row}
       title={account?.memberName ?? `Account ${number}`}
-      subtitle={[account?.accountNo, reference].filter(Boolean).join(' · ') || undefined}
+      subtitle={
+        [account?.accountNo, category !== defaultCategory(kind) && names[category], reference]
+          .filter(Boolean)
+          .join(' · ') || undefined
+      }
       value={isAmount ? <Money strong amount={toDecimal(toMinor(amount))} kind={kind} /> : amount}
       note={date === useToday() ? undefined : `Dated ${shownDate}`}
     />

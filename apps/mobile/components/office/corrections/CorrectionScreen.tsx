@@ -1,43 +1,14 @@
 import { useLocalSearchParams } from 'expo-router'
-import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Wallet from 'lucide-react-native/icons/wallet'
 import type { ReactElement, ReactNode } from 'react'
-import type { Correction, Entry } from '@coop/contracts'
+import type { Entry } from '@coop/contracts'
 import { CorrectionRow, fieldsOf } from '@/components/member/history/CorrectionRow'
-import { Screen, TwoPane } from '@/components/layout'
+import { Screen } from '@/components/layout'
 import { OFFICE_ACCOUNTS } from '@/components/office/accounts/OfficeAccountRow'
-import { DetailRow, ListRow, PagedList, QueryState, RowGroup, SectionLabel } from '@/components/ui'
+import { DetailRow, ListRow, QueryState, RowGroup, SectionLabel } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
-import { useCorrection, useSocietyCorrections } from '@/hooks/data/useOffice'
-
-const BASE = '/admin/corrections'
-
-const hrefOf = ({ id }: Correction): string => `${BASE}/${id}`
-
-function CorrectionList(): ReactElement {
-  return (
-    <Screen title="Corrections" back="/admin" scroll={false}>
-      <PagedList
-        query={useSocietyCorrections()}
-        keyOf={(correction) => correction.id}
-        hrefOf={hrefOf}
-        renderRow={(correction) => (
-          <CorrectionRow showAccount correction={correction} href={hrefOf(correction)} />
-        )}
-        empty={{
-          icon: CircleCheck,
-          title: 'No corrections',
-          message:
-            'Every edited or deleted transaction, and every undone import, is recorded here.',
-        }}
-      />
-    </Screen>
-  )
-}
-
-export function CorrectionsLayout(): ReactElement {
-  return <TwoPane base={BASE} list={<CorrectionList />} />
-}
+import { useCorrection } from '@/hooks/data/useOffice'
+import { CORRECTIONS } from './CorrectionsLayout'
 
 function EntryCard({ title, entry }: { title: string; entry: Entry | null }): ReactNode {
   const format = useFormat()
@@ -57,7 +28,7 @@ function EntryCard({ title, entry }: { title: string; entry: Entry | null }): Re
 export function CorrectionScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>()
   return (
-    <Screen title="Correction" back={BASE} narrow>
+    <Screen title="Correction" back={CORRECTIONS} narrow>
       <QueryState query={useCorrection(id)}>
         {(correction) => (
           <>
@@ -67,6 +38,7 @@ export function CorrectionScreen(): ReactElement {
                 <ListRow
                   icon={Wallet}
                   title={`Account ${correction.accountNo}`}
+                  subtitle={correction.memberName ?? undefined}
                   href={`${OFFICE_ACCOUNTS}/${correction.accountId}`}
                 />
               )}

@@ -1,0 +1,1 @@
+export { EditSchemeScreen as default } from '@/components/office/schemes/SchemeForm'

@@ -1,0 +1,1 @@
+export { SchemeScreen as default } from '@/components/office/schemes/SchemeScreen'

@@ -1,0 +1,1 @@
+export { SchemesLayout as default } from '@/components/office/schemes/SchemesLayout'

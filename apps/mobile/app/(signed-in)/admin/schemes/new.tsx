@@ -1,0 +1,1 @@
+export { NewSchemeScreen as default } from '@/components/office/schemes/SchemeForm'

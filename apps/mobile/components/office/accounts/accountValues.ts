@@ -1,0 +1,31 @@
+import type { Control } from 'react-hook-form'
+import { z } from 'zod'
+import { accountChangesSchema, newAccountSchema, type HeldAccount } from '@coop/contracts'
+import type { CalendarDate } from '@coop/domain'
+import { withOwnTerms } from '@/hooks/data/useOfficeAccounts'
+
+export const accountFormSchema = newAccountSchema.extend({
+  memberId: z.string().min(1, 'Choose a member'),
+  schemeId: z.string().min(1, 'Choose a scheme'),
+  balanceDate: accountChangesSchema.shape.balanceDate,
+})
+
+type AccountInput = z.input<typeof accountFormSchema>
+export type AccountControl = Control<AccountInput, unknown, z.output<typeof accountFormSchema>>
+
+export function accountValues(saved: HeldAccount | undefined, today: CalendarDate): AccountInput {
+  const account = saved && withOwnTerms(saved)
+  return {
+    memberId: account?.memberId ?? '',
+    schemeId: account?.schemeId ?? '',
+    accountNo: account?.accountNo ?? '',
+    openedOn: account?.openedOn ?? today,
+    balanceDate: account?.balanceDate ?? '',
+    monthlyAmount: account?.monthlyAmount ?? '',
+    firstMonth: account?.firstMonth ?? '',
+    ratePercent: account?.ratePercent ?? '',
+    termMonths: account?.termMonths ?? null,
+    maturesOn: account?.maturesOn ?? '',
+    maturityValue: account?.maturityValue ?? '',
+  }
+}
