@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query'
 import { Platform } from 'react-native'
 import { z } from 'zod'
 import { create } from 'zustand'
-import { sessionSchema, type Identity, type Session } from '@coop/contracts'
+import { sessionSchema, type Identity, type Session, type SignInName } from '@coop/contracts'
 import { hasBiometrics } from '@/lib/device/biometrics'
 import { randomHex } from '@/lib/device/random'
 import { deviceStorage } from '@/lib/device/storage'
@@ -27,6 +27,11 @@ type StoredSession = z.infer<typeof storedSchema>
 
 export type SignOutReason = 'chosen' | 'ended' | 'disabled'
 
+interface CarriedName extends SignInName {
+  /** Set when the office has reset this member's sign-in, so that they must register again. */
+  resetMembershipNo?: string
+}
+
 interface SessionState {
   restored: boolean
   session: StoredSession | null
@@ -36,6 +41,8 @@ interface SessionState {
   locked: boolean
   signOutReason: SignOutReason | null
   lastSocietyCode: string
+  /** What Sign in, Register and Forgot password hand to each other. It is never stored. */
+  carried: (CarriedName & { serial: number }) | null
 }
 
 export const useSession = create<SessionState>(() => ({
@@ -45,6 +52,7 @@ export const useSession = create<SessionState>(() => ({
   locked: false,
   signOutReason: null,
   lastSocietyCode: '',
+  carried: null,
 }))
 
 let stopSavingCache: (() => Promise<void>) | undefined
@@ -96,6 +104,18 @@ export function rememberSocietyCode(code: string): void {
   void inTurn(() => deviceStorage.setItem(SOCIETY_CODE_KEY, code))
 }
 
+export function carryName(name: CarriedName): void {
+  useSession.setState(({ carried }) => ({
+    carried: { ...name, serial: (carried?.serial ?? 0) + 1 },
+  }))
+}
+
+/** The starting values of a form that asks who is signing in. */
+export function carriedName(): SignInName {
+  const { carried, lastSocietyCode } = useSession.getState()
+  return { societyCode: carried?.societyCode ?? lastSocietyCode, username: carried?.username ?? '' }
+}
+
 /** A lock that can no longer be opened, for want of a fingerprint, is not put back. */
 async function hadAppLock(memberId: string): Promise<boolean> {
   await deviceWork
@@ -110,7 +130,7 @@ export async function startSession(signedIn: Session): Promise<void> {
   void inTurn(eraseCache)
   await store(session)
   stopSavingCache = keepCacheSaved(queryClient, session.cacheKey)
-  useSession.setState({ session, queryClient, signOutReason: null })
+  useSession.setState({ session, queryClient, signOutReason: null, carried: null })
 }
 
 export function updateSession(changes: Partial<Identity> | { appLock: boolean }): void {

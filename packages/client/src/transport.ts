@@ -9,7 +9,7 @@ export interface ClientOptions {
   appVersion?: string
   getToken?: () => string | null
   /** The server has said that the session behind this token is over. */
-  onSessionEnded?: (ended: { token: string; disabled: boolean }) => void
+  onSessionEnded?: (ended: { token: string; disabled: boolean; wasReset: boolean }) => void
   /** A call for the board or the office was refused, so the caller's role may have changed. */
   onRoleRefused?: () => void
 }
@@ -90,9 +90,10 @@ export function createTransport(options: ClientOptions): Send {
       })
 
     if (token && response.status === 401) {
-      const { code } = ApiError.fromReply(401, response.data)
+      const { code, current } = ApiError.fromReply(401, response.data)
       const disabled = code === 'member_disabled'
-      if (disabled || code === 'session_ended') onSessionEnded?.({ token, disabled })
+      const wasReset = current.status === 'pending'
+      if (disabled || code === 'session_ended') onSessionEnded?.({ token, disabled, wasReset })
     }
     if (token && response.status === 403 && endpoint.access !== 'member') onRoleRefused?.()
     return readReply(endpoint, response)

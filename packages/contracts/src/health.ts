@@ -8,7 +8,7 @@ const backupStatusSchema = z.object({
 })
 export type BackupStatus = z.infer<typeof backupStatusSchema>
 
-const serverStatusSchema = z.object({ backup: backupStatusSchema })
+const serverStatusSchema = z.object({ backup: backupStatusSchema, lowSpace: z.boolean() })
 export type ServerStatus = z.infer<typeof serverStatusSchema>
 
 export const healthEndpoints = defineEndpoints({

@@ -12,6 +12,7 @@ import { useStartUp } from '@/hooks/data/useStartUp'
 import { serverProblem } from '@/lib/serverUrl'
 import { useSession } from '@/store/session'
 import { Covered } from './Covered'
+import { LinkAfterSignIn } from './LinkAfterSignIn'
 import { navigationTheme, stackOptions } from './navigation'
 
 function Routes(): ReactElement {
@@ -49,6 +50,7 @@ export function RootLayout(): ReactElement {
             {ready && <Routes />}
           </Covered>
           {signedOut && <ToastBar inset={bottom} />}
+          <LinkAfterSignIn />
           <Overlays id="app" />
         </View>
       </ThemeProvider>

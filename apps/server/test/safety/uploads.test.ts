@@ -126,6 +126,7 @@ test('uploads stop at the reserve, and the books, sign-in and clearing up go on'
 
   settings.diskReserveBytes = bavail * bsize * 0.7
   expect(await society.visitor.health.check()).toEqual({ status: 'ready', lowSpace: true })
+  expect(await admin.api.health.serverStatus()).toMatchObject({ lowSpace: true })
   await attach()
 
   settings.diskReserveBytes = bavail * bsize * 2

@@ -1,16 +1,18 @@
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import {
+  limits,
   passwordResetSchema,
   signInNameSchema,
   type PasswordReset,
   type SignInName,
 } from '@coop/contracts'
 import { Button, Form, Notice, TextField, toast } from '@/components/ui'
-import { requestResetCode, resetPassword } from '@/hooks/data/useAuth'
+import { requestResetCode, resetPassword, useSendsMail } from '@/hooks/data/useAuth'
 import { useWrite } from '@/hooks/data/useWrite'
 import { useZodForm } from '@/hooks/ui/useZodForm'
-import { useSession } from '@/store/session'
+import { randomId } from '@/lib/device/random'
+import { carriedName } from '@/store/session'
 import { AuthScreen } from './AuthScreen'
 import { BackToLogin, goToLogin } from './BackToLogin'
 import { NewPasswordFields, SocietyCodeField, UsernameField } from './fields'
@@ -18,58 +20,97 @@ import { repeatField, repeats } from './passwordTwice'
 
 const resetSchema = passwordResetSchema.extend(repeatField).check(repeats('newPassword'))
 
-function AskForCode({ onSent }: { onSent: (name: SignInName) => void }): ReactElement {
-  const societyCode = useSession((state) => state.lastSocietyCode)
-  const form = useZodForm(signInNameSchema, { societyCode, username: '' })
+const NO_MAIL =
+  "Your society's server does not send e-mail, so no code will come. Ask the office to reset your sign-in, then choose Register."
+const ASK_THE_OFFICE =
+  "No e-mail address, or no code? Ask your society's office to reset your sign-in."
+const HOW_OFTEN = `A code is sent at most once a minute and ${limits.resetCodesPerDay} times a day.`
+
+interface Request {
+  name: SignInName
+  /** False for someone who came with a code. */
+  asked: boolean
+}
+
+function MailNotice(): ReactElement {
+  if (useSendsMail() === false) return <Notice kind="warning" message={NO_MAIL} />
+  return <Notice message={ASK_THE_OFFICE} />
+}
+
+function AskForCode({ onNext }: { onNext: (request: Request) => void }): ReactElement {
+  const form = useZodForm(signInNameSchema, carriedName())
+  const noMail = useSendsMail() === false
+  const haveCode = form.handleSubmit((name) => onNext({ name, asked: false }))
   return (
     <AuthScreen
       title="Forgot password"
-      intro="We will send a 6-digit code to the e-mail address that your society has for you."
+      intro={
+        noMail
+          ? 'Your society’s office can help you back in.'
+          : 'We will send a 6-digit code to the e-mail address that your society has for you.'
+      }
     >
+      <MailNotice />
       <Form
         form={form}
-        onSubmit={(name) => requestResetCode(name).then(() => onSent(name))}
+        onSubmit={(name) => requestResetCode(name).then(() => onNext({ name, asked: true }))}
         submitLabel="Send code"
+        submitVariant={noMail ? 'secondary' : undefined}
         askBeforeLeaving={false}
-        footer={<BackToLogin />}
+        footer={
+          <View>
+            <Button variant="quiet" label="I already have a code" onPress={() => void haveCode()} />
+            <BackToLogin getName={form.getValues} />
+          </View>
+        }
       >
         <SocietyCodeField control={form.control} name="societyCode" />
         <UsernameField control={form.control} name="username" />
-        <Notice message="No e-mail address? Ask your society's office to reset your sign-in." />
       </Form>
     </AuthScreen>
   )
 }
 
-function ChooseNewPassword({ name }: { name: SignInName }): ReactElement {
+function ChooseNewPassword({ name, asked }: Request): ReactElement {
   const form = useZodForm(resetSchema, { ...name, code: '', newPassword: '', repeatPassword: '' })
-  const resend = useWrite(requestResetCode, {
-    done: 'Asked again. A new code is sent at most once a minute.',
-  })
+  const [key] = useState(randomId)
+  const sendsMail = useSendsMail() !== false
+  const resend = useWrite(requestResetCode, { done: `Asked again. ${HOW_OFTEN}`, changes: [] })
   const submit = async (reset: PasswordReset): Promise<void> => {
-    await resetPassword(reset)
+    await resetPassword(reset, key)
     toast('Password changed. Sign in with the new one.')
-    goToLogin()
+    goToLogin(name)
   }
+  const lasts = `It lasts ${limits.resetCodeMinutes} minutes.`
+  const heading =
+    asked && sendsMail
+      ? {
+          title: 'Check your e-mail',
+          intro: `If ${name.username} has an e-mail address with the society, the code goes there. ${lasts} ${HOW_OFTEN}`,
+        }
+      : {
+          title: 'Enter your code',
+          intro: `If you have a code for ${name.username}, enter it here. ${lasts}`,
+        }
   return (
-    <AuthScreen
-      title="Check your e-mail"
-      intro={`If ${name.username} has an e-mail address with the society, a code is on its way. It lasts 10 minutes.`}
-    >
+    <AuthScreen {...heading}>
+      <MailNotice />
       <Form
         form={form}
         onSubmit={submit}
         submitLabel="Set new password"
         footer={
           <View>
-            <Button
-              variant="quiet"
-              label="Send a new code"
-              needsInternet
-              busy={resend.busy}
-              onPress={() => void resend.run(name)}
-            />
-            <BackToLogin />
+            {sendsMail && (
+              <Button
+                variant="quiet"
+                label="Send a new code"
+                needsInternet
+                busy={resend.busy}
+                onPress={() => void resend.run(name)}
+              />
+            )}
+            <BackToLogin getName={() => name} />
           </View>
         }
       >
@@ -88,6 +129,6 @@ function ChooseNewPassword({ name }: { name: SignInName }): ReactElement {
 }
 
 export function ForgotPasswordScreen(): ReactElement {
-  const [name, setName] = useState<SignInName>()
-  return name ? <ChooseNewPassword name={name} /> : <AskForCode onSent={setName} />
+  const [request, setRequest] = useState<Request>()
+  return request ? <ChooseNewPassword {...request} /> : <AskForCode onNext={setRequest} />
 }

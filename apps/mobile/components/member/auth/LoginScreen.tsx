@@ -5,7 +5,7 @@ import { loginSchema } from '@coop/contracts'
 import { Button, Form, Notice, PasswordField, Text } from '@/components/ui'
 import { signIn } from '@/hooks/data/useAuth'
 import { useZodForm } from '@/hooks/ui/useZodForm'
-import { useSession } from '@/store/session'
+import { carriedName, carryName, useSession } from '@/store/session'
 import { AuthScreen } from './AuthScreen'
 import { SocietyCodeField, UsernameField } from './fields'
 
@@ -14,16 +14,16 @@ const whySignedOut = {
   disabled: "Your sign-in has been disabled. Ask your society's office.",
 }
 
-export function LoginScreen(): ReactElement {
-  const societyCode = useSession((state) => state.lastSocietyCode)
-  const reason = useSession((state) => state.signOutReason)
-  const form = useZodForm(loginSchema, { societyCode, username: '', password: '' })
-  const { control, setValue } = form
-  // Registering, on a screen above this one, is how a new member first gives the code.
-  useEffect(() => setValue('societyCode', societyCode), [setValue, societyCode])
+function LoginForm(): ReactElement {
+  const form = useZodForm(loginSchema, { ...carriedName(), password: '' })
+  const { control } = form
+  const open = (screen: '/forgot-password' | '/register'): void => {
+    const { societyCode, username } = form.getValues()
+    carryName({ societyCode, username })
+    router.push(screen)
+  }
   return (
-    <AuthScreen title="Sign in" intro="Follow your savings with your cooperative society.">
-      {reason && reason !== 'chosen' && <Notice kind="warning" message={whySignedOut[reason]} />}
+    <>
       <Form
         form={form}
         onSubmit={signIn}
@@ -33,7 +33,7 @@ export function LoginScreen(): ReactElement {
           <Button
             variant="quiet"
             label="Forgot password"
-            onPress={() => router.push('/forgot-password')}
+            onPress={() => open('/forgot-password')}
             className="-mt-2"
           />
         }
@@ -50,10 +50,28 @@ export function LoginScreen(): ReactElement {
       </Form>
       <View className="gap-3 border-t border-line pt-5">
         <Text tone="muted" className="text-center">
-          A member, but new to the app?
+          New to the app, or was your sign-in reset?
         </Text>
-        <Button variant="secondary" label="Register" onPress={() => router.push('/register')} />
+        <Button variant="secondary" label="Register" onPress={() => open('/register')} />
       </View>
+    </>
+  )
+}
+
+export function LoginScreen(): ReactElement {
+  const carried = useSession((state) => state.carried)
+  const reason = useSession((state) => state.signOutReason)
+  const mustRegister = carried?.resetMembershipNo !== undefined
+  useEffect(() => {
+    if (mustRegister) router.push('/register')
+  }, [mustRegister])
+  return (
+    <AuthScreen title="Sign in" intro="Follow your savings with your cooperative society.">
+      {reason && reason !== 'chosen' && !carried && (
+        <Notice kind="warning" message={whySignedOut[reason]} />
+      )}
+      {/* This screen stays open under the others. A new key drops its old error and password. */}
+      <LoginForm key={carried?.serial} />
     </AuthScreen>
   )
 }

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react'
 import { ApiError } from '@coop/client'
 import { registrationSchema, type Registration } from '@coop/contracts'
-import { Button, Form, TextField, toast, verbatim } from '@/components/ui'
+import { Button, Form, Notice, TextField, toast, verbatim } from '@/components/ui'
 import { register } from '@/hooks/data/useAuth'
 import { useZodForm } from '@/hooks/ui/useZodForm'
-import { useSession } from '@/store/session'
+import { randomId } from '@/lib/device/random'
+import { carriedName, useSession } from '@/store/session'
 import { AuthScreen } from './AuthScreen'
 import { BackToLogin, goToLogin } from './BackToLogin'
 import { NewPasswordFields, SocietyCodeField, UsernameField } from './fields'
@@ -23,12 +24,16 @@ const steps = {
   },
 }
 
+const WAS_RESET =
+  'The office has reset your sign-in. Choose a new password here, then enter the activation code that the office gives you.'
+
 export function RegisterScreen(): ReactElement {
   const [step, setStep] = useState<keyof typeof steps>('details')
+  const [key] = useState(randomId)
+  const resetMembershipNo = useSession((state) => state.carried?.resetMembershipNo)
   const form = useZodForm(schema, {
-    societyCode: useSession((state) => state.lastSocietyCode),
-    membershipNo: '',
-    username: '',
+    ...carriedName(),
+    membershipNo: resetMembershipNo ?? '',
     password: '',
     repeatPassword: '',
     activationCode: '',
@@ -46,16 +51,19 @@ export function RegisterScreen(): ReactElement {
 
   const submit = async (values: Registration): Promise<void> => {
     const activationCode = step === 'code' ? values.activationCode : null
-    const outcome = await register({ ...values, activationCode }).catch(returnToFault)
+    const outcome = await register({ ...values, activationCode }, key).catch(returnToFault)
     if (outcome === 'registered') {
       toast('You are registered. Sign in to continue.')
-      goToLogin()
+      goToLogin({ ...values, societyCode: values.societyCode.toUpperCase() })
     } else if (step === 'details') setStep('code')
     else form.setError('activationCode', { message: 'Enter your activation code' })
   }
 
   return (
     <AuthScreen {...steps[step]}>
+      {resetMembershipNo !== undefined && step === 'details' && (
+        <Notice kind="warning" message={WAS_RESET} />
+      )}
       <Form
         key={step}
         form={form}
@@ -63,7 +71,7 @@ export function RegisterScreen(): ReactElement {
         submitLabel={step === 'details' ? 'Register' : 'Activate'}
         footer={
           step === 'details' ? (
-            <BackToLogin />
+            <BackToLogin getName={form.getValues} />
           ) : (
             <Button variant="quiet" label="Change my details" onPress={() => setStep('details')} />
           )

@@ -5,6 +5,7 @@ import { RegionFields } from '@/components/office/society/RegionFields'
 import { Form, SectionLabel, TextField, verbatim } from '@/components/ui'
 import { setUpSociety } from '@/hooks/data/useAuth'
 import { useZodForm } from '@/hooks/ui/useZodForm'
+import { carriedName } from '@/store/session'
 import { AuthScreen } from './AuthScreen'
 import { BackToLogin } from './BackToLogin'
 import { NewPasswordFields, SocietyCodeField, UsernameField } from './fields'
@@ -68,7 +69,7 @@ export function SetupScreen(): ReactElement {
   return (
     <AuthScreen title="Set up your society" intro={intro}>
       {token && <SetupForm token={token} />}
-      <BackToLogin />
+      <BackToLogin getName={carriedName} />
     </AuthScreen>
   )
 }

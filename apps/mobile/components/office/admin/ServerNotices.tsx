@@ -1,4 +1,5 @@
 import DatabaseBackup from 'lucide-react-native/icons/database-backup'
+import HardDrive from 'lucide-react-native/icons/hard-drive'
 import type { ReactElement } from 'react'
 import type { BackupStatus } from '@coop/contracts'
 import { ListRow, RowGroup, SectionLabel } from '@/components/ui'
@@ -34,6 +35,14 @@ export function ServerNotices(): ReactElement | null {
     <>
       <SectionLabel title="Server" />
       <RowGroup>
+        {data.lowSpace && (
+          <ListRow
+            icon={HardDrive}
+            tone="warning"
+            title="The server’s disk is nearly full"
+            subtitle="New files may be refused. Delete old documents, or tell whoever runs the server"
+          />
+        )}
         <BackupRow {...data.backup} />
       </RowGroup>
     </>

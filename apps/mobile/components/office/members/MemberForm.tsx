@@ -83,7 +83,11 @@ export function MemberForm({ member, suggestedNo, onSubmit }: MemberFormProps): 
         name="email"
         label="E-mail"
         optional
-        hint="Activation and password codes are sent here"
+        hint={
+          member?.status === 'pending' && member.email
+            ? 'Changing it ends their activation code. If mail is set up, a new one is sent here'
+            : 'Activation and password codes are sent here'
+        }
         inputMode="email"
         autoComplete="off"
       />

@@ -10,5 +10,8 @@ export const healthRoutes: Route[] = [
     await hasSocieties(platform.db.read)
     return { status: 'ready' as const, lowSpace: await isSpaceLow(platform.settings) }
   }),
-  route(healthEndpoints.serverStatus, async (context) => ({ backup: await backupStatus(context) })),
+  route(healthEndpoints.serverStatus, async (context) => ({
+    backup: await backupStatus(context),
+    lowSpace: await isSpaceLow(context.settings),
+  })),
 ]
