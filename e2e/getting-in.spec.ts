@@ -122,7 +122,7 @@ test('a forgotten password is reset with a code @phone', async ({ app, society, 
   await app.button('Forgot password').click()
   await expect(app.heading('Forgot password')).toBeVisible()
   await expect(app.text('does not send e-mail')).toBeVisible()
-  await app.button('Send code').click()
+  await app.button('Ask for a code').click()
   await expect(app.heading('Enter your code')).toBeVisible()
   await app.button('Back to sign in').click()
   await app.button('Forgot password').click()

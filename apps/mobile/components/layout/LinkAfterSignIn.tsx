@@ -1,15 +1,17 @@
-import { router, usePathname, useSegments } from 'expo-router'
+import { router, useSegments } from 'expo-router'
 import { useEffect, useRef } from 'react'
 import { onLinkOpened } from '@/lib/device/links'
 import { useSession } from '@/store/session'
 
 const LEADS_NOWHERE_INSIDE = /^\/(login|register|forgot-password|setup)?(\?|$)/
 
-/** Takes a member to the link that they opened before they had to sign in. */
+/**
+ * Takes a member to the link that they opened before they had to sign in. A link is also kept when
+ * there is a session, since that session may turn out to have ended.
+ */
 export function LinkAfterSignIn(): null {
   const link = useRef<string>(undefined)
   const wasSignedOut = useRef(false)
-  const pathname = usePathname()
   const [group] = useSegments()
   const reason = useSession((state) => state.signOutReason)
 
@@ -24,12 +26,10 @@ export function LinkAfterSignIn(): null {
   }, [reason])
   useEffect(() => {
     if (group === '(signed-out)') wasSignedOut.current = true
-    if (group !== '(signed-in)') return
-    const href = link.current
-    if (href && wasSignedOut.current) router.navigate(href)
-    // It is kept while it is on show, since the session may turn out to have ended.
-    else if (href?.split('?')[0] !== pathname) link.current = undefined
+    if (group !== '(signed-in)' || !wasSignedOut.current) return
+    if (link.current) router.navigate(link.current)
+    link.current = undefined
     wasSignedOut.current = false
-  }, [group, pathname])
+  }, [group])
   return null
 }

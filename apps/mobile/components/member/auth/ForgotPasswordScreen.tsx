@@ -21,7 +21,7 @@ import { repeatField, repeats } from './passwordTwice'
 const resetSchema = passwordResetSchema.extend(repeatField).check(repeats('newPassword'))
 
 const NO_MAIL =
-  "Your society's server does not send e-mail, so no code will come. Ask the office to reset your sign-in, then choose Register."
+  "Your society's server does not send e-mail. Ask the office to reset your sign-in, then choose Register. A code that you ask for here goes only to whoever runs the server."
 const ASK_THE_OFFICE =
   "No e-mail address, or no code? Ask your society's office to reset your sign-in."
 const HOW_OFTEN = `A code is sent at most once a minute and ${limits.resetCodesPerDay} times a day.`
@@ -46,7 +46,7 @@ function AskForCode({ onNext }: { onNext: (request: Request) => void }): ReactEl
       title="Forgot password"
       intro={
         noMail
-          ? 'Your society’s office can help you back in.'
+          ? "Your society's office can help you back in."
           : 'We will send a 6-digit code to the e-mail address that your society has for you.'
       }
     >
@@ -54,7 +54,7 @@ function AskForCode({ onNext }: { onNext: (request: Request) => void }): ReactEl
       <Form
         form={form}
         onSubmit={(name) => requestResetCode(name).then(() => onNext({ name, asked: true }))}
-        submitLabel="Send code"
+        submitLabel={noMail ? 'Ask for a code' : 'Send code'}
         submitVariant={noMail ? 'secondary' : undefined}
         askBeforeLeaving={false}
         footer={
