@@ -19,9 +19,12 @@ function useReturnToSection(): () => boolean {
     const visit = history.at(-2) as { key: string } | undefined
     const previous = routes.find(({ key }) => key === visit?.key)
     if (!tabs || !previous || sectionOf(`/${previous.name}`) !== from) return false
+    const topScreen = (): string | undefined => navigation.getState()?.routes.at(-1)?.key
+    const detail = topScreen()
     if (navigation.getState()?.index) navigation.goBack()
     else navigation.dispatch({ type: 'REPLACE', payload: { name: 'index' } })
-    tabs.goBack()
+    // A form with typed text stays open, and in view, while it asks.
+    if (topScreen() !== detail) tabs.goBack()
     return true
   }, [navigation, from])
 

@@ -76,7 +76,7 @@ function EntryQuestion({ transactionId }: { transactionId: string }): ReactEleme
         <ApplicationForm
           start={{
             type: 'other',
-            subject: `About the entry of ${format.date(row.date)} in ${account.accountNo}`,
+            subject: `About the entry of ${format.date(row.date)}`,
             details: 'Please check this entry and explain it to me.',
             transactionId,
           }}
