@@ -12,10 +12,7 @@ program
   .showHelpAfterError('Add --help to see what a command takes.')
   .addHelpText(
     'after',
-    `
-Settings are environment variables: HOST, PORT, COOP_DATA_DIR, COOP_KEY_FILE, DATABASE_URL,
-SMTP_URL, MAIL_FROM, TLS_CERT_FILE, TLS_KEY_FILE, TRUST_PROXY, LOG_LEVEL, COOP_BACKUP_DIR,
-COOP_BACKUP_PASSPHRASE_FILE. See docs/operator.md.`
+    '\nSettings are environment variables, such as PORT and COOP_DATA_DIR. See docs/operator.md.'
   )
 
 program

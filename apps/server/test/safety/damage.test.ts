@@ -1,10 +1,13 @@
 import { randomBytes } from 'node:crypto'
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs'
+import { connect } from 'node:net'
 import { join } from 'node:path'
+import { text } from 'node:stream/consumers'
 import { createClient } from '@coop/client'
 import { sql } from 'kysely'
 import { afterAll, expect, onTestFinished, test } from 'vitest'
 import { checkPages } from '../../src/platform/database/check-pages'
+import { codeOf } from '../../src/platform/database/failures'
 import { embeddedDatabaseFile } from '../../src/platform/database/open-database'
 import { openEncrypted } from '../../src/platform/database/sqlite-connection'
 import { runCommand } from '../command'
@@ -108,6 +111,17 @@ test('a flipped bit in any page is found, and never changes an answer', async ()
   }
   expect(failures).not.toContain(0)
   expect(await ask()).toEqual(right)
+})
+
+test('a report that fails part-way is broken off, even where a close would mean its end', async () => {
+  const query = { from: '2025-01-01', to: '2025-12-31' }
+  const { url } = await apiOf(admin).reports.transactionsLink({ query })
+  const pages = pagesOf('transactions')
+  await flipPages(pages)
+  onTestFinished(() => flipPages(pages))
+  const proxy = connect(Number(new URL(server.url).port), '127.0.0.1')
+  proxy.write(`GET ${url} HTTP/1.0\r\n\r\n`)
+  expect(await text(proxy).catch(codeOf)).toMatch(/^(ECONNRESET|HTTP\/1.1 500)/)
 })
 
 test('verify and backup refuse a damaged database, and backup leaves no file', async () => {

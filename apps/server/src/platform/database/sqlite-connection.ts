@@ -21,9 +21,10 @@ interface Prepared {
 }
 
 const CACHED_STATEMENTS = 400
-const READER_CACHE_KIB = 32_000
-// A changed page that does not fit is encrypted and written again each time that it changes.
-const WRITER_CACHE_KIB = 128_000
+// Enough for any batch that is written account by account.
+const CACHE_KIB = 32_000
+// A restore fills indexes out of order, and a page that does not fit is encrypted at each change.
+const FILLING_CACHE_KIB = 128_000
 // For a writer that is never idle. Ten times the default, so a busy page is copied only once.
 const CHECKPOINT_PAGES = 10_000
 const KEPT_LOG_BYTES = 64 * 1024 * 1024
@@ -35,9 +36,9 @@ export function openEncrypted({ path, encryptionKey, writable }: SqliteFile): Sq
 }
 
 function pragmasFor({ writable, journal = 'wal' }: SqliteFile): string {
-  if (!writable) return `pragma cache_size = -${READER_CACHE_KIB}`
+  if (!writable) return `pragma cache_size = -${CACHE_KIB}`
   return `
-    pragma cache_size = -${WRITER_CACHE_KIB};
+    pragma cache_size = -${journal === 'wal' ? CACHE_KIB : FILLING_CACHE_KIB};
     pragma journal_mode = ${journal};
     pragma synchronous = full;
     pragma foreign_keys = on;
