@@ -28,6 +28,8 @@ export interface Formats {
   dateTime: (instant: Instant) => string
   /** "9:41 am" if it was today, otherwise with its date. */
   when: (instant: Instant) => string
+  /** The society's date at an instant. */
+  dayOf: (instant: Instant) => CalendarDate
   today: () => CalendarDate
 }
 
@@ -44,6 +46,7 @@ export function createFormats({ moneyStyle, dateOrder, timeZone }: Society): For
     signedMoney: (amount, kind) => formatMovement(amount, kind, moneyStyle),
     date: (date) => formatDate(date, dateOrder),
     day: (date) => formatDay(date, dateOrder),
+    dayOf,
     dateOf,
     dateTime,
     when: (instant) => (dayOf(instant) === dayOf(Date.now()) ? time(instant) : dateTime(instant)),

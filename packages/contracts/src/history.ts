@@ -62,6 +62,10 @@ export const transactionDetailSchema = transactionSchema.extend({
   /** Null once that administrator has been deleted. */
   postedByName: z.string().nullable(),
   account: heldAccountSchema,
+  /** Where a transfer's other entry is, if the caller may see that account. */
+  pairedAccount: z
+    .object({ id: z.string(), schemeName: z.string(), accountNo: z.string() })
+    .nullable(),
   /** Newest first. */
   corrections: z.array(correctionSchema),
 })

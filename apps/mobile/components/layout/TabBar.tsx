@@ -56,7 +56,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const isAdmin = useIdentity().member.role === 'admin'
   const shown = tabs.filter((tab) => tab.route !== 'admin' || (isAdmin && isWide))
   const current = state.routes[state.index]?.name
-  const selected = shown.find((tab) => tab.route === current)?.route ?? 'more'
+  // What's new opens from Home.
+  const section = current === 'activity' ? 'index' : current
+  const selected = shown.find((tab) => tab.route === section)?.route ?? 'more'
   // A tab reopens where it was left; pressing it again goes to its first screen.
   const press = ({ route, href }: Tab): void => {
     if (route !== current) navigation.navigate(route)

@@ -62,7 +62,9 @@ export function useRecentHistory(accountId: string): AccountState {
   const recent = useQuery({ ...recentOptions(accountId), ...(isOwn && keptOffline) })
   const opened = recent.data?.account
   useKeptInStep(homeKey, listed?.revision, opened)
-  const homeIsNewer = listed && (!opened || listed.revision > opened.revision)
+  // A recovery sheet changes what is due with no new revision, so then the later answer counts.
+  const lead = (listed?.revision ?? 0) - (opened?.revision ?? 0)
+  const homeIsNewer = listed && (!opened || (lead || home.dataUpdatedAt - recent.dataUpdatedAt) > 0)
   return { recent, account: homeIsNewer ? listed : opened, isOwn }
 }
 

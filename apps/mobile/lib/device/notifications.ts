@@ -37,7 +37,10 @@ export async function notify(notices: LocalNotice[]): Promise<boolean> {
   const onAndroid = Platform.OS === 'android'
   // Android asks for the permission only once there is a channel.
   if (onAndroid) {
-    await setNotificationChannelAsync(CHANNEL, { name: 'News', importance: AndroidImportance.HIGH })
+    await setNotificationChannelAsync(CHANNEL, {
+      name: 'Updates',
+      importance: AndroidImportance.HIGH,
+    })
   }
   if (!(await isAllowed())) return false
   setNotificationHandler({ handleNotification: async () => whileOpen })

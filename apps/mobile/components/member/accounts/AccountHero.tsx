@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import type { Account } from '@coop/contracts'
+import { accountRules, shownBalance } from '@coop/domain'
 import { BalanceChart } from '@/components/member/history/BalanceChart'
 import { LargeMoney } from '@/components/ui'
 import { HERO_MARGINS, HeroCard, HeroLine } from '@/components/ui/display/Hero'
@@ -20,6 +21,9 @@ interface AccountHeroProps {
 
 /** The balance with its chart: under it on a phone, and beside it in a wide pane. */
 export function AccountHero({ account, chart, isWide }: AccountHeroProps): ReactElement {
+  const { type, ratePercent } = account
+  const label = accountRules[type].balanceLabel + (ratePercent ? ` · ${ratePercent}% a year` : '')
+  const amount = shownBalance(type, account.balance)
   const opened = `Opened ${useFormat().date(account.openedOn)}`
   const width = usePaneWidth() - HERO_MARGINS
   if (isWide && chart) {
@@ -27,8 +31,8 @@ export function AccountHero({ account, chart, isWide }: AccountHeroProps): React
     return (
       <HeroCard className="flex-row items-center gap-4">
         <View className="flex-1 gap-1">
-          <HeroLine parts={['Balance']} />
-          <LargeMoney amount={account.balance} width={width - chartWidth - GAP} />
+          <HeroLine parts={[label]} />
+          <LargeMoney amount={amount} width={width - chartWidth - GAP} />
           <HeroLine parts={[opened]} />
         </View>
         <BalanceChart {...chart} width={chartWidth} hasAxes />
@@ -37,8 +41,8 @@ export function AccountHero({ account, chart, isWide }: AccountHeroProps): React
   }
   return (
     <HeroCard className="gap-0.5">
-      <HeroLine parts={['Balance', opened]} />
-      <LargeMoney amount={account.balance} width={width} />
+      <HeroLine parts={[label, opened]} />
+      <LargeMoney amount={amount} width={width} />
       {chart && <BalanceChart {...chart} width={width} hasAxes={false} />}
     </HeroCard>
   )

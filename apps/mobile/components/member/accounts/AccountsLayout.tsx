@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react'
 import type { Account } from '@coop/contracts'
-import { countOf } from '@coop/domain'
 import { Screen, TwoPane } from '@/components/layout'
 import { QueryState, RowGroup, SectionLabel, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { useHome } from '@/hooks/data/useHome'
 import { useOpenFirst } from '@/hooks/ui/usePane'
-import { isActive } from './accountLooks'
+import { isActive, isSavings, totalledAccounts } from './accountLooks'
 import { accountHref, AccountRow } from './AccountRow'
 import { NoAccounts } from './NoAccounts'
 
@@ -37,10 +36,10 @@ function AccountGroups({ accounts }: { accounts: Account[] }): ReactElement {
 function AccountList(): ReactElement {
   const home = useHome()
   const format = useFormat()
-  const active = home.data?.accounts.filter(isActive).length ?? 0
+  const active = home.data?.accounts.filter(isActive).filter(isSavings).length ?? 0
   const subtitle =
     home.data && active > 0
-      ? `${format.money(home.data.total)} in ${countOf(active, 'active account')}`
+      ? `${format.money(home.data.total)} in ${totalledAccounts(home.data.accounts)}`
       : undefined
   return (
     <Screen title="Accounts" subtitle={subtitle}>

@@ -1,12 +1,15 @@
-import type { ReactElement, ReactNode } from 'react'
+import { useMemo, type ReactElement, type ReactNode } from 'react'
 import { ScrollView } from 'react-native'
 import type { Account } from '@coop/contracts'
+import { rangeOf, toMinor, yearPeriod } from '@coop/domain'
 import { DetailRow, RowGroup } from '@/components/ui'
 import { usePullToRefresh } from '@/components/ui/lists/usePullToRefresh'
+import { useIdentity } from '@/hooks/data/useIdentity'
+import { usePeriodSummary } from '@/hooks/data/usePeriodSummary'
 import type { AccountState } from '@/hooks/data/useRecentHistory'
 import { useScreenData } from '@/hooks/data/useScreenData'
 import { useFormat } from '@/hooks/ui/useFormat'
-import { accountLooks, accountStatusNames } from './accountLooks'
+import { accountLooks, accountStatusNames, isSavings } from './accountLooks'
 
 interface DetailsTabProps {
   account: Account
@@ -15,6 +18,29 @@ interface DetailsTabProps {
   header: ReactNode
   /** A link to the account's corrections, if it has any. */
   corrections: ReactNode
+}
+
+/** Only those that apply to this account. A loan has terms of another kind. */
+function SavingsTerms({ account, recent }: Pick<DetailsTabProps, 'account' | 'recent'>): ReactNode {
+  const format = useFormat()
+  const { yearStarts } = useIdentity().society
+  const thisYear = useMemo(
+    () => rangeOf(yearPeriod(format.today(), yearStarts)),
+    [format, yearStarts]
+  )
+  const { summary, partialFrom } = usePeriodSummary(account.id, recent.data, thisYear)
+  const { ratePercent, monthlyAmount } = account
+  const earned = (category: 'interest' | 'dividend'): string | null => {
+    const amount = partialFrom ? undefined : summary?.byCategory[category]
+    return amount && toMinor(amount) !== 0 ? format.money(amount) : null
+  }
+  const terms = Object.entries({
+    Rate: ratePercent && `${ratePercent}% a year`,
+    'Monthly amount': monthlyAmount && format.money(monthlyAmount),
+    'Interest this year': earned('interest'),
+    'Dividend this year': earned('dividend'),
+  }).flatMap(([label, value]) => (value ? <DetailRow key={label} {...{ label, value }} /> : []))
+  return terms.length > 0 && <RowGroup>{terms}</RowGroup>
 }
 
 function Facts({ account }: { account: Account }): ReactElement {
@@ -41,6 +67,7 @@ export function DetailsTab(props: DetailsTabProps): ReactElement {
       contentContainerClassName="gap-3 px-4 pb-6"
     >
       {header}
+      {isSavings(account) && <SavingsTerms account={account} recent={recent} />}
       <Facts account={account} />
       {corrections}
     </ScrollView>

@@ -1,9 +1,10 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import Gift from 'lucide-react-native/icons/gift'
 import HandCoins from 'lucide-react-native/icons/hand-coins'
 import Landmark from 'lucide-react-native/icons/landmark'
 import PiggyBank from 'lucide-react-native/icons/piggy-bank'
 import type { Account } from '@coop/contracts'
-import { accountRules, type AccountStatus, type AccountType } from '@coop/domain'
+import { accountRules, countOf, type AccountStatus, type AccountType } from '@coop/domain'
 import type { Icon } from '@/components/ui/display/icon'
 
 export const accountLooks: Record<AccountType, { name: string; icon: Icon }> = {
@@ -24,3 +25,16 @@ export function accountCaption({ accountNo, type }: Account): string {
 }
 
 export const isActive = (account: Account): boolean => account.status === 'active'
+
+export const isSavings = (account: Account): boolean => accountRules[account.type].isSavings
+
+export function accountIcon({ type, termMonths }: Account): Icon {
+  return termMonths === null ? accountLooks[type].icon : CalendarClock
+}
+
+/** What a member's total counts: "3 active accounts", or beside a loan "3 savings accounts". */
+export function totalledAccounts(accounts: Account[]): string {
+  const active = accounts.filter(isActive)
+  const saved = active.filter(isSavings).length
+  return countOf(saved, saved < active.length ? 'savings account' : 'active account')
+}

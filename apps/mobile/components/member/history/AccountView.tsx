@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
 import type { Account, HeldAccount } from '@coop/contracts'
 import { AccountHero } from '@/components/member/accounts/AccountHero'
-import { accountStatusNames } from '@/components/member/accounts/accountLooks'
+import { accountStatusNames, isSavings } from '@/components/member/accounts/accountLooks'
 import { DetailsTab } from '@/components/member/accounts/DetailsTab'
 import { Screen } from '@/components/layout'
 import { PaymentsTab } from '@/components/member/payments/PaymentsTab'
@@ -54,7 +54,11 @@ function AccountBody({ account, recent, filters, base, above }: AccountBodyProps
     <>
       {!makesRoom && above}
       {!makesRoom && (
-        <AccountHero account={account} chart={hasHistory ? summary : undefined} isWide={isWide} />
+        <AccountHero
+          account={account}
+          chart={hasHistory && isSavings(account) ? summary : undefined}
+          isWide={isWide}
+        />
       )}
       <SegmentedTabs
         label="Account"

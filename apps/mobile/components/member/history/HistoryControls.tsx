@@ -11,6 +11,7 @@ import {
   formatPeriod,
   monthName,
   stepPeriod,
+  type AccountType,
   type DateOrder,
   type DateRange,
   type Period,
@@ -59,6 +60,7 @@ function shortName(period: Period, order: DateOrder): string {
 }
 
 interface ControlsProps {
+  type: AccountType
   filters: Filters
   lifetime: Required<DateRange>
   isWide: boolean
@@ -113,8 +115,8 @@ export function HistoryControls(props: ControlsProps): ReactElement {
       <View className="flex-row flex-wrap items-center gap-2">
         <PeriodPill {...props} />
         <Pill
-          name={`Show: ${entryFilterName(entries)}`}
-          label={entryFilterName(entries)}
+          name={`Show: ${entryFilterName(entries, props.type)}`}
+          label={entryFilterName(entries, props.type)}
           className={`px-3.5 ${pillLook(Object.keys(entries).length > 0)}`}
           onPress={() => choose({ openSheet: 'entries' })}
         />

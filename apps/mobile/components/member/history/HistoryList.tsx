@@ -2,10 +2,12 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useMemo, type ReactElement, type ReactNode } from 'react'
 import { useWindowDimensions } from 'react-native'
+import type { Account } from '@coop/contracts'
 import { ALL_TIME } from '@coop/domain'
 import { Button, PagedList, TableHeader, type EmptyStateProps } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import type { HistoryRows } from '@/hooks/data/useHistoryRows'
+import { useHome } from '@/hooks/data/useHome'
 import { useTextRoom } from '@/hooks/ui/usePane'
 import { ledgerColumns, LedgerRow } from './LedgerRow'
 import type { Filters } from './useFilters'
@@ -26,7 +28,7 @@ function emptyStateOf({ filter, choose, clear }: Filters, beforeBooks: boolean):
     }
     return { icon: SearchX, title: 'Nothing matches in this period', action: wider }
   }
-  if (filter.q || filter.kind) {
+  if (filter.q || filter.kind || filter.category) {
     const message = 'Try other words, another amount, or all entries.'
     return { icon: SearchX, title: 'No transactions match', message, action }
   }
@@ -38,6 +40,7 @@ function emptyStateOf({ filter, choose, clear }: Filters, beforeBooks: boolean):
 }
 
 interface HistoryListProps {
+  account: Account
   rows: HistoryRows
   filters: Filters
   base: string
@@ -47,14 +50,23 @@ interface HistoryListProps {
 }
 
 export function HistoryList(props: HistoryListProps): ReactElement {
-  const { rows, filters, base, header, beforeBooks } = props
+  const {
+    account: { id, type },
+    rows,
+    filters,
+    base,
+    header,
+    beforeBooks,
+  } = props
   const { items, stretch, showEarlier, showNewest } = rows
   const format = useFormat()
+  // Nothing is new in an account that is not the reader's own.
+  const seen = useHome().data?.unseen.seenRevisions[id] ?? Infinity
   const room = useTextRoom()
   const { height } = useWindowDimensions()
   const columns = useMemo(
-    () => (room >= WIDE_PANE ? ledgerColumns(items ?? [], room, format) : null),
-    [items, room, format]
+    () => (room >= WIDE_PANE ? ledgerColumns(items ?? [], type, room, format) : null),
+    [items, type, room, format]
   )
   return (
     <PagedList
@@ -75,7 +87,9 @@ export function HistoryList(props: HistoryListProps): ReactElement {
         </>
       }
       tableHeader={columns && <TableHeader columns={columns} />}
-      renderRow={(row) => <LedgerRow row={row} base={base} columns={columns} />}
+      renderRow={(row) => (
+        <LedgerRow {...{ row, type, base, columns }} q={filters.q} isNew={row.changedIn > seen} />
+      )}
       footer={
         showEarlier && (
           <Button

@@ -26,10 +26,12 @@ export function HistoryNotes({ account, recent, rows, summary }: HistoryNotesPro
     return <BehindNote older="This history" newer="The balance above" query={rows} />
   }
 
-  if (summary.booksStart || summary.summary?.opening === null) {
-    const start = format.date(account.balanceDate ?? account.openedOn)
-    const message = `This account's records start on ${start}. Ask the office about anything earlier.`
-    return <Notice kind="info" message={message} />
+  const start = summary.booksStart ?? summary.summary?.startsOn
+  if (start) {
+    const what = summary.booksStart
+      ? `This account's records start on ${format.date(start)}.`
+      : `This period starts on ${format.date(start)}, with the opening balance.`
+    return <Notice kind="info" message={`${what} Ask the office about anything earlier.`} />
   }
 
   const from = savedFrom(recent.data)

@@ -33,16 +33,19 @@ export function HistoryTab(props: HistoryTabProps): ReactElement {
   const { account, recent, rows, summary, filters, base, corrections, hasHistory, isWide } = props
   const { choose, openSheet, figuresOpened } = filters
   const lifetime = lifetimeOf(account, useFormat().today())
+  const { type } = account
+  const { items = [], nextCursor } = recent.data ?? {}
   const close = (): void => choose({ openSheet: null })
   const header = (
     <>
       {props.header}
-      {hasHistory && <HistoryControls {...{ filters, lifetime, isWide }} />}
+      {hasHistory && <HistoryControls {...{ type, filters, lifetime, isWide }} />}
       <HistoryNotes {...{ account, recent, rows, summary }} />
       {!hasHistory && corrections}
       {hasHistory && (isWide || !filters.searching) && (
         <PeriodFigures
           {...summary}
+          type={type}
           isWide={isWide}
           opened={figuresOpened}
           onToggle={() => choose({ figuresOpened: !figuresOpened })}
@@ -54,7 +57,10 @@ export function HistoryTab(props: HistoryTabProps): ReactElement {
   )
   return (
     <>
-      <HistoryList {...{ rows, filters, base, header }} beforeBooks={!!summary.booksStart} />
+      <HistoryList
+        {...{ account, rows, filters, base, header }}
+        beforeBooks={!!summary.booksStart}
+      />
       <Sheet title="Period" visible={openSheet === 'period'} onClose={close}>
         <PeriodChoices
           period={filters.period}
@@ -64,6 +70,8 @@ export function HistoryTab(props: HistoryTabProps): ReactElement {
       </Sheet>
       <Sheet title="Show" visible={openSheet === 'entries'} onClose={close}>
         <EntryChoices
+          type={type}
+          used={nextCursor ? undefined : new Set(items.map((row) => row.category))}
           entries={filters.entries}
           onChange={(entries) => choose({ entries, openSheet: null })}
         />

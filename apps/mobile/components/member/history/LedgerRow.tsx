@@ -1,17 +1,19 @@
 import { memo, type ReactElement } from 'react'
 import type { Transaction } from '@coop/contracts'
-import { type Decimal, type TransactionKind } from '@coop/domain'
+import {
+  accountRules,
+  fold,
+  shownBalance,
+  type AccountType,
+  type Decimal,
+  type TransactionKind,
+} from '@coop/domain'
 import { Badge, Money, TableRow, Text, type Column } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import type { Formats } from '@/lib/format'
-import {
-  CORRECTED,
-  isCorrected,
-  sentenceOf,
-  titleOf,
-  transactionHref,
-  TransactionRow,
-} from './TransactionRow'
+import { colors } from '@/lib/theme'
+import { enteredLate, lookOf, sentenceOf } from './entryLooks'
+import { transactionHref, TransactionRow, type TransactionRowProps } from './TransactionRow'
 
 const DATE_WIDTH = 92
 const DIGIT_WIDTH = 8.6
@@ -20,7 +22,12 @@ const LEAST_MONEY_WIDTH = 84
 const OTHER_WIDTH = 190
 
 /** Columns wide enough for every amount, or null where a pane of this width cannot hold them. */
-export function ledgerColumns(rows: Transaction[], room: number, format: Formats): Column[] | null {
+export function ledgerColumns(
+  rows: Transaction[],
+  type: AccountType,
+  room: number,
+  format: Formats
+): Column[] | null {
   const widthFor = (amounts: Decimal[]): number => {
     const longest = amounts.reduce((a, b) => (b.length > a.length ? b : a), '0.00')
     return Math.max(LEAST_MONEY_WIDTH, Math.ceil(format.money(longest).length * DIGIT_WIDTH))
@@ -28,52 +35,78 @@ export function ledgerColumns(rows: Transaction[], room: number, format: Formats
   const amount = widthFor(rows.map((row) => row.amount))
   const balance = widthFor(rows.map((row) => row.balanceAfter))
   if (DATE_WIDTH + 2 * amount + balance + OTHER_WIDTH > room) return null
+  const { isSavings } = accountRules[type]
   return [
     { title: 'Date', width: DATE_WIDTH },
     { title: 'Details' },
-    { title: 'Debit', width: amount, align: 'right' },
-    { title: 'Credit', width: amount, align: 'right' },
-    { title: 'Balance', width: balance, align: 'right' },
+    { title: isSavings ? 'Debit' : 'Added', width: amount, align: 'right' },
+    { title: isSavings ? 'Credit' : 'Repaid', width: amount, align: 'right' },
+    { title: isSavings ? 'Balance' : 'Owed', width: balance, align: 'right' },
   ]
 }
 
-interface TableLineProps {
-  row: Transaction
-  href: string
-  columns: Column[]
-}
-
-function TableLine({ row, href, columns }: TableLineProps): ReactElement {
+function TableLine(
+  props: TransactionRowProps & { columns: Column[]; more: string[] }
+): ReactElement {
+  const { row, type, base, isNew, more, columns } = props
   const format = useFormat()
+  const look = lookOf(row, type, isNew)
+  const moves = row.category !== 'opening'
   const amountAs = (kind: TransactionKind): ReactElement | null =>
-    row.kind === kind ? <Money amount={row.amount} tone={kind} /> : null
+    moves && row.kind === kind ? <Money amount={row.amount} tone={kind} /> : null
   const details = (
     <>
-      <Text className="max-w-full shrink">{titleOf(row)}</Text>
-      {isCorrected(row) && <Badge {...CORRECTED} />}
+      <look.icon size={16} color={colors[look.tone]} />
+      <Text className="min-w-20 flex-1">
+        {look.title}
+        {more.length > 0 && (
+          <Text variant="caption" tone="muted">
+            {`\n${more.join(' · ')}`}
+          </Text>
+        )}
+      </Text>
+      {look.marks.map((mark) => (
+        <Badge key={mark.label} {...mark} />
+      ))}
     </>
   )
-  const balance = <Money strong amount={row.balanceAfter} />
+  const balance = <Money strong amount={shownBalance(type, row.balanceAfter)} />
   return (
     <TableRow
-      href={href}
-      label={sentenceOf(row, format)}
+      href={transactionHref(base, row.accountId, row.id)}
+      label={sentenceOf(row, type, look, format, more)}
       columns={columns}
       cells={[format.date(row.date), details, amountAs('debit'), amountAs('credit'), balance]}
     />
   )
 }
 
-interface LedgerRowProps {
-  row: Transaction
-  base: string
+/** The reference, if a search matched it and it is not the row's title already. */
+function matchedReference({ reference, description }: Transaction, q: string): string | undefined {
+  if (!q || !reference || !description) return undefined
+  const matches = fold(q)
+    .split(/\s+/)
+    .some((word) => fold(reference).includes(word))
+  return matches ? `Ref. ${reference}` : undefined
+}
+
+interface LedgerRowProps extends Pick<TransactionRowProps, 'row' | 'type' | 'base' | 'isNew'> {
+  q: string
   /** Null for the phone's form of the row. */
   columns: Column[] | null
 }
 
 export const LedgerRow = memo(function LedgerRow(props: LedgerRowProps): ReactElement {
-  const { row, base, columns } = props
-  const href = transactionHref(base, row.accountId, row.id)
-  if (columns) return <TableLine row={row} href={href} columns={columns} />
-  return <TransactionRow row={row} href={href} />
+  const { q, columns, ...entry } = props
+  const format = useFormat()
+  // A new entry far down the list would otherwise look as if it had always been there.
+  const entered = entry.isNew && enteredLate(entry.row, format)
+  const more = [matchedReference(entry.row, q), entered && `entered ${format.day(entered)}`].filter(
+    (part) => typeof part === 'string'
+  )
+  return columns ? (
+    <TableLine {...{ ...entry, more, columns }} />
+  ) : (
+    <TransactionRow {...entry} more={more} />
+  )
 })

@@ -13,7 +13,7 @@ import {
   type DateRange,
   type Period,
 } from '@coop/domain'
-import { DateField, Form, ListRow, RowGroup, SectionLabel } from '@/components/ui'
+import { DateField, Form, ListRow, RowGroup, SectionLabel, type Icon } from '@/components/ui'
 import { useIdentity } from '@/hooks/data/useIdentity'
 import { useZodForm } from '@/hooks/ui/useZodForm'
 import { colors } from '@/lib/theme'
@@ -52,6 +52,7 @@ export function CustomRange({ period, onChange }: Omit<PeriodProps, 'lifetime'>)
 interface ChoiceRowProps {
   title: string
   subtitle?: string
+  icon?: Icon
   chosen: boolean
   onPress: () => void
 }

@@ -2,17 +2,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import type { ReactElement, ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
-import { toMinor, type Decimal, type TransactionKind } from '@coop/domain'
+import type { AccountType } from '@coop/domain'
 import { Money, Skeleton, Text } from '@/components/ui'
 import type { PeriodSummary } from '@/hooks/data/usePeriodSummary'
 import { colors } from '@/lib/theme'
-
-interface Figure {
-  label: string
-  amount: Decimal | null | undefined
-  kind?: TransactionKind
-  strong?: boolean
-}
+import { figureLines, type Figure } from './figureLines'
 
 const layouts = {
   inline: 'flex-row flex-wrap items-center gap-x-1.5 pr-3',
@@ -26,7 +20,7 @@ interface FigureViewProps extends Figure {
 }
 
 function FigureView(props: FigureViewProps): ReactElement {
-  const { label, amount, kind, strong, layout, isLoading } = props
+  const { label, amount, sign, tone, layout, isLoading } = props
   const missing = isLoading ? (
     <Skeleton className="my-1 h-3 w-20" />
   ) : (
@@ -38,11 +32,7 @@ function FigureView(props: FigureViewProps): ReactElement {
         {label}
       </Text>
       {amount ? (
-        <Money
-          amount={amount}
-          kind={toMinor(amount) === 0 ? undefined : kind}
-          strong={strong ?? layout !== 'row'}
-        />
+        <Money amount={amount} kind={sign} tone={tone} strong={layout !== 'row' || !sign} />
       ) : (
         missing
       )}
@@ -51,6 +41,7 @@ function FigureView(props: FigureViewProps): ReactElement {
 }
 
 interface PeriodFiguresProps extends PeriodSummary {
+  type: AccountType
   isWide: boolean
   opened: boolean
   onToggle: () => void
@@ -60,13 +51,8 @@ interface PeriodFiguresProps extends PeriodSummary {
 
 /** What the period came to, as one line that opens into the whole sum. */
 export function PeriodFigures(props: PeriodFiguresProps): ReactElement {
-  const { summary, isLoading, isWide, opened, onToggle, children } = props
-  const opening: Figure = { label: 'Opening', amount: summary?.opening }
-  const closing: Figure = { label: 'Closing', amount: summary?.closing, strong: true }
-  const moved: Figure[] = [
-    { label: isWide ? 'Money in' : 'In', amount: summary?.credits, kind: 'credit' },
-    { label: isWide ? 'Money out' : 'Out', amount: summary?.debits, kind: 'debit' },
-  ]
+  const { summary, isLoading, type, isWide, opened, onToggle, children } = props
+  const { opening, moved, byCategory, closing } = figureLines(summary, type, isWide)
   const draw = (figures: Figure[], layout: FigureViewProps['layout']): ReactNode =>
     figures.map((figure) => <FigureView key={figure.label} {...{ ...figure, layout, isLoading }} />)
   const Chevron = opened ? ChevronUp : ChevronDown
@@ -86,7 +72,7 @@ export function PeriodFigures(props: PeriodFiguresProps): ReactElement {
       </Pressable>
       {opened && (
         <View className="mx-3.5 gap-2.5 border-t border-line py-3">
-          {draw([opening, closing], 'row')}
+          {draw([opening, ...byCategory, closing], 'row')}
           {children}
         </View>
       )}

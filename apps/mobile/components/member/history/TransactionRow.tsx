@@ -1,21 +1,13 @@
-import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left'
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
 import type { ReactElement } from 'react'
 import type { Entry, Transaction } from '@coop/contracts'
-import { ListRow } from '@/components/ui/lists/ListRow'
+import type { AccountType } from '@coop/domain'
 import { Money } from '@/components/ui/display/Money'
+import { ListRow } from '@/components/ui/lists/ListRow'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { useSlimPane } from '@/hooks/ui/usePane'
-import type { Formats } from '@/lib/format'
+import { balanceText, lookOf, sentenceOf } from './entryLooks'
 
-export const kindLooks = {
-  credit: { name: 'Credit', icon: ArrowDownLeft },
-  debit: { name: 'Debit', icon: ArrowUpRight },
-} as const
-
-export const CORRECTED = { label: 'Corrected', tone: 'warning' } as const
-
-export const isCorrected = (row: Transaction): boolean => row.version > 1
+export const kindLooks = { credit: { name: 'Credit' }, debit: { name: 'Debit' } } as const
 
 export function titleOf({ description, reference, kind }: Entry): string {
   return description ?? reference ?? kindLooks[kind].name
@@ -26,43 +18,32 @@ export function transactionHref(base: string, accountId: string, id: string): st
   return `${base}/${accountId}/transactions/${id}`
 }
 
-/** The row as a screen reader says it. */
-export function sentenceOf(row: Transaction, format: Formats, schemeName?: string): string {
-  const movement = `${kindLooks[row.kind].name} of ${format.money(row.amount)}`
-  return [
-    row.description ?? row.reference,
-    `${movement} on ${format.date(row.date)}`,
-    schemeName,
-    `balance ${format.money(row.balanceAfter)}`,
-    isCorrected(row) && 'corrected',
-  ]
-    .filter(Boolean)
-    .join(', ')
-}
-
-interface TransactionRowProps {
+export interface TransactionRowProps {
   row: Transaction
-  href: string
+  type: AccountType
+  base: string
+  isNew: boolean
   /** Names the account, in a list that mixes several. */
   schemeName?: string
+  /** Said after the date and the kind. */
+  more?: string[]
 }
 
-export function TransactionRow({ row, href, schemeName }: TransactionRowProps): ReactElement {
+export function TransactionRow(props: TransactionRowProps): ReactElement {
+  const { row, type, base, isNew, schemeName, more = [] } = props
   const format = useFormat()
-  const { name, icon } = kindLooks[row.kind]
-  const title = titleOf(row)
-  const about = schemeName ?? name
+  const look = lookOf(row, type, isNew)
+  const { title, icon, tone, marks } = look
+  const about = schemeName ?? look.kindName
+  const subtitle = [format.date(row.date), ...(about === title ? [] : [about]), ...more].join(' · ')
   return (
     <ListRow
-      href={href}
-      label={sentenceOf(row, format, schemeName)}
+      {...{ title, subtitle, tone, marks }}
+      href={transactionHref(base, row.accountId, row.id)}
+      label={sentenceOf(row, type, look, format, schemeName ? [schemeName, ...more] : more)}
       icon={useSlimPane() ? undefined : icon}
-      tone={row.kind}
-      title={title}
-      subtitle={about === title ? format.date(row.date) : `${format.date(row.date)} · ${about}`}
-      badge={isCorrected(row) ? CORRECTED : undefined}
-      value={<Money strong amount={row.amount} kind={row.kind} />}
-      note={format.money(row.balanceAfter)}
+      value={<Money strong amount={row.amount} kind={look.sign} tone={tone} />}
+      note={balanceText(row, type, format)}
     />
   )
 }

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { messages, type Account, type Transaction, type TransactionDetail } from '@coop/contracts'
+import { accountRules, formatMonth, shownBalance } from '@coop/domain'
 import { Screen } from '@/components/layout'
+import { AskAboutEntryButton } from '@/components/member/applications/AskAboutEntryButton'
 import { ReceiptButton } from '@/components/member/statements/ReceiptButton'
 import {
   Badge,
@@ -25,41 +27,63 @@ import { balanceBefore } from '@/lib/savedHistory'
 import { useOnline } from '@/store/connectivity'
 import type { AccountAddress } from './AccountCorrections'
 import { CorrectionRow } from './CorrectionRow'
-import { CORRECTED, isCorrected, kindLooks } from './TransactionRow'
+import { enteredLate, lookOf } from './entryLooks'
+import { LinkedEntries } from './LinkedEntries'
+import { kindLooks } from './TransactionRow'
 
 const NARROW_WIDTH = 592
 
-function Headline({ row }: { row: Transaction }): ReactElement {
-  const { name, icon } = kindLooks[row.kind]
+interface EntryProps {
+  row: Transaction
+  account: Account
+}
+
+function Headline({ row, account: { type } }: EntryProps): ReactElement {
+  const { icon, tone, sign, marks } = lookOf(row, type)
   const width = Math.min(usePaneWidth(), NARROW_WIDTH) - HERO_MARGINS
   return (
     <Card className="items-center gap-1.5 py-5">
-      <IconTile icon={icon} tone={row.kind} size={48} />
-      <LargeMoney amount={row.amount} kind={row.kind} width={width} />
+      <IconTile icon={icon} tone={tone} size={48} />
+      <LargeMoney amount={row.amount} kind={sign} tone={tone} width={width} />
       <Text selectable variant="large" className="max-w-full text-center">
-        {row.description ?? name}
+        {row.description ?? accountRules[type].categoryNames[row.category]}
       </Text>
-      {isCorrected(row) && <Badge {...CORRECTED} />}
+      {marks.map((mark) => (
+        <Badge key={mark.label} {...mark} />
+      ))}
     </Card>
   )
 }
 
-function Facts({ row, account }: { row: Transaction; account?: Account }): ReactElement {
+function Facts({ row, account }: EntryProps): ReactElement {
   const format = useFormat()
+  const { type, schemeName, accountNo } = account
+  const { isSavings, categoryNames } = accountRules[type]
+  const balance = isSavings ? 'Balance' : 'Owed'
+  const entered = enteredLate(row, format)
   return (
     <>
       <RowGroup>
         <DetailRow label="Date" value={format.date(row.date)} />
+        {entered && <DetailRow label="Entered later, on" value={format.date(entered)} />}
         <DetailRow label="Kind" value={kindLooks[row.kind].name} />
-        {account && (
-          <DetailRow label="Account" value={`${account.schemeName} · ${account.accountNo}`} />
-        )}
+        <DetailRow label="Category" value={categoryNames[row.category]} />
+        {row.forMonth && <DetailRow label="For salary month" value={formatMonth(row.forMonth)} />}
+        <DetailRow label="Account" value={`${schemeName} · ${accountNo}`} />
         {row.reference !== null && <DetailRow label="Reference" value={row.reference} />}
         {row.sheetId !== null && <DetailRow label="Source" value="Recovery sheet" />}
       </RowGroup>
       <RowGroup>
-        <DetailRow label="Balance before" value={<Money amount={balanceBefore(row)} />} />
-        <DetailRow label="Balance after" value={<Money strong amount={row.balanceAfter} />} />
+        {row.category !== 'opening' && (
+          <DetailRow
+            label={`${balance} before`}
+            value={<Money amount={shownBalance(type, balanceBefore(row))} />}
+          />
+        )}
+        <DetailRow
+          label={`${balance} after`}
+          value={<Money strong amount={shownBalance(type, row.balanceAfter)} />}
+        />
       </RowGroup>
     </>
   )
@@ -109,21 +133,28 @@ export function TransactionView(props: TransactionViewProps): ReactElement {
     dataUpdatedAt,
   } = useAccountTransaction(accountId, transactionId)
   const listed = useListedTransaction(accountId, transactionId)
-  const { account } = useRecentHistory(accountId)
+  const { account: known, isOwn } = useRecentHistory(accountId)
+  const [row, account] = [detail ?? listed?.row, detail?.account ?? known]
   const query = {
     ...{ error, isFetching, refetch },
-    data: detail ?? listed?.row,
+    data: row && account && { row, account },
     dataUpdatedAt: detail ? dataUpdatedAt : (listed?.updatedAt ?? 0),
   }
   return (
     <Screen title="Transaction" back={`${base}/${accountId}`} narrow>
       <QueryState query={query}>
-        {(row) => (
+        {(entry) => (
           <>
-            <Headline row={row} />
+            <Headline {...entry} />
             {detail && children?.(detail)}
-            <Facts row={row} account={detail?.account ?? account} />
-            <ReceiptButton transaction={row} />
+            <LinkedEntries row={entry.row} pairedAccount={detail?.pairedAccount} base={base} />
+            <Facts {...entry} />
+            <ReceiptButton transaction={entry.row} />
+            {isOwn && !children && (
+              <View className="flex-row">
+                <AskAboutEntryButton transactionId={transactionId} />
+              </View>
+            )}
             <Trail detail={detail} loading={isFetching} />
           </>
         )}

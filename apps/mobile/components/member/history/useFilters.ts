@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react'
 import type { HistoryFilter } from '@coop/contracts'
 import { ALL_TIME, rangeOf, type DateRange, type Period } from '@coop/domain'
 
-export type EntryFilter = Pick<HistoryFilter, 'kind'>
+export type EntryFilter = Pick<HistoryFilter, 'kind' | 'category'>
 
 interface Choices {
   period: Period

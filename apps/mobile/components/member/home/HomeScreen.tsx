@@ -1,95 +1,126 @@
 import { router } from 'expo-router'
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react'
+import Eye from 'lucide-react-native/icons/eye'
+import EyeOff from 'lucide-react-native/icons/eye-off'
+import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
 import type { Home } from '@coop/contracts'
-import { countOf } from '@coop/domain'
-import { isActive } from '@/components/member/accounts/accountLooks'
+import { isActive, isSavings, totalledAccounts } from '@/components/member/accounts/accountLooks'
 import { AccountRow } from '@/components/member/accounts/AccountRow'
+import { NoAccounts } from '@/components/member/accounts/NoAccounts'
+import { WaitingApplications } from '@/components/member/activity/WaitingApplications'
 import { ScreenFrame } from '@/components/layout/ScreenFrame'
 import { LatestNews } from '@/components/member/news/LatestNews'
+import { IconButton } from '@/components/ui/controls/IconButton'
 import { Avatar } from '@/components/ui/display/Avatar'
 import { RowGroup } from '@/components/ui/display/Card'
 import { Hero } from '@/components/ui/display/Hero'
 import { QueryState } from '@/components/ui/states/QueryState'
-import { SectionLabel } from '@/components/ui/display/SectionLabel'
 import { Skeleton, SkeletonRows } from '@/components/ui/states/Skeleton'
+import { useEntryAlerts } from '@/hooks/data/useEntryAlerts'
+import { useHiddenAmounts } from '@/hooks/data/useHiddenAmounts'
 import { useHome } from '@/hooks/data/useHome'
 import { useIdentity } from '@/hooks/data/useIdentity'
+import { useAfterPaint } from '@/hooks/ui/useAfterPaint'
+import { AmountsHiddenContext } from '@/hooks/ui/useFormat'
 import { PaneWidthContext, usePaneWidth, useTextRoom } from '@/hooks/ui/usePane'
+import { heroFigures, OWED } from './heroFigures'
+import { NewEntries } from './NewEntries'
 import { RecentActivity } from './RecentActivity'
 import { SectionTiles } from './SectionTiles'
 
-const TWO_COLUMNS_FROM = 600
+/** Two columns of 380, their gap and the gutters. */
+const TWO_COLUMNS_FROM = 808
+const TABLET_FROM = 600
 
-function Total({ home: { accounts, total, totalsByType } }: { home: Home }): ReactElement {
+function Total({ home }: { home: Home }): ReactElement {
+  const active = home.accounts.filter(isActive)
+  if (active.length > 0 && !active.some(isSavings)) {
+    const figures = heroFigures(home).filter(({ label }) => label !== OWED)
+    return <Hero label={OWED} amount={home.owed} figures={figures} />
+  }
+  const label = `Total across ${totalledAccounts(active)}`
+  return <Hero label={label} amount={home.total} figures={heroFigures(home)} />
+}
+
+/** What waits for the member, then their active accounts. */
+function Standing({ home }: { home: Home }): ReactElement {
+  const { accounts, unseen, waitingApplications } = home
+  const active = accounts.filter(isActive)
   return (
-    <Hero
-      label={`Total across ${countOf(accounts.filter(isActive).length, 'active account')}`}
-      amount={total}
-      figures={[
-        { label: 'Deposits', amount: totalsByType.deposit },
-        { label: 'Contributions', amount: totalsByType.contribution },
-        { label: 'Extras', amount: totalsByType.extra },
-      ]}
-    />
+    <>
+      {unseen.count > 0 && <NewEntries {...unseen} />}
+      {waitingApplications.length > 0 && <WaitingApplications applications={waitingApplications} />}
+      {accounts.length === 0 && <NoAccounts />}
+      {active.length > 0 && (
+        <RowGroup>
+          {active.map((account) => (
+            <AccountRow key={account.id} account={account} brief />
+          ))}
+        </RowGroup>
+      )}
+    </>
   )
 }
 
-function ActiveAccounts({ home }: { home: Home }): ReactNode {
-  const active = home.accounts.filter(isActive)
-  if (active.length === 0) return null
+/** The total is what is waited for, so everything under it follows by a frame. */
+function Columns({ query }: { query: ReturnType<typeof useHome> }): ReactElement {
+  const room = useTextRoom()
+  const width = usePaneWidth()
+  const isSplit = room >= TWO_COLUMNS_FROM
+  const showsRest = useAfterPaint()
+  const home = showsRest ? query.data : undefined
+  const column = isSplit ? 'flex-1 gap-3' : 'gap-3'
   return (
-    <>
-      <SectionLabel title="Your accounts" />
-      <RowGroup>
-        {active.map((account) => (
-          <AccountRow key={account.id} account={account} />
-        ))}
-      </RowGroup>
-    </>
+    // Each column counts as a pane, with a gutter on either side.
+    <PaneWidthContext value={isSplit ? width / 2 + 8 : width}>
+      <View className={isSplit ? 'flex-row items-start gap-4' : 'gap-3'}>
+        <View className={column}>
+          <QueryState query={query} skeleton={<Skeleton className="h-[122px]" />}>
+            {(loaded) => <Total home={loaded} />}
+          </QueryState>
+          {showsRest && query.isLoading && <SkeletonRows count={3} />}
+          {home && <Standing home={home} />}
+          {showsRest && <SectionTiles />}
+        </View>
+        {home && (
+          <View className={column}>
+            <RecentActivity home={home} rows={room >= TABLET_FROM ? 5 : 3} />
+            <LatestNews news={home.news} />
+          </View>
+        )}
+      </View>
+    </PaneWidthContext>
   )
 }
 
 export function HomeScreen(): ReactElement {
   const { member, society } = useIdentity()
-  const isWide = useTextRoom() >= TWO_COLUMNS_FROM
-  const width = usePaneWidth()
   const query = useHome()
-  // The balance is what is waited for, so the lists follow it by a frame.
-  const home = useDeferredValue(true, false) ? query.data : undefined
-  const column = isWide ? 'flex-1 gap-3' : 'gap-3'
+  const { hidden, toggle } = useHiddenAmounts()
+  useEntryAlerts()
+  const actions = (
+    <>
+      <IconButton
+        icon={hidden ? EyeOff : Eye}
+        label={hidden ? 'Show balances' : 'Hide balances'}
+        onPress={toggle}
+      />
+      <Pressable
+        role="button"
+        aria-label="Profile"
+        onPress={() => router.navigate('/profile')}
+        className="rounded-full active:opacity-70"
+      >
+        <Avatar name={member.fullName} />
+      </Pressable>
+    </>
+  )
   return (
-    <ScreenFrame
-      overline={society.name}
-      title={member.fullName}
-      actions={
-        <Pressable
-          role="button"
-          aria-label="Profile"
-          onPress={() => router.navigate('/profile')}
-          className="rounded-full active:opacity-70"
-        >
-          <Avatar name={member.fullName} />
-        </Pressable>
-      }
-    >
-      {/* Each column counts as a pane, with a gutter on either side. */}
-      <PaneWidthContext value={isWide ? width / 2 + 8 : width}>
-        <View className={isWide ? 'flex-row items-start gap-4' : 'gap-3'}>
-          <View className={column}>
-            <QueryState query={query} skeleton={<Skeleton className="h-[132px]" />}>
-              {(loaded) => <Total home={loaded} />}
-            </QueryState>
-            <SectionTiles />
-            {home && isWide && <ActiveAccounts home={home} />}
-          </View>
-          <View className={column}>
-            {query.isLoading && <SkeletonRows count={3} />}
-            {home && <RecentActivity home={home} rows={isWide ? 5 : 3} />}
-            {home && <LatestNews news={home.news} />}
-          </View>
-        </View>
-      </PaneWidthContext>
+    <ScreenFrame overline={society.name} title={member.fullName} actions={actions}>
+      <AmountsHiddenContext value={hidden}>
+        {/* It starts afresh with the first answer, so that the total is again drawn first. */}
+        <Columns key={query.data ? 'loaded' : 'loading'} query={query} />
+      </AmountsHiddenContext>
     </ScreenFrame>
   )
 }

@@ -10,8 +10,7 @@ import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
 import { Text } from '@/components/ui/display/Text'
 import { useIdentity } from '@/hooks/data/useIdentity'
-import { useRoomForIcon } from '@/hooks/ui/usePane'
-import { useTextScale } from '@/hooks/ui/useTextScale'
+import { useTextRoom } from '@/hooks/ui/usePane'
 import { colors } from '@/lib/theme'
 
 const sections = [
@@ -24,24 +23,29 @@ const sections = [
 ]
 const admin = { href: '/admin', label: 'Admin', Glyph: ShieldCheck }
 
-/** Three across, or fewer where large text needs the room. */
+/** The longest name with its icon, and a gap. */
+const TILE_WIDTH = 118
+const GUTTERS = 24
+
+/** As many across as fit, in rows of about the same length. */
 export function SectionTiles(): ReactElement {
   const { member } = useIdentity()
-  const textScale = useTextScale()
-  const size = { minWidth: 88 * textScale, flexBasis: textScale > 1.15 ? '45%' : '30%' } as const
-  const shape = useRoomForIcon() ? 'flex-col gap-1.5' : 'flex-row gap-3 px-3.5'
+  const tiles = member.role === 'admin' ? [...sections, admin] : sections
+  const fitting = Math.max(1, Math.floor((useTextRoom() - GUTTERS) / TILE_WIDTH))
+  const across = Math.ceil(tiles.length / Math.ceil(tiles.length / fitting))
+  const flexBasis = `${100 / (across + 0.5)}%` as const
   return (
     <View className="flex-row flex-wrap gap-2">
-      {(member.role === 'admin' ? [...sections, admin] : sections).map(({ href, label, Glyph }) => (
+      {tiles.map(({ href, label, Glyph }) => (
         <Pressable
           key={href}
           role="button"
           onPress={() => router.navigate(href)}
-          style={size}
-          className={`grow items-center rounded-card border border-line bg-card py-2.5 active:bg-selected web:hover:bg-selected ${shape}`}
+          style={{ flexBasis }}
+          className="min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-control border border-line bg-card py-2 active:bg-selected web:hover:bg-selected"
         >
-          <Glyph size={20} color={colors.link} />
-          <Text className="text-center">{label}</Text>
+          <Glyph size={16} color={colors.link} />
+          <Text>{label}</Text>
         </Pressable>
       ))}
     </View>

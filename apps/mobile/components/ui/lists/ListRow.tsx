@@ -21,6 +21,8 @@ interface ListRowProps extends RowAction {
   /** In place of the icon: an avatar or a photo. */
   leading?: ReactNode
   badge?: { label: string; tone?: Tone }
+  /** Short words beside the title, such as "New". */
+  marks?: { label: string; tone: Tone }[]
   /** On the right, in place of the chevron: usually `<Money strong />`. */
   value?: ReactNode
   /** A small line under the value. */
@@ -38,7 +40,7 @@ function roomFor({ title, subtitle = '', badge }: ListRowProps): number {
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, subtitleTone, icon, tone, leading, badge, ...rest } = props
-  const { value, note, actions, ...action } = rest
+  const { marks = [], value, note, actions, ...action } = rest
   const textScale = useTextScale()
   const hasRoom = useRoomForIcon()
   const first = hasRoom && (icon ? <IconTile icon={icon} tone={tone} /> : leading)
@@ -46,6 +48,11 @@ export function ListRow(props: ListRowProps): ReactElement {
   const hasValue = value !== undefined || note !== undefined
   const { isOpen, opensBeside } = useOpenLink(action.href)
   const leadsOn = !opensBeside && (action.href !== undefined || action.onPress !== undefined)
+  const name = (
+    <Text strong={action.selected} className="max-w-full shrink">
+      {title}
+    </Text>
+  )
   const caption = subtitle !== undefined && (
     <Text variant="caption" tone={subtitleTone ?? 'muted'} className="max-w-full shrink">
       {subtitle}
@@ -57,7 +64,16 @@ export function ListRow(props: ListRowProps): ReactElement {
       {/* Wraps, so that a long amount drops to its own line and is never cut short. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <View className="shrink grow gap-0.5" style={{ flexBasis: wordsWidth }}>
-          <Text strong={action.selected}>{title}</Text>
+          {marks.length > 0 ? (
+            <View className="flex-row flex-wrap items-center gap-x-1.5">
+              {name}
+              {marks.map((mark) => (
+                <Badge key={mark.label} {...mark} />
+              ))}
+            </View>
+          ) : (
+            name
+          )}
           {badge ? (
             <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
               {caption}

@@ -86,10 +86,27 @@ export function getRecentHistory(context: Context, id: string): Promise<RecentHi
   })
 }
 
+const isMissing = (error: unknown): boolean =>
+  error instanceof Refusal && error.code === 'not_found'
+
 /** Another member's transaction must get the very answer that a missing one does. */
 function asMissingTransaction(error: unknown): never {
-  const isMissing = error instanceof Refusal && error.code === 'not_found'
-  throw isMissing ? new Refusal('not_found', 'No such transaction') : error
+  throw isMissing(error) ? new Refusal('not_found', 'No such transaction') : error
+}
+
+/** A transfer may be to another member, whose account is not this one's to see. */
+async function accountOfPair(
+  { db, caller }: Context,
+  pairedId: string
+): Promise<TransactionDetail['pairedAccount']> {
+  const { accountId } = await requireTransaction(db.read, caller, pairedId)
+  try {
+    const { id, schemeName, accountNo } = await requireAccount(db.read, caller, accountId)
+    return { id, schemeName, accountNo }
+  } catch (error) {
+    if (isMissing(error)) return null
+    throw error
+  }
 }
 
 export async function getTransaction(context: Context, id: string): Promise<TransactionDetail> {
@@ -103,6 +120,7 @@ export async function getTransaction(context: Context, id: string): Promise<Tran
     balanceBefore: toDecimal(row.balanceAfter - signedAmount(row)),
     postedByName: poster?.fullName ?? null,
     account: await showAccount(db.read, context, account),
+    pairedAccount: row.pairedId ? await accountOfPair(context, row.pairedId) : null,
     corrections: (await listCorrections(context, { transactionId: id }, page)).items,
   }
 }
