@@ -20,6 +20,7 @@ export type ReportTransaction = Pick<
   | 'balanceAfter'
   | 'reference'
   | 'description'
+  | 'category'
   | 'version'
   | 'postedAt'
 > & { numberKey: string; postedBy: string | null }
@@ -60,7 +61,7 @@ export async function* transactionsOf(
   for (;;) {
     const { rows } = await sql<ReportTransaction>`
       select a."numberKey", t.position, t.kind, t.amount, t."balanceAfter", t.reference,
-        t.description, t.version, t."postedAt",
+        t.description, t.category, t.version, t."postedAt",
         (select "fullName" from members where id = t."postedBy") as "postedBy"
       from accounts as a cross join transactions as t
       where a."societyId" = ${societyId} and a."numberKey" between ${at.numberKey} and ${lastKey}

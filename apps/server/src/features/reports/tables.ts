@@ -49,7 +49,7 @@ export function balancesTable(db: Db, caller: Caller, date: CalendarDate): CsvTa
 
 const transactionHeader = [
   ...['Date', 'Description', 'Reference', 'Debit', 'Credit', 'Balance'],
-  ...['Corrected', 'Posted By', 'Posted On'],
+  ...['Corrected', 'Posted By', 'Posted On', 'Category'],
 ]
 
 function transactionCells(row: ReportTransaction, postedOn: CalendarDate): CsvRow {
@@ -64,6 +64,7 @@ function transactionCells(row: ReportTransaction, postedOn: CalendarDate): CsvRo
     row.version > 1 ? 'yes' : null,
     row.postedBy,
     { date: postedOn },
+    row.category,
   ]
 }
 

@@ -1,12 +1,12 @@
 import type { HeldAccountFacts } from '@coop/contracts'
-import type { Issue, Paper } from '../../platform/pdf/paper'
+import { accountRules } from '@coop/domain'
+import type { Issue } from '../../platform/pdf/issue'
+import type { Paper } from '../../platform/pdf/paper'
 
 /** What a statement and a receipt both start from. */
 export interface AccountIssue extends Issue {
   account: HeldAccountFacts
 }
-
-const typeNames = { deposit: 'Deposit', contribution: 'Contribution', extra: 'Extra', loan: 'Loan' }
 
 export function subjectOf({ memberName, schemeName, accountNo }: HeldAccountFacts): string {
   return `${memberName} · ${schemeName} · Account ${accountNo}`
@@ -18,11 +18,12 @@ export function drawAccountFacts(paper: Paper, { account, society }: AccountIssu
       ['Member', account.memberName],
       ['Membership no.', account.membershipNo],
       ['Currency', society.currency],
+      ['Interest rate', account.ratePercent && `${account.ratePercent}% a year`],
     ],
     [
       ['Account no.', account.accountNo],
       ['Scheme', account.schemeName],
-      ['Type', `${typeNames[account.type]}, ${account.status}`],
+      ['Type', `${accountRules[account.type].name}, ${account.status}`],
       ['Opened on', paper.date(account.openedOn)],
     ]
   )

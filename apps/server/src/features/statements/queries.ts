@@ -3,6 +3,7 @@ import { sql } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import { jsonRows } from '../../platform/database/expressions'
+import { storedColumns } from './rows'
 
 /** An account's rows strictly between two positions. */
 export type Stretch = Scope & { accountId: string; after: Position; before: Position }
@@ -18,39 +19,21 @@ const rowsIn = (db: Db, stretch: Stretch) =>
     .where('position', '<', stretch.before)
     .orderBy('position')
 
-export async function selectPosition(db: Db, { societyId }: Scope, id: string): Promise<Position> {
-  const { position } = await db
-    .selectFrom('transactions')
-    .select('position')
-    .where('societyId', '=', societyId)
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow()
-  return position
-}
-
 export async function hasMoreRowsThan(db: Db, stretch: Stretch, count: number): Promise<boolean> {
   const beyond = await rowsIn(db, stretch).select('position').limit(1).offset(count).execute()
   return beyond.length > 0
 }
 
-/** JSON lists of `StoredRow`, oldest first. The database writes them faster than a driver reads. */
+/** JSON lists for `statementRows`, oldest first. The database writes them faster than a driver reads. */
 export async function* selectBatches(db: Db, stretch: Stretch): AsyncGenerator<string> {
-  const columns = [
-    'position',
-    'kind',
-    'amount',
-    'balanceAfter',
-    'description',
-    'reference',
-  ] as const
   let after: Position | null = stretch.after
   while (after !== null) {
     const batch = rowsIn(db, { ...stretch, after })
-      .select(columns)
+      .select(storedColumns)
       .limit(BATCH_ROWS)
     const found: { json: string; last: Position | null; count: number } = await db
       .selectFrom(batch.as('batch'))
-      .select(jsonRows(db, columns, 'position').as('json'))
+      .select(jsonRows(db, storedColumns, 'position').as('json'))
       .select([sql<Position | null>`max(position)`.as('last'), sql<number>`count(*)`.as('count')])
       .executeTakeFirstOrThrow()
     if (found.count > 0) yield found.json

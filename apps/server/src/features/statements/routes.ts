@@ -1,7 +1,8 @@
 import { statementEndpoints as endpoints } from '@coop/contracts'
 import { downloadRoutes } from '../../http/download'
-import type { Route } from '../../http/route'
+import { route, type Route } from '../../http/route'
 import { describeReceipt, describeStatement } from './service'
+import { describeYearStatement, describeYearStatements, yearProgress } from './year'
 
 export const statementRoutes: Route[] = [
   ...downloadRoutes(endpoints.link, (context, { params, query }) =>
@@ -10,4 +11,11 @@ export const statementRoutes: Route[] = [
   ...downloadRoutes(endpoints.receiptLink, (context, { params }) =>
     describeReceipt(context, params.id)
   ),
+  ...downloadRoutes(endpoints.yearLink, (context, { query }) =>
+    describeYearStatement(context, query)
+  ),
+  ...downloadRoutes(endpoints.everyYearLink, (context, { query }) =>
+    Promise.resolve(describeYearStatements(context, query))
+  ),
+  route(endpoints.everyYearProgress, (context) => Promise.resolve(yearProgress(context))),
 ]

@@ -1,76 +1,35 @@
 import type { Readable } from 'node:stream'
 import { limits, type StatementQuery } from '@coop/contracts'
-import {
-  booksStartAfter,
-  countOf,
-  postingNoOf,
-  type CalendarDate,
-  type DateRange,
-  type Decimal,
-} from '@coop/domain'
-import { todayFor, type Caller, type Context } from '../../platform/context'
+import { laterStartOf, postingNoOf, type Decimal } from '@coop/domain'
+import type { Context } from '../../platform/context'
 import { csvStream, type CsvCell, type CsvRow } from '../../platform/csv'
 import type { Download } from '../../platform/download'
 import { readAhead } from '../../platform/pacing'
+import { issueFor } from '../../platform/pdf/issue'
 import { renderPdf } from '../../platform/pdf/render'
-import { fieldRefusal, Refusal } from '../../platform/refusal'
 import { spooled } from '../../platform/spool'
-import { requireAccount, toHeldAccount, type HeldAccountRow } from '../accounts/service'
-import { boundsOf, getTransaction, periodTotals, refuseIfBeforeBooks } from '../history/service'
+import { requireAccount, toHeldAccount } from '../accounts/service'
+import { getTransaction, refuseIfBeforeBooks } from '../history/service'
+import { requireTransaction } from '../ledger/service'
+import { periodSoFar, tooLongForPdf, type ReportPeriod } from '../audit/service'
+import { knownPart, readLedger, stretchOf } from './ledger'
 import * as queries from './queries'
 import type { ReceiptInput } from './receipt.thread'
-import { toStatementRow, type StoredRow } from './rows'
+import { statementRows } from './rows'
 import type { StatementInput } from './statement.thread'
 
-const CSV_HEADER = ['Date', 'Description', 'Reference', 'Debit', 'Credit', 'Balance']
-
-export function refuseIfNotBegun(context: Context, { from }: DateRange): void {
-  if (from && from > todayFor(context)) {
-    throw fieldRefusal('date_out_of_range', 'from', 'This period has not begun yet')
-  }
-}
-
-function knownPart(account: HeldAccountRow, range: DateRange, { society }: Caller): DateRange {
-  refuseIfBeforeBooks(account, range, society.dateOrder)
-  return { ...range, from: booksStartAfter(account, range.from) ?? range.from }
-}
-
-/** The dates that are printed. A period that is still running ends today. */
-function periodOf(
-  account: HeldAccountRow,
-  range: DateRange,
-  today: CalendarDate
-): Required<DateRange> {
-  const to = range.to && range.to < today ? range.to : today
-  const first = account.balanceDate ?? account.openedOn
-  return { from: range.from ?? (first < to ? first : to), to }
-}
-
-function stretchOf({ societyId, id }: HeldAccountRow, range: DateRange): queries.Stretch {
-  return { societyId, accountId: id, ...boundsOf(range) }
-}
-
-async function checkPdfLimit({ db }: Context, stretch: queries.Stretch): Promise<void> {
-  const most = limits.pdfStatementRows
-  if (await db.scan((reader) => queries.hasMoreRowsThan(reader, stretch, most))) {
-    const message = `A PDF holds at most ${countOf(most, 'transaction')}`
-    throw new Refusal('limit_exceeded', `${message}. Choose a shorter period, or CSV.`)
-  }
-}
+const CSV_HEADER = ['Date', 'Description', 'Reference', 'Debit', 'Credit', 'Balance', 'Category']
 
 /** Everything is read in one snapshot, so the rows and the totals agree whoever is posting. */
-async function statementPdf(context: Context, id: string, range: DateRange): Promise<Buffer> {
-  const { db, caller, clock } = context
-  const input = await db.scan(async (reader): Promise<StatementInput> => {
-    const account = await requireAccount(reader, caller, id)
-    const period = periodOf(account, range, todayFor(context))
-    const batches: string[] = []
-    for await (const batch of queries.selectBatches(reader, stretchOf(account, range))) {
-      batches.push(batch)
+async function statementPdf(context: Context, id: string, asked: ReportPeriod): Promise<Buffer> {
+  const input = await context.db.scan(async (db): Promise<StatementInput> => {
+    const account = await requireAccount(db, context.caller, id)
+    return {
+      ...issueFor(context),
+      ...(await readLedger(db, account, asked)),
+      account: toHeldAccount(account),
+      askedFrom: laterStartOf(account, asked) ? asked.from : undefined,
     }
-    const totals = await periodTotals(reader, account, range)
-    const issue = { society: caller.society, account: toHeldAccount(account) }
-    return { ...issue, issuedAt: clock.now(), period, totals, batches }
   })
   return renderPdf('statement', input)
 }
@@ -79,9 +38,9 @@ const amountCell = (amount: Decimal | null): CsvCell => (amount === null ? null 
 
 async function* csvRows(batches: AsyncIterable<string>): AsyncGenerator<CsvRow[]> {
   for await (const batch of batches) {
-    yield (JSON.parse(batch) as StoredRow[]).map((stored) => {
-      const { date, description, reference, debit, credit, balance } = toStatementRow(stored)
-      return [{ date }, description, reference, ...[debit, credit, balance].map(amountCell)]
+    yield statementRows(batch).map(({ date, description, reference, category, ...row }) => {
+      const amounts = [row.debit, row.credit, row.balance].map(amountCell)
+      return [{ date }, description, reference, ...amounts, category]
     })
   }
 }
@@ -98,36 +57,47 @@ function statementCsv({ db, caller, settings }: Context, stretch: queries.Stretc
 export async function describeStatement(
   context: Context,
   id: string,
-  { format, ...asked }: StatementQuery
+  { format, ...range }: StatementQuery
 ): Promise<Download> {
-  const account = await requireAccount(context.db.read, context.caller, id)
-  refuseIfNotBegun(context, asked)
-  const range = knownPart(account, asked, context.caller)
-  const { from, to } = periodOf(account, range, todayFor(context))
-  const stretch = stretchOf(account, range)
-  if (format === 'pdf' && account.postings > limits.pdfStatementRows) {
-    await checkPdfLimit(context, stretch)
+  const { db, caller } = context
+  const account = await requireAccount(db.read, caller, id)
+  const asked = periodSoFar(context, range)
+  refuseIfBeforeBooks(account, asked, caller.society.dateOrder)
+  const stretch = stretchOf(account, asked)
+  const most = limits.pdfStatementRows
+  if (format === 'pdf' && account.postings > most) {
+    const isTooLong = await db.scan((reader) => queries.hasMoreRowsThan(reader, stretch, most))
+    if (isTooLong) throw tooLongForPdf('transaction')
   }
+  const { from, to } = knownPart(account, asked)
   return {
     name: `Statement ${account.accountNo} ${from} to ${to}`,
     extension: format,
     content: () =>
-      format === 'pdf' ? statementPdf(context, id, range) : statementCsv(context, stretch),
+      format === 'pdf' ? statementPdf(context, id, asked) : statementCsv(context, stretch),
   }
 }
 
-export async function describeReceipt(context: Context, id: string): Promise<Download> {
+async function receiptPdf(context: Context, id: string): Promise<Buffer> {
   const transaction = await getTransaction(context, id)
-  const { account } = transaction
-  const { society } = context.caller
-  const position = await queries.selectPosition(context.db.read, context.caller, id)
-  // An account numbers its postings in turn. A correction keeps the number, and none is used twice.
-  const receiptNo = `${account.accountNo}/${postingNoOf(position)}`
-  const issuedAt = context.clock.now()
-  const input: ReceiptInput = { society, account, transaction, receiptNo, issuedAt }
+  const { account, reversedById } = transaction
+  const { position } = await requireTransaction(context.db.read, context.caller, id)
+  const input: ReceiptInput = {
+    ...issueFor(context),
+    account,
+    transaction,
+    // An account numbers its postings in turn. A correction keeps the number, and none is reused.
+    receiptNo: `${account.accountNo}/${postingNoOf(position)}`,
+    reversal: reversedById ? await getTransaction(context, reversedById) : null,
+  }
+  return renderPdf('receipt', input)
+}
+
+export async function describeReceipt(context: Context, id: string): Promise<Download> {
+  const { account, date } = await getTransaction(context, id)
   return {
-    name: `Receipt ${account.accountNo} ${transaction.date}`,
+    name: `Receipt ${account.accountNo} ${date}`,
     extension: 'pdf',
-    content: () => renderPdf('receipt', input),
+    content: () => receiptPdf(context, id),
   }
 }

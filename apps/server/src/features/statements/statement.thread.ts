@@ -1,67 +1,45 @@
-import type { PeriodTotals } from '@coop/contracts'
-import { countOf, formatRange, type DateRange } from '@coop/domain'
-import { Paper } from '../../platform/pdf/paper'
-import { drawTable, type Column, type TableRow } from '../../platform/pdf/table'
+import { bookOf, figureColumns, formatRange, type CalendarDate } from '@coop/domain'
+import { Paper, type Figure } from '../../platform/pdf/paper'
 import { drawAccountFacts, subjectOf, type AccountIssue } from './account-facts'
-import { toStatementRow, type StoredRow } from './rows'
+import { drawLedger, type Ledger } from './ledger-table'
 
-export interface StatementInput extends AccountIssue {
-  period: Required<DateRange>
-  totals: PeriodTotals
-  /** Each a JSON list of `StoredRow`, oldest first: text crosses to a worker fastest. */
-  batches: string[]
+export interface StatementInput extends AccountIssue, Ledger {
+  /** The day that was asked for, where the account's books start later. */
+  askedFrom: CalendarDate | undefined
 }
 
-const columns: Column[] = [
-  { heading: 'Date', holds: 'short' },
-  { heading: 'Details', holds: 'words' },
-  { heading: 'Reference', holds: 'words' },
-  { heading: 'Debit', holds: 'amount' },
-  { heading: 'Credit', holds: 'amount' },
-  { heading: 'Balance', holds: 'amount' },
-]
-
-function balanceRow(label: string, amount: string | undefined, date = ''): TableRow {
-  return { cells: [date, label, '', '', '', amount], isSum: true }
-}
-
-function drawLedger(paper: Paper, { batches, period, totals }: StatementInput): void {
-  const { money } = paper
-  const entries = batches
-    .flatMap((batch) => JSON.parse(batch) as StoredRow[])
-    .map(toStatementRow)
-    .map(({ date, description, reference, debit, credit, balance }) => ({
-      cells: [
-        paper.date(date),
-        description ?? (credit ? 'Credit' : 'Debit'),
-        reference ?? '',
-        debit ? money(debit) : '',
-        credit ? money(credit) : '',
-        money(balance),
-      ],
-    }))
-  const count = entries.length > 0 ? countOf(entries.length, 'transaction') : 'No transactions'
-  const rows = [
-    balanceRow('Opening balance', money(totals.opening), paper.date(period.from)),
-    ...entries,
-    { cells: ['Total', count, '', money(totals.debits), money(totals.credits)], isSum: true },
-    balanceRow('Closing balance', money(totals.closing), paper.date(period.to)),
-  ]
-  drawTable(paper, { columns, rows, carry: (label, { cells }) => balanceRow(label, cells.at(-1)) })
-}
-
-export default function renderStatement(input: StatementInput): Buffer {
-  const { society, account, period, totals } = input
-  const paper = new Paper(input, { title: `Account statement ${account.accountNo}` })
-  const subtitle = formatRange(period, society.dateOrder)
-  paper.begin({ title: 'Account statement', subtitle, subject: subjectOf(account) })
-  drawAccountFacts(paper, input)
+function drawSummary(paper: Paper, { account, totals }: StatementInput): void {
+  const book = bookOf(account.type)
+  const figures = figureColumns(book, [totals]).map(({ heading, of }): Figure => [
+    heading,
+    of(totals),
+  ])
+  if (book === 'loans') return paper.figures(figures)
   paper.figures([
     ['Opening balance', totals.opening],
     ['Money in', totals.credits],
     ['Money out', totals.debits],
     ['Closing balance', totals.closing],
   ])
-  drawLedger(paper, input)
+  const categories = figures.slice(1, -1)
+  // With only money paid in and out, this would repeat the figures above.
+  if (categories.length > 2) paper.figures(categories, { small: true })
+}
+
+export default function renderStatement(input: StatementInput): Buffer {
+  const { society, account, period, askedFrom } = input
+  const title = bookOf(account.type) === 'loans' ? 'Loan statement' : 'Account statement'
+  const paper = new Paper(input, { title: `${title} ${account.accountNo}` })
+  const subtitle = formatRange(period, society.dateOrder)
+  paper.begin({ title, subtitle, subject: subjectOf(account) })
+  drawAccountFacts(paper, input)
+  if (askedFrom) {
+    const [start, asked] = [paper.date(period.from), paper.date(askedFrom)]
+    paper.note(
+      `This statement starts on ${start}, not ${asked}. The account has no earlier figures.`
+    )
+  }
+  drawSummary(paper, input)
+  drawLedger(paper, account.type, input)
   return paper.finish()
 }

@@ -138,9 +138,9 @@ describe('a CSV statement', () => {
     await society.post(id, '2026-03-01', '-1250.5', { description: '=1+1', reference: '0073' })
     await society.post(id, '2026-03-02', '50', { description: 'बचत, "a"; @b', reference: '-5' })
     expect(await csvOf(id)).toBe(
-      '\ufeffDate,Description,Reference,Debit,Credit,Balance\r\n' +
-        `2026-03-01,'=1+1,"0073\t",1250.50,,-1250.50\r\n` +
-        `2026-03-02,"बचत, ""a""; @b",'-5,,50.00,-1200.50\r\n`
+      '\ufeffDate,Description,Reference,Debit,Credit,Balance,Category\r\n' +
+        `2026-03-01,'=1+1,"0073\t",1250.50,,-1250.50,withdrawal\r\n` +
+        `2026-03-02,"बचत, ""a""; @b",'-5,,50.00,-1200.50,payment\r\n`
     )
     expect(cellsOf(await csvOf(id, { from: '2026-04-01' }))).toHaveLength(1)
   })

@@ -1,14 +1,9 @@
 import type { Society } from '@coop/contracts'
-import { formatDate, type CalendarDate, type Decimal } from '@coop/domain'
+import { formatDate, formatMoney, type CalendarDate, type Decimal } from '@coop/domain'
+import type { Issue } from './issue'
 import { Pdf, type Ink, type PdfOptions } from './pdf'
 import { MISSING_MARK } from './runs'
 import { formatInstant, moneyWriter } from './wording'
-
-/** Who gives the paper out, and when. */
-export interface Issue {
-  society: Society
-  issuedAt: number
-}
 
 export interface Heading {
   title: string
@@ -20,6 +15,8 @@ export interface Heading {
 
 /** One with no value is left out. */
 export type Fact = [label: string, value: string | null | undefined]
+
+export type Figure = [label: string, amount: Decimal]
 
 export const MARGIN = 40
 
@@ -50,6 +47,11 @@ export class Paper {
 
   date(date: CalendarDate): string {
     return formatDate(date, this.#society.dateOrder)
+  }
+
+  /** With no currency sign, for a table that names its currency once. */
+  amount(amount: Decimal): string {
+    return formatMoney(amount, { ...this.#society.moneyStyle, prefix: '', suffix: '' })
   }
 
   /** Starts a document on a new page, under the letterhead. */
@@ -114,9 +116,11 @@ export class Paper {
     this.y = Math.max(...ends) + 8
   }
 
-  /** A tinted band of amounts. */
-  figures(figures: [label: string, amount: Decimal][]): void {
-    const [height, padding] = [50, 12]
+  /** A tinted band of amounts. A `small` one belongs to the band above it. */
+  figures(figures: Figure[], { small = false } = {}): void {
+    const [size, padding] = [small ? 9.5 : 12.5, 12]
+    const height = 37.5 + size
+    if (small) this.y -= 13
     this.makeRoom(height)
     const { pdf, y } = this
     const step = (this.width - padding) / figures.length
@@ -124,7 +128,7 @@ export class Paper {
     figures.forEach(([label, amount], index) => {
       const [x, room] = [MARGIN + padding + index * step, step - padding]
       pdf.place(pdf.fit(label, { size: 8.5, ink: 'muted' }, room), x, y + 19)
-      pdf.place(pdf.fit(this.money(amount), { size: 12.5, strong: true }, room), x, y + 37)
+      pdf.place(pdf.fit(this.money(amount), { size, strong: true }, room), x, y + height - 13)
     })
     this.y += height + 14
   }
@@ -160,7 +164,7 @@ export class Paper {
     const top = pdf.size.height - FOOTER_HEIGHT
     const origin = `Issued ${this.#issued}. Made by computer from the society's books.`
     const missed = `${MISSING_MARK} stands for a character that cannot be printed here. The app shows it.`
-    pdf.onEachPage((number, count) => {
+    pdf.closePages((number, count) => {
       pdf.fill({ x: MARGIN, y: top + 12, width, height: 0.5 }, 'rule')
       pdf.place(pdf.fit(origin, style, width - 80), MARGIN, top + 26)
       pdf.placeEndingAt(pdf.line(`Page ${number} of ${count}`, style), MARGIN + width, top + 26)

@@ -59,11 +59,11 @@ const optionsFor = ({ face }: Run): PDFKit.Mixins.TextOptions => ({
 /** A4 pages of text, fills and rules. Use it only in a worker: see `renderPdf`. */
 export class Pdf {
   readonly size: { width: number; height: number }
-  /** Whether the pages not yet taken show any character as `MISSING_MARK`. */
+  /** Whether the open pages show any character as `MISSING_MARK`. */
   missedCharacters = false
 
   readonly #document: CopyableDocument
-  /** What is drawn waits here until it is taken, so that a footer can count the pages. */
+  /** What is drawn waits here until the pages are closed, so that a footer can count the pages. */
   #pages: Page[] = []
   #page: Page = []
 
@@ -86,12 +86,13 @@ export class Pdf {
     this.#pages.push(this.#page)
   }
 
-  /** Goes back over the pages that have not been taken, for what needs their count. */
-  onEachPage(draw: (number: number, count: number) => void): void {
+  /** Goes back over the open pages, for what needs their count. They can't be changed after. */
+  closePages(draw: (number: number, count: number) => void): void {
     this.#pages.forEach((page, index) => {
       this.#page = page
       draw(index + 1, this.#pages.length)
     })
+    this.#writePages()
   }
 
   #inFont({ face }: Run, { strong, size }: TextStyle): PDFKit.PDFDocument {
@@ -184,22 +185,17 @@ export class Pdf {
     this.missedCharacters = false
   }
 
-  #read(): Buffer {
+  /** The bytes of the pages that have been closed since the last call. */
+  take(): Buffer {
     const pieces: Buffer[] = []
     for (let piece; (piece = this.#document.read() as Buffer | null);) pieces.push(piece)
     return Buffer.concat(pieces)
-  }
-
-  /** The next bytes of the file. The pages drawn so far are forgotten, and can't be changed. */
-  take(): Buffer {
-    this.#writePages()
-    return this.#read()
   }
 
   /** The rest of the file. */
   finish(): Buffer {
     this.#writePages()
     this.#document.end()
-    return this.#read()
+    return this.take()
   }
 }

@@ -43,7 +43,8 @@ const styles = {
   heading: { size: SIZE, strong: true, ink: 'white' },
 } satisfies Record<string, TextStyle>
 
-const sumOf = (widths: number[]): number => widths.reduce((sum, width) => sum + width, 0)
+const widthOf = (cells: { width: number }[]): number =>
+  cells.reduce((sum, { width }) => sum + width, 0)
 
 function columnWidths({ pdf, width }: Paper, { columns, rows }: Table): number[] {
   const needs = columns.map(({ heading }, column) => {
@@ -54,17 +55,19 @@ function columnWidths({ pdf, width }: Paper, { columns, rows }: Table): number[]
     }
     return Math.max(...[heading, longest].map((text) => pdf.line(text, styles.sum).width)) + 2
   })
-  const isWords = (column: number): boolean => columns[column]?.holds === 'words'
-  const wordy = needs.filter((_, column) => isWords(column))
   const room = width - 2 * PADDING - GAP * (columns.length - 1)
-  const fixed = sumOf(needs) - sumOf(wordy)
-  const scale = Math.min(1, (room - wordy.length * LEAST_FOR_WORDS) / fixed)
-  const spare = room - fixed * scale - wordy.length * LEAST_FOR_WORDS
-  const wish = (need: number): number => Math.max(1, Math.min(need, room / 2) - LEAST_FOR_WORDS)
-  const wishes = sumOf(wordy.map(wish))
-  return needs.map((need, column) =>
-    isWords(column) ? LEAST_FOR_WORDS + (spare * wish(need)) / wishes : need * scale
-  )
+  const cells = needs.map((need, at) => ({ width: need, wraps: columns[at]?.holds === 'words' }))
+  const fixed = cells.filter(({ wraps }) => !wraps)
+  const wordy = cells.filter(({ wraps }) => wraps).sort((one, other) => one.width - other.width)
+  const scale = Math.min(1, (room - wordy.length * LEAST_FOR_WORDS) / widthOf(fixed))
+  for (const cell of fixed) cell.width *= scale
+  // The narrowest chooses first, so that a reference stays whole while a long description wraps.
+  let spare = room - widthOf(fixed)
+  wordy.forEach((cell, at) => {
+    cell.width = Math.min(cell.width, spare / (wordy.length - at))
+    spare -= cell.width
+  })
+  return cells.map((cell) => cell.width + spare / cells.length)
 }
 
 /** Goes on over as many pages as it needs, with its headings on each. */

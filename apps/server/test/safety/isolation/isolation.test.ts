@@ -14,6 +14,7 @@ import {
   ownSessionOnly,
   type Call,
 } from './expectations'
+import { paperExpectations } from './paper'
 import { DATE, makeThings, PRIVATE, SHARED, type Things } from './things'
 
 const served: string[] = []
@@ -105,7 +106,12 @@ async function thingsFor(route: string, callOn: (things: Things) => Call) {
   return reads || callOn.length === 0 ? lasting : makeThings(society, people.owner)
 }
 
-const expectations = { ...general, ...monthsExpectations, ...booksExpectations }
+const expectations = {
+  ...general,
+  ...monthsExpectations,
+  ...booksExpectations,
+  ...paperExpectations,
+}
 const linkRoutes = Object.keys(expectations).filter((route) => route.endsWith('/link'))
 const fileRouteOf = (route: string) => route.replace(/link$/, 'file')
 
