@@ -4,12 +4,20 @@ import { readDate, type DateHabits } from './date-text'
 import { MAX_MONEY, parseDecimal } from './money'
 import type { MoneyStyle } from './money-style'
 
+/** A number whose format says more than its value does: `TD-0042`, or `500.00 Dr`. */
+export interface ShownNumber {
+  number: number
+  shown: string
+}
+
 /** A cell as a file holds it. Only a workbook has numbers, switches and dates. */
-export type Cell = string | number | boolean | Date | null
+export type Cell = string | number | boolean | Date | ShownNumber | null
 
 export type CellKind =
   /** `number` is a membership or account number: text that spreadsheets like to damage. */
-  | { type: 'text' | 'number' | 'amount' | 'date' }
+  | { type: 'text' | 'number' | 'date' }
+  /** A `signed` amount may be marked Cr, or Dr for one below zero. */
+  | { type: 'amount'; signed?: boolean }
   /** Each value, with the other words that mean it. */
   | { type: 'choice'; choices: Readonly<Record<string, readonly string[]>> }
 
@@ -28,15 +36,18 @@ export const UNCOMPUTED_FORMULA = '#UNCOMPUTED!'
 const SPREADSHEET_DIGITS = 15
 const FORMULA_ERROR = /^(#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!)|Err:\d{3})$/
 const SHORTENED = /^\d([.,]\d+)?e\+\d+$/i
+const SIDE = /^(dr|cr)\b\.?|\(?(?<![a-z])(dr|cr)\.?\)?$/i
 const RETYPE = 'Format the column as text and type it again.'
 
 const accept = (value: string | number | null): CellReading => ({ ok: true, value })
 const refuse = (message: string): CellReading => ({ ok: false, message })
+const isShown = (cell: Cell | undefined): cell is ShownNumber =>
+  typeof cell === 'object' && cell !== null && 'shown' in cell
 
 /** One line of text, without the marks that keep a spreadsheet from computing a cell. */
 export function textOf(cell: Cell | undefined): string {
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '?'
-  return String(cell ?? '')
+  return String(isShown(cell) ? cell.shown : (cell ?? ''))
     .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
     .replace(/^="([^"]*)"$/, '$1')
     .replace(/^'(?='*\s*[=+\-@＝＋－＠])/, '')
@@ -66,7 +77,8 @@ function readFloat(float: number): CellReading {
   return units === null ? refuse(`${text} has more than two decimals. Round it.`) : accept(units)
 }
 
-function readAmountCell(cell: Cell, text: string, style: MoneyStyle): CellReading {
+function readFigure(cell: Cell, text: string, style: MoneyStyle): CellReading {
+  if (isShown(cell)) return readFloat(cell.number)
   if (typeof cell === 'number') return readFloat(cell)
   if (cell instanceof Date) return refuse('The spreadsheet turned this amount into a date')
   if (SHORTENED.test(text)) {
@@ -79,6 +91,19 @@ function readAmountCell(cell: Cell, text: string, style: MoneyStyle): CellReadin
     style
   )
   return reading.ok ? { ok: true, value: reading.units, decimalMark: reading.decimalMark } : reading
+}
+
+function readAmountCell(cell: Cell, text: string, style: MoneyStyle, signed = false): CellReading {
+  const [mark, before, after] = SIDE.exec(text) ?? []
+  if (!mark) return readFigure(cell, text, style)
+  if (!signed) return refuse(`Write "${text.slice(0, 40)}" without Dr or Cr`)
+  const reading = readFigure(cell, text.replace(SIDE, '').trim(), style)
+  if (!reading.ok || !reading.value) return reading
+  const units = Number(reading.value)
+  // A format such as 0.00 "Dr";0.00 "Cr" shows the mark in place of the minus sign.
+  if (units < 0 && !isShown(cell)) return refuse(`"${text}" has both a minus sign and Dr or Cr`)
+  const isDebit = (before ?? after)?.toLowerCase() === 'dr'
+  return { ...reading, value: isDebit ? -Math.abs(units) : Math.abs(units) }
 }
 
 function readDateCell(cell: Cell, text: string, habits: DateHabits): CellReading {
@@ -112,7 +137,7 @@ export function readCell(cell: Cell, kind: CellKind, habits: CellHabits): CellRe
     case 'number':
       return readNumber(cell, text)
     case 'amount':
-      return readAmountCell(cell, text, habits.moneyStyle)
+      return readAmountCell(cell, text, habits.moneyStyle, kind.signed)
     case 'date':
       return readDateCell(cell, text, habits)
     case 'choice':

@@ -1,0 +1,219 @@
+import { accountNoField, emailField, membershipNoField, phoneField } from '@coop/contracts'
+import { line, newMemberSchema, newTransactionSchema, rateField } from '@coop/contracts'
+import type { TableKind } from '@coop/contracts'
+import { SCHEMES, type Column, type Layout } from './layout'
+
+/** Headings, parted by commas. */
+const known = (headings: string): string[] => headings.split(', ')
+
+const optional = <const Type extends 'text' | 'number' | 'date' | 'amount'>(
+  type: Type,
+  label: string,
+  headings: string
+): { type: Type; label: string; aliases: string[]; optional: true } => {
+  return { type, label, aliases: known(headings), optional: true }
+}
+
+const membershipNo = {
+  type: 'number',
+  label: 'Membership number',
+  aliases: known('member no, membership id, member id, mem no, memb no, m no, membership'),
+  rule: membershipNoField,
+} as const satisfies Column
+
+const accountNo = {
+  type: 'number',
+  label: 'Account number',
+  aliases: known('scheme account no, account id, account'),
+  rule: accountNoField,
+} as const satisfies Column
+
+const employeeNo = {
+  ...optional('number', 'Employee number', 'emp no, emp id, emp code, employee id, employee code, staff no'),
+  rule: line('Employee number', 40),
+} as const satisfies Column
+
+const kind = {
+  type: 'choice',
+  label: 'Credit or debit',
+  optional: true,
+  aliases: known('dr/cr, cr/dr, debit/credit, credit/debit'),
+  choices: { credit: ['cr', 'deposit'], debit: ['dr', 'withdrawal'] },
+} as const satisfies Column
+
+const total = {
+  ...optional('amount', "The row's total", 'total amount, grand total, total deduction'),
+  isCheck: true,
+} as const satisfies Column
+
+/** What a register and a list of accounts can both say of their accounts. */
+const accountDetails = {
+  openedOn: optional('date', 'Opened on', 'opening date, date opened, date of opening, opened'),
+  balanceDate: optional(
+    'date',
+    'Date of the balance',
+    'opening balance date, balance as on, balance as of, as on, as of'
+  ),
+  instalments: optional(
+    'number',
+    'Loan: instalments left',
+    'instalments left, installments left, remaining instalments, balance instalments'
+  ),
+  loanRate: { ...optional('text', 'Loan: yearly rate', 'loan interest rate'), rule: rateField },
+  repayment: {
+    type: 'choice',
+    label: 'Loan: kind of repayment',
+    optional: true,
+    choices: {
+      equal_principal: ['equalprincipal'],
+      equal_instalments: ['equalinstalments', 'equalinstallments', 'emi'],
+    },
+  },
+  total,
+} as const satisfies Layout['columns']
+
+const members = {
+  columns: {
+    membershipNo,
+    fullName: {
+      type: 'text',
+      label: 'Name',
+      aliases: known("member name, member's name, name of member, name of the member, name"),
+      rule: newMemberSchema.shape.fullName,
+    },
+    email: { ...optional('text', 'E-mail', 'email address, email id'), rule: emailField },
+    phone: {
+      ...optional('number', 'Phone', 'phone no, mobile, mobile no, telephone, contact no'),
+      rule: phoneField,
+    },
+    employeeNo,
+    ...accountDetails,
+  },
+  schemes: 'any',
+  identity: ['membershipNo', 'fullName', 'email', 'phone'],
+} as const satisfies Layout
+
+const accounts = {
+  columns: {
+    membershipNo,
+    accountNo: { ...accountNo, optional: true, filled: true },
+    schemeName: {
+      ...optional('text', 'Scheme name', 'scheme'),
+      filled: true,
+      rule: line('Scheme name', 80),
+    },
+    type: {
+      type: 'choice',
+      label: 'Type of scheme',
+      optional: true,
+      filled: true,
+      aliases: known('account type, scheme type'),
+      choices: {
+        deposit: ['deposits'],
+        contribution: ['contributions'],
+        extra: ['extras'],
+        loan: ['loans'],
+      },
+    },
+    openingBalance: {
+      ...optional('amount', 'Balance', 'opening bal, op bal, op balance, balance b/f, balance'),
+      signed: true,
+      isOffered: true,
+    },
+    side: { ...kind, label: 'Dr or Cr' },
+    ...accountDetails,
+    openedOn: { ...accountDetails.openedOn, filled: true },
+    monthlyAmount: optional('amount', 'Monthly amount', 'monthly subscription'),
+    ratePercent: { ...optional('text', 'Yearly rate', 'interest rate, rate'), rule: rateField },
+    termMonths: optional('number', 'Term in months', 'term in months'),
+  },
+  either: [[['accountNo', 'schemeName', 'type', 'openedOn'], [SCHEMES]]],
+  schemes: 'any',
+  identity: known('membershipNo, accountNo, schemeName, type, openedOn, openingBalance, balanceDate'),
+} as const satisfies Layout
+
+const transactions = {
+  columns: {
+    accountNo,
+    date: {
+      type: 'date',
+      label: 'Date',
+      aliases: known('transaction date, txn date, posting date, value date'),
+    },
+    debit: optional(
+      'amount',
+      'Debit (money out)',
+      'debit amount, debits, dr, withdrawal, withdrawals, withdrawal amount, money out, payments'
+    ),
+    credit: optional(
+      'amount',
+      'Credit (money in)',
+      'credit amount, credits, cr, deposit, deposits, deposit amount, money in, receipts'
+    ),
+    kind: { ...kind, aliases: [...kind.aliases, 'transaction type', 'type'] },
+    amount: { ...optional('amount', 'Amount', 'transaction amount, txn amount'), signed: true },
+    reference: {
+      ...optional(
+        'text',
+        'Reference',
+        'reference no, ref, ref no, voucher no, receipt no, cheque no, chq/ref no'
+      ),
+      rule: newTransactionSchema.shape.reference,
+    },
+    description: {
+      ...optional(
+        'text',
+        'Description',
+        'transaction description, narration, particulars, details, remarks, memo'
+      ),
+      rule: newTransactionSchema.shape.description,
+    },
+    category: {
+      type: 'choice',
+      label: 'Category',
+      optional: true,
+      choices: {
+        payment: ['paidin', 'repayment', 'deposit'],
+        withdrawal: ['paidout', 'loanpaidout'],
+        interest: ['interestcharged'],
+        dividend: [],
+        fee: ['fees'],
+        opening: ['openingbalance', 'owedatthestart'],
+      },
+    },
+    balance: {
+      ...optional('amount', 'Running balance', 'running balance, balance after, closing balance'),
+      signed: true,
+      isCheck: true,
+    },
+  },
+  either: [[['debit', 'credit'], ['kind', 'amount'], ['amount']]],
+  identity: known('accountNo, date, kind, amount, debit, credit, reference, description'),
+} as const satisfies Layout
+
+const recovery = {
+  columns: {
+    membershipNo: { ...membershipNo, optional: true, filled: true },
+    employeeNo: { ...employeeNo, filled: true },
+    accountNo: { ...accountNo, optional: true, filled: true },
+    due: { ...optional('amount', 'Due', 'due amount, amount due, demand'), filled: true },
+    recovered: {
+      ...optional('amount', 'Recovered', 'recovered amount, amount recovered, recovery, deducted'),
+      filled: true,
+    },
+    arrears: optional('amount', 'Arrears within what is due', 'arrear'),
+    outstanding: { ...optional('amount', 'Outstanding', 'outstanding amount'), isCheck: true },
+    total: { ...total, isCheck: false },
+  },
+  either: [
+    [['membershipNo'], ['employeeNo']],
+    [['accountNo', 'due', 'recovered'], [SCHEMES], ['due', 'recovered'], ['recovered'], ['total']],
+  ],
+  schemes: 'known',
+  identity: [],
+} as const satisfies Layout
+
+export const layouts = { members, accounts, transactions, recovery } satisfies Record<
+  TableKind,
+  Layout
+>

@@ -1,0 +1,108 @@
+import { SKIP, type ColumnUse, type Mapping, type RowError } from '@coop/contracts'
+import type { SchemeColumn } from '@coop/contracts'
+import { fold } from '@coop/domain'
+import { fieldRefusal } from '../../../platform/refusal'
+import { letterOf } from '../files/tab'
+import { usualUses, type Headings, type Presets } from './headings'
+import { SCHEMES, type Layout } from './layout'
+
+/** What each column of a file is taken for. Null is a column that nobody has decided on. */
+export interface Match {
+  headings: Headings
+  uses: (ColumnUse | null)[]
+  problems: RowError[]
+}
+
+type Uses = Match['uses']
+type Complain = (column: string | null, message: string) => void
+
+export const isScheme = (use: ColumnUse | null | undefined): use is SchemeColumn =>
+  typeof use === 'object' && use !== null
+
+const nameOf = (use: ColumnUse | null): string | null => (isScheme(use) ? SCHEMES : use)
+
+const identityOf = (use: ColumnUse | null): string | null =>
+  isScheme(use) ? `${use.type} ${fold(use.schemeName)}` : use
+
+function isPossible(use: ColumnUse, { layout, schemes }: Presets): boolean {
+  if (!isScheme(use)) return use === SKIP || Object.hasOwn(layout.columns, use)
+  return layout.schemes === 'any' || schemes.some((each) => identityOf(each) === identityOf(use))
+}
+
+function labelOf(layout: Layout, use: ColumnUse): string {
+  if (isScheme(use)) return use.schemeName
+  return use === SCHEMES ? 'a column for each scheme' : (layout.columns[use]?.label ?? use)
+}
+
+/** Keeps the first whole set, and lets go of the columns that only the other sets need. */
+function chooseSet(
+  sets: readonly (readonly string[])[],
+  uses: Uses,
+  { layout, chosen, complain }: { layout: Layout; chosen: Uses; complain: Complain }
+): void {
+  const has = (name: string): boolean => uses.some((use) => nameOf(use) === name)
+  const isMoney = (name: string): boolean =>
+    name === SCHEMES || layout.columns[name]?.type === 'amount'
+  const whole = sets.find((names) => names.every(has))
+  // A row for each account is never read as something shorter because one heading is missing.
+  const begun = sets[0]?.includes('accountNo') && has('accountNo') && !has(SCHEMES)
+  const set = begun ? sets[0] : whole
+  if (!set) {
+    const options = sets.map((names) => names.map((name) => labelOf(layout, name)).join(' and '))
+    return complain(null, `The file needs ${options.join(', or ')}`)
+  }
+  for (const name of set.filter((each) => !has(each))) {
+    complain(name, `No column is matched to ${labelOf(layout, name)}`)
+  }
+  uses.forEach((use, place) => {
+    const name = nameOf(use) ?? ''
+    if (!use || set.includes(name) || !sets.flat().includes(name) || BESIDE_ANY.has(name)) return
+    if (!chosen[place]) return void (uses[place] = isMoney(name) ? null : SKIP)
+    const others = set.map((each) => labelOf(layout, each)).join(' and ')
+    complain(null, `${labelOf(layout, use)} can't be read together with ${others}. Keep one.`)
+  })
+}
+
+/** Columns that one set needs, and that are still read beside any other. */
+const BESIDE_ANY = new Set(['openedOn', 'total'])
+
+/** The office's choices come first, then those for the last such file, then the headings' own. */
+export function matchColumns(
+  headings: Headings,
+  width: number,
+  presets: Presets,
+  { columns = {} }: Mapping
+): Match {
+  const { layout } = presets
+  const letters = Array.from({ length: width }, (_, place) => letterOf(place))
+  for (const [letter, use] of Object.entries(columns)) {
+    if (isPossible(use, presets)) continue
+    const message = `Column ${letter} can't be read as ${labelOf(layout, use)} in this kind of file`
+    throw fieldRefusal('malformed', 'mapping', message)
+  }
+  const chosen = letters.map((letter) => columns[letter] ?? null)
+  const remembered = (headings.line > 0 && presets.remembered[headings.shape]) || []
+  const uses: Uses = [...chosen]
+  for (const preset of [remembered, usualUses(headings.texts, presets)]) {
+    const taken = new Set(uses.filter((use) => use !== SKIP).map(identityOf))
+    preset.slice(0, width).forEach((use, place) => {
+      if (use && isPossible(use, presets) && !taken.has(identityOf(use))) uses[place] ??= use
+    })
+  }
+
+  const problems: RowError[] = []
+  const complain: Complain = (column, message) =>
+    void problems.push({ line: Math.max(1, headings.line), column, message })
+  for (const [name, { optional, label }] of Object.entries(layout.columns)) {
+    if (!optional && !uses.includes(name)) complain(name, `No column is matched to ${label}`)
+  }
+  for (const sets of layout.either ?? []) chooseSet(sets, uses, { layout, chosen, complain })
+  const identities = uses.map(identityOf)
+  uses.forEach((use, place) => {
+    const first = identities.indexOf(identityOf(use))
+    if (!use || use === SKIP || first === place) return
+    const both = `Columns ${letters[first]} and ${letters[place]} are both`
+    complain(isScheme(use) ? null : use, `${both} matched to ${labelOf(layout, use)}. Keep one.`)
+  })
+  return { headings, uses, problems }
+}
