@@ -10,6 +10,10 @@ export const limits = {
   tableBytes: 20 * MB,
   tableUnpackedBytes: 100 * MB,
   tableRows: 200_000,
+  tableColumns: 256,
+  /** How far down a title may push a file's headings. */
+  tableTitleRows: 50,
+  heldFileHours: 6,
   listedRowErrors: 10_000,
   attachments: 3,
   attachmentBytes: 10 * MB,
