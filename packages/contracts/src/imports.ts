@@ -6,6 +6,7 @@ import { choice, dateValue, instantValue, moneyValue } from './fields'
 import { signedLinkSchema } from './files'
 import { pageOf, pageQuerySchema } from './paging'
 import { questionSchema } from './questions'
+import { fileOptionsSchema } from './spreadsheets'
 
 export const importKinds = ['members', 'accounts', 'transactions'] as const
 export type ImportKind = (typeof importKinds)[number]
@@ -19,8 +20,8 @@ export const importTotalsSchema = z.object({
   debits: moneyValue,
   from: dateValue.nullable(),
   to: dateValue.nullable(),
-  /** Opening balances, by scheme. */
-  schemes: z.array(z.object({ name: z.string(), accounts: z.int(), balance: moneyValue })),
+  /** Opening balances, by scheme. That of a loan scheme is below zero, and `isOwed`. */
+  schemes: z.array(z.object({ name: z.string(), accounts: z.int(), balance: moneyValue, isOwed: z.boolean().optional() })),
 })
 export type ImportTotals = z.infer<typeof importTotalsSchema>
 
@@ -41,7 +42,7 @@ export const importOutcomeSchema = fileSchema.extend({
   id: z.string().nullable(),
   sample: z.array(sampleRowSchema),
   notes: z.array(z.string()),
-  /** How many rows seem to be there already. Any at all need `confirm=true`. */
+  /** How many rows seem to be there already. `questions` asks what to do with them. */
   matches: z.int(),
   warning: z.string().nullable(),
   questions: z.array(questionSchema),
@@ -57,7 +58,7 @@ export const pastImportSchema = fileSchema.extend({
 })
 export type PastImport = z.infer<typeof pastImportSchema>
 
-export const importOptionsSchema = batchOptionsSchema
+export const importOptionsSchema = batchOptionsSchema.extend(fileOptionsSchema.shape)
 export type ImportOptions = z.infer<typeof importOptionsSchema>
 
 /** Rows done of all. Each stage counts from nothing again. */
@@ -97,7 +98,7 @@ export const importEndpoints = defineEndpoints({
   members: {
     ...upload,
     path: '/admin/imports/members',
-    summary: 'Import members, all or none; with dryRun, a preview (200)',
+    summary: 'Import members, or a register with a column for each scheme; with dryRun, a preview (200)',
   },
   accounts: {
     ...upload,

@@ -1,8 +1,9 @@
 import { accountTypes } from '@coop/domain'
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
-import { choice, dateField, dateValue, idField, line } from './fields'
+import { choice, dateField, dateValue, idField } from './fields'
 import { limits } from './limits'
+import { newSchemeSchema, schemeNameField } from './schemes'
 
 /** What a file is read as. */
 export const tableKinds = ['members', 'accounts', 'transactions', 'recovery'] as const
@@ -10,10 +11,10 @@ export type TableKind = (typeof tableKinds)[number]
 
 /** A column that has each member's amount in one scheme. */
 export const schemeColumnSchema = z.object({
-  schemeName: line('Scheme name', 80),
+  schemeName: schemeNameField,
   type: choice(accountTypes),
   /** For the numbers of new accounts, where the scheme has no prefix of its own. */
-  numberPrefix: line('Number prefix', 12).nullish(),
+  numberPrefix: newSchemeSchema.shape.numberPrefix,
 })
 export type SchemeColumn = z.infer<typeof schemeColumnSchema>
 

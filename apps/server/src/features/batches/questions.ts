@@ -38,13 +38,18 @@ export class Questions {
     if (this.#confirmsAll || this.#answers[question.id] === YES) question.answer = YES
   }
 
-  /** Gives the chosen value, or null until there is one. A value has no comma or colon. */
+  /**
+   * Gives the chosen value, or null until there is one. A value has no comma or colon.
+   * `confirmed` is the value that `confirm=true` stands for, where one does.
+   */
   choose<const Value extends string>(
     doubt: Doubt,
-    choices: readonly { value: Value; label: string }[]
+    choices: readonly { value: Value; label: string }[],
+    confirmed?: NoInfer<Value>
   ): Value | null {
     const question = this.#ask(doubt, [...choices])
-    const chosen = choices.find(({ value }) => value === this.#answers[question.id])?.value ?? null
+    const given = this.#answers[question.id] ?? (this.#confirmsAll ? confirmed : undefined)
+    const chosen = choices.find(({ value }) => value === given)?.value ?? null
     question.answer = chosen
     return chosen
   }

@@ -1,14 +1,19 @@
-import { endOfDay, signedAmount, startOfDay } from '@coop/domain'
+import { addDays, dateAt, endOfDay, signedAmount, startOfDay } from '@coop/domain'
 import type { Db } from '../../platform/database/database'
 import { forEachPaced } from '../../platform/pacing'
 import type { LedgerChange } from '../ledger/service'
-import type { IndexedAccount } from '../tables/service'
-import { countTwins, type Probe } from './queries'
+import type { IndexedAccount } from '../spreadsheets/service'
+import { countTwins, selectSheetCredits, type Probe } from './queries'
 
 export type Posting = Extract<LedgerChange, { action: 'post' }> & {
   line: number
   account: IndexedAccount
+  /** What the file says the balance is after it. */
+  balance: number | null
 }
+
+/** How far a day book's date may be from the day on which the sheet was posted. */
+const NEARBY_DAYS = 15
 
 const wordingOf = ({ entry }: Posting): string =>
   ['', entry.reference, entry.description].join('\n')
@@ -53,4 +58,39 @@ export async function findLookalikes(
     for (const line of lines.slice(0, twins.get(probe.line) ?? 0)) matches.push(line)
   })
   return { repeats, matches }
+}
+
+/**
+ * The lines that look like a credit which a recovery sheet made a few days earlier or later. One
+ * such credit is the match of one line at most, and of none if a line has its very date.
+ */
+export async function findSheetCredits(
+  db: Db,
+  postings: Posting[],
+  matched: ReadonlySet<number>
+): Promise<number[]> {
+  const probed = new Map<number, Posting>()
+  const probes: Probe[] = []
+  const sameDay = new Set<string>()
+  await forEachPaced(postings, (posting) => {
+    const { line, account, accountId, entry } = posting
+    const { date, kind, amount } = entry
+    if (matched.has(line)) return void sameDay.add([accountId, date, kind, amount].join())
+    if (kind !== 'credit' || account.lastPosition === 0) return
+    const from = startOfDay(addDays(date, -NEARBY_DAYS))
+    if (from > account.lastPosition) return
+    probes.push({ line, accountId, from, to: endOfDay(addDays(date, NEARBY_DAYS)), kind, amount })
+    probed.set(line, posting)
+  })
+
+  const lines = new Set<number>()
+  const taken = new Set<string>()
+  await forEachPaced(await selectSheetCredits(db, probes), ({ line, position }) => {
+    const posting = probed.get(line)
+    if (!posting || lines.has(line)) return
+    const { accountId, entry } = posting
+    if (sameDay.has([accountId, dateAt(position), entry.kind, entry.amount].join())) return
+    if (taken.size < taken.add(accountId + position).size) lines.add(line)
+  })
+  return [...lines]
 }

@@ -1,99 +1,126 @@
-import { emailField, newMemberSchema, phoneField } from '@coop/contracts'
-import { countOf, fold } from '@coop/domain'
+import type { SampleRow } from '@coop/contracts'
+import { countOf, fold, formatFigure, toDecimal } from '@coop/domain'
 import { isStillReferenced } from '../../platform/database/failures'
+import { newId } from '../../platform/ids'
 import { forEachPaced } from '../../platform/pacing'
 import { keepCodeBatch } from '../activation-codes/service'
 import { addMembers, mailInvitations } from '../members/service'
-import { indexMembers, membershipNoColumn, type Layout, type RowOf } from '../tables/service'
-import { cannotUndo, onceOnly, refuseEdited, sampleOf, saveInParts, Tally } from './plan'
-import type { Importer, Job, Plan } from './plan'
+import { SchemeBook } from '../schemes/service'
+import { indexAccounts, indexMembers, type FaultyRow, type Row } from '../spreadsheets/service'
+import { undoAccounts } from './accounts'
+import { planOpenings } from './openings'
+import { askForOnlyNew, cannotUndo, confirmMatches, onceOnly, refuseEdited } from './plan'
+import { sampleOf, saveInParts, type Importer, type Job, type Plan } from './plan'
 import * as queries from './queries'
+import { openingsInRegister, type RegisterRow } from './register'
 
-const layout = {
-  columns: {
-    membershipNo: membershipNoColumn,
-    fullName: {
-      type: 'text',
-      aliases: ['member name', 'name of member', 'name of the member', 'name'],
-      rule: newMemberSchema.shape.fullName,
-    },
-    email: {
-      type: 'text',
-      optional: true,
-      aliases: ['email address', 'email id'],
-      rule: emailField,
-    },
-    phone: {
-      type: 'number',
-      optional: true,
-      aliases: ['phone no', 'mobile', 'mobile no', 'telephone', 'contact no'],
-      rule: phoneField,
-    },
-  },
-} as const satisfies Layout
+type OwnJob = Job<'members'>
 
-type Row = RowOf<typeof layout>
-
-/** Gives the lines that look like a member who is already there under a slightly other number. */
-async function checkNumbers({ db, context, table, advance }: Job<Row>): Promise<number[]> {
-  const known = await indexMembers(db, context.caller)
-  const checkOnce = onceOnly(table.problems, 'membershipNo')
-  const lookalikes: number[] = []
-  await forEachPaced([...table.rows, ...table.faultyRows], (row, index) => {
-    const { line, membershipNo, fullName } = row
-    advance('checking', index + 1)
-    if (!membershipNo) return
-    checkOnce(line, membershipNo)
-    const holder = known.get(membershipNo)
-    if (holder) {
-      const message = `${holder.fullName} already has the number ${holder.membershipNo}`
-      return table.problems.add(line, 'membershipNo', message)
-    }
-    const near = known.get(known.nearMiss(membershipNo) ?? '')
-    if (near && fold(near.fullName) === fold(fullName ?? '')) lookalikes.push(line)
-  })
-  return lookalikes
+interface Person extends RegisterRow {
+  row: Row<'members'>
+  isNew: boolean
 }
 
-function mailNote({ context, table }: Job<Row>): string[] {
-  const count = table.rows.reduce((sum, row) => sum + Number(row.email !== null), 0)
+/** `lookalikes` are the lines of someone who is there under a slightly different number. */
+async function findPeople(job: OwnJob): Promise<{ people: Person[]; lookalikes: number[] }> {
+  const { db, context, table, problems, advance } = job
+  const known = await indexMembers(db, context.caller)
+  const employees = new Map<string, string>()
+  await forEachPaced(known.values(), ({ employeeNo, fullName }) => {
+    if (employeeNo) employees.set(fold(employeeNo), fullName)
+  })
+  const [checkOnce, checkEmployeeOnce] = [onceOnly(problems), onceOnly(problems)]
+  const lookalikes: number[] = []
+  const holderOf = (row: FaultyRow<'members'>): Person['member'] | undefined => {
+    const { line, membershipNo = '', employeeNo, fullName = '' } = row
+    if (membershipNo) checkOnce(line, 'membershipNo', membershipNo)
+    if (employeeNo) checkEmployeeOnce(line, 'employeeNo', employeeNo)
+    const holder = known.get(membershipNo)
+    if (holder && fold(holder.fullName) !== fold(fullName)) {
+      const message = `${holder.fullName} already has the number ${holder.membershipNo}`
+      problems.add(line, 'membershipNo', message)
+    }
+    if (holder) return holder
+    const employee = employeeNo && employees.get(fold(employeeNo))
+    if (employee) problems.add(line, 'employeeNo', `${employee} already has this employee number`)
+    const near = known.get(known.nearMiss(membershipNo) ?? '')
+    if (near && fold(near.fullName) === fold(fullName)) lookalikes.push(line)
+  }
+
+  const people: Person[] = []
+  await forEachPaced(table.rows, (row, index) => {
+    advance('checking', index + 1)
+    const holder = holderOf(row)
+    people.push({ row, isNew: !holder, member: holder ?? { id: newId(), membershipNo: row.membershipNo } })
+  })
+  await forEachPaced(table.faultyRows, holderOf)
+  return { people, lookalikes }
+}
+
+function mailNote({ context }: OwnJob, added: Person[]): string[] {
+  const count = added.reduce((sum, { row }) => sum + Number(row.email !== null), 0)
   if (count === 0 || !context.mailer.configured) return []
   return [`${countOf(count, 'member')} will be sent their activation code by e-mail.`]
 }
 
-async function plan(job: Job<Row>): Promise<Plan> {
-  const { context, importId, table } = job
-  const { society, societyId } = context.caller
+function toSample({ row }: Person, { table, context }: OwnJob): SampleRow {
+  const { line, membershipNo, employeeNo, fullName, email, phone, inSchemes = [] } = row
+  const balances = table.schemes.map(({ schemeName }, at) => {
+    const units = inSchemes[at] ?? null
+    const { moneyStyle } = context.caller.society
+    return units !== null && `${schemeName} ${formatFigure(toDecimal(units), moneyStyle)}`
+  })
+  const detail = [membershipNo, employeeNo, email, phone, ...balances].filter(Boolean).join(' · ')
+  return { line, title: fullName, detail, kind: null, amount: null }
+}
+
+async function plan(job: OwnJob): Promise<Plan> {
+  const { db, context, importId, table } = job
+  const { caller } = context
+  const { people, lookalikes } = await findPeople(job)
+  const added = people.filter(({ isNew }) => isNew)
+  const book = await SchemeBook.read(db, caller)
+  const { openings } =
+    table.schemes.length > 0
+      ? await openingsInRegister(job, people, { book, accounts: await indexAccounts(db, caller) })
+      : { openings: [] }
+  const accounts = await planOpenings(job, openings, book)
+
+  const there = people.filter(({ isNew }) => !isNew).map(({ row }) => row.line)
+  const matches = [
+    ...askForOnlyNew(job, there, added.length + openings.length + table.faultyRows.length > 0),
+    ...confirmMatches(job, lookalikes, {
+      topic: 'already_there',
+      because: 'a member of that name has the same number, but for zeros or punctuation',
+      question: 'Add them as other members?',
+    }),
+  ]
   let invitations: Awaited<ReturnType<typeof addMembers>> = []
   return {
-    matches: {
-      lines: await checkNumbers(job),
-      because: 'a member of that name has the same number, but for zeros or punctuation',
-    },
-    totals: new Tally().totals(table.rows.length),
-    sample: sampleOf(table.rows).map(({ line, membershipNo, fullName, email, phone }) => {
-      const detail = [membershipNo, email, phone].filter(Boolean).join(' · ')
-      return { line, title: fullName, detail, kind: null, amount: null }
-    }),
-    notes: mailNote(job),
+    ...accounts,
+    matches,
+    totals: { ...accounts.totals, rowCount: added.length },
+    sample: sampleOf(added.length > 0 ? added : people).map((each) => toSample(each, job)),
+    notes: [...accounts.notes, ...mailNote(job, added)],
     async before(tx) {
       invitations = []
-      await saveInParts(job, table.rows, async (part) => {
-        const members = part.map((row) => ({ ...row, role: 'member' }) as const)
-        const added = await addMembers(tx, context, { societyId, importId }, members)
-        invitations.push(...added.filter(({ row }) => row.email !== null))
+      await saveInParts(job, added, async (part) => {
+        const members = part.map(({ row, member }) => ({ ...row, ...member, role: 'member' }) as const)
+        const made = await addMembers(tx, context, { societyId: caller.societyId, importId }, members)
+        invitations.push(...made.filter(({ row }) => row.email !== null))
       })
-      await keepCodeBatch(tx, context, importId, table.rows.length)
+      if (added.length > 0) await keepCodeBatch(tx, context, importId, added.length)
+      await accounts.before(tx)
     },
-    committed: () => mailInvitations(context, society, invitations),
+    committed: () => mailInvitations(context, caller.society, invitations),
   }
 }
 
-export const membersImporter: Importer<typeof layout> = {
-  layout,
-  template: Object.keys(layout.columns),
+export const membersImporter: Importer<'members'> = {
+  template: ['membershipNo', 'fullName', 'email', 'phone', 'employeeNo'],
   plan,
-  async undo(db, { caller }, id) {
+  async undo(db, context, id) {
+    const { caller } = context
     const registered = await queries.selectRegisteredMember(db, caller, id)
     if (registered) throw cannotUndo(`${registered.fullName} has registered.`)
     const held = await queries.selectAccountOfImportedMember(db, caller, id)
@@ -102,13 +129,16 @@ export const membersImporter: Importer<typeof layout> = {
     }
     const { all, edited, first } = await queries.countImported(db, caller, { id, table: 'members' })
     if (first) refuseEdited(edited, 'members', `number ${first}`)
+    const accounts = await undoAccounts(db, context, id)
     return {
       removes: all,
-      remove: (tx) =>
-        queries.deleteImportedMembers(tx, caller, id).catch((error: unknown) => {
+      async remove(tx) {
+        await accounts.remove(tx)
+        await queries.deleteImportedMembers(tx, caller, id).catch((error: unknown) => {
           if (!isStillReferenced(error)) throw error
           throw cannotUndo('one of its members is on a recovery sheet or has a document.')
-        }),
+        })
+      },
     }
   },
 }

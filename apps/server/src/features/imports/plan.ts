@@ -1,11 +1,11 @@
-import type { ImportProgress, ImportTotals, SampleRow } from '@coop/contracts'
+import type { ImportKind, ImportProgress, ImportTotals, SampleRow } from '@coop/contracts'
 import { chunks, countOf, fold, toDecimal, type CalendarDate, type Movement } from '@coop/domain'
 import type { Context } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
 import { Refusal } from '../../platform/refusal'
 import type { Plan as BatchPlan, Questions } from '../batches/service'
 import type { LedgerProblem } from '../ledger/service'
-import type { Layout, RowOf, RowProblems, Table } from '../tables/service'
+import type { RowProblems, Table } from '../spreadsheets/service'
 
 type Writes = Partial<
   Pick<
@@ -14,13 +14,18 @@ type Writes = Partial<
   >
 >
 
+export interface Matches {
+  count: number
+  warning: string
+}
+
 /** What a file would do. */
 export interface Plan extends Writes {
   totals: ImportTotals
   sample: SampleRow[]
   notes: string[]
-  /** The lines that seem to be there already, and what to say of them. */
-  matches: { lines: number[]; because: string }
+  /** What was asked about rows that seem to be there already. */
+  matches: Matches[]
   /** Adds what the ledger refuses to the problems of the file's lines. */
   blame?(problems: LedgerProblem[]): void
 }
@@ -32,33 +37,32 @@ export interface Undoing {
   remove(tx: Tx): Promise<void>
 }
 
-export interface Job<Row> {
+export interface Job<Kind extends ImportKind = ImportKind> {
   db: Db
   questions: Questions
+  problems: RowProblems
   context: Context
   importId: string
-  table: Table<Row>
+  table: Table<Kind>
   /** Says how many of the table's rows a stage has dealt with. */
   advance(stage: ImportProgress['stage'], done: number): void
 }
 
-/** One kind of import. `plan` adds what is wrong with the rows to `table.problems`. */
-export interface Importer<L extends Layout = Layout> {
-  layout: L
+/** One kind of import. `plan` adds what is wrong with the rows to the job's `problems`. */
+export interface Importer<Kind extends ImportKind = ImportKind> {
   /** The headings of its template. */
   template: readonly string[]
-  plan(job: Job<RowOf<L>>): Promise<Plan>
+  plan(job: Job<Kind>): Promise<Plan>
   /** Refuses what has been built on or edited. It is asked again inside the write. */
   undo?(db: Db, context: Context, importId: string): Promise<Undoing>
 }
 
 const SAMPLE_ENDS = 3
-const NAMED_LINES = 5
 const SAVED_TOGETHER = 10_000
 
 /** Some thousands of rows at a time, which bounds the memory and gives the progress. */
 export async function saveInParts<Row>(
-  { advance }: Pick<Job<Row>, 'advance'>,
+  { advance }: Pick<Job, 'advance'>,
   rows: Row[],
   save: (part: Row[]) => Promise<void>
 ): Promise<void> {
@@ -76,24 +80,47 @@ export function sampleOf<Row>(rows: Row[]): Row[] {
   return [...rows.slice(0, SAMPLE_ENDS), ...rows.slice(-SAMPLE_ENDS)]
 }
 
-/** "line 4", "lines 4, 9, 12, 13, 20 and 7 more". */
-export function nameLines(lines: number[]): string {
-  const more = lines.length - NAMED_LINES
-  const named = lines.slice(0, NAMED_LINES).join(', ')
-  return `line${lines.length > 1 ? 's' : ''} ${named}${more > 0 ? ` and ${more} more` : ''}`
+/** Says which lines seem to be there already. */
+export function matchesOf({ problems }: Job, lines: number[], because: string): Matches {
+  const count = countOf(lines.length, 'row seems', 'rows seem')
+  const warning = `${count} to be there already (${problems.nameAll(lines)}): ${because}.`
+  return { count: lines.length, warning }
+}
+
+/** Asks for a yes about lines that are there already, or that look as if they were. */
+export function confirmMatches(
+  job: Job,
+  lines: number[],
+  { topic, because, question }: { topic: string; because: string; question: string }
+): Matches[] {
+  if (lines.length === 0) return []
+  const matches = matchesOf(job, lines, because)
+  const covers = [job.table.fingerprint, lines]
+  job.questions.confirm({ topic, message: `${matches.warning} ${question}`, covers })
+  return [matches]
+}
+
+/** Members and accounts are never added twice, so the one way on is to leave those lines out. */
+export function askForOnlyNew(job: Job, there: number[], hasNew: boolean): Matches[] {
+  if (!hasNew) {
+    for (const line of there) job.problems.add(line, null, 'All that this row holds is there already')
+    if (job.problems.count === 0) throw new Refusal('file_refused', 'This file holds nothing to add')
+    return []
+  }
+  const because = 'what is there stays as it is, whatever the file says of it'
+  return confirmMatches(job, there, { topic: 'only_new', because, question: 'Import only what is new?' })
 }
 
 /** Gives a check that refuses a number which an earlier line has. */
 export function onceOnly(
-  problems: RowProblems,
-  column: string
-): (line: number, number: string) => void {
+  problems: RowProblems
+): (line: number, column: string, number: string) => void {
   const firstLines = new Map<string, number>()
-  return (line, number) => {
+  return (line, column, number) => {
     const other = firstLines.get(fold(number))
     if (other === undefined) return void firstLines.set(fold(number), line)
     const [first, second] = [Math.min(line, other), Math.max(line, other)]
-    problems.add(second, column, `${number} is also on line ${first}`)
+    problems.add(second, column, `${number} is also on ${problems.nameOf(first)}`)
   }
 }
 

@@ -60,6 +60,25 @@ export function countTwins(db: Db, probes: Probe[]): Promise<{ line: number; cou
   })
 }
 
+/** The credits from recovery sheets that each probe describes, unless they have been reversed. */
+export function selectSheetCredits(
+  db: Db,
+  probes: Probe[]
+): Promise<{ line: number; position: Position }[]> {
+  return inBatches(probes, async (batch) => {
+    const { rows } = await sql<{ line: number; position: Position }>`
+      select probe.line, twin.position
+      from ${rowSet(db, batch)} as probe
+      cross join transactions as twin
+      where twin."accountId" = probe."accountId"
+        and twin.position between probe."from" and probe."to"
+        and twin.kind = probe.kind and twin.amount = probe.amount
+        and twin."sheetId" is not null and twin."reversedById" is null
+      order by probe.line, twin.position`.execute(db)
+    return rows
+  })
+}
+
 export function selectRegisteredMember(
   db: Db,
   { societyId }: Scope,
@@ -85,6 +104,7 @@ export function selectAccountOfImportedMember(
     .select(['fullName', 'accountNo'])
     .where('accounts.societyId', '=', societyId)
     .where('members.importId', '=', importId)
+    .where('accounts.importId', 'is distinct from', importId)
     .limit(1)
     .executeTakeFirst()
 }

@@ -1,6 +1,6 @@
 import type { ImportKind, ImportOptions, ImportOutcome, ImportTotals } from '@coop/contracts'
 import type { Page, PageQuery, PastImport } from '@coop/contracts'
-import { countOf, formatDate, todayIn } from '@coop/domain'
+import { formatDate, todayIn } from '@coop/domain'
 import { toInstant } from '../../platform/clock'
 import type { Context } from '../../platform/context'
 import { csvStream } from '../../platform/csv'
@@ -13,10 +13,10 @@ import { newId } from '../../platform/ids'
 import { readCursor, textKey, toPage } from '../../platform/paging'
 import { found, Refusal } from '../../platform/refusal'
 import { runBatch } from '../batches/service'
-import { readTable } from '../tables/service'
+import { readTable } from '../spreadsheets/service'
 import { accountsImporter } from './accounts'
 import { membersImporter } from './members'
-import { nameLines, type Importer, type Job, type Plan } from './plan'
+import type { Importer, Job } from './plan'
 import type { ReportProgress } from './progress'
 import * as queries from './queries'
 import { transactionsImporter } from './transactions'
@@ -27,8 +27,6 @@ const importers: Record<ImportKind, Importer> = {
   accounts: accountsImporter,
   transactions: transactionsImporter,
 }
-
-const LONGEST_NAME = 120
 
 function toPastImport(row: queries.ImportRecord): PastImport {
   const { id, kind, fileName, undoneBy, undoneAt } = row
@@ -56,45 +54,31 @@ async function refuseSameFile(
   )
 }
 
-function warningOf({ lines, because }: Plan['matches']): string | null {
-  if (lines.length === 0) return null
-  const count = countOf(lines.length, 'row seems', 'rows seem')
-  return `${count} to be there already (${nameLines(lines)}): ${because}.`
-}
-
-type Upload = ImportOptions & { kind: ImportKind; file: UploadedFile }
+type Upload = Partial<ImportOptions> & { kind: ImportKind; file: UploadedFile }
 
 export async function importFile(
   context: Context,
   { kind, file, ...options }: Upload,
   report: ReportProgress
 ): Promise<ImportOutcome> {
-  const table = await readTable(context, file.bytes, importers[kind].layout, (done, total) =>
-    report({ stage: 'reading', done, total })
-  )
+  const table = await readTable(context, kind, file, {
+    ...options,
+    onProgress: (done, total) => report({ stage: 'reading', done, total }),
+  })
   const total = table.rows.length + table.faultyRows.length
-  const advance: Job<unknown>['advance'] = (stage, done) => report({ stage, done, total })
+  const advance: Job['advance'] = (stage, done) => report({ stage, done: Math.min(done, total), total })
   advance('checking', 0)
-  const { problems, fingerprint } = table
-  const fileName = file.name.slice(-LONGEST_NAME).replace(/\p{C}/gu, '') || kind
+  const { fingerprint, fileName } = table
 
   return runBatch(context, { ...options, onProgress: advance }, async (db, questions) => {
-    if (problems.count === 0) await refuseSameFile(db, context, { kind, fingerprint })
+    const problems = table.begin(questions)
+    const isRead = problems.count === 0 && problems.openChoices.length === 0
+    if (isRead) await refuseSameFile(db, context, { kind, fingerprint })
     const id = newId()
-    const plan = await importers[kind].plan({
-      db,
-      questions,
-      context,
-      importId: id,
-      table,
-      advance,
-    })
-    const { totals, sample, matches } = plan
-    const warning = warningOf(matches)
-    if (warning) {
-      const message = `${warning} Confirm to import.`
-      questions.confirm({ topic: 'already_there', message, covers: [fingerprint, matches.lines] })
-    }
+    const job = { db, questions, problems, context, importId: id, table, advance }
+    const plan = await importers[kind].plan(job)
+    const { totals, matches } = plan
+    const sample = plan.sample.map((each) => ({ ...each, line: problems.at(each.line, null, '').line }))
     const row = { id, societyId: context.caller.societyId, kind, fileName, fingerprint }
     return {
       ...plan,
@@ -106,11 +90,16 @@ export async function importFile(
         return {
           ...{ id: options.dryRun ? null : id, kind, fileName, ...totals, sample },
           notes: [...table.notes, ...plan.notes],
-          ...{ matches: matches.lines.length, warning, questions: review.questions },
+          matches: matches.reduce((sum, { count }) => sum + count, 0),
+          warning: matches.map(({ warning }) => warning).join(' ') || null,
+          questions: review.questions,
         }
       },
       stillHolds: async (tx) => !(await queries.selectSameFile(tx, row)),
-      after: (tx) => insertRows(tx, 'imports', [{ ...row, totals: JSON.stringify(totals) }]),
+      async after(tx) {
+        await insertRows(tx, 'imports', [{ ...row, totals: JSON.stringify(totals) }])
+        await table.remember(tx)
+      },
     }
   })
 }

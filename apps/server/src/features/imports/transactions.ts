@@ -1,179 +1,145 @@
-import { newTransactionSchema, type SampleRow } from '@coop/contracts'
-import { countOf, formatDate, runsNewestFirst, toDecimal } from '@coop/domain'
-import type { DateOrder, Movement } from '@coop/domain'
+import type { SampleRow } from '@coop/contracts'
+import { countOf, formatDate, runsNewestFirst, toDecimal, type DateOrder } from '@coop/domain'
 import { forEachPaced } from '../../platform/pacing'
 import type { LedgerProblem } from '../ledger/service'
-import { accountNoColumn, indexAccounts, type Layout, type RowOf } from '../tables/service'
-import { findLookalikes, type Posting } from './lookalikes'
-import { nameLines, sampleOf, Tally, type Importer, type Job, type Plan } from './plan'
+import { indexAccounts, type Row } from '../spreadsheets/service'
+import { findLookalikes, findSheetCredits, type Posting } from './lookalikes'
+import { askAboutCategories, categoryIn, movementReader } from './movements'
+import { confirmMatches, matchesOf, sampleOf, Tally } from './plan'
+import type { Importer, Job, Matches, Plan } from './plan'
+import { compareBalances } from './running-balance'
 
-const { reference, description } = newTransactionSchema.shape
-const amountColumn = (
-  ...aliases: string[]
-): { type: 'amount'; optional: true; aliases: string[] } => ({
-  type: 'amount',
-  optional: true,
-  aliases,
-})
+type OwnJob = Job<'transactions'>
 
-const layout = {
-  columns: {
-    accountNo: accountNoColumn,
-    date: { type: 'date', aliases: ['transaction date', 'txn date', 'posting date', 'value date'] },
-    kind: {
-      type: 'choice',
-      optional: true,
-      aliases: ['dr/cr', 'cr/dr', 'debit/credit', 'credit/debit', 'transaction type', 'type'],
-      choices: { credit: ['cr', 'deposit'], debit: ['dr', 'withdrawal'] },
-    },
-    amount: amountColumn('transaction amount', 'txn amount'),
-    debit: amountColumn(
-      'debit amount',
-      'debits',
-      'dr',
-      'withdrawal',
-      'withdrawals',
-      'withdrawal amount',
-      'money out'
-    ),
-    credit: amountColumn(
-      'credit amount',
-      'credits',
-      'cr',
-      'deposit',
-      'deposits',
-      'deposit amount',
-      'money in'
-    ),
-    reference: {
-      type: 'text',
-      optional: true,
-      aliases: [
-        'reference no',
-        'ref',
-        'ref no',
-        'voucher no',
-        'receipt no',
-        'cheque no',
-        'chq/ref no',
-      ],
-      rule: reference,
-    },
-    description: {
-      type: 'text',
-      optional: true,
-      aliases: [
-        'transaction description',
-        'narration',
-        'particulars',
-        'details',
-        'remarks',
-        'memo',
-      ],
-      rule: description,
-    },
-  },
-  either: [
-    ['debit', 'credit'],
-    ['kind', 'amount'],
-  ],
-} as const satisfies Layout
-
-type Row = RowOf<typeof layout>
-type Fault = [column: string, message: string]
-
-function movementOf({ kind, amount, debit, credit }: Row, twoSided: boolean): Movement | Fault {
-  if (debit && credit) return ['credit', 'A row has a debit or a credit, not both']
-  const side = twoSided ? (debit ? 'debit' : 'credit') : kind
-  const [column, figure] = twoSided ? [side ?? '', debit || credit] : ['amount', amount]
-  if (!side) return ['kind', 'Write credit or debit']
-  if (!figure) return [column, 'The row needs an amount of more than zero']
-  if (figure > 0) return { kind: side, amount: figure }
-  return [column, 'Write the amount without a minus sign: debit or credit gives its direction']
+interface Read {
+  postings: Posting[]
+  /** The accounts that lack a row, whose balances therefore prove nothing. */
+  unsure: Set<string>
+  zeroLines: number[]
 }
 
-/** `unsure` are the accounts that lack a row, whose balances therefore prove nothing. */
-async function readPostings(job: Job<Row>): Promise<{ postings: Posting[]; unsure: Set<string> }> {
-  const { db, context, table } = job
+async function readPostings(job: OwnJob): Promise<Read> {
+  const { db, context, table, problems } = job
   const accounts = await indexAccounts(db, context.caller)
-  const twoSided = table.columns.includes('debit')
-  const postings: Posting[] = []
-  const unsure = new Set<string>()
+  const movementOf = movementReader(job)
+  const read: Read = { postings: [], unsure: new Set(), zeroLines: [] }
+  const oddCategories: Row<'transactions'>[] = []
   const leaveOut = ({ line, accountNo }: { line: number; accountNo?: string }): void => {
     if (!accountNo) return
     const account = accounts.get(accountNo)
-    if (!account)
-      table.problems.add(line, 'accountNo', accounts.explainUnknown(accountNo, 'account'))
-    unsure.add((account ?? accounts.get(accounts.nearMiss(accountNo) ?? ''))?.id ?? '')
+    if (!account) problems.add(line, 'accountNo', accounts.explainUnknown(accountNo, 'account'))
+    read.unsure.add((account ?? accounts.get(accounts.nearMiss(accountNo) ?? ''))?.id ?? '')
   }
 
   await forEachPaced(table.faultyRows, leaveOut)
   await forEachPaced(table.rows, (row) => {
-    const { line, date, reference, description } = row
+    const { line, date, reference, description, balance } = row
     const account = accounts.get(row.accountNo)
-    const movement = movementOf(row, twoSided)
-    if (Array.isArray(movement)) table.problems.add(line, ...movement)
+    const movement = movementOf(row)
+    if (Array.isArray(movement)) problems.add(line, ...movement)
     if (!account || Array.isArray(movement)) return leaveOut(row)
-    const entry = { date, kind: movement.kind, amount: movement.amount, reference, description }
-    postings.push({ action: 'post', accountId: account.id, entry, line, account })
+    if (!movement) return void read.zeroLines.push(line)
+    const category = categoryIn(row, movement)
+    if (row.category && !category) oddCategories.push(row)
+    const { kind, amount } = movement
+    const entry = { date, kind, amount, reference, description, category }
+    read.postings.push({ action: 'post', accountId: account.id, entry, line, account, balance })
   })
-  return { postings, unsure }
+  askAboutCategories(job, oddCategories)
+  return read
+}
+
+/** Asks whether lines that seem to be there already are imported, and gives the postings that are. */
+function askAboutOverlap(
+  job: OwnJob,
+  postings: Posting[],
+  { lines, topic, because }: { lines: number[]; topic: string; because: string }
+): { kept: Posting[]; matches: Matches[] } {
+  const fresh = postings.length - lines.length
+  if (lines.length === 0 || fresh === 0) {
+    const question = 'Import them a second time?'
+    return { kept: postings, matches: confirmMatches(job, lines, { topic, because, question }) }
+  }
+  const matches = matchesOf(job, lines, because)
+  const answer = job.questions.choose(
+    { topic, message: matches.warning, covers: [job.table.fingerprint, lines] },
+    [
+      { value: 'new', label: `Import only the ${countOf(fresh, 'new row')}` },
+      { value: 'all', label: `Import all ${countOf(postings.length, 'row')}` },
+    ],
+    'all'
+  )
+  const there = new Set(answer === 'new' ? lines : [])
+  return { kept: postings.filter(({ line }) => !there.has(line)), matches: [matches] }
 }
 
 /** Turns the ledger's refusal into problems of the file's lines. */
 function blameLines(
-  { table }: Job<Row>,
-  { postings, unsure }: Awaited<ReturnType<typeof readPostings>>,
-  problems: LedgerProblem[]
+  { table, problems }: OwnJob,
+  { postings, unsure }: Omit<Read, 'zeroLines'>,
+  refused: LedgerProblem[]
 ): void {
-  problems.forEach(({ index, field, message }) => {
+  for (const { index, field, message } of refused) {
     const posting = postings[index]
-    if (!posting || (field === 'amount' && unsure.has(posting.accountId))) return
+    if (!posting || (field === 'amount' && unsure.has(posting.accountId))) continue
     const amountColumn = table.columns.includes('amount') ? 'amount' : posting.entry.kind
-    table.problems.add(
-      posting.line,
-      field === 'amount' ? amountColumn : (field ?? 'accountNo'),
-      message
-    )
-  })
+    problems.add(posting.line, field === 'amount' ? amountColumn : (field ?? 'accountNo'), message)
+  }
 }
 
 function toSample({ line, account, entry }: Posting, order: DateOrder): SampleRow {
-  const { date, kind, amount, description, reference } = entry
-  const detail = [formatDate(date, order), description, reference].filter(Boolean).join(' · ')
-  return { line, title: account.accountNo, detail, kind, amount: toDecimal(amount) }
+  const { date, kind, amount, description, reference, category } = entry
+  const detail = [formatDate(date, order), category, description, reference].filter(Boolean)
+  return { line, title: account.accountNo, detail: detail.join(' · '), kind, amount: toDecimal(amount) }
 }
 
-async function plan(job: Job<Row>): Promise<Plan> {
-  const { db, context } = job
-  const read = await readPostings(job)
-  const { postings } = read
-  const sample = sampleOf(postings).map((each) => toSample(each, context.caller.society.dateOrder))
-  const { repeats, matches } = await findLookalikes(db, postings)
-  const tally = new Tally()
-  await forEachPaced(postings, ({ accountId, entry }) => tally.add(accountId, entry.date, entry))
-
+async function plan(job: OwnJob): Promise<Plan> {
+  const { db, context, problems } = job
+  const { postings: all, unsure, zeroLines } = await readPostings(job)
+  const { repeats, matches: twins } = await findLookalikes(db, all)
   const notes: string[] = []
+  if (zeroLines.length > 0) {
+    notes.push(`Left out, because the amount is zero: ${problems.nameAll(zeroLines)}.`)
+    if (all.length + problems.count === 0) problems.add(zeroLines[0] ?? 0, null, 'No row has an amount')
+  }
   if (repeats.length > 0) {
     const count = countOf(repeats.length, 'row is', 'rows are')
-    notes.push(`${count} identical to an earlier one (${nameLines(repeats)}). Each is posted.`)
+    notes.push(`${count} identical to an earlier one (${problems.nameAll(repeats)}). Each is posted.`)
   }
-  if (runsNewestFirst(postings)) {
-    postings.reverse()
+  const isUpwards = runsNewestFirst(all)
+  if (isUpwards) {
+    all.reverse()
     notes.push('The dates run newest first, so the file is read from the bottom up.')
   }
+
+  // Until the rows are all read, what these would ask may be mistaken.
+  const isRead = problems.count === 0 && problems.openChoices.length === 0
+  if (isRead) notes.push(...compareBalances(job, all))
+  const sameDay = askAboutOverlap(job, all, {
+    lines: isRead ? twins : [],
+    topic: 'already_there',
+    because: 'the account has that amount on that date',
+  })
+  const { kept: postings, matches } = askAboutOverlap(job, sameDay.kept, {
+    lines: isRead ? await findSheetCredits(db, all, new Set(twins)) : [],
+    topic: 'credited_by_sheet',
+    because: 'a recovery sheet credited that amount a few days earlier or later',
+  })
+
+  const tally = new Tally()
+  await forEachPaced(postings, ({ accountId, entry }) => tally.add(accountId, entry.date, entry))
+  const sample = sampleOf(postings).map((each) => toSample(each, context.caller.society.dateOrder))
   return {
     totals: tally.totals(postings.length),
-    sample,
+    sample: isUpwards ? sample.reverse() : sample,
     notes,
-    matches: { lines: matches, because: 'the account has that amount on that date' },
+    matches: [...sameDay.matches, ...matches],
     changes: postings,
-    blame: (problems) => blameLines(job, read, problems),
+    blame: (refused) => blameLines(job, { postings, unsure }, refused),
   }
 }
 
-export const transactionsImporter: Importer<typeof layout> = {
-  layout,
-  template: ['accountNo', 'date', 'kind', 'amount', 'reference', 'description'],
+export const transactionsImporter: Importer<'transactions'> = {
+  template: ['accountNo', 'date', 'kind', 'amount', 'reference', 'description', 'category'],
   plan,
 }

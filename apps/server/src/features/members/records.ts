@@ -30,13 +30,13 @@ export async function addMembers(
   tx: Tx,
   platform: Platform,
   origin: Scope & { importId?: string; codeSeed?: string },
-  members: readonly NewMember[]
+  members: readonly (NewMember & { id?: string })[]
 ): Promise<Invitation[]> {
   const invitations: Invitation[] = []
   await forEachPaced(members, (member) => {
     const { membershipNo, employeeNo = null, fullName, role, email = null, phone = null } = member
     const row = withKeys({
-      id: newId(),
+      id: member.id ?? newId(),
       societyId: origin.societyId,
       membershipNo,
       numberKey: '',

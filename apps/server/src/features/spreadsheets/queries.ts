@@ -4,10 +4,10 @@ import type { Db } from '../../platform/database/database'
 import type { AccountRow, MemberRow } from '../../platform/database/tables'
 import { inPages } from '../../platform/database/row-sets'
 
-const memberColumns = ['id', 'membershipNo', 'fullName', 'status'] as const
+const memberColumns = ['id', 'membershipNo', 'employeeNo', 'fullName', 'status'] as const
 const accountColumns = [
-  ...['id', 'accountNo', 'memberId', 'status'],
-  ...['openedOn', 'balanceDate', 'lastPosition'],
+  ...['id', 'accountNo', 'memberId', 'schemeId', 'type', 'status'],
+  ...['openedOn', 'balanceDate', 'balance', 'lastPosition'],
 ] as const
 
 export type IndexedMember = Pick<MemberRow, (typeof memberColumns)[number]>

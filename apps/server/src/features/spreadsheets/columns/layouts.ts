@@ -1,6 +1,6 @@
 import { accountNoField, emailField, membershipNoField, phoneField } from '@coop/contracts'
-import { line, newMemberSchema, newTransactionSchema, rateField } from '@coop/contracts'
-import type { TableKind } from '@coop/contracts'
+import { employeeNoField, newMemberSchema, newTransactionSchema } from '@coop/contracts'
+import { schemeNameField, type TableKind } from '@coop/contracts'
 import { SCHEMES, type Column, type Layout } from './layout'
 
 /** Headings, parted by commas. */
@@ -30,7 +30,7 @@ const accountNo = {
 
 const employeeNo = {
   ...optional('number', 'Employee number', 'emp no, emp id, emp code, employee id, employee code, staff no'),
-  rule: line('Employee number', 40),
+  rule: employeeNoField,
 } as const satisfies Column
 
 const kind = {
@@ -59,7 +59,8 @@ const accountDetails = {
     'Loan: instalments left',
     'instalments left, installments left, remaining instalments, balance instalments'
   ),
-  loanRate: { ...optional('text', 'Loan: yearly rate', 'loan interest rate'), rule: rateField },
+  ratePercent: optional('text', 'Yearly rate', 'loan rate, interest rate, rate of interest, rate'),
+  firstMonth: optional('text', 'First month to collect', 'first month'),
   repayment: {
     type: 'choice',
     label: 'Loan: kind of repayment',
@@ -100,7 +101,7 @@ const accounts = {
     schemeName: {
       ...optional('text', 'Scheme name', 'scheme'),
       filled: true,
-      rule: line('Scheme name', 80),
+      rule: schemeNameField,
     },
     type: {
       type: 'choice',
@@ -124,7 +125,6 @@ const accounts = {
     ...accountDetails,
     openedOn: { ...accountDetails.openedOn, filled: true },
     monthlyAmount: optional('amount', 'Monthly amount', 'monthly subscription'),
-    ratePercent: { ...optional('text', 'Yearly rate', 'interest rate, rate'), rule: rateField },
     termMonths: optional('number', 'Term in months', 'term in months'),
   },
   either: [[['accountNo', 'schemeName', 'type', 'openedOn'], [SCHEMES]]],
@@ -168,19 +168,7 @@ const transactions = {
       ),
       rule: newTransactionSchema.shape.description,
     },
-    category: {
-      type: 'choice',
-      label: 'Category',
-      optional: true,
-      choices: {
-        payment: ['paidin', 'repayment', 'deposit'],
-        withdrawal: ['paidout', 'loanpaidout'],
-        interest: ['interestcharged'],
-        dividend: [],
-        fee: ['fees'],
-        opening: ['openingbalance', 'owedatthestart'],
-      },
-    },
+    category: optional('text', 'Category', 'transaction category'),
     balance: {
       ...optional('amount', 'Running balance', 'running balance, balance after, closing balance'),
       signed: true,

@@ -14,6 +14,7 @@ function cellOf(cell: XLSX.CellObject | undefined): Cell {
   if (cell.t === 'e') return XLSX.utils.format_cell(cell) || '#N/A'
   const { v: value = null, z: format } = cell
   if (typeof value !== 'number' || typeof format !== 'string') return value
+  if (format.endsWith('%')) return { number: value, shown: `${+(value * 100).toFixed(6)}%` }
   const saysMore = SIDE.test(format) || (Number.isInteger(value) && PATTERN.test(format))
   const shown = saysMore && XLSX.utils.format_cell(cell)
   return shown && shown !== String(value) ? { number: value, shown } : value
