@@ -1,5 +1,6 @@
-import type { ImportKind, ImportOptions, NewSociety } from '@coop/contracts'
+import type { ImportKind, importOptionsSchema, NewSociety } from '@coop/contracts'
 import { expect } from 'vitest'
+import type { z } from 'zod'
 import { fileForm } from './uploads'
 import { refusalOf, useServer } from './use-server'
 
@@ -8,6 +9,8 @@ export const ACCOUNTS =
   'membershipNo,accountNo,schemeName,type,openedOn,openingBalance,balanceDate\n'
 export const MOVES = 'accountNo,date,kind,amount,description\n'
 
+type Query = z.input<typeof importOptionsSchema>
+
 /** A server for one test file, and societies on it whose office imports files. */
 export async function useOffices() {
   const server = await useServer()
@@ -15,8 +18,17 @@ export async function useOffices() {
   async function office(details: Partial<NewSociety> = {}) {
     const society = await server.addSociety(details)
     const { api } = society.admin
-    const send = (kind: ImportKind, file: string | Buffer, query: Partial<ImportOptions> = {}) =>
+    const send = (kind: ImportKind, file: string | Buffer, query: Query = {}) =>
       api.imports[kind]({ form: fileForm(`${kind}.csv`, file), query })
+    /** Saves a file, giving these answers to its questions in turn. */
+    const answering = async (kind: ImportKind, file: string | Buffer, ...values: string[]) => {
+      const given: string[] = []
+      for (const value of values) {
+        const { questions } = await refusalOf(send(kind, file, { answers: given.join() }))
+        given.push(`${questions.find(({ answer }) => !answer)?.id}:${value}`)
+      }
+      return send(kind, file, { answers: given.join() })
+    }
     const errorsOf = async (kind: ImportKind, file: string) => {
       const { status, rows } = await refusalOf(send(kind, file))
       expect(status).toBe(422)
@@ -30,7 +42,7 @@ export async function useOffices() {
     }
     const balancesOf = async (accountNo: string) =>
       (await historyOf(accountNo)).map((row) => Number(row.balanceAfter))
-    return { ...society, api, send, errorsOf, undo, accountOf, historyOf, balancesOf }
+    return { ...society, api, send, answering, errorsOf, undo, accountOf, historyOf, balancesOf }
   }
 
   /** With the deposit account TD-0073, which holds 100 on 1 January 2026. */

@@ -1,3 +1,4 @@
+import * as XLSX from '@e965/xlsx'
 import { strToU8, zipSync } from 'fflate'
 
 // Tables for tests and benchmarks.
@@ -9,6 +10,7 @@ export const paddedCell = (number: number) => ({ xml: ` s="2"><v>${number}</v>` 
 
 const SCHEMAS = 'http://schemas.openxmlformats.org'
 const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`
+const TYPES = 'application/vnd.openxmlformats-officedocument.spreadsheetml'
 /** The cell styles from 2 on. */
 const FORMATS = ['0000', '&quot;TD-&quot;00\\/00', '&quot;&quot;0.00&quot; Dr&quot;']
 const eachFormat = (xml: (id: number, code: string) => string) =>
@@ -39,7 +41,11 @@ function sheetXml(rows: SheetCell[][]) {
 export function workbookOf(...sheets: SheetCell[][][]) {
   const each = (xml: (no: number) => string) => sheets.map((_, at) => xml(at + 1)).join('')
   const parts = {
-    'xl/workbook.xml': `<workbook xmlns:r="${RELATIONS}"><sheets>${each(
+    '[Content_Types].xml': `<Types xmlns="${SCHEMAS}/package/2006/content-types">${[
+      `<Override PartName="/xl/workbook.xml" ContentType="${TYPES}.sheet.main+xml"/>`,
+      `<Override PartName="/xl/styles.xml" ContentType="${TYPES}.styles+xml"/>`,
+    ].join('')}</Types>`,
+    'xl/workbook.xml': `<workbook xmlns="${SCHEMAS}/spreadsheetml/2006/main" xmlns:r="${RELATIONS}"><sheets>${each(
       (no) => `<sheet name="Sheet${no}" sheetId="${no}" r:id="s${no}"/>`
     )}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${each(
@@ -60,4 +66,20 @@ export function claimingSize(workbook: Buffer, bytes: number) {
   const copy = Buffer.from(workbook)
   copy.writeUInt32LE(bytes, copy.lastIndexOf('PK\x01\x02') + 24)
   return copy
+}
+
+type Sheet = (string | number | Date | null | XLSX.CellObject)[][]
+
+/** A workbook in any format that SheetJS writes. `shape` may merge or hide cells in its first tab. */
+export function bookOf(
+  tabs: Record<string, Sheet>,
+  bookType: XLSX.BookType = 'xlsx',
+  shape: Partial<XLSX.WorkSheet> = {}
+): Buffer {
+  const book = XLSX.utils.book_new()
+  Object.entries(tabs).forEach(([name, rows], index) => {
+    const sheet = XLSX.utils.aoa_to_sheet(rows, { UTC: true })
+    XLSX.utils.book_append_sheet(book, index === 0 ? { ...sheet, ...shape } : sheet, name)
+  })
+  return XLSX.write(book, { type: 'buffer', bookType })
 }

@@ -21,7 +21,14 @@ export const importTotalsSchema = z.object({
   from: dateValue.nullable(),
   to: dateValue.nullable(),
   /** Opening balances, by scheme. That of a loan scheme is below zero, and `isOwed`. */
-  schemes: z.array(z.object({ name: z.string(), accounts: z.int(), balance: moneyValue, isOwed: z.boolean().optional() })),
+  schemes: z.array(
+    z.object({
+      name: z.string(),
+      accounts: z.int(),
+      balance: moneyValue,
+      isOwed: z.boolean().optional(),
+    })
+  ),
 })
 export type ImportTotals = z.infer<typeof importTotalsSchema>
 
@@ -98,7 +105,8 @@ export const importEndpoints = defineEndpoints({
   members: {
     ...upload,
     path: '/admin/imports/members',
-    summary: 'Import members, or a register with a column for each scheme; with dryRun, a preview (200)',
+    summary:
+      'Import members, or a register with a column for each scheme; with dryRun, a preview (200)',
   },
   accounts: {
     ...upload,

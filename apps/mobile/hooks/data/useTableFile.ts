@@ -25,7 +25,7 @@ export interface TableFile {
   setMapping: (mapping: Mapping) => void
   /** Set once the office has accepted the columns. */
   matched: MatchedFile | null
-  accept: () => void
+  accept: (balanceDate?: string) => void
   matchAgain: () => void
 }
 
@@ -67,9 +67,8 @@ export function useTableFile(kind: TableKind): TableFile {
       clear()
       holding.mutate(file)
     },
-    accept() {
-      // The date on show may be one that the file's title gave.
-      const balanceDate = columns.data?.balances?.date ?? undefined
+    accept(balanceDate) {
+      setMapping({ ...mapping, balanceDate })
       setMatched({ fileId: id, mapping: JSON.stringify({ ...mapping, balanceDate }) })
     },
     matchAgain: () => setMatched(null),

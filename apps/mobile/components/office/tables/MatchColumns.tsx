@@ -1,5 +1,5 @@
 import { SKIP, type ColumnMatch, type ColumnUse } from '@coop/contracts'
-import { countOf } from '@coop/domain'
+import { countOf, isCalendarDate } from '@coop/domain'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Button, DateInput, FieldFrame, FileChooser, Notice } from '@/components/ui'
@@ -62,6 +62,13 @@ function Columns({ file, match }: StepProps): ReactElement {
 function Step({ file, match }: StepProps): ReactElement {
   const { mapping, setMapping, columns } = file
   const today = useToday()
+  const [typedDate, setTypedDate] = useState<string>()
+  const [dateError, setDateError] = useState<string>()
+  const date = match.balances ? (typedDate ?? match.balances.date ?? '') : ''
+  const accept = (): void => {
+    if (!date || (isCalendarDate(date) && date <= today)) file.accept(date || undefined)
+    else setDateError('Enter a real date that is not after today')
+  }
   const place = { match, mapping, onChange: setMapping }
   const open = match.columns.filter(({ use, holdsAmounts }) => use === null && holdsAmounts).length
   return (
@@ -80,12 +87,20 @@ function Step({ file, match }: StepProps): ReactElement {
         </Stretch>
         {match.balances && (
           <Stretch from={200}>
-            <FieldFrame label="Date of the balances" hint="Earlier transactions will be refused.">
+            <FieldFrame
+              label="Date of the balances"
+              hint="Earlier transactions will be refused."
+              error={dateError}
+            >
               <DateInput
                 label="Date of the balances"
                 max={today}
-                value={mapping.balanceDate ?? match.balances.date ?? ''}
-                onChange={(date) => setMapping({ ...mapping, balanceDate: date || undefined })}
+                value={date}
+                invalid={dateError !== undefined}
+                onChange={(typed) => {
+                  setTypedDate(typed)
+                  setDateError(undefined)
+                }}
               />
             </FieldFrame>
           </Stretch>
@@ -100,7 +115,7 @@ function Step({ file, match }: StepProps): ReactElement {
         submits
         busy={columns.isFetching}
         disabled={match.problems.length > 0}
-        onPress={file.accept}
+        onPress={accept}
       />
     </>
   )

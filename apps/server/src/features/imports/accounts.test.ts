@@ -37,9 +37,9 @@ test('every fault is listed, and none of the good rows is saved', async () => {
     expect.stringMatching(/^6 membershipNo: The spreadsheet shortened/),
   ])
   const accounts =
-    '73,B1,S,loan,1/1/2020,,\n0073,td-0073,S,extra,1/1/2999,,\n0073,B2,S,deposit,1/1/2020,-1,1/1/2019'
+    '73,B1,S,lease,1/1/2020,,\n0073,td-0073,S,extra,1/1/2999,,\n0073,B2,S,deposit,1/1/2020,-1,1/1/2019'
   expect(await errorsOf('accounts', ACCOUNTS + accounts)).toEqual([
-    '2 type: "loan" is not one of: deposit, contribution, extra',
+    '2 type: "lease" is not one of: deposit, contribution, extra, loan',
     expect.stringMatching(/^2 membershipNo: No member has the number 73. Did you mean 0073\?/),
     "3 openedOn: The date can't be after today",
     '3 accountNo: There is already an account td-0073',
@@ -50,7 +50,7 @@ test('every fault is listed, and none of the good rows is saved', async () => {
 })
 
 test('a balance is never passed over for its heading, nor parted from its date', async () => {
-  const { send, errorsOf } = await officeWithAccount()
+  const { send, answering } = await officeWithAccount()
   const headed = (heading: string) =>
     `Member No,A/c No,Scheme,Type,Opened On,${heading}\n0074,N1,Thrift,deposit,1/1/2020,5000`
   for (const heading of ['Opening Balance Rs.', 'Op. Balance', 'Balance B/F']) {
@@ -58,12 +58,16 @@ test('a balance is never passed over for its heading, nor parted from its date',
       credits: '5000.00',
     })
   }
-  expect(await errorsOf('accounts', headed('Opening Balance KES'))).toEqual([
-    expect.stringMatching(/^1 openingBalance: .*looks like the opening balance/),
-  ])
-  expect(await errorsOf('accounts', headed('Balance (as on 31.03.2026)'))).toEqual([
-    expect.stringMatching(/^1 balanceDate: .*names a date/),
-  ])
+  for (const heading of ['Opening Balance KES', 'Closing Balance', 'Balance (as on 31.03.2026)']) {
+    const refusal = await refusalOf(send('accounts', headed(heading), { confirm: true }))
+    expect(refusal.code).toBe('confirmation_required')
+  }
+  const named = await answering('accounts', headed('Balance (as on 31.03.2026)'), '2026-03-31')
+  expect(named.sample[0]?.detail).toContain('balance on 31 Mar 2026')
+  const closing = headed('Closing Balance').replace('N1', 'N2')
+  expect(await answering('accounts', closing, 'openingBalance', 'opened')).toMatchObject({
+    credits: '5000.00',
+  })
   const counted = await send('members', 'Member No,Name\n5,Five\nTotal,1', { dryRun: true })
   expect(counted.rowCount).toBe(1)
 })

@@ -51,7 +51,11 @@ async function findPeople(job: OwnJob): Promise<{ people: Person[]; lookalikes: 
   await forEachPaced(table.rows, (row, index) => {
     advance('checking', index + 1)
     const holder = holderOf(row)
-    people.push({ row, isNew: !holder, member: holder ?? { id: newId(), membershipNo: row.membershipNo } })
+    people.push({
+      row,
+      isNew: !holder,
+      member: holder ?? { id: newId(), membershipNo: row.membershipNo },
+    })
   })
   await forEachPaced(table.faultyRows, holderOf)
   return { people, lookalikes }
@@ -105,8 +109,15 @@ async function plan(job: OwnJob): Promise<Plan> {
     async before(tx) {
       invitations = []
       await saveInParts(job, added, async (part) => {
-        const members = part.map(({ row, member }) => ({ ...row, ...member, role: 'member' }) as const)
-        const made = await addMembers(tx, context, { societyId: caller.societyId, importId }, members)
+        const members = part.map(
+          ({ row, member }) => ({ ...row, ...member, role: 'member' }) as const
+        )
+        const made = await addMembers(
+          tx,
+          context,
+          { societyId: caller.societyId, importId },
+          members
+        )
         invitations.push(...made.filter(({ row }) => row.email !== null))
       })
       if (added.length > 0) await keepCodeBatch(tx, context, importId, added.length)

@@ -42,11 +42,19 @@ export function movementReader(job: Job<'transactions'>): (row: Line) => Movemen
   const minusIsDebit = minus.length > 0 && plain.length === 0
   if (minusIsDebit) {
     const which = `Every debit has a minus sign or Dr (${problems.nameAll(minus)}).`
-    questions.confirm({ topic: 'minus_debits', message: `${which} Read them as money out?`, covers })
+    questions.confirm({
+      topic: 'minus_debits',
+      message: `${which} Read them as money out?`,
+      covers,
+    })
   }
   if (!columns.includes('debit') && !columns.includes('kind') && plain.length === 0) {
     const message = 'No column says credit or debit, and no amount is below zero.'
-    questions.confirm({ topic: 'all_credits', message: `${message} Is every row money in?`, covers })
+    questions.confirm({
+      topic: 'all_credits',
+      message: `${message} Is every row money in?`,
+      covers,
+    })
   }
 
   return (row) => {

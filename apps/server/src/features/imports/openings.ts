@@ -34,7 +34,10 @@ function balanceOf({ scheme, balance }: Opening): MinorUnits {
 }
 
 /** Gives a check of the dates in a row, of which a faulty row may have only some. */
-export function datesCheck({ context, problems }: Job): (row: {
+export function datesCheck({
+  context,
+  problems,
+}: Job): (row: {
   line: number
   openedOn?: CalendarDate | null
   balanceDate?: CalendarDate | null
@@ -68,7 +71,8 @@ function toAccount(opening: Opening, { importId, problems }: Job): AccountRow {
   const tooLong = accountNoField.safeParse(accountNo).error?.issues[0]
   if (tooLong) problems.add(line, column, tooLong.message)
   const details = { ...terms, memberId: member.id, accountNo, openedOn, importId }
-  if (!isLoan(scheme.type)) return newAccountRow(scheme, { ...details, balanceDate: opening.balanceDate })
+  if (!isLoan(scheme.type))
+    return newAccountRow(scheme, { ...details, balanceDate: opening.balanceDate })
 
   // A loan from older books always has a balance date, and its terms are those that remain.
   const isRunning = balance < 0 && !!terms.instalments
@@ -138,7 +142,9 @@ export async function planOpenings(
   job: Job,
   openings: Opening[],
   schemes: SchemeBook
-): Promise<Required<Pick<Plan, 'totals' | 'notes' | 'newAccounts' | 'changes' | 'blame' | 'before'>>> {
+): Promise<
+  Required<Pick<Plan, 'totals' | 'notes' | 'newAccounts' | 'changes' | 'blame' | 'before'>>
+> {
   const { problems } = job
   const newAccounts: AccountRow[] = []
   const changes: (LedgerChange & { line: number })[] = []

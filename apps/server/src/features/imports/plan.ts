@@ -103,12 +103,18 @@ export function confirmMatches(
 /** Members and accounts are never added twice, so the one way on is to leave those lines out. */
 export function askForOnlyNew(job: Job, there: number[], hasNew: boolean): Matches[] {
   if (!hasNew) {
-    for (const line of there) job.problems.add(line, null, 'All that this row holds is there already')
-    if (job.problems.count === 0) throw new Refusal('file_refused', 'This file holds nothing to add')
+    for (const line of there)
+      job.problems.add(line, null, 'All that this row holds is there already')
+    if (job.problems.count === 0)
+      throw new Refusal('file_refused', 'This file holds nothing to add')
     return []
   }
   const because = 'what is there stays as it is, whatever the file says of it'
-  return confirmMatches(job, there, { topic: 'only_new', because, question: 'Import only what is new?' })
+  return confirmMatches(job, there, {
+    topic: 'only_new',
+    because,
+    question: 'Import only what is new?',
+  })
 }
 
 /** Gives a check that refuses a number which an earlier line has. */

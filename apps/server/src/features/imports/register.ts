@@ -83,7 +83,17 @@ export async function openingsInRegister(
       if (!balanceDate) return problems.add(line, 'balanceDate', 'This balance needs its date')
       checkOnce(line, column, accountNo)
       const [openedOn, terms] = [row.openedOn ?? balanceDate, isSavings ? {} : loanTerms]
-      openings.push({ line, column, member, accountNo, scheme, openedOn, balance, balanceDate, terms })
+      openings.push({
+        line,
+        column,
+        member,
+        accountNo,
+        scheme,
+        openedOn,
+        balance,
+        balanceDate,
+        terms,
+      })
     })
     if (openings.length > before) checkDates(row)
     if (openings.length > limits.tableRows) {

@@ -49,7 +49,11 @@ export function compareBalances(job: Job, postings: Posting[]): string[] {
   const isDayBook = (): boolean =>
     given > 1 &&
     postings.some(({ accountId }) => accountId !== postings[0]?.accountId) &&
-    !firstDifference(postings, () => 'cash', () => undefined)
+    !firstDifference(
+      postings,
+      () => 'cash',
+      () => undefined
+    )
   if (!difference || isDayBook()) return ['The running balance agrees with the rows.']
 
   const { line, said, reached } = difference

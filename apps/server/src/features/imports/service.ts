@@ -66,7 +66,8 @@ export async function importFile(
     onProgress: (done, total) => report({ stage: 'reading', done, total }),
   })
   const total = table.rows.length + table.faultyRows.length
-  const advance: Job['advance'] = (stage, done) => report({ stage, done: Math.min(done, total), total })
+  const advance: Job['advance'] = (stage, done) =>
+    report({ stage, done: Math.min(done, total), total })
   advance('checking', 0)
   const { fingerprint, fileName } = table
 
@@ -78,7 +79,10 @@ export async function importFile(
     const job = { db, questions, problems, context, importId: id, table, advance }
     const plan = await importers[kind].plan(job)
     const { totals, matches } = plan
-    const sample = plan.sample.map((each) => ({ ...each, line: problems.at(each.line, null, '').line }))
+    const sample = plan.sample.map((each) => ({
+      ...each,
+      line: problems.at(each.line, null, '').line,
+    }))
     const row = { id, societyId: context.caller.societyId, kind, fileName, fingerprint }
     return {
       ...plan,

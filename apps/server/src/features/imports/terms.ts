@@ -3,7 +3,10 @@ import { isMonth, monthsNamedIn, type CellHabits } from '@coop/domain'
 import type { AccountDetails } from '../accounts/service'
 import type { Row, RowProblems } from '../spreadsheets/service'
 
-type TermCells = Pick<Row<'members'>, 'line' | 'instalments' | 'ratePercent' | 'repayment' | 'firstMonth'> &
+type TermCells = Pick<
+  Row<'members'>,
+  'line' | 'instalments' | 'ratePercent' | 'repayment' | 'firstMonth'
+> &
   Partial<Pick<Row<'accounts'>, 'monthlyAmount' | 'termMonths'>>
 
 export type Terms = Omit<AccountDetails, 'memberId' | 'accountNo' | 'openedOn'>
@@ -13,7 +16,10 @@ export const termColumns = ['instalments', 'ratePercent', 'repayment', 'firstMon
 /** The terms that a row gives, checked by the rules of the account's form. */
 export function termsIn(row: TermCells, habits: CellHabits, problems: RowProblems): Terms {
   const { line, monthlyAmount, repayment, firstMonth } = row
-  const check = <Value>(name: 'ratePercent' | 'instalments' | 'termMonths', value: Value): Value => {
+  const check = <Value>(
+    name: 'ratePercent' | 'instalments' | 'termMonths',
+    value: Value
+  ): Value => {
     const issue = newAccountSchema.shape[name].safeParse(value).error?.issues[0]
     if (issue) problems.add(line, name, issue.message)
     return value

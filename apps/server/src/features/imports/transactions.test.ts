@@ -14,8 +14,9 @@ test("rows of one day keep the file's order, and newest first is read upwards", 
     'Transaction Date,Transaction Type,Account Number,Debit Amount,Credit Amount,Balance\n' +
     '07/03/2026,BP,td-0073,90,,5\n07/03/2026,BGC,td-0073,,60,95\n06/03/2026,BGC,td-0073,0,10,35'
   expect((await send('transactions', bank)).notes).toEqual([
-    'These columns are not read: Transaction Type, Balance.',
+    'These columns are not read: Transaction Type.',
     expect.stringContaining('bottom up'),
+    'The running balance agrees with the rows.',
   ])
   expect(await balancesOf('TD-0073')).toEqual([100, 500, 50, 350, 25, 35, 95, 5])
 })
@@ -56,7 +57,7 @@ test('rows that match transactions already there need a confirmation', async () 
 test("the ledger's refusals come by line, and an unread row causes no false one", async () => {
   const { errorsOf, balancesOf } = await officeWithAccount()
   const overdraft = 'TD-0073,2/3/26,debit,150,'
-  expect(await errorsOf('transactions', `${MOVES}X,1/3/26,credit,0,\n${overdraft}`)).toEqual([
+  expect(await errorsOf('transactions', `${MOVES}X,1/3/26,credit,,\n${overdraft}`)).toEqual([
     '2 amount: The row needs an amount of more than zero',
     '2 accountNo: No account has the number X.',
     '3 amount: This would take TD-0073 below zero on 2 Mar 2026, to −₹50.00',
@@ -64,7 +65,7 @@ test("the ledger's refusals come by line, and an unread row causes no false one"
   expect(await errorsOf('transactions', `${MOVES}TD73,1/3/26,credit,90,\n${overdraft}`)).toEqual([
     '2 accountNo: No account has the number TD73. Did you mean TD-0073?',
   ])
-  const early = 'TD-0073,31/12/25,credit,5,\nTD-0073,1/3/26,debit,-5,'
+  const early = 'TD-0073,31/12/25,credit,5,\nTD-0073,1/3/26,credit,-5,'
   expect(await errorsOf('transactions', MOVES + early)).toEqual([
     expect.stringMatching(/^2 date: The opening balance/),
     expect.stringMatching(/^3 amount: .*minus sign/),

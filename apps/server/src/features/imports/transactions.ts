@@ -90,7 +90,13 @@ function blameLines(
 function toSample({ line, account, entry }: Posting, order: DateOrder): SampleRow {
   const { date, kind, amount, description, reference, category } = entry
   const detail = [formatDate(date, order), category, description, reference].filter(Boolean)
-  return { line, title: account.accountNo, detail: detail.join(' · '), kind, amount: toDecimal(amount) }
+  return {
+    line,
+    title: account.accountNo,
+    detail: detail.join(' · '),
+    kind,
+    amount: toDecimal(amount),
+  }
 }
 
 async function plan(job: OwnJob): Promise<Plan> {
@@ -100,11 +106,14 @@ async function plan(job: OwnJob): Promise<Plan> {
   const notes: string[] = []
   if (zeroLines.length > 0) {
     notes.push(`Left out, because the amount is zero: ${problems.nameAll(zeroLines)}.`)
-    if (all.length + problems.count === 0) problems.add(zeroLines[0] ?? 0, null, 'No row has an amount')
+    if (all.length + problems.count === 0)
+      problems.add(zeroLines[0] ?? 0, null, 'No row has an amount')
   }
   if (repeats.length > 0) {
     const count = countOf(repeats.length, 'row is', 'rows are')
-    notes.push(`${count} identical to an earlier one (${problems.nameAll(repeats)}). Each is posted.`)
+    notes.push(
+      `${count} identical to an earlier one (${problems.nameAll(repeats)}). Each is posted.`
+    )
   }
   const isUpwards = runsNewestFirst(all)
   if (isUpwards) {

@@ -52,7 +52,10 @@ async function memberFinder(
   const column = columns.includes('membershipNo') ? 'membershipNo' : 'employeeNo'
   const index = column === 'membershipNo' ? members : new NumberIndex<IndexedMember>()
   if (index !== members) {
-    await forEachPaced(members.values(), (each) => each.employeeNo && index.add(each.employeeNo, each))
+    await forEachPaced(
+      members.values(),
+      (each) => each.employeeNo && index.add(each.employeeNo, each)
+    )
   }
   return ({ line, [column]: number }) => {
     const member = number ? index.get(number) : undefined
@@ -143,7 +146,8 @@ export async function readSheetFile(
       const isTitled = namedIn(table.title).includes(month)
       // Many societies deduct the same every month, so a title that names this month settles it.
       const twin = isTitled ? undefined : await monthWithSameRows(db, context, month, rows)
-      if (twin) ask('saved_before', `These same amounts are already saved for ${formatMonth(twin)}.`)
+      if (twin)
+        ask('saved_before', `These same amounts are already saved for ${formatMonth(twin)}.`)
       return { rows, problems, notes: table.notes }
     },
   }

@@ -60,7 +60,11 @@ async function taskOf(
   const saved = layout.schemes ? await selectSchemes(db.read, caller) : []
   return {
     ...{ bytes, kind, mapping, confirm, answers, habits: habitsOf(context) },
-    schemes: saved.map(({ name, type, numberPrefix }) => ({ schemeName: name, type, numberPrefix })),
+    schemes: saved.map(({ name, type, numberPrefix }) => ({
+      schemeName: name,
+      type,
+      numberPrefix,
+    })),
     remembered: await selectMatched(db.read, caller, kind),
   }
 }
@@ -90,7 +94,10 @@ export async function matchColumns(
   return runInThread('columns', await taskOf(context, options.kind, bytes, options))
 }
 
-async function unpack<Item>(pieces: Uint8Array[], onPiece: (size: number) => void): Promise<Item[]> {
+async function unpack<Item>(
+  pieces: Uint8Array[],
+  onPiece: (size: number) => void
+): Promise<Item[]> {
   const items: Item[] = []
   for (let piece = pieces.shift(); piece; piece = pieces.shift()) {
     onPiece(items.push(...(JSON.parse(new TextDecoder().decode(piece)) as Item[])))

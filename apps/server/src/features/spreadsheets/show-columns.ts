@@ -45,7 +45,9 @@ export async function showColumns(task: ReadTask): Promise<ColumnMatch> {
     fields: Object.entries(layout.columns).map(([name, { label }]) => ({ name, label })),
     schemes: presets.schemes,
     makesSchemes: layout.schemes === 'any',
-    balances: dates && { date: mapping.balanceDate ?? (dates.length === 1 ? dates[0] : null) ?? null },
+    balances: dates && {
+      date: mapping.balanceDate ?? (dates.length === 1 ? dates[0] : null) ?? null,
+    },
     problems: [
       ...(isSettled ? [] : ['Choose the tabs to read']),
       ...match.problems.map(({ message }) => message),

@@ -453,6 +453,7 @@ export interface Tables {
   storedFiles: StoredFileRow
   documents: DocumentRow
   imports: ImportRow
+  matchedColumns: { societyId: string; kind: string; shape: string; uses: string; usedAt: number }
   codeBatches: CodeBatchRow
   recoverySheets: SheetRecord
   recoveryRows: SheetRowRecord

@@ -120,6 +120,8 @@ export const expectations: Record<string, Expectation> = {
   'PATCH /admin/transactions/:id': ['admin', on('transaction', { body: { ...entry, version: 1 } })],
   'DELETE /admin/transactions/:id': ['admin', on('transaction', { query: 'version=1' })],
 
+  'POST /admin/spreadsheets': ['admin', given({ body: make.csvForm('membershipNo,fullName') })],
+  'GET /admin/spreadsheets/:id/columns': ['admin', on('spreadsheet', { query: 'kind=members' })],
   'GET /admin/imports': ['admin'],
   'GET /admin/imports/progress': ['admin'],
   'GET /admin/imports/template/link': ['admin', given({ query: 'kind=members' })],

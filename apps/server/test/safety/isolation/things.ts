@@ -76,6 +76,7 @@ export async function makeThings(society: TestSociety, owner: Person) {
       body: { name: unique(PRIVATE), type: 'extra' },
     }),
     pending: await society.addPendingMember({ fullName: PRIVATE }),
+    spreadsheet: await society.admin.api.spreadsheets.hold({ form: members }),
     imported: await society.admin.api.imports.members({ form: members }),
     ...(await makeLedger(society, owner)),
     ...(await makePortal(society, owner)),

@@ -29,7 +29,11 @@ const accountNo = {
 } as const satisfies Column
 
 const employeeNo = {
-  ...optional('number', 'Employee number', 'emp no, emp id, emp code, employee id, employee code, staff no'),
+  ...optional(
+    'number',
+    'Employee number',
+    'emp no, emp id, emp code, employee id, employee code, staff no'
+  ),
   rule: employeeNoField,
 } as const satisfies Column
 
@@ -129,7 +133,9 @@ const accounts = {
   },
   either: [[['accountNo', 'schemeName', 'type', 'openedOn'], [SCHEMES]]],
   schemes: 'any',
-  identity: known('membershipNo, accountNo, schemeName, type, openedOn, openingBalance, balanceDate'),
+  identity: known(
+    'membershipNo, accountNo, schemeName, type, openedOn, openingBalance, balanceDate'
+  ),
 } as const satisfies Layout
 
 const transactions = {

@@ -1,7 +1,13 @@
 import type { Mapping } from '@coop/contracts'
 import { Refusal } from '../../../platform/refusal'
 import type { Tab } from '../files/tab'
-import { findHeadings, headingCandidates, headingsAt, type Headings, type Presets } from './headings'
+import {
+  findHeadings,
+  headingCandidates,
+  headingsAt,
+  type Headings,
+  type Presets,
+} from './headings'
 import { matchColumns } from './match'
 
 /** A tab, and where its headings stand. */

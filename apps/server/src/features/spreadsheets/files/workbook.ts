@@ -4,9 +4,29 @@ import * as XLSX from '@e965/xlsx'
 import { Refusal } from '../../../platform/refusal'
 import { isBlank, MOST_LINES, tooManyRows, tooWide, type Line, type Tab } from './tab'
 
-/** Such as 0000 or "TD-"000, as against a format with grouping, decimals or exponents. */
-const PATTERN = /^(?:"[^"]*"|\\.|[0 /-])+$/
+/** Quoted text, an escaped character, a digit's place, or a mark that stands for itself. */
+const PATTERN_PIECE = /"[^"]*"|\\.|[0 /-]/g
 const SIDE = /\b[dc]r\b|\\[dc]\\r/i
+
+/** A number under a format such as "TD-"00\/00, which SheetJS would take for a fraction. */
+function inPattern(number: number, format: string): string | null {
+  const pieces = format.match(PATTERN_PIECE) ?? []
+  const places = pieces.filter((piece) => piece === '0').length
+  if (places === 0 || pieces.join('') !== format || !/^\d+$/.test(String(number))) return null
+  const padded = String(number).padStart(places, '0')
+  const spare = padded.length - places + 1
+  const digits = [padded.slice(0, spare), ...padded.slice(spare)]
+  return pieces
+    .map((piece) => (piece === '0' ? digits.shift() : piece.replace(/^["\\]|"$/g, '')))
+    .join('')
+}
+
+/** What a number's format makes of it, where that says more than grouping and decimals do. */
+function shownOf(cell: XLSX.CellObject, number: number, format: string): string | null {
+  if (format === 'General') return null
+  if (format.endsWith('%')) return `${+(number * 100).toFixed(6)}%`
+  return SIDE.test(format) ? XLSX.utils.format_cell(cell) : inPattern(number, format)
+}
 
 function cellOf(cell: XLSX.CellObject | undefined): Cell {
   if (!cell) return null
@@ -14,9 +34,7 @@ function cellOf(cell: XLSX.CellObject | undefined): Cell {
   if (cell.t === 'e') return XLSX.utils.format_cell(cell) || '#N/A'
   const { v: value = null, z: format } = cell
   if (typeof value !== 'number' || typeof format !== 'string') return value
-  if (format.endsWith('%')) return { number: value, shown: `${+(value * 100).toFixed(6)}%` }
-  const saysMore = SIDE.test(format) || (Number.isInteger(value) && PATTERN.test(format))
-  const shown = saysMore && XLSX.utils.format_cell(cell)
+  const shown = shownOf(cell, value, format)
   return shown && shown !== String(value) ? { number: value, shown } : value
 }
 

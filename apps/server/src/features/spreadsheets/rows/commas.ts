@@ -49,10 +49,13 @@ function splitFault({ pieces }: Join): string {
 }
 
 function askOne(row: RowError, { pieces }: Join, { questions }: Reading): string | null {
-  return questions.choose({ topic: 'split_row', message: `Which is line ${row.line}?`, rows: [row] }, [
-    { value: 'joined', label: `One amount: ${pieces.join(',')}` },
-    { value: 'apart', label: `Separate cells: ${pieces.join(' and ')}` },
-  ])
+  return questions.choose(
+    { topic: 'split_row', message: `Which is line ${row.line}?`, rows: [row] },
+    [
+      { value: 'joined', label: `One amount: ${pieces.join(',')}` },
+      { value: 'apart', label: `Separate cells: ${pieces.join(' and ')}` },
+    ]
+  )
 }
 
 type Doubt = { line: Line; join: Join; hasOthers: boolean }

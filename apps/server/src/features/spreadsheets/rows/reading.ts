@@ -31,7 +31,11 @@ export interface Reading {
 const SHOWN_CHARACTERS = 160
 
 /** A heading such as "Date (MM/DD/YYYY)" casts doubt on the dates that it would read otherwise. */
-function readerOf(column: Column, heading: string, habits: CellHabits): (cell: Cell) => CellReading {
+function readerOf(
+  column: Column,
+  heading: string,
+  habits: CellHabits
+): (cell: Cell) => CellReading {
   const named = /\b(?:(mm\W?dd)|dd\W?mm)\W?yy/i.exec(heading)
   const order = named?.[1] ? 'mdy' : 'dmy'
   return (cell) => {
