@@ -45,8 +45,8 @@ export const fileRules = {
   },
   attachment: { wanted: 'a photo or a PDF', types: photosAndPdf, maxBytes: limits.attachmentBytes },
   table: {
-    wanted: 'a CSV or Excel file',
-    types: { ...tables, 'text/tab-separated-values': ['tsv'], 'text/plain': ['txt'] },
+    wanted: 'a CSV, Excel or OpenDocument spreadsheet',
+    types: { ...tables, 'application/vnd.oasis.opendocument.spreadsheet': ['ods'], 'text/tab-separated-values': ['tsv'], 'text/plain': ['txt'] },
     maxBytes: limits.tableBytes,
   },
   document: {

@@ -1,21 +1,21 @@
-import type { CodeBatch, CodeBatches, ImportKind, ImportOptions } from '@coop/contracts'
+import { ApiError } from '@coop/client'
+import { writeAnswers, YES } from '@coop/contracts'
+import type { Answers, CodeBatch, CodeBatches, ImportKind } from '@coop/contracts'
 import type { ImportOutcome, ImportProgress, PastImport, SignedLink } from '@coop/contracts'
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query'
-import { useId, useState } from 'react'
-import { formOf, type PickedFile } from '@/lib/pickedFile'
+import { useId } from 'react'
 import { api } from './api'
 import { usePagedQuery, type Paged } from './usePagedQuery'
+import type { MatchedFile } from './useTableFile'
 import { useWrite, type Write } from './useWrite'
 
-export type Sending = UseMutationResult<
-  ImportOutcome,
-  Error,
-  { file: PickedFile } & Partial<ImportOptions>
-> & {
-  /** How much of the file has gone up, from 0 to 1. */
-  sent: number
-}
+/** A preview, or the server's word on why the file won't do as it is. */
+export type Checked = { preview: ImportOutcome; refusal?: never } | { preview?: never; refusal: ApiError }
+
+/** The server has judged the file itself, so asking again would not help. */
+const isAboutFile = (error: unknown): error is ApiError =>
+  error instanceof ApiError && [400, 404, 409, 413, 422].includes(error.status)
 
 export function usePastImports(): Paged<PastImport> {
   return usePagedQuery({
@@ -31,30 +31,50 @@ export function usePastImport(id: string): UseQueryResult<PastImport> {
   })
 }
 
-/** Sends a file for a preview or to be saved, and keeps the answer. */
-export function useSendImport(kind: ImportKind): Sending {
-  const client = useQueryClient()
-  const [sent, setSent] = useState(0)
-  const mutation = useMutation({
-    mutationFn: ({ file, ...query }: NonNullable<Sending['variables']>) => {
-      setSent(0)
-      return api.imports[kind]({ form: formOf(file), query, onProgress: setSent })
-    },
-    // After a failure too: a file that got no answer may have been saved all the same.
-    onSettled: (_outcome, _error, { dryRun }) => void (dryRun || client.invalidateQueries()),
+/** A yes changes nothing in a preview, so only a choice makes it be worked out again. */
+export function useImportPreview(
+  kind: ImportKind,
+  file: MatchedFile,
+  { answers, enabled }: { answers: Answers; enabled: boolean }
+): UseQueryResult<Checked> {
+  const choices = Object.entries(answers).filter(([, value]) => value !== YES)
+  const query = { ...file, dryRun: true, answers: writeAnswers(Object.fromEntries(choices)) }
+  return useQuery({
+    queryKey: ['importPreview', kind, query],
+    queryFn: ({ signal }): Promise<Checked> =>
+      api.imports[kind]({ query, signal }).then(
+        (preview) => ({ preview }),
+        (error: unknown) => (isAboutFile(error) ? { refusal: error } : Promise.reject(error))
+      ),
+    enabled,
+    placeholderData: keepPreviousData,
+    retry: false,
+    staleTime: Infinity,
+    gcTime: 0,
   })
-  return { ...mutation, sent }
+}
+
+export function useSaveImport(
+  kind: ImportKind,
+  file: MatchedFile
+): UseMutationResult<ImportOutcome, Error, Answers> {
+  const client = useQueryClient()
+  return useMutation({
+    mutationFn: (answers) =>
+      api.imports[kind]({ query: { ...file, answers: writeAnswers(answers) } }),
+    // After a failure too: a file that got no answer may have been saved all the same.
+    onSettled: () => void client.invalidateQueries(),
+  })
 }
 
 const PROGRESS_EVERY_MS = 700
 
 /** Null when the server that answers is not the one at work, or none answers. */
-export function useImportProgress(enabled: boolean): ImportProgress | null {
+export function useImportProgress(): ImportProgress | null {
   // A key of its own, so that a preview's last count never opens the saving.
   const { data, isError } = useQuery({
     queryKey: ['importProgress', useId()],
     queryFn: ({ signal }) => api.imports.progress({ signal }),
-    enabled,
     refetchInterval: PROGRESS_EVERY_MS,
     gcTime: 0,
   })

@@ -15,6 +15,8 @@ export interface TableFile {
   picked: PickedFile | undefined
   /** Sends the file to the server, which holds it. It is sent only this once. */
   choose: (file: PickedFile) => void
+  /** For the same file once it is corrected: it keeps what was chosen for its columns. */
+  chooseAgain: (file: PickedFile) => void
   clear: () => void
   /** How much of it has gone up, from 0 to 1. */
   sent: number
@@ -65,6 +67,12 @@ export function useTableFile(kind: TableKind): TableFile {
     sendError: holding.error,
     choose(file) {
       clear()
+      holding.mutate(file)
+    },
+    chooseAgain(file) {
+      setSent(0)
+      setMatched(null)
+      setMapping({ columns: mapping.columns, balanceDate: mapping.balanceDate })
       holding.mutate(file)
     },
     accept(balanceDate) {

@@ -1,5 +1,4 @@
 import { importKinds, type PastImport } from '@coop/contracts'
-import { countOf } from '@coop/domain'
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import type { ReactElement } from 'react'
@@ -8,14 +7,14 @@ import { ListRow, PagedList, RowGroup, SectionLabel } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { usePastImports } from '@/hooks/data/useImports'
 import { useOpenFirst } from '@/hooks/ui/usePane'
-import { importGuides, IMPORTS } from './importGuides'
+import { contentsOf, importGuides, IMPORTS } from './importGuides'
 
 function PastImportRow({ past }: { past: PastImport }): ReactElement {
   const format = useFormat()
   return (
     <ListRow
       title={past.fileName}
-      subtitle={`${countOf(past.rowCount, importGuides[past.kind].noun)} · ${format.when(past.importedAt)}`}
+      subtitle={`${contentsOf(past)} · ${format.when(past.importedAt)}`}
       badge={past.undoneAt ? { label: 'Undone', tone: 'warning' } : undefined}
       href={`${IMPORTS}/${past.id}`}
     />

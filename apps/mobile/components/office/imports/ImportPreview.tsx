@@ -10,23 +10,20 @@ interface ImportPreviewProps {
 }
 
 export function ImportPreview({ preview, children }: ImportPreviewProps): ReactElement {
-  const { warning, notes, sample, rowCount } = preview
+  const { notes, sample, rowCount } = preview
   return (
     <>
       <SectionLabel title="Compare with your books" />
       <ControlTotals totals={preview} />
-      {warning !== null && <Notice kind="warning" message={warning} />}
-      {notes.map((note) => (
-        <Notice key={note} message={note} />
-      ))}
+      {notes.length > 0 && <Notice message={notes.join('\n')} />}
       {children}
       <SectionLabel
         title={sample.length < rowCount ? 'First and last rows, as read' : 'The rows, as read'}
       />
       <RowGroup>
-        {sample.map(({ line, title, detail, kind, amount }) => (
+        {sample.map(({ line, title, detail, kind, amount }, index) => (
           <ListRow
-            key={line}
+            key={index}
             title={title}
             subtitle={detail}
             value={

@@ -1,7 +1,7 @@
 import type { ImportProgress } from '@coop/contracts'
 import { countOf, formatCount } from '@coop/domain'
 import type { ReactElement } from 'react'
-import { UploadProgress } from '@/components/office/tables/UploadProgress'
+import { WorkCard } from '@/components/office/tables/WorkCard'
 import { useImportProgress } from '@/hooks/data/useImports'
 
 const stageLabels: Record<ImportProgress['stage'], string> = {
@@ -10,17 +10,11 @@ const stageLabels: Record<ImportProgress['stage'], string> = {
   saving: 'Saving the rows…',
 }
 
-interface ImportProgressCardProps {
-  /** How much of the file has gone up, from 0 to 1. */
-  sent: number
-  /** Shown until the server gives a count. */
-  label: string
-}
-
-export function ImportProgressCard({ sent, label }: ImportProgressCardProps): ReactElement {
-  const progress = useImportProgress(sent >= 1)
-  if (!progress) return <UploadProgress fraction={sent} label={label} />
+/** `label` is shown until the server gives a count. */
+export function ImportProgressCard({ label }: { label: string }): ReactElement {
+  const progress = useImportProgress()
+  if (!progress) return <WorkCard label={label} />
   const { stage, done, total } = progress
   const work = { share: done / total, count: `${formatCount(done)} of ${countOf(total, 'row')}` }
-  return <UploadProgress fraction={sent} label={stageLabels[stage]} work={work} />
+  return <WorkCard label={stageLabels[stage]} work={work} />
 }

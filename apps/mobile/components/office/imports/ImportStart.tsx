@@ -29,10 +29,10 @@ export function ImportStart({ kind, onPick }: ImportStartProps): ReactElement {
           />
         </View>
         <Text variant="caption" tone="muted">
-          Excel (.xlsx) or CSV, up to {most}. You see a preview before anything is saved.
+          Excel, OpenDocument or CSV, up to {most}. You match its columns and see a preview before anything is saved.
         </Text>
       </Card>
-      <SectionLabel title="Columns, in any order" />
+      <SectionLabel title="Columns, under any headings" />
       <ColumnGuide columns={columns} />
     </>
   )

@@ -1,5 +1,4 @@
 import type { PastImport } from '@coop/contracts'
-import { countOf } from '@coop/domain'
 import { router, useLocalSearchParams } from 'expo-router'
 import Undo from 'lucide-react-native/icons/undo-2'
 import { useState, type ReactElement, type ReactNode } from 'react'
@@ -10,7 +9,7 @@ import { useCodeBatches, usePastImport, useUndoImport } from '@/hooks/data/useIm
 import { messageOf } from '@/lib/errors'
 import { CodeBatchCard } from './CodeBatchCard'
 import { ControlTotals } from './ControlTotals'
-import { importGuides, IMPORTS } from './importGuides'
+import { contentsOf, importGuides, IMPORTS } from './importGuides'
 
 function ImportedCodes({ id }: { id: string }): ReactNode {
   return (
@@ -27,10 +26,9 @@ function UndoImport({ past }: { past: PastImport }): ReactElement {
   const undo = useUndoImport(past.id)
   const [problem, setProblem] = useState<string>()
   const askAndUndo = async (): Promise<void> => {
-    const rows = countOf(past.rowCount, importGuides[past.kind].noun)
     const agreed = await confirm({
       title: 'Undo this import?',
-      message: `This removes what is left of its ${rows}, and is kept as a correction. The file can then be imported again.`,
+      message: `This removes what is left of its ${contentsOf(past)}, and is kept as a correction. The file can then be imported again.`,
       confirmLabel: 'Undo import',
       destructive: true,
     })
@@ -55,7 +53,8 @@ function UndoImport({ past }: { past: PastImport }): ReactElement {
 
 function Details({ past }: { past: PastImport }): ReactElement {
   const format = useFormat()
-  const { next } = importGuides[past.kind]
+  // A register has brought its accounts with it.
+  const { next } = importGuides[past.schemes.length > 0 ? 'accounts' : past.kind]
   const imported = `Imported by ${past.importedBy} on ${format.dateTime(past.importedAt)}.`
   if (past.undoneAt) {
     const undone = `Undone by ${past.undoneBy} on ${format.dateTime(past.undoneAt)}.`

@@ -1,4 +1,5 @@
-import type { ImportKind } from '@coop/contracts'
+import type { ImportKind, ImportTotals } from '@coop/contracts'
+import { countOf } from '@coop/domain'
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
 import Users from 'lucide-react-native/icons/users'
 import Wallet from 'lucide-react-native/icons/wallet'
@@ -22,13 +23,15 @@ export const importGuides: Record<ImportKind, ImportGuide> = {
     title: 'Members',
     noun: 'member',
     icon: Users,
-    summary: 'Step 1 · names and numbers',
-    advice: 'One row for each new member. Each gets an activation code to register with.',
+    summary: 'Step 1 · a list, or your whole register',
+    advice: 'One row for each member. If the file has a column for each scheme, their accounts and balances come in too. Each new member gets an activation code.',
     columns: [
-      { name: 'membershipNo', hint: 'As in your register. 0073 is not 73.' },
-      { name: 'fullName', hint: 'The name that the member will see' },
-      { name: 'email', hint: 'For the activation code and forgotten passwords', optional: true },
-      { name: 'phone', hint: 'With or without the country code', optional: true },
+      { name: 'Membership number', hint: 'As in your register. 0073 is not 73.' },
+      { name: 'Name', hint: 'The name that the member will see' },
+      { name: 'E-mail', hint: 'For the activation code and forgotten passwords', optional: true },
+      { name: 'Phone', hint: 'With or without the country code', optional: true },
+      { name: 'Employee number', hint: 'By which payroll knows the member', optional: true },
+      { name: 'A column for each scheme', hint: 'The balance, or what is owed on a loan', optional: true },
     ],
     next: 'accounts',
   },
@@ -40,13 +43,13 @@ export const importGuides: Record<ImportKind, ImportGuide> = {
     advice:
       'One row for each account. If its history will follow, give the balance from just before that history starts.',
     columns: [
-      { name: 'membershipNo', hint: 'A member who is already here' },
-      { name: 'accountNo', hint: 'Different for every account' },
-      { name: 'schemeName', hint: 'Such as Thrift Deposit' },
-      { name: 'type', hint: 'deposit, contribution or extra' },
-      { name: 'openedOn', hint: 'Such as 1 Apr 2019' },
-      { name: 'openingBalance', hint: 'The balance brought forward', optional: true },
-      { name: 'balanceDate', hint: 'The day of that balance, if not openedOn', optional: true },
+      { name: 'Membership number', hint: 'A member who is already here' },
+      { name: 'Account number', hint: 'Different for every account' },
+      { name: 'Scheme name', hint: 'Such as Thrift Deposit' },
+      { name: 'Type of scheme', hint: 'deposit, contribution, extra or loan' },
+      { name: 'Opened on', hint: 'Such as 1 Apr 2019' },
+      { name: 'Balance', hint: 'Brought forward, or owed on a loan', optional: true },
+      { name: 'Date of the balance', hint: 'If not the day the account was opened', optional: true },
     ],
     next: 'transactions',
   },
@@ -57,12 +60,21 @@ export const importGuides: Record<ImportKind, ImportGuide> = {
     summary: 'Step 3 · history, oldest first',
     advice: 'One row for each credit or debit. With several files, start with the oldest.',
     columns: [
-      { name: 'accountNo', hint: 'An account that is already here' },
-      { name: 'date', hint: 'Such as 5 Mar 2026' },
-      { name: 'kind', hint: 'credit or debit' },
-      { name: 'amount', hint: 'Or, in place of kind and amount, the two columns debit and credit' },
-      { name: 'reference', hint: 'A receipt or voucher number', optional: true },
-      { name: 'description', hint: 'What the member will read', optional: true },
+      { name: 'Account number', hint: 'An account that is already here' },
+      { name: 'Date', hint: 'Such as 5 Mar 2026' },
+      { name: 'Amount', hint: 'With a minus sign or Dr for a debit, or as two columns: debit and credit' },
+      { name: 'Reference', hint: 'A receipt or voucher number', optional: true },
+      { name: 'Description', hint: 'What the member will read', optional: true },
+      { name: 'Category', hint: 'Such as interest, dividend or fee', optional: true },
+      { name: 'Running balance', hint: 'Compared with the rows, to catch a mistake', optional: true },
     ],
   },
+}
+
+/** "1,200 members and 3,470 accounts". */
+export function contentsOf({ kind, rowCount, schemes }: ImportTotals & { kind: ImportKind }): string {
+  const rows = countOf(rowCount, importGuides[kind].noun)
+  if (kind !== 'members' || schemes.length === 0) return rows
+  const accounts = countOf(schemes.reduce((sum, scheme) => sum + scheme.accounts, 0), 'account')
+  return rowCount > 0 ? `${rows} and ${accounts}` : accounts
 }

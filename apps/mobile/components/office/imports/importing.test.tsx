@@ -16,11 +16,13 @@ test("a file from the phone's own storage is corrected, imported, and ends in sl
 
   willPickCsv('0073,Zoë Rao\n0073,Imran Khan')
   await press('Choose file')
+  await press('Continue')
   await see('0073 is also on line 2')
 
   willPickCsv('0073,Zoë Rao\n0074,Imran Khan')
   await press('Choose file again')
-  await see('Zoë Rao')
+  await press('Continue')
+  await see('Compare with your books')
   setOnline(false)
   await see('Needs internet')
   setOnline(true)
