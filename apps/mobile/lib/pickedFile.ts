@@ -46,7 +46,12 @@ export const fileRules = {
   attachment: { wanted: 'a photo or a PDF', types: photosAndPdf, maxBytes: limits.attachmentBytes },
   table: {
     wanted: 'a CSV, Excel or OpenDocument spreadsheet',
-    types: { ...tables, 'application/vnd.oasis.opendocument.spreadsheet': ['ods'], 'text/tab-separated-values': ['tsv'], 'text/plain': ['txt'] },
+    types: {
+      ...tables,
+      'application/vnd.oasis.opendocument.spreadsheet': ['ods'],
+      'text/tab-separated-values': ['tsv'],
+      'text/plain': ['txt'],
+    },
     maxBytes: limits.tableBytes,
   },
   document: {

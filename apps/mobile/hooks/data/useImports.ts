@@ -11,7 +11,8 @@ import type { MatchedFile } from './useTableFile'
 import { useWrite, type Write } from './useWrite'
 
 /** A preview, or the server's word on why the file won't do as it is. */
-export type Checked = { preview: ImportOutcome; refusal?: never } | { preview?: never; refusal: ApiError }
+export type Checked =
+  { preview: ImportOutcome; refusal?: never } | { preview?: never; refusal: ApiError }
 
 /** The server has judged the file itself, so asking again would not help. */
 const isAboutFile = (error: unknown): error is ApiError =>

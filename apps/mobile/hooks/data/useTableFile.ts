@@ -13,10 +13,11 @@ export interface MatchedFile {
 /** A chosen file on its way through the Match columns step. */
 export interface TableFile {
   picked: PickedFile | undefined
-  /** Sends the file to the server, which holds it. It is sent only this once. */
+  /**
+   * Sends the file to the server, which holds it, so it is sent only this once. A corrected file
+   * with the same headings keeps what was chosen for its columns.
+   */
   choose: (file: PickedFile) => void
-  /** For the same file once it is corrected: it keeps what was chosen for its columns. */
-  chooseAgain: (file: PickedFile) => void
   clear: () => void
   /** How much of it has gone up, from 0 to 1. */
   sent: number
@@ -34,21 +35,41 @@ export interface TableFile {
 // The top of the largest workbook takes this long on a small server.
 const READ_TIMEOUT_MS = 300_000
 
+function fetchColumns(
+  id: string,
+  kind: TableKind,
+  mapping: Mapping,
+  signal?: AbortSignal
+): Promise<ColumnMatch> {
+  const query = { kind, mapping: JSON.stringify(mapping) }
+  return api.spreadsheets.columns({ params: { id }, query, signal, timeoutMs: READ_TIMEOUT_MS })
+}
+
+const headingsOf = (match: ColumnMatch | undefined): string =>
+  JSON.stringify(match?.columns.map(({ letter, heading }) => [letter, heading]))
+
+interface Choice {
+  file: PickedFile
+  /** What was chosen for the file that this one replaces, and the headings that it had. */
+  earlier?: { mapping: Mapping; headings: string }
+}
+
 export function useTableFile(kind: TableKind): TableFile {
   const [sent, setSent] = useState(0)
-  const [mapping, setMapping] = useState<Mapping>({})
+  const [changed, setMapping] = useState<Mapping>()
   const [matched, setMatched] = useState<MatchedFile | null>(null)
   const holding = useMutation({
-    mutationFn: (file: PickedFile) =>
-      api.spreadsheets.hold({ form: formOf(file), onProgress: setSent }),
+    async mutationFn({ file, earlier }: Choice): Promise<{ id: string; mapping: Mapping }> {
+      const { id } = await api.spreadsheets.hold({ form: formOf(file), onProgress: setSent })
+      const now = earlier && (await fetchColumns(id, kind, earlier.mapping).catch(() => undefined))
+      return { id, mapping: now && headingsOf(now) === earlier.headings ? earlier.mapping : {} }
+    },
   })
   const id = holding.data?.id ?? ''
+  const mapping = changed ?? holding.data?.mapping ?? {}
   const columns = useQuery({
     queryKey: ['spreadsheets', id, kind, mapping],
-    queryFn: ({ signal }) => {
-      const query = { kind, mapping: JSON.stringify(mapping) }
-      return api.spreadsheets.columns({ params: { id }, query, signal, timeoutMs: READ_TIMEOUT_MS })
-    },
+    queryFn: ({ signal }) => fetchColumns(id, kind, mapping, signal),
     enabled: id !== '' && matched === null,
     placeholderData: (last, lastQuery) => (lastQuery?.queryKey[1] === id ? last : undefined),
     staleTime: Infinity,
@@ -58,22 +79,21 @@ export function useTableFile(kind: TableKind): TableFile {
   const clear = (): void => {
     holding.reset()
     setSent(0)
-    setMapping({})
+    setMapping(undefined)
     setMatched(null)
   }
   return {
     ...{ sent, columns, mapping, setMapping, matched, clear },
-    picked: holding.variables,
+    picked: holding.variables?.file,
     sendError: holding.error,
     choose(file) {
+      // The date belongs to one file, however alike the next one is.
+      const kept = { ...mapping, balanceDate: undefined }
       clear()
-      holding.mutate(file)
-    },
-    chooseAgain(file) {
-      setSent(0)
-      setMatched(null)
-      setMapping({ columns: mapping.columns, balanceDate: mapping.balanceDate })
-      holding.mutate(file)
+      holding.mutate({
+        file,
+        earlier: columns.data && { mapping: kept, headings: headingsOf(columns.data) },
+      })
     },
     accept(balanceDate) {
       setMapping({ ...mapping, balanceDate })

@@ -81,7 +81,7 @@ export function ImportReview({ kind, file, matched, frame }: ImportReviewProps):
               <FileChooser
                 label="Choose file again"
                 rules={fileRules.table}
-                onPick={file.chooseAgain}
+                onPick={file.choose}
                 needsInternet
               />
               {refusal.code === 'already_imported' && !isWide && (

@@ -29,7 +29,8 @@ export function ImportStart({ kind, onPick }: ImportStartProps): ReactElement {
           />
         </View>
         <Text variant="caption" tone="muted">
-          Excel, OpenDocument or CSV, up to {most}. You match its columns and see a preview before anything is saved.
+          Excel, OpenDocument or CSV, up to {most}. You match its columns and see a preview before
+          anything is saved.
         </Text>
       </Card>
       <SectionLabel title="Columns, under any headings" />
