@@ -21,6 +21,7 @@ import {
   sheetOutcomeSchema,
   uploadOutcomeSchema,
 } from './recovery-sheets'
+import { fileOptionsSchema } from './spreadsheets'
 
 export const rowSearchSchema = pageQuerySchema.extend({
   q: searchField,
@@ -40,7 +41,7 @@ export const sheetStepSchema = batchOptionsSchema.extend({
 })
 export type SheetStep = z.output<typeof sheetStepSchema>
 
-export const sheetUploadSchema = sheetStepSchema.extend({ month: monthField, replace: flagField })
+export const sheetUploadSchema = sheetStepSchema.extend({ ...fileOptionsSchema.shape, month: monthField, replace: flagField })
 export type SheetUpload = z.output<typeof sheetUploadSchema>
 
 export const sheetRemovalSchema = sheetStepSchema.pick({ version: true, reason: true })

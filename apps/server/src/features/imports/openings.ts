@@ -1,5 +1,5 @@
 import { accountNoField, type ImportTotals, type SampleRow } from '@coop/contracts'
-import { accountRules, allowsBalance, formatDate, toDecimal } from '@coop/domain'
+import { accountRules, allowsBalance, formatDate, termsProblem, toDecimal } from '@coop/domain'
 import type { AccountType, CalendarDate, DateOrder, MinorUnits } from '@coop/domain'
 import { todayFor } from '../../platform/context'
 import type { AccountRow } from '../../platform/database/tables'
@@ -151,6 +151,8 @@ export async function planOpenings(
   await forEachPaced(openings, (opening) => {
     const account = toAccount(opening, job)
     newAccounts.push(account)
+    const fault = termsProblem(account)
+    if (fault) problems.add(opening.line, fault.field, fault.message)
     const entry = entryOf(opening)
     if (entry) changes.push({ action: 'post', accountId: account.id, entry, line: opening.line })
   })

@@ -14,8 +14,9 @@ import type { Db } from '../../platform/database/database'
 import type { SheetRecord } from '../../platform/database/tables'
 import { forEachPaced } from '../../platform/pacing'
 import { found } from '../../platform/refusal'
+import type { RowProblems } from '../spreadsheets/service'
 import { selectAllTermsAccounts, type TermsAccount } from '../standing/service'
-import type { FileProblems, FileRow } from './sheet-file'
+import type { FileRow } from './sheet-file'
 import type { Line } from './line-queries'
 import { byText, isLoan, newLine, readDemands, withAnswer, withDue } from './lines'
 import { selectHolders, type Holder } from './sheet-queries'
@@ -139,7 +140,7 @@ function readSchemeCell(register: Register, holder: Holder, row: FileRow): Readi
 
 function checkAmounts(
   { line, due = 0, recovered, arrears = 0, ...row }: FileRow,
-  problems: FileProblems
+  problems: RowProblems
 ): void {
   if (due < 0) problems.add(line, 'due', "The amount due can't be negative")
   if (recovered < 0) {
@@ -158,7 +159,7 @@ function checkAmounts(
 export async function linesOfFile(
   register: Register,
   rows: FileRow[],
-  problems: FileProblems
+  problems: RowProblems
 ): Promise<Line[]> {
   const lines = new Map<string, Line>()
   await forEachPaced(rows, (row) => {

@@ -2,6 +2,7 @@ import { limits, recoveryEndpoints as endpoints } from '@coop/contracts'
 import { downloadRoutes } from '../../http/download'
 import { route, type Route } from '../../http/route'
 import { readUpload } from '../../http/upload'
+import { fileOf } from '../spreadsheets/service'
 import * as recovery from './service'
 
 export const recoveryRoutes: Route[] = [
@@ -13,9 +14,9 @@ export const recoveryRoutes: Route[] = [
   route(endpoints.officeList, (context, { query }) => recovery.listOfficeSheets(context, query)),
   route(endpoints.officeGet, (context, { params }) => recovery.getOfficeSheet(context, params.id)),
   route(endpoints.upload, async (context, { query, request, reply }) => {
-    const { file } = await readUpload(request, limits.tableBytes)
+    const file = await fileOf(context, query, () => readUpload(request, limits.tableBytes))
     if (query.dryRun) reply.code(200)
-    return recovery.uploadSheet(context, await recovery.readSheetFile(context, file.bytes), query)
+    return recovery.uploadSheet(context, await recovery.readSheetFile(context, file, query), query)
   }),
   route(endpoints.prepare, (context, { body }) => recovery.prepareSheet(context, body.month)),
   route(endpoints.allRecovered, (context, { params, query }) =>
