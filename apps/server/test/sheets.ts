@@ -1,6 +1,9 @@
+import type { ApiError } from '@coop/client'
 import type { SheetUpload } from '@coop/contracts'
 import type { TestSociety } from './society'
 import { fileForm } from './uploads'
+
+type Query = Partial<Omit<SheetUpload, 'mapping'>>
 
 /** Each line is "membershipNo,accountNo,due,recovered". */
 export const sheetText = (lines: string[]) =>
@@ -8,12 +11,18 @@ export const sheetText = (lines: string[]) =>
 
 /** The office's monthly round, through the HTTP API alone. */
 export function sheetsOf({ admin: { api } }: TestSociety) {
-  function upload(month: string, lines: string[], query: Partial<SheetUpload> = {}) {
+  function upload(month: string, lines: string[], query: Query = {}) {
     const form = fileForm('sheet.csv', sheetText(lines))
-    return api.recovery.upload({ query: { month, ...query }, form })
+    const send = (more: Query) => api.recovery.upload({ query: { month, ...query, ...more }, form })
+    // Tests often deduct the same in every month, and mean it.
+    return send({}).catch((error: ApiError) => {
+      const same = error.questions.find(({ topic }) => topic === 'saved_before')
+      if (!same) throw error
+      return send({ answers: [query.answers, `${same.id}:yes`].filter(Boolean).join() })
+    })
   }
 
-  function post({ id }: { id: string }, date: string, query: Partial<SheetUpload> = {}) {
+  function post({ id }: { id: string }, date: string, query: Query = {}) {
     return api.recovery.post({ params: { id }, query, body: { date } })
   }
 

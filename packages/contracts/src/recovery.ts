@@ -41,7 +41,11 @@ export const sheetStepSchema = batchOptionsSchema.extend({
 })
 export type SheetStep = z.output<typeof sheetStepSchema>
 
-export const sheetUploadSchema = sheetStepSchema.extend({ ...fileOptionsSchema.shape, month: monthField, replace: flagField })
+export const sheetUploadSchema = sheetStepSchema.extend({
+  ...fileOptionsSchema.shape,
+  month: monthField,
+  replace: flagField,
+})
 export type SheetUpload = z.output<typeof sheetUploadSchema>
 
 export const sheetRemovalSchema = sheetStepSchema.pick({ version: true, reason: true })

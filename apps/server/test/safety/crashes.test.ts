@@ -85,7 +85,7 @@ async function sheetPosting(api: string, { amount }: Job) {
   const month = addMonths('1950-01', sheetsMade++)
   const rows = lines(ACCOUNTS, (at) => `ADMIN,A${at},${amount},${amount}`)
   const file = `membershipNo,accountNo,due,recovered\n${rows}`
-  const sheet = await send(`${api}/admin/recovery-sheets?month=${month}`, file)
+  const sheet = await send(`${api}/admin/recovery-sheets?month=${month}&confirm=true`, file)
   return sheet && send(`${api}/admin/recovery-sheets/${sheet.id}/post`, { date: DATE })
 }
 

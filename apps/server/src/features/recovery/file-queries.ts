@@ -8,10 +8,10 @@ export function selectMonthsRecovering(
   db: Db,
   { societyId }: Scope,
   total: Decimal
-): Promise<{ id: string; month: Month }[]> {
+): Promise<{ id: string; month: Month; dueAmount: Decimal }[]> {
   return db
     .selectFrom('recoverySheets')
-    .select(['id', 'month'])
+    .select(['id', 'month', 'dueAmount'])
     .where('societyId', '=', societyId)
     .where('recoveredAmount', '=', total)
     .orderBy('month', 'desc')

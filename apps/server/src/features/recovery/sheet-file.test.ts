@@ -59,7 +59,9 @@ test('a file that is saved under another month, or that names one, is asked abou
     "This file's title says April 2026. Is it the sheet for May 2026?",
   ])
   for (const name of ['Apr26.csv', 'payroll_2026-04.xlsx', 'deductions 04.2026.csv']) {
-    expect(await asked(PAYROLL, '2026-05', name)).toEqual([expect.stringContaining('name says April')])
+    expect(await asked(PAYROLL, '2026-05', name)).toEqual([
+      expect.stringContaining('name says April'),
+    ])
     expect(await asked(PAYROLL, '2026-04', name)).toEqual([])
   }
 
@@ -72,6 +74,8 @@ test('a file that is saved under another month, or that names one, is asked abou
 
 test('a long file that lacks a column is not read as totals', async () => {
   const { upload } = await society()
-  const { rows } = await refusalOf(upload('membershipNo,accountNo,recovered\n101,SC-101,5', '2026-04'))
+  const { rows } = await refusalOf(
+    upload('membershipNo,accountNo,recovered\n101,SC-101,5', '2026-04')
+  )
   expect(rows).toMatchObject([{ column: 'due' }])
 })

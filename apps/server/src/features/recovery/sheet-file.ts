@@ -86,7 +86,8 @@ async function readRows(
     const memberId = memberOf(row)?.id
     const amounts = { due: row.due ?? 0, recovered: row.recovered ?? 0 }
     // So that what is wrong with its account is said at once too.
-    if (memberId && accountNo) rows.push({ line, column: 'accountNo', memberId, accountNo, ...amounts })
+    if (memberId && accountNo)
+      rows.push({ line, column: 'accountNo', memberId, accountNo, ...amounts })
   })
   await forEachPaced(table.rows, (row) => {
     const { line, accountNo, due, arrears, inSchemes } = row
@@ -118,8 +119,9 @@ async function monthWithSameRows(
   })
   if (byMember.size === 0) return undefined
   const total = toDecimal(sumMoney(byMember.values()))
+  const due = rows[0]?.due !== undefined && toDecimal(sumMoney(rows.map((row) => row.due ?? 0)))
   for (const sheet of await selectMonthsRecovering(db, caller, total)) {
-    if (sheet.month === month) continue
+    if (sheet.month === month || (due && due !== sheet.dueAmount)) continue
     const saved = await selectRecoveredByMember(db, sheet.id)
     if (saved.every((each) => byMember.get(each.memberId) === each.recovered)) return sheet.month
   }
@@ -149,8 +151,8 @@ export async function readSheetFile(
         ask('other_month', `This file's ${place} says ${formatMonth(named[0])}.`)
         break
       }
-      const isTitled = namedIn(table.title).includes(month)
-      // Many societies deduct the same every month, so a title that names this month settles it.
+      const isTitled = namedIn(table.title).join() === month
+      // Many societies deduct the same every month, so a title that names only this month settles it.
       const twin = isTitled ? undefined : await monthWithSameRows(db, context, month, rows)
       if (twin)
         ask('saved_before', `These same amounts are already saved for ${formatMonth(twin)}.`)

@@ -153,7 +153,7 @@ export const expectations: Record<string, Expectation> = {
   'POST /admin/recovery-sheets': [
     'admin',
     ({ owner, account }) => ({
-      query: `month=${make.unusedMonth()}`,
+      query: `month=${make.unusedMonth()}&confirm=true`,
       body: make.sheetForm(owner, account.accountNo),
       outsiderGets: 422,
     }),

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto'
-import { limits, type ColumnUse, type SchemeColumn } from '@coop/contracts'
+import { limits, SKIP, type ColumnUse, type SchemeColumn } from '@coop/contracts'
 import { textOf, wordKeyOf } from '@coop/domain'
 import type { Tab } from '../files/tab'
 import type { Layout } from './layout'
@@ -51,6 +51,7 @@ export function usualUses(
     const key = [name, ...aliases].map(keyOf).find((each) => keys.includes(each))
     if (key) fields.set(key, name)
   }
+  for (const heading of layout.unread ?? []) fields.set(keyOf(heading), SKIP)
   return keys.map((key, place) => {
     const text = wordKeyOf(texts[place] ?? '')
     const exact = schemes.filter(({ schemeName }) => wordKeyOf(schemeName) === text)

@@ -26,6 +26,8 @@ export interface Layout {
   either?: readonly (readonly (readonly string[])[])[]
   /** Which schemes a column can be: only those that exist, or new ones too. */
   schemes?: 'known' | 'any'
+  /** Headings of figures that our own downloads carry only for their reader's eyes. */
+  unread?: readonly string[]
   /** What makes two files the same file. Saved fingerprints depend on these and their order. */
   identity: readonly string[]
 }

@@ -204,6 +204,7 @@ const recovery = {
     [['accountNo', 'due', 'recovered'], [SCHEMES], ['due', 'recovered'], ['recovered'], ['total']],
   ],
   schemes: 'known',
+  unread: ['lastMonthShort'],
   identity: [],
 } as const satisfies Layout
 
