@@ -75,11 +75,15 @@ async function openAndManageAccount(app: App, society: TestSociety) {
   await society.addPendingMember({ fullName: 'Sample Saver' })
   await app.row('Open, close and correct').click()
   await app.button('Add account').click()
+  await app.button('Add a scheme').click()
+  await app.fill({ Name: 'Shares', 'Account numbers start with': 'SC-' })
+  await app.answer('Add scheme')
   await app.button('Member: choose').click()
   await app.field('Search members').fill('saver')
   await expect(app.row('Sample Secretary')).toBeHidden()
   await app.row('Sample Saver').click()
-  await app.fill({ 'Account number': 'SC-1', 'Scheme name': 'Shares', 'Opened on': '2026-01-01' })
+  await expect(app.field('Account number')).toHaveValue(/^SC-M\d+$/)
+  await app.fill({ 'Account number': 'SC-1', 'Opened on': '2026-01-01' })
   await app.expectAccessible()
   await app.loseNextAnswer('**/api/admin/accounts')
   await app.button('Open account').click()
@@ -87,9 +91,9 @@ async function openAndManageAccount(app: App, society: TestSociety) {
   await app.button('Open account').click()
 
   await app.button('Edit account').click()
-  await app.fill({ 'Scheme name': 'Share Capital' })
+  await app.fill({ 'Account number': 'SC-2' })
   await app.answer('Save')
-  await expect(app.heading('Share Capital')).toBeVisible()
+  await expect(app.text(/^SC-2/)).toBeVisible()
   await app.expectAccessible()
 
   const [account] = (await api.accounts.search({ query: {} })).items

@@ -111,7 +111,15 @@ test('Enter takes a whole number or a marked row, and what stops a slip waits be
   await app.button('Send again: the slip for 127').click()
   await app.button('Go below zero: the slip for 7').click()
   await expect(app.text('Just posted: 3')).toBeVisible()
-  expect(await books()).toEqual({ 7: ['20.00'], 127: ['12.00'], 4210: ['5.00'] })
+
+  await app.page.getByRole('radio', { name: 'Credit' }).click()
+  await app.field('Account').focus()
+  await keyboard.type('127\n12\n277\n3\n')
+  await expect(app.text('already has a credit of ₹12.00')).toBeVisible()
+  await expect(app.text('Just posted: 4')).toBeVisible()
+  expect(await books()).toEqual({ 7: ['20.00'], 127: ['12.00'], 277: ['3.00'], 4210: ['5.00'] })
+  await app.button('Post it again: the slip for 127').click()
+  await expect.poll(async () => (await books())[127]).toEqual(['12.00', '12.00'])
 })
 
 test('a form left open overnight says that its date is not today @phone', async ({
@@ -127,4 +135,25 @@ test('a form left open overnight says that its date is not today @phone', async 
   await expect(app.row(/Holder of 27.*Dated 15 Jun 2026/)).toBeVisible()
   await app.button('Use today’s date').click()
   await expect(app.field('Date')).toHaveValue('16/06/2026')
+})
+
+test('each slip on an account that is behind pays its oldest short month @tablet', async ({
+  app,
+  society,
+}) => {
+  const { recovery, history } = society.admin.api
+  const terms = { accountNo: '27', monthlyAmount: '1500', firstMonth: '2026-05' }
+  const params = await society.openAccount(society.admin.member.id, terms)
+  for (const month of ['2026-05', '2026-06']) {
+    const { id } = await recovery.prepare({ body: { month } })
+    const [row] = (await recovery.rows({ params: { id } })).items
+    await recovery.editRow({ params: { id, rowId: row!.id }, body: { recoveredAmount: '0' } })
+  }
+  await app.signIn(society.admin, '/admin/post')
+  await app.field('Account').fill('27')
+  await expect(app.button('For the salary month: May 2026')).toBeVisible()
+  await app.page.keyboard.type('\n1500\n27\n1501\n27\n9\n')
+  await expect(app.text('Just posted: 3')).toBeVisible()
+  const { items } = await history.transactions({ params })
+  expect(items.map(({ forMonth }) => forMonth)).toEqual([null, '2026-06', '2026-05'])
 })

@@ -76,6 +76,13 @@ test('a slip that is changed after a lost reply neither alters nor doubles the f
   }
   await changeUnanswered('1', 'Keep only the first')
   await changeUnanswered('2', 'Post this as well')
+
+  await app.button('Post a transaction').click()
+  await app.fill({ Amount: '9' })
+  await app.button('Post credit').click()
+  await expect(app.text('already has a credit of ₹9.00')).toBeVisible()
+  await app.answer('Cancel')
+  await expect(app.field('Amount')).toHaveValue('9')
   expect(await balances()).toEqual(['112.00', '103.00', '101.00', '100.00'])
 })
 

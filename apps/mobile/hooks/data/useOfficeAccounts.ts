@@ -44,6 +44,10 @@ export async function lookUpAccount(number: string): Promise<HeldAccount | undef
   return withNumber(await suggest(number), number)
 }
 
+export function readAccount(id: string): Promise<HeldAccount> {
+  return api.accounts.get({ params: { id } })
+}
+
 /** An edit sets the account's own terms, and not those that it takes from its scheme. */
 export function withOwnTerms(account: HeldAccount): HeldAccount {
   return {

@@ -25,13 +25,13 @@ interface OwnTermsProps {
 /** The terms of one savings account. Most have none of their own, so they start folded away. */
 export function OwnTerms({ control, scheme }: OwnTermsProps): ReactElement {
   const format = useFormat()
-  const [openedOn, termMonths, monthlyAmount, ...others] = useWatch({
+  const [openedOn, termMonths, monthlyAmount, ratePercent] = useWatch({
     control,
-    name: ['openedOn', 'termMonths', 'monthlyAmount', 'firstMonth', 'ratePercent'],
+    name: ['openedOn', 'termMonths', 'monthlyAmount', 'ratePercent'],
   })
-  const [open, setOpen] = useState([termMonths, monthlyAmount, ...others].some(Boolean))
+  const [open, setOpen] = useState([termMonths, monthlyAmount, ratePercent].some(Boolean))
   if (!open) {
-    const label = 'Set its own amount, rate or term'
+    const label = 'Set this account’s own terms'
     return <Button variant="secondary" icon={Plus} label={label} onPress={() => setOpen(true)} />
   }
   const today = format.today()

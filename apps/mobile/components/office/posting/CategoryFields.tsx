@@ -2,9 +2,17 @@ import { useEffect, type ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import { View } from 'react-native'
 import type { Account } from '@coop/contracts'
-import { accountRules, categoryFits, chosenCategories, defaultCategory } from '@coop/domain'
-import { SelectField, Stretch } from '@/components/ui'
-import type { EntryFormState } from './entryValues'
+import {
+  accountRules,
+  addMonths,
+  categoryFits,
+  chosenCategories,
+  defaultCategory,
+  monthOf,
+} from '@coop/domain'
+import { MonthField, SelectField, Stretch } from '@/components/ui'
+import { useFormat } from '@/hooks/ui/useFormat'
+import { usualMonth, type EntryFormState } from './entryValues'
 
 interface CategoryFieldsProps {
   form: EntryFormState
@@ -14,7 +22,8 @@ interface CategoryFieldsProps {
 /** What an entry is for. */
 export function CategoryFields({ form, account }: CategoryFieldsProps): ReactNode {
   const { control } = form
-  const [kind, category] = useWatch({ control, name: ['kind', 'category'] })
+  const [kind, category, forMonth] = useWatch({ control, name: ['kind', 'category', 'forMonth'] })
+  const format = useFormat()
   useEffect(() => {
     if (category && !categoryFits(category, kind)) form.setValue('category', defaultCategory(kind))
   }, [form, category, kind])
@@ -28,6 +37,22 @@ export function CategoryFields({ form, account }: CategoryFieldsProps): ReactNod
       <Stretch from={160}>
         <SelectField control={control} name="category" label="Category" options={options} />
       </Stretch>
+      {account && category === 'payment' && (account.behind !== null || !!forMonth) && (
+        <Stretch from={160}>
+          <MonthField
+            control={control}
+            name="forMonth"
+            label="For the salary month"
+            none="No month"
+            preset={usualMonth(account)}
+            hint={
+              usualMonth(account) ? `Behind by ${format.money(account.behind ?? '0')}` : undefined
+            }
+            from={account.firstMonth ?? monthOf(account.openedOn)}
+            to={addMonths(monthOf(format.today()), 1)}
+          />
+        </Stretch>
+      )}
     </View>
   )
 }

@@ -6,7 +6,7 @@ import { EntryForm } from './EntryForm'
 import { usePostingForm } from './usePostingForm'
 
 function PostForm({ account, onDone }: { account: HeldAccount; onDone: () => void }): ReactElement {
-  return <EntryForm {...usePostingForm(account.id, onDone)} account={account} />
+  return <EntryForm {...usePostingForm(account, onDone)} account={account} />
 }
 
 export function PostButton({ account }: { account: HeldAccount }): ReactElement {

@@ -1,4 +1,4 @@
-import type { NewTransaction, Transaction, TransactionDetail } from '@coop/contracts'
+import type { Account, NewTransaction, Transaction, TransactionDetail } from '@coop/contracts'
 import { confirm, NOT_SENT, toast } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { AlreadyPosted, usePosting } from '@/hooks/data/usePosting'
@@ -9,6 +9,7 @@ import {
   blankEntry,
   entryFormSchema,
   inWords,
+  usualMonth,
   type EntryFormState,
   type EntryValues,
 } from './entryValues'
@@ -34,13 +35,16 @@ function askToRepeat(message: string): Promise<boolean> {
 }
 
 /** What an `EntryForm` needs to post a new transaction to one account. */
-export function usePostingForm(accountId: string, onPosted: () => void): PostingForm {
+export function usePostingForm(account: Account, onPosted: () => void): PostingForm {
   const format = useFormat()
-  const form = useZodForm(entryFormSchema, blankEntry(format.today()))
+  const form = useZodForm(entryFormSchema, {
+    ...blankEntry(format.today()),
+    forMonth: usualMonth(account) ?? '',
+  })
   const { post, unanswered } = usePosting()
   const send = async (entry: NewTransaction, mayRepeat = false): Promise<Transaction | null> => {
     try {
-      return await post({ accountId, entry, mayRepeat })
+      return await post({ accountId: account.id, entry, mayRepeat })
     } catch (error) {
       if (error instanceof AlreadyPosted) {
         return (await askToPostAnother(error.row, format)) ? send(entry, true) : error.row

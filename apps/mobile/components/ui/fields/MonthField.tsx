@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import { useWatch, type FieldValues } from 'react-hook-form'
+import type { FieldValues } from 'react-hook-form'
 import { addMonths, formatMonth, type Month } from '@coop/domain'
-import type { FieldProps } from './Field'
-import { SelectField } from './SelectField'
+import { FieldFrame, useField, type FieldProps } from './Field'
+import { SelectInput } from './SelectField'
 
 const MOST_OFFERED = 120
 
@@ -11,19 +11,29 @@ interface MonthFieldProps<Values extends FieldValues> extends FieldProps<Values>
   to: Month
   /** Offers to choose no month, which is the value '', in these words. */
   none?: string
+  /** Shown while the value is null, which is until a choice is made. */
+  preset?: Month | null
 }
 
 /** One of the months in a range, newest first. */
-export function MonthField<Values extends FieldValues>({
-  from,
-  to,
-  none,
-  ...field
-}: MonthFieldProps<Values>): ReactElement {
-  const chosen: Month | null | undefined = useWatch({ control: field.control, name: field.name })
+export function MonthField<Values extends FieldValues>(
+  props: MonthFieldProps<Values>
+): ReactElement {
+  const { label, hint, from, to, none, preset } = props
+  const { field, error } = useField(props)
+  const chosen: string = field.value ?? preset ?? ''
   const months = Array.from({ length: MOST_OFFERED }, (_, back) => addMonths(to, -back))
   const offered = new Set([...months.filter((month) => month >= from), ...(chosen ? [chosen] : [])])
   const options = [...offered].map((value) => ({ value, label: formatMonth(value) }))
   if (none !== undefined) options.unshift({ value: '', label: none })
-  return <SelectField {...field} options={options} />
+  return (
+    <FieldFrame {...{ label, hint, error }}>
+      <SelectInput
+        {...{ label, options }}
+        value={chosen}
+        onChange={field.onChange}
+        invalid={error !== undefined}
+      />
+    </FieldFrame>
+  )
 }

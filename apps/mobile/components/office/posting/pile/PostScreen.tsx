@@ -33,7 +33,8 @@ export function PostScreen(): ReactElement {
     const question = { title: 'Replace the slip that is in the form?', confirmLabel: 'Replace' }
     if (isTyping && !(await confirm(question))) return
     pile.remove(slip)
-    form.reset(slip.values, { keepFieldsRef: true })
+    // The month was chosen for an account that may now be changed.
+    form.reset({ ...slip.values, forMonth: null }, { keepFieldsRef: true })
     setFinding({ text: slip.number, picked: slip.account, left: true })
     form.setFocus('amount')
   }

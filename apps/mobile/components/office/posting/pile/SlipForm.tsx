@@ -39,7 +39,7 @@ export function SlipForm({ form, finding, onFinding, onSlip }: SlipFormProps): R
       return focusAmount()
     }
     onSlip({ number, account, values })
-    form.reset({ ...values, amount: '', reference: '' }, { keepFieldsRef: true })
+    form.reset({ ...values, amount: '', reference: '', forMonth: null }, { keepFieldsRef: true })
     onFinding({ text: '' })
     accountInput.current?.focus()
   }

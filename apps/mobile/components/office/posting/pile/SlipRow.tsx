@@ -1,6 +1,13 @@
 import type { ComponentProps, ReactElement } from 'react'
 import { amountField } from '@coop/contracts'
-import { accountRules, defaultCategory, isCalendarDate, toDecimal, toMinor } from '@coop/domain'
+import {
+  accountRules,
+  defaultCategory,
+  formatMonth,
+  isCalendarDate,
+  toDecimal,
+  toMinor,
+} from '@coop/domain'
 import { ListRow, Money } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { useToday } from '@/hooks/ui/useToday'
@@ -11,7 +18,7 @@ type SlipRowProps = { slip: TypedSlip } & Pick<ComponentProps<typeof ListRow>, '
 /** A slip as it was typed, even where its amount or date cannot be read. */
 export function SlipRow({ slip, ...row }: SlipRowProps): ReactElement {
   const { account, number, values } = slip
-  const { amount, kind, date, reference, category = defaultCategory(kind) } = values
+  const { amount, kind, date, reference, forMonth, category = defaultCategory(kind) } = values
   const format = useFormat()
   const shownDate = isCalendarDate(date) ? format.date(date) : date
   const names = accountRules[account?.type ?? 'deposit'].categoryNames
@@ -21,7 +28,12 @@ export function SlipRow({ slip, ...row }: SlipRowProps): ReactElement {
       {...row}
       title={account?.memberName ?? `Account ${number}`}
       subtitle={
-        [account?.accountNo, category !== defaultCategory(kind) && names[category], reference]
+        [
+          account?.accountNo,
+          category !== defaultCategory(kind) && names[category],
+          forMonth && `For ${formatMonth(forMonth)}`,
+          reference,
+        ]
           .filter(Boolean)
           .join(' · ') || undefined
       }

@@ -1,9 +1,9 @@
 import type { HeldAccount, Transaction } from '@coop/contracts'
-import { lookUpAccount } from '@/hooks/data/useOfficeAccounts'
+import { lookUpAccount, readAccount } from '@/hooks/data/useOfficeAccounts'
 import { sendPosting } from '@/hooks/data/usePosting'
 import { isPassing, isRefusal, messageOf } from '@/lib/errors'
 import type { Formats } from '@/lib/format'
-import { entryFormSchema, type EntryInput } from '../entryValues'
+import { entryFormSchema, usualMonth, type EntryInput } from '../entryValues'
 import { changeOf, shortfallToAgree } from '../shortfall'
 
 export const NO_SUCH_NUMBER = 'No account has this number'
@@ -36,13 +36,20 @@ export interface Slip extends TypedSlip {
 
 const stopped = (message: string, doubt?: Doubt): Outcome => ({ state: 'stopped', message, doubt })
 
+/** Read afresh, since a slip ahead of this one in the pile may have made a month up. */
+async function monthNow(account: HeldAccount, { category }: EntryInput): Promise<string> {
+  if (category !== 'payment' || account.behind === null) return ''
+  return usualMonth(await readAccount(account.id)) ?? ''
+}
+
 /** Takes a slip as far as it can go, and never rejects: the outcome says what became of it. */
 export async function postSlip(slip: Slip, format: Formats): Promise<Slip> {
-  let { account, wasSent } = slip
+  let { account, values, wasSent } = slip
   const attempt = async (): Promise<Outcome> => {
     account ??= await lookUpAccount(slip.number)
     if (!account) return stopped(NO_SUCH_NUMBER)
-    const { data, error } = entryFormSchema.safeParse(slip.values)
+    if (values.forMonth === null) values = { ...values, forMonth: await monthNow(account, values) }
+    const { data, error } = entryFormSchema.safeParse(values)
     if (error) return stopped(error.issues.map(({ message }) => message).join('. '))
     const { reason: _, ...entry } = data
     if (!wasSent && !slip.agreed.includes('belowZero')) {
@@ -63,5 +70,5 @@ export async function postSlip(slip: Slip, format: Formats): Promise<Slip> {
       isRefusal(error, 'confirmation_required') ? 'repeat' : undefined
     )
   })
-  return { ...slip, account, wasSent, outcome }
+  return { ...slip, account, values, wasSent, outcome }
 }
