@@ -70,6 +70,8 @@ export const accountNoField = line('Account number', 40)
 
 const MAX_MONTHS = 600
 
+export const termMonthsField = countField('The term in months', MAX_MONTHS)
+
 export const newAccountSchema = z.object({
   memberId: idField,
   accountNo: accountNoField,
@@ -84,7 +86,7 @@ export const newAccountSchema = z.object({
   monthlyAmount: clearable(amountOrZeroField),
   firstMonth: clearable(monthField),
   ratePercent: clearable(rateField),
-  termMonths: countField('The term in months', MAX_MONTHS).nullish(),
+  termMonths: termMonthsField.nullish(),
   maturesOn: clearable(dateField),
   maturityValue: clearable(amountField),
   principal: clearable(amountField),

@@ -1,4 +1,6 @@
 import Decimal from 'decimal.js'
+import { addMonths, type Month } from './calendar'
+import type { WorkedMonth, Working } from './interest'
 import type { MinorUnits } from './money'
 import type { Rate, Rounding } from './rates'
 
@@ -36,4 +38,17 @@ function growthOf({ isMonthly, ratePercent, termMonths: months }: DepositTerms):
 export function expectedValue(terms: DepositTerms): MinorUnits {
   const step = terms.roundTo === '1.00' ? 100 : 1
   return growthOf(terms).times(terms.amount).toNearest(step).toNumber()
+}
+
+/** The same value, month by month from the one that the deposit was opened in. */
+export function depositWorking(terms: DepositTerms, firstMonth: Month): Working {
+  const months: WorkedMonth[] = []
+  let worth = terms.isMonthly ? 0 : terms.amount
+  for (let count = 1; count <= terms.termMonths; count++) {
+    const balance = worth + (terms.isMonthly ? terms.amount : 0)
+    const roundTo = count === terms.termMonths ? terms.roundTo : '0.01'
+    worth = expectedValue({ ...terms, termMonths: count, roundTo })
+    months.push({ month: addMonths(firstMonth, count - 1), balance, interest: worth - balance })
+  }
+  return { total: months.reduce((sum, month) => sum + month.interest, 0), months }
 }

@@ -48,3 +48,8 @@ export function toOptionalMinor<None extends null | undefined>(
 export function toOptionalDecimal(units: MinorUnits | null): Decimal | null {
   return units === null ? null : toDecimal(units)
 }
+
+/** For a total from the server, which may be too large for `toMinor`. */
+export function toWholeMinor(total: Decimal): bigint {
+  return BigInt(total.replace('.', ''))
+}

@@ -103,12 +103,12 @@ export function usePosting(): Posting {
   return { post: save, unanswered }
 }
 
-interface OnceOnly<Body> extends Pick<Posting, 'unanswered'> {
+export interface OnceOnly<Body> extends Pick<Posting, 'unanswered'> {
   save: (body: Body) => Promise<unknown>
 }
 
 /** For a form that closes when it has saved, and so needs one key for all of its tries. */
-function useOnceOnly<Body>(
+export function useOnceOnly<Body>(
   send: (request: { body: Body; idempotencyKey: string }) => Promise<unknown>,
   done: string
 ): OnceOnly<Body> {

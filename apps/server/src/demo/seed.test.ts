@@ -21,6 +21,7 @@ test('the printed sign-ins work, and a later start adds only the days since', as
     'active',
     'active',
     'closed',
+    'active',
   ])
   expect(first[0]).toMatchObject({ behind: '1000.00', nextDeduction: { amount: '3500.00' } })
   expect(first[3]).toMatchObject({ type: 'loan', behind: '0.00', principal: '120000.00' })

@@ -1,7 +1,8 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react'
 import { ScrollView } from 'react-native'
 import type { Account } from '@coop/contracts'
-import { rangeOf, toMinor, yearPeriod } from '@coop/domain'
+import { formatRate, rangeOf, toMinor, yearPeriod } from '@coop/domain'
+import { MaturityCard } from '@/components/member/interest/MaturityCard'
 import { DetailRow, RowGroup } from '@/components/ui'
 import { usePullToRefresh } from '@/components/ui/lists/usePullToRefresh'
 import { useIdentity } from '@/hooks/data/useIdentity'
@@ -35,7 +36,7 @@ function SavingsTerms({ account, recent }: Pick<DetailsTabProps, 'account' | 're
     return amount && toMinor(amount) !== 0 ? format.money(amount) : null
   }
   const terms = Object.entries({
-    Rate: ratePercent && `${ratePercent}% a year`,
+    Rate: ratePercent && formatRate(ratePercent),
     'Monthly amount': monthlyAmount && format.money(monthlyAmount),
     'Interest this year': earned('interest'),
     'Dividend this year': earned('dividend'),
@@ -67,6 +68,7 @@ export function DetailsTab(props: DetailsTabProps): ReactElement {
       contentContainerClassName="gap-3 px-4 pb-6"
     >
       {header}
+      <MaturityCard account={account} />
       {isSavings(account) && <SavingsTerms account={account} recent={recent} />}
       <Facts account={account} />
       {corrections}

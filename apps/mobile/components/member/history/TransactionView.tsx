@@ -4,6 +4,7 @@ import { messages, type Account, type Transaction, type TransactionDetail } from
 import { accountRules, formatMonth, shownBalance } from '@coop/domain'
 import { Screen } from '@/components/layout'
 import { AskAboutEntryButton } from '@/components/member/applications/AskAboutEntryButton'
+import { HowWorkedOut } from '@/components/member/interest/HowWorkedOut'
 import { ReceiptButton } from '@/components/member/statements/ReceiptButton'
 import {
   Badge,
@@ -148,6 +149,7 @@ export function TransactionView(props: TransactionViewProps): ReactElement {
             <Headline {...entry} />
             {detail && children?.(detail)}
             <LinkedEntries row={entry.row} pairedAccount={detail?.pairedAccount} base={base} />
+            <HowWorkedOut row={entry.row} />
             <Facts {...entry} />
             <ReceiptButton transaction={entry.row} />
             {isOwn && !children && (

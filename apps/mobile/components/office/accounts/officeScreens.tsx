@@ -7,6 +7,7 @@ import { AccountCorrections } from '@/components/member/history/AccountCorrectio
 import { AccountView } from '@/components/member/history/AccountView'
 import { TransactionView } from '@/components/member/history/TransactionView'
 import { Screen } from '@/components/layout'
+import { DepositActions } from '@/components/office/deposits/DepositActions'
 import { PostButton } from '@/components/office/posting/PostButton'
 import { TransactionActions } from '@/components/office/posting/TransactionActions'
 import { TransferButton } from '@/components/office/posting/TransferForm'
@@ -40,6 +41,7 @@ function OfficeBar({ account }: { account: HeldAccount }): ReactElement {
           />
         </RowGroup>
       </Stretch>
+      <DepositActions account={account} />
       {isActive(account) && <TransferButton from={account} />}
       <ManageAccount account={account} />
     </View>

@@ -3,8 +3,14 @@ import type { BatchTotal } from '@coop/contracts'
 import { countOf } from '@coop/domain'
 import { ListRow, RowGroup } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
+import type { Formats } from '@/lib/format'
 
-const NOTHING = '0.00'
+/** "₹500.00 credited" and "₹20.00 debited", without a side that is zero. */
+export function movementsOf({ credits, debits }: BatchTotal, format: Formats): string[] {
+  return Object.entries({ credited: credits, debited: debits })
+    .filter(([, amount]) => amount !== '0.00')
+    .map(([side, amount]) => `${format.money(amount)} ${side}`)
+}
 
 /** What a batch posts to each scheme. */
 export function BatchTotals({ totals }: { totals: readonly BatchTotal[] }): ReactNode {
@@ -12,20 +18,11 @@ export function BatchTotals({ totals }: { totals: readonly BatchTotal[] }): Reac
   if (totals.length === 0) return null
   return (
     <RowGroup>
-      {totals.map(({ schemeId, schemeName, entries, credits, debits }) => {
-        const [credited, debited] = [
-          `${format.money(credits)} credited`,
-          `${format.money(debits)} debited`,
-        ]
-        const hasCredits = credits !== NOTHING || debits === NOTHING
+      {totals.map((total) => {
+        const [value, note] = movementsOf(total, format)
+        const subtitle = countOf(total.entries, 'entry', 'entries')
         return (
-          <ListRow
-            key={schemeId}
-            title={schemeName}
-            subtitle={countOf(entries, 'entry', 'entries')}
-            value={hasCredits ? credited : debited}
-            note={hasCredits && debits !== NOTHING ? debited : undefined}
-          />
+          <ListRow key={total.schemeId} title={total.schemeName} {...{ subtitle, value, note }} />
         )
       })}
     </RowGroup>

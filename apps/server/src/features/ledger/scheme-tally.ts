@@ -1,5 +1,5 @@
 import type { BatchTotal } from '@coop/contracts'
-import { toDecimal } from '@coop/domain'
+import { toDecimal, toWholeMinor } from '@coop/domain'
 import type { AccountDraft } from './draft'
 
 type Scheme = Pick<BatchTotal, 'schemeId' | 'schemeName'>
@@ -24,8 +24,8 @@ export class SchemeTally {
   addTotal(total: BatchTotal): void {
     const sums = this.#sumsOf(total)
     sums.entries += total.entries
-    sums.credit += BigInt(total.credits.replace('.', ''))
-    sums.debit += BigInt(total.debits.replace('.', ''))
+    sums.credit += toWholeMinor(total.credits)
+    sums.debit += toWholeMinor(total.debits)
   }
 
   get totals(): BatchTotal[] {

@@ -31,7 +31,7 @@ export { postReversal, postTransfer, transferPostings } from './links'
 export { setLock } from './lock'
 export { getOutlook } from './outlook'
 export { requireTransaction } from './postings'
-export { selectTotalsAt } from './queries'
+export { selectChangedAccounts, selectTotalsAt } from './queries'
 export { SchemeTally } from './scheme-tally'
 export { entryOf, toTransaction, transactionColumns, type ShownTransactionRow } from './view'
 

@@ -67,6 +67,20 @@ async function makePortal({ admin }: TestSociety, owner: Person) {
   return { news: item, director, document, application, attachment, decided }
 }
 
+async function makeInterest(society: TestSociety, owner: Person) {
+  const terms = { schemeName: unique(PRIVATE), termMonths: 1, ratePercent: '5' }
+  const deposit = await society.openAccount(owner.member.id, terms)
+  const months = { fromMonth: '2025-12', toMonth: '2025-12', date: DATE }
+  const body = {
+    ...terms,
+    ...months,
+    schemeId: deposit.schemeId,
+    category: 'interest',
+    method: 'daily',
+  } as const
+  return { deposit, run: await society.admin.api.interest.run({ body }) }
+}
+
 /** One of everything that an address can name. */
 export async function makeThings(society: TestSociety, owner: Person) {
   const members = csvForm('membershipNo,fullName', `${unique('I')},${PRIVATE}`)
@@ -79,6 +93,7 @@ export async function makeThings(society: TestSociety, owner: Person) {
     spreadsheet: await society.admin.api.spreadsheets.hold({ form: members }),
     imported: await society.admin.api.imports.members({ form: members }),
     ...(await makeLedger(society, owner)),
+    ...(await makeInterest(society, owner)),
     ...(await makePortal(society, owner)),
   }
 }

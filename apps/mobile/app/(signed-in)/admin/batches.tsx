@@ -1,0 +1,1 @@
+export { BatchesScreen as default } from '@/components/office/batches/BatchesScreen'

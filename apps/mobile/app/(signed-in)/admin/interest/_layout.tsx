@@ -1,0 +1,1 @@
+export { RunsLayout as default } from '@/components/office/interest/RunsLayout'

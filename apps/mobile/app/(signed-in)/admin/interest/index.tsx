@@ -1,0 +1,1 @@
+export { NoDetail as default } from '@/components/layout'

@@ -1,0 +1,1 @@
+export { MaturingScreen as default } from '@/components/office/deposits/MaturingScreen'
