@@ -73,3 +73,17 @@ export function usePagedQuery<Reply extends Page<unknown>>(
     loadMore: () => void (hasNextPage && loadMore()),
   }
 }
+
+/** For a list that comes whole, to show it as one that is paged. */
+export function wholeList<Item>(query: Loadable, items: Item[] | undefined): Paged<Item> {
+  const { error, isFetching, dataUpdatedAt, refetch } = query
+  return {
+    items,
+    error,
+    isFetching,
+    dataUpdatedAt,
+    refetch,
+    hasMore: false,
+    loadMore: () => undefined,
+  }
+}

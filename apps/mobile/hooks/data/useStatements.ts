@@ -1,9 +1,11 @@
 import { useQuery } from '@tanstack/react-query'
+import { useEffect } from 'react'
 import type { Account, Society, StatementFormat, Transaction } from '@coop/contracts'
 import type { DateRange } from '@coop/domain'
 import type { RemoteFile } from '@/lib/downloads'
 import { api } from './api'
 import { useFormat } from '@/hooks/ui/useFormat'
+import { useHome } from './useHome'
 import { useIdentity } from './useIdentity'
 import { recentKey, useCatchUp, useRecentHistory } from './useRecentHistory'
 
@@ -54,4 +56,20 @@ export function useReceiptFile({ id, accountId, version, balanceAfter }: Transac
     version: [version, balanceAfter, usePrintedAccount(accountId).heading].join('/'),
     getLink: () => api.statements.receiptLink({ params: { id } }),
   }
+}
+
+/** A member's own is judged by Home, which is asked again. The office's is made afresh each time. */
+export function useYearStatementFile(memberId: string): (range: DateRange) => RemoteFile {
+  const { data: home, refetch } = useHome()
+  useEffect(() => void refetch(), [refetch])
+  const today = useFormat().today()
+  const printed = home?.member.id === memberId && [
+    ...[letterheadOf(home.society), home.member.fullName, home.member.membershipNo],
+    ...home.accounts.flatMap(({ id, revision, schemeName }) => [id, revision, schemeName]),
+  ]
+  return ({ from, to = today }) => ({
+    key: ['year', memberId, from, to].join('/'),
+    version: printed ? [...printed, to < today ? to : today].join('/') : undefined,
+    getLink: () => api.statements.yearLink({ query: { from, to, memberId } }),
+  })
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import type { Account } from '@coop/contracts'
 import { Screen, TwoPane } from '@/components/layout'
+import { YearStatement } from '@/components/member/statements/YearStatement'
 import { QueryState, RowGroup, SectionLabel, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { useHome } from '@/hooks/data/useHome'
@@ -20,6 +21,7 @@ function AccountGroups({ accounts }: { accounts: Account[] }): ReactElement {
   return (
     <>
       {active.length > 0 && <RowGroup>{active.map(rowOf)}</RowGroup>}
+      <YearStatement accounts={accounts} />
       {closed.length > 0 && (
         <>
           <SectionLabel title="Closed accounts" />

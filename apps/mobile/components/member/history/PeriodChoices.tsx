@@ -8,13 +8,13 @@ import {
   formatRange,
   monthPeriod,
   rangeOf,
-  stepPeriod,
-  yearPeriod,
+  type CalendarDate,
   type DateRange,
   type Period,
 } from '@coop/domain'
 import { DateField, Form, ListRow, RowGroup, SectionLabel, type Icon } from '@/components/ui'
 import { useIdentity } from '@/hooks/data/useIdentity'
+import { useYearChoices, type PeriodChoice } from '@/hooks/ui/useYearChoices'
 import { useZodForm } from '@/hooks/ui/useZodForm'
 import { colors } from '@/lib/theme'
 
@@ -23,10 +23,10 @@ const customRangeSchema = z
   .transform(({ from, to }): DateRange => ({ from: from || undefined, to: to || undefined }))
   .pipe(dateRangeSchema)
 
-interface PeriodProps {
+export interface PeriodProps {
   period: Period
-  /** From the account's opening to today. */
-  lifetime: Required<DateRange>
+  /** From the account's opening, if there is one, to today. */
+  lifetime: DateRange & { to: CalendarDate }
   onChange: (period: Period) => void
 }
 
@@ -64,14 +64,12 @@ export function ChoiceRow({ chosen, ...row }: ChoiceRowProps): ReactElement {
 
 export function PeriodChoices(props: PeriodProps): ReactElement {
   const { period, lifetime, onChange } = props
-  const { yearStarts, dateOrder } = useIdentity().society
-  const thisYear = yearPeriod(lifetime.to, yearStarts)
+  const { dateOrder } = useIdentity().society
   // Going from a past year to months stays in that year.
   const { to = lifetime.to } = rangeOf(period)
-  const choices: [string, Period | null][] = [
+  const choices: PeriodChoice[] = [
     ['All time', ALL_TIME],
-    ['This year', thisYear],
-    ['Last year', stepPeriod(thisYear, -1, lifetime)],
+    ...useYearChoices(lifetime),
     ['Month', monthPeriod(to < lifetime.to ? to : lifetime.to)],
   ]
   const nameOf = (choice: Period): string => formatPeriod(choice, dateOrder)
@@ -82,18 +80,15 @@ export function PeriodChoices(props: PeriodProps): ReactElement {
   return (
     <>
       <RowGroup>
-        {choices.map(
-          ([title, choice]) =>
-            choice && (
-              <ChoiceRow
-                key={title}
-                title={title}
-                subtitle={captionOf(choice)}
-                chosen={nameOf(choice) === nameOf(period)}
-                onPress={() => onChange(choice)}
-              />
-            )
-        )}
+        {choices.map(([title, choice]) => (
+          <ChoiceRow
+            key={title}
+            title={title}
+            subtitle={captionOf(choice)}
+            chosen={nameOf(choice) === nameOf(period)}
+            onPress={() => onChange(choice)}
+          />
+        ))}
       </RowGroup>
       <SectionLabel title="Your own dates" />
       <CustomRange {...props} />

@@ -1,33 +1,23 @@
 import Download from 'lucide-react-native/icons/download'
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet'
 import { useState, type ReactElement } from 'react'
-import { View } from 'react-native'
 import type { Account } from '@coop/contracts'
-import { formatRange, isInRange, type DateRange } from '@coop/domain'
+import { lifetimeOf, rangeOf, type DateRange, type Period } from '@coop/domain'
 import { DownloadCard } from '@/components/member/files/DownloadCard'
 import { Button, IconButton, Sheet, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
-import { useIdentity } from '@/hooks/data/useIdentity'
 import { useStatementFiles } from '@/hooks/data/useStatements'
+import { hasBegun, PeriodChips } from './PeriodChips'
 
 interface StatementProps {
   account: Account
   range: DateRange
 }
 
-function StatementChoices({ account, range }: StatementProps): ReactElement {
-  const { dateOrder } = useIdentity().society
-  const today = useFormat().today()
-  const endsLater = range.to !== undefined && range.to > today && isInRange(today, range)
+function StatementFiles({ account, range }: StatementProps): ReactElement {
   const files = useStatementFiles(account, range)
   return (
     <>
-      <View className="gap-0.5">
-        <Text variant="large" strong>
-          {formatRange(endsLater ? { ...range, to: today } : range, dateOrder)}
-        </Text>
-        <Text tone="muted">{`${account.schemeName} · ${account.accountNo}`}</Text>
-      </View>
       <DownloadCard file={files.pdf} title="PDF" subtitle="To print or share" />
       <DownloadCard
         file={files.csv}
@@ -35,9 +25,20 @@ function StatementChoices({ account, range }: StatementProps): ReactElement {
         subtitle="For a spreadsheet"
         icon={FileSpreadsheet}
       />
-      <Text variant="caption" tone="muted">
-        A statement has every transaction of the period chosen in History.
-      </Text>
+    </>
+  )
+}
+
+/** It opens on the period that History shows. */
+function StatementChoices({ account, range: shown }: StatementProps): ReactElement {
+  const [period, setPeriod] = useState<Period>({ kind: 'custom', ...shown })
+  const lifetime = lifetimeOf(account, useFormat().today())
+  const range = rangeOf(period)
+  return (
+    <>
+      <Text tone="muted">{`${account.schemeName} · ${account.accountNo}`}</Text>
+      <PeriodChips {...{ period, lifetime }} onChange={setPeriod} />
+      {hasBegun(range, lifetime.to) && <StatementFiles {...{ account, range }} />}
     </>
   )
 }

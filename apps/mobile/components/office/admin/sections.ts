@@ -42,7 +42,7 @@ export const adminSections: Record<string, AdminLink[]> = {
     link('board', Landmark, 'Board', 'Directors and their terms'),
   ],
   'For the auditor': [
-    link('reports', FileSpreadsheet, 'Reports', 'Balances and transactions as CSV'),
+    link('reports', FileSpreadsheet, 'Reports', 'For the auditor, and the year’s end'),
     link('corrections', PencilLine, 'Corrections', 'Every edit and deletion'),
   ],
   Society: [

@@ -4,6 +4,7 @@ import type { HeldAccount, Member } from '@coop/contracts'
 import { accountRules, toDecimal, toMinor } from '@coop/domain'
 import { isActive } from '@/components/member/accounts/accountLooks'
 import { AccountRow } from '@/components/member/accounts/AccountRow'
+import { YearStatement } from '@/components/member/statements/YearStatement'
 import { SheetButton } from '@/components/office/admin/SheetButton'
 import { AccountForm } from '@/components/office/accounts/AccountForm'
 import { officeAccountHref } from '@/components/office/accounts/OfficeAccountRow'
@@ -57,6 +58,7 @@ export function MemberAccounts({ member }: { member: Member }): ReactElement {
       <SheetButton title="Open an account" label="Open an account" icon={Plus}>
         {(close) => <AccountForm holder={member} onSaved={close} />}
       </SheetButton>
+      {items && items.length > 0 && <YearStatement accounts={items} />}
     </>
   )
 }

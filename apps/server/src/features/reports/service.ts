@@ -2,12 +2,11 @@ import type { CorrectionFilter, Overview } from '@coop/contracts'
 import { accountRules, toDecimal, type CalendarDate, type DateRange } from '@coop/domain'
 import { DAY_MS } from '../../platform/clock'
 import { todayFor, type Context } from '../../platform/context'
-import { csvStream, type CsvTable } from '../../platform/csv'
+import type { CsvTable } from '../../platform/csv'
 import type { Db } from '../../platform/database/database'
 import type { Download } from '../../platform/download'
 import { fieldRefusal } from '../../platform/refusal'
-import { spooled } from '../../platform/spool'
-import { Turns } from '../../platform/turns'
+import { csvFile } from '../../platform/report-files'
 import { countApplicationsToDecide } from '../applications/service'
 import { mailStatus } from '../mail/service'
 import { countSheetsToPost } from '../recovery/service'
@@ -17,9 +16,6 @@ import { correctionsTable } from './corrections-table'
 import { balancesTable, transactionsTable } from './tables'
 
 const MAIL_FAILURE_SHOWN_MS = 7 * DAY_MS
-
-// One report is read at a time, so that reports never take every connection for long reads.
-const turns = new Turns()
 
 async function mailState(context: Context): Promise<Overview['mail']> {
   const { configured, failures } = await mailStatus(context)
@@ -51,20 +47,9 @@ export async function getOverview(context: Context): Promise<Overview> {
   }
 }
 
-/** The whole file comes from one snapshot, whatever is posted while it downloads. */
 function csvReport(context: Context, title: string, table: (db: Db) => CsvTable): Download {
-  const { db, caller, settings } = context
-  const { code, moneyStyle } = caller.society
-  return {
-    name: `${code} ${title}`,
-    extension: 'csv',
-    content: () =>
-      spooled(settings.dataDir, (drain) =>
-        turns.take('report', () =>
-          db.scan((snapshot) => drain(csvStream(table(snapshot), moneyStyle)))
-        )
-      ),
-  }
+  const name = `${context.caller.society.code} ${title}`
+  return { name, extension: 'csv', content: () => csvFile(context, table) }
 }
 
 export function balancesReport(context: Context, date: CalendarDate): Download {

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react'
+import { View } from 'react-native'
+import { statementFormats } from '@coop/contracts'
+import type { DateRange } from '@coop/domain'
+import { DownloadButton } from '@/components/member/files/DownloadButton'
+import { auditFile, type AuditReport } from '@/hooks/data/useReports'
+
+export interface ReportTabProps {
+  range: DateRange
+  /** The period and the tabs, which scroll with the list. */
+  header: ReactNode
+}
+
+interface AuditDownloadsProps {
+  report: AuditReport
+  range: DateRange
+  /** Shares the line with the two buttons. */
+  children?: ReactNode
+}
+
+export function AuditDownloads({ report, range, children }: AuditDownloadsProps): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-center gap-2">
+      {children}
+      <View className="ml-auto max-w-full flex-row flex-wrap gap-2">
+        {statementFormats.map((format) => (
+          <DownloadButton
+            key={format}
+            label={format.toUpperCase()}
+            file={auditFile(report, range, format)}
+          />
+        ))}
+      </View>
+    </View>
+  )
+}

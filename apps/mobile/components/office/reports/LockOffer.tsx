@@ -1,0 +1,42 @@
+import Lock from 'lucide-react-native/icons/lock'
+import type { ReactNode } from 'react'
+import { financialYearName, rangeOf, type Period } from '@coop/domain'
+import { Button, confirm, Notice } from '@/components/ui'
+import { useIdentity } from '@/hooks/data/useIdentity'
+import { useSetLock } from '@/hooks/data/useOffice'
+import { useFormat } from '@/hooks/ui/useFormat'
+
+/** For a financial year that is over, and whose figures can still change. */
+export function LockOffer({ period }: { period: Period }): ReactNode {
+  const { lockedThrough } = useIdentity().society
+  const format = useFormat()
+  const setLock = useSetLock()
+  const { to: through = '' } = rangeOf(period)
+  if (period.kind !== 'year' || through >= format.today()) return null
+  const year = financialYearName(period.first)
+  if (lockedThrough && lockedThrough >= through) {
+    return <Notice kind="success" message={`${year} is locked, so these figures cannot change.`} />
+  }
+  const lock = async (): Promise<void> => {
+    const agreed = await confirm({
+      title: `Lock the books through ${format.date(through)}?`,
+      message:
+        'Post the year’s interest first. Nobody can then add, change or delete an entry up to that day.',
+      confirmLabel: 'Lock the books',
+    })
+    if (agreed) await setLock.run({ through })
+  }
+  return (
+    <Notice message={`Have you finished ${year}? Lock it, so that these figures stay as they are.`}>
+      <Button
+        variant="secondary"
+        className="self-start"
+        icon={Lock}
+        label={`Lock ${year}`}
+        needsInternet
+        busy={setLock.busy}
+        onPress={() => void lock()}
+      />
+    </Notice>
+  )
+}
