@@ -1,15 +1,7 @@
-import { readFile } from 'node:fs/promises'
 import { pdfPages } from '../apps/server/test/files'
 import { fileForm, samplePdf, samplePhoto } from '../apps/server/test/uploads'
-import { expect, test, type App } from './support/fixtures'
-
-async function download(app: App, button: string) {
-  const [file] = await Promise.all([
-    app.page.waitForEvent('download'),
-    app.button(button).first().click(),
-  ])
-  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) }
-}
+import { download } from './support/download'
+import { expect, test } from './support/fixtures'
 
 test('check 6, Offline document', async ({ app, society }) => {
   const asha = await society.addMember()
