@@ -1,5 +1,6 @@
 import { samplePdf } from '../apps/server/test/uploads'
 import { expect, test } from './support/fixtures'
+import { saverWith } from './support/history'
 
 const loan = { type: 'loan', subject: 'Roof repair', details: 'I need 60,000' } as const
 const question = { status: 'info_requested', remark: 'Over how many months?' } as const
@@ -88,4 +89,23 @@ test('the office answers a question with its entry beside it @tablet', async ({ 
   await app.fill({ Remark: 'It was a mistake, and is removed.' })
   await app.button('Save decision').click()
   await expect(app.text('Answered')).toBeVisible()
+})
+
+test('Back from a question returns to its entry, and asks first if text would be lost @phone', async ({
+  app,
+  society,
+}) => {
+  const { saver, id, posted } = await saverWith(society, [['2025-03-01', '500', 'March deposit']])
+  await app.signIn(saver, `/accounts/${id}/transactions/${posted[0]!.id}`)
+  await app.button('Ask about this entry').click()
+  await expect(app.field('Subject')).toHaveValue('About the entry of 1 Mar 2025')
+  await app.button('Back').click()
+  await app.button('Ask about this entry').click()
+  await app.fill({ Details: 'This should be 600' })
+  await app.button('Back').click()
+  await app.answer('Keep editing')
+  await app.button('Submit').click()
+  await expect(app.heading('The entry in question')).toBeVisible()
+  await app.row('March deposit').click()
+  await expect(app.button('Ask about this entry')).toBeVisible()
 })
