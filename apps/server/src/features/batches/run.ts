@@ -114,6 +114,8 @@ async function prepare<Outcome>(
   })
   const { totals, problems, ids } = posting
   const review = { totals, problems, ids, questions: questions.asked }
+  // The lock has one answer, whatever words a feature has for its other problems.
+  if (!dryRun) ledger.refuseProblems(problems.filter(({ code }) => code === 'books_locked'))
   const outcome = plan.conclude(review)
   if (!dryRun) {
     ledger.refuseProblems(problems)
