@@ -1,4 +1,5 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
+import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import FileUp from 'lucide-react-native/icons/file-up'
 import MailWarning from 'lucide-react-native/icons/mail-warning'
@@ -8,9 +9,11 @@ import type { ReactElement } from 'react'
 import type { Overview } from '@coop/contracts'
 import { countOf } from '@coop/domain'
 import { ListRow, RowGroup, SectionLabel } from '@/components/ui'
+import { useMaturing } from '@/hooks/data/useDeposits'
 
 export function Waiting({ overview }: { overview: Overview }): ReactElement {
   const { applicationsToDecide, sheetsToPost, pendingMembers, mail, schemes } = overview
+  const maturing = useMaturing().data?.length ?? 0
   const rows = [
     schemes.length === 0 && {
       href: '/admin/imports',
@@ -27,6 +30,11 @@ export function Waiting({ overview }: { overview: Overview }): ReactElement {
       href: '/admin/recovery',
       icon: CalendarCheck,
       title: `${countOf(sheetsToPost, 'recovery sheet')} to post`,
+    },
+    maturing > 0 && {
+      href: '/admin/maturing',
+      icon: CalendarClock,
+      title: `Maturing soon: ${countOf(maturing, 'deposit')}`,
     },
     pendingMembers > 0 && {
       href: '/admin/members?status=pending',

@@ -4,9 +4,11 @@ import FileText from 'lucide-react-native/icons/file-text'
 import FileUp from 'lucide-react-native/icons/file-up'
 import Landmark from 'lucide-react-native/icons/landmark'
 import Layers from 'lucide-react-native/icons/layers'
+import ListChecks from 'lucide-react-native/icons/list-checks'
 import Mail from 'lucide-react-native/icons/mail'
 import Newspaper from 'lucide-react-native/icons/newspaper'
 import PencilLine from 'lucide-react-native/icons/pencil-line'
+import Percent from 'lucide-react-native/icons/percent'
 import Send from 'lucide-react-native/icons/send'
 import Settings from 'lucide-react-native/icons/settings'
 import Users from 'lucide-react-native/icons/users'
@@ -33,6 +35,7 @@ export const adminSections: Record<string, AdminLink[]> = {
     link('accounts', Wallet, 'Accounts', 'Open, close and correct'),
     link('schemes', Layers, 'Schemes', 'Monthly amounts and rates'),
     link('recovery', CalendarCheck, 'Recovery sheets', 'Upload a month and post it'),
+    link('interest', Percent, 'Interest', 'Pay interest and dividends'),
     link('imports', FileUp, 'Import', 'Bring in your spreadsheets'),
   ],
   'For members': [
@@ -43,6 +46,7 @@ export const adminSections: Record<string, AdminLink[]> = {
   ],
   'For the auditor': [
     link('reports', FileSpreadsheet, 'Reports', 'For the auditor, and the year’s end'),
+    link('batches', ListChecks, 'Posted in bulk', 'Imports, sheets and runs'),
     link('corrections', PencilLine, 'Corrections', 'Every edit and deletion'),
   ],
   Society: [
