@@ -31,7 +31,7 @@ test('L3: after corrections the list, Home and the chart agree', async ({ app, s
   await app.tab('Accounts').click()
   await expect(rowsOf(app)).toHaveCount(2)
   await expect(chartOf(app)).toHaveAccessibleName(/to ₹400.00 on/)
-  await app.row('balance ₹400.00, corrected').click()
+  await app.row(/balance ₹400.00.*corrected/).click()
   await expect(figure(app, 'Balance before')).toContainText('₹500.00')
   await expect(figure(app, 'Posted by')).toContainText('Sample Secretary')
   await expect(app.text('Amount changed from ₹110.00 to ₹100.00')).toBeVisible()

@@ -8,6 +8,7 @@ import { ToastBar } from '@/components/ui/overlays/ToastBar'
 import { useBreakpoint } from '@/hooks/ui/useBreakpoint'
 import { IdentityContext, useIdentityRefresh } from '@/hooks/data/useIdentity'
 import { PaneWidthContext } from '@/hooks/ui/usePane'
+import { useEntryAlerts } from '@/hooks/data/useEntryAlerts'
 import { useHistoryPrefetch } from '@/hooks/data/useRecentHistory'
 import { useSavedLists } from '@/hooks/data/useSavedLists'
 import { useSession } from '@/store/session'
@@ -33,6 +34,7 @@ function Sections({ identity }: { identity: Identity }): ReactElement {
   const { isWide, width } = useBreakpoint()
   const { left, right } = useSafeAreaInsets()
   useIdentityRefresh()
+  useEntryAlerts()
   useHistoryPrefetch()
   useSavedLists()
   return (

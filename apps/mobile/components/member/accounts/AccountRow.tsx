@@ -22,7 +22,7 @@ export function AccountRow({ account, href, brief }: AccountRowProps): ReactElem
   const words =
     brief && line
       ? { subtitle: line.label, subtitleTone: line.tone }
-      : { subtitle: accountCaption(account), badge: line }
+      : { subtitle: accountCaption(account), status: line }
   return (
     <ListRow
       {...words}

@@ -99,8 +99,8 @@ interface LedgerRowProps extends Pick<TransactionRowProps, 'row' | 'type' | 'bas
 export const LedgerRow = memo(function LedgerRow(props: LedgerRowProps): ReactElement {
   const { q, columns, ...entry } = props
   const format = useFormat()
-  // A new entry far down the list would otherwise look as if it had always been there.
-  const entered = entry.isNew && enteredLate(entry.row, format)
+  // Where there is room. A new entry far down the list would otherwise look as if it had always been there.
+  const entered = columns !== null && entry.isNew && enteredLate(entry.row, format)
   const more = [matchedReference(entry.row, q), entered && `entered ${format.day(entered)}`].filter(
     (part) => typeof part === 'string'
   )

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react'
 import type { Entry, Transaction } from '@coop/contracts'
-import type { AccountType } from '@coop/domain'
+import { daysBetween, type AccountType } from '@coop/domain'
 import { Money } from '@/components/ui/display/Money'
 import { ListRow } from '@/components/ui/lists/ListRow'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { useSlimPane } from '@/hooks/ui/usePane'
 import { balanceText, lookOf, sentenceOf } from './entryLooks'
+
+const RECENT_DAYS = 180
 
 export const kindLooks = { credit: { name: 'Credit' }, debit: { name: 'Debit' } } as const
 
@@ -35,7 +37,10 @@ export function TransactionRow(props: TransactionRowProps): ReactElement {
   const look = lookOf(row, type, isNew)
   const { title, icon, tone, marks } = look
   const about = schemeName ?? look.kindName
-  const subtitle = [format.date(row.date), ...(about === title ? [] : [about]), ...more].join(' · ')
+  // Beside an account's name, a recent date leaves out its year to keep to one line.
+  const isBrief = schemeName !== undefined && daysBetween(row.date, format.today()) < RECENT_DAYS
+  const date = isBrief ? format.day(row.date) : format.date(row.date)
+  const subtitle = [date, ...(about === title ? [] : [about]), ...more].join(' · ')
   return (
     <ListRow
       {...{ title, subtitle, tone, marks }}

@@ -45,7 +45,7 @@ test('a posted debit shows on pulling down, and the period survives turning the 
   await openApp({ as: saver })
   await see('Total across 1 active account')
   expect(network.requests[0]).toBe('GET /home')
-  await press('All accounts')
+  await press('Accounts')
   await press(/^Thrift Deposit/)
   await see('1 Mar 2025 · Credit')
 
@@ -64,7 +64,7 @@ test('a posted debit shows on pulling down, and the period survives turning the 
 
   await society.post(id, '2025-03-31', '-250')
   await pullToRefresh()
-  await screen.findByLabelText('Debit of ₹250.00 on 31 Mar 2025, balance ₹750.00')
+  await screen.findByLabelText('Debit of ₹250.00 on 31 Mar 2025, balance ₹750.00, new')
 
   await choosePeriod('2025-03-31', '2025-03-31')
   await screen.findByLabelText('Balance chart: ₹750.00 on 31 Mar 2025.')
@@ -92,7 +92,7 @@ test('a cold start with no network, or with a server that hangs, opens on what w
   await openApp()
   await see('₹960.00')
   await see(/^Offline · Last updated/)
-  await press('All accounts')
+  await press('Accounts')
   await press(/^Thrift Deposit/)
   await press('Search')
   await fill({ 'Search history': 'locker' })
@@ -133,7 +133,12 @@ test('what the device works out from its saved rows is what the server answers',
     expect(summariseSaved(recent, range, today)).toEqual(
       await history.summary({ params, query: range })
     )
-    for (const more of [{ kind: 'debit' as const }, { q: 'CAFÉ' }, { q: '31' }]) {
+    for (const more of [
+      { kind: 'debit' as const },
+      { category: 'payment' as const },
+      { q: 'CAFÉ' },
+      { q: '31' },
+    ]) {
       const query = { ...range, ...more, limit: 200 }
       const { items } = await history.transactions({ params, query })
       expect(filterRows(recent.items, query, saver.society.moneyStyle)).toEqual(items)
@@ -150,7 +155,8 @@ test('a period before the books start shows no figure as zero', async () => {
   expect(count('Not available')).toBe(4)
   await see('No records for this period')
   await choosePeriod('2025-02-01', '2025-03-31')
-  await waitFor(() => expect(count('Not available')).toBe(1))
+  await see(/This period starts on 10 Mar 2025/)
+  expect(count('Not available')).toBe(0)
 })
 
 describe("the chart's axes", () => {

@@ -16,7 +16,6 @@ import { RowGroup } from '@/components/ui/display/Card'
 import { Hero } from '@/components/ui/display/Hero'
 import { QueryState } from '@/components/ui/states/QueryState'
 import { Skeleton, SkeletonRows } from '@/components/ui/states/Skeleton'
-import { useEntryAlerts } from '@/hooks/data/useEntryAlerts'
 import { useHiddenAmounts } from '@/hooks/data/useHiddenAmounts'
 import { useHome } from '@/hooks/data/useHome'
 import { useIdentity } from '@/hooks/data/useIdentity'
@@ -82,12 +81,10 @@ function Columns({ query }: { query: ReturnType<typeof useHome> }): ReactElement
           {home && <Standing home={home} />}
           {showsRest && <SectionTiles />}
         </View>
-        {home && (
-          <View className={column}>
-            <RecentActivity home={home} rows={room >= TABLET_FROM ? 5 : 3} />
-            <LatestNews news={home.news} />
-          </View>
-        )}
+        <View className={column}>
+          {home && <RecentActivity home={home} rows={room >= TABLET_FROM ? 5 : 3} />}
+          {home && <LatestNews news={home.news} />}
+        </View>
       </View>
     </PaneWidthContext>
   )
@@ -97,7 +94,6 @@ export function HomeScreen(): ReactElement {
   const { member, society } = useIdentity()
   const query = useHome()
   const { hidden, toggle } = useHiddenAmounts()
-  useEntryAlerts()
   const actions = (
     <>
       <IconButton

@@ -42,7 +42,7 @@ export function SectionTiles(): ReactElement {
           role="button"
           onPress={() => router.navigate(href)}
           style={{ flexBasis }}
-          className="min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-control border border-line bg-card py-2 active:bg-selected web:hover:bg-selected"
+          className="min-h-11 grow flex-row items-center justify-center gap-1 rounded-control border border-line bg-card py-2 active:bg-selected web:hover:bg-selected"
         >
           <Glyph size={16} color={colors.link} />
           <Text>{label}</Text>

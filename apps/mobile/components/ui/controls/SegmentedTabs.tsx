@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { Platform, Pressable, View } from 'react-native'
+import { useTextScale } from '@/hooks/ui/useTextScale'
 import type { ChoiceProps } from './Chips'
 import { pressOnSpace } from './pressOnSpace'
 import { Text } from '../display/Text'
@@ -12,6 +13,7 @@ interface SegmentedTabsProps<Value> extends ChoiceProps<Value> {
 }
 
 export function SegmentedTabs<Value>(props: SegmentedTabsProps<Value>): ReactElement {
+  const isLarge = useTextScale() > 1
   return (
     <View role="tablist" aria-label={props.label} className="flex-row border-b border-line">
       {props.options.map(({ value, label }) => {
@@ -25,7 +27,9 @@ export function SegmentedTabs<Value>(props: SegmentedTabsProps<Value>): ReactEle
             aria-selected={selected}
             onPress={choose}
             {...pressOnSpace(choose)}
-            className={`-mb-px min-h-11 flex-1 items-center justify-center border-b-2 px-2 active:opacity-70 ${selected ? 'border-link' : 'border-transparent'}`}
+            // Equal, unless large text makes a name need more than its share.
+            style={{ flexBasis: isLarge ? 'auto' : 0 }}
+            className={`-mb-px min-h-11 shrink grow items-center justify-center border-b-2 px-1 active:opacity-70 ${selected ? 'border-link' : 'border-transparent'}`}
           >
             <Text
               compact

@@ -11,6 +11,11 @@ import { IconTile } from '../display/IconTile'
 import { RowFrame, type RowAction } from './RowFrame'
 import { Text } from '../display/Text'
 
+interface Label {
+  label: string
+  tone?: Tone
+}
+
 interface ListRowProps extends RowAction {
   title: string
   subtitle?: string
@@ -20,9 +25,11 @@ interface ListRowProps extends RowAction {
   tone?: Tone
   /** In place of the icon: an avatar or a photo. */
   leading?: ReactNode
-  badge?: { label: string; tone?: Tone }
-  /** Short words beside the title, such as "New". */
-  marks?: { label: string; tone: Tone }[]
+  badge?: Label
+  /** Short words such as "New": beside a short title, and otherwise beside the subtitle. */
+  marks?: Label[]
+  /** A line of its own, under the subtitle. */
+  status?: Label
   /** On the right, in place of the chevron: usually `<Money strong />`. */
   value?: ReactNode
   /** A small line under the value. */
@@ -38,9 +45,24 @@ function roomFor({ title, subtitle = '', badge }: ListRowProps): number {
   return Math.min(200, Math.max(96, toRead, widestWord(title) * 14, widestWord(smallWords) * 12))
 }
 
+/** A title of more letters leaves no room on a phone's line for a mark. */
+const SHORT_TITLE = 16
+
+function Badged({ badges, children }: { badges: Label[]; children: ReactNode }): ReactNode {
+  if (badges.length === 0) return children
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
+      {children}
+      {badges.map((badge) => (
+        <Badge key={badge.label} {...badge} />
+      ))}
+    </View>
+  )
+}
+
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, subtitleTone, icon, tone, leading, badge, ...rest } = props
-  const { marks = [], value, note, actions, ...action } = rest
+  const { marks = [], status, value, note, actions, ...action } = rest
   const textScale = useTextScale()
   const hasRoom = useRoomForIcon()
   const first = hasRoom && (icon ? <IconTile icon={icon} tone={tone} /> : leading)
@@ -48,6 +70,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   const hasValue = value !== undefined || note !== undefined
   const { isOpen, opensBeside } = useOpenLink(action.href)
   const leadsOn = !opensBeside && (action.href !== undefined || action.onPress !== undefined)
+  const isShort = title.length <= SHORT_TITLE
   const name = (
     <Text strong={action.selected} className="max-w-full shrink">
       {title}
@@ -64,23 +87,12 @@ export function ListRow(props: ListRowProps): ReactElement {
       {/* Wraps, so that a long amount drops to its own line and is never cut short. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <View className="shrink grow gap-0.5" style={{ flexBasis: wordsWidth }}>
-          {marks.length > 0 ? (
-            <View className="flex-row flex-wrap items-center gap-x-1.5">
-              {name}
-              {marks.map((mark) => (
-                <Badge key={mark.label} {...mark} />
-              ))}
-            </View>
-          ) : (
-            name
-          )}
-          {badge ? (
-            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-              {caption}
-              <Badge {...badge} />
-            </View>
-          ) : (
-            caption
+          <Badged badges={isShort ? marks : []}>{name}</Badged>
+          <Badged badges={[...(isShort ? [] : marks), ...(badge ? [badge] : [])]}>{caption}</Badged>
+          {status && (
+            <Text variant="caption" tone={status.tone}>
+              {status.label}
+            </Text>
           )}
         </View>
         {hasValue && (

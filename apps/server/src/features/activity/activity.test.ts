@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest'
+import { PASSWORD, signIn } from '../../../test/society'
 import { refusalOf, useServer } from '../../../test/use-server'
 
 const server = await useServer()
@@ -63,4 +64,15 @@ test('pages give every entry once, also while more are posted', async () => {
   } while (cursor)
   expect(paged).toEqual(ids)
   expect((await refusalOf(api.activity.list({ query: { cursor: 'x' } }))).status).toBe(400)
+})
+
+test('the history that a member finds on registering is not new', async () => {
+  const { id, membershipNo, activationCode } = await society.addPendingMember()
+  await post((await openAccount(id)).id, '2026-03-05', '500')
+  const [societyCode, username] = [society.code, 'newcomer']
+  await society.visitor.auth.register({
+    body: { societyCode, membershipNo, activationCode, username, password: PASSWORD },
+  })
+  const { api } = await signIn(server.url, societyCode, username)
+  expect((await api.activity.list({})).items).toMatchObject([{ amount: '500.00', isNew: false }])
 })

@@ -8,8 +8,8 @@ import {
 import { LAST_POSITION } from '@coop/domain'
 import { z } from 'zod'
 import { toInstant } from '../../platform/clock'
-import type { Caller, Context } from '../../platform/context'
-import type { Db } from '../../platform/database/database'
+import type { Caller, Context, Scope } from '../../platform/context'
+import type { Db, Tx } from '../../platform/database/database'
 import { readCursor, toPage } from '../../platform/paging'
 import { toTransaction, type ShownTransactionRow } from '../ledger/service'
 import * as queries from './queries'
@@ -95,19 +95,26 @@ export async function latestActivity(
   }
 }
 
+function saveAllSeen(
+  tx: Tx,
+  { societyId }: Scope,
+  accounts: queries.WatchedAccount[],
+  seenAt: number
+): Promise<void> {
+  const rows = accounts.map(({ id, revision }) => ({ societyId, accountId: id, revision, seenAt }))
+  return queries.saveSeen(tx, rows)
+}
+
 /** An entry that came after the member's list was read must stay new, so then nothing is marked. */
 export function markSeen({ db, caller, clock }: Context, listed?: number): Promise<void> {
-  const { societyId } = caller
-  return db.write(societyId, async (tx) => {
+  return db.write(caller.societyId, async (tx) => {
     const accounts = await watchedBy(tx, caller)
     if (listed !== undefined && listed !== revisionOf(accounts)) return
-    const seenAt = clock.now()
-    const rows = accounts.map(({ id, revision }) => ({
-      societyId,
-      accountId: id,
-      revision,
-      seenAt,
-    }))
-    await queries.saveSeen(tx, rows)
+    await saveAllSeen(tx, caller, accounts, clock.now())
   })
+}
+
+/** For someone who has just registered. The years of history that they find are not news. */
+export async function startWatching(tx: Tx, holder: queries.Holder, now: number): Promise<void> {
+  await saveAllSeen(tx, holder, await queries.selectWatched(tx, holder), now)
 }

@@ -4,6 +4,7 @@ import type { Db } from '../../platform/database/database'
 import type { MemberRow } from '../../platform/database/tables'
 import { hashPassword } from '../../platform/passwords'
 import { fieldRefusal, found, Refusal } from '../../platform/refusal'
+import { startWatching } from '../activity/service'
 import { forgiveGuesses } from '../attempts/service'
 import * as members from '../members/service'
 import { endSessions, toMember } from '../sessions/service'
@@ -61,6 +62,8 @@ async function activate(
     // Sessions from before a reset are refused while the member is pending. They must not revive.
     await endSessions(tx, { societyId: society.id, memberId: row.id })
     await members.activateMember(tx, row, { username, passwordHash })
+    const joined = { societyId: society.id, memberId: row.id }
+    if (!row.signInWasReset) await startWatching(tx, joined, platform.clock.now())
     await noteDone(tx, row)
     return row.id
   })

@@ -175,3 +175,23 @@ test("only the holder and the society's administrators see a history", async () 
   }
   for (const call of callsBy(admin)) expect(JSON.stringify(await call())).toContain('"10.00"')
 })
+
+test('a transfer names its other account only to someone who may see it', async () => {
+  const { member, api } = await society.addMember()
+  const from = await society.openAccount(member.id)
+  await society.post(from.id, '2026-03-01', '500')
+  const own = await society.openAccount(member.id)
+  const other = await society.openAccount(society.admin.member.id)
+  for (const to of [own, other]) {
+    const body = { fromAccountId: from.id, toAccountId: to.id, date: '2026-03-02', amount: '10' }
+    await society.admin.api.ledger.transfer({ body })
+  }
+  const { items } = await api.history.transactions({
+    params: { id: from.id },
+    query: { category: 'transfer' },
+  })
+  const details = await Promise.all(
+    items.map(({ id }) => api.history.transaction({ params: { id } }))
+  )
+  expect(details.map(({ pairedAccount }) => pairedAccount?.id)).toEqual([undefined, own.id])
+})
