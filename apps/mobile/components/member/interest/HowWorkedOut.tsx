@@ -1,5 +1,6 @@
 import Calculator from 'lucide-react-native/icons/calculator'
 import { useState, type ReactElement, type ReactNode } from 'react'
+import { View } from 'react-native'
 import type { EntryWorking, Transaction } from '@coop/contracts'
 import { formatMonthSpan, lastDayOf, monthName, toDecimal, toMinor } from '@coop/domain'
 import {
@@ -65,7 +66,10 @@ function Explanation({ working, row }: { working: EntryWorking; row: Transaction
     <>
       <Text variant="large">{wordsFor(working).rule}</Text>
       {example !== null && <Text tone="muted">{example}</Text>}
-      <Months working={working} />
+      {/* A keyboard needs somewhere to stand, to scroll the sheet. */}
+      <View tabIndex={0}>
+        <Months working={working} />
+      </View>
       <RowGroup>
         <DetailRow
           label={`Total for ${working.accountNo}`}

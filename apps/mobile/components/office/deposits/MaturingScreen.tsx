@@ -1,5 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 import type { HeldAccount } from '@coop/contracts'
 import { daysBetween } from '@coop/domain'
 import { Screen } from '@/components/layout'
@@ -16,15 +17,19 @@ function MaturingRow({ account }: { account: HeldAccount }): ReactElement {
   const { memberName, accountNo, maturesOn, maturityValue, balance } = account
   const days = daysBetween(format.today(), maturesOn ?? '')
   return (
-    <ListRow
-      href={officeAccountHref(account)}
-      title={memberName}
-      subtitle={`${accountNo} · ${timeToMaturity(days)}`}
-      subtitleTone={days <= 0 ? 'warning' : undefined}
-      value={<Money strong amount={maturityValue ?? balance} />}
-      note={format.date(maturesOn ?? '')}
-      actions={<DepositActions account={account} />}
-    />
+    <>
+      <ListRow
+        href={officeAccountHref(account)}
+        title={memberName}
+        subtitle={`${accountNo} · ${timeToMaturity(days)}`}
+        subtitleTone={days <= 0 ? 'warning' : undefined}
+        value={<Money strong amount={maturityValue ?? balance} />}
+        note={format.date(maturesOn ?? '')}
+      />
+      <View className="flex-row flex-wrap gap-2 px-3.5 pb-3">
+        <DepositActions account={account} />
+      </View>
+    </>
   )
 }
 
@@ -52,7 +57,7 @@ function MaturingList(): ReactElement {
 
 export function MaturingScreen(): ReactElement {
   return (
-    <Screen title="Maturing soon" back="/admin" scroll={false}>
+    <Screen title="Maturing soon" back="/admin" scroll={false} narrow>
       <MaturingList />
     </Screen>
   )

@@ -55,7 +55,9 @@ export function RunForm({ schemes, earlier, onPreview }: RunFormProps): ReactEle
   // The period's last day is the usual posting date, unless the books are locked by then.
   const dateFor = (month: string): string =>
     lastDayOf(month) > (lockedThrough ?? '') ? lastDayOf(month) : today
-  const first = schemes.find((scheme) => scheme.ratePercent !== null) ?? schemes[0]
+  const first =
+    schemes.find((scheme) => scheme.method) ??
+    schemes.reduce((most, next) => (next.activeAccounts > most.activeAccounts ? next : most))
   const form = useZodForm(
     newRunSchema,
     earlier ?? {
