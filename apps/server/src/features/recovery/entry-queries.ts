@@ -1,11 +1,22 @@
 import { POSTINGS_PER_ACCOUNT, type MinorUnits, type Position } from '@coop/domain'
-import { sql } from 'kysely'
+import { sql, type RawBuilder } from 'kysely'
 import type { Db } from '../../platform/database/database'
 import { exactSum } from '../../platform/database/expressions'
 import { inBatches, rowSet } from '../../platform/database/row-sets'
 import type { SheetRecord, TransactionRow } from '../../platform/database/tables'
 
 // Every id here has come through a query that took the caller's scope.
+
+/** By way of the sheet's index. Asked directly, SQLite reads the account's whole history. */
+export function isFromSheet(
+  entry: string,
+  sheetId: string | RawBuilder<unknown>,
+  accountId: RawBuilder<unknown>
+): RawBuilder<boolean> {
+  return sql`${sql.id(entry, 'accountId')} = ${accountId} and ${sql.id(entry, 'position')} in (
+    select position from transactions as own
+    where own."sheetId" = ${sheetId} and own."accountId" = ${accountId})`
+}
 
 /** What a sheet has posted to these accounts. */
 export function selectSheetEntries(
@@ -20,7 +31,7 @@ export function selectSheetEntries(
     )
     const { rows } = await sql<TransactionRow>`
       select entry.* from ${given} as given cross join transactions as entry
-      where entry."sheetId" = ${sheet.id} and entry."accountId" = given.id`.execute(db)
+      where ${isFromSheet('entry', sheet.id, sql`given.id`)}`.execute(db)
     return rows
   })
 }

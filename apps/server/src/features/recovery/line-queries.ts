@@ -7,6 +7,7 @@ import { contains, firstTwoFields } from '../../platform/database/expressions'
 import { prepared } from '../../platform/database/prepared'
 import { BATCH_ROWS, inBatches, rowSet } from '../../platform/database/row-sets'
 import type { SheetRecord, SheetRowRecord } from '../../platform/database/tables'
+import { isFromSheet } from './entry-queries'
 
 /** A sheet's row, with its member and account as they are today. */
 export interface Line extends SheetRowRecord {
@@ -39,7 +40,7 @@ const lines = (db: Db) =>
 // As a join, PostgreSQL reads all of a newly posted sheet's credits for each row.
 const ofCredit = (column: string): RawBuilder<unknown> => sql`(
   select credit.${sql.id(column)} from transactions as credit
-  where credit."sheetId" = "recoveryRows"."sheetId" and credit."accountId" = accounts.id
+  where ${isFromSheet('credit', sql.ref('recoveryRows.sheetId'), sql`accounts.id`)}
     and credit.kind = 'credit' and credit."forMonth" is not null)`
 
 const creditedLines = (db: Db) =>
@@ -118,12 +119,13 @@ export async function selectAllLines(db: Db, sheet: SheetRecord): Promise<Line[]
 
 export function selectLineBy(
   db: Db,
-  sheet: { id: string },
+  sheet: Pick<SheetRecord, 'id' | 'month'>,
   column: 'id' | 'accountId',
   value: string
 ): Promise<Line | undefined> {
   return lines(db)
     .where('sheetId', '=', sheet.id)
+    .where('month', '=', sheet.month)
     .where(`recoveryRows.${column}`, '=', value)
     .executeTakeFirst()
 }

@@ -48,11 +48,9 @@ async function updateRows(tx: Tx, sheet: SheetRecord, edits: [Line, Line][]): Pr
     const type = sql.raw(name === 'excessAccountId' ? 'text' : 'bigint')
     return sql`${sql.id(name)} = cast(given.${sql.id(name)} as ${type})`
   })
-  const [first, last] = [edits[0]?.[1].place, edits.at(-1)?.[1].place]
   await sql`
     update "recoveryRows" set ${sql.join(sets)} from ${rowSet(tx, given)} as given
-    where "sheetId" = ${sheet.id} and "recoveryRows".place = given.place
-      and "recoveryRows".place between ${first} and ${last}`.execute(tx)
+    where "sheetId" = ${sheet.id} and "recoveryRows".place = given.place`.execute(tx)
 }
 
 /** A row that changes its place is taken out and put back, since another may be in the way. */
@@ -70,7 +68,6 @@ export async function writeRows(tx: Tx, sheet: SheetRecord, edits: RowEdit[]): P
     await sql`delete from "recoveryRows" where "sheetId" = ${sheet.id}
       and place in (select place from ${rowSet(tx, batch)} as given)`.execute(tx)
   }
-  staying.sort(([left], [right]) => left.place - right.place)
   for (const batch of chunks(staying, BATCH_ROWS)) await updateRows(tx, sheet, batch)
   for (const batch of chunks(entering, BATCH_ROWS)) {
     await insertRows(tx, 'recoveryRows', batch.map(recordOf))

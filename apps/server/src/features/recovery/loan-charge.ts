@@ -14,12 +14,12 @@ export interface LoanCharge {
 
 /** How a sheet's interest entry was worked out. Null for another entry, or a figure that was typed. */
 export async function loanChargeOf(db: Db, entry: TransactionRow): Promise<LoanCharge | null> {
-  const { sheetId, accountId, kind, amount: interest } = entry
-  if (!sheetId || kind !== 'debit') return null
-  const line = await selectLineBy(db, { id: sheetId }, 'accountId', accountId)
+  const { sheetId, accountId, kind, forMonth: month, amount: interest } = entry
+  if (!sheetId || !month || kind !== 'debit') return null
+  const line = await selectLineBy(db, { id: sheetId, month }, 'accountId', accountId)
   const [loan] = await selectTermsAccounts(db, entry, [accountId])
   if (!line?.interestOn || !loan?.ratePercent) return null
   const { ratePercent, roundTo } = loan
   if (interestFor(line.interestOn, ratePercent, 12, roundTo) !== interest) return null
-  return { month: line.month, principal: line.interestOn, ratePercent, interest }
+  return { month, principal: line.interestOn, ratePercent, interest }
 }

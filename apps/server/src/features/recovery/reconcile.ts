@@ -68,10 +68,15 @@ async function gather(db: Db, request: Request): Promise<Work[]> {
   const { sheet, edits } = request
   const saved = edits.flatMap((edit) => edit.before ?? [])
   const entries = await readEntries(db, sheet, saved)
-  const ids = edits.flatMap((edit) => edit.after?.accountId ?? [])
+  const named = edits.flatMap(({ after }) => [after?.accountId, after?.excessAccountId])
+  const ids = named.filter((id) => typeof id === 'string')
   const rows = await selectTermsAccounts(db, sheet, ids)
   const accounts = new Map<string | null, TermsAccount>(rows.map((row) => [row.id, row]))
-  return edits.map(({ before, after }) => {
+  return edits.map(({ before, after: given }) => {
+    // A deposit that was picked while it was empty may have been deleted, or changed hands.
+    const isLost =
+      given?.excessAccountId && accounts.get(given.excessAccountId)?.memberId !== given.memberId
+    const after = isLost ? { ...given, excessAccountId: null } : given
     const account = after ? accounts.get(after.accountId) : undefined
     const isPosted = after && account && takesEntries(after, account, request)
     const held = (before && entries.get(before.id)) ?? {}
@@ -120,7 +125,8 @@ async function matchLookalikes(
 
 /** A loan that is paid off is charged nothing, and takes no more than it owes. */
 function postedForm(line: Line, { before, held }: Work, account: TermsAccount): Line {
-  if (!isLoan(account.type)) return { ...line, posted: 1 }
+  if (!isLoan(account.type))
+    return { ...line, posted: 1, interest: held.charge ? line.interest : null }
   const isSame = before?.recovered === line.recovered && before.interest === line.interest
   if (line.posted && isSame && (held.credit || line.recovered === line.excess)) return line
   const owed = (held.credit?.amount ?? 0) - (held.charge?.amount ?? 0) - account.balance

@@ -29,7 +29,7 @@ async function findAccount(
 /** What is due moves with the interest, unless it is a level instalment that is not the last. */
 function withInterest(line: Line, account: TermsAccount | undefined, interest: MinorUnits): Line {
   const change = interest - (line.interest ?? 0)
-  if (change === 0) return line
+  if (change === 0) return isLoan(line.accountType) ? { ...line, interest } : line
   if (!account || !isLoan(account.type)) {
     throw fieldRefusal('refused', 'interest', 'Only a loan is charged interest')
   }

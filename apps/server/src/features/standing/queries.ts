@@ -1,5 +1,5 @@
 import type { MinorUnits, Month, Position, Rounding } from '@coop/domain'
-import { sql } from 'kysely'
+import { sql, type RawBuilder } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import { inBatches, inPages, textSet } from '../../platform/database/row-sets'
@@ -114,7 +114,7 @@ export function selectLoanEntries(db: Db, ids: string[]): Promise<LoanEntry[]> {
     .execute()
 }
 
-export const lastPostedMonth = ({ societyId }: Scope) => sql<Month | null>`(
+const lastPostedMonth = ({ societyId }: Scope): RawBuilder<Month | null> => sql`(
   select month from "recoverySheets" where "societyId" = ${societyId} and "postedOn" is not null
   order by month desc limit 1)`
 

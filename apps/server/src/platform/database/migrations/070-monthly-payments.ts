@@ -42,11 +42,13 @@ where "accountId" is not null
 -- Most rows recover just their own amount. An account's standing is worked out from the others.
 create index recovery_rows_unsettled on ${SHEET_ROW} ("accountId", month)
   where posted = 0 or recovered - excess <> due - arrears;
-create index recovery_rows_waiting on ${SHEET_ROW} ("sheetId")
-  where posted = 0 and "isHistory" = 0 and recovered > 0 and "accountId" is not null;
 
+-- SQLite prefers a table's own key to an index that lacks a column which the query names.
+create index recovery_rows_waiting on ${SHEET_ROW} ("sheetId", posted, "isHistory", recovered, "accountId")
+  where posted = 0 and "isHistory" = 0 and recovered > 0 and "accountId" is not null;
 create index transactions_reversed_by_sheet on transactions ("sheetId")
   where "sheetId" is not null and "reversedById" is not null;
-create index transactions_for_a_month on transactions ("accountId", "forMonth")
+create index transactions_for_a_month
+  on transactions ("accountId", "forMonth", "sheetId", kind, category, amount)
   where "forMonth" is not null and "sheetId" is null;
 `
