@@ -3,6 +3,7 @@ import { sql } from 'kysely'
 import type { Tx } from '../../platform/database/database'
 import { BATCH_ROWS, insertRows, rowSet } from '../../platform/database/row-sets'
 import type { SheetRecord, SheetRowRecord } from '../../platform/database/tables'
+import { forEachPaced } from '../../platform/pacing'
 import type { Line } from './line-queries'
 
 /** A row as it is saved and as it is to be. Null where it is added, or removed. */
@@ -58,12 +59,12 @@ export async function writeRows(tx: Tx, sheet: SheetRecord, edits: RowEdit[]): P
   const leaving: { place: number }[] = []
   const entering: Line[] = []
   const staying: [Line, Line][] = []
-  for (const { before, after } of edits) {
+  await forEachPaced(edits, ({ before, after }) => {
     const stays = before && after && before.place === after.place
     if (stays) staying.push([before, after])
     if (before && !stays) leaving.push({ place: before.place })
     if (after && !stays) entering.push(after)
-  }
+  })
   for (const batch of chunks(leaving, BATCH_ROWS)) {
     await sql`delete from "recoveryRows" where "sheetId" = ${sheet.id}
       and place in (select place from ${rowSet(tx, batch)} as given)`.execute(tx)

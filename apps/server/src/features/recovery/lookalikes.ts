@@ -13,6 +13,7 @@ import {
 } from '@coop/domain'
 import type { Db } from '../../platform/database/database'
 import type { SheetRecord, TransactionRow } from '../../platform/database/tables'
+import { forEachPaced } from '../../platform/pacing'
 import type { TermsAccount } from '../standing/service'
 import type { Entries } from './entries'
 import { selectLookalikes, type Wanted } from './entry-queries'
@@ -39,17 +40,29 @@ export async function findLookalikes(
   const lastDay = lastDayOf(addMonths(sheet.month, 1))
   const after = Math.min(startOfDay(firstDayOf(sheet.month)), startOfDay(date))
   const before = Math.max(endOfDay(lastDay), endOfDay(date))
-  const wanted = candidates.flatMap(({ line, account }): Wanted[] => {
-    const stretch = { accountId: account.id, after, before }
-    const credit = {
-      ...stretch,
-      kind: 'credit',
-      category: 'payment',
-      amount: line.recovered,
-    } as const
-    if (!line.interest) return [credit]
-    return [credit, { ...stretch, kind: 'debit', category: 'interest', amount: line.interest }]
-  })
+  const wanted: Wanted[] = []
+  await forEachPaced(
+    candidates,
+    ({ line: { recovered, interest }, account: { id: accountId } }) => {
+      wanted.push({
+        accountId,
+        after,
+        before,
+        kind: 'credit',
+        category: 'payment',
+        amount: recovered,
+      })
+      if (!interest) return
+      wanted.push({
+        accountId,
+        after,
+        before,
+        kind: 'debit',
+        category: 'interest',
+        amount: interest,
+      })
+    }
+  )
   const distance = (row: TransactionRow): number =>
     row.forMonth ? -1 : Math.abs(daysBetween(dateAt(row.position), date))
   const rows = await selectLookalikes(db, sheet, wanted)

@@ -72,7 +72,8 @@ async function gather(db: Db, request: Request): Promise<Work[]> {
   const ids = named.filter((id) => typeof id === 'string')
   const rows = await selectTermsAccounts(db, sheet, ids)
   const accounts = new Map<string | null, TermsAccount>(rows.map((row) => [row.id, row]))
-  return edits.map(({ before, after: given }) => {
+  const works: Work[] = []
+  await forEachPaced(edits, ({ before, after: given }) => {
     // A deposit that was picked while it was empty may have been deleted, or changed hands.
     const isLost =
       given?.excessAccountId && accounts.get(given.excessAccountId)?.memberId !== given.memberId
@@ -80,8 +81,9 @@ async function gather(db: Db, request: Request): Promise<Work[]> {
     const account = after ? accounts.get(after.accountId) : undefined
     const isPosted = after && account && takesEntries(after, account, request)
     const held = (before && entries.get(before.id)) ?? {}
-    return { before, after, held, account: isPosted ? account : undefined }
+    works.push({ before, after, held, account: isPosted ? account : undefined })
   })
+  return works
 }
 
 /** A loan's row that was made before the loan had terms gets its interest as it is posted. */

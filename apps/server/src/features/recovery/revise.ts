@@ -5,6 +5,7 @@ import { todayFor, type Context } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import type { SheetRecord } from '../../platform/database/tables'
 import { newId } from '../../platform/ids'
+import { forEachPaced } from '../../platform/pacing'
 import { fieldRefusal, Refusal } from '../../platform/refusal'
 import { runBatch, type Plan, type Questions } from '../batches/service'
 import type { Line } from './line-queries'
@@ -66,10 +67,31 @@ function refuseIfLocked({ caller }: Context, dates: (string | null | undefined)[
   throw new Refusal('books_locked', message)
 }
 
-function stamped({ before, after }: RowEdit, version: number): RowEdit {
-  const isSame = (name: keyof Line): boolean => before?.[name] === after?.[name]
-  const keepsVersion = (['due', 'recovered', 'answered', 'interest'] as const).every(isSame)
-  return { before, after: after && !keepsVersion ? { ...after, version } : after }
+const amountNames = ['due', 'recovered', 'answered', 'interest'] as const
+
+/** The edits that change something. A row whose amounts change takes the sheet's next version. */
+async function editsToSave(edits: RowEdit[], version: number): Promise<RowEdit[]> {
+  const kept: RowEdit[] = []
+  await forEachPaced(edits, (edit) => {
+    const { before, after } = edit
+    if (!changesRow(edit)) return
+    const keepsVersion = amountNames.every((name) => before?.[name] === after?.[name])
+    kept.push(after && !keepsVersion ? { before, after: { ...after, version } } : edit)
+  })
+  return kept
+}
+
+/** Refuses a change that is stale or locked, and asks about one that may be a slip. */
+function vet({ context, questions, step }: Desk, revision: Revision, reconciled: Reconciled): void {
+  const { sheet, header, date } = revision
+  if (step.version !== undefined && step.version !== sheet.version) {
+    throw new Refusal('stale_version', 'Someone has changed this sheet since. Look at it again.')
+  }
+  const isLaterPosting = date && header?.postedOn === sheet.postedOn
+  if (reconciled.moves.length === 0)
+    refuseIfLocked(context, isLaterPosting ? [date] : [date, sheet.postedOn])
+  if (date) askIfEarly(questions, context.caller, sheet.month, date)
+  askAboutCredits(questions, context.caller, reconciled)
 }
 
 function reconcileRevision({ db, context }: Desk, revision: Revision): Promise<Reconciled> {
@@ -84,28 +106,17 @@ function reconcileRevision({ db, context }: Desk, revision: Revision): Promise<R
 export type SheetPlan = Plan<SheetOutcome> & { edits: RowEdit[] }
 
 export async function planRevision(desk: Desk, revision: Revision): Promise<SheetPlan> {
-  const { db, context, questions, step } = desk
-  const { sheet, header, date, deletesSheet, loansLeftOut = [] } = revision
+  const { db, step } = desk
+  const { sheet, header, deletesSheet, loansLeftOut = [] } = revision
   const reconciled = await reconcileRevision(desk, revision)
   const { moves } = reconciled
   const version = sheet.version + 1
-  const edits = reconciled.edits.filter(changesRow).map((edit) => stamped(edit, version))
+  const edits = await editsToSave(reconciled.edits, version)
   const next = { ...sheet, ...header, ...totalsAfter(sheet, edits) }
-  const changes =
-    deletesSheet ||
-    sheet.version === 0 ||
-    edits.length + moves.length > 0 ||
-    !isDeepStrictEqual(next, sheet)
+  const keepsRecord = !deletesSheet && sheet.version > 0 && isDeepStrictEqual(next, sheet)
   // A second press, from anywhere, finds nothing to do and is no conflict.
-  if (changes) {
-    if (step.version !== undefined && step.version !== sheet.version) {
-      throw new Refusal('stale_version', 'Someone has changed this sheet since. Look at it again.')
-    }
-    const leaves = !date || next.postedOn !== sheet.postedOn ? sheet.postedOn : null
-    if (moves.length === 0) refuseIfLocked(context, [date, leaves])
-    if (date) askIfEarly(questions, context.caller, sheet.month, date)
-    askAboutCredits(questions, context.caller, reconciled)
-  }
+  const changes = !keepsRecord || edits.length + moves.length > 0
+  if (changes) vet(desk, revision, reconciled)
 
   // A preview gives the version to send back, and says whether the sheet is posted now.
   const saved = changes ? { ...next, version } : sheet

@@ -1,7 +1,7 @@
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test } from 'vitest'
 import { usePayrollServer } from '../../../test/payroll-society'
 
-const { setUp, download } = await usePayrollServer()
+const { server, setUp, download } = await usePayrollServer()
 
 test('P1: a missed month is behind, and is added to the next', async () => {
   const { openThrift, closeMonth, prepare, rowOf, read, paymentIn } = await setUp()
@@ -63,12 +63,14 @@ test('P4: a new member is on the next sheet, and earlier rows never count', asyn
   const thrift = await openThrift({ monthlyAmount: null, firstMonth: null })
   const may = await uploadAndPost('2026-05', ['1,TD-1,1500,0'], '2026-06-05')
   expect((await read(thrift)).behind).toBeNull()
-  const body = { monthlyAmount: '1500' }
+  const body = { monthlyAmount: '1500', compulsory: true, numberPrefix: 'TD-' }
   await api.schemes.update({ params: { id: thrift.schemeId }, body })
   expect(await read(thrift)).toMatchObject({ firstMonth: '2026-06', behind: '0.00' })
 
+  const now = new Date(server.clock.now()).toISOString()
+  onTestFinished(() => server.clock.set(now))
+  server.clock.set('2026-06-10T06:00:00Z')
   const joiner = await society.addPendingMember({ membershipNo: '2' })
-  await society.openAccount(joiner.id, { accountNo: 'TD-2', openedOn: '2026-06-10' })
   expect(await rowsOf(await prepare('2026-06'))).toMatchObject([
     { accountNo: 'TD-1', dueAmount: '1500.00', answered: false },
     { accountNo: 'TD-2', dueAmount: '1500.00', memberId: joiner.id },
