@@ -27,8 +27,8 @@ export interface FigureLine extends Figures {
 
 const TEXT_SIZE = 14
 const CELL_GAP = 12
-/** For the names, and the margins of the screen and the card. */
-const ROOM_BESIDE_AMOUNTS = 200
+/** For the names, the side rail, and the margins of the screen and the card. */
+const ROOM_BESIDE_AMOUNTS = 280
 
 interface LineProps {
   line: FigureLine
@@ -102,6 +102,14 @@ export function FigureList({ book, title, query, header, empty }: FigureListProp
     <>
       <PagedList
         {...{ query, header, empty }}
+        footer={
+          !isWide &&
+          lines.length > 0 && (
+            <Text variant="caption" tone="muted">
+              Open a line to see how it adds up.
+            </Text>
+          )
+        }
         keyOf={({ key }) => key}
         tableHeader={isWide && <TableHeader columns={columns} />}
         renderRow={(line) =>

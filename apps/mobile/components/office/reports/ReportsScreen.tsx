@@ -2,13 +2,17 @@ import { useState, type ReactElement } from 'react'
 import { rangeOf, type Period } from '@coop/domain'
 import { Screen } from '@/components/layout'
 import { hasBegun, PeriodChips } from '@/components/member/statements/PeriodChips'
-import { SegmentedTabs } from '@/components/ui'
+import { Chips, SegmentedTabs } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
+import { useTextRoom } from '@/hooks/ui/usePane'
 import { useYearChoices } from '@/hooks/ui/useYearChoices'
 import { DayBookTab } from './DayBookTab'
 import { MembersTab, SchemesTab } from './FigureTabs'
 import { FilesTab } from './FilesTab'
 import { LockOffer } from './LockOffer'
+
+/** With less, the tabs' names would break inside a word. */
+const ROOM_FOR_TABS = 360
 
 const tabs = [
   { label: 'Schemes', Tab: SchemesTab },
@@ -26,12 +30,13 @@ export function ReportsScreen(): ReactElement {
   const tab = chosen ?? tabs[0]
   const range = rangeOf(period)
   const begun = hasBegun(range, lifetime.to)
+  const Switcher = useTextRoom() < ROOM_FOR_TABS ? Chips : SegmentedTabs
   const periods = <PeriodChips {...{ period, lifetime }} onChange={setPeriod} />
   const header = (
     <>
       {periods}
       <LockOffer period={period} />
-      <SegmentedTabs
+      <Switcher
         label="Report"
         options={options}
         value={tab}
