@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import type { Correction, Entry } from '@coop/contracts'
+import { accountRules, formatMonth } from '@coop/domain'
 import { IconTile, RowFrame, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { useRoomForIcon } from '@/hooks/ui/usePane'
@@ -26,6 +27,8 @@ export function fieldsOf(entry: Entry, format: Formats, show = quoted): Record<s
     Date: format.date(entry.date),
     Kind: kindLooks[entry.kind].name,
     Amount: format.money(entry.amount),
+    Category: accountRules.deposit.categoryNames[entry.category],
+    'Salary month': entry.forMonth ? formatMonth(entry.forMonth) : show(null),
     Description: show(entry.description),
     Reference: show(entry.reference),
   }

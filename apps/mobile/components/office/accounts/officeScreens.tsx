@@ -26,7 +26,7 @@ export function NewAccountScreen(): ReactElement {
   )
 }
 
-/** A long name takes the whole line, and the button the next. */
+/** A long name takes the whole line, and the buttons the next. */
 const roomFor = (name: string): number => Math.min(320, Math.max(160, 72 + name.length * 6))
 
 function OfficeBar({ account }: { account: HeldAccount }): ReactElement {
@@ -41,9 +41,11 @@ function OfficeBar({ account }: { account: HeldAccount }): ReactElement {
           />
         </RowGroup>
       </Stretch>
-      <DepositActions account={account} />
-      {isActive(account) && <TransferButton from={account} />}
-      <ManageAccount account={account} />
+      <View className="max-w-full grow flex-row flex-wrap gap-2">
+        <DepositActions account={account} />
+        {isActive(account) && <TransferButton from={account} />}
+        <ManageAccount account={account} />
+      </View>
     </View>
   )
 }

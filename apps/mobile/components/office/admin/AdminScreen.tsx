@@ -1,17 +1,17 @@
 import { router } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
-import { Fragment, type ReactElement, type ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import type { Overview } from '@coop/contracts'
 import { accountRules, countOf } from '@coop/domain'
 import { Screen } from '@/components/layout'
 import { BooksLock } from '@/components/office/society/BooksLock'
-import { Button, Hero, ListRow, QueryState, RowGroup, SectionLabel } from '@/components/ui'
+import { Button, Hero, QueryState, SectionLabel } from '@/components/ui'
 import { useBreakpoint } from '@/hooks/ui/useBreakpoint'
 import { useIdentity } from '@/hooks/data/useIdentity'
 import { useOverview } from '@/hooks/data/useOffice'
 import { Columns } from './Columns'
 import { SchemeTotals } from './SchemeTotals'
-import { adminSections } from './sections'
+import { SectionTiles } from './SectionTiles'
 import { ServerNotices } from './ServerNotices'
 import { Waiting } from './Waiting'
 
@@ -27,24 +27,10 @@ function Figures({ overview }: { overview: Overview }): ReactElement {
         caption={countOf(active, 'active account')}
         figures={owes ? [{ label: 'Owed on loans', amount: overview.owed }] : undefined}
       />
-      {overview.schemes.length > 0 && <BooksLock />}
       <Waiting overview={overview} />
       <ServerNotices />
     </>
   )
-}
-
-function Sections(): ReactNode {
-  return Object.entries(adminSections).map(([title, links]) => (
-    <Fragment key={title}>
-      <SectionLabel title={title} />
-      <RowGroup>
-        {links.map((link) => (
-          <ListRow key={link.href} {...link} />
-        ))}
-      </RowGroup>
-    </Fragment>
-  ))
 }
 
 export function AdminScreen(): ReactElement {
@@ -67,8 +53,16 @@ export function AdminScreen(): ReactElement {
     >
       <Columns
         left={<QueryState query={overview}>{(data) => <Figures overview={data} />}</QueryState>}
-        right={<Sections />}
-        underLeft={overview.data && <SchemeTotals schemes={overview.data.schemes} />}
+        right={<SectionTiles />}
+        underLeft={
+          !!overview.data?.schemes.length && (
+            <>
+              <SectionLabel title="The books" />
+              <BooksLock />
+              <SchemeTotals schemes={overview.data.schemes} />
+            </>
+          )
+        }
       />
     </Screen>
   )

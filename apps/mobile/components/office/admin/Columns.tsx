@@ -4,6 +4,10 @@ import { useTextRoom } from '@/hooks/ui/usePane'
 
 const TWO_COLUMNS_FROM = 680
 
+export function useTwoColumns(): boolean {
+  return useTextRoom() >= TWO_COLUMNS_FROM
+}
+
 interface ColumnsProps {
   left: ReactNode
   right: ReactNode
@@ -13,7 +17,7 @@ interface ColumnsProps {
 
 /** Side by side where there is room, and otherwise one under the other. */
 export function Columns({ left, right, underLeft }: ColumnsProps): ReactElement {
-  const wide = useTextRoom() >= TWO_COLUMNS_FROM
+  const wide = useTwoColumns()
   const column = wide ? 'flex-1 gap-3' : 'gap-3'
   return (
     <View className={wide ? 'flex-row items-start gap-4' : 'gap-3'}>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react'
+import { useState, type ReactElement } from 'react'
 import type { SchemeTotal } from '@coop/contracts'
 import { SchemeRow } from '@/components/office/schemes/SchemeRow'
 import { accountsOfScheme } from '@/components/office/schemes/schemeWords'
@@ -6,9 +6,8 @@ import { RowGroup, SectionLabel } from '@/components/ui'
 
 const SHOWN_AT_FIRST = 6
 
-export function SchemeTotals({ schemes }: { schemes: SchemeTotal[] }): ReactNode {
+export function SchemeTotals({ schemes }: { schemes: SchemeTotal[] }): ReactElement {
   const [expanded, setExpanded] = useState(false)
-  if (schemes.length === 0) return null
   const toggle = {
     label: expanded ? 'Show fewer' : 'Show all',
     onPress: () => setExpanded(!expanded),

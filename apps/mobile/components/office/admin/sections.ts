@@ -15,7 +15,7 @@ import Users from 'lucide-react-native/icons/users'
 import Wallet from 'lucide-react-native/icons/wallet'
 import type { Icon } from '@/components/ui'
 
-interface AdminLink {
+export interface AdminLink {
   href: string
   icon: Icon
   title: string
@@ -30,13 +30,15 @@ const link = (path: string, icon: Icon, title: string, subtitle: string): AdminL
 })
 
 export const adminSections: Record<string, AdminLink[]> = {
-  'The books': [
+  'Members and accounts': [
     link('members', Users, 'Members', 'Add, edit and let in'),
     link('accounts', Wallet, 'Accounts', 'Open, close and correct'),
     link('schemes', Layers, 'Schemes', 'Monthly amounts and rates'),
+    link('imports', FileUp, 'Import', 'Bring in your spreadsheets'),
+  ],
+  'Payments and interest': [
     link('recovery', CalendarCheck, 'Recovery sheets', 'Upload a month and post it'),
     link('interest', Percent, 'Interest', 'Pay interest and dividends'),
-    link('imports', FileUp, 'Import', 'Bring in your spreadsheets'),
   ],
   'For members': [
     link('applications', Send, 'Applications', 'Approve, reject or ask for more'),

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
-import { countOf } from '@coop/domain'
 import { Screen } from '@/components/layout'
-import { Columns } from '@/components/office/admin/Columns'
+import { Columns, useTwoColumns } from '@/components/office/admin/Columns'
 import { confirm } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard'
@@ -22,6 +21,17 @@ function riskOf(slips: Slip[], isTyping: boolean): Parameters<typeof useLeaveGua
   return states.has('waiting') ? 'sending' : undefined
 }
 
+/** "3 posted · 1 sending · 2 to check". */
+function tallyOf(slips: Slip[]): string | undefined {
+  const counts = {
+    posted: slips.filter(({ outcome }) => outcome.state === 'posted').length,
+    sending: slips.filter(({ outcome }) => outcome.state === 'waiting').length,
+    'to check': slips.filter(isHeld).length,
+  }
+  const parts = Object.entries(counts).flatMap(([name, count]) => (count ? `${count} ${name}` : []))
+  return parts.join(' · ') || undefined
+}
+
 export function PostScreen(): ReactElement {
   const form = useZodForm(entryFormSchema, blankEntry(useFormat().today()))
   const [finding, setFinding] = useState<Finding>({ text: '' })
@@ -39,18 +49,21 @@ export function PostScreen(): ReactElement {
     form.setFocus('amount')
   }
 
-  const held = pile.slips.filter(isHeld).length
+  const held = <HeldSlips pile={pile} onChange={(slip) => void change(slip)} />
+  // Under the form, in one column, they would be out of sight.
+  const beside = useTwoColumns()
   return (
-    <Screen
-      title="Post transactions"
-      subtitle={held > 0 ? `${countOf(held, 'slip')} to check` : undefined}
-      back="/admin"
-    >
+    <Screen title="Post transactions" subtitle={tallyOf(pile.slips)} back="/admin">
       <Columns
-        left={<SlipForm form={form} finding={finding} onFinding={setFinding} onSlip={pile.add} />}
+        left={
+          <>
+            {!beside && held}
+            <SlipForm form={form} finding={finding} onFinding={setFinding} onSlip={pile.add} />
+          </>
+        }
         right={
           <>
-            <HeldSlips pile={pile} onChange={(slip) => void change(slip)} />
+            {beside && held}
             <JustPosted slips={pile.slips} />
           </>
         }
