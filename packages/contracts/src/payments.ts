@@ -12,6 +12,7 @@ export const paymentSchema = z.object({
   due: moneyValue.nullable(),
   /** From the sheet and by hand together. For `money_in`, the payments dated in the month. */
   recovered: moneyValue.nullable(),
+  /** Below zero it is an advance. Money that made up another month is none. */
   outstanding: moneyValue.nullable(),
   /** The parts of `due` that are earlier months' shortfalls, and a loan's interest. */
   arrears: moneyValue.nullable(),

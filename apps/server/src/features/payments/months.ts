@@ -21,6 +21,9 @@ import { readBooks, selectTermsAccounts, type TermsAccount } from '../standing/s
 import { selectMoneyIn, type MoneyIn } from './queries'
 import { toPayment, type MonthFacts } from './view'
 
+/** Adding up more entries than this by month is kept off the request thread. */
+const QUICK_READ_ROWS = 2000
+
 /** The months in which the account belongs on a sheet, from the society's first sheet until now. */
 async function readSpan(
   db: Db,
@@ -102,10 +105,12 @@ async function readPayments(
   }
 }
 
-export function listPayments(
+export async function listPayments(
   context: Context,
   accountId: string,
   page: PageQuery
 ): Promise<PaymentPage> {
-  return context.db.scan((db) => readPayments(db, context, accountId, page))
+  const { postings } = await requireAccount(context.db.read, context.caller, accountId)
+  const way = postings > QUICK_READ_ROWS ? 'scan' : 'snapshot'
+  return context.db[way]((db) => readPayments(db, context, accountId, page))
 }

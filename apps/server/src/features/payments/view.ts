@@ -2,6 +2,7 @@ import type { Payment } from '@coop/contracts'
 import {
   dateAt,
   monthStatusOf,
+  outstandingOf,
   rowStatusOf,
   shortBefore,
   toDecimal,
@@ -77,7 +78,7 @@ function withRow(facts: MonthFacts, line: CreditedLine): Payment {
     ...blankPayment(facts, status),
     due: toDecimal(row.due),
     recovered: toDecimal(state.recovered),
-    outstanding: toDecimal(row.due - state.recovered),
+    outstanding: toDecimal(Math.max(outstandingOf(state), settled ? -spare : -Infinity)),
     arrears: toDecimal(row.arrears),
     interest: toDecimal(row.interest ?? 0),
     short: settled && state.answered ? toDecimal(short) : null,

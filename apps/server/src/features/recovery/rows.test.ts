@@ -55,6 +55,7 @@ test('on a posted sheet, a row is edited, removed and added as a correction', as
   )
   expect(outcome).toMatchObject({ creditsChanged: 1, netAmount: '-500.00', shortfall: '500.00' })
   expect(await read(thrift)).toMatchObject({ balance: '1000.00', behind: '500.00' })
+  expect((await edit(sheet, thrift, { recoveredAmount: '1000', version })).netAmount).toBe('0.00')
   expect((await rowOf(june, thrift))?.dueAmount).toBe('1500.00')
   expect((await refusalOf(edit(sheet, thrift, { recoveredAmount: '1', version }))).code).toBe(
     'stale_version'

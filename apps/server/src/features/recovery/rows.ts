@@ -13,6 +13,7 @@ import type { SheetRecord } from '../../platform/database/tables'
 import { fieldRefusal, found, Refusal } from '../../platform/refusal'
 import { selectTermsAccounts, type TermsAccount } from '../standing/service'
 import { selectLastPlace, selectLineBy, type Line } from './line-queries'
+import { changesRow } from './line-writes'
 import { isLoan, newLine, placedAfter, readDemands, withAnswer, withDue } from './lines'
 import { removedFrom } from './prepare'
 import { reviseSheet } from './revise'
@@ -111,7 +112,8 @@ export function editRow(
     const before = found(await selectLineBy(db, sheet, 'id', rowId), 'row')
     const after = await withChanges(db, sheet, before, changes)
     const { version = before.version } = changes
-    if (version < before.version || version > sheet.version) {
+    // The same edit again, after a lost reply, is no conflict.
+    if ((version < before.version || version > sheet.version) && changesRow({ before, after })) {
       throw new Refusal('stale_version', 'Someone has changed this row since. Look at it again.')
     }
     return { edits: [{ before, after }], cause: 'corrected' }

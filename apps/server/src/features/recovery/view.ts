@@ -2,6 +2,7 @@ import type { Listing, RecoveryRow, RowNote, SheetScheme, SheetTotals } from '@c
 import {
   dateAt,
   groupBy,
+  outstandingOf,
   rowStatusOf,
   sumMoney,
   toDecimal,
@@ -114,7 +115,7 @@ export function toRow(line: CreditedLine): RecoveryRow {
     dueAmount: toDecimal(row.due),
     recoveredAmount: toDecimal(row.recovered),
     answered: row.answered === 1,
-    outstanding: toDecimal(row.due - row.recovered),
+    outstanding: toDecimal(outstandingOf(row)),
     arrears: toDecimal(row.arrears),
     interest: toDecimal(row.interest ?? 0),
     accountId: row.accountId,

@@ -34,6 +34,7 @@ test.each([
   })
   expect(await paymentIn(thrift, '2026-06')).toMatchObject({
     status: 'credited',
+    outstanding: '0.00',
     paidFor: ['2026-05'],
   })
   expect((await rowOf(await prepare('2026-07'), thrift))?.dueAmount).toBe('1500.00')
