@@ -49,11 +49,12 @@ export function useStatementFiles(
   return { pdf: fileOf('pdf'), csv: fileOf('csv') }
 }
 
-/** A back-dated posting changes the balances on a receipt without changing the row's version. */
-export function useReceiptFile({ id, accountId, version, balanceAfter }: Transaction): RemoteFile {
+/** A back-dated posting or a reversal changes a receipt without changing the row's version. */
+export function useReceiptFile(transaction: Transaction): RemoteFile {
+  const { id, accountId, version, balanceAfter, reversedById } = transaction
   return {
     key: `receipt/${id}`,
-    version: [version, balanceAfter, usePrintedAccount(accountId).heading].join('/'),
+    version: [version, balanceAfter, reversedById, usePrintedAccount(accountId).heading].join('/'),
     getLink: () => api.statements.receiptLink({ params: { id } }),
   }
 }

@@ -65,7 +65,9 @@ export function DownloadCard(props: DownloadCardProps): ReactElement {
         {...{ title, subtitle, icon }}
         actions={<DownloadButton file={file} name={title} />}
       />
-      {download.copy && <SavedCopy download={download} name={title} />}
+      {file.version !== undefined && download.copy && (
+        <SavedCopy download={download} name={title} />
+      )}
     </RowGroup>
   )
 }

@@ -18,7 +18,7 @@ export function drawAccountFacts(paper: Paper, { account, society }: AccountIssu
       ['Member', account.memberName],
       ['Membership no.', account.membershipNo],
       ['Currency', society.currency],
-      ['Interest rate', account.ratePercent && `${account.ratePercent}% a year`],
+      ['Present rate', account.ratePercent && `${account.ratePercent}% a year`],
     ],
     [
       ['Account no.', account.accountNo],
