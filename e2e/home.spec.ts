@@ -43,7 +43,7 @@ test('an entry made late is counted, listed first and marked until it is seen @p
     ['2025-06-01', '1000', 'June deposit'],
   ])
   await saver.api.activity.markSeen({})
-  const { id: applicationId } = await saver.api.applications.submit({
+  const { id: applicationId } = await saver.api.applications.create({
     body: { type: 'other', subject: 'A question', details: 'Text' },
   })
   await app.signIn(saver)

@@ -8,13 +8,14 @@ import { useIdentity } from '@/hooks/data/useIdentity'
 import type { PeriodSummary } from '@/hooks/data/usePeriodSummary'
 import { useAfterPaint } from '@/hooks/ui/useAfterPaint'
 import { useFormat } from '@/hooks/ui/useFormat'
+import { useTextScale } from '@/hooks/ui/useTextScale'
 import { moneyAxis } from '@/lib/chartAxes'
 import { chartSteps, highestOf, type Reading } from '@/lib/chartSteps'
 import { axisWidth, ChartAxes, TICKS_HEIGHT } from './ChartAxes'
 import { ChartPointer } from './ChartPointer'
 import { StepLine } from './StepLine'
 
-const plotHeight = (hasAxes: boolean): number => (hasAxes ? 72 : 44)
+const plotHeight = (hasAxes: boolean): number => (hasAxes ? 72 : 40)
 const blockHeight = (hasAxes: boolean): number => plotHeight(hasAxes) + (hasAxes ? TICKS_HEIGHT : 0)
 
 interface Shape {
@@ -25,7 +26,7 @@ interface Shape {
 
 function Placeholder({ width, hasAxes, message }: Shape & { message?: string }): ReactElement {
   return (
-    <View className="gap-1" style={{ width }}>
+    <View className="gap-1 pt-1" style={{ width }}>
       <View className="justify-center" style={{ minHeight: blockHeight(hasAxes) }}>
         {message !== undefined && <Text tone="heroCaption">{message}</Text>}
       </View>
@@ -38,6 +39,7 @@ const Chart = memo(function Chart(props: Shape & { summary: Summary }): ReactEle
   const { summary, width, hasAxes } = props
   const format = useFormat()
   const { moneyStyle } = useIdentity().society
+  const isLarge = useTextScale() > 1
   const [index, setIndex] = useState(-1)
   const { steps, axis, plot } = useMemo(() => {
     const steps = chartSteps(summary)
@@ -64,11 +66,12 @@ const Chart = memo(function Chart(props: Shape & { summary: Summary }): ReactEle
       : `Balance chart: from ${said(first)} to ${said(last)}. Its highest point is ${said(highest)}.`
   const reading = steps[index]
   const end = last.date === format.today() ? 'Today' : format.day(last.date)
-  const summed = hasAxes
-    ? [`Highest ${said(highest)}`]
-    : [format.date(first.date), `Highest ${format.money(highest.balance)}`, end]
+  const summed =
+    hasAxes || isLarge
+      ? [`Highest ${said(highest)}`]
+      : [format.date(first.date), `Highest ${format.money(highest.balance)}`, end]
   return (
-    <View className="gap-1" style={{ width }}>
+    <View className="gap-1 pt-1" style={{ width }}>
       <View className="items-end" style={{ height: blockHeight(hasAxes) }}>
         {hasAxes && <ChartAxes {...{ axis, plot, width }} from={first.date} to={last.date} />}
         <View style={{ width: plot.width, height: plot.height }}>

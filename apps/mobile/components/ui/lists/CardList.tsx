@@ -46,7 +46,8 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
     const last = !sharesCard(item, items[index + 1])
     const heading = first ? headingOf?.(item) : undefined
     const top = first ? 'rounded-t-card border-t' : ''
-    const bottom = last ? 'rounded-b-card border-b' : ''
+    // The list places rows only to within a point, so each reaches that far under the next.
+    const bottom = last ? 'rounded-b-card border-b' : '-mb-px pb-px'
     return (
       <View className={`gap-2 px-4 ${last ? 'pb-3' : ''}`}>
         {heading !== undefined && <SectionLabel title={heading} />}

@@ -85,7 +85,7 @@ export function ListRow(props: ListRowProps): ReactElement {
     <RowFrame {...action} className="min-h-14 flex-row items-center gap-3 px-3.5 py-2.5">
       {first}
       {/* Wraps, so that a long amount drops to its own line and is never cut short. */}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <View className="shrink grow gap-0.5" style={{ flexBasis: wordsWidth }}>
           <Badged badges={isShort ? marks : []}>{name}</Badged>
           <Badged badges={[...(isShort ? [] : marks), ...(badge ? [badge] : [])]}>{caption}</Badged>
