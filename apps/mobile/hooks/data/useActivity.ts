@@ -43,5 +43,6 @@ export function useActivity(): Paged<ActivityEntry> {
     items: home.data.activity,
     dataUpdatedAt: home.dataUpdatedAt,
     hasMore: home.data.activity.length > 0,
+    loadMore: () => void list.refetch({ cancelRefetch: false }),
   }
 }

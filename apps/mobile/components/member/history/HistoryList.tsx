@@ -14,7 +14,7 @@ import type { Filters } from './useFilters'
 
 export const WIDE_PANE = 600
 /** About how tall the header, the hero and the controls are, and a row in each of its forms. */
-const HEIGHTS = { above: 460, tableRow: 45, row: 61 }
+const HEIGHTS = { above: 480, tableRow: 45, row: 61 }
 
 function emptyStateOf({ filter, choose, clear }: Filters, beforeBooks: boolean): EmptyStateProps {
   const action = { label: 'Show all transactions', variant: 'secondary', onPress: clear } as const
