@@ -24,7 +24,7 @@ export const homeSchema = identitySchema.extend({
   owed: moneyValue,
   /** On savings, in the financial year so far. */
   earnedThisYear: z.object({ interest: moneyValue, dividend: moneyValue }),
-  totalsByType: z.record(z.enum(accountTypes), moneyValue),
+  totalsByType: z.record(z.enum(accountTypes).exclude(['loan']), moneyValue),
   /** All of the member's accounts, closed ones too, oldest first. */
   accounts: z.array(accountSchema),
   /** The transactions of those accounts that were posted or corrected last. */

@@ -17,8 +17,8 @@ export const memberSchema = z.object({
   id: z.string(),
   societyId: z.string(),
   membershipNo: z.string(),
-  /** The number by which payroll knows them. */
-  employeeNo: z.string().nullable(),
+  /** The number by which payroll knows them. A session saved by an older app lacks it. */
+  employeeNo: z.string().nullable().default(null),
   fullName: z.string(),
   email: z.string().nullable(),
   phone: z.string().nullable(),

@@ -56,7 +56,6 @@ function totalsOf(accounts: Account[]): Pick<Home, 'total' | 'owed' | 'totalsByT
       deposit: totalOf('deposit'),
       contribution: totalOf('contribution'),
       extra: totalOf('extra'),
-      loan: totalOf('loan'),
     },
   }
 }
