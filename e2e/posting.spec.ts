@@ -135,3 +135,23 @@ test('a row is back-dated, edited past a colleague’s edit, and deleted, all on
   await expect(app.row('Account TD-42')).toBeVisible()
   await app.expectAccessible()
 })
+
+test('a repayment shows what is owed, and one of more than that is refused @phone', async ({
+  app,
+  society,
+}) => {
+  const { account, balances } = await accountWith(society, '-1000', {
+    schemeName: 'Loan',
+    type: 'loan',
+  })
+  await app.signIn(society.admin, `/admin/accounts/${account.id}`)
+  await app.button('Post a transaction').click()
+  await app.fill({ Amount: '1000.01' })
+  await expect(app.text('This would repay ₹0.01 more than is owed')).toBeVisible()
+  await app.button('Post credit').click()
+  await expect(app.text('₹0.01 more than TD-42 owes')).toBeVisible()
+  await app.fill({ Amount: '400' })
+  await expect(figure(app, 'Owed after this')).toContainText('₹600.00')
+  await app.button('Post credit').click()
+  await expect.poll(balances).toEqual(['-600.00', '-1000.00'])
+})
