@@ -64,7 +64,7 @@ test('paying out credits the rest of the interest, moves the balance and closes,
     body: { date: '2027-02-01', toAccountId: thrift.id },
     idempotencyKey: 'once',
   }
-  for (const _try of [1, 2]) {
+  for (let tries = 0; tries < 2; tries++) {
     expect(await api.deposits.payOut(request)).toMatchObject({ status: 'closed', balance: '0.00' })
   }
   const rows = await historyOf(params)

@@ -82,7 +82,7 @@ test('a run is posted once, its member reads the working, and an undo frees its 
   const params = { id: posted.id! }
   expect((await api.interest.undo({ params, query: { dryRun: true } })).total).toBe('-802.66')
   expect(await balanceOf(account)).toBe('11302.66')
-  for (const _try of [1, 2]) await api.interest.undo({ params })
+  for (let tries = 0; tries < 2; tries++) await api.interest.undo({ params })
   expect(await balanceOf(account)).toBe('10500.00')
   expect((await api.interest.get({ params })).batch.undoneBy).toBe('Sample Secretary')
   expect((await api.ledger.societyCorrections()).items).toMatchObject([{ action: 'undo_batch' }])
