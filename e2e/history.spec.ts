@@ -119,6 +119,7 @@ test('rotation keeps the account, the filter and the row in view @tablet', async
   society,
 }) => {
   const { saver, id } = await saverWith(society, daily(150))
+  await saver.api.activity.markSeen({})
   await app.signIn(saver, `/accounts/${id}`)
   await showOnly(app, 'Credits')
   await expect(app.text(/^Debit$/)).toBeVisible()

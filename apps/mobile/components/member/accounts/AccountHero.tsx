@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import type { Account } from '@coop/contracts'
-import { accountRules, shownBalance } from '@coop/domain'
+import { accountRules, formatRate, shownBalance } from '@coop/domain'
 import { BalanceChart } from '@/components/member/history/BalanceChart'
 import { LargeMoney } from '@/components/ui'
 import { HERO_MARGINS, HeroCard, HeroLine } from '@/components/ui/display/Hero'
@@ -22,7 +22,8 @@ interface AccountHeroProps {
 /** The balance with its chart: under it on a phone, and beside it in a wide pane. */
 export function AccountHero({ account, chart, isWide }: AccountHeroProps): ReactElement {
   const { type, ratePercent } = account
-  const label = accountRules[type].balanceLabel + (ratePercent ? ` · ${ratePercent}% a year` : '')
+  const label =
+    accountRules[type].balanceLabel + (ratePercent ? ` · ${formatRate(ratePercent)}` : '')
   const amount = shownBalance(type, account.balance)
   const opened = `Opened ${useFormat().date(account.openedOn)}`
   const width = usePaneWidth() - HERO_MARGINS

@@ -1,5 +1,5 @@
 import type { Account } from '@coop/contracts'
-import { countOf, toMinor } from '@coop/domain'
+import { countOf, formatRate, toMinor } from '@coop/domain'
 import type { Formats } from '@/lib/format'
 import type { Tone } from '@/lib/theme'
 import { isActive } from './accountLooks'
@@ -21,5 +21,5 @@ export function accountLine(
   }
   if (maturesOn) return { label: `Matures ${format.date(maturesOn)}`, tone: 'muted' }
   if (behind) return { label: 'Up to date', tone: 'credit' }
-  return ratePercent ? { label: `${ratePercent}% a year`, tone: 'muted' } : undefined
+  return ratePercent ? { label: formatRate(ratePercent), tone: 'muted' } : undefined
 }

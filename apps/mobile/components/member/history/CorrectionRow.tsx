@@ -10,7 +10,7 @@ import { IconTile, RowFrame, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { useRoomForIcon } from '@/hooks/ui/usePane'
 import type { Formats } from '@/lib/format'
-import { kindLooks, titleOf } from './TransactionRow'
+import { kindNames } from './entryLooks'
 
 const actionLooks = {
   edit: { name: 'Edited', icon: Pencil, tone: 'warning' },
@@ -20,12 +20,15 @@ const actionLooks = {
   unlock: { name: 'Lock moved back', icon: LockOpen, tone: 'warning' },
 } as const
 
+const titleOf = ({ description, reference, kind }: Entry): string =>
+  description ?? reference ?? kindNames[kind]
+
 const quoted = (text: string | null): string => (text === null ? 'none' : `“${text}”`)
 
 export function fieldsOf(entry: Entry, format: Formats, show = quoted): Record<string, string> {
   return {
     Date: format.date(entry.date),
-    Kind: kindLooks[entry.kind].name,
+    Kind: kindNames[entry.kind],
     Amount: format.money(entry.amount),
     Category: accountRules.deposit.categoryNames[entry.category],
     'Salary month': entry.forMonth ? formatMonth(entry.forMonth) : show(null),

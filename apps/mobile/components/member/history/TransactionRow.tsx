@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import type { Entry, Transaction } from '@coop/contracts'
+import type { Transaction } from '@coop/contracts'
 import { daysBetween, type AccountType } from '@coop/domain'
 import { Money } from '@/components/ui/display/Money'
 import { ListRow } from '@/components/ui/lists/ListRow'
@@ -8,12 +8,6 @@ import { useSlimPane } from '@/hooks/ui/usePane'
 import { balanceText, lookOf, sentenceOf } from './entryLooks'
 
 const RECENT_DAYS = 180
-
-export const kindLooks = { credit: { name: 'Credit' }, debit: { name: 'Debit' } } as const
-
-export function titleOf({ description, reference, kind }: Entry): string {
-  return description ?? reference ?? kindLooks[kind].name
-}
 
 /** `base` is the address of the list of accounts: a member's own, or the office's. */
 export function transactionHref(base: string, accountId: string, id: string): string {

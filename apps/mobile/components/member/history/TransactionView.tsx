@@ -28,9 +28,8 @@ import { balanceBefore } from '@/lib/savedHistory'
 import { useOnline } from '@/store/connectivity'
 import type { AccountAddress } from './AccountCorrections'
 import { CorrectionRow } from './CorrectionRow'
-import { enteredLate, lookOf } from './entryLooks'
+import { enteredLate, kindNames, lookOf } from './entryLooks'
 import { LinkedEntries } from './LinkedEntries'
-import { kindLooks } from './TransactionRow'
 
 const NARROW_WIDTH = 592
 
@@ -67,7 +66,7 @@ function Facts({ row, account }: EntryProps): ReactElement {
       <RowGroup>
         <DetailRow label="Date" value={format.date(row.date)} />
         {entered && <DetailRow label="Entered later, on" value={format.date(entered)} />}
-        <DetailRow label="Kind" value={kindLooks[row.kind].name} />
+        <DetailRow label="Kind" value={kindNames[row.kind]} />
         <DetailRow label="Category" value={categoryNames[row.category]} />
         {row.forMonth && <DetailRow label="For salary month" value={formatMonth(row.forMonth)} />}
         <DetailRow label="Account" value={`${schemeName} · ${accountNo}`} />

@@ -30,7 +30,9 @@ export const categoryIcons: Record<Category, Icon> = {
   reversal: Undo,
 }
 
-export interface EntryLook {
+export const kindNames = { credit: 'Credit', debit: 'Debit' } as const
+
+interface EntryLook {
   title: string
   icon: Icon
   tone: Tone
@@ -61,7 +63,7 @@ export function lookOf(row: Transaction, type: AccountType, isNew = false): Entr
     return { ...look, tone: 'link', kindName: name, sign }
   }
   if (!isSavings) return { ...look, tone: kind, kindName: name }
-  return { ...look, tone: kind, kindName: kind === 'credit' ? 'Credit' : 'Debit', sign: kind }
+  return { ...look, tone: kind, kindName: kindNames[kind], sign: kind }
 }
 
 /** "₹1,200.00", or for a loan "₹1,200.00 owed". */

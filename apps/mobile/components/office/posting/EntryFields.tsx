@@ -3,7 +3,7 @@ import { useFormState, useWatch } from 'react-hook-form'
 import { View } from 'react-native'
 import type { HeldAccount, Transaction } from '@coop/contracts'
 import { transactionKinds } from '@coop/domain'
-import { kindLooks } from '@/components/member/history/TransactionRow'
+import { kindNames } from '@/components/member/history/entryLooks'
 import {
   AmountField,
   ChoiceField,
@@ -21,7 +21,7 @@ import { ForecastCard } from './ForecastCard'
 import { NotToday } from './NotToday'
 import { changeOf } from './shortfall'
 
-const kinds = transactionKinds.map((value) => ({ value, label: kindLooks[value].name }))
+const kinds = transactionKinds.map((value) => ({ value, label: kindNames[value] }))
 
 export const UNANSWERED =
   'No answer came, so this may already be saved. Send it again as it is: it won’t be posted twice.'
