@@ -64,7 +64,7 @@ test('a period drives the summary, the chart and the list together', async ({ ap
   await app.fill({ To: '2025-05-31' })
   await app.answer('Show these dates')
   await app.row('Period: 20 May 2025 – 31 May 2025').click()
-  await app.row(/^Month/).click()
+  await app.button('May 2025').click()
   await expect(app.button('Period: May 2025')).toBeFocused()
   await expect(rowsOf(app)).toHaveCount(1)
   if (!isTable) await figuresOf(app).click()
@@ -102,7 +102,7 @@ for (const timezoneId of ['America/Chicago', 'Asia/Kolkata', 'Pacific/Kiritimati
       await app.signIn(saver, `/accounts/${id}`)
       await expect(rowsOf(app)).toContainText('1 Mar 2026')
       await app.row(/^Period/).click()
-      await app.row(/^Month ?March 2026/).click()
+      await app.button('March 2026').click()
       await expect(chartOf(app)).toHaveAccessibleName(/on 1 Mar 2026 to .* on 31 Mar 2026/)
       await expect(app.button('Next month')).toBeDisabled()
 

@@ -6,9 +6,10 @@ const monthsAgo = (count: number) => addMonths(monthOf(todayIn('Asia/Kolkata', D
 
 async function chooseSheet(app: App, lines: string[]) {
   const chooser = app.page.waitForEvent('filechooser')
-  await app.button(/^Choose (another )?file$/).click()
+  await app.button('Choose file').click()
   const buffer = Buffer.from(sheetText(lines))
   await (await chooser).setFiles({ name: 'sheet.csv', mimeType: 'text/csv', buffer })
+  await app.button('Continue').click()
 }
 
 test('check 7, Recovery CSV: an unknown number is listed and no sheet is saved', async ({
@@ -18,7 +19,7 @@ test('check 7, Recovery CSV: an unknown number is listed and no sheet is saved',
   const { id } = await society.addPendingMember({ membershipNo: '0042' })
   await society.openAccount(id, { accountNo: 'TD-0042' })
   await app.signIn(society.admin, '/admin/recovery')
-  await app.button('Upload a sheet').click()
+  await app.button('New sheet').click()
   await chooseSheet(app, ['0042,TD-0042,2500,2500', '9999,TD-9999,2500,2500'])
 
   await expect(app.text('Line 3 · membershipNo')).toBeVisible()
@@ -66,6 +67,8 @@ test('a secretary uploads, posts, corrects, redates and deletes a month @tablet'
 
   await app.button(/^Change the posting date/).click()
   await app.fill({ 'Posting date': '2025-01-05' })
+  await expect(app.text(/is before the salary month/)).toBeVisible()
+  await app.page.getByRole('switch', { name: 'Yes, go ahead' }).click()
   await app.answer('Change date')
   await expect(app.text('Posted 5 Jan 2025')).toBeVisible()
 
@@ -102,9 +105,9 @@ test('a member sees Payments offline and their own rows by month, and the board 
   await app.row('Thrift Deposit').click()
   await app.tab('Payments').click()
   await expect(app.text(/Last updated/)).toBeVisible()
-  await expect(app.text('No sheet yet')).toBeVisible()
+  await expect(app.text('Waiting for the salary list')).toBeVisible()
   await app.expectAccessible()
-  await app.row(/Part paid · ₹1,000.00 outstanding/).click()
+  await app.row(/Part paid · ₹1,000.00 short/).click()
   await expect(app.text(`Sheet ${monthsAgo(3)}`)).toBeVisible()
 
   await app.goOnline()

@@ -1,22 +1,14 @@
-import { ApiError } from '@coop/client'
-import { writeAnswers, YES } from '@coop/contracts'
+import { writeAnswers } from '@coop/contracts'
 import type { Answers, CodeBatch, CodeBatches, ImportKind } from '@coop/contracts'
 import type { ImportOutcome, ImportProgress, PastImport, SignedLink } from '@coop/contracts'
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query'
 import { useId } from 'react'
 import { api } from './api'
+import { checked, choicesIn, type Checked } from './fileChecks'
 import { usePagedQuery, type Paged } from './usePagedQuery'
 import type { MatchedFile } from './useTableFile'
 import { useWrite, type Write } from './useWrite'
-
-/** A preview, or the server's word on why the file won't do as it is. */
-export type Checked =
-  { preview: ImportOutcome; refusal?: never } | { preview?: never; refusal: ApiError }
-
-/** The server has judged the file itself, so asking again would not help. */
-const isAboutFile = (error: unknown): error is ApiError =>
-  error instanceof ApiError && [400, 404, 409, 413, 422].includes(error.status)
 
 export function usePastImports(): Paged<PastImport> {
   return usePagedQuery({
@@ -32,21 +24,15 @@ export function usePastImport(id: string): UseQueryResult<PastImport> {
   })
 }
 
-/** A yes changes nothing in a preview, so only a choice makes it be worked out again. */
 export function useImportPreview(
   kind: ImportKind,
   file: MatchedFile,
   { answers, enabled }: { answers: Answers; enabled: boolean }
-): UseQueryResult<Checked> {
-  const choices = Object.entries(answers).filter(([, value]) => value !== YES)
-  const query = { ...file, dryRun: true, answers: writeAnswers(Object.fromEntries(choices)) }
+): UseQueryResult<Checked<ImportOutcome>> {
+  const query = { ...file, dryRun: true, answers: choicesIn(answers) }
   return useQuery({
     queryKey: ['importPreview', kind, query],
-    queryFn: ({ signal }): Promise<Checked> =>
-      api.imports[kind]({ query, signal }).then(
-        (preview) => ({ preview }),
-        (error: unknown) => (isAboutFile(error) ? { refusal: error } : Promise.reject(error))
-      ),
+    queryFn: ({ signal }) => checked(api.imports[kind]({ query, signal })),
     enabled,
     placeholderData: keepPreviousData,
     retry: false,

@@ -1,20 +1,14 @@
-import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query'
-import { useState } from 'react'
-import type {
-  OfficeSheet,
-  OfficeSheetDetail,
-  SheetOutcome,
-  SignedLink,
-  UploadOutcome,
-} from '@coop/contracts'
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { writeAnswers } from '@coop/contracts'
+import type { Answers, OfficeSheet, OfficeSheetDetail, SheetOutcome } from '@coop/contracts'
+import type { SheetPosting, SignedLink, UploadOutcome } from '@coop/contracts'
 import { isCalendarDate, type CalendarDate, type Month } from '@coop/domain'
-import { messageOf } from '@/lib/errors'
-import { formOf, type PickedFile } from '@/lib/pickedFile'
 import { keptOffline } from '@/lib/queryClient'
-import { toast } from '@/store/overlays'
 import { api } from './api'
+import { checked, choicesIn, type Checked } from './fileChecks'
 import { usePagedQuery, type Paged } from './usePagedQuery'
 import { useRemoval } from './useRemoval'
+import type { MatchedFile } from './useTableFile'
 import { useWrite, type Write } from './useWrite'
 
 // A preview does all the work of the real step, which for the longest sheet takes a while.
@@ -40,70 +34,63 @@ export function nextSheetLink(id: string): Promise<SignedLink> {
   return api.recovery.nextSheetLink({ params: { id } })
 }
 
-export interface SheetFile {
-  month: Month
-  file: PickedFile
+export function payrollLink(id: string): Promise<SignedLink> {
+  return api.recovery.payrollLink({ params: { id } })
 }
 
-export interface SheetUploadFlow {
-  check: (upload: SheetFile) => void
-  forget: () => void
-  preview: UploadOutcome | undefined
-  error: Error | null
-  /** How much of the file has been sent, while a check or a save is under way. */
-  progress: number | null
-  /** Saves what was previewed, and gives the sheet's id. */
-  save: (onSaved: (id: string) => void) => void
+export function usePrepareSheet(): Write<Month, OfficeSheetDetail> {
+  return useWrite((month: Month) => api.recovery.prepare({ body: { month }, timeoutMs }), {
+    done: 'Sheet prepared',
+  })
 }
 
-export function useSheetUpload(): SheetUploadFlow {
-  const [sent, setSent] = useState(0)
-  const send = ({ month, file }: SheetFile, query: object): Promise<UploadOutcome> => {
-    setSent(0)
-    const form = formOf(file)
-    return api.recovery.upload({ query: { month, ...query }, form, onProgress: setSent })
-  }
-  const check = useMutation({ mutationFn: (upload: SheetFile) => send(upload, { dryRun: true }) })
-  const write = useWrite(
-    ({ upload, seen }: { upload: SheetFile; seen: UploadOutcome }) =>
-      send(upload, {
-        ...consentTo(seen),
-        replace: !!seen.replaces,
-        version: seen.replaces?.version,
-      }),
-    { done: 'Sheet saved' }
-  )
-  const { variables: upload, data: seen } = check
-  return {
-    check: check.mutate,
-    forget: check.reset,
-    preview: seen,
-    error: check.error,
-    progress: check.isPending || write.busy ? sent : null,
-    save(onSaved) {
-      if (!upload || !seen) return
-      write.save({ upload, seen }).then(
-        ({ id }) => onSaved(id),
-        (error: unknown) => {
-          toast(messageOf(error), 'error')
-          // What was previewed no longer holds, so it is worked out again.
-          check.mutate(upload)
-        }
-      )
-    },
-  }
+export function useAllRecovered(id: string): Write<void, SheetOutcome> {
+  return useWrite(() => api.recovery.allRecovered({ params: { id }, timeoutMs }))
 }
 
 /** Agrees only to what a preview showed: anything new since then is refused. */
-function consentTo(seen: SheetOutcome): { confirm: boolean; version: number } {
-  return { confirm: seen.alreadyThere.count > 0, version: seen.version }
+export interface Consent<Outcome = SheetOutcome> {
+  seen: Outcome
+  answers: Answers
+}
+
+export type SheetFile = MatchedFile & { month: Month }
+
+export function useUploadPreview(
+  file: SheetFile,
+  { answers, enabled }: { answers: Answers; enabled: boolean }
+): UseQueryResult<Checked<UploadOutcome>> {
+  const query = { ...file, dryRun: true, answers: choicesIn(answers) }
+  return useQuery({
+    queryKey: ['sheetPreview', 'upload', query],
+    queryFn: ({ signal }) => checked(api.recovery.upload({ query, signal })),
+    enabled,
+    placeholderData: keepPreviousData,
+    retry: false,
+    staleTime: Infinity,
+    gcTime: 0,
+  })
+}
+
+export function useSaveUpload(file: SheetFile): Write<Consent<UploadOutcome>, UploadOutcome> {
+  const save = ({ seen, answers }: Consent<UploadOutcome>): Promise<UploadOutcome> => {
+    const replacing = { replace: !!seen.replaces, version: seen.replaces?.version }
+    return api.recovery.upload({ query: { ...file, ...replacing, answers: writeAnswers(answers) } })
+  }
+  return useWrite(save, { done: 'Sheet saved' })
 }
 
 /** A change to a sheet that is previewed first, and then made as it was seen. */
 export interface PreviewedStep {
   preview: UseQueryResult<SheetOutcome>
-  commit: Write<SheetOutcome, unknown>
+  commit: Write<Consent, unknown>
 }
+
+type Send = (query: {
+  dryRun?: boolean
+  version?: number
+  answers?: string
+}) => Promise<SheetOutcome>
 
 function usePreview(
   key: unknown[],
@@ -114,27 +101,39 @@ function usePreview(
   return useQuery({ queryKey, queryFn, enabled, gcTime: 0, refetchOnWindowFocus: false })
 }
 
-/** Posts the sheet on `date` or, given `from`, moves that day's credits to it. */
-export function useDatedStep(id: string, date: CalendarDate, from?: CalendarDate): PreviewedStep {
-  const send = (query: { dryRun?: boolean; confirm?: boolean }): Promise<SheetOutcome> =>
-    from
-      ? api.recovery.redate({ params: { id }, query, body: { date, from }, timeoutMs })
-      : api.recovery.post({ params: { id }, query, body: { date }, timeoutMs })
-  const ready = isCalendarDate(date) && date !== from
-  const done = from ? 'Posting date changed' : 'Posted to accounts'
+function useStep(key: unknown[], send: Send, done: string, ready = true): PreviewedStep {
+  const commit = ({ seen, answers }: Consent): Promise<SheetOutcome> =>
+    send({ version: seen.version, answers: writeAnswers(answers) })
   return {
-    preview: usePreview([id, date, from], () => send({ dryRun: true }), ready),
-    commit: useWrite((seen: SheetOutcome) => send(consentTo(seen)), { done }),
+    preview: usePreview(key, () => send({ dryRun: true }), ready),
+    commit: useWrite(commit, { done }),
   }
+}
+
+export function usePostingStep(id: string, body: SheetPosting): PreviewedStep {
+  const send: Send = (query) => api.recovery.post({ params: { id }, query, body, timeoutMs })
+  return useStep([id, 'post', body], send, 'Posted to accounts', isCalendarDate(body.date))
+}
+
+/** Moves the credits of the day `from` to `date`. */
+export function useRedatingStep(id: string, from: CalendarDate, date: CalendarDate): PreviewedStep {
+  const body = { date, from }
+  const send: Send = (query) => api.recovery.redate({ params: { id }, query, body, timeoutMs })
+  const ready = isCalendarDate(date) && date !== from
+  return useStep([id, 'redate', body], send, 'Posting date changed', ready)
+}
+
+export function useUndoStep(id: string): PreviewedStep {
+  const send: Send = (query) => api.recovery.undo({ params: { id }, query, timeoutMs })
+  return useStep([id, 'undo'], send, 'Posting undone')
 }
 
 export function useSheetRemoval(id: string): PreviewedStep {
   const params = { id }
+  const remove = ({ seen: { version } }: Consent): Promise<unknown> =>
+    api.recovery.remove({ params, query: { version }, timeoutMs })
   return {
     preview: usePreview([id, 'removal'], () => api.recovery.previewRemoval({ params, timeoutMs })),
-    commit: useRemoval(
-      ({ version }: SheetOutcome) => api.recovery.remove({ params, query: { version }, timeoutMs }),
-      { done: 'Sheet deleted' }
-    ),
+    commit: useRemoval(remove, { done: 'Sheet deleted' }),
   }
 }

@@ -12,6 +12,7 @@ import { keptOffline } from '@/lib/queryClient'
 import { api } from './api'
 import { homeKey, useHome } from './useHome'
 import { paymentsKey, paymentsOptions } from './usePayments'
+import { scheduleOptions } from './useSchedule'
 
 /** Lets Home finish drawing before a slow connection is given more to do. */
 const PREFETCH_DELAY_MS = 300
@@ -68,7 +69,8 @@ export function useRecentHistory(accountId: string): AccountState {
   return { recent, account: homeIsNewer ? listed : opened, isOwn }
 }
 
-async function saveAccount(client: QueryClient, { id, revision }: Account): Promise<void> {
+async function saveAccount(client: QueryClient, account: Account): Promise<void> {
+  const { id, revision } = account
   const saved = client.getQueryData<RecentHistory>(recentKey(id))
   if (saved?.account.revision !== revision) {
     await client.prefetchQuery({ ...recentOptions(id), ...keptOffline, staleTime: 0 })
@@ -76,9 +78,12 @@ async function saveAccount(client: QueryClient, { id, revision }: Account): Prom
   const payments = client.getQueryData<InfiniteData<PaymentPage>>(paymentsKey(id))
   const staleTime = payments?.pages[0]?.revision === revision ? PAYMENTS_SAVED_FOR_MS : 0
   await client.prefetchInfiniteQuery({ ...paymentsOptions(id), staleTime })
+  if (account.loanProgress?.endsIn) {
+    await client.prefetchQuery({ ...scheduleOptions(account), ...keptOffline, staleTime })
+  }
 }
 
-/** Keeps each account's recent history and payments on the device, fetching what has changed. */
+/** Keeps each account's recent history, payments and schedule on the device, fetching what has changed. */
 export function useHistoryPrefetch(): void {
   const client = useQueryClient()
   const { data, dataUpdatedAt } = useHome()

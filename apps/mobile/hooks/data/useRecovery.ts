@@ -31,11 +31,11 @@ export function useSheet(id: string): UseQueryResult<OwnSheet> {
 
 export interface RowFilter {
   q: string
-  outstandingOnly: boolean
+  only?: 'outstandingOnly' | 'exceptionsOnly'
 }
 
-export function useSheetRows(id: string, { q, outstandingOnly }: RowFilter): Paged<RecoveryRow> {
-  const query = { q: q || undefined, outstandingOnly }
+export function useSheetRows(id: string, { q, only }: RowFilter): Paged<RecoveryRow> {
+  const query = { q: q || undefined, ...(only && { [only]: true }) }
   const rows = usePagedQuery({
     queryKey: ['recovery', id, 'rows', query],
     persist: q === '',

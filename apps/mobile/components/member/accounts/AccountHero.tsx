@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import type { Account } from '@coop/contracts'
 import { accountRules, formatRate, shownBalance } from '@coop/domain'
 import { BalanceChart } from '@/components/member/history/BalanceChart'
+import { LoanProgress } from '@/components/member/loans/LoanProgress'
 import { LargeMoney } from '@/components/ui'
 import { HERO_MARGINS, HeroCard, HeroLine } from '@/components/ui/display/Hero'
 import type { PeriodSummary } from '@/hooks/data/usePeriodSummary'
@@ -45,6 +46,7 @@ export function AccountHero({ account, chart, isWide }: AccountHeroProps): React
       <HeroLine parts={[label, opened]} />
       <LargeMoney amount={amount} width={width} />
       {chart && <BalanceChart {...chart} width={width} hasAxes={false} />}
+      <LoanProgress account={account} />
     </HeroCard>
   )
 }

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native'
 import type { Account } from '@coop/contracts'
 import { formatRate, rangeOf, toMinor, yearPeriod } from '@coop/domain'
 import { MaturityCard } from '@/components/member/interest/MaturityCard'
+import { LoanDetails } from '@/components/member/loans/LoanDetails'
 import { DetailRow, RowGroup } from '@/components/ui'
 import { usePullToRefresh } from '@/components/ui/lists/usePullToRefresh'
 import { useIdentity } from '@/hooks/data/useIdentity'
@@ -70,6 +71,7 @@ export function DetailsTab(props: DetailsTabProps): ReactElement {
       {header}
       <MaturityCard account={account} />
       {isSavings(account) && <SavingsTerms account={account} recent={recent} />}
+      <LoanDetails account={account} />
       <Facts account={account} />
       {corrections}
     </ScrollView>

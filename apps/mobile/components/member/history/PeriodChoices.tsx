@@ -4,15 +4,25 @@ import { z } from 'zod'
 import { dateRangeSchema } from '@coop/contracts'
 import {
   ALL_TIME,
+  firstDayOf,
   formatPeriod,
   formatRange,
+  monthOf,
   monthPeriod,
   rangeOf,
   type CalendarDate,
   type DateRange,
   type Period,
 } from '@coop/domain'
-import { DateField, Form, ListRow, RowGroup, SectionLabel, type Icon } from '@/components/ui'
+import {
+  DateField,
+  Form,
+  ListRow,
+  MonthPicker,
+  RowGroup,
+  SectionLabel,
+  type Icon,
+} from '@/components/ui'
 import { useIdentity } from '@/hooks/data/useIdentity'
 import { useYearChoices, type PeriodChoice } from '@/hooks/ui/useYearChoices'
 import { useZodForm } from '@/hooks/ui/useZodForm'
@@ -67,16 +77,10 @@ export function PeriodChoices(props: PeriodProps): ReactElement {
   const { dateOrder } = useIdentity().society
   // Going from a past year to months stays in that year.
   const { to = lifetime.to } = rangeOf(period)
-  const choices: PeriodChoice[] = [
-    ['All time', ALL_TIME],
-    ...useYearChoices(lifetime),
-    ['Month', monthPeriod(to < lifetime.to ? to : lifetime.to)],
-  ]
+  const choices: PeriodChoice[] = [['All time', ALL_TIME], ...useYearChoices(lifetime)]
   const nameOf = (choice: Period): string => formatPeriod(choice, dateOrder)
   const captionOf = (choice: Period): string =>
-    choice.kind === 'month'
-      ? nameOf(choice)
-      : formatRange({ from: lifetime.from, ...rangeOf(choice) }, dateOrder)
+    formatRange({ from: lifetime.from, ...rangeOf(choice) }, dateOrder)
   return (
     <>
       <RowGroup>
@@ -90,6 +94,14 @@ export function PeriodChoices(props: PeriodProps): ReactElement {
           />
         ))}
       </RowGroup>
+      <SectionLabel title="One month" />
+      <MonthPicker
+        value={period.kind === 'month' ? period.month : ''}
+        from={lifetime.from && monthOf(lifetime.from)}
+        to={monthOf(lifetime.to)}
+        near={monthOf(to < lifetime.to ? to : lifetime.to)}
+        onChange={(month) => onChange(monthPeriod(firstDayOf(month)))}
+      />
       <SectionLabel title="Your own dates" />
       <CustomRange {...props} />
     </>

@@ -8,7 +8,9 @@ import { useFormat } from '@/hooks/ui/useFormat'
 import { paymentsKey, usePayments } from '@/hooks/data/usePayments'
 import { useKeptInStep } from '@/hooks/data/useRecentHistory'
 import { useScreenData, type Loadable } from '@/hooks/data/useScreenData'
+import type { Formats } from '@/lib/format'
 import { isZero, lookOf } from './paymentLooks'
+import { StandingCard } from './StandingCard'
 
 interface PaymentsTabProps {
   account: Account
@@ -20,12 +22,27 @@ interface PaymentsTabProps {
   hrefOf: (transactionId: string) => string
 }
 
-function PaymentRow({ payment, href }: { payment: Payment; href?: string }): ReactElement {
+interface PaymentRowProps {
+  payment: Payment
+  next: Account['nextDeduction']
+  href?: string
+}
+
+/** A month still to come shows what will be deducted, and any other what arrived. */
+function figuresOf({ payment, next }: PaymentRowProps, format: Formats): [string | null, string?] {
+  const { month, due, recovered, status } = payment
+  if (status === 'due') return [due]
+  if (status === 'no_sheet' && month === next?.month) return [next.amount, 'expected']
+  if (due === null) return [isZero(recovered) ? null : recovered]
+  return [recovered, `of ${format.money(due)}`]
+}
+
+function PaymentRow(props: PaymentRowProps): ReactElement {
   const format = useFormat()
-  const { month, due, recovered } = payment
+  const { payment, href } = props
+  const { month } = payment
   const { icon, tone, words } = lookOf(payment, format)
-  const amount = due === null && isZero(recovered) ? null : recovered
-  const note = due === null ? undefined : `of ${format.money(due)}`
+  const [amount, note] = figuresOf(props, format)
   const figures = [amount && format.money(amount), note].filter(Boolean).join(' ')
   return (
     <ListRow
@@ -38,7 +55,7 @@ function PaymentRow({ payment, href }: { payment: Payment; href?: string }): Rea
   )
 }
 
-/** Answers "did my March deduction arrive?". It scrolls itself. */
+/** Answers "am I up to date?" and "did my March deduction arrive?". It scrolls itself. */
 export function PaymentsTab({ account, balance, header, hrefOf }: PaymentsTabProps): ReactElement {
   const payments = usePayments(account.id)
   const { revision = account.revision } = payments.firstPage ?? {}
@@ -57,12 +74,14 @@ export function PaymentsTab({ account, balance, header, hrefOf }: PaymentsTabPro
           {revision > account.revision && (
             <BehindNote older="The balance" newer="The list below" query={balance} />
           )}
+          <StandingCard account={account} payments={payments.items} />
         </>
       }
       keyOf={(payment) => payment.month}
       renderRow={(payment) => (
         <PaymentRow
           payment={payment}
+          next={account.nextDeduction}
           href={payment.transactionId ? hrefOf(payment.transactionId) : undefined}
         />
       )}
@@ -75,9 +94,9 @@ export function PaymentsTab({ account, balance, header, hrefOf }: PaymentsTabPro
         newest &&
         !payments.hasMore && (
           <Text variant="caption" tone="muted" className="text-center">
-            {newest.status === 'money_in'
-              ? "No recovery sheet names this account, so this is each month's money in."
-              : 'By salary month. Other deposits and earlier payments are under History.'}
+            {payments.items?.every(({ status }) => status === 'money_in')
+              ? 'These are the months in which money was paid in.'
+              : 'A deduction is listed under its salary month. History has every entry by date.'}
           </Text>
         )
       }

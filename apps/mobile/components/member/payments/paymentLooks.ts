@@ -7,7 +7,7 @@ import Minus from 'lucide-react-native/icons/minus'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import X from 'lucide-react-native/icons/x'
 import type { Payment } from '@coop/contracts'
-import type { Decimal } from '@coop/domain'
+import { formatMonth, monthName, toDecimal, toMinor, type Decimal, type Month } from '@coop/domain'
 import type { Icon } from '@/components/ui'
 import type { Formats } from '@/lib/format'
 import type { Tone } from '@/lib/theme'
@@ -19,6 +19,9 @@ export interface PaymentLook {
 }
 
 export const isZero = (amount: Decimal | null): boolean => amount === null || amount === '0.00'
+
+export const isPositive = (amount: Decimal | null): amount is Decimal =>
+  amount !== null && !isZero(amount) && !amount.startsWith('-')
 
 /** An outstanding amount below zero is shown as an advance, without its sign. */
 export function outstandingFigure(outstanding: Decimal): { label: string; amount: Decimal } {
@@ -33,39 +36,94 @@ export function outstandingWords(outstanding: Decimal, format: Formats): string 
   return `${format.money(amount)} ${label.toLowerCase()}`
 }
 
-const quiet = (words: string): PaymentLook => ({ icon: Minus, tone: 'muted', words })
+/** "July", or "July 2025" where the year is not that of the month beside it. */
+export function nameBeside(month: Month, beside: Month): string {
+  return month.slice(0, 4) === beside.slice(0, 4) ? monthName(month) : formatMonth(month)
+}
 
-export function lookOf(
-  payment: Pick<Payment, 'due' | 'recovered' | 'outstanding' | 'creditedOn' | 'status'>,
-  format: Formats
-): PaymentLook {
-  const { due, recovered, outstanding, creditedOn } = payment
-  const day = creditedOn ? ` ${format.day(creditedOn)}` : ''
-  const { amount } = outstandingFigure(outstanding ?? '0.00')
-  const rest = outstandingWords(outstanding ?? '0.00', format)
+export const joined = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ')
+
+function creditedWords(payment: Payment, format: Formats): string {
+  const { month, creditedOn, paidFor, byHand, recovered, isHistory } = payment
+  if (isHistory) return 'Counted in the opening balance'
+  const verb = isPositive(byHand) && byHand === recovered ? 'Paid at the office' : 'Credited'
+  const [first, ...more] = paidFor
+  const others =
+    more.length > 0 ? `${paidFor.length} other months` : first && nameBeside(first, month)
+  return `${verb}${creditedOn ? ` ${format.day(creditedOn)}` : ''}${others ? `, with ${others}` : ''}`
+}
+
+function shortWords({ short, outstanding }: Payment, format: Formats): string | undefined {
+  const missing = short ?? outstanding
+  if (isPositive(missing)) return `${format.money(missing)} short`
+  return isPositive(outstanding) ? 'earlier months are still short' : undefined
+}
+
+function dueWords({ due, arrears }: Payment, format: Formats): string {
+  if (due === null || !isPositive(arrears)) return 'To be deducted'
+  const own = toDecimal(toMinor(due) - toMinor(arrears))
+  return `Due: ${format.money(own)} + ${format.money(arrears)}`
+}
+
+function madeUpWords({ month, madeUpIn }: Payment): string {
+  if (madeUpIn === null) return 'Made up when the loan was paid off'
+  return `${madeUpIn < month ? 'Paid ahead' : 'Made up'} in ${nameBeside(madeUpIn, month)}`
+}
+
+function statusLook(payment: Payment, format: Formats): PaymentLook {
+  const { due, outstanding, creditedOn, isReversed } = payment
   switch (payment.status) {
     case 'credited':
-      return { icon: Check, tone: 'credit', words: `Credited${day}` }
-    case 'part_paid':
-      return { icon: TriangleAlert, tone: 'warning', words: `Part paid · ${rest}` }
-    case 'advance':
-      return { icon: CheckCheck, tone: 'credit', words: `Advance · ${format.money(amount)} extra` }
+      return { icon: Check, tone: 'credit', words: creditedWords(payment, format) }
+    case 'part_paid': {
+      const words = joined('Part paid', shortWords(payment, format))
+      return { icon: TriangleAlert, tone: 'warning', words }
+    }
+    case 'advance': {
+      const isAllExtra = payment.paidFor.length === 0 && outstanding?.startsWith('-')
+      const extra = isAllExtra && outstanding && `${format.money(outstanding.slice(1))} extra`
+      const words = joined('Advance', extra || creditedWords(payment, format))
+      return { icon: CheckCheck, tone: 'credit', words }
+    }
     case 'recovered_not_credited': {
-      const words = `Recovered but not yet credited${isZero(outstanding) ? '' : ` · ${rest}`}`
-      return { icon: Hourglass, tone: 'link', words }
+      const rest = isPositive(outstanding) && shortWords(payment, format)
+      return {
+        icon: Hourglass,
+        tone: 'link',
+        words: joined('Recovered but not yet credited', rest),
+      }
     }
     case 'not_recovered':
-      if (due === null) return quiet("Not recovered · not on this month's sheet")
-      if (isZero(due)) return quiet('Nothing was due')
-      return { icon: X, tone: 'debit', words: 'Not recovered' }
+      if (due === null)
+        return { icon: Minus, tone: 'muted', words: 'Not on this month’s salary list' }
+      if (isZero(due)) return { icon: Minus, tone: 'muted', words: 'Nothing was due' }
+      return {
+        icon: X,
+        tone: 'debit',
+        words: isReversed ? 'The credit was reversed' : 'Not recovered',
+      }
     case 'due':
-      return { icon: Clock, tone: 'link', words: 'Due' }
+      return { icon: Clock, tone: 'link', words: dueWords(payment, format) }
     case 'made_up':
-      return { icon: CheckCheck, tone: 'credit', words: 'Made up' }
+      return { icon: CheckCheck, tone: 'credit', words: madeUpWords(payment) }
     case 'no_sheet':
-      return { icon: Clock, tone: 'link', words: 'No sheet yet' }
-    case 'money_in':
-      if (isZero(recovered)) return quiet('No money in')
-      return { icon: ArrowDownLeft, tone: 'credit', words: `Money in${day}` }
+      return { icon: Clock, tone: 'link', words: 'Waiting for the salary list' }
+    case 'money_in': {
+      const words = `Paid in${creditedOn ? ` ${format.day(creditedOn)}` : ''}`
+      return { icon: ArrowDownLeft, tone: 'credit', words }
+    }
   }
+}
+
+/** What became of a month, in a member's words. */
+export function lookOf(payment: Payment, format: Formats): PaymentLook {
+  const { byHand, recovered, otherIn } = payment
+  const look = statusLook(payment, format)
+  const words = joined(
+    look.words,
+    isPositive(byHand) && byHand !== recovered && `${format.money(byHand)} paid at the office`,
+    isPositive(otherIn) && `${format.money(otherIn)} more paid in`
+  )
+  return { ...look, words }
 }

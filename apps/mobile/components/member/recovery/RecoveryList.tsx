@@ -1,6 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import type { ReactElement } from 'react'
 import type { OwnSheet } from '@coop/contracts'
+import { countOf } from '@coop/domain'
 import { Screen, TwoPane } from '@/components/layout'
 import { isZero, outstandingWords } from '@/components/member/payments/paymentLooks'
 import { PagedList } from '@/components/ui'
@@ -13,10 +14,12 @@ const hrefOf = (sheet: OwnSheet): string => `/recovery/${sheet.id}`
 
 function summaryOf(sheet: OwnSheet, format: Formats): string {
   if (sheet.rowCount === 0) return 'You are not on this sheet'
+  if (sheet.unansweredRows > 0) return 'To be deducted'
   // One account can be short while another is ahead, and only both explain the totals.
   const gaps: string[] = []
   if (!isZero(sheet.shortfall)) gaps.push(outstandingWords(sheet.shortfall, format))
   if (!isZero(sheet.advance)) gaps.push(outstandingWords(`-${sheet.advance}`, format))
+  if (sheet.leftOut.length > 0) gaps.push(`${countOf(sheet.leftOut.length, 'account')} left out`)
   return gaps.join('\n') || 'Recovered in full'
 }
 
@@ -34,13 +37,14 @@ function RecoveryList(): ReactElement {
             sheet={sheet}
             href={hrefOf(sheet)}
             subtitle={summaryOf(sheet, format)}
-            tone={sheet.outstandingRows > 0 ? 'warning' : 'link'}
+            tone={sheet.outstandingRows > 0 && sheet.unansweredRows === 0 ? 'warning' : 'link'}
           />
         )}
         empty={{
           icon: CalendarCheck,
           title: 'No recovery sheets yet',
-          message: "Each month's salary deductions will show here once the office uploads them.",
+          message:
+            "Each month's salary deductions will show here once the office has entered them.",
         }}
       />
     </Screen>

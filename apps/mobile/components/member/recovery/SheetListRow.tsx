@@ -15,14 +15,20 @@ type SheetListRowProps = { sheet: RecoverySheet } & Pick<
 export function SheetListRow({ sheet, ...rest }: SheetListRowProps): ReactElement {
   const format = useFormat()
   const hasRows = sheet.rowCount > 0
+  const isOpen = sheet.unansweredRows > 0
+  const note = isOpen ? 'due' : `of ${format.money(sheet.dueAmount)}`
   const icon = rest.tone === 'warning' ? TriangleAlert : CalendarCheck
   return (
     <ListRow
       {...rest}
       icon={useSlimPane() ? undefined : icon}
       title={formatMonth(sheet.month)}
-      value={hasRows ? <Money strong amount={sheet.recoveredAmount} /> : undefined}
-      note={hasRows ? `of ${format.money(sheet.dueAmount)}` : undefined}
+      value={
+        hasRows ? (
+          <Money strong amount={isOpen ? sheet.dueAmount : sheet.recoveredAmount} />
+        ) : undefined
+      }
+      note={hasRows ? note : undefined}
     />
   )
 }

@@ -23,6 +23,17 @@ interface SheetRowProps {
   own: boolean
   asTable: boolean
   href?: string
+  onPress?: () => void
+}
+
+function fateOf(row: RecoveryRow, format: Formats): string {
+  const { answered, arrears, creditedOn } = row
+  if (!answered)
+    return isZero(arrears) ? 'To be deducted' : `With ${format.money(arrears)} of arrears`
+  if (row.isReversed) return 'The credit was reversed'
+  if (row.isHistory) return 'Counted in the opening balance'
+  if (creditedOn) return `Credited ${format.day(creditedOn)}`
+  return isZero(row.recoveredAmount) ? 'Not recovered' : 'Not yet credited'
 }
 
 function textsOf(row: RecoveryRow, own: boolean, format: Formats): [string, string] {
@@ -30,10 +41,8 @@ function textsOf(row: RecoveryRow, own: boolean, format: Formats): [string, stri
     const aside = row.accountId ? '' : ' · No scheme account'
     return [row.fullName, `${row.membershipNo} · ${row.accountNo}${aside}`]
   }
-  if (!row.schemeName) return [row.accountNo, 'Not a scheme account']
-  const uncredited = isZero(row.recoveredAmount) ? 'Not recovered' : 'Not yet credited'
-  const fate = row.creditedOn ? `Credited ${format.day(row.creditedOn)}` : uncredited
-  return [row.schemeName, `${row.accountNo} · ${fate}`]
+  if (!row.schemeName) return [row.accountNo, 'Not credited: this is not one of your accounts']
+  return [row.schemeName, `${row.accountNo} · ${fateOf(row, format)}`]
 }
 
 function OutstandingCell({ outstanding }: Pick<RecoveryRow, 'outstanding'>): ReactElement {
@@ -51,13 +60,15 @@ function OutstandingCell({ outstanding }: Pick<RecoveryRow, 'outstanding'>): Rea
   )
 }
 
-export function SheetRow({ row, own, asTable, href }: SheetRowProps): ReactElement {
+export function SheetRow({ row, own, asTable, ...action }: SheetRowProps): ReactElement {
   const format = useFormat()
-  const { dueAmount, recoveredAmount, outstanding } = row
+  const { dueAmount, recoveredAmount, outstanding, answered } = row
   const [title, subtitle] = textsOf(row, own, format)
-  const note = `of ${format.money(dueAmount)}`
+  const note = answered ? `of ${format.money(dueAmount)}` : 'due'
+  const amount = answered ? recoveredAmount : dueAmount
   const rest = outstandingWords(outstanding, format)
-  const label = `${title}, ${subtitle}, recovered ${format.money(recoveredAmount)} ${note}, ${rest}`
+  const figures = `${format.money(amount)} ${note}`
+  const label = `${title}, ${subtitle}, ${answered ? `recovered ${figures}, ${rest}` : figures}`
   if (asTable) {
     const cells = [
       <View key="account" className="shrink">
@@ -67,17 +78,18 @@ export function SheetRow({ row, own, asTable, href }: SheetRowProps): ReactEleme
         </Text>
       </View>,
       <Money key="due" amount={dueAmount} />,
-      <Money key="recovered" amount={recoveredAmount} strong />,
-      <OutstandingCell key="outstanding" outstanding={outstanding} />,
+      answered ? <Money key="recovered" amount={recoveredAmount} strong /> : '–',
+      answered ? <OutstandingCell key="outstanding" outstanding={outstanding} /> : '–',
     ]
-    return <TableRow {...{ cells, href, label }} columns={sheetColumns} />
+    return <TableRow {...action} {...{ cells, label }} columns={sheetColumns} />
   }
   const tone = outstanding.startsWith('-') ? 'credit' : 'warning'
   return (
     <ListRow
-      {...{ title, subtitle, note, href, label }}
-      badge={isZero(outstanding) ? undefined : { label: rest, tone }}
-      value={<Money strong amount={recoveredAmount} />}
+      {...action}
+      {...{ title, subtitle, note, label }}
+      badge={!answered || isZero(outstanding) ? undefined : { label: rest, tone }}
+      value={<Money strong amount={amount} />}
     />
   )
 }

@@ -1,11 +1,12 @@
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
-import type { RecoveryRow } from '@coop/contracts'
+import type { OwnSheet, RecoveryRow } from '@coop/contracts'
 import {
   CardList,
   Chips,
   EmptyState,
+  Notice,
   PagedList,
   SearchField,
   Stretch,
@@ -25,14 +26,17 @@ const fitsColumns = ({ dueAmount, recoveredAmount }: RecoveryRow): boolean =>
   Math.max(dueAmount.length, recoveredAmount.length) <= COLUMN_DIGITS
 
 const filters = [
-  { value: false, label: 'All' },
-  { value: true, label: 'Outstanding only' },
-]
+  { value: undefined, label: 'All' },
+  { value: 'outstandingOnly', label: 'Outstanding only' },
+] as const
+
+const officeFilters = [...filters, { value: 'exceptionsOnly', label: 'Exceptions' }] as const
 
 /** What both lists share. A credited row leads to its transaction, for those who may see it. */
 function useRowList(
   own: boolean,
-  rows: RecoveryRow[] = []
+  rows: RecoveryRow[] = [],
+  onOpen?: (row: RecoveryRow) => void
 ): {
   keyOf: (row: RecoveryRow) => string
   renderRow: (row: RecoveryRow) => ReactElement
@@ -48,39 +52,63 @@ function useRowList(
   }
   return {
     keyOf: (row) => row.id,
-    renderRow: (row) => <SheetRow {...{ row, own, asTable }} href={hrefOf(row)} />,
+    renderRow: (row) => (
+      <SheetRow
+        {...{ row, own, asTable }}
+        href={hrefOf(row)}
+        onPress={onOpen && (() => onOpen(row))}
+      />
+    ),
     tableHeader: asTable && <TableHeader columns={sheetColumns} />,
   }
 }
 
-export function OwnRows(props: { rows: RecoveryRow[]; header: ReactNode }): ReactElement {
+export function OwnRows({ sheet, header }: { sheet: OwnSheet; header: ReactNode }): ReactElement {
   const message = 'If a deduction was made from your salary that month, tell the office.'
+  const leftOut = sheet.leftOut.map(({ schemeName, accountNo }) => `${schemeName} (${accountNo})`)
   return (
     <CardList
-      {...useRowList(true, props.rows)}
-      items={props.rows}
-      header={props.header}
+      {...useRowList(true, sheet.ownRows)}
+      items={sheet.ownRows}
+      header={header}
       placeholder={<EmptyState title="You are not on this sheet" message={message} />}
+      footer={
+        leftOut.length > 0 &&
+        sheet.ownRows.length > 0 && (
+          <Notice
+            message={`This sheet has no deduction for ${leftOut.join(', ')}. If one was made, tell the office.`}
+          />
+        )
+      }
     />
   )
 }
 
-function emptyFor({ q }: RowFilter): EmptyStateProps {
-  return q
-    ? {
-        icon: SearchX,
-        title: 'No rows match',
-        message: 'Try a name, a member or an account number.',
-      }
-    : { title: 'Nothing outstanding', message: 'Every row was recovered in full.' }
+export const noRowMatches: EmptyStateProps = {
+  icon: SearchX,
+  title: 'No rows match',
+  message: 'Try a name, a member or an account number.',
 }
 
-export function AllRows({ sheetId, header }: { sheetId: string; header: ReactNode }): ReactElement {
-  const [filter, setFilter] = useState<RowFilter>({ q: '', outstandingOnly: false })
+function emptyFor({ q, only }: RowFilter): EmptyStateProps {
+  if (q) return noRowMatches
+  if (!only) return { title: 'This sheet has no rows' }
+  return { title: only === 'exceptionsOnly' ? 'No exceptions' : 'Nothing outstanding' }
+}
+
+interface AllRowsProps {
+  sheetId: string
+  header: ReactNode
+  /** For the office, where a row opens to be changed. */
+  onOpen?: (row: RecoveryRow) => void
+}
+
+export function AllRows({ sheetId, header, onOpen }: AllRowsProps): ReactElement {
+  const [filter, setFilter] = useState<RowFilter>({ q: '' })
   const rows = useSheetRows(sheetId, filter)
   return (
     <PagedList
-      {...useRowList(false, rows.items)}
+      {...useRowList(false, rows.items, onOpen)}
       query={rows}
       empty={emptyFor(filter)}
       header={
@@ -94,11 +122,11 @@ export function AllRows({ sheetId, header }: { sheetId: string; header: ReactNod
                 onChange={(q) => setFilter((now) => ({ ...now, q }))}
               />
             </Stretch>
-            <Chips
+            <Chips<RowFilter['only']>
               label="Rows to show"
-              options={filters}
-              value={filter.outstandingOnly}
-              onChange={(outstandingOnly) => setFilter((now) => ({ ...now, outstandingOnly }))}
+              options={onOpen ? officeFilters : filters}
+              value={filter.only}
+              onChange={(only) => setFilter((now) => ({ ...now, only }))}
             />
           </View>
         </>

@@ -12,7 +12,7 @@ import { SheetTotalsCard } from './SheetTotalsCard'
 
 const views = [
   { value: 'all', label: 'All members' },
-  { value: 'own', label: 'My rows' },
+  { value: 'own', label: 'My deductions' },
 ] as const
 
 /** Steps through the months that have a sheet, and keeps the search and the filter. */
@@ -38,11 +38,11 @@ function SheetView({ sheet }: { sheet: OwnSheet }): ReactElement {
   const seesAll = hasRole(useIdentity().member.role, 'board')
   const [chosen, setView] = useState<'all' | 'own'>()
   const view = chosen ?? 'all'
-  const label = seesAll ? 'Recovered from all members' : 'Recovered from your salary'
+  const source = seesAll ? 'from all members' : 'from your salary'
   const header = (
     <>
       <MonthStepper sheet={sheet} />
-      {sheet.rowCount > 0 && <SheetTotalsCard totals={sheet} label={label} />}
+      {sheet.rowCount > 0 && <SheetTotalsCard totals={sheet} source={source} />}
       {seesAll && (
         <SegmentedTabs
           label="Rows"
@@ -57,7 +57,7 @@ function SheetView({ sheet }: { sheet: OwnSheet }): ReactElement {
   return seesAll && view === 'all' ? (
     <AllRows sheetId={sheet.id} header={header} />
   ) : (
-    <OwnRows rows={sheet.ownRows} header={header} />
+    <OwnRows sheet={sheet} header={header} />
   )
 }
 

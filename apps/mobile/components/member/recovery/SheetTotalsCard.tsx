@@ -6,18 +6,26 @@ import { Hero } from '@/components/ui'
 
 interface SheetTotalsCardProps {
   totals: SheetTotals
-  label: string
+  /** Ends "Recovered …" or "To be deducted …": "from your salary". */
+  source: string
   badge?: string
 }
 
-export function SheetTotalsCard({ totals, label, badge }: SheetTotalsCardProps): ReactElement {
-  const { rowCount, outstandingRows, shortfall, advance } = totals
+export function SheetTotalsCard({ totals, source, badge }: SheetTotalsCardProps): ReactElement {
+  const { rowCount, unansweredRows, outstandingRows, shortfall, advance } = totals
+  const count = countOf(rowCount, 'deduction')
+  // Until payroll has answered, nothing is short.
+  if (unansweredRows > 0) {
+    const label = `To be deducted ${source}`
+    return <Hero {...{ label, badge }} amount={totals.dueAmount} caption={count} />
+  }
   const short = outstandingRows > 0 ? `, ${countOf(outstandingRows, 'is', 'are')} short` : ''
   return (
     <Hero
-      {...{ label, badge }}
+      label={`Recovered ${source}`}
+      badge={badge}
       amount={totals.recoveredAmount}
-      caption={countOf(rowCount, 'row') + short}
+      caption={count + short}
       figures={[
         { label: 'Due', amount: totals.dueAmount },
         { label: 'Outstanding', amount: shortfall },

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { useWatch } from 'react-hook-form'
 import type { HeldAccount, NewAccount, Scheme } from '@coop/contracts'
 import { accountRules } from '@coop/domain'
+import { LoanTerms } from '@/components/office/loans/LoanTerms'
 import { MemberPicker, type PickedMember } from '@/components/office/members/MemberPicker'
 import { SchemeForm } from '@/components/office/schemes/SchemeForm'
 import {
@@ -25,12 +26,21 @@ import { OwnTerms } from './OwnTerms'
 interface AccountFormProps {
   account?: HeldAccount
   holder?: PickedMember
+  /** Offers only loan schemes. */
+  loanOnly?: boolean
   onSaved: (account: HeldAccount) => void
   footer?: (edited: boolean) => ReactNode
 }
 
-function withoutStrayMaturity(values: NewAccount): NewAccount {
-  return values.termMonths ? values : { ...values, maturesOn: null, maturityValue: null }
+/** Drops what was typed for another kind of account. An older loan may go on without terms. */
+function withoutStrayTerms(values: NewAccount, isLoan: boolean, isNew: boolean): NewAccount {
+  const hasLoanTerms = isLoan && (isNew || !!values.principal || !!values.instalments)
+  return {
+    ...values,
+    ...(isLoan && { monthlyAmount: null, termMonths: null }),
+    ...((isLoan || !values.termMonths) && { maturesOn: null, maturityValue: null }),
+    ...(!hasLoanTerms && { principal: null, instalments: null, repayment: null }),
+  }
 }
 
 function Fields(props: AccountFormProps & { schemes: Scheme[] }): ReactElement {
@@ -46,6 +56,8 @@ function Fields(props: AccountFormProps & { schemes: Scheme[] }): ReactElement {
   const [member, setMember] = useState(holder)
   const schemeId = useWatch({ control, name: 'schemeId' })
   const scheme = schemes.find(({ id }) => id === schemeId)
+
+  const isLoan = scheme?.type === 'loan'
 
   // The usual number follows the scheme and the member, until another is typed over it.
   const usualNo =
@@ -64,8 +76,8 @@ function Fields(props: AccountFormProps & { schemes: Scheme[] }): ReactElement {
     <Form
       form={form}
       footer={footer?.(form.formState.isDirty)}
-      submitLabel={account ? 'Save' : 'Open account'}
-      onSubmit={(values) => save(withoutStrayMaturity(values)).then(onSaved)}
+      submitLabel={account ? 'Save' : `Open ${isLoan ? 'loan' : 'account'}`}
+      onSubmit={(values) => save(withoutStrayTerms(values, isLoan, !account)).then(onSaved)}
     >
       <MemberPicker
         control={control}
@@ -99,16 +111,18 @@ function Fields(props: AccountFormProps & { schemes: Scheme[] }): ReactElement {
           hint="The opening balance already counts everything before it"
         />
       )}
-      {scheme && accountRules[scheme.type].isSavings && (
-        <OwnTerms control={control} scheme={scheme} />
-      )}
+      {isLoan && <LoanTerms {...{ control, scheme, account }} />}
+      {scheme && !isLoan && <OwnTerms control={control} scheme={scheme} />}
     </Form>
   )
 }
 
-function FirstScheme(): ReactElement {
+function FirstScheme({ loanOnly }: Pick<AccountFormProps, 'loanOnly'>): ReactElement {
+  const message = loanOnly
+    ? 'Every loan belongs to a scheme of the type Loan. Add one first.'
+    : 'Every account belongs to a scheme, such as Thrift Deposit. Add one first.'
   return (
-    <Notice message="Every account belongs to a scheme, such as Thrift Deposit. Add one first.">
+    <Notice message={message}>
       <SheetButton title="Add a scheme" label="Add a scheme" icon={Layers} variant="primary">
         {(close) => <SchemeForm onSaved={close} />}
       </SheetButton>
@@ -116,13 +130,17 @@ function FirstScheme(): ReactElement {
   )
 }
 
-/** Opens a savings account, or edits any account. A loan is opened by a form of its own. */
+/** Opens or edits an account. Its scheme decides whether it asks for a loan's terms. */
 export function AccountForm(props: AccountFormProps): ReactElement {
   return (
     <QueryState query={useSchemes()}>
       {(all) => {
-        const schemes = props.account ? all : all.filter(({ type }) => accountRules[type].isSavings)
-        return schemes.length === 0 ? <FirstScheme /> : <Fields {...props} schemes={schemes} />
+        const schemes = props.loanOnly ? all.filter(({ type }) => type === 'loan') : all
+        return schemes.length === 0 ? (
+          <FirstScheme loanOnly={props.loanOnly} />
+        ) : (
+          <Fields {...props} schemes={schemes} />
+        )
       }}
     </QueryState>
   )

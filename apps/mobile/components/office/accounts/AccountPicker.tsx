@@ -16,7 +16,7 @@ import { OfficeAccountRow } from './OfficeAccountRow'
 
 interface Choices {
   /** It is never offered. Until something is typed, its holder's other accounts are. */
-  besides: HeldAccount
+  besides?: HeldAccount
 }
 
 function Results(props: Choices & { onChoose: (account: HeldAccount) => void }): ReactElement {
@@ -24,16 +24,16 @@ function Results(props: Choices & { onChoose: (account: HeldAccount) => void }):
   const [q, setSearch] = useState('')
   const query = useAccountSearch({
     status: 'active',
-    ...(q ? { q } : { memberId: besides.memberId }),
+    ...(q ? { q } : { memberId: besides?.memberId }),
   })
   return (
     <PagedList
-      query={{ ...query, items: query.items?.filter(({ id }) => id !== besides.id) }}
+      query={{ ...query, items: query.items?.filter(({ id }) => id !== besides?.id) }}
       keyOf={({ id }) => id}
       header={<SearchField label="Search all accounts" value={q} onChange={setSearch} />}
       empty={{
         icon: SearchX,
-        title: q ? 'No account matches' : `${besides.memberName} has no other account`,
+        title: q || !besides ? 'No account matches' : `${besides.memberName} has no other account`,
         message: 'Type an account number, or a member’s name or number.',
       }}
       renderRow={(account) => (
@@ -43,7 +43,7 @@ function Results(props: Choices & { onChoose: (account: HeldAccount) => void }):
   )
 }
 
-/** A form field that holds the id of a second, active account. */
+/** A form field that holds the id of an active account. */
 export function AccountPicker<Values extends FieldValues>(
   props: FieldProps<Values> & Choices
 ): ReactElement {

@@ -26,7 +26,10 @@ const noMatch = {
   message: 'Type any part of an account number, scheme, or member’s name or number.',
 }
 
-function SchemeFilter(props: { value?: string; onChange: (id?: string) => void }): ReactNode {
+export function SchemeFilter(props: {
+  value?: string
+  onChange: (id?: string) => void
+}): ReactNode {
   const { data: schemes = [] } = useSchemes()
   if (schemes.length < 2 && !props.value) return null
   const options = [

@@ -27,5 +27,8 @@ export function accountValues(saved: HeldAccount | undefined, today: CalendarDat
     termMonths: account?.termMonths ?? null,
     maturesOn: account?.maturesOn ?? '',
     maturityValue: account?.maturityValue ?? '',
+    principal: account?.principal ?? '',
+    instalments: account?.instalments ?? null,
+    repayment: account?.repayment ?? 'equal_principal',
   }
 }

@@ -37,7 +37,7 @@ export const adminSections: Record<string, AdminLink[]> = {
     link('imports', FileUp, 'Import', 'Bring in your spreadsheets'),
   ],
   'Payments and interest': [
-    link('recovery', CalendarCheck, 'Recovery sheets', 'Upload a month and post it'),
+    link('recovery', CalendarCheck, 'Recovery sheets', 'Close a month, and see who is behind'),
     link('interest', Percent, 'Interest', 'Pay interest and dividends'),
   ],
   'For members': [

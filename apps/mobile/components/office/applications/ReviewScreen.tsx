@@ -8,6 +8,7 @@ import { Button, Notice, Sheet } from '@/components/ui'
 import { useDeleteApplication } from '@/hooks/data/useApplications'
 import { useIdentity } from '@/hooks/data/useIdentity'
 import { ApplicationDetail } from '@/components/member/applications/ApplicationDetail'
+import { ApplicantLinks } from '@/components/office/loans/ApplicantLinks'
 import { DecisionForm, RemarkForm } from './decisionForms'
 
 function Review({ application }: { application: Application }): ReactElement {
@@ -30,6 +31,7 @@ function Review({ application }: { application: Application }): ReactElement {
       {isOwn && isWaiting(status) && (
         <Notice message="This is your own application. If the society has another administrator, they must decide it." />
       )}
+      <ApplicantLinks application={application} />
       <DecisionForm inline application={application} onDone={close} />
       <View className="flex-row flex-wrap gap-3">
         {!isWaiting(status) && isDecidable(status) && opener('Change decision', 'decision')}

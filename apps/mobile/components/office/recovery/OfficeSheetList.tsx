@@ -1,9 +1,13 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactElement } from 'react'
-import type { OfficeSheet } from '@coop/contracts'
+import type { BehindPage, OfficeSheet } from '@coop/contracts'
+import { countOf } from '@coop/domain'
 import { Screen, TwoPane } from '@/components/layout'
-import { AddButton, PagedList } from '@/components/ui'
+import { AddButton, ListRow, Money, PagedList, RowGroup } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
+import { useSlimPane } from '@/hooks/ui/usePane'
+import { useBehind } from '@/hooks/data/useBehind'
 import { useOfficeSheets } from '@/hooks/data/useOfficeSheets'
 import { SheetListRow } from '@/components/member/recovery/SheetListRow'
 
@@ -11,38 +15,57 @@ const hrefOf = (sheet: OfficeSheet): string => `/admin/recovery/${sheet.id}`
 
 function OfficeSheetRow({ sheet }: { sheet: OfficeSheet }): ReactElement {
   const format = useFormat()
-  const { postedOn, waiting } = sheet
+  const { postedOn, waiting, unansweredRows } = sheet
+  const isToPost = waiting && unansweredRows === 0
+  const prepared = unansweredRows > 0 ? 'Waiting for payroll' : undefined
   return (
     <SheetListRow
       sheet={sheet}
       href={hrefOf(sheet)}
-      tone={waiting ? 'warning' : 'link'}
-      subtitle={postedOn ? `Posted ${format.day(postedOn)}` : undefined}
+      tone={isToPost ? 'warning' : 'link'}
+      subtitle={postedOn ? `Posted ${format.day(postedOn)}` : prepared}
       badge={
-        waiting ? { label: postedOn ? 'More to post' : 'To post', tone: 'warning' } : undefined
+        isToPost ? { label: postedOn ? 'More to post' : 'To post', tone: 'warning' } : undefined
       }
     />
   )
 }
 
+function BehindLink({ count, total }: BehindPage): ReactElement {
+  return (
+    <RowGroup>
+      <ListRow
+        href="/admin/recovery/behind"
+        icon={useSlimPane() ? undefined : TriangleAlert}
+        tone="warning"
+        title="Who is behind"
+        subtitle={countOf(count, 'account')}
+        value={<Money strong amount={total} />}
+      />
+    </RowGroup>
+  )
+}
+
 function OfficeSheetList(): ReactElement {
   const sheets = useOfficeSheets()
+  const behind = useBehind({ order: 'amount' }).firstPage
   return (
     <Screen
       title="Recovery"
       scroll={false}
       back="/admin"
-      actions={<AddButton label="Upload" name="Upload a sheet" href="/admin/recovery/new" />}
+      actions={<AddButton label="New" name="New sheet" href="/admin/recovery/new" />}
     >
       <PagedList
         query={sheets}
+        header={!!behind?.count && <BehindLink {...behind} />}
         keyOf={(sheet) => sheet.id}
         hrefOf={hrefOf}
         renderRow={(sheet) => <OfficeSheetRow sheet={sheet} />}
         empty={{
           icon: CalendarCheck,
           title: 'No recovery sheets yet',
-          message: "Upload a month's salary deductions, check them, then post them to accounts.",
+          message: "Press New to prepare or upload a month's salary deductions.",
         }}
       />
     </Screen>

@@ -3,28 +3,38 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import Check from 'lucide-react-native/icons/check'
 import Replace from 'lucide-react-native/icons/file-up'
 import Trash from 'lucide-react-native/icons/trash'
+import Undo from 'lucide-react-native/icons/undo-2'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import type { OfficeSheetDetail } from '@coop/contracts'
-import { addMonths, countOf, formatMonth, monthName, type CalendarDate } from '@coop/domain'
+import { addMonths, countOf, formatMonth, monthName } from '@coop/domain'
 import { DownloadButton } from '@/components/member/files/DownloadButton'
 import { Screen } from '@/components/layout'
-import { Button, IconButton, ListRow, Notice, QueryState, RowGroup, Sheet } from '@/components/ui'
+import {
+  Button,
+  IconButton,
+  ListRow,
+  Notice,
+  QueryState,
+  RowGroup,
+  SectionLabel,
+} from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { nextSheetLink, useOfficeSheet } from '@/hooks/data/useOfficeSheets'
 import { isGone } from '@/lib/errors'
 import { AllRows } from '@/components/member/recovery/SheetRows'
 import { SheetTotalsCard } from '@/components/member/recovery/SheetTotalsCard'
-import { PostingForm, RemovalForm } from './StepForms'
+import { MonthSteps, uploadHref } from './MonthSteps'
+import { SchemeSums } from './SchemeSums'
+import { StepSheet, type SheetPartProps, type Step } from './StepSheet'
 
-type Step = { name: 'post' | 'delete' } | { name: 'redate'; from: CalendarDate }
+const isPrepared = ({ postedOn, rowCount, unansweredRows }: OfficeSheetDetail): boolean =>
+  !postedOn && (unansweredRows > 0 || rowCount === 0)
 
-interface PartProps {
-  sheet: OfficeSheetDetail
-  onStep: (step: Step | null) => void
-}
-
-function Waiting({ sheet, onStep }: PartProps): ReactNode {
+function NextStep({ sheet, onStep }: SheetPartProps): ReactNode {
+  if (isPrepared(sheet)) {
+    return <MonthSteps sheet={sheet} onExceptions={() => onStep({ name: 'exceptions' })} />
+  }
   if (!sheet.waiting) return null
   const message = sheet.postedOn
     ? 'Some rows have got an account since this sheet was posted.'
@@ -41,7 +51,7 @@ function Waiting({ sheet, onStep }: PartProps): ReactNode {
   )
 }
 
-function Postings({ sheet, onStep }: PartProps): ReactNode {
+function Postings({ sheet, onStep }: SheetPartProps): ReactNode {
   const format = useFormat()
   if (sheet.postings.length === 0) return null
   return (
@@ -67,62 +77,45 @@ function Postings({ sheet, onStep }: PartProps): ReactNode {
   )
 }
 
-function Actions({ sheet, onStep }: PartProps): ReactElement {
-  const { id, month } = sheet
+function Actions({ sheet, onStep }: SheetPartProps): ReactElement {
+  const { id, month, postedOn, unansweredRows } = sheet
+  const shared = { needsInternet: true, className: 'grow' }
   return (
     <View className="flex-row flex-wrap items-start gap-2">
-      <DownloadButton
-        label={`Template for ${monthName(addMonths(month, 1))}`}
-        className="grow"
-        file={{ key: `next-sheet-${id}`, getLink: () => nextSheetLink(id) }}
-      />
-      <View className="max-w-full grow flex-row flex-wrap gap-2">
-        <Button
-          label="Replace"
-          icon={Replace}
-          variant="secondary"
-          needsInternet
-          onPress={() => router.push(`/admin/recovery/new?month=${month}`)}
-          className="grow"
-        />
-        <Button
-          label="Delete"
-          icon={Trash}
-          variant="caution"
-          needsInternet
-          onPress={() => onStep({ name: 'delete' })}
-          className="grow"
-        />
-      </View>
-    </View>
-  )
-}
-
-function StepSheet({ sheet, step, onStep }: PartProps & { step: Step }): ReactElement {
-  const month = formatMonth(sheet.month)
-  const titles = { post: `Post ${month}`, redate: 'Change date', delete: `Delete ${month}?` }
-  const close = (): void => onStep(null)
-  const leave = (): void => {
-    close()
-    router.dismissTo('/admin/recovery')
-  }
-  // Its reply was lost, or a colleague was quicker.
-  if (step.name === 'post' && !sheet.waiting) {
-    return (
-      <Sheet title={titles.post} visible onClose={close}>
-        <Notice kind="success" message="This sheet has been posted. Nothing is left to credit." />
-        <Button label="Done" onPress={close} />
-      </Sheet>
-    )
-  }
-  return (
-    <Sheet title={titles[step.name]} visible onClose={close}>
-      {step.name === 'delete' ? (
-        <RemovalForm sheet={sheet} onDone={leave} />
-      ) : (
-        <PostingForm sheet={sheet} from={'from' in step ? step.from : undefined} onDone={close} />
+      {unansweredRows === 0 && (
+        <>
+          <DownloadButton
+            label={`Template for ${monthName(addMonths(month, 1))}`}
+            className="grow"
+            file={{ key: `next-sheet-${id}`, getLink: () => nextSheetLink(id) }}
+          />
+          <Button
+            {...shared}
+            label="Replace"
+            icon={Replace}
+            variant="secondary"
+            onPress={() => router.push(uploadHref(month))}
+          />
+        </>
       )}
-    </Sheet>
+      {postedOn && (
+        <Button
+          {...shared}
+          label="Undo"
+          accessibilityLabel="Undo the posting"
+          icon={Undo}
+          variant="caution"
+          onPress={() => onStep({ name: 'undo' })}
+        />
+      )}
+      <Button
+        {...shared}
+        label="Delete"
+        icon={Trash}
+        variant="caution"
+        onPress={() => onStep({ name: 'delete' })}
+      />
+    </View>
   )
 }
 
@@ -133,17 +126,22 @@ function OfficeSheetView({ sheet }: { sheet: OfficeSheetDetail }): ReactElement 
     <>
       <SheetTotalsCard
         totals={sheet}
-        label="Recovered"
+        source="from salaries"
         badge={sheet.postedOn ? 'Posted' : 'Not posted'}
       />
-      <Waiting {...part} />
+      <NextStep {...part} />
       <Postings {...part} />
+      <SchemeSums schemes={sheet.schemes} isAnswered={sheet.unansweredRows === 0} />
       <Actions {...part} />
+      <SectionLabel
+        title="Deductions"
+        action={{ label: 'Add a row', onPress: () => onStep({ name: 'add' }) }}
+      />
     </>
   )
   return (
     <>
-      <AllRows sheetId={sheet.id} header={header} />
+      <AllRows sheetId={sheet.id} header={header} onOpen={(row) => onStep({ name: 'row', row })} />
       {step && <StepSheet {...part} step={step} />}
     </>
   )
@@ -157,7 +155,7 @@ export function OfficeSheetScreen(): ReactElement {
   return (
     <Screen
       title={data ? formatMonth(data.month) : 'Recovery sheet'}
-      subtitle={data && `Uploaded ${format.dateOf(data.uploadedAt)} by ${data.uploadedBy}`}
+      subtitle={data && `Entered ${format.dateOf(data.uploadedAt)} by ${data.uploadedBy}`}
       back="/admin/recovery"
       scroll={!data || isGone(query.error)}
     >

@@ -4,9 +4,9 @@ import type { RowDifference, UploadOutcome } from '@coop/contracts'
 import { countOf, formatMonth } from '@coop/domain'
 import { Button, confirm, ListRow, Notice, SectionLabel } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
-import { confirmDoubles } from './confirmDoubles'
 import { EffectSummary } from './EffectSummary'
 import { SheetTotalsCard } from '@/components/member/recovery/SheetTotalsCard'
+import { SchemeSums } from './SchemeSums'
 import { ShortList } from './ShortList'
 
 const changeBadges = {
@@ -21,11 +21,13 @@ function DifferenceRow({
   fullName,
   before,
   after,
-}: RowDifference): ReactElement {
+  isPrepared,
+}: RowDifference & { isPrepared: boolean }): ReactElement {
   const { money } = useFormat()
   const words = (row: RowDifference['after']): string | null =>
     row && `${money(row.recoveredAmount)} of ${money(row.dueAmount)}`
-  const [was, now] = [words(before), words(after)]
+  // A prepared row has no answer yet, so nothing was recovered before.
+  const [was, now] = [isPrepared && after ? null : words(before), words(after)]
   return (
     <ListRow
       title={`${accountNo} · ${fullName}`}
@@ -35,9 +37,12 @@ function DifferenceRow({
   )
 }
 
+const isSame = ({ replaces, differences }: UploadOutcome): boolean =>
+  replaces?.unansweredRows === 0 && differences.count === 0
+
 function Differences({ preview }: { preview: UploadOutcome }): ReactElement {
   const { differences, month, replaces } = preview
-  if (differences.count === 0) {
+  if (isSame(preview)) {
     return (
       <Notice message={`This file has the same rows as the saved ${formatMonth(month)} sheet.`}>
         <Button
@@ -55,14 +60,20 @@ function Differences({ preview }: { preview: UploadOutcome }): ReactElement {
       heading={
         <SectionLabel title={`${countOf(differences.count, 'difference')} from the saved sheet`} />
       }
-      renderRow={(difference, index) => <DifferenceRow key={index} {...difference} />}
+      renderRow={(difference, index) => (
+        <DifferenceRow key={index} {...difference} isPrepared={!replacesAnswers(preview)} />
+      )}
     />
   )
 }
 
+/** A sheet that is only prepared has no answers to lose. */
+const replacesAnswers = ({ replaces }: UploadOutcome): boolean =>
+  replaces !== null && replaces.unansweredRows < replaces.rowCount
+
 async function confirmReplacing(preview: UploadOutcome): Promise<boolean> {
-  if (!preview.replaces) return true
-  const agreed = await confirm({
+  if (!replacesAnswers(preview)) return true
+  return confirm({
     title: `Replace the ${formatMonth(preview.month)} sheet?`,
     message: preview.postedOn
       ? 'It has been posted, so the differences are applied to the accounts as corrections.'
@@ -70,31 +81,32 @@ async function confirmReplacing(preview: UploadOutcome): Promise<boolean> {
     confirmLabel: 'Replace',
     destructive: true,
   })
-  return agreed && confirmDoubles(preview)
 }
 
 interface UploadPreviewProps {
   preview: UploadOutcome
+  /** Whether every question has its answer. */
+  isAnswered: boolean
   onSave: () => void
 }
 
-export function UploadPreview({ preview, onSave }: UploadPreviewProps): ReactElement {
+export function UploadPreview({ preview, isAnswered, onSave }: UploadPreviewProps): ReactElement {
   const month = formatMonth(preview.month)
-  const badge =
-    preview.replaces && preview.differences.count === 0 ? 'Already saved' : 'Not saved yet'
+  const badge = isSame(preview) ? 'Already saved' : 'Not saved yet'
   return (
     <>
-      <SheetTotalsCard totals={preview} label={`Recovered for ${month}`} badge={badge} />
+      <SheetTotalsCard totals={preview} source={`for ${month}`} badge={badge} />
       {preview.notes.map((note) => (
         <Notice key={note} message={note} />
       ))}
       {preview.replaces && <Differences preview={preview} />}
+      <SchemeSums schemes={preview.schemes} isAnswered />
       <EffectSummary effect={preview} />
       <Button
-        label={preview.replaces ? 'Replace sheet' : 'Save sheet'}
+        label={replacesAnswers(preview) ? 'Replace sheet' : 'Save sheet'}
         needsInternet
         submits
-        disabled={preview.blocked.count > 0}
+        disabled={preview.blocked.count > 0 || !isAnswered}
         onPress={() => void confirmReplacing(preview).then((agreed) => agreed && onSave())}
         className="min-h-12"
       />

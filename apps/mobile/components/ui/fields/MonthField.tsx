@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react'
 import type { FieldValues } from 'react-hook-form'
-import { addMonths, formatMonth, type Month } from '@coop/domain'
+import { monthOf, type Month } from '@coop/domain'
+import { useFormat } from '@/hooks/ui/useFormat'
 import { FieldFrame, useField, type FieldProps } from './Field'
-import { SelectInput } from './SelectField'
-
-const MOST_OFFERED = 120
+import { MonthInput } from './MonthPicker'
 
 interface MonthFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   from: Month
@@ -15,22 +14,19 @@ interface MonthFieldProps<Values extends FieldValues> extends FieldProps<Values>
   preset?: Month | null
 }
 
-/** One of the months in a range, newest first. */
+/** One of the months in a range. */
 export function MonthField<Values extends FieldValues>(
   props: MonthFieldProps<Values>
 ): ReactElement {
   const { label, hint, from, to, none, preset } = props
   const { field, error } = useField(props)
-  const chosen: string = field.value ?? preset ?? ''
-  const months = Array.from({ length: MOST_OFFERED }, (_, back) => addMonths(to, -back))
-  const offered = new Set([...months.filter((month) => month >= from), ...(chosen ? [chosen] : [])])
-  const options = [...offered].map((value) => ({ value, label: formatMonth(value) }))
-  if (none !== undefined) options.unshift({ value: '', label: none })
+  const now = monthOf(useFormat().today())
   return (
     <FieldFrame {...{ label, hint, error }}>
-      <SelectInput
-        {...{ label, options }}
-        value={chosen}
+      <MonthInput
+        {...{ label, from, to, none }}
+        near={now < to ? now : to}
+        value={field.value ?? preset ?? ''}
         onChange={field.onChange}
         invalid={error !== undefined}
       />

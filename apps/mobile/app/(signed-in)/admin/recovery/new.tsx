@@ -1,1 +1,1 @@
-export { UploadScreen as default } from '@/components/office/recovery/UploadScreen'
+export { NewSheetScreen as default } from '@/components/office/recovery/NewSheetScreen'

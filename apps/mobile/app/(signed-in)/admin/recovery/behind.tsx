@@ -1,0 +1,1 @@
+export { BehindScreen as default } from '@/components/office/recovery/BehindScreen'

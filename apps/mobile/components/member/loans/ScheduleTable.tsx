@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react'
+import type { Schedule } from '@coop/contracts'
+import { countOf, formatFigure, formatMonth, monthName, type Month } from '@coop/domain'
+import { Button, ListRow, Money, RowGroup, TableHeader, TableRow, Text } from '@/components/ui'
+import type { Column } from '@/components/ui'
+import { useIdentity } from '@/hooks/data/useIdentity'
+import { useFormat } from '@/hooks/ui/useFormat'
+import { useTextRoom } from '@/hooks/ui/usePane'
+import { widthInEms } from '@/lib/textWidth'
+
+const FONT_SIZE = 14
+/** The gutters, the row's padding, the gaps and the month's own column. */
+const BESIDE_FIGURES = 164
+const ROOMY_COLUMN = 120
+const FIGURES = [
+  ['interest', 'Interest'],
+  ['due', 'To pay'],
+  ['owedAfter', 'Left'],
+] as const
+
+/** "Dec 2027" */
+export const shortMonth = (month: Month): string =>
+  `${monthName(month).slice(0, 3)} ${month.slice(0, 4)}`
+
+interface ScheduleTableProps extends Pick<Schedule, 'items'> {
+  shownAtFirst?: number
+}
+
+/** A table where its figures fit side by side, and otherwise a list. */
+export function ScheduleTable({ items, shownAtFirst = 12 }: ScheduleTableProps): ReactElement {
+  const [showsAll, setShowsAll] = useState(false)
+  const { money } = useFormat()
+  const { moneyStyle } = useIdentity().society
+  const room = useTextRoom() - BESIDE_FIGURES
+  const figure = (amount: string): string => formatFigure(amount, moneyStyle)
+  const least = room >= ROOMY_COLUMN * FIGURES.length ? ROOMY_COLUMN : 48
+  const figureColumns = FIGURES.map(([key, title]) => {
+    const widths = items.map((item) => Math.ceil(widthInEms(figure(item[key])) * FONT_SIZE))
+    return { title, align: 'right', width: Math.max(least, ...widths) } as const
+  })
+  const fits = figureColumns.reduce((sum, { width }) => sum + width, 0) <= room
+  const columns: Column[] = [{ title: 'Month' }, ...figureColumns]
+  const shown = showsAll ? items : items.slice(0, shownAtFirst)
+
+  const rowOf = (item: Schedule['items'][number]): ReactElement => {
+    const { month, interest, due, owedAfter } = item
+    const parts = `Interest ${money(interest)} · ${money(owedAfter)} left`
+    const row = { label: `${formatMonth(month)}, ${money(due)} to pay, ${parts}` }
+    if (!fits) {
+      const value = <Money strong amount={due} />
+      return (
+        <ListRow key={month} {...row} title={formatMonth(month)} subtitle={parts} value={value} />
+      )
+    }
+    const figures = FIGURES.map(([key]) => (
+      <Text key={key} strong={key === 'due'} style={{ fontVariant: ['tabular-nums'] }}>
+        {figure(item[key])}
+      </Text>
+    ))
+    return (
+      <TableRow key={month} {...row} columns={columns} cells={[shortMonth(month), ...figures]} />
+    )
+  }
+  return (
+    <>
+      <RowGroup>
+        {fits && <TableHeader columns={columns} />}
+        {shown.map(rowOf)}
+      </RowGroup>
+      {shown.length < items.length && (
+        <Button
+          variant="quiet"
+          label={`Show ${countOf(items.length - shown.length, 'more month')}`}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </>
+  )
+}

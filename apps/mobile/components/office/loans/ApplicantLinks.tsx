@@ -1,0 +1,41 @@
+import { router } from 'expo-router'
+import HandCoins from 'lucide-react-native/icons/hand-coins'
+import Wallet from 'lucide-react-native/icons/wallet'
+import type { ReactNode } from 'react'
+import type { Application } from '@coop/contracts'
+import { AccountForm } from '@/components/office/accounts/AccountForm'
+import { officeAccountHref } from '@/components/office/accounts/OfficeAccountRow'
+import { SheetButton } from '@/components/office/admin/SheetButton'
+import { ListRow, RowGroup } from '@/components/ui'
+
+/** From a loan application to what its member holds and owes, and once it is approved, to the loan. */
+export function ApplicantLinks({ application }: { application: Application }): ReactNode {
+  const { type, status, memberId: id, memberName: fullName, membershipNo } = application
+  if (type !== 'loan') return null
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon={Wallet}
+          href={`/admin/members/${id}`}
+          title="Savings and loans"
+          subtitle={`What ${fullName} holds and owes`}
+        />
+      </RowGroup>
+      {status === 'approved' && (
+        <SheetButton title="Open the loan" label="Open the loan" icon={HandCoins} variant="primary">
+          {(close) => (
+            <AccountForm
+              loanOnly
+              holder={{ id, fullName, membershipNo }}
+              onSaved={(loan) => {
+                close()
+                router.push(officeAccountHref(loan))
+              }}
+            />
+          )}
+        </SheetButton>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,135 @@
+import { useState, type ReactElement, type ReactNode } from 'react'
+import { useWatch } from 'react-hook-form'
+import { ApiError } from '@coop/client'
+import { loanPreviewSchema, type HeldAccount, type Scheme } from '@coop/contracts'
+import { addMonths, formatMonth, formatRate, isCalendarDate, monthOf } from '@coop/domain'
+import { ScheduleTable } from '@/components/member/loans/ScheduleTable'
+import type { AccountControl } from '@/components/office/accounts/accountValues'
+import { AmountField, Button, ChoiceField, CountField, DateField } from '@/components/ui'
+import {
+  DetailRow,
+  MonthField,
+  NoData,
+  Notice,
+  RateField,
+  RowGroup,
+  SectionLabel,
+} from '@/components/ui'
+import { useLoanPreview } from '@/hooks/data/useLoanPreview'
+import { useFormat } from '@/hooks/ui/useFormat'
+import { isPassing } from '@/lib/errors'
+
+const MONTHS_AHEAD = 12
+const PREVIEWED_MONTHS = 3
+
+const repayments = [
+  { value: 'equal_principal', label: 'Equal principal' },
+  { value: 'equal_instalments', label: 'Equal instalments' },
+]
+
+const repaymentHints = {
+  equal_principal: 'The same part of the loan each month, plus its interest. The deduction falls.',
+  equal_instalments: 'The same deduction each month (EMI).',
+}
+
+function SchedulePreview({ control }: { control: AccountControl }): ReactNode {
+  const { money } = useFormat()
+  const filled = Object.entries(useWatch({ control })).filter(([, value]) => !!value)
+  const terms = loanPreviewSchema.safeParse(Object.fromEntries(filled)).data
+  const preview = useLoanPreview(terms)
+  if (!terms) return null
+  const { data, error } = preview
+  if (error instanceof ApiError && !isPassing(error)) {
+    return <Notice kind="warning" message={Object.values(error.fields)[0] ?? error.message} />
+  }
+  const last = data?.items.at(-1)
+  if (!data || !last) return <NoData query={preview} />
+  return (
+    <>
+      <SectionLabel title="Schedule" />
+      <RowGroup>
+        <DetailRow label="Interest in all" value={money(data.totalInterest)} />
+        <DetailRow
+          label="Last instalment"
+          value={`${money(last.due)} in ${formatMonth(last.month)}`}
+        />
+      </RowGroup>
+      <ScheduleTable items={data.items} shownAtFirst={PREVIEWED_MONTHS} />
+    </>
+  )
+}
+
+interface LoanTermsProps {
+  control: AccountControl
+  scheme: Scheme
+  /** The loan that is being edited. */
+  account?: HeldAccount
+}
+
+/** A loan's part of the account form. A new loan's schedule follows what is typed. */
+export function LoanTerms({ control, scheme, account }: LoanTermsProps): ReactElement {
+  const today = useFormat().today()
+  const [openedOn, repayment, balanceDate] = useWatch({
+    control,
+    name: ['openedOn', 'repayment', 'balanceDate'],
+  })
+  const [asksDate, setAsksDate] = useState(false)
+  const payoutHint = account
+    ? 'Correcting this corrects the loan’s first entry too.'
+    : 'It is posted as paid out on the opening date.'
+  return (
+    <>
+      <SectionLabel title="The loan’s terms" />
+      {asksDate && (
+        <DateField
+          control={control}
+          name="balanceDate"
+          label="Date of the balance"
+          optional
+          max={today}
+          hint="Then give what was owed on this date, and the instalments that were left."
+        />
+      )}
+      <AmountField
+        control={control}
+        name="principal"
+        label={balanceDate ? 'Owed on that date' : 'Amount lent'}
+        hint={balanceDate && !account ? 'It is posted as the opening balance.' : payoutHint}
+      />
+      <CountField control={control} name="instalments" label="Instalments" unit="months" />
+      <RateField
+        control={control}
+        name="ratePercent"
+        label="Rate"
+        hint={
+          scheme.ratePercent && !account
+            ? `Leave it empty for the scheme’s ${formatRate(scheme.ratePercent)}.`
+            : undefined
+        }
+      />
+      <ChoiceField
+        control={control}
+        name="repayment"
+        label="Repayment"
+        options={repayments}
+        hint={repayment ? repaymentHints[repayment] : undefined}
+      />
+      <MonthField
+        control={control}
+        name="firstMonth"
+        label="First salary month"
+        none="The next recovery sheet"
+        from={monthOf(isCalendarDate(openedOn) ? openedOn : today)}
+        to={addMonths(monthOf(today), MONTHS_AHEAD)}
+      />
+      {!account && !asksDate && (
+        <Button
+          variant="quiet"
+          label="This loan comes from older books"
+          onPress={() => setAsksDate(true)}
+        />
+      )}
+      {!account && <SchedulePreview control={control} />}
+    </>
+  )
+}
