@@ -21,9 +21,11 @@ import { readFigures, writeFigures } from './workings'
 /** Few enough that working out one batch never holds the request thread for long. */
 const ACCOUNT_MONTHS_AT_ONCE = 3000
 
-/** What a run has paid an account so far. */
+/** What a run has paid an account so far, as the books have it now. */
 interface Paid {
   amount: MinorUnits
+  /** Whether the office has edited, reversed or deleted any of it. */
+  isChanged: boolean
   paidToId: string
   ratePercent: Rate
 }
@@ -42,11 +44,12 @@ async function paidSoFar(db: Db, run: InterestRunRow): Promise<Map<string, Paid>
   for await (const rows of selectWorkings(db, run)) {
     for (const row of rows) {
       const earlier = paid.get(row.accountId)
-      if (earlier) earlier.amount += row.amount
-      else {
-        const { ratePercent } = readFigures(row)
-        paid.set(row.accountId, { amount: row.amount, paidToId: row.paidToId, ratePercent })
-      }
+      paid.set(row.accountId, {
+        amount: (earlier?.amount ?? 0) + row.inBooks,
+        isChanged: earlier?.isChanged || row.inBooks !== row.amount,
+        paidToId: row.paidToId,
+        ratePercent: earlier?.ratePercent ?? readFigures(row).ratePercent,
+      })
     }
   }
   return paid

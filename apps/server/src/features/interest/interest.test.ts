@@ -206,3 +206,24 @@ test('bad terms get a message at their field, and the lock stops every step', as
     expect(await refusalOf(step())).toMatchObject({ status: 422, code: 'books_locked' })
   }
 })
+
+test('recalculating never adds to, or takes from, a figure that was changed by hand', async () => {
+  const { api, open, run, post, newest } = await office({ ratePercent: '12', method: 'closing' })
+  const saving = () => open({ '2025-01-01': '1000' })
+  const accounts = [await saving(), await saving(), await saving()] as const
+  const params = { id: (await run()).id! }
+  for (const { id } of accounts) await post(id, '2026-02-01', '-250')
+  const [edited, reversed, deleted] = accounts
+  await api.ledger.edit({ params: await newest(edited), body: { version: 1, amount: '90' } })
+  const reversal = { date: '2026-04-02', reason: 'Not entitled' }
+  await api.ledger.reverse({ params: await newest(reversed), body: reversal })
+  await api.ledger.remove({ params: await newest(deleted), query: { version: 1 } })
+
+  const { total, skipped } = await api.interest.recalculate({
+    params,
+    body: { date: '2026-05-01' },
+  })
+  expect(total).toBe('0.00')
+  const left = { amount: '90.00', note: expect.stringContaining('by hand') }
+  expect(skipped).toMatchObject([reversed, deleted].map(({ id }) => ({ accountId: id, ...left })))
+})

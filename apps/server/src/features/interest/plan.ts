@@ -107,7 +107,8 @@ async function sortEarnings(db: Db, step: Step, earnings: Earning[]): Promise<So
     const skip = (why: string): unknown => sorted.skipped.push(lineOf(earning, why))
     const payeeId = paid?.paidToId ?? (payees ? payees.get(account.memberId)?.id : account.id)
     if (due === 0) return
-    if (!paid && account.status === 'closed') skip('The account is closed')
+    if (paid?.isChanged) skip('Its entry was changed by hand, so any difference is left to you')
+    else if (!paid && account.status === 'closed') skip('The account is closed')
     else if (!paid && paidElsewhere.has(account.id)) skip('Paid for these months in another scheme')
     else if (!payeeId) skip('The member has no account to pay into')
     else sorted.payments.push({ earning, posting: postingOf(step, earning, payeeId) })

@@ -1,3 +1,4 @@
+import type { MinorUnits } from '@coop/domain'
 import { sql } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
@@ -41,10 +42,21 @@ export function selectOverlapping(db: Db, run: InterestRunRow): Promise<RunRecor
     .execute()
 }
 
-/** A run's workings, a page at a time, in the order that they were posted. */
-export function selectWorkings(db: Db, run: InterestRunRow): AsyncGenerator<WorkingRow[]> {
-  const workings = db.selectFrom('workings').selectAll().where('runId', '=', run.id)
-  return inPages(workings, 'transactionId')
+/**
+ * A run's workings, a page at a time, in the order that they were posted. `inBooks` is what the
+ * entry counts for now, which is nothing once it is deleted, reversed or in another category.
+ */
+export function selectWorkings(
+  db: Db,
+  run: InterestRunRow
+): AsyncGenerator<(WorkingRow & { inBooks: MinorUnits })[]> {
+  const inBooks = sql<MinorUnits>`coalesce((
+    select case kind when 'credit' then entry.amount else -entry.amount end
+    from transactions as entry
+    where id = workings."transactionId" and "reversedById" is null and category = ${run.category}
+  ), 0)`
+  const workings = db.selectFrom('workings').selectAll().select(inBooks.as('inBooks'))
+  return inPages(workings.where('runId', '=', run.id), 'transactionId')
 }
 
 /** Those of a scheme's accounts that one of these runs has paid, having been in its scheme then. */
