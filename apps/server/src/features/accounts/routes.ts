@@ -1,5 +1,6 @@
 import { accountEndpoints as endpoints } from '@coop/contracts'
 import { route, type Route } from '../../http/route'
+import { refuseLockedMove } from '../ledger/service'
 import { followPrincipal } from '../loans/service'
 import * as accounts from './service'
 
@@ -11,7 +12,10 @@ export const accountRoutes: Route[] = [
     accounts.openAccount(context, body, idempotencyKey, followPrincipal)
   ),
   route(endpoints.update, (context, { params, body }) =>
-    accounts.updateAccount(context, params.id, body, followPrincipal)
+    accounts.updateAccount(context, params.id, body, async (...edit) => {
+      await refuseLockedMove(...edit)
+      await followPrincipal(...edit)
+    })
   ),
   route(endpoints.remove, (context, { params }) => accounts.deleteAccount(context, params.id)),
 ]

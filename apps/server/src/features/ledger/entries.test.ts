@@ -161,6 +161,8 @@ test('E3: nothing up to the lock changes by any path, and moving it back is list
     () => send('transactions', `${MOVES}TD-0073,6/3/2026,credit,8,`),
     () => undo(imported),
     () => upload(40),
+    () => api.accounts.update({ params: { id }, body: { schemeName: 'Another' } }),
+    () => api.accounts.update({ params: { id }, body: { type: 'extra' } }),
   ]) {
     const { status, code, message } = await refusalOf(change())
     expect([status, code]).toEqual([422, 'books_locked'])

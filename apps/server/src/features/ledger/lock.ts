@@ -1,7 +1,10 @@
 import type { LockChange } from '@coop/contracts'
-import { formatDate, type CalendarDate } from '@coop/domain'
+import { dateAt, formatDate, type CalendarDate } from '@coop/domain'
 import { todayFor, type Context } from '../../platform/context'
+import type { Tx } from '../../platform/database/database'
+import type { AccountRow } from '../../platform/database/tables'
 import { fieldRefusal } from '../../platform/refusal'
+import { selectFirstPosition } from '../accounts/service'
 import { recordEvent } from './corrections'
 import { selectLock, updateLock } from './queries'
 
@@ -26,4 +29,20 @@ export function setLock(
     await updateLock(tx, caller, through)
     return { through }
   })
+}
+
+/** An account takes its entries with it, which would change both schemes' figures for locked days. */
+export async function refuseLockedMove(
+  tx: Tx,
+  { caller }: Context,
+  account: AccountRow,
+  before?: AccountRow
+): Promise<void> {
+  if (!before || before.schemeId === account.schemeId) return
+  const [lock, first] = [await selectLock(tx, caller), await selectFirstPosition(tx, account)]
+  if (!lock || first === undefined || dateAt(first) > lock) return
+  const message =
+    `The books are locked through ${formatDate(lock, caller.society.dateOrder)}, so this account ` +
+    `must stay in ${before.schemeName}. Open a new account and transfer the balance to it.`
+  throw fieldRefusal('books_locked', 'schemeId', message)
 }
