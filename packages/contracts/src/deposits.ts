@@ -5,7 +5,7 @@ import { amountOrZeroField, clearable, dateField, idField, moneyValue, rateField
 import { newTransactionSchema } from './ledger'
 
 /** Why the interest cannot be worked out, and must be typed. */
-export const typedInterestReasons = ['early', 'behind', 'no_rate', 'taken_out'] as const
+export const typedInterestReasons = ['early', 'behind', 'no_rate', 'taken_out', 'added_to'] as const
 export type TypedInterestReason = (typeof typedInterestReasons)[number]
 
 export const payoutPreviewSchema = z.object({

@@ -11,6 +11,7 @@ const typeItBecause: Record<TypedInterestReason, string> = {
   early: 'It has not matured by this date, so type the interest that your rules allow.',
   behind: 'Not every month was paid, so type the interest that your rules allow.',
   taken_out: 'Money was taken out during the term, so type the interest that your rules allow.',
+  added_to: 'More was paid in during the term, so type the interest that your rules allow.',
   no_rate: 'This deposit has no rate, so type its interest.',
 }
 

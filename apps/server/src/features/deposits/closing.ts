@@ -19,7 +19,7 @@ import { fieldRefusal, Refusal } from '../../platform/refusal'
 import * as accounts from '../accounts/service'
 import { writeFigures } from '../interest/service'
 import { applyChanges, transferPostings, type Posting } from '../ledger/service'
-import { selectNewestPosition } from './queries'
+import { selectNewestPosition, wasPaidInParts } from './queries'
 
 type Deposit = accounts.HeldAccountRow
 
@@ -56,6 +56,9 @@ export async function presetOf(
   if (date < (accounts.maturesOnOf(deposit) ?? '')) return typed('early')
   if (deposit.withdrawalNet < 0 || deposit.transferNet < 0) return typed('taken_out')
   if (toMinor(behind ?? '0') > 0 || paidIn < instalments) return typed('behind')
+  if (instalments > 0 ? paidIn > instalments : await wasPaidInParts(db, deposit)) {
+    return typed('added_to')
+  }
   if (value === null) return typed('no_rate')
   return { interest: Math.max(value - paidIn - deposit.interestNet, 0), mustTypeBecause: null }
 }

@@ -86,7 +86,7 @@ test('paying out credits the rest of the interest, moves the balance and closes,
   expect(await server.platform.db.scan(verifyLedger)).toContain('Every balance agrees')
 })
 
-test('the office types the interest before maturity, when behind, or after a withdrawal', async () => {
+test('the office types the interest before maturity, when behind, or after money moved', async () => {
   const reasonOf = async (params: { id: string }, date = '2027-03-01') =>
     (await api.deposits.payoutPreview({ params, query: { date } })).mustTypeBecause
   const early = await t1()
@@ -104,6 +104,14 @@ test('the office types the interest before maturity, when behind, or after a wit
   const monthly = { openedOn: '2026-01-01', termMonths: 3, ratePercent: '7', monthlyAmount: '100' }
   expect(await reasonOf(await deposit(monthly, '200'))).toBe('behind')
   expect(await reasonOf(await deposit(monthly, '300'))).toBeNull()
+  // An extra instalment would otherwise be taken out of the interest.
+  expect(await reasonOf(await deposit(monthly, '400'))).toBe('added_to')
+  // A late top-up would otherwise earn for the whole term.
+  const topped = await t1()
+  const more = await society.post(topped.id, '2027-01-30', '100000')
+  expect(await reasonOf(topped)).toBe('added_to')
+  await api.ledger.reverse({ params: more, body: { date: '2027-01-30', reason: 'Returned' } })
+  expect(await reasonOf(topped)).toBeNull()
   const drawn = await t1()
   await society.post(drawn.id, '2026-05-01', '-1')
   expect(await reasonOf(drawn)).toBe('taken_out')

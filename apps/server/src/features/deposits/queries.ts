@@ -1,4 +1,4 @@
-import type { Position } from '@coop/domain'
+import { POSTINGS_PER_ACCOUNT, type Position } from '@coop/domain'
 import type { Scope } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import { sql } from 'kysely'
@@ -25,4 +25,16 @@ export async function selectNewestPosition(
     .where('accountId', '=', account.id)
     .executeTakeFirstOrThrow()
   return newest
+}
+
+/** Whether the member's own money came in on more than one day. Reversed entries do not count. */
+export async function wasPaidInParts(db: Db, account: Scope & { id: string }): Promise<boolean> {
+  const { days } = await db
+    .selectFrom('transactions')
+    .select(sql<number>`count(distinct position / ${sql.lit(POSTINGS_PER_ACCOUNT)})`.as('days'))
+    .where('accountId', '=', account.id)
+    .where('category', 'in', ['opening', 'payment', 'transfer'])
+    .where('reversedById', 'is', null)
+    .executeTakeFirstOrThrow()
+  return days > 1
 }
