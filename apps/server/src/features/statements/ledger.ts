@@ -2,7 +2,7 @@ import { laterStartOf, type DateRange } from '@coop/domain'
 import type { Db } from '../../platform/database/database'
 import type { AccountRow } from '../../platform/database/tables'
 import { boundsOf, periodTotals } from '../history/service'
-import type { ReportPeriod } from '../audit/service'
+import type { ReportPeriod } from '../figures/service'
 import type { Ledger } from './ledger-table'
 import { selectBatches, type Stretch } from './queries'
 

@@ -12,7 +12,7 @@ import {
 import { drawFigureTable } from '../../platform/pdf/figure-table'
 import type { Issue } from '../../platform/pdf/issue'
 import type { Figure, Paper } from '../../platform/pdf/paper'
-import type { AccountFigures, Holding } from '../audit/service'
+import type { AccountFigures, Holding } from '../figures/service'
 
 export interface YearIssue extends Issue {
   period: Required<DateRange>

@@ -1,5 +1,5 @@
 import { Paper } from '../../platform/pdf/paper'
-import type { Holding } from '../audit/service'
+import type { Holding } from '../figures/service'
 import { drawLedger, type Ledger } from './ledger-table'
 import { accountsWithFigures, drawYearPage, type YearIssue } from './year-page'
 

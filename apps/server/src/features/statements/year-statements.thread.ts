@@ -1,6 +1,6 @@
 import { Paper } from '../../platform/pdf/paper'
 import { drawParts, type PartsTask } from '../../platform/pdf/parts'
-import type { Holding } from '../audit/service'
+import type { Holding } from '../figures/service'
 import { drawYearPage, type YearIssue } from './year-page'
 
 const title = 'Statements of the year'

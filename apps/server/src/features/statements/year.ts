@@ -16,7 +16,7 @@ import {
   reportScope,
   type Holding,
   type ReportScope,
-} from '../audit/service'
+} from '../figures/service'
 import { readLedger, stretchOf } from './ledger'
 import { hasMoreRowsThan } from './queries'
 import type { YearIssue } from './year-page'
