@@ -15,8 +15,6 @@ interface Counter {
   forMonth: string
 }
 
-const sum = (amounts: number[]) => amounts.reduce((total, amount) => total + amount, 0)
-
 export const arrearsOf = ({ due, usual, carried }: ModelRow) =>
   Math.min(Math.max(due - usual, 0), carried)
 
@@ -52,16 +50,24 @@ export class ModelAccount {
     return this.#replay(false).balance
   }
 
+  /** Month by month. On a loan, what a month did not need lowers the figure only down to zero. */
   behind(withUnanswered = false) {
-    const counted = [...this.rows].filter(([, row]) => withUnanswered || row.recovered !== null)
-    return sum(
-      counted.map(([month, row]) => {
-        const byHand = this.counter.filter(({ forMonth }) => forMonth === month)
-        return (
-          row.due - arrearsOf(row) - (row.recovered ?? row.due) - sum(byHand.map((c) => c.amount))
-        )
-      })
-    )
+    const events: { at: string; gap?: number; over?: number }[] = []
+    for (const [month, row] of this.rows) {
+      if (!withUnanswered && row.recovered === null) continue
+      let gap = row.due - arrearsOf(row) - (row.recovered ?? row.due)
+      for (const { date, amount } of this.counter.filter(({ forMonth }) => forMonth === month)) {
+        const used = this.principal ? Math.min(amount, Math.max(gap, 0)) : amount
+        gap -= used
+        events.push({ at: date, over: amount - used })
+      }
+      events.push({ at: month, gap })
+    }
+    let behind = 0
+    for (const { gap = 0, over = 0 } of events.sort((a, b) => a.at.localeCompare(b.at))) {
+      behind += gap - Math.min(over, Math.max(behind, 0))
+    }
+    return behind
   }
 
   /** For the month after all those that have a row. */

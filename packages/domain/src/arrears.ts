@@ -6,6 +6,8 @@ export interface CountedMonth {
   month: Month
   /** Its own amount less the money for it. Below zero, more was paid than the month needed. */
   gap: MinorUnits
+  /** When the last of its money came, if that was at the counter. */
+  paidIn?: Month
 }
 
 export interface MonthlyAmount {
@@ -18,7 +20,7 @@ export interface SettledMonth {
   month: Month
   short: MinorUnits
   spare: MinorUnits
-  /** The month whose money cleared the last of its shortfall. */
+  /** The month in which the last of its shortfall was paid. */
   madeUpIn: Month | null
   /** The months that its spare money went to. */
   paidFor: Month[]
@@ -26,7 +28,7 @@ export interface SettledMonth {
 
 /** What is different about a loan. */
 export interface LoanPayments {
-  /** Payments for no counted month, by their date's month. They never put a loan ahead. */
+  /** What no counted month needed, by the month it was paid in. It never puts a loan ahead. */
   loose: MonthlyAmount[]
   owed: MinorUnits
 }
@@ -42,15 +44,20 @@ const settledMonth = (month: Month, gap: MinorUnits): SettledMonth => ({
   paidFor: [],
 })
 
+interface Spare {
+  paying: SettledMonth
+  paidIn: Month
+}
+
 /** Sets spare money against short months, oldest first, until one of the two lists is empty. */
-function clear(shorts: SettledMonth[], spares: SettledMonth[]): void {
+function clear(shorts: SettledMonth[], spares: Spare[]): void {
   while (shorts[0] && spares[0]) {
-    const [owing, paying] = [shorts[0], spares[0]]
+    const [owing, { paying, paidIn }] = [shorts[0], spares[0]]
     const amount = Math.min(owing.short, paying.spare)
     owing.short -= amount
     paying.spare -= amount
     paying.paidFor.push(owing.month)
-    if (owing.short === 0) owing.madeUpIn = paying.month
+    if (owing.short === 0) owing.madeUpIn = paidIn
     if (owing.short === 0) shorts.shift()
     if (paying.spare === 0) spares.shift()
   }
@@ -63,16 +70,17 @@ function clear(shorts: SettledMonth[], spares: SettledMonth[]): void {
 export function settleMonths(months: readonly CountedMonth[], loan?: LoanPayments): SettledMonth[] {
   const settled: SettledMonth[] = []
   const shorts: SettledMonth[] = []
-  const spares: SettledMonth[] = []
+  const spares: Spare[] = []
   for (const event of [...months, ...(loan?.loose ?? [])].sort(byMonth)) {
     if ('amount' in event) {
-      if (event.amount > 0) clear(shorts, [settledMonth(event.month, -event.amount)])
+      const paying = settledMonth(event.month, -event.amount)
+      if (paying.spare > 0) clear(shorts, [{ paying, paidIn: event.month }])
       continue
     }
     const month = settledMonth(event.month, event.gap)
     settled.push(month)
     if (month.short > 0) shorts.push(month)
-    if (month.spare > 0) spares.push(month)
+    if (month.spare > 0) spares.push({ paying: month, paidIn: event.paidIn ?? event.month })
     clear(shorts, spares)
   }
   if (loan) keepWithinDebt(settled, loan.owed)
@@ -112,6 +120,9 @@ export interface Demand {
 }
 
 export const dueOf = ({ usual, carried }: Demand): MinorUnits => usual + carried
+
+/** After a deposit's term nothing is asked, though a row that is added may collect its arrears. */
+export const isAsked = ({ usual, interest }: Demand): boolean => usual > 0 || interest !== null
 
 /** The arrears in an amount that was typed or uploaded: its excess, up to what was carried. */
 export function arrearsIn(due: MinorUnits, { usual, carried }: Demand): MinorUnits {

@@ -39,7 +39,7 @@ test('a missed month is carried into the next, and made up whatever that row say
 })
 
 test('money counts for a month once that month has an answered row', () => {
-  const paid = [{ month: '2026-05', amount: 1500, hasRow: true }]
+  const paid = [{ month: '2026-05', amount: 1500, forMonth: '2026-05' }]
   expect(standingOf(thrift([missedMay], paid), '2026-06').behind).toBe(0)
   expect(standingOf(thrift([row('2026-05', 1500, null)], paid), '2026-06').behind).toBe(0)
   const ahead = standingOf(thrift([row('2026-05', 1500, 1500)], paid), '2026-06')
@@ -112,7 +112,7 @@ test('any schedule repays just the principal and its interest, within its months
 
 test('a payment for no month lowers what a loan is behind, but not what it misses later', () => {
   const behindWith = (month: string, amount: number, owed = 900_000) => {
-    const otherMoney = [{ month, amount, hasRow: false }]
+    const otherMoney = [{ month, amount, forMonth: null }]
     const books = { terms: loan, rows: [row('2026-02', 111_000, 0)], otherMoney }
     return standingOf({ ...books, debt: { owed, charges: 0 } }, '2026-03').behind
   }

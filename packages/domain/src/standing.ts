@@ -2,8 +2,10 @@ import {
   behindOf,
   byMonth,
   dueOf,
+  isAsked,
   settleMonths,
   shortBefore,
+  type CountedMonth,
   type Demand,
   type MonthlyAmount,
   type SettledMonth,
@@ -24,10 +26,10 @@ export interface MonthRow {
   posted: boolean
 }
 
-/** Money from no sheet. A reversal is below zero. */
+/** A payment from no sheet, or the reversal of a sheet's entry. A credit's reversal is below zero. */
 export interface OtherMoney extends MonthlyAmount {
-  /** Whether `month` is a salary month that has a row. Otherwise it is the month of its date. */
-  hasRow: boolean
+  /** The salary month that it is for, if that has a row which counts. `month` is when it came. */
+  forMonth: Month | null
 }
 
 /** All that an account's standing is worked out from. */
@@ -44,21 +46,25 @@ const expectedOf = (row: MonthRow): MinorUnits => row.recovered ?? row.due
 
 /** Only answered rows count. */
 export function settle({ terms, rows, otherMoney, debt }: AccountBooks): SettledMonth[] {
-  const gaps = new Map<Month, MinorUnits>()
+  const isLoan = isLoanTerms(terms)
+  const months = new Map<Month, CountedMonth>()
   const unanswered = new Set<Month>()
   for (const { month, due, arrears, recovered } of rows) {
     if (recovered === null) unanswered.add(month)
-    else gaps.set(month, due - arrears - recovered)
+    else months.set(month, { month, gap: due - arrears - recovered })
   }
-  const loose = new Map<Month, MinorUnits>()
-  for (const { month, amount, hasRow } of otherMoney) {
-    if (hasRow && !unanswered.has(month)) gaps.set(month, (gaps.get(month) ?? 0) - amount)
-    else loose.set(month, (loose.get(month) ?? 0) + amount)
+  const loose: MonthlyAmount[] = []
+  const inOrder = [...otherMoney].sort((one, two) => byMonth(one, two) || one.amount - two.amount)
+  for (const { month, forMonth, amount } of inOrder) {
+    let used = 0
+    if (forMonth && !unanswered.has(forMonth)) {
+      const gap = months.get(forMonth)?.gap ?? 0
+      used = isLoan ? Math.min(amount, Math.max(gap, 0)) : amount
+      if (used !== 0) months.set(forMonth, { month: forMonth, gap: gap - used, paidIn: month })
+    }
+    if (amount > used) loose.push({ month, amount: amount - used })
   }
-  const months = [...gaps].map(([month, gap]) => ({ month, gap }))
-  if (!isLoanTerms(terms)) return settleMonths(months)
-  const payments = [...loose].map(([month, amount]) => ({ month, amount }))
-  return settleMonths(months, { loose: payments, owed: debt.owed })
+  return settleMonths([...months.values()], isLoan ? { loose, owed: debt.owed } : undefined)
 }
 
 const unpostedOf = (rows: MonthRow[]): MonthRow[] => rows.filter((row) => !row.posted).sort(byMonth)
@@ -75,14 +81,14 @@ function aheadOf(books: AccountBooks, month: Month): { debt: Debt; behind: Minor
   return { debt, behind: shortBefore(settle({ ...books, rows, debt }), month) }
 }
 
-/** What a month's sheet asks of an account. Null where it asks nothing. */
+/** What a month's sheet asks of an account. Null before it begins, and for a paid-off loan. */
 export function demandFor(books: AccountBooks, month: Month): Demand | null {
   const { terms } = books
   if (month < terms.firstMonth) return null
   const { debt, behind } = aheadOf(books, month)
   if (isLoanTerms(terms)) return debt.owed > 0 ? loanDemand(terms, { month, debt, behind }) : null
-  if (terms.lastMonth && month > terms.lastMonth) return null
-  return { usual: terms.monthlyAmount, carried: behind, interest: null, interestOn: null }
+  const usual = terms.lastMonth && month > terms.lastMonth ? 0 : terms.monthlyAmount
+  return { usual, carried: behind, interest: null, interestOn: null }
 }
 
 /** A loan's months to come: its unposted rows, then from `open`, the first month with no row yet. */
@@ -113,7 +119,7 @@ function nextDeductionOf(books: AccountBooks, open: Month): Deduction | null {
     return { month, amount, arrears, interest, isPrepared: true }
   }
   const demand = demandFor(books, open)
-  if (!demand) return null
+  if (!demand || !isAsked(demand)) return null
   const { carried: arrears, interest } = demand
   return { month: open, amount: dueOf(demand), arrears, interest: interest ?? 0, isPrepared: false }
 }

@@ -18,7 +18,7 @@ import type { RowProblems } from '../spreadsheets/service'
 import { selectAllTermsAccounts, type TermsAccount } from '../standing/service'
 import type { FileRow } from './sheet-file'
 import type { Line } from './line-queries'
-import { byText, isLoan, newLine, readDemands, withAnswer, withDue } from './lines'
+import { askedOf, byText, isLoan, newLine, readDemands, withAnswer, withDue } from './lines'
 import { selectHolders, type Holder } from './sheet-queries'
 
 /** All that a file's rows are read against. */
@@ -112,15 +112,15 @@ function shared({ moneyStyle }: Register, lines: Line[], { recovered }: FileRow)
 }
 
 function readTotal(register: Register, holder: Holder, row: FileRow): Reading {
-  const asked = register.byHolder.get(holder.id)?.filter(({ id }) => register.demands.has(id))
-  const lines = register.saved.get(holder.id) ?? asked?.map((one) => lineFor(register, holder, one))
-  return shared(register, lines ?? [], row)
+  const asked = askedOf(register.byHolder.get(holder.id) ?? [], register.demands)
+  const lines = register.saved.get(holder.id) ?? asked.map((one) => lineFor(register, holder, one))
+  return shared(register, lines, row)
 }
 
 function readSchemeCell(register: Register, holder: Holder, row: FileRow): Reading {
   const own = register.byHolder.get(holder.id)?.filter((one) => one.schemeId === row.schemeId) ?? []
   const saved = own.filter(({ id }) => register.savedByKey.has(id))
-  const asked = saved.length > 0 ? saved : own.filter(({ id }) => register.demands.has(id))
+  const asked = saved.length > 0 ? saved : askedOf(own, register.demands)
   const active = own.filter((one) => one.status === 'active')
   const owing = active.filter((one) => !isLoan(one.type) || one.balance < 0)
   const takers = new Set([...asked, ...(owing.length + asked.length > 0 ? owing : active)])

@@ -3,6 +3,7 @@ import {
   arrearsIn,
   demandFor,
   dueOf,
+  isAsked,
   numberKeyOf,
   searchTextOf,
   type Demand,
@@ -42,6 +43,16 @@ export async function readDemands(
     if (demand) demands.set(id, demand)
   })
   return demands
+}
+
+export function askedOf<Account extends { id: string }>(
+  accounts: readonly Account[],
+  demands: Map<string, Demand>
+): Account[] {
+  return accounts.filter(({ id }) => {
+    const demand = demands.get(id)
+    return demand && isAsked(demand)
+  })
 }
 
 export function withDemand(line: Line, { usual, carried, interest, interestOn }: Demand): Line {
@@ -119,7 +130,7 @@ export async function demandedLines(
   accounts: readonly TermsAccount[]
 ): Promise<Line[]> {
   const demands = await readDemands(db, accounts, sheet.month)
-  const asked = accounts.filter(({ id }) => demands.has(id))
+  const asked = askedOf(accounts, demands)
   const holders = await selectHolders(db, asked)
   const keyed: [string, Line][] = []
   await forEachPaced(asked, (account) => {

@@ -1,5 +1,6 @@
 import type { NewRow, RowChanges, SheetOutcome, SheetStep } from '@coop/contracts'
 import {
+  dueOf,
   fixedPartOf,
   isLoanTerms,
   lastMonthOf,
@@ -92,7 +93,7 @@ export function addRow(
       throw fieldRefusal('refused', 'recoveredAmount', 'Enter what was recovered, or 0 for nothing')
     }
     const demand = (await readDemands(db, [account], sheet.month)).get(accountId)
-    if (!demand && !amounts.dueAmount) {
+    if (!(demand && dueOf(demand)) && !amounts.dueAmount) {
       throw fieldRefusal('refused', 'dueAmount', 'Enter what is due from this account')
     }
     const holder = found((await selectHolders(db, [account])).get(account.memberId), 'member')

@@ -37,17 +37,14 @@ function booksFrom(
   terms: MonthlyTerms,
   { rows = [], money = [], entries = [] }: Found
 ): AccountBooks {
-  const otherMoney = money.map(({ forMonth, position, amount, hasRow }): OtherMoney => {
-    const counts = hasRow > 0 && forMonth >= terms.firstMonth
-    return {
-      month: counts ? forMonth : laterMonth(forMonth, monthAt(position)),
-      amount,
-      hasRow: counts,
-    }
-  })
+  const otherMoney = money.map(({ forMonth, position, amount, hasRow }): OtherMoney => ({
+    // A reversed credit never paid its month, whenever it was reversed.
+    month: amount < 0 ? forMonth : laterMonth(forMonth, monthAt(position)),
+    forMonth: hasRow > 0 && forMonth >= terms.firstMonth ? forMonth : null,
+    amount,
+  }))
   for (const { amount, forMonth, position } of entries) {
-    if (amount > 0 && !forMonth)
-      otherMoney.push({ month: monthAt(position), amount, hasRow: false })
+    if (amount > 0 && !forMonth) otherMoney.push({ month: monthAt(position), amount, forMonth })
   }
   const charges = unpaidCharges(
     entries.map(({ amount, category }) => ({

@@ -82,7 +82,7 @@ export interface MoneyForMonth {
 
 const SIGNED_AMOUNT = sql<MinorUnits>`case kind when 'credit' then amount else -amount end`
 
-/** The credits for a salary month that came from no sheet, and the reversals for one. */
+/** The payments for a salary month that came from no sheet, and the reversals of sheets' entries. */
 export async function selectMoneyForMonths(db: Db, ids: string[]): Promise<MoneyForMonth[]> {
   const { rows } = await sql<MoneyForMonth>`
     select "accountId", "forMonth", position, ${SIGNED_AMOUNT} as amount, (
@@ -92,7 +92,9 @@ export async function selectMoneyForMonths(db: Db, ids: string[]): Promise<Money
     ) as "hasRow"
     from transactions
     where "accountId" in ${textSet(db, ids)} and "forMonth" is not null and "sheetId" is null
-      and (kind = 'credit' or category = 'reversal')`.execute(db)
+      and case when category = 'reversal' then (
+        select "sheetId" from transactions as original where original.id = transactions."reversesId"
+      ) is not null else kind = 'credit' and "reversedById" is null end`.execute(db)
   return rows
 }
 

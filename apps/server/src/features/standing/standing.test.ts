@@ -127,3 +127,26 @@ test('who is behind is listed by amount or age, and can be downloaded', async ()
     '1,Asha Rao,TD-2,Thrift Deposit,1500.00,"2026-06",1',
   ])
 })
+
+test('one payment at the counter makes up several months, in the month that it was paid', async () => {
+  const { society, openThrift, closeMonth, read, paymentIn } = await setUp()
+  const thrift = await openThrift()
+  await closeMonth('2026-05', [thrift, '0'])
+  await closeMonth('2026-06', [thrift, '0'])
+  await society.post(thrift.id, '2026-08-10', '3000', { forMonth: '2026-05' })
+  expect((await read(thrift)).behind).toBe('0.00')
+  expect(await paymentIn(thrift, '2026-06')).toMatchObject({
+    status: 'made_up',
+    madeUpIn: '2026-08',
+  })
+})
+
+test("a row after a deposit's term collects its arrears, and adds nothing", async () => {
+  const { openThrift, closeMonth, uploadAndPost, read, paymentIn } = await setUp()
+  const thrift = await openThrift({ openedOn: '2026-05-01', termMonths: 1, ratePercent: '7' })
+  await closeMonth('2026-05', [thrift, '0'])
+  expect(await read(thrift)).toMatchObject({ behind: '1500.00', nextDeduction: null })
+  await uploadAndPost('2026-06', ['1,TD-1,1500,1500'], '2026-07-05')
+  expect((await read(thrift)).behind).toBe('0.00')
+  expect((await paymentIn(thrift, '2026-05'))?.status).toBe('made_up')
+})
