@@ -1,5 +1,5 @@
 import * as XLSX from '@e965/xlsx'
-import { strToU8, zipSync } from 'fflate'
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 
 // Tables for tests and benchmarks.
 
@@ -60,6 +60,17 @@ export function workbookOf(...sheets: SheetCell[][][]) {
   const files = Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)] as const)
   return Buffer.from(zipSync(Object.fromEntries(files), { level: 1 }))
 }
+
+export function withPart(workbook: Buffer, name: string, change: (xml: string) => string) {
+  const parts = unzipSync(workbook)
+  return Buffer.from(zipSync({ ...parts, [name]: strToU8(change(strFromU8(parts[name]!))) }))
+}
+
+/** With something in the very last cell of its first sheet. */
+export const withStrayCell = (workbook: Buffer) =>
+  withPart(workbook, 'xl/worksheets/1.xml', (xml) =>
+    xml.replace('</sheetData>', '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>$&')
+  )
 
 /** A workbook whose directory claims that its sheet unpacks to this many bytes. */
 export function claimingSize(workbook: Buffer, bytes: number) {

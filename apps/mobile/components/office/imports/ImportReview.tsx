@@ -75,6 +75,7 @@ export function ImportReview({ kind, file, matched, frame }: ImportReviewProps):
         <RowErrorList
           message={refusal.message}
           rows={refusal.rows}
+          columns={file.columns.data?.columns}
           header={
             <>
               {top}

@@ -1,4 +1,5 @@
 import { SKIP, type ColumnMatch, type ColumnUse, type MatchedColumn } from '@coop/contracts'
+import { accountRules } from '@coop/domain'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
@@ -10,7 +11,7 @@ const SHOWN_CELLS = 3
 export const titleOf = ({ letter, heading }: MatchedColumn): string => heading || `Column ${letter}`
 
 export function labelOfUse(use: ColumnUse, fields: ColumnMatch['fields']): string {
-  if (typeof use !== 'string') return `Scheme: ${use.schemeName}`
+  if (typeof use !== 'string') return `${accountRules[use.type].name}: ${use.schemeName}`
   return fields.find(({ name }) => name === use)?.label ?? 'Not read'
 }
 

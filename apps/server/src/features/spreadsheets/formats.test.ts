@@ -2,11 +2,10 @@ import { buffer } from 'node:stream/consumers'
 import { limits } from '@coop/contracts'
 import { addDays, moneyStyleFor, toDecimal } from '@coop/domain'
 import fc from 'fast-check'
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import iconv from 'iconv-lite'
 import { describe, expect, onTestFinished, test } from 'vitest'
 import { habits, read } from '../../../test/table-reading'
-import { bookOf, claimingSize, paddedCell, workbookOf } from '../../../test/tables'
+import { bookOf, claimingSize, paddedCell, withPart, withStrayCell, workbookOf } from '../../../test/tables'
 import { samplePdf, samplePhoto } from '../../../test/uploads'
 import { csvStream } from '../../platform/csv'
 import { Refusal } from '../../platform/refusal'
@@ -15,11 +14,6 @@ const seeded = { seed: 20260304, numRuns: 200 }
 const HEAD = 'accountNo,date,amount,description'
 const HEADINGS = HEAD.split(',')
 const DAY = '2026-03-04'
-
-function withPart(workbook: Buffer, name: string, change: (xml: string) => string): Buffer {
-  const parts = unzipSync(workbook)
-  return Buffer.from(zipSync({ ...parts, [name]: strToU8(change(strFromU8(parts[name]!))) }))
-}
 
 describe('one sheet, however it is saved', () => {
   const header = ['Account No.', 'AMOUNT (Rs)', 'Remarks', 'Date']
@@ -157,9 +151,6 @@ test('merged cells fill their rows, but a merged amount counts once', async () =
 describe('a file that is refused whole', () => {
   const workbook = workbookOf([HEADINGS, ['A', DAY, 5]])
   const rowsOf = (count: number) => `${HEAD}\n${'A,,5\n'.repeat(count)}`
-  const stray = withPart(workbook, 'xl/worksheets/1.xml', (xml) =>
-    xml.replace('</sheetData>', '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>$&')
-  )
 
   test.each<[string, string | Buffer, string]>([
     ['empty', '', 'no headings'],
@@ -171,7 +162,7 @@ describe('a file that is refused whole', () => {
     ['a photo', samplePhoto(), '.png'],
     ['a PDF', samplePdf(), '.pdf'],
     ['one row too long', rowsOf(limits.tableRows + 1), 'at most 200,000 rows'],
-    ['with a cell in the last column', stray, 'Line 1048576 goes on past column IV'],
+    ['with a cell in the last column', withStrayCell(workbook), 'Line 1048576 goes on past column IV'],
     ['with a row of commas', `${rowsOf(1)}${','.repeat(100_000)}`, 'at most 256 columns'],
     ['too large unpacked', claimingSize(workbook, limits.tableUnpackedBytes), '100 MB'],
     ['larger than it claims', claimingSize(workbook, 10), "can't be read"],

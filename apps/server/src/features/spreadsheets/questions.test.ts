@@ -1,8 +1,7 @@
 import { moneyStyleFor } from '@coop/domain'
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import { describe, expect, test } from 'vitest'
 import { habits, read } from '../../../test/table-reading'
-import { bookOf } from '../../../test/tables'
+import { bookOf, withPart } from '../../../test/tables'
 
 const DAY = '2026-03-04'
 const HEADINGS = ['accountNo', 'date', 'amount']
@@ -21,7 +20,7 @@ describe('a comma that may be part of an amount', () => {
   test('shows both readings, and is asked once for all rows or one by one', async () => {
     expect((await read(file)).asked).toMatchObject([
       {
-        rows: [{ line: 3, message: expect.stringMatching(/12,500, or 12, with 500/) }, { line: 4 }],
+        rows: [{ line: 3, message: expect.stringMatching(/12,500 or else 12, with 500/) }, { line: 4 }],
       },
     ])
     const [apart, joined] = [await readWith('apart'), await readWith('joined')]
@@ -129,10 +128,10 @@ test('hidden rows count only if the office says so', async () => {
   expect((await read(file, { answers: ['skip'] })).rows).toHaveLength(1)
   expect((await read(file, { answers: ['read'] })).rows).toHaveLength(2)
 
-  const parts = unzipSync(bookOf(tabs, 'ods'))
-  const xml = strFromU8(parts['content.xml']!)
-  parts['content.xml'] = strToU8(xml.replace('<table:table-row', '$& table:visibility="filter"'))
-  expect(await topicsIn(Buffer.from(zipSync(parts)))).toEqual(['hidden_rows'])
+  const ods = withPart(bookOf(tabs, 'ods'), 'content.xml', (xml) =>
+    xml.replace('<table:table-row', '$& table:visibility="filter"')
+  )
+  expect(await topicsIn(ods)).toEqual(['hidden_rows'])
 })
 
 test('several tabs are offered, all together or each alone', async () => {

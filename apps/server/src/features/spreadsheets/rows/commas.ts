@@ -39,7 +39,7 @@ function joinsIn({ cells, written }: Line, { slots, habits }: Reading): Join[] {
 function bothReadings(line: Line, { slot, pieces }: Join, { problems }: Reading): RowError {
   const [first, ...rest] = pieces
   const apart = `${first}, with ${rest.join(' and ')} in the next column${rest[1] ? 's' : ''}`
-  const message = `${slot.heading} is either ${pieces.join(',')}, or ${apart}.`
+  const message = `"${slot.heading}" is either ${pieces.join(',')} or else ${apart}.`
   return problems.at(line.line, slot.name, message)
 }
 
