@@ -88,7 +88,10 @@ test('a wide register goes in as it is, and is sent only once', async ({ app, so
   })
   await app.signIn(society.admin, '/admin/imports/members')
   await pick(app, 'register.xls', bookOf({ Register: register }, 'xls'))
-  for (const [heading, type] of Object.entries({ 'Thrift Deposit': 'Deposit', 'Surety Loan': 'Loan' })) {
+  for (const [heading, type] of Object.entries({
+    'Thrift Deposit': 'Deposit',
+    'Surety Loan': 'Loan',
+  })) {
     await app.row(`${heading}: Choose`).click()
     await app.answer('A new scheme')
     await radio(app, type).click()

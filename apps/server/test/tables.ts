@@ -17,7 +17,8 @@ const eachFormat = (xml: (id: number, code: string) => string) =>
   FORMATS.map((code, at) => xml(164 + at, code)).join('')
 const STYLES =
   `<styleSheet><numFmts>${eachFormat((id, code) => `<numFmt numFmtId="${id}" formatCode="${code}"/>`)}` +
-  '</numFmts><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/>' +
+  '</numFmts><fills><fill><patternFill patternType="none"/></fill></fills>' +
+  '<cellXfs><xf numFmtId="0"/><xf numFmtId="14"/>' +
   `${eachFormat((id) => `<xf numFmtId="${id}"/>`)}</cellXfs></styleSheet>`
 
 function cellXml(cell: Exclude<SheetCell, null>) {

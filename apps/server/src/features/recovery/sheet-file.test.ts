@@ -65,6 +65,8 @@ test('a file that is saved under another month, or that names one, is asked abou
     expect(await asked(PAYROLL, '2026-04', name)).toEqual([])
   }
 
+  expect(await asked(`sep=,\n${PAYROLL}`, '2026-04')).toEqual([])
+
   await upload(PAYROLL, '2026-04')
   expect((await refusalOf(upload(PAYROLL, '2026-05'))).message).toContain('saved for April 2026')
   expect(await asked(PAYROLL, '2026-04')).toEqual([])

@@ -5,7 +5,14 @@ import fc from 'fast-check'
 import iconv from 'iconv-lite'
 import { describe, expect, onTestFinished, test } from 'vitest'
 import { habits, read } from '../../../test/table-reading'
-import { bookOf, claimingSize, paddedCell, withPart, withStrayCell, workbookOf } from '../../../test/tables'
+import {
+  bookOf,
+  claimingSize,
+  paddedCell,
+  withPart,
+  withStrayCell,
+  workbookOf,
+} from '../../../test/tables'
 import { samplePdf, samplePhoto } from '../../../test/uploads'
 import { csvStream } from '../../platform/csv'
 import { Refusal } from '../../platform/refusal'
@@ -162,7 +169,11 @@ describe('a file that is refused whole', () => {
     ['a photo', samplePhoto(), '.png'],
     ['a PDF', samplePdf(), '.pdf'],
     ['one row too long', rowsOf(limits.tableRows + 1), 'at most 200,000 rows'],
-    ['with a cell in the last column', withStrayCell(workbook), 'Line 1048576 goes on past column IV'],
+    [
+      'with a cell in the last column',
+      withStrayCell(workbook),
+      'Line 1048576 goes on past column IV',
+    ],
     ['with a row of commas', `${rowsOf(1)}${','.repeat(100_000)}`, 'at most 256 columns'],
     ['too large unpacked', claimingSize(workbook, limits.tableUnpackedBytes), '100 MB'],
     ['larger than it claims', claimingSize(workbook, 10), "can't be read"],

@@ -46,5 +46,6 @@ export function linesUnder({ tab, headings }: HeadedTab): Line[] {
 export function titleOf({ tab, headings }: HeadedTab): string {
   const above = tab.lines.filter(({ line }) => line < headings.line)
   const texts = above.map(({ cells }) => cells.map(textOf).filter(Boolean).join(' '))
-  return texts.join('\n').slice(0, LONGEST_TITLE)
+  // Excel's "sep=;" names a separator, and not September.
+  return texts.filter((text) => !text.startsWith('sep=')).join('\n').slice(0, LONGEST_TITLE)
 }

@@ -20,7 +20,10 @@ describe('a comma that may be part of an amount', () => {
   test('shows both readings, and is asked once for all rows or one by one', async () => {
     expect((await read(file)).asked).toMatchObject([
       {
-        rows: [{ line: 3, message: expect.stringMatching(/12,500 or else 12, with 500/) }, { line: 4 }],
+        rows: [
+          { line: 3, message: expect.stringMatching(/12,500 or else 12, with 500/) },
+          { line: 4 },
+        ],
       },
     ])
     const [apart, joined] = [await readWith('apart'), await readWith('joined')]
@@ -119,6 +122,14 @@ test('a column of figures is left unread only if the office says so', async () =
   })
   const unheaded = bookOf({ Book: [HEADINGS, ['A1', DAY, 5, null, 70]] })
   expect(await topicsIn(unheaded)).toEqual(['unread_column'])
+})
+
+test('a known heading does not hide figures that this file has no use for', async () => {
+  const file = 'Member No,Name,Opened,Total\n1,Asha,long ago,500.00'
+  expect(await read(file, { kind: 'members' })).toMatchObject({
+    errors: [],
+    asked: [{ topic: 'unread_column', message: expect.stringContaining('Total') }],
+  })
 })
 
 test('hidden rows count only if the office says so', async () => {

@@ -13,6 +13,8 @@ export type Column = CellKind & {
   /** The file may lack it. Its cells may then be empty too, unless it is `filled`. */
   optional?: boolean
   filled?: boolean
+  /** It means nothing unless the file also has this column. */
+  onlyWith?: string
   /** It is only compared with what was read, so a cell that can't be read is passed over. */
   isCheck?: boolean
   /** A column of amounts that nothing else claims may be this one, so the office is asked. */

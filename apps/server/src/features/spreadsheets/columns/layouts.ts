@@ -14,6 +14,12 @@ const optional = <const Type extends 'text' | 'number' | 'date' | 'amount'>(
   return { type, label, aliases: known(headings), optional: true }
 }
 
+/** Columns that mean nothing unless the file also has the one that is named. */
+function onlyWith<Columns extends Layout['columns']>(name: string, columns: Columns): Columns {
+  const marked = Object.entries(columns).map(([key, column]) => [key, { ...column, onlyWith: name }])
+  return Object.fromEntries(marked) as Columns
+}
+
 const membershipNo = {
   type: 'number',
   label: 'Membership number',
@@ -74,7 +80,6 @@ const accountDetails = {
       equal_instalments: ['equalinstalments', 'equalinstallments', 'emi'],
     },
   },
-  total,
 } as const satisfies Layout['columns']
 
 const members = {
@@ -92,7 +97,7 @@ const members = {
       rule: phoneField,
     },
     employeeNo,
-    ...accountDetails,
+    ...onlyWith(SCHEMES, { ...accountDetails, total }),
   },
   schemes: 'any',
   identity: ['membershipNo', 'fullName', 'email', 'phone'],
@@ -120,16 +125,19 @@ const accounts = {
         loan: ['loans'],
       },
     },
-    openingBalance: {
-      ...optional('amount', 'Balance', 'opening bal, op bal, op balance, balance b/f, balance'),
-      signed: true,
-      isOffered: true,
-    },
-    side: { ...kind, label: 'Dr or Cr' },
+    ...onlyWith('accountNo', {
+      openingBalance: {
+        ...optional('amount', 'Balance', 'opening bal, op bal, op balance, balance b/f, balance'),
+        signed: true,
+        isOffered: true,
+      },
+      side: { ...kind, label: 'Dr or Cr' },
+      monthlyAmount: optional('amount', 'Monthly amount', 'monthly subscription'),
+      termMonths: optional('number', 'Term in months', 'term in months'),
+    }),
     ...accountDetails,
     openedOn: { ...accountDetails.openedOn, filled: true },
-    monthlyAmount: optional('amount', 'Monthly amount', 'monthly subscription'),
-    termMonths: optional('number', 'Term in months', 'term in months'),
+    total: { ...total, onlyWith: SCHEMES },
   },
   either: [[['accountNo', 'schemeName', 'type', 'openedOn'], [SCHEMES]]],
   schemes: 'any',
@@ -195,8 +203,8 @@ const recovery = {
       ...optional('amount', 'Recovered', 'recovered amount, amount recovered, recovery, deducted'),
       filled: true,
     },
-    arrears: optional('amount', 'Arrears within what is due', 'arrear'),
-    outstanding: { ...optional('amount', 'Outstanding', 'outstanding amount'), isCheck: true },
+    arrears: { ...optional('amount', 'Arrears within what is due', 'arrear'), onlyWith: 'accountNo' },
+    outstanding: { ...optional('amount', 'Outstanding', 'outstanding amount'), isCheck: true, onlyWith: 'due' },
     total: { ...total, isCheck: false },
   },
   either: [

@@ -34,37 +34,47 @@ function labelOf(layout: Layout, use: ColumnUse): string {
   return use === SCHEMES ? 'a column for each scheme' : (layout.columns[use]?.label ?? use)
 }
 
-/** Keeps the first whole set, and lets go of the columns that only the other sets need. */
-function chooseSet(
-  sets: readonly (readonly string[])[],
-  uses: Uses,
-  { layout, chosen, complain }: { layout: Layout; chosen: Uses; complain: Complain }
-): void {
-  const has = (name: string): boolean => uses.some((use) => nameOf(use) === name)
-  const isMoney = (name: string): boolean =>
-    name === SCHEMES || layout.columns[name]?.type === 'amount'
-  const whole = sets.find((names) => names.every(has))
-  // A row for each account is never read as something shorter because one heading is missing.
-  const begun = sets[0]?.includes('accountNo') && has('accountNo') && !has(SCHEMES)
-  const set = begun ? sets[0] : whole
-  if (!set) {
-    const options = sets.map((names) => names.map((name) => labelOf(layout, name)).join(' and '))
-    return complain(null, `The file needs ${options.join(', or ')}`)
-  }
-  for (const name of set.filter((each) => !has(each))) {
-    complain(name, `No column is matched to ${labelOf(layout, name)}`)
-  }
-  uses.forEach((use, place) => {
-    const name = nameOf(use) ?? ''
-    if (!use || set.includes(name) || !sets.flat().includes(name) || BESIDE_ANY.has(name)) return
-    if (!chosen[place]) return void (uses[place] = isMoney(name) ? null : SKIP)
-    const others = set.map((each) => labelOf(layout, each)).join(' and ')
-    complain(null, `${labelOf(layout, use)} can't be read together with ${others}. Keep one.`)
-  })
+const has = (uses: Uses, name: string): boolean => uses.some((use) => nameOf(use) === name)
+
+/** Columns that a row for each account needs, and that are also read beside schemes. */
+const BESIDE_SCHEMES = ['openedOn', 'total']
+
+/** A match while it is being made. */
+interface Draft {
+  layout: Layout
+  uses: Uses
+  /** What the office chose, as against what was preset. */
+  chosen: Uses
+  complain: Complain
 }
 
-/** Columns that one set needs, and that are still read beside any other. */
-const BESIDE_ANY = new Set(['openedOn', 'total'])
+/** Takes back a preset, leaving figures undecided so that they are asked about. */
+function letGo({ layout, uses, chosen, complain }: Draft, place: number, why: string): void {
+  const use = uses[place] ?? SKIP
+  const isMoney = isScheme(use) || layout.columns[use]?.type === 'amount'
+  if (chosen[place]) complain(null, `${labelOf(layout, use)} ${why}`)
+  else uses[place] = isMoney ? null : SKIP
+}
+
+/** Keeps the first whole set, and lets go of the columns that only the other sets need. */
+function chooseSet(sets: readonly (readonly string[])[], draft: Draft): void {
+  const { layout, uses, complain } = draft
+  const named = (names: readonly string[]): string =>
+    names.map((name) => labelOf(layout, name)).join(' and ')
+  // A row for each account is never read as something shorter because one heading is missing.
+  const isLong = sets[0]?.includes('accountNo') && has(uses, 'accountNo') && !has(uses, SCHEMES)
+  const set = isLong ? sets[0] : sets.find((names) => names.every((name) => has(uses, name)))
+  if (!set) return complain(null, `The file needs ${sets.map(named).join(', or ')}`)
+  for (const name of set) {
+    if (!has(uses, name)) complain(name, `No column is matched to ${labelOf(layout, name)}`)
+  }
+  const kept = set.includes(SCHEMES) ? [...set, ...BESIDE_SCHEMES] : set
+  uses.forEach((use, place) => {
+    const name = nameOf(use) ?? ''
+    if (kept.includes(name) || !sets.flat().includes(name)) return
+    letGo(draft, place, `can't be read together with ${named(set)}. Keep one.`)
+  })
+}
 
 /** The office's choices come first, then those for the last such file, then the headings' own. */
 export function matchColumns(
@@ -96,7 +106,13 @@ export function matchColumns(
   for (const [name, { optional, label }] of Object.entries(layout.columns)) {
     if (!optional && !uses.includes(name)) complain(name, `No column is matched to ${label}`)
   }
-  for (const sets of layout.either ?? []) chooseSet(sets, uses, { layout, chosen, complain })
+  const draft = { layout, uses, chosen, complain }
+  for (const sets of layout.either ?? []) chooseSet(sets, draft)
+  uses.forEach((use, place) => {
+    const needed = layout.columns[nameOf(use) ?? '']?.onlyWith
+    if (!needed || has(uses, needed)) return
+    letGo(draft, place, `is read only in a file that also has ${labelOf(layout, needed)}`)
+  })
   const identities = uses.map(identityOf)
   uses.forEach((use, place) => {
     const first = identities.indexOf(identityOf(use))

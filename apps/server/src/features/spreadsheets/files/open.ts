@@ -50,7 +50,7 @@ async function tabsOf(
   }
   const text = await decodeText(bytes)
   if (MARKUP.test(text)) return readWorkbook(text.trimStart(), lastLine)
-  return text.startsWith('%PDF') || /\0./.test(text.slice(0, LONGEST_TAG))
+  return text.startsWith('%PDF') || /^.*\0/.test(text.slice(0, LONGEST_TAG))
     ? null
     : [readText(text, knownIn, lastLine)]
 }

@@ -7,8 +7,9 @@ import { isBlank, MOST_LINES, tooManyRows, tooWide, unreadable, type Line, type 
 const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252']
 const SEPARATORS = [',', ';', '\t', '|']
 const HEAD_CHARACTERS = 100_000
-/** A spreadsheet program may save every one of its columns, however empty. */
-const SPREADSHEET_COLUMNS = 16_384
+/** A spreadsheet program may save every one of its rows and columns, however empty. */
+const [SPREADSHEET_ROWS, SPREADSHEET_COLUMNS] = [2 ** 20, 2 ** 14]
+const LONGEST_LINE = 1_000_000
 /** Old accounting programs end a file with it. */
 const CTRL_Z = '\x1a'
 const QUOTE_FAULT = 'A quotation mark here is never closed, or has text right after it'
@@ -20,6 +21,16 @@ export async function decodeText(bytes: Buffer): Promise<string> {
   const { encoding } = chardet.detect(bytes, options)
   if (!encoding) throw await unreadable(bytes)
   return iconv.decode(bytes, encoding).replaceAll(CTRL_Z, '').replace(/\r\n?/g, '\n')
+}
+
+/** The parser takes in a row whole, so one that no spreadsheet could hold is refused before it. */
+function refuseEndlessText(text: string): void {
+  for (let [line, start] = [1, 0]; start < text.length; line++) {
+    const end = text.indexOf('\n', start) + 1 || text.length
+    if (end - start > LONGEST_LINE) throw tooWide(line)
+    if (line > SPREADSHEET_ROWS) throw tooManyRows()
+    start = end
+  }
 }
 
 /** The one under which a row has the most known headings, whatever a title holds. */
@@ -49,6 +60,7 @@ export function readText(
   knownIn: (cells: string[]) => number,
   lastLine?: number
 ): Tab {
+  refuseEndlessText(text)
   const separator = separatorOf(text, knownIn)
   const lines: Line[] = []
   let [line, start] = [0, 0]
