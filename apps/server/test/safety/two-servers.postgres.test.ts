@@ -3,7 +3,7 @@ import { afterAll, expect, test } from 'vitest'
 import { spawnServer } from '../command'
 import { enterSociety, PASSWORD, societyDetails, type Person } from '../society'
 import { freshStorage } from '../storage'
-import { samplePdf } from '../uploads'
+import { fileForm, samplePdf } from '../uploads'
 import { refusalOf } from '../use-server'
 import { documentForm } from './isolation/things'
 
@@ -66,4 +66,11 @@ test("one's file and link work on the other, until a sign-out on either", async 
   await via(1, member).auth.logout()
   expect(await refusalOf(via(0, member).home.get())).toMatchObject({ status: 401 })
   expect((await fetch(first.url + url)).ok).toBe(false)
+})
+
+test('a spreadsheet that one holds is previewed and saved through either', async () => {
+  const form = fileForm('members.csv', 'membershipNo,fullName\nHeld1,Asha Rao')
+  const { id: fileId } = await via(0, admin).spreadsheets.hold({ form })
+  const preview = await via(0, admin).imports.members({ query: { fileId, dryRun: true } })
+  expect((await via(1, admin).imports.members({ query: { fileId } })).sample).toEqual(preview.sample)
 })

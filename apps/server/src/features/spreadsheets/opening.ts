@@ -47,5 +47,8 @@ export function titleOf({ tab, headings }: HeadedTab): string {
   const above = tab.lines.filter(({ line }) => line < headings.line)
   const texts = above.map(({ cells }) => cells.map(textOf).filter(Boolean).join(' '))
   // Excel's "sep=;" names a separator, and not September.
-  return texts.filter((text) => !text.startsWith('sep=')).join('\n').slice(0, LONGEST_TITLE)
+  return texts
+    .filter((text) => !text.startsWith('sep='))
+    .join('\n')
+    .slice(0, LONGEST_TITLE)
 }

@@ -16,7 +16,10 @@ const optional = <const Type extends 'text' | 'number' | 'date' | 'amount'>(
 
 /** Columns that mean nothing unless the file also has the one that is named. */
 function onlyWith<Columns extends Layout['columns']>(name: string, columns: Columns): Columns {
-  const marked = Object.entries(columns).map(([key, column]) => [key, { ...column, onlyWith: name }])
+  const marked = Object.entries(columns).map(([key, column]) => [
+    key,
+    { ...column, onlyWith: name },
+  ])
   return Object.fromEntries(marked) as Columns
 }
 
@@ -203,8 +206,15 @@ const recovery = {
       ...optional('amount', 'Recovered', 'recovered amount, amount recovered, recovery, deducted'),
       filled: true,
     },
-    arrears: { ...optional('amount', 'Arrears within what is due', 'arrear'), onlyWith: 'accountNo' },
-    outstanding: { ...optional('amount', 'Outstanding', 'outstanding amount'), isCheck: true, onlyWith: 'due' },
+    arrears: {
+      ...optional('amount', 'Arrears within what is due', 'arrear'),
+      onlyWith: 'accountNo',
+    },
+    outstanding: {
+      ...optional('amount', 'Outstanding', 'outstanding amount'),
+      isCheck: true,
+      onlyWith: 'due',
+    },
     total: { ...total, isCheck: false },
   },
   either: [
