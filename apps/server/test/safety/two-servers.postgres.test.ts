@@ -72,5 +72,7 @@ test('a spreadsheet that one holds is previewed and saved through either', async
   const form = fileForm('members.csv', 'membershipNo,fullName\nHeld1,Asha Rao')
   const { id: fileId } = await via(0, admin).spreadsheets.hold({ form })
   const preview = await via(0, admin).imports.members({ query: { fileId, dryRun: true } })
-  expect((await via(1, admin).imports.members({ query: { fileId } })).sample).toEqual(preview.sample)
+  expect((await via(1, admin).imports.members({ query: { fileId } })).sample).toEqual(
+    preview.sample
+  )
 })
