@@ -122,6 +122,22 @@ test('Enter takes a whole number or a marked row, and what stops a slip waits be
   await expect.poll(async () => (await books())[127]).toEqual(['12.00', '12.00'])
 })
 
+test('Tab goes from the account to the amount, with or without a list @tablet', async ({
+  app,
+  society,
+}) => {
+  const { keyboard } = app.page
+  const books = await openPile(app, society)
+  await keyboard.type('27')
+  await expect(app.row(/^Holder of 277/)).toBeVisible()
+  for (const keys of ['50\n127', '60\n']) {
+    await keyboard.press('Tab')
+    await keyboard.type(keys)
+  }
+  await expect(app.text('Just posted: 2')).toBeVisible()
+  expect(await books()).toEqual({ 27: ['50.00'], 127: ['60.00'] })
+})
+
 test('a form left open overnight says that its date is not today @phone', async ({
   app,
   society,

@@ -34,7 +34,7 @@ interface AccountFinderProps {
 }
 
 /**
- * Enter moves on at once whether or not the search has answered, so what a clerk's keys do never
+ * Enter or Tab moves on whether or not the search has answered, so what a clerk's keys do never
  * depends on the network. It takes only the row that the arrows marked, or the number as typed.
  */
 export function AccountFinder(props: AccountFinderProps): ReactElement {
@@ -59,7 +59,13 @@ export function AccountFinder(props: AccountFinderProps): ReactElement {
     else if (search !== '') onDone()
   }
   const onKeyPress = (event: TextInputKeyPressEvent): void => {
-    const step = ARROW_STEPS[event.nativeEvent.key]
+    const { key, shiftKey }: { key: string; shiftKey?: boolean } = event.nativeEvent
+    // Tab would stop on a row of the list, where the amount is lost and its Enter picks that row.
+    if (key === 'Tab' && !shiftKey && search !== '') {
+      event.preventDefault()
+      return onEnter()
+    }
+    const step = ARROW_STEPS[key]
     if (!step || !answer) return
     event.preventDefault()
     setMarkedId((answer[answer.findIndex((each) => each === marked) + step] ?? marked)?.id)
