@@ -18,6 +18,7 @@ export const limits = {
   attachments: 3,
   attachmentBytes: 10 * MB,
   memberAttachmentBytes: 200 * MB,
+  applicationStepsPerDay: 100,
   documentBytes: 25 * MB,
   pdfStatementRows: 20_000,
   printedSlips: 20_000,

@@ -6,6 +6,7 @@ import type { ApplicationRow, ApplicationStepRow } from '../../platform/database
 import { Refusal } from '../../platform/refusal'
 import { refuseIfStale } from '../../platform/stale-edits'
 import * as queries from './queries'
+import { checkDailySteps } from './quota'
 import {
   changeApplication,
   checkChangeable,
@@ -43,6 +44,7 @@ export function editApplication(
     const after = withChanges(before, edit)
     refuseIfStale(edit, { before, after }, { type: 'The type was changed' })
     if (!isDeepStrictEqual(before, after)) {
+      await checkDailySteps(tx, context)
       const step = { action: 'edit', earlierText: JSON.stringify(before) } as const
       await changeApplication(tx, context, row, { ...after, status: 'submitted', step })
     }
@@ -63,6 +65,7 @@ export function replyToOffice(
     if (!isRetry) {
       checkChangeable(row)
       checkQuestionRead(row, steps, answering)
+      await checkDailySteps(tx, context)
       const step = { action: 'reply', reply } as const
       await changeApplication(tx, context, row, { status: 'submitted', step })
     }

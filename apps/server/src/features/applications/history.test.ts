@@ -1,6 +1,7 @@
-import type { NewApplication } from '@coop/contracts'
+import { limits, type NewApplication } from '@coop/contracts'
 import { describe, expect, test } from 'vitest'
 import { refusalOf, useServer } from '../../../test/use-server'
+import { DAY_MS } from '../../platform/clock'
 
 const server = await useServer()
 const society = await server.addSociety()
@@ -124,4 +125,24 @@ describe('asking about an entry', () => {
       expect([refusal.status, refusal.message]).toEqual([404, 'No such transaction'])
     }
   })
+})
+
+test('a member adds at most 100 steps a day, and can still withdraw', async () => {
+  const busy = (await society.addMember()).api.applications
+  const params = await busy.create({ body: loan, idempotencyKey: 'first' })
+  for (let step = 1; step < limits.applicationStepsPerDay; step++) {
+    await busy.update({ params, body: { details: `Try ${step}` } })
+  }
+  for (const oneMore of [
+    () => busy.create({ body: loan }),
+    () => busy.update({ params, body: { details: 'Again' } }),
+    () => busy.reply({ params, body: { reply: 'Again' } }),
+  ]) {
+    expect((await refusalOf(oneMore())).code).toBe('limit_exceeded')
+  }
+  expect((await busy.create({ body: loan, idempotencyKey: 'first' })).id).toBe(params.id)
+  await own.create({ body: loan })
+  await busy.withdraw({ params })
+  server.clock.advance(DAY_MS)
+  await busy.create({ body: loan })
 })

@@ -5,6 +5,7 @@ import { newId } from '../../platform/ids'
 import { readCursor, textKey, toPage } from '../../platform/paging'
 import { copyOwnEntry } from './asked-entries'
 import * as queries from './queries'
+import { checkDailySteps } from './quota'
 import {
   changeApplication,
   checkChangeable,
@@ -49,6 +50,7 @@ export function submitApplication(
   const attempt = { key: key && `${member.id} ${key}`, request: input }
   return db.write(societyId, async (tx) => {
     const id = await createOnce(tx, caller, attempt, async () => {
+      await checkDailySteps(tx, context)
       const now = clock.now()
       const start = { status: 'submitted', version: 1, submittedAt: now, updatedAt: now } as const
       const { transactionId = null } = input
