@@ -44,6 +44,17 @@ test('a burst of guesses is cut short after about 100, and holds up no other add
   expect(refused[0]?.headers['retry-after']).toBe('5')
 })
 
+test('a burst of password changes takes its turns with the other tries from its address', async () => {
+  const headers = { authorization: `Bearer ${(await society.addMember()).token}` }
+  const body = { currentPassword: 'not-mine-1', newPassword: 'another-one-2' }
+  const url = '/api/auth/change-password'
+  const change = () =>
+    server.app.inject({ method: 'POST', url, remoteAddress: '127.0.0.6', headers, body })
+  await many(100, () => guess('127.0.0.6'))
+  const statuses = (await many(100, change)).map(({ statusCode }) => statusCode)
+  expect(statuses.filter((status) => status === 429).length).toBeGreaterThan(80)
+})
+
 test('300 right passwords at once from one address all sign in', async () => {
   const replies = await many(300, () => logIn('127.0.0.5'))
   expect(replies.map(({ statusCode }) => statusCode)).toEqual(Array(300).fill(200))

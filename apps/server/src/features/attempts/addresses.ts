@@ -8,7 +8,13 @@ import { Turns } from '../../platform/turns'
 const FAILURES_AT_ONCE = 100
 const FORGIVEN_AFTER_MS = 2000
 const LONGEST_PAUSE_MS = 5000
-const WRONG_GUESSES = ['wrong_login', 'registration_refused', 'wrong_reset_code', 'forbidden']
+const WRONG_GUESSES = [
+  'wrong_login',
+  'wrong_password',
+  'registration_refused',
+  'wrong_reset_code',
+  'forbidden',
+]
 
 /** Few at a time, so that a burst sees its own failures and leaves the processor to others. */
 const turns = new Turns(2)

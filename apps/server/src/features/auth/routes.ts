@@ -16,8 +16,8 @@ export const authRoutes: Route[] = [
   route(endpoints.reset, (platform, { body, request, idempotencyKey }) =>
     throttleAddress(platform, request.ip, () => resetPassword(platform, body, idempotencyKey))
   ),
-  route(endpoints.changePassword, (context, { body, idempotencyKey }) =>
-    changePassword(context, body, idempotencyKey)
+  route(endpoints.changePassword, (context, { body, request, idempotencyKey }) =>
+    throttleAddress(context, request.ip, () => changePassword(context, body, idempotencyKey))
   ),
   route(endpoints.logout, signOut),
   route(endpoints.me, async ({ caller }) => ({ member: caller.member, society: caller.society })),
