@@ -12,7 +12,7 @@ export const BATCH_ROWS = 2000
 /** The items of a JSON list as a table, each a `value` that is parsed once for all its cells. */
 export function parsedRows(db: Db, json: string): RawBuilder<unknown> {
   if (db.engine === 'postgres') return sql`jsonb_array_elements(${json}::jsonb)`
-  return sql`(with parsed as materialized (select jsonb(value) as value from json_each(${json}))
+  return sql`(with parsed as materialized (select value from jsonb_each(${json}))
     select value from parsed)`
 }
 
