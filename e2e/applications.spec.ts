@@ -1,4 +1,4 @@
-import { samplePdf } from '../apps/server/test/uploads'
+import { samplePdf, samplePhoto } from '../apps/server/test/uploads'
 import { expect, test } from './support/fixtures'
 import { saverWith } from './support/history'
 
@@ -67,6 +67,29 @@ test('when a file fails, the form says what has gone out and can take it back @p
   await app.button('Delete the post').click()
   await expect(app.text('No news yet')).toBeVisible()
   expect((await news.list()).items).toEqual([])
+})
+
+test("when a director's photo fails, the form can finish or take the director back @tablet", async ({
+  app,
+  society,
+}) => {
+  const directors = async () => (await society.admin.api.board.list()).items
+  const add = async (name: string, photo: Buffer) => {
+    await app.signIn(society.admin, '/admin/board/new')
+    await app.fill({ Name: name, Position: 'Director', 'Term starts': '01/04/2025' })
+    await app.chooseFile('me.png', photo, 'image/png')
+    await app.button('Save').click()
+  }
+  await add('First Director', Buffer.from('not a photo'))
+  await expect(app.text(/The director is on the list, but me.png was refused/)).toBeVisible()
+  await app.button('Delete the director').click()
+  await expect.poll(directors).toEqual([])
+
+  await app.page.route('**/photo', (route) => route.abort(), { times: 1 })
+  await add('Second Director', samplePhoto())
+  await app.button('Retry upload').click()
+  await expect(app.heading('Second Director')).toBeVisible()
+  expect(await directors()).toMatchObject([{ photo: expect.any(String) }])
 })
 
 test('the office answers a question with its entry beside it @tablet', async ({ app, society }) => {

@@ -38,6 +38,24 @@ test('check 6, Offline document', async ({ app, society }) => {
   await expect(viewer.locator('img')).toHaveJSProperty('naturalWidth', 1)
 })
 
+test('documents that differ only by period differ in the lists and as files @phone', async ({
+  app,
+  society,
+}) => {
+  const periods = ['2023-24', '2024-25']
+  for (const periodLabel of periods) {
+    const fields = { title: 'Annual report', category: 'financial_report', periodLabel }
+    await society.admin.api.documents.upload({ form: fileForm('a.pdf', samplePdf(), fields) })
+  }
+  await app.signIn(society.admin, '/admin/documents')
+  for (const period of periods) await expect(app.row(`Annual report, ${period}`)).toBeVisible()
+  await app.page.goto('/documents')
+  for (const period of periods) {
+    await expect(app.text(`Annual report, ${period}`)).toBeVisible()
+    expect((await download(app, `Download Annual report, ${period}`)).name).toContain(period)
+  }
+})
+
 test('the office uploads, edits and deletes a document @tablet', async ({ app, society }) => {
   const asha = await society.addMember({ fullName: 'Sample Saver' })
   const ashasTitles = async () => (await asha.api.documents.list()).items.map((item) => item.title)

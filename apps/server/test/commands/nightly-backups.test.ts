@@ -1,7 +1,8 @@
 import { mkdir, readdir, rename, rm, utimes, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
+import { setTimeout as sleep } from 'node:timers/promises'
 import { expect, test } from 'vitest'
-import { DAY_MS } from '../../src/platform/clock'
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/platform/clock'
 import { createSocietyByCommand, runCommand, spawnServer } from '../command'
 import { signIn, societyDetails } from '../society'
 import { postgresUrl } from '../storage'
@@ -68,4 +69,41 @@ test('one backup is made each night, seven are kept, and Admin shows the last go
   expect(await lacking.status()).toMatchObject({ state: 'overdue' })
   expect(await readdir(dir)).toContain(tonight.replace('coop', 'incomplete'))
   await lacking.stop()
+}, 180_000)
+
+/** Makes the server's ten-minute timer go off ten times a second. */
+const QUICK_TIMER = `const every = setInterval
+  globalThis.setInterval = (work, ms) => every(work, ms === ${10 * MINUTE_MS} ? 100 : ms)`
+
+test('a running server backs up each night, and tries again an hour after a failure', async () => {
+  const { root, env: own } = await newStorage()
+  const nightly = join(root, 'backups')
+  await mkdir(nightly)
+  await writeFile(passphraseFile, PASSPHRASE)
+  await createSocietyByCommand(own, details)
+  const server = await spawnServer({
+    ...env,
+    ...own,
+    COOP_BACKUP_DIR: nightly,
+    NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(QUICK_TIMER)}`,
+  })
+  const outcomes = () => server.output().match(/Saved|not good/g)
+  await expect.poll(outcomes, SOON).toEqual(['Saved'])
+
+  // The next night comes, and the backup cannot find the key.
+  const [tonight = ''] = await readdir(nightly)
+  const lastNight = tonight.replace(/[\d-]{10}\./, '2020-01-01.')
+  await rename(own.COOP_KEY_FILE!, join(root, 'hidden'))
+  await rename(join(nightly, tonight), join(nightly, lastNight))
+  await expect.poll(outcomes, SOON).toEqual(['Saved', 'not good'])
+  await rename(join(root, 'hidden'), own.COOP_KEY_FILE!)
+  await sleep(1000)
+  const workplace = tonight.replace(/-[\d-]{10}\.backup/, '.partial')
+  expect(await readdir(join(nightly, workplace))).toEqual([])
+
+  const overAnHourAgo = new Date(Date.now() - HOUR_MS - MINUTE_MS)
+  await utimes(join(nightly, workplace), overAnHourAgo, overAnHourAgo)
+  await expect.poll(outcomes, SOON).toEqual(['Saved', 'not good', 'Saved'])
+  await server.stop()
+  expect((await readdir(nightly)).sort()).toEqual([lastNight, tonight])
 }, 180_000)
