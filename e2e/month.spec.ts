@@ -225,3 +225,31 @@ test('a member sees what is behind, what was made up and a loan’s schedule, of
   ).toBeVisible()
   await app.expectAccessible()
 })
+
+test('Payments and the sheet tell a payment at the office from an account left out @phone', async ({
+  app,
+  society,
+}) => {
+  const person = await society.addMember({ membershipNo: '1' })
+  const { id } = person.member
+  const thrift = await society.openAccount(id, {
+    accountNo: 'TD-1',
+    monthlyAmount: '1500',
+    firstMonth: addMonths(now, -2),
+  })
+  await society.openAccount(id, { accountNo: 'SC-1', schemeName: 'Shares' })
+  const { uploadAndPost } = payrollOf(society)
+  const [earlier, last] = [addMonths(now, -2), addMonths(now, -1)]
+  await uploadAndPost(earlier, ['1,TD-1,1500,0', '1,SC-1,100,100'], `${earlier}-28`)
+  await uploadAndPost(last, ['1,SC-1,200,200'], `${last}-28`)
+  await society.post(thrift.id, `${last}-02`, '1500', { forMonth: earlier })
+
+  await app.signIn(person, `/accounts/${thrift.id}`)
+  await app.tab('Payments').click()
+  await expect(app.heading('Up to date')).toBeVisible()
+  await expect(app.row(`${formatMonth(earlier)}, Paid at the office`)).toBeVisible()
+  await expect(app.text('Not on this month’s salary list')).toBeVisible()
+  await app.page.goto('/recovery')
+  await app.row('1 account left out').click()
+  await expect(app.text('This sheet has no deduction for Thrift Deposit (TD-1)')).toBeVisible()
+})

@@ -11,7 +11,7 @@ import { widthInEms } from '@/lib/textWidth'
 const FONT_SIZE = 14
 /** The gutters, the row's padding, the gaps and the month's own column. */
 const BESIDE_FIGURES = 164
-const ROOMY_COLUMN = 120
+const TITLE_WIDTH = 48
 const FIGURES = [
   ['interest', 'Interest'],
   ['due', 'To pay'],
@@ -33,13 +33,18 @@ export function ScheduleTable({ items, shownAtFirst = 12 }: ScheduleTableProps):
   const { moneyStyle } = useIdentity().society
   const room = useTextRoom() - BESIDE_FIGURES
   const figure = (amount: string): string => formatFigure(amount, moneyStyle)
-  const least = room >= ROOMY_COLUMN * FIGURES.length ? ROOMY_COLUMN : 48
-  const figureColumns = FIGURES.map(([key, title]) => {
-    const widths = items.map((item) => Math.ceil(widthInEms(figure(item[key])) * FONT_SIZE))
-    return { title, align: 'right', width: Math.max(least, ...widths) } as const
-  })
-  const fits = figureColumns.reduce((sum, { width }) => sum + width, 0) <= room
-  const columns: Column[] = [{ title: 'Month' }, ...figureColumns]
+  const widths = FIGURES.map(([key]) =>
+    Math.max(TITLE_WIDTH, ...items.map((item) => widthInEms(figure(item[key])) * FONT_SIZE))
+  )
+  const spare = widths.reduce((left, width) => left - width, room)
+  const fits = spare >= 0
+  const columns: Column[] = [
+    { title: 'Month' },
+    ...FIGURES.map(([, title], index): Column => {
+      const width = Math.floor((widths[index] ?? 0) + spare / (FIGURES.length + 1))
+      return { title, align: 'right', width }
+    }),
+  ]
   const shown = showsAll ? items : items.slice(0, shownAtFirst)
 
   const rowOf = (item: Schedule['items'][number]): ReactElement => {

@@ -39,6 +39,7 @@ function withoutStrayTerms(values: NewAccount, isLoan: boolean, isNew: boolean):
     ...values,
     ...(isLoan && { monthlyAmount: null, termMonths: null }),
     ...((isLoan || !values.termMonths) && { maturesOn: null, maturityValue: null }),
+    ...(isNew && !isLoan && { balanceDate: null }),
     ...(!hasLoanTerms && { principal: null, instalments: null, repayment: null }),
   }
 }

@@ -55,7 +55,7 @@ interface MonthStepsProps {
 
 /** Leads a prepared sheet to its posting. */
 export function MonthSteps({ sheet, onExceptions }: MonthStepsProps): ReactElement {
-  const { id, month, version, rowCount, unansweredRows, unpostedBefore } = sheet
+  const { id, month, rowCount, unansweredRows, unpostedBefore } = sheet
   const prepare = usePrepareSheet()
   const again = (
     <Button
@@ -91,11 +91,7 @@ export function MonthSteps({ sheet, onExceptions }: MonthStepsProps): ReactEleme
         <Step number={2} title="Send payroll its list" text="One line for each member, as CSV.">
           <DownloadButton
             name="payroll’s list"
-            file={{
-              key: `payroll-${id}`,
-              version: String(version),
-              getLink: () => payrollLink(id),
-            }}
+            file={{ key: `payroll-${id}`, getLink: () => payrollLink(id) }}
           />
         </Step>
         <Step

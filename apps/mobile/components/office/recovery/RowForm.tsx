@@ -59,6 +59,12 @@ export function RowForm({ sheet, row, onSaved, footer }: RowFormProps): ReactEle
       dueAmount: values.dueAmount === row?.dueAmount ? undefined : values.dueAmount,
       interest: values.interest === row?.interest ? undefined : values.interest,
     }
+    const changesDemand = row && !row.answered && (entry.dueAmount ?? entry.interest)
+    if (row && !entry.recoveredAmount && !changesDemand) {
+      const message = 'Enter what was recovered, or 0 for nothing'
+      form.setError('recoveredAmount', { message }, { shouldFocus: true })
+      return NOT_SENT
+    }
     if (isPosted) {
       const outcome = await preview(entry)
       setSeen(outcome)

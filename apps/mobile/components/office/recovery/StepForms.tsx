@@ -24,6 +24,8 @@ interface StepPreviewProps extends StepProps, Pick<ButtonProps, 'label' | 'varia
   choices?: (seen: SheetOutcome) => ReactNode
 }
 
+const CREDIT_AS_WELL = { message: 'Or is it other money, to be credited as well?', rows: [] }
+
 const dateFaultOf = (error: Error | null): string | undefined =>
   error instanceof ApiError ? error.fields.date : undefined
 
@@ -34,9 +36,9 @@ function StepPreview({ step, sheet, onDone, choices, ...button }: StepPreviewPro
   const seen = preview.isFetching || preview.error ? undefined : preview.data
   const fault = preview.isFetching ? null : preview.error
   const refusal = fault instanceof ApiError && !isPassing(fault) ? fault : undefined
-  // `Matching` lists the credits that are in doubt.
+  // `Matching` has just listed the credits that are in doubt.
   const questions = (seen?.questions ?? []).map((question) =>
-    choices && question.topic === 'already_there' ? { ...question, rows: [] } : question
+    choices && question.topic === 'already_there' ? { ...question, ...CREDIT_AS_WELL } : question
   )
   const working = (verb: string): ReactElement => (
     <WorkCard label={`${verb} ${countOf(sheet.rowCount, 'row')}…`} />
