@@ -15,7 +15,7 @@ import { axisWidth, ChartAxes, TICKS_HEIGHT } from './ChartAxes'
 import { ChartPointer } from './ChartPointer'
 import { StepLine } from './StepLine'
 
-const plotHeight = (hasAxes: boolean): number => (hasAxes ? 72 : 40)
+const plotHeight = (hasAxes: boolean): number => (hasAxes ? 72 : 38)
 const blockHeight = (hasAxes: boolean): number => plotHeight(hasAxes) + (hasAxes ? TICKS_HEIGHT : 0)
 
 interface Shape {
@@ -26,7 +26,7 @@ interface Shape {
 
 function Placeholder({ width, hasAxes, message }: Shape & { message?: string }): ReactElement {
   return (
-    <View className="gap-1 pt-1" style={{ width }}>
+    <View className="gap-1 pt-2" style={{ width }}>
       <View className="justify-center" style={{ minHeight: blockHeight(hasAxes) }}>
         {message !== undefined && <Text tone="heroCaption">{message}</Text>}
       </View>
@@ -71,7 +71,7 @@ const Chart = memo(function Chart(props: Shape & { summary: Summary }): ReactEle
       ? [`Highest ${said(highest)}`]
       : [format.date(first.date), `Highest ${format.money(highest.balance)}`, end]
   return (
-    <View className="gap-1 pt-1" style={{ width }}>
+    <View className="gap-1 pt-2" style={{ width }}>
       <View className="items-end" style={{ height: blockHeight(hasAxes) }}>
         {hasAxes && <ChartAxes {...{ axis, plot, width }} from={first.date} to={last.date} />}
         <View style={{ width: plot.width, height: plot.height }}>

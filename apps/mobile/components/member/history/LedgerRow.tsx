@@ -100,7 +100,8 @@ export const LedgerRow = memo(function LedgerRow(props: LedgerRowProps): ReactEl
   const { q, columns, ...entry } = props
   const format = useFormat()
   // Where there is room. A new entry far down the list would otherwise look as if it had always been there.
-  const entered = columns !== null && entry.isNew && enteredLate(entry.row, format)
+  const entered =
+    columns !== null && entry.isNew && !entry.row.sheetId && enteredLate(entry.row, format)
   const more = [matchedReference(entry.row, q), entered && `entered ${format.day(entered)}`].filter(
     (part) => typeof part === 'string'
   )

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import type { Transaction } from '@coop/contracts'
-import { daysBetween, type AccountType } from '@coop/domain'
+import { accountRules, daysBetween, type AccountType } from '@coop/domain'
 import { Money } from '@/components/ui/display/Money'
 import { ListRow } from '@/components/ui/lists/ListRow'
 import { useFormat } from '@/hooks/ui/useFormat'
@@ -8,6 +8,7 @@ import { useSlimPane } from '@/hooks/ui/usePane'
 import { balanceText, lookOf, sentenceOf } from './entryLooks'
 
 const RECENT_DAYS = 180
+const loanWords = { credit: 'repaid', debit: 'added' }
 
 /** `base` is the address of the list of accounts: a member's own, or the office's. */
 export function transactionHref(base: string, accountId: string, id: string): string {
@@ -30,7 +31,11 @@ export function TransactionRow(props: TransactionRowProps): ReactElement {
   const format = useFormat()
   const look = lookOf(row, type, isNew)
   const { title, icon, tone, marks } = look
-  const about = schemeName ?? look.kindName
+  const { isSavings } = accountRules[type]
+  const balance = balanceText(row, type, format)
+  // A loan's amount has no sign, so a word under it says which way it went.
+  const direction = row.category === 'opening' ? undefined : loanWords[row.kind]
+  const about = schemeName ?? (isSavings ? look.kindName : balance)
   // Beside an account's name, a recent date leaves out its year to keep to one line.
   const isBrief = schemeName !== undefined && daysBetween(row.date, format.today()) < RECENT_DAYS
   const date = isBrief ? format.day(row.date) : format.date(row.date)
@@ -42,7 +47,7 @@ export function TransactionRow(props: TransactionRowProps): ReactElement {
       label={sentenceOf(row, type, look, format, schemeName ? [schemeName, ...more] : more)}
       icon={useSlimPane() ? undefined : icon}
       value={<Money strong amount={row.amount} kind={look.sign} tone={tone} />}
-      note={balanceText(row, type, format)}
+      note={isSavings ? balance : direction}
     />
   )
 }
