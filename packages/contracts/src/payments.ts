@@ -10,7 +10,7 @@ export const paymentSchema = z.object({
   month: z.string(),
   /** Null, like `outstanding`, `arrears` and `interest`, where no sheet has a row. */
   due: moneyValue.nullable(),
-  /** From the sheet and by hand together. For `money_in`, the payments dated in the month. */
+  /** From the sheet and by hand together. For `money_in` with no row, the month's payments. */
   recovered: moneyValue.nullable(),
   /** Below zero it is an advance. Money that made up another month is none. */
   outstanding: moneyValue.nullable(),
@@ -20,7 +20,7 @@ export const paymentSchema = z.object({
   status: z.enum(paymentStatuses),
   /** What is still unpaid of the month's own amount. Null where the month does not count. */
   short: moneyValue.nullable(),
-  /** The month whose money made this one up. Null if it was the loan being paid off. */
+  /** The month in which it was made up. Null if it was the loan being paid off. */
   madeUpIn: z.string().nullable(),
   /** The other months that this month's money went to. */
   paidFor: z.array(z.string()),
@@ -30,7 +30,7 @@ export const paymentSchema = z.object({
   otherIn: moneyValue,
   /** The sheet's credit was reversed, so it counts as nothing. */
   isReversed: z.boolean(),
-  /** The account's opening balance already counts this month, so it has no credit of its own. */
+  /** The opening balance counts this month, so it has no credit. With `money_in`, it may do. */
   isHistory: z.boolean(),
   /** The credit behind the month: the sheet's, or else the only one. */
   transactionId: z.string().nullable(),

@@ -9,7 +9,10 @@ export const paymentStatuses = [
   'not_recovered',
   'recovered_not_credited',
   'no_sheet',
-  /** For a month with no row: the payments dated in it, whatever they were for. */
+  /**
+   * For a month with no row: the payments dated in it, whatever they were for. For one with a row:
+   * the same amount came in by another way, and the office has not yet matched it.
+   */
   'money_in',
   /** On a prepared sheet that payroll has not answered. */
   'due',

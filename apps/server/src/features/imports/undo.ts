@@ -1,4 +1,4 @@
-import { countOf, dateAt, formatDate } from '@coop/domain'
+import { countOf, dateAt, formatDate, formatMonth } from '@coop/domain'
 import type { Context } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import type { ImportRow, TransactionRow } from '../../platform/database/tables'
@@ -17,6 +17,16 @@ async function refuseEditedRows(db: Db, context: Context, all: TransactionRow[])
   refuseEdited(edited.length, 'transactions', `${accountNo} on ${day}`)
 }
 
+/** Its sheet would go on saying that the money was credited. */
+function refuseMatchedRows(all: TransactionRow[]): void {
+  const months = new Set(all.flatMap((row) => (row.sheetId && row.forMonth) || []))
+  if (months.size === 0) return
+  const names = [...months].sort().map(formatMonth).join(', ')
+  throw cannotUndo(
+    `its credits are matched to the recovery sheet for ${names}. Undo that posting first.`
+  )
+}
+
 /** Deletes the entries that an import made, each as a correction that its member can see. */
 export async function planUndo(
   db: Db,
@@ -27,6 +37,7 @@ export async function planUndo(
   const entries = await entriesOf(db, context.caller, id)
   if (!entries) return { source: null, changes: [], conclude: () => undefined }
   const own = await importer.undo?.(db, context, id)
+  refuseMatchedRows(entries)
   await refuseEditedRows(db, context, entries)
   return {
     source: { kind: 'import', id, title: fileName },

@@ -62,6 +62,12 @@ export function accountIdOf(change: LedgerChange): string {
   return change.action === 'post' ? change.accountId : change.row.accountId
 }
 
+/** Matching an entry to a sheet's row, or letting it go, changes no figure and is no correction. */
+export function isOnlyMatching(change: LedgerChange): boolean {
+  if (change.action !== 'edit' || change.sheetId === undefined) return false
+  return change.entry.amount === change.row.amount
+}
+
 export function categoryOf(entry: LedgerEntry): Category {
   return entry.category ?? defaultCategory(entry.kind)
 }

@@ -8,6 +8,7 @@ import { newId } from '../../platform/ids'
 import { forEachPaced } from '../../platform/pacing'
 import { readCursor, textKey, toPage } from '../../platform/paging'
 import { found } from '../../platform/refusal'
+import { isOnlyMatching } from './changes'
 import { selectCorrections, type CorrectionSearch } from './correction-queries'
 import type { AccountDraft } from './draft'
 import { entryOf, toCorrection, toEntry } from './view'
@@ -60,7 +61,7 @@ export async function correctionsOf(
   const rows: CorrectionRow[] = []
   for (const { account, changes } of drafts) {
     await forEachPaced(changes, ([, change]) => {
-      if (change.action === 'post') return
+      if (change.action === 'post' || isOnlyMatching(change)) return
       const isEdit = change.action === 'edit'
       const row = correctionBy(context, isEdit ? 'edit' : (undo ?? 'delete'), reason)
       row.accountId = account.id

@@ -11,7 +11,7 @@ import {
 import type { TransactionRow } from '../../platform/database/tables'
 import { newId } from '../../platform/ids'
 import { forEachPaced } from '../../platform/pacing'
-import { categoryOf, type LedgerChange, type LedgerProblem } from './changes'
+import { categoryOf, isOnlyMatching, type LedgerChange, type LedgerProblem } from './changes'
 import type { LedgerAccount } from './queries'
 import { faultOf, secondOpeningFault, type Setting } from './rules'
 import type { PlacedChange } from './slices'
@@ -71,7 +71,7 @@ function rowAfter(setting: Setting, draft: AccountDraft, change: Addition): Tran
     reference,
     description,
     searchText: searchTextOf(description, reference),
-    version: (old?.version ?? 0) + 1,
+    version: (old?.version ?? 0) + (isOnlyMatching(change) ? 0 : 1),
     batchId: old ? old.batchId : setting.batchId,
     sheetId: change.sheetId === undefined ? (old?.sheetId ?? null) : change.sheetId,
     pairedId: origin.pairedId ?? null,

@@ -24,7 +24,7 @@ import { refuseRepeat } from './repeats'
 import { entryOf, toTransaction } from './view'
 
 export { applyChanges, planChanges, stillHolds, writePlan } from './apply'
-export { LedgerRefusal, refuseProblems } from './changes'
+export { isOnlyMatching, LedgerRefusal, refuseProblems } from './changes'
 export type { LedgerChange, LedgerEntry, LedgerProblem, Posting } from './changes'
 export { getCorrection, listCorrections, recordEvent, searchCorrections } from './corrections'
 export { postReversal, postTransfer, transferPostings } from './links'

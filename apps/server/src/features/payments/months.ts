@@ -16,7 +16,13 @@ import type { Db } from '../../platform/database/database'
 import { readCursor, toPage } from '../../platform/paging'
 import { found } from '../../platform/refusal'
 import { requireAccount } from '../accounts/service'
-import { selectOwnLines, selectRowMonths, selectSheetMonths } from '../recovery/service'
+import {
+  findUnmatchedMoney,
+  selectOwnLines,
+  selectRowMonths,
+  selectSheetMonths,
+  stateOf,
+} from '../recovery/service'
 import { readBooks, selectTermsAccounts, type TermsAccount } from '../standing/service'
 import { selectMoneyIn, type MoneyIn } from './queries'
 import { toPayment, type MonthFacts } from './view'
@@ -78,14 +84,17 @@ async function readPayments(
     .sort()
     .reverse()
     .slice(0, limit + 1)
-  const [from = '', to = ''] = [months.at(-1), months[0]]
-  const lines = await selectOwnLines(db, { societyId: caller.societyId, memberId, from, to })
+  const ofMember = { societyId: caller.societyId, memberId, from: '', to: months[0] ?? '' }
+  const lines = (await selectOwnLines(db, ofMember)).filter((line) => line.accountId === accountId)
+  const waiting = lines.filter((line) => stateOf(line).waiting)
+  const unmatched = await findUnmatchedMoney(db, account, waiting)
   const books = (await readBooks(db, [account])).get(accountId)
   const settled = books && settle(books)
   const now = monthOf(todayFor(context))
   const factsOf = (month: Month): MonthFacts => ({
     month,
-    line: lines.find((line) => line.accountId === accountId && line.month === month),
+    line: lines.find((line) => line.month === month),
+    unmatched: unmatched.get(month),
     byHand: byHand.get(month),
     otherIn: otherIn.get(month),
     ...(isInSpan(month, span) && {

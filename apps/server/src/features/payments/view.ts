@@ -1,6 +1,7 @@
 import type { Payment } from '@coop/contracts'
 import {
   dateAt,
+  monthOf,
   monthStatusOf,
   outstandingOf,
   rowStatusOf,
@@ -10,6 +11,7 @@ import {
   type PaymentStatus,
   type SettledMonth,
 } from '@coop/domain'
+import type { TransactionRow } from '../../platform/database/tables'
 import { asCounted, stateOf, type CreditedLine } from '../recovery/service'
 import type { MoneyIn } from './queries'
 
@@ -17,6 +19,8 @@ import type { MoneyIn } from './queries'
 export interface MonthFacts {
   month: Month
   line?: CreditedLine
+  /** Set where the row is not credited, but its money may be in the account all the same. */
+  unmatched?: TransactionRow[]
   /** Posted by hand or imported for this salary month. */
   byHand?: MoneyIn
   /** Dated in it, for no month. */
@@ -87,6 +91,23 @@ function withRow(facts: MonthFacts, line: CreditedLine): Payment {
   }
 }
 
+/** It says neither "credited" nor "not yet credited", since only the office knows which is true. */
+function awaitingMatch(
+  payment: Payment,
+  { month, otherIn }: MonthFacts,
+  rows: TransactionRow[]
+): Payment {
+  const [first] = rows
+  const inMonth = first && monthOf(dateAt(first.position)) === month ? first.amount : 0
+  return {
+    ...{ ...payment, status: 'money_in', isHistory: !first },
+    otherIn: toDecimal((otherIn?.amount ?? 0) - inMonth),
+    ...creditOf(first && { ...first, count: rows.length }),
+  }
+}
+
 export function toPayment(facts: MonthFacts): Payment {
-  return facts.line ? withRow(facts, facts.line) : withoutRow(facts)
+  if (!facts.line) return withoutRow(facts)
+  const payment = withRow(facts, facts.line)
+  return facts.unmatched ? awaitingMatch(payment, facts, facts.unmatched) : payment
 }

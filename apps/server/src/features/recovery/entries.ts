@@ -5,6 +5,7 @@ import { forEachPaced } from '../../platform/pacing'
 import { entryOf, type LedgerChange, type LedgerEntry } from '../ledger/service'
 import { selectSheetEntries } from './entry-queries'
 import type { Line } from './line-queries'
+import type { RowEdit } from './line-writes'
 
 /** What a posted row has in the ledger, in the order in which it is posted. */
 export interface Entries {
@@ -79,7 +80,8 @@ export type IsOwn = (entry: TransactionRow) => boolean
 function changesFor(
   row: TransactionRow | undefined,
   wanted: Posting | undefined,
-  isOwn: IsOwn
+  isOwn: IsOwn,
+  keepsMonth = false
 ): LedgerChange[] {
   if (!row) return wanted ? [wanted] : []
   if (wanted?.accountId === row.accountId) {
@@ -88,7 +90,10 @@ function changesFor(
     const entry = { ...entryOf(row), amount, forMonth }
     return [{ action: 'edit', row, entry, sheetId: wanted.sheetId }]
   }
-  const release = { entry: { ...entryOf(row), forMonth: null }, sheetId: null }
+  const release = {
+    entry: { ...entryOf(row), ...(!keepsMonth && { forMonth: null }) },
+    sheetId: null,
+  }
   const leaving: LedgerChange = isOwn(row)
     ? { action: 'delete', row }
     : { action: 'edit', row, ...release }
@@ -98,7 +103,7 @@ function changesFor(
 /** What takes a row's entries to those that it should have. A new one joins the others' date. */
 export function changesOfRow(
   held: Entries,
-  after: Line | null,
+  { before, after }: RowEdit,
   postingDate: CalendarDate | null,
   isOwn: IsOwn
 ): LedgerChange[] {
@@ -110,7 +115,12 @@ export function changesOfRow(
   return [
     ...changesFor(held.charge, wanted.charge, isOwn),
     ...(isOvertaken ? changesFor(held.credit, undefined, isOwn) : []),
-    ...changesFor(isOvertaken ? undefined : held.credit, wanted.credit, isOwn),
+    ...changesFor(
+      isOvertaken ? undefined : held.credit,
+      wanted.credit,
+      isOwn,
+      before?.matchHadMonth === 1
+    ),
     ...changesFor(held.excess, wanted.excess, isOwn),
   ]
 }

@@ -1,4 +1,4 @@
-import { POSTINGS_PER_ACCOUNT, type MinorUnits, type Position } from '@coop/domain'
+import { POSTINGS_PER_ACCOUNT, type MinorUnits, type Month, type Position } from '@coop/domain'
 import { sql, type RawBuilder } from 'kysely'
 import type { Db } from '../../platform/database/database'
 import { exactSum } from '../../platform/database/expressions'
@@ -38,6 +38,7 @@ export function selectSheetEntries(
 
 export interface Wanted {
   accountId: string
+  month: Month
   after: Position
   before: Position
   kind: TransactionRow['kind']
@@ -45,20 +46,18 @@ export interface Wanted {
   amount: MinorUnits
 }
 
-/** The entries like those wanted that came from no sheet, and are for no other month. */
-export function selectLookalikes(
-  db: Db,
-  sheet: SheetRecord,
-  wanted: Wanted[]
-): Promise<TransactionRow[]> {
+/** The entries like those wanted that came from no sheet: for no month, or for that very one. */
+export function selectLookalikes(db: Db, wanted: Wanted[]): Promise<TransactionRow[]> {
   return inBatches(wanted, async (batch) => {
+    const alike = sql`
+      select entry.* from wanted cross join transactions as entry
+      where entry."accountId" = wanted."accountId" and entry.kind = wanted.kind
+        and entry.category = wanted.category and entry.amount = wanted.amount
+        and "sheetId" is null and "reversedById" is null`
     const { rows } = await sql<TransactionRow>`
-      select entry.* from ${rowSet(db, batch)} as wanted cross join transactions as entry
-      where entry."accountId" = wanted."accountId"
-        and position > wanted."after" and position < wanted."before"
-        and entry.kind = wanted.kind and entry.category = wanted.category
-        and entry.amount = wanted.amount and "sheetId" is null and "reversedById" is null
-        and coalesce("forMonth", ${sheet.month}) = ${sheet.month}`.execute(db)
+      with wanted as ${rowSet(db, batch)}
+      ${alike} and "forMonth" is null and position > wanted."after" and position < wanted."before"
+      union all ${alike} and "forMonth" = wanted.month`.execute(db)
     return rows
   })
 }

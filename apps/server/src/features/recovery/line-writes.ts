@@ -13,18 +13,9 @@ export interface RowEdit {
 }
 
 const changeable = [
-  ...[
-    'line',
-    'due',
-    'recovered',
-    'answered',
-    'arrears',
-    'interest',
-    'interestOn',
-    'usual',
-    'carried',
-  ],
-  ...['edited', 'posted', 'isHistory', 'excess', 'excessAccountId', 'version'],
+  ...['line', 'due', 'recovered', 'answered', 'arrears', 'interest', 'interestOn'],
+  ...['usual', 'carried', 'edited', 'posted', 'isHistory', 'matchHadMonth'],
+  ...['excess', 'excessAccountId', 'version'],
 ] as const
 
 export function changesRow({ before, after }: RowEdit): boolean {

@@ -103,6 +103,7 @@ export function newLine(
     posted: 0,
     isHistory: Number(account !== null && isHistoryFor(account, sheet.month)),
     linkedLater: 0,
+    matchHadMonth: 0,
     excess: 0,
     excessAccountId: null,
     version: 0,

@@ -15,7 +15,7 @@ import {
 import type { Caller } from '../../platform/context'
 import { found, Refusal } from '../../platform/refusal'
 import type { Questions, Review } from '../batches/service'
-import type { LedgerChange } from '../ledger/service'
+import { isOnlyMatching, type LedgerChange } from '../ledger/service'
 import type { Line } from './line-queries'
 import type { Block, Move, Reconciled, Remark } from './reconcile'
 import { toListing, toNote } from './view'
@@ -108,10 +108,9 @@ function sumsOf(moves: Move[]): Sums {
   for (const { change } of moves) {
     const { kind } = change.action === 'post' ? change.entry : change.row
     const amount = BigInt(netOf(change))
-    const isOnlyMatching = change.action === 'edit' && change.sheetId !== undefined && amount === 0n
     net += amount
     if (kind === 'debit') charged -= amount
-    else if (!isOnlyMatching) counts[change.action]++
+    else if (!isOnlyMatching(change)) counts[change.action]++
   }
   return {
     creditsAdded: counts.post,

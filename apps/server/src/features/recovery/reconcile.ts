@@ -101,14 +101,14 @@ async function fillInterest(db: Db, sheet: SheetRecord, works: Work[]): Promise<
 async function matchLookalikes(
   db: Db,
   caller: Caller,
-  { sheet, date, match }: Request & { date: CalendarDate },
+  { date, match }: Request & { date: CalendarDate },
   works: Work[]
 ): Promise<Pick<Reconciled, 'alreadyThere' | 'matched'>> {
   const candidates = works.flatMap(({ after: line, account, held }): Candidate[] =>
     line && account && line.recovered > 0 && !held.credit && !held.excess ? [{ line, account }] : []
   )
   const { dateOrder } = caller.society
-  const lookalikes = await findLookalikes(db, sheet, candidates, { date, dateOrder })
+  const lookalikes = await findLookalikes(db, candidates, { date, dateOrder })
   const chosen = new Set(Array.isArray(match) ? match : [])
   const [alreadyThere, matched]: [Remark[], Remark[]] = [[], []]
   for (const work of works) {
@@ -119,8 +119,12 @@ async function matchLookalikes(
     const isMatched = match === true || chosen.has(line.id)
     ;(isMatched ? matched : alreadyThere).push({ line, message })
     if (!isMatched) continue
-    if (entries) work.held = { credit: entries.credit, charge: held.charge ?? entries.charge }
-    else Object.assign(work, { after: { ...line, isHistory: 1, posted: 0 }, account: undefined })
+    if (!entries) {
+      Object.assign(work, { after: { ...line, isHistory: 1, posted: 0 }, account: undefined })
+      continue
+    }
+    work.held = { credit: entries.credit, charge: held.charge ?? entries.charge }
+    work.after = { ...line, matchHadMonth: Number(Boolean(entries.credit?.forMonth)) }
   }
   return { alreadyThere, matched }
 }
@@ -178,7 +182,7 @@ export async function reconcile(db: Db, caller: Caller, request: Request): Promi
     result.edits.push({ before, after })
     const line = after ?? before
     if (!line) return
-    for (const change of changesOfRow(held, after, date, isOwn)) result.moves.push({ line, change })
+    for (const change of changesOfRow(held, work, date, isOwn)) result.moves.push({ line, change })
   })
   return result
 }

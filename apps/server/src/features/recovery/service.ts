@@ -1,6 +1,7 @@
 export { nextSheetOf, payrollListOf } from './downloads'
 export { selectOwnLines, selectRowMonths, type CreditedLine } from './line-queries'
 export { loanChargeOf, type LoanCharge } from './loan-charge'
+export { findUnmatchedMoney } from './lookalikes'
 export { deleteSheet, postSheet, redateSheet, undoPosting } from './posting'
 export { markAllRecovered, prepareSheet } from './prepare'
 export { getOfficeSheet, getSheet, listOfficeSheets, listRows, listSheets } from './reading'

@@ -367,6 +367,8 @@ export interface SheetRowRecord {
   isHistory: number
   /** It was saved before its member had an account with its number. */
   linkedLater: number
+  /** The payment that it is matched to was for this month already, and stays so if let go. */
+  matchHadMonth: number
   /** What it recovered beyond what a loan owed, and the account that takes that. */
   excess: MinorUnits
   excessAccountId: string | null
