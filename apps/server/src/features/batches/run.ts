@@ -5,6 +5,7 @@ import type { Db, Tx } from '../../platform/database/database'
 import { isConflict } from '../../platform/database/failures'
 import type { AccountRow, BatchRow } from '../../platform/database/tables'
 import { newId } from '../../platform/ids'
+import { pause } from '../../platform/pacing'
 import { Turns } from '../../platform/turns'
 import * as ledger from '../ledger/service'
 import { saveBatch, selectBatchOf } from './queries'
@@ -116,6 +117,7 @@ async function prepare<Outcome>(
   const review = { totals, problems, ids, questions: questions.asked }
   // The lock has one answer, whatever words a feature has for its other problems.
   if (!dryRun) ledger.refuseProblems(problems.filter(({ code }) => code === 'books_locked'))
+  await pause()
   const outcome = plan.conclude(review)
   if (!dryRun) {
     ledger.refuseProblems(problems)

@@ -13,6 +13,7 @@ import {
 import type { Caller } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import type { TransactionRow } from '../../platform/database/tables'
+import { mapPaced } from '../../platform/pacing'
 import type { AccountDraft } from './draft'
 import * as queries from './queries'
 import { balanceProblem, LATE_OPENING, limitFault, type BadBalance } from './rules'
@@ -106,7 +107,7 @@ export async function workOutBalances(
   for (const draft of drafts) await checkOpeningIsFirst(db, draft)
   const sound = drafts.filter((draft) => draft.problems.length === 0)
   const totalsAt = await lookUpTotals(db, sound)
-  const worked = sound.map((draft) => workOut(draft, totalsAt))
+  const worked = await mapPaced(sound, (draft) => workOut(draft, totalsAt))
   const shiftedOut = await findShiftedOut(db, worked)
   for (const { account, steps, totals, bad, problems } of worked) {
     const moved = shiftedOut.get(account.id)

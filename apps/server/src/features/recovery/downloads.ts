@@ -11,7 +11,7 @@ import { csvStream, type CsvCell, type CsvRow, type CsvTable } from '../../platf
 import type { Db } from '../../platform/database/database'
 import type { SheetRecord } from '../../platform/database/tables'
 import type { Download } from '../../platform/download'
-import { forEachPaced } from '../../platform/pacing'
+import { forEachPaced, mapPaced, pause } from '../../platform/pacing'
 import { selectAllTermsAccounts } from '../standing/service'
 import { selectAllLines, type Line } from './line-queries'
 import { byText, demandedLines, isLoan } from './lines'
@@ -25,7 +25,8 @@ const dueOfAll = (lines: Line[]): CsvCell => money(sumMoney(lines.map((line) => 
 /** A line for each member, with a column for each scheme. */
 async function payrollTable(db: Db, sheet: SheetRecord): Promise<CsvTable> {
   const lines = await selectAllLines(db, sheet)
-  const schemes = totalsByScheme(lines)
+  const schemes = await totalsByScheme(lines)
+  await pause()
   const byMember = groupBy(lines, (line) => line.memberId)
   const holders = [...(await selectHolders(db, lines)).values()]
   holders.sort((left, right) => byText(left.numberKey, right.numberKey))
@@ -60,7 +61,7 @@ async function nextMonthTable(db: Db, sheet: SheetRecord): Promise<CsvTable> {
   const lines = await selectAllLines(db, sheet)
   const last = new Map(lines.map((line) => [line.accountId, line]))
   const copied = lines.filter((line) => !notCopied.has(line.accountId))
-  const rows = [...demanded, ...copied].map((line): CsvRow => {
+  const rows = await mapPaced([...demanded, ...copied], (line): CsvRow => {
     const before = line.accountId ? last.get(line.accountId) : line
     const short = before?.answered ? before.due - before.recovered : 0
     const { membershipNo, fullName, currentNo, schemeName, due } = line

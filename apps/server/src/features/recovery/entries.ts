@@ -16,6 +16,16 @@ export interface Entries {
   excess?: TransactionRow
 }
 
+/** The accounts that these rows may post to. */
+export async function accountIdsOf(lines: readonly (Line | null)[]): Promise<string[]> {
+  const ids = new Set<string>()
+  await forEachPaced(lines, (line) => {
+    if (line?.accountId) ids.add(line.accountId)
+    if (line?.excessAccountId) ids.add(line.excessAccountId)
+  })
+  return [...ids]
+}
+
 /** By row id. */
 export async function readEntries(
   db: Db,
@@ -23,12 +33,7 @@ export async function readEntries(
   lines: readonly Line[]
 ): Promise<Map<string, Entries>> {
   const posted = lines.filter((line) => line.posted)
-  const accountIds = posted.flatMap((line) => [line.accountId, line.excessAccountId])
-  const rows = await selectSheetEntries(
-    db,
-    sheet,
-    accountIds.filter((id) => id !== null)
-  )
+  const rows = await selectSheetEntries(db, sheet, await accountIdsOf(posted))
   const byAccount = groupBy(rows, (row): string | null => row.accountId)
   // Each is taken once: two loans may have sent the same excess to one deposit.
   function take(id: string | null, fits: (row: TransactionRow) => boolean): Entries['credit'] {

@@ -22,9 +22,9 @@ export function isFromSheet(
 export function selectSheetEntries(
   db: Db,
   sheet: SheetRecord,
-  accountIds: Iterable<string>
+  accountIds: string[]
 ): Promise<TransactionRow[]> {
-  return inBatches([...new Set(accountIds)], async (batch) => {
+  return inBatches(accountIds, async (batch) => {
     const given = rowSet(
       db,
       batch.map((id) => ({ id }))

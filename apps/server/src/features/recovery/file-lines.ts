@@ -54,8 +54,8 @@ export async function readRegister(
   await forEachPaced(accounts, (account) => byNumber.set(fold(account.accountNo), account))
   return {
     ...{ ...given, savedByKey, byNumber },
-    holders: await selectHolders(db, rows),
     byHolder: groupBy(accounts, (account) => account.memberId),
+    holders: await selectHolders(db, rows),
     saved: groupBy(saved, (line) => line.memberId),
     demands: await readDemands(db, withoutRow, given.sheet.month),
   }

@@ -13,7 +13,7 @@ import {
 import type { Db } from '../../platform/database/database'
 import type { SheetRecord } from '../../platform/database/tables'
 import { newId } from '../../platform/ids'
-import { forEachPaced } from '../../platform/pacing'
+import { forEachPaced, mapPaced } from '../../platform/pacing'
 import { found } from '../../platform/refusal'
 import { readBooks, type TermsAccount } from '../standing/service'
 import type { Line } from './line-queries'
@@ -117,8 +117,8 @@ export function newLine(
 }
 
 /** Puts new rows after the last one, and numbers their lines as a file's would be. */
-export function placedAfter(last: number, lines: Line[]): Line[] {
-  return lines.map((line, at) => ({ ...line, place: last + at + 1, line: last + at + 2 }))
+export function placedAfter(last: number, lines: Line[]): Promise<Line[]> {
+  return mapPaced(lines, (line, at) => ({ ...line, place: last + at + 1, line: last + at + 2 }))
 }
 
 export const byText = (left: string, right: string): number =>
@@ -133,11 +133,11 @@ export async function demandedLines(
   const demands = await readDemands(db, accounts, sheet.month)
   const asked = askedOf(accounts, demands)
   const holders = await selectHolders(db, asked)
-  const keyed: [string, Line][] = []
-  await forEachPaced(asked, (account) => {
+  const keyed = await mapPaced(asked, (account): [string, Line] => {
     const holder = found(holders.get(account.memberId), 'member')
     const line = newLine(sheet, holder, account, demands.get(account.id))
-    keyed.push([`${holder.numberKey}\0${line.numberKey}`, line])
+    return [`${holder.numberKey}\0${line.numberKey}`, line]
   })
-  return keyed.sort(([left], [right]) => byText(left, right)).map(([, line]) => line)
+  keyed.sort(([left], [right]) => byText(left, right))
+  return mapPaced(keyed, ([, line]) => line)
 }

@@ -3,6 +3,7 @@ import { countOf, dateAt, formatDate, type CalendarDate } from '@coop/domain'
 import { todayFor, type Context } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import type { SheetRecord } from '../../platform/database/tables'
+import { mapPaced } from '../../platform/pacing'
 import { fieldRefusal, Refusal } from '../../platform/refusal'
 import { entryOf } from '../ledger/service'
 import { selectTermsAccounts } from '../standing/service'
@@ -37,7 +38,7 @@ export function postSheet(
     const lines = await selectAllLines(db, sheet)
     const loans = await selectTermsAccounts(db, sheet, await selectLoansWithoutRow(db, sheet))
     const leftOut = await demandedLines(db, sheet, loans)
-    const added = addLoans ? placedAfter(lines.at(-1)?.place ?? 0, leftOut) : []
+    const added = addLoans ? await placedAfter(lines.at(-1)?.place ?? 0, leftOut) : []
     const edits = [
       ...lines.map((line) => ({ before: line, after: line })),
       ...added.map((line) => ({ before: null, after: withAnswer(line, 0) })),
@@ -56,7 +57,7 @@ async function movesFrom(
   const lines = await selectAllLines(db, sheet)
   const entries = await readEntries(db, sheet, lines)
   const isOwn = await ownEntriesOf(db, sheet)
-  return lines.flatMap((line) => {
+  const moves = await mapPaced(lines, (line) => {
     const { charge, credit, excess } = entries.get(line.id) ?? {}
     const held = [charge, credit, excess].filter((row) => row !== undefined)
     // A reversed entry keeps its date, and so do the others of its row.
@@ -68,6 +69,7 @@ async function movesFrom(
         change: { action: 'edit', row, entry: { ...entryOf(row), date } },
       }))
   })
+  return moves.flat()
 }
 
 export function redateSheet(
@@ -108,7 +110,7 @@ export function undoPosting(
 ): Promise<SheetOutcome> {
   return reviseSheet(context, id, step, async (db, sheet) => {
     const lines = await selectAllLines(db, sheet)
-    const edits = lines.map((before) => ({ before, after: unposted(before) }))
+    const edits = await mapPaced(lines, (before) => ({ before, after: unposted(before) }))
     return { edits, header: { postedOn: null }, cause: 'posting undone' }
   })
 }

@@ -3,6 +3,7 @@ import { formatMonth, type Month } from '@coop/domain'
 import type { Context } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import type { SheetRecord } from '../../platform/database/tables'
+import { forEachPaced, mapPaced } from '../../platform/pacing'
 import { Refusal } from '../../platform/refusal'
 import { runBatch } from '../batches/service'
 import { selectAllTermsAccounts } from '../standing/service'
@@ -25,16 +26,17 @@ async function editsToPrepare(db: Db, sheet: SheetRecord): Promise<RowEdit[]> {
   ])
   const accounts = (await selectAllTermsAccounts(db, sheet)).filter(({ id }) => !settled.has(id))
   const demanded = await demandedLines(db, sheet, accounts)
-  const fresh = new Map(demanded.map((line) => [line.accountId, line]))
+  const fresh = new Map(await mapPaced(demanded, (line) => [line.accountId, line] as const))
 
-  const refreshed = lines.flatMap((before) => {
-    if (isTouched(before)) return []
+  const edits: RowEdit[] = []
+  await forEachPaced(lines, (before) => {
+    if (isTouched(before)) return
     const line = fresh.get(before.accountId)
     fresh.delete(before.accountId)
-    return { before, after: line ? withDemand(before, line) : null }
+    edits.push({ before, after: line ? withDemand(before, line) : null })
   })
-  const added = placedAfter(lines.at(-1)?.place ?? 0, [...fresh.values()])
-  return [...refreshed, ...added.map((after) => ({ before: null, after }))]
+  const added = await placedAfter(lines.at(-1)?.place ?? 0, [...fresh.values()])
+  return edits.concat(added.map((after) => ({ before: null, after })))
 }
 
 export async function prepareSheet(context: Context, month: Month): Promise<OfficeSheetDetail> {
@@ -57,7 +59,10 @@ export function markAllRecovered(
 ): Promise<SheetOutcome> {
   return reviseSheet(context, id, step, async (db, sheet) => {
     const open = (await selectAllLines(db, sheet)).filter((line) => !line.answered)
-    const edits = open.map((before) => ({ before, after: withAnswer(before, before.due) }))
+    const edits = await mapPaced(open, (before) => ({
+      before,
+      after: withAnswer(before, before.due),
+    }))
     return { edits, cause: 'answered' }
   })
 }

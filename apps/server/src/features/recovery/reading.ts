@@ -168,7 +168,7 @@ export function getOfficeSheet(context: Context, id: string): Promise<OfficeShee
       postings: (await selectPostings(db, sheet)).map(({ day, credits, amount }) => {
         return { date: dateAt(day), credits, amount: toDecimal(BigInt(amount)) }
       }),
-      schemes: totalsByScheme(
+      schemes: await totalsByScheme(
         lines.map((line) => (reversedIds.has(line.id) ? { ...line, recovered: 0 } : line))
       ),
       suggestedDate: suggestPostingDate(sheet.month, posted.at(-1), todayFor(context)),

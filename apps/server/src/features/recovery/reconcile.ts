@@ -7,7 +7,7 @@ import { forEachPaced } from '../../platform/pacing'
 import { selectBatchOf } from '../batches/service'
 import type { LedgerChange } from '../ledger/service'
 import { selectTermsAccounts, type TermsAccount } from '../standing/service'
-import { changesOfRow, readEntries, type Entries, type IsOwn } from './entries'
+import { accountIdsOf, changesOfRow, readEntries, type Entries, type IsOwn } from './entries'
 import type { Line } from './line-queries'
 import type { RowEdit } from './line-writes'
 import { isLoan, readDemands } from './lines'
@@ -66,10 +66,9 @@ function takesEntries(line: Line, account: TermsAccount, { sheet, date }: Reques
 
 async function gather(db: Db, request: Request): Promise<Work[]> {
   const { sheet, edits } = request
-  const saved = edits.flatMap((edit) => edit.before ?? [])
+  const saved = edits.map((edit) => edit.before).filter((line) => line !== null)
   const entries = await readEntries(db, sheet, saved)
-  const named = edits.flatMap(({ after }) => [after?.accountId, after?.excessAccountId])
-  const ids = named.filter((id) => typeof id === 'string')
+  const ids = await accountIdsOf(edits.map(({ after }) => after))
   const rows = await selectTermsAccounts(db, sheet, ids)
   const accounts = new Map<string | null, TermsAccount>(rows.map((row) => [row.id, row]))
   const works: Work[] = []
@@ -104,9 +103,11 @@ async function matchLookalikes(
   { date, match }: Request & { date: CalendarDate },
   works: Work[]
 ): Promise<Pick<Reconciled, 'alreadyThere' | 'matched'>> {
-  const candidates = works.flatMap(({ after: line, account, held }): Candidate[] =>
-    line && account && line.recovered > 0 && !held.credit && !held.excess ? [{ line, account }] : []
-  )
+  const candidates: Candidate[] = []
+  await forEachPaced(works, ({ after: line, account, held }) => {
+    if (line?.recovered && account && !held.credit && !held.excess)
+      candidates.push({ line, account })
+  })
   const { dateOrder } = caller.society
   const lookalikes = await findLookalikes(db, candidates, { date, dateOrder })
   const chosen = new Set(Array.isArray(match) ? match : [])

@@ -5,7 +5,7 @@ import { todayFor, type Context } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import type { SheetRecord } from '../../platform/database/tables'
 import { newId } from '../../platform/ids'
-import { forEachPaced } from '../../platform/pacing'
+import { forEachPaced, pause } from '../../platform/pacing'
 import { fieldRefusal, Refusal } from '../../platform/refusal'
 import { runBatch, type Plan, type Questions } from '../batches/service'
 import type { Line } from './line-queries'
@@ -116,6 +116,7 @@ export async function planRevision(desk: Desk, revision: Revision): Promise<Shee
   const keepsRecord = !deletesSheet && sheet.version > 0 && isDeepStrictEqual(next, sheet)
   // A second press, from anywhere, finds nothing to do and is no conflict.
   const changes = !keepsRecord || edits.length + moves.length > 0
+  await pause()
   if (changes) vet(desk, revision, reconciled)
 
   // A preview gives the version to send back, and says whether the sheet is posted now.

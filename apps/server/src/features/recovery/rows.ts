@@ -98,7 +98,7 @@ export function addRow(
     }
     const holder = found((await selectHolders(db, [account])).get(account.memberId), 'member')
     const line = await withChanges(db, sheet, newLine(sheet, holder, account, demand), amounts)
-    const added = placedAfter(await selectLastPlace(db, sheet), [line])
+    const added = await placedAfter(await selectLastPlace(db, sheet), [line])
     return { edits: added.map((after) => ({ before: null, after })), cause: 'corrected' }
   })
 }

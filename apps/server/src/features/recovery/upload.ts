@@ -1,6 +1,7 @@
 import type { RowDifference, SheetUpload, UploadOutcome } from '@coop/contracts'
 import { countOf, formatMonth, toDecimal } from '@coop/domain'
 import type { Context } from '../../platform/context'
+import { forEachPaced, mapPaced, pause } from '../../platform/pacing'
 import { Refusal } from '../../platform/refusal'
 import { runBatch } from '../batches/service'
 import { linesOfFile, readRegister, type Register } from './file-lines'
@@ -39,10 +40,16 @@ async function askAboutNewNumbers(
   questions.confirm({ topic: 'new_number', message, rows })
 }
 
+async function byId(lines: Line[]): Promise<Map<string, Line>> {
+  const known = new Map<string, Line>()
+  await forEachPaced(lines, (line) => known.set(line.id, line))
+  return known
+}
+
 /** A file with account numbers is the whole sheet, in its own order. */
-function editsToReplace(saved: Line[], lines: Line[]): RowEdit[] {
-  const left = new Map(saved.map((line) => [line.id, line]))
-  const edits = lines.map((line, at): RowEdit => {
+async function editsToReplace(saved: Line[], lines: Line[]): Promise<RowEdit[]> {
+  const left = await byId(saved)
+  const edits = await mapPaced(lines, (line, at): RowEdit => {
     const before = left.get(line.id) ?? null
     left.delete(line.id)
     return { before, after: { ...line, place: at + 1 } }
@@ -51,8 +58,12 @@ function editsToReplace(saved: Line[], lines: Line[]): RowEdit[] {
 }
 
 /** A file without them answers the sheet's rows. What it does not mention was not recovered. */
-function editsToAnswer({ questions }: Desk, saved: Line[], lines: Line[]): RowEdit[] {
-  const given = new Map(lines.map((line) => [line.id, line]))
+async function editsToAnswer(
+  { questions }: Desk,
+  saved: Line[],
+  lines: Line[]
+): Promise<RowEdit[]> {
+  const given = await byId(lines)
   const missed = saved.filter(
     (line) => !given.has(line.id) && (!line.answered || line.recovered > 0)
   )
@@ -64,12 +75,15 @@ function editsToAnswer({ questions }: Desk, saved: Line[], lines: Line[]): RowEd
     )
     questions.confirm({ topic: 'not_in_file', message, rows })
   }
-  let last = saved.at(-1)?.place ?? 0
-  const added = lines.filter((line) => line.place === 0)
-  return [
-    ...saved.map((before) => ({ before, after: given.get(before.id) ?? withAnswer(before, 0) })),
-    ...added.map((line) => ({ before: null, after: { ...line, place: ++last } })),
-  ]
+  const last = saved.at(-1)?.place ?? 0
+  const answered = await mapPaced(saved, (before): RowEdit => {
+    return { before, after: given.get(before.id) ?? withAnswer(before, 0) }
+  })
+  const added = await mapPaced(
+    lines.filter((line) => line.place === 0),
+    (line, at) => ({ before: null, after: { ...line, place: last + at + 1 } })
+  )
+  return answered.concat(added)
 }
 
 function differs({ before, after }: RowEdit): boolean {
@@ -119,17 +133,21 @@ export function uploadSheet(
 
     const hasNumbers = rows.some((row) => row.accountNo)
     if (hasNumbers) await askAboutNewNumbers(desk, register, lines)
-    const edits = hasNumbers ? editsToReplace(saved, lines) : editsToAnswer(desk, saved, lines)
+    const edits = await (hasNumbers
+      ? editsToReplace(saved, lines)
+      : editsToAnswer(desk, saved, lines))
     const kept = edits.flatMap((edit) => edit.after ?? [])
+    await pause()
     const named = new Set(kept.map((line) => line.accountId))
     const others = [...register.byNumber.values()].filter(
       (one) => one.instalments && !named.has(one.id)
     )
     const loansLeftOut = await demandedLines(db, sheet, others)
+    await pause()
     const header = authorOf(context)
     const plan = await planRevision(desk, { sheet, header, edits, loansLeftOut, cause: 'replaced' })
     const differences = toListing(replaces ? plan.edits.filter(differs) : [], toDifference)
-    const more = { replaces, differences, schemes: totalsByScheme(kept), notes }
+    const more = { replaces, differences, schemes: await totalsByScheme(kept), notes }
     return {
       ...plan,
       conclude: (review) => ({ ...plan.conclude(review), ...more }),

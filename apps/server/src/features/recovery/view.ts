@@ -1,15 +1,14 @@
 import type { Listing, RecoveryRow, RowNote, SheetScheme, SheetTotals } from '@coop/contracts'
 import {
   dateAt,
-  groupBy,
   outstandingOf,
   rowStatusOf,
-  sumMoney,
   toDecimal,
   type Decimal,
   type Recovery,
   type RowState,
 } from '@coop/domain'
+import { forEachPaced } from '../../platform/pacing'
 import type { CreditedLine, Line } from './line-queries'
 
 const LISTED_ROWS = 200
@@ -75,18 +74,26 @@ export function totalsOf(rows: readonly Counted[]): SheetTotals {
   )
 }
 
+const EMPTY_TALLY = { rowCount: 0, due: 0n, recovered: 0n, interest: 0n }
+type Tally = Pick<SheetScheme, 'schemeId' | 'schemeName'> & typeof EMPTY_TALLY
+
 /** By the schemes' names, and last the numbers that are no account. */
-export function totalsByScheme(lines: readonly Line[]): SheetScheme[] {
-  const schemes = [...groupBy(lines, (line) => line.schemeId)].map(([schemeId, own]) => {
-    const sum = (name: 'due' | 'recovered' | 'interest'): Decimal =>
-      toDecimal(sumMoney(own.map((line) => line[name] ?? 0)))
-    const amounts = {
-      dueAmount: sum('due'),
-      recoveredAmount: sum('recovered'),
-      interest: sum('interest'),
-    }
-    return { schemeId, schemeName: own[0]?.schemeName ?? null, rowCount: own.length, ...amounts }
+export async function totalsByScheme(lines: readonly Line[]): Promise<SheetScheme[]> {
+  const tallies = new Map<string | null, Tally>()
+  await forEachPaced(lines, ({ schemeId, schemeName, due, recovered, interest }) => {
+    const tally = tallies.get(schemeId) ?? { schemeId, schemeName, ...EMPTY_TALLY }
+    tallies.set(schemeId, tally)
+    tally.rowCount++
+    tally.due += BigInt(due)
+    tally.recovered += BigInt(recovered)
+    tally.interest += BigInt(interest ?? 0)
   })
+  const schemes = [...tallies.values()].map(({ due, recovered, interest, ...scheme }) => ({
+    ...scheme,
+    dueAmount: toDecimal(due),
+    recoveredAmount: toDecimal(recovered),
+    interest: toDecimal(interest),
+  }))
   return schemes.sort(({ schemeName: left }, { schemeName: right }) =>
     left && right ? left.localeCompare(right) : Number(!left) - Number(!right)
   )
