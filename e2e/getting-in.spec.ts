@@ -63,6 +63,7 @@ test('check 1, Register: with the activation step off', async ({ app, society })
   await expect(app.heading('Sign in')).toBeVisible()
   await logIn(app, society.code, 'asha')
   await expect(app.heading('Asha Rao')).toBeVisible()
+  expect(await app.text('Sign in to continue').count()).toBe(0)
 })
 
 test('check 2, Wrong code, and check 3, Lockout', async ({ app, society }) => {

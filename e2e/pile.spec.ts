@@ -107,6 +107,7 @@ test('Enter takes a whole number or a marked row, and what stops a slip waits be
   await expect(app.text('This would take 27 below zero')).toBeVisible()
   await app.expectAccessible()
   await app.button('Back').click()
+  await expect(app.text('Leave 3 slips unchecked?')).toBeVisible()
   await app.answer('Stay')
   await app.button('Send again: the slip for 127').click()
   await app.button('Go below zero: the slip for 7').click()

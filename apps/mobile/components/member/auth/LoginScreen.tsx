@@ -5,6 +5,7 @@ import { loginSchema } from '@coop/contracts'
 import { Button, Form, Notice, PasswordField, Text } from '@/components/ui'
 import { signIn } from '@/hooks/data/useAuth'
 import { useZodForm } from '@/hooks/ui/useZodForm'
+import { dismissToast } from '@/store/overlays'
 import { carriedName, carryName, useSession } from '@/store/session'
 import { AuthScreen } from './AuthScreen'
 import { SocietyCodeField, UsernameField } from './fields'
@@ -65,6 +66,8 @@ export function LoginScreen(): ReactElement {
   useEffect(() => {
     if (mustRegister) router.push('/register')
   }, [mustRegister])
+  // A toast that asks the member to sign in must not follow them to Home.
+  useEffect(() => dismissToast, [])
   return (
     <AuthScreen title="Sign in" intro="Follow your savings with your cooperative society.">
       {reason && reason !== 'chosen' && !carried && (

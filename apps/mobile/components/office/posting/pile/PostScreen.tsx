@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
+import { countOf } from '@coop/domain'
 import { Screen } from '@/components/layout'
 import { Columns, useTwoColumns } from '@/components/office/admin/Columns'
 import { confirm } from '@/components/ui'
@@ -15,10 +16,18 @@ import type { Slip } from './slips'
 import { usePile } from './usePile'
 
 function riskOf(slips: Slip[], isTyping: boolean): Parameters<typeof useLeaveGuard>[0] {
-  const states = new Set(slips.map(({ outcome }) => outcome.state))
-  if (states.has('unanswered')) return 'unanswered'
-  if (states.has('stopped') || isTyping) return 'unsaved'
-  return states.has('waiting') ? 'sending' : undefined
+  const held = slips.filter(isHeld).length
+  if (held > 0) {
+    return {
+      title: `Leave ${countOf(held, 'slip')} unchecked?`,
+      message: 'Slips under “To check” may not be in the books. That list is lost if you leave.',
+      confirmLabel: 'Leave',
+      cancelLabel: 'Stay',
+      destructive: true,
+    }
+  }
+  if (isTyping) return 'unsaved'
+  return slips.some(({ outcome }) => outcome.state === 'waiting') ? 'sending' : undefined
 }
 
 /** "3 posted · 1 sending · 2 to check". */
