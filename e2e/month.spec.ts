@@ -181,6 +181,11 @@ test('an approved application opens a loan, with its schedule previewed @tablet'
   await expect(app.text('₹11,302.53')).toBeVisible()
   await app.answer('Open loan')
   await expect(app.text('₹0.00 of ₹1,00,000.00 repaid')).toBeVisible()
+
+  await app.button('Edit account').click()
+  await app.fill({ 'Amount lent': '90000' })
+  await app.answer('Save')
+  await expect(app.text('₹0.00 of ₹90,000.00 repaid')).toBeVisible()
 })
 
 test('a member sees what is behind, what was made up and a loan’s schedule, offline', async ({

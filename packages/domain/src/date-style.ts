@@ -37,6 +37,11 @@ export function formatMonth(month: Month): string {
   return `${monthName(month)} ${month.slice(0, 4)}`
 }
 
+/** "Dec 2027" */
+export function formatShortMonth(month: Month): string {
+  return `${monthName(month).slice(0, 3)} ${month.slice(0, 4)}`
+}
+
 /** "5 Mar", or "Mar 5" where the month comes first. */
 export function formatDay(date: CalendarDate, order: DateOrder): string {
   const { day } = dateParts(date)

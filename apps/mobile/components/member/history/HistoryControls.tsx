@@ -9,7 +9,7 @@ import { Pressable, View } from 'react-native'
 import {
   financialYearName,
   formatPeriod,
-  monthName,
+  formatShortMonth,
   stepPeriod,
   type AccountType,
   type DateOrder,
@@ -56,7 +56,7 @@ function shortName(period: Period, order: DateOrder): string {
   // The joiner keeps "2026–27" on one line.
   if (period.kind === 'year') return financialYearName(period.first).replace('–', '–\u2060')
   if (period.kind !== 'month') return formatPeriod(period, order)
-  return `${monthName(period.month).slice(0, 3)} ${period.month.slice(0, 4)}`
+  return formatShortMonth(period.month)
 }
 
 interface ControlsProps {

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import type { Account } from '@coop/contracts'
-import { toMinor } from '@coop/domain'
+import { formatShortMonth, toMinor } from '@coop/domain'
 import { ProgressBar } from '@/components/ui'
 import { HeroLine } from '@/components/ui/display/Hero'
 import { useFormat } from '@/hooks/ui/useFormat'
-import { shortMonth } from './ScheduleTable'
 
 /** In a loan's hero: how much is paid back, and when it ends. */
 export function LoanProgress({ account }: { account: Account }): ReactNode {
@@ -19,7 +18,7 @@ export function LoanProgress({ account }: { account: Account }): ReactNode {
       <HeroLine
         parts={[
           `${money(repaid)} of ${money(principal)} repaid`,
-          endsIn ? `Ends ${shortMonth(endsIn)}` : 'Paid off',
+          endsIn ? `Ends ${formatShortMonth(endsIn)}` : 'Paid off',
         ]}
       />
     </View>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import type { Schedule } from '@coop/contracts'
-import { countOf, formatFigure, formatMonth, monthName, type Month } from '@coop/domain'
+import { countOf, formatFigure, formatMonth, formatShortMonth } from '@coop/domain'
 import { Button, ListRow, Money, RowGroup, TableHeader, TableRow, Text } from '@/components/ui'
 import type { Column } from '@/components/ui'
 import { useIdentity } from '@/hooks/data/useIdentity'
@@ -17,10 +17,6 @@ const FIGURES = [
   ['due', 'To pay'],
   ['owedAfter', 'Left'],
 ] as const
-
-/** "Dec 2027" */
-export const shortMonth = (month: Month): string =>
-  `${monthName(month).slice(0, 3)} ${month.slice(0, 4)}`
 
 interface ScheduleTableProps extends Pick<Schedule, 'items'> {
   shownAtFirst?: number
@@ -63,7 +59,12 @@ export function ScheduleTable({ items, shownAtFirst = 12 }: ScheduleTableProps):
       </Text>
     ))
     return (
-      <TableRow key={month} {...row} columns={columns} cells={[shortMonth(month), ...figures]} />
+      <TableRow
+        key={month}
+        {...row}
+        columns={columns}
+        cells={[formatShortMonth(month), ...figures]}
+      />
     )
   }
   return (

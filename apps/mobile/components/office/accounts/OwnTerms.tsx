@@ -2,20 +2,18 @@ import Plus from 'lucide-react-native/icons/plus'
 import { useState, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import type { Scheme } from '@coop/contracts'
-import { addMonths, formatRate, isCalendarDate, monthOf } from '@coop/domain'
+import { formatRate } from '@coop/domain'
 import {
   AmountField,
   Button,
   CountField,
   DateField,
-  MonthField,
   RateField,
   SectionLabel,
 } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import type { AccountControl } from './accountValues'
-
-const MONTHS_AHEAD = 6
+import { FirstMonthField } from './FirstMonthField'
 
 interface OwnTermsProps {
   control: AccountControl
@@ -25,16 +23,15 @@ interface OwnTermsProps {
 /** The terms of one savings account. Most have none of their own, so they start folded away. */
 export function OwnTerms({ control, scheme }: OwnTermsProps): ReactElement {
   const format = useFormat()
-  const [openedOn, termMonths, monthlyAmount, ratePercent] = useWatch({
+  const [termMonths, monthlyAmount, ratePercent] = useWatch({
     control,
-    name: ['openedOn', 'termMonths', 'monthlyAmount', 'ratePercent'],
+    name: ['termMonths', 'monthlyAmount', 'ratePercent'],
   })
   const [open, setOpen] = useState([termMonths, monthlyAmount, ratePercent].some(Boolean))
   if (!open) {
     const label = 'Set this account’s own terms'
     return <Button variant="secondary" icon={Plus} label={label} onPress={() => setOpen(true)} />
   }
-  const today = format.today()
   const optional = { control, optional: true }
   return (
     <>
@@ -49,16 +46,7 @@ export function OwnTerms({ control, scheme }: OwnTermsProps): ReactElement {
             : 'What is deducted from the member’s salary each month'
         }
       />
-      {!!(monthlyAmount || scheme.monthlyAmount) && (
-        <MonthField
-          control={control}
-          name="firstMonth"
-          label="First salary month"
-          none="The next recovery sheet"
-          from={monthOf(isCalendarDate(openedOn) ? openedOn : today)}
-          to={addMonths(monthOf(today), MONTHS_AHEAD)}
-        />
-      )}
+      {!!(monthlyAmount || scheme.monthlyAmount) && <FirstMonthField control={control} />}
       <RateField
         {...optional}
         name="ratePercent"

@@ -2,13 +2,17 @@ import { useState, type ReactElement, type ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import { ApiError } from '@coop/client'
 import { loanPreviewSchema, type HeldAccount, type Scheme } from '@coop/contracts'
-import { addMonths, formatMonth, formatRate, isCalendarDate, monthOf } from '@coop/domain'
+import { formatMonth, formatRate } from '@coop/domain'
 import { ScheduleTable } from '@/components/member/loans/ScheduleTable'
 import type { AccountControl } from '@/components/office/accounts/accountValues'
-import { AmountField, Button, ChoiceField, CountField, DateField } from '@/components/ui'
+import { FirstMonthField } from '@/components/office/accounts/FirstMonthField'
 import {
+  AmountField,
+  Button,
+  ChoiceField,
+  CountField,
+  DateField,
   DetailRow,
-  MonthField,
   NoData,
   Notice,
   RateField,
@@ -19,7 +23,6 @@ import { useLoanPreview } from '@/hooks/data/useLoanPreview'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { isPassing } from '@/lib/errors'
 
-const MONTHS_AHEAD = 12
 const PREVIEWED_MONTHS = 3
 
 const repayments = [
@@ -69,9 +72,9 @@ interface LoanTermsProps {
 /** A loan's part of the account form. A new loan's schedule follows what is typed. */
 export function LoanTerms({ control, scheme, account }: LoanTermsProps): ReactElement {
   const today = useFormat().today()
-  const [openedOn, repayment, balanceDate] = useWatch({
+  const [repayment, balanceDate] = useWatch({
     control,
-    name: ['openedOn', 'repayment', 'balanceDate'],
+    name: ['repayment', 'balanceDate'],
   })
   const [asksDate, setAsksDate] = useState(false)
   const payoutHint = account
@@ -114,14 +117,7 @@ export function LoanTerms({ control, scheme, account }: LoanTermsProps): ReactEl
         options={repayments}
         hint={repayment ? repaymentHints[repayment] : undefined}
       />
-      <MonthField
-        control={control}
-        name="firstMonth"
-        label="First salary month"
-        none="The next recovery sheet"
-        from={monthOf(isCalendarDate(openedOn) ? openedOn : today)}
-        to={addMonths(monthOf(today), MONTHS_AHEAD)}
-      />
+      <FirstMonthField control={control} />
       {!account && !asksDate && (
         <Button
           variant="quiet"

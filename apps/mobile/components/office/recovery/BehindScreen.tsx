@@ -2,10 +2,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import type { BehindAccount, BehindFilter } from '@coop/contracts'
-import { countOf } from '@coop/domain'
+import { countOf, formatShortMonth } from '@coop/domain'
 import { Screen } from '@/components/layout'
 import { DownloadButton } from '@/components/member/files/DownloadButton'
-import { shortMonth } from '@/components/member/loans/ScheduleTable'
 import { SchemeFilter } from '@/components/office/accounts/OfficeAccountsLayout'
 import { Chips, Hero, ListRow, Money, PagedList, Stretch } from '@/components/ui'
 import { behindLink, useBehind } from '@/hooks/data/useBehind'
@@ -17,7 +16,7 @@ const orders = [
 
 function BehindRow({ account }: { account: BehindAccount }): ReactElement {
   const { accountId, accountNo, schemeName, fullName, behind, shortMonths } = account
-  const oldest = shortMonth(account.oldestShortMonth)
+  const oldest = formatShortMonth(account.oldestShortMonth)
   return (
     <ListRow
       href={`/admin/accounts/${accountId}`}
