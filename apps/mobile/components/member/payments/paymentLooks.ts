@@ -71,6 +71,12 @@ function madeUpWords({ month, madeUpIn }: Payment): string {
   return `${madeUpIn < month ? 'Paid ahead' : 'Made up'} in ${nameBeside(madeUpIn, month)}`
 }
 
+/** Only the office can say whether that money was this deduction. */
+function unmatchedWords({ creditedOn, isHistory }: Payment, format: Formats): string {
+  if (isHistory) return 'Recovered · may be in the opening balance'
+  return `Recovered · the same amount came in${creditedOn ? ` ${format.day(creditedOn)}` : ''}`
+}
+
 function statusLook(payment: Payment, format: Formats): PaymentLook {
   const { due, outstanding, creditedOn, isReversed } = payment
   switch (payment.status) {
@@ -110,6 +116,14 @@ function statusLook(payment: Payment, format: Formats): PaymentLook {
     case 'no_sheet':
       return { icon: Clock, tone: 'link', words: 'Waiting for the salary list' }
     case 'money_in': {
+      if (due !== null) {
+        const rest = isPositive(outstanding) && shortWords(payment, format)
+        return {
+          icon: ArrowDownLeft,
+          tone: 'link',
+          words: joined(unmatchedWords(payment, format), rest),
+        }
+      }
       const words = `Paid in${creditedOn ? ` ${format.day(creditedOn)}` : ''}`
       return { icon: ArrowDownLeft, tone: 'credit', words }
     }

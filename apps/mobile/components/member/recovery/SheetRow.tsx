@@ -33,7 +33,7 @@ function fateOf(row: RecoveryRow, format: Formats): string {
   if (row.isReversed) return 'The credit was reversed'
   if (row.isHistory) return 'Counted in the opening balance'
   if (creditedOn) return `Credited ${format.day(creditedOn)}`
-  return isZero(row.recoveredAmount) ? 'Not recovered' : 'Not yet credited'
+  return isZero(row.recoveredAmount) ? 'Not recovered' : 'Not yet credited from this sheet'
 }
 
 function textsOf(row: RecoveryRow, own: boolean, format: Formats): [string, string] {
