@@ -75,6 +75,10 @@ export function fixedPartOf(terms: LoanTerms): MinorUnits {
   return roundFraction(principal * rate * grown, whole * (grown - whole ** months), terms.roundTo)
 }
 
+export function monthsInterest({ ratePercent, roundTo }: LoanTerms, debt: Debt): MinorUnits {
+  return interestFor(principalOf(debt), ratePercent, 12, roundTo)
+}
+
 /** Where a loan stands as a month begins. */
 export interface LoanMonth {
   month: Month
@@ -87,8 +91,7 @@ export function loanDemand(
   { month, debt, behind }: LoanMonth,
   fixedPart = fixedPartOf(terms)
 ): Demand & { interest: MinorUnits } {
-  const interestOn = principalOf(debt)
-  const interest = interestFor(interestOn, terms.ratePercent, 12, terms.roundTo)
+  const interest = monthsInterest(terms, debt)
   const carried = Math.min(behind, debt.owed)
   const rest = debt.owed + interest - carried
   const usual = terms.repayment === 'equal_principal' ? fixedPart + interest : fixedPart
@@ -96,7 +99,7 @@ export function loanDemand(
     usual: month >= lastMonthOf(terms) ? rest : Math.min(usual, rest),
     carried,
     interest,
-    interestOn,
+    interestOn: principalOf(debt),
   }
 }
 

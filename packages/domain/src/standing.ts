@@ -11,7 +11,14 @@ import {
   type SettledMonth,
 } from './arrears'
 import type { Month } from './calendar'
-import { afterMonth, loanDemand, scheduleFrom, type Debt, type Instalment } from './loans'
+import {
+  afterMonth,
+  loanDemand,
+  monthsInterest,
+  scheduleFrom,
+  type Debt,
+  type Instalment,
+} from './loans'
 import type { MinorUnits } from './money'
 import { isLoanTerms, type MonthlyTerms } from './monthly-terms'
 
@@ -20,7 +27,8 @@ export interface MonthRow {
   month: Month
   due: MinorUnits
   arrears: MinorUnits
-  interest: MinorUnits
+  /** Null where it was made before the loan had terms, until it is posted. */
+  interest: MinorUnits | null
   /** What it gives this account. Null until it is answered. */
   recovered: MinorUnits | null
   posted: boolean
@@ -69,11 +77,18 @@ export function settle({ terms, rows, otherMoney, debt }: AccountBooks): Settled
 
 const unpostedOf = (rows: MonthRow[]): MonthRow[] => rows.filter((row) => !row.posted).sort(byMonth)
 
+function interestOf({ terms }: AccountBooks, row: MonthRow, debt: Debt): MinorUnits {
+  return row.interest ?? (isLoanTerms(terms) ? monthsInterest(terms, debt) : 0)
+}
+
 /** Earlier unposted rows count as posted: answered ones at their answer, and the others in full. */
 function aheadOf(books: AccountBooks, month: Month): { debt: Debt; behind: MinorUnits } {
   const debt = unpostedOf(books.rows)
     .filter((row) => row.month < month)
-    .reduce((owing, row) => afterMonth(owing, row.interest, expectedOf(row)), books.debt)
+    .reduce(
+      (owing, row) => afterMonth(owing, interestOf(books, row, owing), expectedOf(row)),
+      books.debt
+    )
   const rows = books.rows.map((row) => {
     if (row.month < month) return { ...row, recovered: expectedOf(row) }
     return row.month === month ? { ...row, recovered: null } : row
@@ -98,9 +113,10 @@ export function scheduleOf(books: AccountBooks, open: Month): Instalment[] {
   let { debt } = books
   for (const row of unpostedOf(books.rows)) {
     if (debt.owed === 0) break
-    const due = Math.min(expectedOf(row), debt.owed + row.interest)
-    debt = afterMonth(debt, row.interest, due)
-    waiting.push({ month: row.month, interest: row.interest, due, owedAfter: debt.owed })
+    const interest = interestOf(books, row, debt)
+    const due = Math.min(expectedOf(row), debt.owed + interest)
+    debt = afterMonth(debt, interest, due)
+    waiting.push({ month: row.month, interest, due, owedAfter: debt.owed })
   }
   return [...waiting, ...scheduleFrom(books.terms, { month: open, ...aheadOf(books, open) })]
 }
@@ -115,8 +131,8 @@ export interface Deduction extends MonthlyAmount {
 function nextDeductionOf(books: AccountBooks, open: Month): Deduction | null {
   const row = unpostedOf(books.rows).find(({ recovered }) => recovered === null)
   if (row) {
-    const { month, due: amount, arrears, interest } = row
-    return { month, amount, arrears, interest, isPrepared: true }
+    const { month, due: amount, arrears } = row
+    return { month, amount, arrears, interest: row.interest ?? 0, isPrepared: true }
   }
   const demand = demandFor(books, open)
   if (!demand || !isAsked(demand)) return null

@@ -15,7 +15,7 @@ import { insertRows } from '../../platform/database/row-sets'
 import { newId } from '../../platform/ids'
 import { found } from '../../platform/refusal'
 import { countInSchemes, type SchemeRecord } from '../schemes/service'
-import { setFirstMonths, withStandings } from '../standing/service'
+import { setFirstMonths, splitEarlierRows, withStandings } from '../standing/service'
 import { maturesOnOf, maturityValueOf } from './maturity'
 import { deleteAccountRows, selectAccount, updateAccountRow } from './queries'
 import type { AccountRecord, HeldAccountRow } from './queries'
@@ -127,8 +127,10 @@ export async function addAccounts(tx: Tx, rows: AccountRow[]): Promise<void> {
   await insertRows(tx, 'accounts', rows)
   const ids = rows.map((row) => row.id)
   await countInSchemes(tx, ids, 1)
-  if (rows[0]) await setFirstMonths(tx, rows[0], ids)
+  if (!rows[0]) return
+  await setFirstMonths(tx, rows[0], ids)
   await linkSheetRows(tx, ids)
+  await splitEarlierRows(tx, rows[0], ids)
 }
 
 export async function saveAccount(tx: Tx, account: AccountRow): Promise<void> {
@@ -139,6 +141,7 @@ export async function saveAccount(tx: Tx, account: AccountRow): Promise<void> {
   await setFirstMonths(tx, row, [row.id])
   await releaseSheetRows(tx, row)
   await linkSheetRows(tx, [row.id])
+  await splitEarlierRows(tx, row, [row.id])
 }
 
 /** The one way that accounts are deleted. It fails on one that still has transactions. */

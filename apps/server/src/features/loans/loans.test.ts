@@ -165,6 +165,7 @@ test('a row saved before its loan was opened is charged when it is posted', asyn
   const { openLoan, upload, post, read } = await setUp()
   const sheet = await upload('2026-01', ['1,LN-1,1120,1120'])
   const loan = await openLoan()
+  expect((await read(loan)).nextDeduction).toMatchObject({ amount: '1110.00', interest: '110.00' })
   await post(sheet, '2026-02-05')
   expect(await read(loan)).toMatchObject({ balance: '-11000.00', behind: '0.00' })
 })

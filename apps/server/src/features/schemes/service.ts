@@ -6,7 +6,7 @@ import { isStillReferenced } from '../../platform/database/failures'
 import { createOnce } from '../../platform/idempotency'
 import { fieldRefusal, Refusal } from '../../platform/refusal'
 import { refuseIfStale } from '../../platform/stale-edits'
-import { setFirstMonths } from '../standing/service'
+import { setFirstMonths, splitEarlierRows } from '../standing/service'
 import * as queries from './queries'
 import { requireScheme, SchemeBook, toScheme } from './records'
 
@@ -77,11 +77,9 @@ export function updateScheme(
       return { id, searchText: searchTextOf(accountNo, scheme.name) }
     })
     await queries.refreshAccounts(tx, scheme.name, refreshed)
-    await setFirstMonths(
-      tx,
-      caller,
-      accounts.map((account) => account.id)
-    )
+    const ids = accounts.map((account) => account.id)
+    await setFirstMonths(tx, caller, ids)
+    await splitEarlierRows(tx, caller, ids)
     return toScheme(scheme)
   })
 }

@@ -26,10 +26,10 @@ interface Found {
 
 const monthAt = (position: Position): string => monthOf(dateAt(position))
 
-function toMonthRow(row: queries.UnsettledRow): MonthRow {
-  const { month, due, arrears } = row
+export function toMonthRow(row: queries.UnsettledRow): MonthRow {
+  const { month, due, arrears, interest } = row
   const recovered = row.answered ? row.recovered - row.excess : null
-  return { month, due, arrears, interest: row.interest ?? 0, recovered, posted: row.posted === 1 }
+  return { month, due, arrears, interest, recovered, posted: row.posted === 1 }
 }
 
 function booksFrom(

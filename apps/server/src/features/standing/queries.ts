@@ -54,7 +54,7 @@ export async function selectAllTermsAccounts(db: Db, scope: Scope): Promise<Term
 
 // Every id below has come through a query that took the caller's scope.
 
-const rowColumns = [
+export const rowColumns = [
   ...['accountId', 'month', 'due', 'arrears', 'interest'],
   ...['answered', 'recovered', 'excess', 'posted'],
 ] as const

@@ -17,6 +17,7 @@ import { readBooks } from './books'
 import { selectLastMonths, selectTermsAccounts, type TermsAccount } from './queries'
 
 export { readBooks } from './books'
+export { splitEarlierRows } from './earlier-rows'
 export { readFirstMonthRule, setFirstMonths } from './first-months'
 export { selectAllTermsAccounts, selectTermsAccounts, type TermsAccount } from './queries'
 

@@ -150,3 +150,14 @@ test("a row after a deposit's term collects its arrears, and adds nothing", asyn
   expect((await read(thrift)).behind).toBe('0.00')
   expect((await paymentIn(thrift, '2026-05'))?.status).toBe('made_up')
 })
+
+test('a month that was made up before the account had terms is not asked for again', async () => {
+  const { api, openThrift, uploadAndPost, read, paymentIn } = await setUp()
+  const params = await openThrift({ monthlyAmount: undefined, firstMonth: undefined })
+  await uploadAndPost('2026-05', ['1,TD-1,1500,0'], '2026-06-05')
+  await uploadAndPost('2026-06', ['1,TD-1,3000,3000'], '2026-07-05')
+  await uploadAndPost('2026-07', ['1,TD-1,1500,1000'], '2026-08-05')
+  await api.accounts.update({ params, body: { monthlyAmount: '1500', firstMonth: '2026-05' } })
+  expect(await read(params)).toMatchObject({ behind: '500.00', oldestShortMonth: '2026-07' })
+  expect((await paymentIn(params, '2026-05'))?.status).toBe('made_up')
+})
