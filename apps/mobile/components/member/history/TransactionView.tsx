@@ -148,7 +148,7 @@ export function TransactionView(props: TransactionViewProps): ReactElement {
             <Headline {...entry} />
             {detail && children?.(detail)}
             <LinkedEntries row={entry.row} pairedAccount={detail?.pairedAccount} base={base} />
-            <HowWorkedOut row={entry.row} />
+            <HowWorkedOut row={entry.row} accountNo={entry.account.accountNo} />
             <Facts {...entry} />
             <ReceiptButton transaction={entry.row} />
             {isOwn && !children && (

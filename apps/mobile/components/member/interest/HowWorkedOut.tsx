@@ -2,7 +2,7 @@ import Calculator from 'lucide-react-native/icons/calculator'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import type { EntryWorking, Transaction } from '@coop/contracts'
-import { formatMonthSpan, lastDayOf, monthName, toDecimal, toMinor } from '@coop/domain'
+import { formatMonthSpan, toDecimal, toMinor } from '@coop/domain'
 import {
   Button,
   DetailRow,
@@ -17,26 +17,27 @@ import {
 } from '@/components/ui'
 import { useWorking } from '@/hooks/data/useInterest'
 import { useFormat } from '@/hooks/ui/useFormat'
-import type { Formats } from '@/lib/format'
 import { wordsFor } from './workingWords'
 
 const TITLE = 'How was this worked out?'
 
-/** One month's sum in full, for a reader who wants to check it on a calculator. */
-function exampleOf({ basis, months, ratePercent }: EntryWorking, format: Formats): string | null {
-  const first = months.find(({ interest }) => toMinor(interest) > 0)
-  if (!first || basis === 'monthly_deposit') return null
-  const days = Number(lastDayOf(first.month).slice(8))
-  const share = basis === 'daily' ? `× ${days} days ÷ 365` : '÷ 12'
-  const sum = `${format.money(first.balance)} × ${Number(ratePercent)}% ${share}`
-  return `For ${monthName(first.month)}: ${sum}, which comes to ${format.money(first.interest)} after rounding.`
+interface EntryProps {
+  row: Transaction
+  /** Of the account that the entry is in, which need not be the one that earned it. */
+  accountNo: string
 }
 
-function Months({ working }: { working: EntryWorking }): ReactElement {
+type WorkingProps = EntryProps & { working: EntryWorking }
+
+function Months({
+  working,
+  row,
+  balanceTitle,
+}: WorkingProps & { balanceTitle: string }): ReactElement {
   const columns = [
     { title: 'Month', width: 68 },
-    { title: wordsFor(working).column, align: 'right' },
-    { title: 'Interest', width: 84, align: 'right' },
+    { title: balanceTitle, align: 'right' },
+    { title: row.category === 'dividend' ? 'Dividend' : 'Interest', width: 84, align: 'right' },
   ] as const
   return (
     <RowGroup>
@@ -56,56 +57,63 @@ function Months({ working }: { working: EntryWorking }): ReactElement {
   )
 }
 
-function Explanation({ working, row }: { working: EntryWorking; row: Transaction }): ReactElement {
-  const format = useFormat()
-  const { total, paidBefore, roundTo, months } = working
+/** Where the entry is not simply the total: paid into another account, or paid in parts. */
+function Sums({ working, accountNo }: WorkingProps): ReactElement {
+  const { total, paidBefore } = working
   const left = toMinor(total) - toMinor(paidBefore)
-  const example = exampleOf(working, format)
-  const rounding = roundTo === '1.00' ? 'to a whole amount' : 'once'
+  return (
+    <RowGroup>
+      <DetailRow label={`Total for ${working.accountNo}`} value={<Money strong amount={total} />} />
+      {working.accountNo !== accountNo && <DetailRow label="Paid into" value={accountNo} />}
+      {toMinor(paidBefore) !== 0 && (
+        <DetailRow label="Credited earlier" value={<Money amount={paidBefore} />} />
+      )}
+      {toMinor(paidBefore) !== 0 && (
+        <DetailRow
+          label={left < 0 ? 'Taken back by this entry' : 'Added by this entry'}
+          value={<Money strong amount={toDecimal(Math.abs(left))} />}
+        />
+      )}
+    </RowGroup>
+  )
+}
+
+function Explanation(props: WorkingProps): ReactElement {
+  const { working, row, accountNo } = props
+  const format = useFormat()
+  const words = wordsFor(working, accountNo, format)
+  const left = toMinor(working.total) - toMinor(working.paidBefore)
   return (
     <>
-      <Text variant="large">{wordsFor(working).rule}</Text>
-      {example !== null && <Text tone="muted">{example}</Text>}
-      {/* A keyboard needs somewhere to stand, to scroll the sheet. */}
-      <View tabIndex={0}>
-        <Months working={working} />
-      </View>
-      <RowGroup>
-        <DetailRow
-          label={`Total for ${working.accountNo}`}
-          value={<Money strong amount={total} />}
-        />
-        {toMinor(paidBefore) !== 0 && (
-          <DetailRow label="Credited earlier" value={<Money amount={paidBefore} />} />
-        )}
-        {toMinor(paidBefore) !== 0 && (
-          <DetailRow
-            label={left < 0 ? 'Taken back by this entry' : 'Added by this entry'}
-            value={<Money strong amount={toDecimal(Math.abs(left))} />}
-          />
-        )}
-      </RowGroup>
-      {months.length > 1 && (
-        <Text variant="caption" tone="muted">
-          {`The total is rounded ${rounding}, and the last month takes the difference.`}
-        </Text>
-      )}
       {Math.abs(left) !== toMinor(row.amount) && (
         <Notice
           kind="warning"
           message={`The office has since corrected this entry to ${format.money(row.amount)}.`}
         />
       )}
+      {words.recalculated && <Notice message={words.recalculated} />}
+      <Sums {...props} />
+      <Text variant="large">{words.rule}</Text>
+      {words.example && <Text tone="muted">{words.example}</Text>}
+      {/* A keyboard needs somewhere to stand, to scroll the sheet. */}
+      <View tabIndex={0}>
+        <Months {...props} balanceTitle={words.column} />
+      </View>
+      {words.rounding && (
+        <Text variant="caption" tone="muted">
+          {words.rounding}
+        </Text>
+      )}
     </>
   )
 }
 
-function WorkingOf({ row }: { row: Transaction }): ReactElement {
+function WorkingOf(entry: EntryProps): ReactElement {
   return (
-    <QueryState query={useWorking(row.id)}>
+    <QueryState query={useWorking(entry.row.id)}>
       {({ working }) =>
         working ? (
-          <Explanation working={working} row={row} />
+          <Explanation working={working} {...entry} />
         ) : (
           <Text variant="large">
             The office entered this figure itself, so the app has no working for it. Use “Ask about
@@ -118,14 +126,14 @@ function WorkingOf({ row }: { row: Transaction }): ReactElement {
 }
 
 /** For an interest or dividend entry: the rule in a sentence, and the sums month by month. */
-export function HowWorkedOut({ row }: { row: Transaction }): ReactNode {
+export function HowWorkedOut({ row, accountNo }: EntryProps): ReactNode {
   const [open, setOpen] = useState(false)
   if (row.category !== 'interest' && row.category !== 'dividend') return null
   return (
     <>
       <Button icon={Calculator} label={TITLE} onPress={() => setOpen(true)} />
       <Sheet title={TITLE} visible={open} onClose={() => setOpen(false)}>
-        <WorkingOf row={row} />
+        <WorkingOf row={row} accountNo={accountNo} />
       </Sheet>
     </>
   )
