@@ -80,7 +80,7 @@ function RenewForm({ deposit, onDone }: ClosingProps): ReactElement {
       <Text
         variant="caption"
         tone="muted"
-      >{`${deposit.accountNo} is closed, and keeps its history.`}</Text>
+      >{`Renewing closes ${deposit.accountNo}. Its history is kept.`}</Text>
     </Form>
   )
 }

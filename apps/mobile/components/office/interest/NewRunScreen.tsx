@@ -5,8 +5,8 @@ import type { NewRun, RunOutcome } from '@coop/contracts'
 import { accountRules, countOf } from '@coop/domain'
 import { Screen } from '@/components/layout'
 import { BatchTotals } from '@/components/office/batches/BatchTotals'
-import { Button, EmptyState, Notice, QueryState } from '@/components/ui'
-import { previewRun, usePostRun } from '@/hooks/data/useInterest'
+import { Button, EmptyState, NoData, Notice, QueryState } from '@/components/ui'
+import { previewRun, usePostRun, useRuns } from '@/hooks/data/useInterest'
 import { useSchemes } from '@/hooks/data/useSchemes'
 import { useRecordPaths } from '@/hooks/ui/useRecordPaths'
 import { isPassing, isRefusal, messageOf } from '@/lib/errors'
@@ -76,6 +76,7 @@ function Preview({ asked, preview, onLookAgain, onChange }: PreviewProps): React
 
 export function NewRunScreen(): ReactElement {
   const query = useSchemes()
+  const runs = useRuns()
   const [asked, setAsked] = useState<NewRun>()
   const [preview, setPreview] = useState<RunOutcome>()
   const look = async (run: NewRun): Promise<void> => {
@@ -101,7 +102,17 @@ export function NewRunScreen(): ReactElement {
           const [first, ...rest] = all.filter(
             (scheme) => accountRules[scheme.type].isSavings && scheme.activeAccounts > 0
           )
-          if (first) return <RunForm schemes={[first, ...rest]} earlier={asked} onPreview={look} />
+          if (!runs.items) return <NoData query={runs} />
+          if (first) {
+            return (
+              <RunForm
+                schemes={[first, ...rest]}
+                runs={runs.items}
+                earlier={asked}
+                onPreview={look}
+              />
+            )
+          }
           return (
             <EmptyState
               icon={Percent}

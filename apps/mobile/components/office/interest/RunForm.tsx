@@ -1,6 +1,12 @@
 import { useEffect, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
-import { newRunSchema, runCategories, type NewRun, type Scheme } from '@coop/contracts'
+import {
+  newRunSchema,
+  runCategories,
+  type InterestRun,
+  type NewRun,
+  type Scheme,
+} from '@coop/contracts'
 import {
   addMonths,
   interestMethods,
@@ -25,6 +31,7 @@ import { useIdentity } from '@/hooks/data/useIdentity'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { useZodForm } from '@/hooks/ui/useZodForm'
 import { explainMethod, runCategoryNames } from './runWords'
+import { lastRunOf, suggestedRun } from './suggestedRun'
 
 const categoryOptions = runCategories.map((value) => ({ value, label: runCategoryNames[value] }))
 const methodOptions = interestMethods.map((value) => ({ value, label: methodWords[value].name }))
@@ -32,21 +39,16 @@ const roundingOptions = roundings.map((value) => ({ value, label: roundingNames[
 
 const MONTHS_OFFERED = 72
 
-type SchemeTerms = Pick<NewRun, 'ratePercent' | 'method' | 'day' | 'roundTo' | 'payToSchemeId'>
-
-function termsOf({ id, ratePercent, method, day, roundTo }: Scheme): SchemeTerms {
-  return { ratePercent: ratePercent ?? '', method, day, roundTo, payToSchemeId: id }
-}
-
 interface RunFormProps {
   /** Savings schemes that have accounts. */
   schemes: [Scheme, ...Scheme[]]
+  runs: InterestRun[]
   /** What was typed before the preview, when the office comes back to change it. */
   earlier: NewRun | undefined
   onPreview: (run: NewRun) => Promise<unknown>
 }
 
-export function RunForm({ schemes, earlier, onPreview }: RunFormProps): ReactElement {
+export function RunForm({ schemes, runs, earlier, onPreview }: RunFormProps): ReactElement {
   const format = useFormat()
   const { yearStarts, lockedThrough } = useIdentity().society
   const today = format.today()
@@ -58,17 +60,12 @@ export function RunForm({ schemes, earlier, onPreview }: RunFormProps): ReactEle
   const first =
     schemes.find((scheme) => scheme.method) ??
     schemes.reduce((most, next) => (next.activeAccounts > most.activeAccounts ? next : most))
-  const form = useZodForm(
-    newRunSchema,
-    earlier ?? {
-      schemeId: first.id,
-      category: 'interest',
-      fromMonth: addMonths(thisYear, -12),
-      toMonth: addMonths(thisYear, -1),
-      date: dateFor(addMonths(thisYear, -1)),
-      ...termsOf(first),
-    }
-  )
+  const lastYear = { fromMonth: addMonths(thisYear, -12), toMonth: addMonths(thisYear, -1) }
+  const suggest = (scheme: Scheme): NewRun => {
+    const run = suggestedRun(scheme, lastRunOf(scheme.id, runs), { lastYear, lastOver })
+    return { ...run, date: dateFor(run.toMonth) }
+  }
+  const form = useZodForm(newRunSchema, earlier ?? suggest(first))
   const { control } = form
   const [schemeId, method, day, ratePercent] = useWatch({
     control,
@@ -78,11 +75,12 @@ export function RunForm({ schemes, earlier, onPreview }: RunFormProps): ReactEle
     () =>
       form.watch((values, { name }) => {
         const scheme = name === 'schemeId' && schemes.find(({ id }) => id === values.schemeId)
-        if (scheme) form.reset({ ...form.getValues(), ...termsOf(scheme) })
+        if (scheme) form.reset(suggest(scheme))
         if (name === 'toMonth' && values.toMonth) form.setValue('date', dateFor(values.toMonth))
       }).unsubscribe
   )
   const months = { control, from: addMonths(lastOver, -MONTHS_OFFERED), to: lastOver }
+  const last = lastRunOf(schemeId, runs)
   const dayLabel = method && methodWords[method].day
   const payees = schemes.map(({ id, name }) => ({
     value: id,
@@ -94,6 +92,7 @@ export function RunForm({ schemes, earlier, onPreview }: RunFormProps): ReactEle
         control={control}
         name="schemeId"
         label="Scheme"
+        hint={last && `Last paid: ${last.batch.title}.`}
         options={schemes.map(({ id, name }) => ({ value: id, label: name }))}
       />
       <ChoiceField

@@ -27,11 +27,11 @@ function grouped({ lines, skipped }: RunOutcome): (RunLine & { heading: string }
   return [
     ...under('Left out', skipped),
     ...under(
-      'Paid, with a note',
+      'To post, with a note',
       lines.filter((line) => line.note)
     ),
     ...under(
-      'Paid',
+      'To post',
       lines.filter((line) => !line.note)
     ),
   ]
