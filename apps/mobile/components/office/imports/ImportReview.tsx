@@ -60,7 +60,9 @@ export function ImportReview({ kind, file, matched, frame }: ImportReviewProps):
   const checking = useImportPreview(kind, matched, { answers, enabled: !isSaving })
   const { preview, refusal } = checking.data ?? {}
   const questions = (preview ?? refusal)?.questions ?? []
-  const isChecking = !isSaving && (checking.isPending || checking.isFetching)
+  // A refresh of the same preview, as on reconnecting, leaves it and its button in place.
+  const isNew = checking.isPlaceholderData || (checking.isFetching && !checking.data)
+  const isChecking = !isSaving && (checking.isPending || isNew)
 
   const top = !isSaving && (
     <>
