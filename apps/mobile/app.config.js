@@ -58,7 +58,7 @@ module.exports = {
     './bundling/downloadsOutOfBackups',
     // An app built with the iOS 27 SDK stops at launch unless it has adopted scenes.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
-    ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 120, backgroundColor: PAGE },

@@ -5,10 +5,17 @@ const { withNativeWind } = require('nativewind/metro')
 const { isUnused } = require('./bundling/unusedModules')
 
 const config = getDefaultConfig(__dirname)
-const sourceFile = (path) => ({ type: 'sourceFile', filePath: require.resolve(path) })
+const leftOut = { type: 'sourceFile', filePath: require.resolve('./bundling/leftOut') }
 
 // The address is compiled into the bundle, so another address must not reuse the cache.
 config.cacheVersion = `server:${process.env.EXPO_PUBLIC_SERVER_URL ?? ''}`
+
+// A module runs when it is first used, so starting the app costs only what Home uses.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+})
+
+config.resolver.assetExts.push('woff2')
 
 // The router needs the name of every route before it has downloaded them.
 const routeNames = readdirSync(join(__dirname, 'app'), { recursive: true })
@@ -17,16 +24,9 @@ const routeNames = readdirSync(join(__dirname, 'app'), { recursive: true })
 writeFileSync(join(__dirname, 'bundling/routeNames.json'), JSON.stringify(routeNames.sort()))
 
 config.resolver.resolveRequest = (context, name, platform) => {
-  if (name === 'expo-router/_ctx' && platform === 'web' && !context.dev) {
-    return sourceFile('./bundling/webRoutes')
-  }
-  // While a route downloads, the router ignores a layout's own fallback and draws nothing.
-  if (name === './views/SuspenseFallback' && platform === 'web') {
-    return sourceFile('./components/layout/SuspenseFallback.tsx')
-  }
   const resolved = context.resolveRequest(context, name, platform)
   const unused = resolved.type === 'sourceFile' && isUnused(resolved.filePath, platform)
-  return unused ? sourceFile('./bundling/leftOut') : resolved
+  return unused ? leftOut : resolved
 }
 
 module.exports = withNativeWind(config, {

@@ -14,5 +14,5 @@ async function compress(path) {
 }
 
 for (const name of readdirSync(dist, { recursive: true })) {
-  if (/\.(js|css|html|ttf|ico)$/.test(name)) compress(join(dist, name))
+  if (/\.(js|css|html|ico)$/.test(name)) compress(join(dist, name))
 }

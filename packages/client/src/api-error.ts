@@ -1,4 +1,6 @@
-import { errorReplySchema, messages, type ErrorCode, type ErrorReply } from '@coop/contracts'
+import type { ErrorCode, ErrorReply } from '@coop/contracts'
+import { errorReplySchema } from '@coop/contracts/errors'
+import { messages } from '@coop/contracts/messages'
 
 type Details = ErrorReply['error']
 

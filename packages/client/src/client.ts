@@ -9,16 +9,16 @@ type Resource<Group> = {
 /** A function for each endpoint: `client.ledger.post({ params: { id }, body })`. */
 export type Client = { [Name in keyof typeof resources]: Resource<(typeof resources)[Name]> }
 
-function mapValues<From, To>(
-  source: Record<string, From>,
-  convert: (value: From) => To
-): Record<string, To> {
-  return Object.fromEntries(Object.entries(source).map(([key, value]) => [key, convert(value)]))
-}
-
 export function createClient(options: ClientOptions): Client {
   const send = createTransport(options)
-  return mapValues<Record<string, Endpoint>, unknown>(resources, (group) =>
-    mapValues(group, (endpoint) => send.bind(null, endpoint))
-  ) as Client
+  const callsOf = (group: Record<string, Endpoint>): object =>
+    Object.fromEntries(Object.entries(group).map(([name, to]) => [name, send.bind(null, to)]))
+  const client = {}
+  for (const name of Object.keys(resources) as (keyof Client)[]) {
+    // In the app, a resource's schemas are built when it is first read, and not at start-up.
+    let calls: object | undefined
+    const get = (): object => (calls ??= callsOf(resources[name]))
+    Object.defineProperty(client, name, { get, enumerable: true })
+  }
+  return client as Client
 }

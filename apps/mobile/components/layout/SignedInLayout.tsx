@@ -1,6 +1,6 @@
-import { useIsFocused } from 'expo-router'
+import { useIsFocused, usePathname } from 'expo-router'
 import { Tabs } from 'expo-router/js-tabs'
-import type { ReactElement, ReactNode } from 'react'
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react'
 import { Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { Identity } from '@coop/contracts'
@@ -11,6 +11,7 @@ import { PaneWidthContext } from '@/hooks/ui/usePane'
 import { useEntryAlerts } from '@/hooks/data/useEntryAlerts'
 import { useHistoryPrefetch } from '@/hooks/data/useRecentHistory'
 import { useSavedLists } from '@/hooks/data/useSavedLists'
+import { usePlace } from '@/store/place'
 import { useSession } from '@/store/session'
 import { Covered } from './Covered'
 import { RAIL_WIDTH, TabBar } from './TabBar'
@@ -30,6 +31,12 @@ function TabScene({ children }: { children: ReactNode }): ReactElement {
   )
 }
 
+function PlaceWatcher(): null {
+  const pathname = usePathname()
+  useLayoutEffect(() => usePlace.setState({ pathname }), [pathname])
+  return null
+}
+
 function Sections({ identity }: { identity: Identity }): ReactElement {
   const { isWide, width } = useBreakpoint()
   const { left, right } = useSafeAreaInsets()
@@ -40,6 +47,7 @@ function Sections({ identity }: { identity: Identity }): ReactElement {
   return (
     <IdentityContext value={identity}>
       <PaneWidthContext value={width - left - right - (isWide ? RAIL_WIDTH : 0)}>
+        <PlaceWatcher />
         <Tabs
           backBehavior={BACK_BEHAVIOR}
           tabBar={(props) => <TabBar {...props} />}

@@ -1,27 +1,33 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular'
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold'
-import { FontDisplay, useFonts } from 'expo-font'
 import { SplashScreen } from 'expo-router'
-import { useEffect } from 'react'
-import { Platform } from 'react-native'
-import { fonts } from '@/lib/theme'
+import { useDeferredValue, useEffect, useState } from 'react'
+import { loadFonts } from '@/lib/device/fonts'
+import { warn } from '@/lib/errors'
 import { watchConnectivity } from '@/store/connectivity'
 import { restoreSession, suspendSession, useSession } from '@/store/session'
+import { homeOptions } from './useHome'
 
 void SplashScreen.preventAutoHideAsync()
 
-/** Reads the session and the cache from the device, with no request. True once screens can draw. */
+/** With no saved balance to show, the request travels while the screens are being built. */
+function askForHome(): void {
+  const { session, queryClient } = useSession.getState()
+  if (session && !queryClient.getQueryData(homeOptions.queryKey)) {
+    void queryClient.prefetchQuery(homeOptions)
+  }
+}
+
+/** Reads the session and the cache from the device. True once screens can draw. */
 export function useStartUp(): boolean {
-  const [fontsLoaded, fontError] = useFonts({
-    [fonts.regular]: { uri: Inter_400Regular, display: FontDisplay.SWAP },
-    [fonts.strong]: { uri: Inter_600SemiBold, display: FontDisplay.SWAP },
-  })
+  const [hasFonts, setHasFonts] = useState(false)
   const restored = useSession((state) => state.restored)
-  // A browser draws with its own font until ours arrives.
-  const ready = restored && (fontsLoaded || fontError !== null || Platform.OS === 'web')
+  // Deferred, so that the screens are drawn before their effects start on anything else.
+  const ready = useDeferredValue(restored && hasFonts)
 
   useEffect(() => {
-    void restoreSession()
+    void loadFonts()
+      .catch(warn)
+      .then(() => setHasFonts(true))
+    void restoreSession().then(askForHome)
     return suspendSession
   }, [])
   useEffect(() => watchConnectivity(), [])

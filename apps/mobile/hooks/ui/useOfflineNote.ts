@@ -1,5 +1,5 @@
 import { createContext, use, useEffect } from 'react'
-import { messages } from '@coop/contracts'
+import { messages } from '@coop/contracts/messages'
 
 export const OFFLINE_NOTE = `${messages.needsInternet} to send or download`
 

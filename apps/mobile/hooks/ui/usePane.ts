@@ -1,5 +1,6 @@
 import { router, useIsFocused, usePathname } from 'expo-router'
 import { createContext, use, useEffect, useRef } from 'react'
+import { usePlace } from '@/store/place'
 import { useBreakpoint } from './useBreakpoint'
 import { useTextScale } from './useTextScale'
 
@@ -51,8 +52,8 @@ export function sectionOf(path: string): string {
 /** Opens an address: beside the list where called from a list pane, otherwise as a new screen. */
 export function useOpen(): (href: string) => void {
   const pane = usePane()
-  const here = sectionOf(usePathname())
   return (href) => {
+    const here = sectionOf(usePlace.getState().pathname)
     // A detail of another section is told where Back should return to.
     const isAway = sectionOf(href) !== here && href.lastIndexOf('/') > 0
     if (pane?.side === 'list' && href.startsWith(`${pane.base}/`)) pane.open(href)
@@ -68,13 +69,12 @@ interface OpenLink {
 
 export function useOpenLink(href: string | undefined): OpenLink {
   const pane = usePane()
-  const pathname = usePathname()
   const open = useOpen()
   const opensBeside = pane?.side === 'list' && pane.split && href !== undefined
   return {
     opensBeside,
-    isOpen: opensBeside && `${pathname}/`.startsWith(`${href}/`),
-    open: () => href !== undefined && pathname !== href && open(href),
+    isOpen: usePlace(({ pathname }) => opensBeside && `${pathname}/`.startsWith(`${href}/`)),
+    open: () => href !== undefined && usePlace.getState().pathname !== href && open(href),
   }
 }
 
