@@ -31,6 +31,9 @@ module.exports = {
     spacing: Object.fromEntries(Object.entries(spacing).map(([key, v]) => [key, inPixels(v)])),
     extend: {
       borderRadius: { control: '12px', card: '16px', sheet: '24px' },
+      backgroundImage: {
+        'corner-glow': `radial-gradient(360px at 0 0, ${colors.glow}, ${colors.page})`,
+      },
       maxWidth: { form: '560px' },
       fontFamily: {
         regular: [fonts.regular, 'system-ui', 'sans-serif'],

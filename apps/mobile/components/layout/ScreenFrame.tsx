@@ -20,6 +20,9 @@ export interface ScreenFrameProps extends Partial<HeaderProps> {
   children?: ReactNode
 }
 
+// One element, so that it is drawn once however often its screen is.
+const glow = <Glow />
+
 const NARROW = 'w-full max-w-[592px] self-center'
 
 function Scroller({ narrow, children }: ScreenFrameProps): ReactElement {
@@ -61,7 +64,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
           className="flex-1 overflow-hidden bg-page"
           style={{ paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom }}
         >
-          {!(pane?.side === 'detail' && pane.split) && <Glow />}
+          {!(pane?.side === 'detail' && pane.split) && glow}
           <DataBanner buttonsOff={buttonsOff > 0} />
           <ButtonsOffContext value={setButtonsOff}>
             <View className={narrow ? NARROW : ''}>

@@ -1,16 +1,17 @@
-import { router, usePathname } from 'expo-router'
+import { router } from 'expo-router'
 import type { BottomTabBarProps } from 'expo-router/js-tabs'
 import House from 'lucide-react-native/icons/house'
 import Menu from 'lucide-react-native/icons/menu'
 import Newspaper from 'lucide-react-native/icons/newspaper'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import Wallet from 'lucide-react-native/icons/wallet'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
 import { Text } from '@/components/ui/display/Text'
 import { useBreakpoint } from '@/hooks/ui/useBreakpoint'
 import { useIdentity } from '@/hooks/data/useIdentity'
 import { colors } from '@/lib/theme'
+import { usePlace } from '@/store/place'
 
 export const RAIL_WIDTH = 88
 
@@ -28,10 +29,17 @@ interface TabButtonProps {
   tab: Tab
   selected: boolean
   inRail: boolean
-  onPress: () => void
+  navigation: BottomTabBarProps['navigation']
 }
 
-function TabButton({ tab, selected, inRail, onPress }: TabButtonProps): ReactElement {
+const TabButton = memo(function TabButton(props: TabButtonProps): ReactElement {
+  const { tab, selected, inRail, navigation } = props
+  // A tab reopens where it was left; pressing it again goes to its first screen.
+  const onPress = (): void => {
+    const { routes, index } = navigation.getState()
+    if (tab.route !== routes[index]?.name) navigation.navigate(tab.route)
+    else if (usePlace.getState().pathname !== tab.href) router.dismissTo(tab.href)
+  }
   return (
     <Pressable
       role="tab"
@@ -47,23 +55,17 @@ function TabButton({ tab, selected, inRail, onPress }: TabButtonProps): ReactEle
       </Text>
     </Pressable>
   )
-}
+})
 
 /** Bottom tabs on a phone, a rail on a tablet. Sections with no tab of their own count as More. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { isWide } = useBreakpoint()
-  const pathname = usePathname()
   const isAdmin = useIdentity().member.role === 'admin'
   const shown = tabs.filter((tab) => tab.route !== 'admin' || (isAdmin && isWide))
   const current = state.routes[state.index]?.name
   // What's new opens from Home.
   const section = current === 'activity' ? 'index' : current
   const selected = shown.find((tab) => tab.route === section)?.route ?? 'more'
-  // A tab reopens where it was left; pressing it again goes to its first screen.
-  const press = ({ route, href }: Tab): void => {
-    if (route !== current) navigation.navigate(route)
-    else if (pathname !== href) router.dismissTo(href)
-  }
   return (
     <View
       role="tablist"
@@ -80,7 +82,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           tab={tab}
           selected={tab.route === selected}
           inRail={isWide}
-          onPress={() => press(tab)}
+          navigation={navigation}
         />
       ))}
     </View>

@@ -2,7 +2,13 @@ import { router, Stack } from 'expo-router'
 import { useMemo, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useBreakpoint } from '@/hooks/ui/useBreakpoint'
-import { PaneContext, PaneWidthContext, usePaneWidth, type Pane } from '@/hooks/ui/usePane'
+import {
+  DetailOpenContext,
+  PaneContext,
+  PaneWidthContext,
+  usePaneWidth,
+  type Pane,
+} from '@/hooks/ui/usePane'
 import { Covered, coveredScene } from './Covered'
 import { keptStackOptions } from './navigation'
 
@@ -45,32 +51,36 @@ function Panes({
   const panes = useMemo((): Record<Pane['side'], Pane> => {
     const open = (href: string): void =>
       split ? replaceDetail(navigation, href) : router.push(href)
-    const pane = { base, split, detailOpen, open, setEmpty }
+    const pane = { base, split, open, setEmpty }
     return { list: { ...pane, side: 'list' }, detail: { ...pane, side: 'detail' } }
-  }, [base, split, detailOpen, navigation])
+  }, [base, split, navigation])
 
   // One tree at every width, so that rotating keeps selection, filters and scroll positions.
   return (
-    <View className="flex-1">
-      <Covered
-        when={!split && detailOpen}
-        className={`absolute inset-y-0 left-0 border-line ${beside ? 'border-r' : 'border-r-0'}`}
-        style={{ width: beside ? listWidth : '100%' }}
-      >
-        <PaneContext value={panes.list}>
-          <PaneWidthContext value={listWidth}>{list}</PaneWidthContext>
-        </PaneContext>
-      </Covered>
-      <Covered
-        when={!detailOpen}
-        className="flex-1"
-        style={{ marginLeft: split ? sideWidth : 0, pointerEvents: detailOpen ? 'auto' : 'none' }}
-      >
-        <PaneContext value={panes.detail}>
-          <PaneWidthContext value={split ? width - sideWidth : width}>{children}</PaneWidthContext>
-        </PaneContext>
-      </Covered>
-    </View>
+    <DetailOpenContext value={detailOpen}>
+      <View className="flex-1">
+        <Covered
+          when={!split && detailOpen}
+          className={`absolute inset-y-0 left-0 border-line ${beside ? 'border-r' : 'border-r-0'}`}
+          style={{ width: beside ? listWidth : '100%' }}
+        >
+          <PaneContext value={panes.list}>
+            <PaneWidthContext value={listWidth}>{list}</PaneWidthContext>
+          </PaneContext>
+        </Covered>
+        <Covered
+          when={!detailOpen}
+          className="flex-1"
+          style={{ marginLeft: split ? sideWidth : 0, pointerEvents: detailOpen ? 'auto' : 'none' }}
+        >
+          <PaneContext value={panes.detail}>
+            <PaneWidthContext value={split ? width - sideWidth : width}>
+              {children}
+            </PaneWidthContext>
+          </PaneContext>
+        </Covered>
+      </View>
+    </DetailOpenContext>
   )
 }
 

@@ -1,6 +1,16 @@
 import { useQueryClient } from '@tanstack/react-query'
 import { useFocusEffect } from 'expo-router'
-import { createContext, use, useCallback, useEffect, useId, useMemo, useRef, useState } from 'react'
+import {
+  createContext,
+  startTransition,
+  use,
+  useCallback,
+  useEffect,
+  useId,
+  useMemo,
+  useRef,
+  useState,
+} from 'react'
 import { isGone, isRefusal } from '@/lib/errors'
 import { FRESH_FOR_MS } from '@/lib/queryClient'
 import { useOnline, useReconnectedAt } from '@/store/connectivity'
@@ -109,7 +119,10 @@ export function useScreenSources(): ScreenData {
   const [byId, setById] = useState<Record<string, Source>>({})
   const [waiting, setWaiting] = useState(false)
   const report = useCallback<ScreenData['report']>((id, source) => {
-    setById(({ [id]: _previous, ...others }) => (source ? { ...others, [id]: source } : others))
+    // A transition, so that a new screen is shown before its frame is drawn a second time.
+    startTransition(() =>
+      setById(({ [id]: _previous, ...others }) => (source ? { ...others, [id]: source } : others))
+    )
   }, [])
   useRefetchOnReturn(Object.values(byId))
 

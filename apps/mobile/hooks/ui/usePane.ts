@@ -1,4 +1,4 @@
-import { router, useIsFocused, usePathname } from 'expo-router'
+import { router, useIsFocused } from 'expo-router'
 import { createContext, use, useEffect, useRef } from 'react'
 import { usePlace } from '@/store/place'
 import { useBreakpoint } from './useBreakpoint'
@@ -10,13 +10,14 @@ export interface Pane {
   base: string
   /** Whether list and detail are side by side. */
   split: boolean
-  detailOpen: boolean
   open: (href: string) => void
   /** A list with nothing to open takes the whole width, so that no blank pane is beside it. */
   setEmpty: (empty: boolean) => void
 }
 
 export const PaneContext = createContext<Pane | null>(null)
+/** Apart from `Pane`, so that opening a detail does not draw every row of its list again. */
+export const DetailOpenContext = createContext(false)
 export const PaneWidthContext = createContext<number | null>(null)
 
 export function usePane(): Pane | null {
@@ -84,11 +85,12 @@ export function useOpenLink(href: string | undefined): OpenLink {
  */
 export function useOpenFirst(href: string | undefined, settled = true): void {
   const pane = usePane()
-  const atList = usePathname() === pane?.base
+  const opensBeside = pane?.side === 'list' && pane.split
+  const atList = usePlace(({ pathname }) => opensBeside && pathname === pane.base)
   const focused = useIsFocused()
   const hadDetail = useRef(false)
-  const detailOpen = pane?.detailOpen === true
-  const vacant = pane?.side === 'list' && pane.split && !detailOpen && atList && focused
+  const detailOpen = opensBeside && use(DetailOpenContext)
+  const vacant = !detailOpen && atList && focused
   useEffect(() => {
     hadDetail.current ||= detailOpen
     if (vacant && href !== undefined && (settled || !hadDetail.current)) router.replace(href)

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams, usePathname } from 'expo-router'
-import { useEffect, useRef } from 'react'
-import { usePane } from './usePane'
+import { use, useEffect, useRef } from 'react'
+import { DetailOpenContext, usePane } from './usePane'
 import { useStillOpen } from './useStillOpen'
 
 /** The `[id]` in this screen's address. */
@@ -30,11 +30,12 @@ export function useRecordPaths(): RecordPaths {
 /** When a list turns to another `view`, the record beside it closes. A form stays open. */
 export function useCloseOnChange(view: string | undefined): void {
   const pane = usePane()
+  const detailOpen = use(DetailOpenContext)
   const isForm = /\/(new|edit|reply)$/.test(usePathname())
   const shown = useRef(view)
   useEffect(() => {
     if (shown.current === view) return
     shown.current = view
-    if (pane?.split && pane.detailOpen && !isForm) router.dismissTo(pane.base)
+    if (pane?.split && detailOpen && !isForm) router.dismissTo(pane.base)
   })
 }

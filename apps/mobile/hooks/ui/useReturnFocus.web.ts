@@ -1,12 +1,12 @@
 import { useIsFocused } from 'expo-router'
-import { useEffect, useRef } from 'react'
+import { use, useEffect, useRef } from 'react'
 import type { ViewProps } from 'react-native'
-import { usePane } from './usePane'
+import { DetailOpenContext, usePane } from './usePane'
 
 /** Going back to a screen puts the keyboard on the button that led away from it. */
 export function useReturnFocus(): Pick<ViewProps, 'onFocus'> {
   const pane = usePane()
-  const isCovered = pane?.side === 'list' && !pane.split && pane.detailOpen
+  const isCovered = pane?.side === 'list' && !pane.split && use(DetailOpenContext)
   const isShown = useIsFocused() && !isCovered
   const last = useRef<Element>(null)
   useEffect(() => {
