@@ -1,6 +1,7 @@
 import { useInfiniteQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query'
 import { useEffect, useEffectEvent, useMemo, useState } from 'react'
-import { limits, type HistoryFilter, type RecentHistory, type Transaction } from '@coop/contracts'
+import type { HistoryFilter, RecentHistory, Transaction } from '@coop/contracts'
+import { limits } from '@coop/contracts/limits'
 import { filterRows, isSaved } from '@/lib/savedHistory'
 import { api } from './api'
 import { useIdentity } from './useIdentity'

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
-import { messages, type Account } from '@coop/contracts'
+import type { Account } from '@coop/contracts'
+import { messages } from '@coop/contracts/messages'
 import { Button, Notice } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import type { HistoryRows } from '@/hooks/data/useHistoryRows'
