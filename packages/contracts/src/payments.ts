@@ -26,6 +26,8 @@ export const paymentSchema = z.object({
   paidFor: z.array(z.string()),
   /** The part of `recovered` that was posted by hand for this month. */
   byHand: moneyValue,
+  /** The part of `recovered` that went to savings, since it was more than the loan owed. */
+  excess: moneyValue,
   /** Payments dated in the month, for no month, that `recovered` does not count. */
   otherIn: moneyValue,
   /** The sheet's credit was reversed, so it counts as nothing. */

@@ -132,11 +132,12 @@ function statusLook(payment: Payment, format: Formats): PaymentLook {
 
 /** What became of a month, in a member's words. */
 export function lookOf(payment: Payment, format: Formats): PaymentLook {
-  const { byHand, recovered, otherIn } = payment
+  const { byHand, recovered, otherIn, excess } = payment
   const look = statusLook(payment, format)
   const words = joined(
     look.words,
     isPositive(byHand) && byHand !== recovered && `${format.money(byHand)} paid at the office`,
+    isPositive(excess) && `${format.money(excess)} was not owed, and went to your savings`,
     isPositive(otherIn) && `${format.money(otherIn)} more paid in`
   )
   return { ...look, words }

@@ -75,7 +75,7 @@ test('preparing ahead counts the unposted months as posted', async () => {
 })
 
 test('what payroll deducts beyond the debt is blocked until a deposit is picked', async () => {
-  const { society, api, openLoan, openThrift, prepare, edit, post, read } = await setUp()
+  const { society, api, openLoan, openThrift, prepare, edit, post, read, paymentIn } = await setUp()
   const [loan, thrift] = [await openLoan(), await openThrift({ firstMonth: '2026-01' })]
   const sheet = await prepare('2026-01')
   await api.recovery.allRecovered({ params: sheet })
@@ -92,6 +92,7 @@ test('what payroll deducts beyond the debt is blocked until a deposit is picked'
   await post(sheet, '2026-02-05')
   expect(await read(loan)).toMatchObject({ balance: '0.00', behind: '0.00' })
   expect(await read(thrift)).toMatchObject({ balance: '2000.00', behind: '0.00' })
+  expect((await paymentIn(loan, '2026-01'))?.excess).toBe('500.00')
   await edit(sheet, loan, { recoveredAmount: '600' })
   expect([(await read(loan)).balance, (await read(thrift)).balance]).toEqual(['-20.00', '1500.00'])
 
