@@ -27,7 +27,13 @@ export interface CellHabits extends DateHabits {
 
 /** The value of an empty cell is null, and that of an amount is in minor units. */
 export type CellReading =
-  | { ok: true; value: string | number | null; decimalMark?: DecimalMark | null }
+  | {
+      ok: true
+      value: string | number | null
+      decimalMark?: DecimalMark | null
+      /** Set where an amount is marked Dr or Cr. */
+      side?: 'debit' | 'credit'
+    }
   | { ok: false; message: string }
 
 /** Stands in for a formula that a program wrote and no spreadsheet has worked out. */
@@ -103,7 +109,8 @@ function readAmountCell(cell: Cell, text: string, style: MoneyStyle, signed = fa
   // A format such as 0.00 "Dr";0.00 "Cr" shows the mark in place of the minus sign.
   if (units < 0 && !isShown(cell)) return refuse(`"${text}" has both a minus sign and Dr or Cr`)
   const isDebit = (before ?? after)?.toLowerCase() === 'dr'
-  return { ...reading, value: isDebit ? -Math.abs(units) : Math.abs(units) }
+  const value = isDebit ? -Math.abs(units) : Math.abs(units)
+  return { ...reading, value, side: isDebit ? 'debit' : 'credit' }
 }
 
 function readDateCell(cell: Cell, text: string, habits: DateHabits): CellReading {

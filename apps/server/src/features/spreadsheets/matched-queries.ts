@@ -22,6 +22,21 @@ export async function selectMatched(
   return Object.fromEntries(rows.map(({ shape, uses }) => [shape, JSON.parse(uses)]))
 }
 
+/** The kinds of file that have been saved with these headings. */
+export async function selectKindsOfShape(
+  db: Db,
+  { societyId }: Scope,
+  shape: string
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('matchedColumns')
+    .select('kind')
+    .where('societyId', '=', societyId)
+    .where('shape', '=', shape)
+    .execute()
+  return rows.map(({ kind }) => kind)
+}
+
 export async function saveMatched(
   tx: Tx,
   { caller, clock }: Context,

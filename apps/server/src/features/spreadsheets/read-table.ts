@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto'
 import { limits, SKIP, type ColumnUse, type SchemeColumn } from '@coop/contracts'
-import { countOf, textOf } from '@coop/domain'
+import { countOf, fold, textOf } from '@coop/domain'
 import { Refusal } from '../../platform/refusal'
 import { Questions } from '../batches/service'
 import type { Layout } from './columns/layout'
@@ -10,9 +10,10 @@ import { tooManyRows, type Line } from './files/tab'
 import { linesUnder, openTask, titleOf, type ReadTask } from './opening'
 import { RowProblems, type ProblemState } from './problems'
 import { readRows, type AnyRow } from './rows/cells'
+import { askAboutRemembered, askForUnread } from './rows/column-doubts'
 import { settleCommas } from './rows/commas'
 import * as doubts from './rows/doubts'
-import { compareTotals, takeFoot } from './rows/foot'
+import { compareTotals, takeFoot, takeSubtotals } from './rows/foot'
 import { headingOf, slotsOf, type Reading, type Slot } from './rows/reading'
 import { compareRowTotals } from './rows/row-totals'
 
@@ -70,12 +71,13 @@ function withContent(lines: Line[], { texts }: Match['headings'], reading: Readi
 }
 
 /** Of the values alone, so that neither encoding, spelling nor row order changes it. */
-function fingerprintOf(rows: AnyRow[], { identity }: Layout): string {
+function fingerprintOf(rows: AnyRow[], { identity }: Layout, { uses }: Match): string {
   const digests = rows.map((row) => {
     const values = [...identity.map((name) => row[name]), ...(row.inSchemes ?? [])]
     return hash('sha256', JSON.stringify(values), 'base64')
   })
-  return hash('sha256', digests.sort().join(''), 'base64url')
+  const schemes = uses.filter(isScheme).map(({ schemeName }) => fold(schemeName))
+  return hash('sha256', digests.sort().join('') + schemes.join(), 'base64url')
 }
 
 /** Each tab's lines, numbered on from the tab before. */
@@ -113,7 +115,8 @@ export async function readTable(
 
   const byTab = numberOn(headed, problems.state)
   const readsHidden = doubts.askForHidden(byTab.flat(), chosen, asking)
-  doubts.askForUnread(match, byTab, layout, asking)
+  askAboutRemembered(match, presets, asking)
+  askForUnread(match, byTab, layout, asking)
   const reading = { ...asking, slots: slotsOf(match, layout, habits) }
   const title = [titleOf(first), ...chosen.map(({ name }) => name)].join('\n')
   const balanceDate = doubts.askForBalanceDate(match, { title, presets, mapping }, asking)
@@ -123,10 +126,12 @@ export async function readTable(
     const shown = readsHidden ? all : all.filter(({ hidden }) => !hidden)
     const body = withContent(shown, first.headings, reading)
     const total = takeFoot(body, reading)
+    const { rows, totals } = takeSubtotals(body, reading)
+    if (total) totals.push(total)
     const { separator } = first.tab
-    if (separator) settleCommas(body, { separator, width }, reading)
-    if (total && problems.openChoices.length === 0) compareTotals(total, body, reading)
-    return body
+    if (separator) settleCommas(rows, { separator, width }, reading)
+    if (problems.openChoices.length === 0) compareTotals(totals, rows, reading)
+    return rows
   })
   if (lines.length > limits.tableRows) throw tooManyRows()
   if (lines.length === 0) {
@@ -139,13 +144,15 @@ export async function readTable(
   if (problems.openChoices.length === 0) compareRowTotals(rows, reading)
   if (balanceDate) for (const row of rows) row.balanceDate = balanceDate
   const { uses, headings } = match
+  // What stands under no heading in the next file may be something else.
+  const lasting = uses.map((use, at) => (use === SKIP && !headings.texts[at] ? null : use))
   return {
     ...{ rows, faultyRows, title, notes: reading.notes, problems: problems.state },
     columns: uses.flatMap((use) => (typeof use === 'string' && use !== SKIP ? [use] : [])),
     schemes: uses.flatMap((use, at) =>
       isScheme(use) ? [{ ...use, heading: headingOf(match, at) }] : []
     ),
-    fingerprint: fingerprintOf(rows, layout),
-    matched: headings.line > 0 ? { shape: headings.shape, uses } : null,
+    fingerprint: fingerprintOf(rows, layout, match),
+    matched: headings.line > 0 ? { shape: headings.shape, uses: lasting } : null,
   }
 }

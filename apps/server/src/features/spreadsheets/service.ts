@@ -10,7 +10,7 @@ import type { Questions } from '../batches/service'
 import { selectSchemes } from '../schemes/service'
 import type { Layout, RowOf } from './columns/layout'
 import { layouts } from './columns/layouts'
-import { saveMatched, selectMatched } from './matched-queries'
+import { saveMatched, selectKindsOfShape, selectMatched } from './matched-queries'
 import type { ReadTask } from './opening'
 import { RowProblems } from './problems'
 import type { TableFacts } from './read-table'
@@ -106,6 +106,22 @@ async function unpack<Item>(
   return items
 }
 
+/** A register and payroll's file both have a column for each scheme, so one passes for the other. */
+async function doubtOfKind(
+  { db, caller }: Context,
+  kind: TableKind,
+  shape: string
+): Promise<string | null> {
+  const earlier = await selectKindsOfShape(db.read, caller, shape)
+  if (earlier.includes(kind)) return null
+  const last = 'The last file with these headings was'
+  if (kind === 'recovery' && earlier.length > 0) {
+    return `${last} a register of balances. Are these amounts one month's deductions?`
+  }
+  if (!earlier.includes('recovery')) return null
+  return `${last} one month's deductions. Are these amounts the members' balances?`
+}
+
 /**
  * Reads a file off the request thread. It throws only for one that is no such table or is past a
  * limit: what is wrong with single rows is among the table's problems.
@@ -118,6 +134,8 @@ export async function readTable<Kind extends TableKind>(
 ): Promise<Table<Kind>> {
   const task = await taskOf(context, kind, file.bytes, options)
   const { problems, matched, rowCount, ...read } = await runInThread('table', task)
+  const isWide = matched !== null && read.schemes.length > 0
+  const doubt = isWide && (await doubtOfKind(context, kind, matched.shape))
   return {
     ...read,
     fileName: plainName(file.name) || kind,
@@ -125,6 +143,7 @@ export async function readTable<Kind extends TableKind>(
     faultyRows: await unpack(read.faultyRows, () => undefined),
     begin(questions) {
       questions.asked.push(...problems.questions)
+      if (doubt) questions.confirm({ topic: 'other_kind', message: doubt })
       return new RowProblems({ ...problems, questions: questions.asked }).copy()
     },
     remember: (tx) => saveMatched(tx, context, kind, matched),

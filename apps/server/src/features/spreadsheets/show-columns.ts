@@ -5,7 +5,8 @@ import { matchColumns } from './columns/match'
 import { widthOf, withHeadings } from './columns/tabs'
 import { letterOf } from './files/tab'
 import { linesUnder, openTask, titleOf, type ReadTask } from './opening'
-import { balanceDatesOf, holdsAmounts } from './rows/doubts'
+import { firstFigure } from './rows/column-doubts'
+import { balanceDatesOf } from './rows/doubts'
 import { wordsOf } from './rows/reading'
 
 const READ_LINES = 4 * limits.tableTitleRows
@@ -29,7 +30,7 @@ export async function showColumns(task: ReadTask): Promise<ColumnMatch> {
       .slice(0, SHOWN_LINES)
       .map(({ cells }) => textOf(cells[place]).slice(0, SHOWN_CHARACTERS)),
     use,
-    holdsAmounts: holdsAmounts(lines, place, habits),
+    holdsAmounts: !!firstFigure(lines, place, habits),
   }))
   return {
     tabs: tabs

@@ -19,6 +19,8 @@ export type Column = CellKind & {
   isCheck?: boolean
   /** A column of amounts that nothing else claims may be this one, so the office is asked. */
   isOffered?: boolean
+  /** It says whether the amount in this other column is a debit or a credit. */
+  sideOf?: string
 }
 
 /** What one kind of file can hold. */

@@ -134,7 +134,7 @@ const accounts = {
         signed: true,
         isOffered: true,
       },
-      side: { ...kind, label: 'Dr or Cr' },
+      side: { ...kind, label: 'Dr or Cr', sideOf: 'openingBalance' },
       monthlyAmount: optional('amount', 'Monthly amount', 'monthly subscription'),
       termMonths: optional('number', 'Term in months', 'term in months'),
     }),
@@ -167,7 +167,7 @@ const transactions = {
       'Credit (money in)',
       'credit amount, credits, cr, deposit, deposits, deposit amount, money in, receipts'
     ),
-    kind: { ...kind, aliases: [...kind.aliases, 'transaction type', 'type'] },
+    kind: { ...kind, aliases: [...kind.aliases, 'transaction type', 'type'], sideOf: 'amount' },
     amount: { ...optional('amount', 'Amount', 'transaction amount, txn amount'), signed: true },
     reference: {
       ...optional(

@@ -10,6 +10,8 @@ import { SCHEMES, type Layout } from './layout'
 export interface Match {
   headings: Headings
   uses: (ColumnUse | null)[]
+  /** What the office chose for this very file, as against what was preset. */
+  chosen: (ColumnUse | null)[]
   problems: RowError[]
 }
 
@@ -29,7 +31,7 @@ function isPossible(use: ColumnUse, { layout, schemes }: Presets): boolean {
   return layout.schemes === 'any' || schemes.some((each) => identityOf(each) === identityOf(use))
 }
 
-function labelOf(layout: Layout, use: ColumnUse): string {
+export function labelOf(layout: Layout, use: ColumnUse): string {
   if (isScheme(use)) return use.schemeName
   return use === SCHEMES ? 'a column for each scheme' : (layout.columns[use]?.label ?? use)
 }
@@ -40,11 +42,8 @@ const has = (uses: Uses, name: string): boolean => uses.some((use) => nameOf(use
 const BESIDE_SCHEMES = ['openedOn', 'total']
 
 /** A match while it is being made. */
-interface Draft {
+interface Draft extends Pick<Match, 'uses' | 'chosen'> {
   layout: Layout
-  uses: Uses
-  /** What the office chose, as against what was preset. */
-  chosen: Uses
   complain: Complain
 }
 
@@ -120,5 +119,5 @@ export function matchColumns(
     const both = `Columns ${letters[first]} and ${letters[place]} are both`
     complain(isScheme(use) ? null : use, `${both} matched to ${labelOf(layout, use)}. Keep one.`)
   })
-  return { headings, uses, problems }
+  return { headings, uses, chosen, problems }
 }

@@ -16,7 +16,7 @@ const LONGEST_TAG = 300
  * Refuses a zip that unpacks past the limit: the sizes are summed first, and yauzl stops a part
  * that outgrows its own. It also tells whether an .ods file hides rows, which SheetJS does not.
  */
-async function inspectZip(bytes: Buffer): Promise<{ hidesRows: boolean }> {
+async function inspectZip(bytes: Buffer): Promise<{ isOds: boolean; hidesRows: boolean }> {
   const zip = await fromBufferPromise(bytes)
   const entries = []
   for await (const entry of zip.eachEntry()) entries.push(entry)
@@ -32,7 +32,7 @@ async function inspectZip(bytes: Buffer): Promise<{ hidesRows: boolean }> {
       hidesRows ||= HIDDEN_ODS_ROW.test(text)
     }
   }
-  return { hidesRows }
+  return { isOds: text !== '', hidesRows }
 }
 
 async function tabsOf(
@@ -46,7 +46,8 @@ async function tabsOf(
     const found = await inspectZip(bytes).catch((error: unknown) =>
       error instanceof Refusal ? Promise.reject(error) : null
     )
-    return found && (readWorkbook(bytes, lastLine)?.map((tab) => ({ ...tab, ...found })) ?? null)
+    const tabs = found && readWorkbook(bytes, lastLine, found.isOds)
+    return tabs && tabs.map((tab) => ({ ...tab, hidesRows: found.hidesRows }))
   }
   const text = await decodeText(bytes)
   if (MARKUP.test(text)) return readWorkbook(text.trimStart(), lastLine)

@@ -23,6 +23,7 @@ function inPattern(number: number, format: string): string | null {
 
 /** What a number's format makes of it, where that says more than grouping and decimals do. */
 function shownOf(cell: XLSX.CellObject, number: number, format: string): string | null {
+  if (cell.w && SIDE.test(cell.w)) return cell.w
   if (format === 'General') return null
   if (format.endsWith('%')) return `${+(number * 100).toFixed(6)}%`
   return SIDE.test(format) ? XLSX.utils.format_cell(cell) : inPattern(number, format)
@@ -32,7 +33,7 @@ function cellOf(cell: XLSX.CellObject | undefined): Cell {
   if (!cell) return null
   if (cell.t === 'z') return cell.f ? UNCOMPUTED_FORMULA : null
   if (cell.t === 'e') return XLSX.utils.format_cell(cell) || '#N/A'
-  const { v: value = null, z: format } = cell
+  const { v: value = null, z: format = 'General' } = cell
   if (typeof value !== 'number' || typeof format !== 'string') return value
   const shown = shownOf(cell, value, format)
   return shown && shown !== String(value) ? { number: value, shown } : value
@@ -65,7 +66,11 @@ function toTab(name: string, sheet: XLSX.WorkSheet): Tab {
 }
 
 /** Every tab that has something in it, as far as `lastLine` if that is given. Null if unreadable. */
-export function readWorkbook(file: Buffer | string, lastLine?: number): Tab[] | null {
+export function readWorkbook(
+  file: Buffer | string,
+  lastLine?: number,
+  isOds = false
+): Tab[] | null {
   try {
     const { SheetNames, Sheets } = XLSX.read(file, {
       type: typeof file === 'string' ? 'string' : 'buffer',
@@ -76,7 +81,8 @@ export function readWorkbook(file: Buffer | string, lastLine?: number): Tab[] | 
       cellDates: true,
       // This brings each cell's format, and says which rows are hidden.
       cellStyles: true,
-      cellText: false,
+      // SheetJS loses some of an .ods file's formats, but the file says what each cell shows.
+      cellText: isOds,
       cellHTML: false,
     })
     const tabs = SheetNames.map((name) => Sheets[name] && toTab(name, Sheets[name]))

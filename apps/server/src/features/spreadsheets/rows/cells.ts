@@ -7,6 +7,8 @@ import type { Reading, Slot } from './reading'
 export type AnyRow = RowBase & Record<string, unknown>
 
 const MARK_NAMES = { '.': 'a decimal point', ',': 'a decimal comma' }
+const CREDIT_LOAN = 'This is marked Cr, but a loan can only be owed'
+const CREDIT_DEBIT = 'This is marked Cr, but its row says that it is a debit'
 /** What people write for "has no e-mail". */
 const NOTHING = /^(-+|0|n\/?a|nil|none|null)$/i
 
@@ -56,11 +58,17 @@ export function readRows(
     }
     const row: AnyRow = { ...empty, line: line.line }
     const before = problems.count
+    const credits: Slot[] = []
     for (const slot of slots) {
       const cell = valueOf(line, slot, mark)
       if (!cell.ok && !slot.column.isCheck) problems.add(line.line, slot.name, cell.message)
+      if (cell.ok && cell.side === 'credit' && !slot.column.isCheck) credits.push(slot)
       if (slot.isScheme) (row.inSchemes ??= []).push(cell.ok ? (cell.value as number | null) : null)
       else row[slot.name] = cell.ok ? cell.value : slot.column.isCheck ? null : undefined
+    }
+    for (const { name, isOwed } of credits) {
+      if (isOwed || row.type === 'loan') problems.add(line.line, name, CREDIT_LOAN)
+      else if ((row.kind ?? row.side) === 'debit') problems.add(line.line, name, CREDIT_DEBIT)
     }
     ;(problems.count > before ? faultyRows : rows).push(row)
   }

@@ -91,12 +91,14 @@ export function settleCommas(
   const { slots } = reading
   const fits = (cells: Cell[]): boolean => isBlank(cells.slice(width))
   const checks = slots.filter(({ column, name }) => column.isCheck || name === 'total')
-  const isValid = ({ cells }: Join): boolean =>
-    fits(cells) && isWhole(cells, slots) && checks.every(({ place }) => textOf(cells[place]))
 
   const doubts: Doubt[] = []
   for (const line of lines) {
     if (line.fault) continue
+    // Joining moves the later cells left, which must not take away the row's own check.
+    const ownChecks = checks.filter(({ place }) => textOf(line.cells[place]))
+    const isValid = ({ cells }: Join): boolean =>
+      fits(cells) && isWhole(cells, slots) && ownChecks.every(({ place }) => textOf(cells[place]))
     const joins = separator === ',' ? joinsIn(line, reading) : []
     const [join, other] = joins.filter(isValid)
     if (join && fits(line.cells) && isWhole(line.cells, slots)) {

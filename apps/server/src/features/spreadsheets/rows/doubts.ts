@@ -1,18 +1,12 @@
 import { SKIP, type Mapping } from '@coop/contracts'
-import { countOf, datesNamedIn, formatDate, readCell, textOf } from '@coop/domain'
+import { countOf, datesNamedIn, formatDate, textOf } from '@coop/domain'
 import type { CalendarDate, CellHabits } from '@coop/domain'
 import { usualUses, type Presets } from '../columns/headings'
-import type { Layout } from '../columns/layout'
 import { isScheme, type Match } from '../columns/match'
-import { letterOf, type Line, type Tab } from '../files/tab'
-import { headingOf, wordsOf, type Reading } from './reading'
-
-type Asking = Omit<Reading, 'slots'>
+import type { Line, Tab } from '../files/tab'
+import { wordsOf, type Asking, type Reading } from './reading'
 
 const LOST_LETTERS = /\?\?|\p{L}\?\p{L}/u
-const LISTED_HEADINGS = 12
-/** Enough to tell what a column holds. */
-const SAMPLED_CELLS = 1000
 
 /** Gives the tabs to read: only the first, until the office has said. */
 export function askForTabs(tabs: Tab[], { questions }: Asking): Tab[] {
@@ -27,7 +21,8 @@ export function askForTabs(tabs: Tab[], { questions }: Asking): Tab[] {
 /** Whether hidden rows are read. They are not, until the office has said. */
 export function askForHidden(lines: Line[], tabs: Tab[], { questions, problems }: Asking): boolean {
   if (tabs.some(({ hidesRows }) => hidesRows)) {
-    const message = 'This file has hidden rows, and all rows of an .ods file are read. Go on?'
+    const message =
+      'This .ods file has hidden rows. To leave them out, save it as .xlsx. Read them too?'
     questions.confirm({ topic: 'hidden_rows', message })
   }
   const hidden = lines.filter((line) => line.hidden)
@@ -39,48 +34,6 @@ export function askForHidden(lines: Line[], tabs: Tab[], { questions, problems }
     { value: SKIP, label: 'Leave them out' },
   ])
   return answer === 'read'
-}
-
-/** Whether most of what a column holds reads as amounts, unless it just counts the rows. */
-export function holdsAmounts(lines: Line[], place: number, habits: CellHabits): boolean {
-  const cells = lines.map((line) => line.cells[place] ?? null).filter((cell) => cell !== null)
-  const filled = cells.filter((cell) => cell !== '').slice(0, SAMPLED_CELLS)
-  const amounts = filled.flatMap((cell) => {
-    const reading = readCell(cell, { type: 'amount', signed: true }, habits)
-    return reading.ok && reading.value !== null ? [Number(reading.value)] : []
-  })
-  const countsRows = amounts.every((units, index) => units === (index + 1) * 100)
-  return amounts.some(Boolean) && amounts.length * 2 >= filled.length && !countsRows
-}
-
-/** Asks about each undecided column of amounts, and puts the answers into `match`. */
-export function askForUnread(match: Match, byTab: Line[][], layout: Layout, asking: Asking): void {
-  const { questions, problems, notes, habits } = asking
-  const { uses } = match
-  uses.forEach((use, place) => {
-    const lines = use === null ? byTab.find((each) => holdsAmounts(each, place, habits)) : []
-    const first = lines?.find(({ cells }) => textOf(cells[place]))
-    if (!first) return
-    const heading = headingOf(match, place)
-    const topic = 'unread_column'
-    const rows = [problems.at(first.line, heading, textOf(first.cells[place]).slice(0, 40))]
-    const about = `Column ${letterOf(place)}, "${heading}", holds figures`
-    const offers = Object.entries(layout.columns)
-      .filter(([name, { isOffered }]) => isOffered && !uses.includes(name) && !uses.some(isScheme))
-      .map(([value, { label }]) => ({ value, label }))
-    if (offers.length === 0) {
-      questions.confirm({ topic, rows, message: `${about} and is not read. Leave it out?` })
-      if (questions.asked.at(-1)?.answer) uses[place] = SKIP
-      return
-    }
-    const choices = [...offers, { value: SKIP, label: 'Leave it out' }]
-    uses[place] = questions.choose({ topic, rows, message: `${about}. What are they?` }, choices)
-  })
-
-  const unread = match.headings.texts.filter((text, at) => text && (uses[at] ?? SKIP) === SKIP)
-  const more = unread.length > LISTED_HEADINGS ? ' and more' : ''
-  const listed = unread.slice(0, LISTED_HEADINGS).map((text) => text.slice(0, 40))
-  if (unread.length > 0) notes.push(`These columns are not read: ${listed.join(', ')}${more}.`)
 }
 
 /** The dates that the file itself suggests for its balances. Null if it has none that need one. */

@@ -14,6 +14,8 @@ export interface Slot {
   place: number
   column: Column
   isScheme: boolean
+  /** Whether it is a register's column of what members owe. */
+  isOwed: boolean
   /** Whether every row must have something in it. */
   isNeeded: boolean
   read(cells: Cell[]): CellReading
@@ -28,14 +30,27 @@ export interface Reading {
   notes: string[]
 }
 
+export type Asking = Omit<Reading, 'slots'>
+
+const DEBIT_HEADING = /\(dr\.?\)$/i
 const SHOWN_CHARACTERS = 160
 
-/** A heading such as "Date (MM/DD/YYYY)" casts doubt on the dates that it would read otherwise. */
+/**
+ * Under "Balance (Dr)" a plain amount is a debit. A heading such as "Date (MM/DD/YYYY)" casts
+ * doubt on the dates that it would read otherwise.
+ */
 function readerOf(
   column: Column,
   heading: string,
   habits: CellHabits
 ): (cell: Cell) => CellReading {
+  if (column.isOffered && DEBIT_HEADING.test(heading)) {
+    return (cell) => {
+      const reading = readCell(cell, column, habits)
+      const isPlain = reading.ok && reading.value && !reading.side
+      return isPlain ? { ...reading, value: -Number(reading.value) } : reading
+    }
+  }
   const named = /\b(?:(mm\W?dd)|dd\W?mm)\W?yy/i.exec(heading)
   const order = named?.[1] ? 'mdy' : 'dmy'
   return (cell) => {
@@ -63,7 +78,8 @@ export function slotsOf(match: Match, layout: Layout, habits: CellHabits): Slot[
     const reader = readerOf(column, heading, habits)
     const isNeeded = !column.optional || !!column.filled
     const read = (cells: Cell[]): CellReading => reader(cells[place] ?? null)
-    return [{ name, heading, place, column, isScheme: isScheme(use), isNeeded, read }]
+    const isOwed = isScheme(use) && use.type === 'loan' && layout.schemes === 'any'
+    return [{ name, heading, place, column, isScheme: isScheme(use), isOwed, isNeeded, read }]
   })
 }
 
