@@ -175,6 +175,15 @@ describe('a file that is refused whole', () => {
       'Line 1048576 goes on past column IV',
     ],
     ['with a row of commas', `${rowsOf(1)}${','.repeat(100_000)}`, 'at most 256 columns'],
+    [
+      'an .ods file that repeats one cell a billion times',
+      withPart(bookOf({ Ledger: [[1]] }, 'ods'), 'content.xml', (xml) =>
+        xml
+          .replace('<table:table-row', '$& table:number-rows-repeated="1000000"')
+          .replace('<table:table-cell', '$& table:number-columns-repeated="1000"')
+      ),
+      'too many cells',
+    ],
     ['too large unpacked', claimingSize(workbook, limits.tableUnpackedBytes), '100 MB'],
     ['larger than it claims', claimingSize(workbook, 10), "can't be read"],
   ])('%s', async (name, file, words) => {

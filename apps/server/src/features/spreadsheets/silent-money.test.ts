@@ -63,16 +63,19 @@ test('an amount that is marked Cr is never saved as a debit or a debt', async ()
   }
 })
 
-test('an .ods cell is a debit or a credit as it shows, whatever its sign', async () => {
+test('an .ods cell is read as it shows, whatever its sign or its zeros', async () => {
   const rows = [
     ['accountNo', 'date', 'amount'],
-    ['A1', '2026-03-04', -900],
+    [42, '2026-03-04', -900],
     ['A1', '2026-03-04', 100],
   ]
   const file = withPart(bookOf({ Ledger: rows }, 'ods'), 'content.xml', (xml) =>
-    xml.replace('>-900<', '>900.00 Cr<').replace('>100<', '>100.00 Dr<')
+    xml.replace('>-900<', '>900.00 Cr<').replace('>100<', '>100.00 Dr<').replace('>42<', '>0042<')
   )
-  expect((await read(file)).cells('amount')).toEqual([[90_000], [-10_000]])
+  expect((await read(file)).cells('accountNo', 'amount')).toEqual([
+    ['0042', 90_000],
+    ['A1', -10_000],
+  ])
 })
 
 test('a comma is asked about in a row that leaves its running balance empty', async () => {

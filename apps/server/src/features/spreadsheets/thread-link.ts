@@ -3,6 +3,7 @@ import { codeOf } from '../../platform/database/failures'
 import { threadFile } from '../../platform/paths'
 import { Refusal } from '../../platform/refusal'
 import { Turns } from '../../platform/turns'
+import { tooManyCells } from './files/tab'
 import type { ReadTask } from './opening'
 import type { Refused, ThreadCalls } from './spreadsheet.thread'
 
@@ -36,8 +37,7 @@ export function runInThread<Name extends keyof ThreadCalls>(
       throw new Refusal(result.refusal.code, result.refusal.message, result.refusal.details)
     } catch (error) {
       if (codeOf(error) !== 'ERR_WORKER_OUT_OF_MEMORY' && !signal.aborted) throw error
-      const advice = 'Remove the tabs and columns that are not needed, or save it as CSV.'
-      throw new Refusal('too_large', `This file has too many cells. ${advice}`)
+      throw tooManyCells()
     } finally {
       // The thread's memory must be given back before the rows take theirs.
       if (task.bytes.length > LARGE_FILE_BYTES) {

@@ -1,6 +1,8 @@
+import { finished } from 'node:stream/promises'
 import { limits } from '@coop/contracts'
 import { fromBufferPromise } from 'yauzl'
 import { Refusal } from '../../../platform/refusal'
+import { surveyOds } from './ods-survey'
 import { unreadable, type Tab } from './tab'
 import { decodeText, readText } from './text-file'
 import { readWorkbook } from './workbook'
@@ -9,12 +11,11 @@ const ZIP = '504b0304'
 /** An .xls file, or the bare stream that older programs write under that name. */
 const OLD_EXCEL = /^(d0cf11e0|090[0248]..00)/
 const MARKUP = /^\s*<(!doctype|\?xml|html|head|meta|body|style|div|table)\b/i
-const HIDDEN_ODS_ROW = /<table:table-row [^>]*table:visibility="(collapse|filter)"/
-const LONGEST_TAG = 300
+const FIRST_CHARACTERS = 300
 
 /**
  * Refuses a zip that unpacks past the limit: the sizes are summed first, and yauzl stops a part
- * that outgrows its own. It also tells whether an .ods file hides rows, which SheetJS does not.
+ * that outgrows its own.
  */
 async function inspectZip(bytes: Buffer): Promise<{ isOds: boolean; hidesRows: boolean }> {
   const zip = await fromBufferPromise(bytes)
@@ -24,15 +25,13 @@ async function inspectZip(bytes: Buffer): Promise<{ isOds: boolean; hidesRows: b
     const most = limits.tableUnpackedBytes / 2 ** 20
     throw new Refusal('too_large', `A workbook can unpack to at most ${most} MB. Split it up.`)
   }
-  let [hidesRows, text] = [false, '']
+  let ods = null
   for (const entry of entries) {
-    for await (const piece of await zip.openReadStreamPromise(entry)) {
-      if (entry.fileName !== 'content.xml') continue
-      text = text.slice(-LONGEST_TAG) + (piece as Buffer).toString('latin1')
-      hidesRows ||= HIDDEN_ODS_ROW.test(text)
-    }
+    const part = await zip.openReadStreamPromise(entry)
+    if (entry.fileName === 'content.xml') ods = await surveyOds(part)
+    else await finished(part.resume())
   }
-  return { isOds: text !== '', hidesRows }
+  return { isOds: ods !== null, hidesRows: !!ods?.hidesRows }
 }
 
 async function tabsOf(
@@ -51,7 +50,7 @@ async function tabsOf(
   }
   const text = await decodeText(bytes)
   if (MARKUP.test(text)) return readWorkbook(text.trimStart(), lastLine)
-  return text.startsWith('%PDF') || /^.*\0/.test(text.slice(0, LONGEST_TAG))
+  return text.startsWith('%PDF') || /^.*\0/.test(text.slice(0, FIRST_CHARACTERS))
     ? null
     : [readText(text, knownIn, lastLine)]
 }

@@ -51,6 +51,11 @@ export function tooManyRows(): Refusal {
   return new Refusal('too_large', `A file can have at most ${most}. Split it into several.`)
 }
 
+export function tooManyCells(): Refusal {
+  const advice = 'Remove the tabs and columns that are not needed, or save it as CSV.'
+  return new Refusal('too_large', `This file has too many cells. ${advice}`)
+}
+
 export function tooWide(line: number): Refusal {
   const most = `A file can have at most ${countOf(limits.tableColumns, 'column')}`
   const last = letterOf(limits.tableColumns - 1)

@@ -6,6 +6,7 @@ import { isBlank, MOST_LINES, tooManyRows, tooWide, type Line, type Tab } from '
 
 /** Quoted text, an escaped character, a digit's place, or a mark that stands for itself. */
 const PATTERN_PIECE = /"[^"]*"|\\.|[0 /-]/g
+const PLAIN_NUMBER = /^-?(?!0\d)[\d.,\s]*(E[+-]\d+)?$/
 const SIDE = /\b[dc]r\b|\\[dc]\\r/i
 
 /** A number under a format such as "TD-"00\/00, which SheetJS would take for a fraction. */
@@ -23,9 +24,9 @@ function inPattern(number: number, format: string): string | null {
 
 /** What a number's format makes of it, where that says more than grouping and decimals do. */
 function shownOf(cell: XLSX.CellObject, number: number, format: string): string | null {
-  if (cell.w && SIDE.test(cell.w)) return cell.w
+  if ((cell.w ?? format).endsWith('%')) return `${+(number * 100).toFixed(6)}%`
+  if (cell.w) return PLAIN_NUMBER.test(cell.w.trim()) ? null : cell.w
   if (format === 'General') return null
-  if (format.endsWith('%')) return `${+(number * 100).toFixed(6)}%`
   return SIDE.test(format) ? XLSX.utils.format_cell(cell) : inPattern(number, format)
 }
 
