@@ -1,3 +1,4 @@
+import { addDays, rangeOf, todayIn, yearPeriod } from '@coop/domain'
 import { expect, test } from './support/fixtures'
 import { chartOf, figure, figuresOf, rowsOf, saverWith, search, showOnly } from './support/history'
 
@@ -32,6 +33,25 @@ test('Home shows four accounts at once, and the eye hides every amount @phone', 
   await expect(app.row(/^Surety Loan/)).toContainText('••••••')
   await app.button('Show balances').click()
   await expect(app.row(/^Surety Loan/)).toContainText('₹600.00')
+})
+
+test('last year’s interest stands in until this year has some, and a loan is listed last @phone', async ({
+  app,
+  society,
+}) => {
+  const saver = await society.addMember()
+  await society.openAccount(saver.member.id, { type: 'loan', schemeName: 'Surety Loan' })
+  const { id } = await society.openAccount(saver.member.id)
+  const yearStart = rangeOf(yearPeriod(todayIn('Asia/Kolkata', Date.now()), 4)).from!
+  await society.post(id, addDays(yearStart, -1), '70', { category: 'interest' })
+
+  await app.signIn(saver)
+  await expect(figure(app, 'Interest last year')).toContainText('₹70.00')
+  await expect(app.row(/^(Surety Loan|Thrift Deposit)/)).toContainText('Thrift Deposit')
+
+  await society.post(id, yearStart, '12', { category: 'dividend' })
+  await app.button('Refresh').click()
+  await expect(figure(app, 'Earned this year')).toContainText('₹12.00')
 })
 
 test('an entry made late is counted, listed first and marked until it is seen @phone', async ({

@@ -17,13 +17,17 @@ const unseenSchema = z.object({
 })
 export type Unseen = z.infer<typeof unseenSchema>
 
+const earnedSchema = z.object({ interest: moneyValue, dividend: moneyValue })
+
 export const homeSchema = identitySchema.extend({
   /** Across active accounts, as are `owed` and `totalsByType`. It leaves loans out. */
   total: moneyValue,
   /** On loans, as a positive figure. */
   owed: moneyValue,
   /** On savings, in the financial year so far. */
-  earnedThisYear: z.object({ interest: moneyValue, dividend: moneyValue }),
+  earnedThisYear: earnedSchema,
+  /** The same for the financial year before it. */
+  earnedLastYear: earnedSchema,
   totalsByType: z.record(z.enum(accountTypes).exclude(['loan']), moneyValue),
   /** All of the member's accounts, closed ones too, oldest first. */
   accounts: z.array(accountSchema),

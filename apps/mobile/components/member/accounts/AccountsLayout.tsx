@@ -6,14 +6,14 @@ import { QueryState, RowGroup, SectionLabel, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { useHome } from '@/hooks/data/useHome'
 import { useOpenFirst } from '@/hooks/ui/usePane'
-import { isActive, isSavings, totalledAccounts } from './accountLooks'
+import { activeAccounts, isActive, isSavings, totalledAccounts } from './accountLooks'
 import { accountHref, AccountRow } from './AccountRow'
 import { NoAccounts } from './NoAccounts'
 
 const rowOf = (account: Account): ReactElement => <AccountRow key={account.id} account={account} />
 
 function AccountGroups({ accounts }: { accounts: Account[] }): ReactElement {
-  const active = accounts.filter(isActive)
+  const active = activeAccounts(accounts)
   const closed = accounts.filter((account) => !isActive(account))
   const first = active[0] ?? closed[0]
   useOpenFirst(first && accountHref(first))

@@ -28,6 +28,12 @@ export const isActive = (account: Account): boolean => account.status === 'activ
 
 export const isSavings = (account: Account): boolean => accountRules[account.type].isSavings
 
+/** Loans come last, so that the accounts in the total stand together. */
+export function activeAccounts(accounts: Account[]): Account[] {
+  const active = accounts.filter(isActive)
+  return [...active.filter(isSavings), ...active.filter((account) => !isSavings(account))]
+}
+
 export function accountIcon({ type, termMonths }: Account): Icon {
   return termMonths === null ? accountLooks[type].icon : CalendarClock
 }

@@ -4,7 +4,12 @@ import EyeOff from 'lucide-react-native/icons/eye-off'
 import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
 import type { Home } from '@coop/contracts'
-import { isActive, isSavings, totalledAccounts } from '@/components/member/accounts/accountLooks'
+import {
+  activeAccounts,
+  isActive,
+  isSavings,
+  totalledAccounts,
+} from '@/components/member/accounts/accountLooks'
 import { AccountRow } from '@/components/member/accounts/AccountRow'
 import { NoAccounts } from '@/components/member/accounts/NoAccounts'
 import { WaitingApplications } from '@/components/member/activity/WaitingApplications'
@@ -21,7 +26,7 @@ import { useHome } from '@/hooks/data/useHome'
 import { useIdentity } from '@/hooks/data/useIdentity'
 import { useAfterPaint } from '@/hooks/ui/useAfterPaint'
 import { AmountsHiddenContext } from '@/hooks/ui/useFormat'
-import { PaneWidthContext, usePaneWidth, useTextRoom } from '@/hooks/ui/usePane'
+import { PaneWidthContext, usePaneWidth, useSlimPane, useTextRoom } from '@/hooks/ui/usePane'
 import { heroFigures, OWED } from './heroFigures'
 import { NewEntries } from './NewEntries'
 import { RecentActivity } from './RecentActivity'
@@ -37,14 +42,14 @@ function Total({ home }: { home: Home }): ReactElement {
     const figures = heroFigures(home).filter(({ label }) => label !== OWED)
     return <Hero label={OWED} amount={home.owed} figures={figures} />
   }
-  const label = `Total across ${totalledAccounts(active)}`
+  const label = active.length > 0 ? `Total across ${totalledAccounts(active)}` : 'Your total'
   return <Hero label={label} amount={home.total} figures={heroFigures(home)} />
 }
 
 /** What waits for the member, then their active accounts. */
 function Standing({ home }: { home: Home }): ReactElement {
   const { accounts, unseen, waitingApplications } = home
-  const active = accounts.filter(isActive)
+  const active = activeAccounts(accounts)
   return (
     <>
       {unseen.count > 0 && <NewEntries {...unseen} />}
@@ -94,6 +99,8 @@ export function HomeScreen(): ReactElement {
   const { member, society } = useIdentity()
   const query = useHome()
   const { hidden, toggle } = useHiddenAmounts()
+  // On the smallest phones the name needs the avatar's place. Profile is also under More.
+  const hasRoom = !useSlimPane()
   const actions = (
     <>
       <IconButton
@@ -101,14 +108,16 @@ export function HomeScreen(): ReactElement {
         label={hidden ? 'Show balances' : 'Hide balances'}
         onPress={toggle}
       />
-      <Pressable
-        role="button"
-        aria-label="Profile"
-        onPress={() => router.navigate('/profile')}
-        className="rounded-full active:opacity-70"
-      >
-        <Avatar name={member.fullName} />
-      </Pressable>
+      {hasRoom && (
+        <Pressable
+          role="button"
+          aria-label="Profile"
+          onPress={() => router.navigate('/profile')}
+          className="rounded-full active:opacity-70"
+        >
+          <Avatar name={member.fullName} />
+        </Pressable>
+      )}
     </>
   )
   return (

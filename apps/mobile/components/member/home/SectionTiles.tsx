@@ -24,7 +24,7 @@ const sections = [
 const admin = { href: '/admin', label: 'Admin', Glyph: ShieldCheck }
 
 /** The longest name with its icon, and a gap. */
-const TILE_WIDTH = 118
+const TILE_WIDTH = 112
 const GUTTERS = 24
 
 /** As many across as fit, in rows of about the same length. */
@@ -42,10 +42,10 @@ export function SectionTiles(): ReactElement {
           role="button"
           onPress={() => router.navigate(href)}
           style={{ flexBasis }}
-          className="min-h-11 grow flex-row items-center justify-center gap-1 rounded-control border border-line bg-card py-2 active:bg-selected web:hover:bg-selected"
+          className="min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-control border border-line bg-card py-2 active:bg-selected web:hover:bg-selected"
         >
           <Glyph size={16} color={colors.link} />
-          <Text>{label}</Text>
+          <Text variant="caption">{label}</Text>
         </Pressable>
       ))}
     </View>

@@ -22,15 +22,21 @@ function nextDeduction(accounts: Account[]): HeroFigure[] {
   return next ? [{ label: `Due in ${monthName(next)}`, amount: sumOf(amounts) }] : []
 }
 
+/** Many societies credit interest on the year's last day, so last year stands in until then. */
+function earned({ earnedThisYear, earnedLastYear }: Home): HeroFigure {
+  const figureOf = ({ interest, dividend }: Home['earnedThisYear'], year: string): HeroFigure => ({
+    label: `${isZero(dividend) ? 'Interest' : 'Earned'} ${year}`,
+    amount: sumOf([interest, dividend]),
+  })
+  const thisYear = figureOf(earnedThisYear, 'this year')
+  return isZero(thisYear.amount) ? figureOf(earnedLastYear, 'last year') : thisYear
+}
+
 /** What the member earned, has to pay and owes. The totals by type join them if all of those fit. */
 export function heroFigures(home: Home): HeroFigure[] {
-  const { interest, dividend } = home.earnedThisYear
   const active = home.accounts.filter(isActive)
   const applying = [
-    {
-      label: `${isZero(dividend) ? 'Interest' : 'Earned'} this year`,
-      amount: sumOf([interest, dividend]),
-    },
+    earned(home),
     ...nextDeduction(active),
     { label: OWED, amount: home.owed },
   ].filter(({ amount }) => !isZero(amount))

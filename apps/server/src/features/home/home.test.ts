@@ -1,4 +1,4 @@
-import { todayIn } from '@coop/domain'
+import { addDays, rangeOf, todayIn, yearPeriod } from '@coop/domain'
 import { expect, test } from 'vitest'
 import { fileForm } from '../../../test/uploads'
 import { useServer } from '../../../test/use-server'
@@ -46,12 +46,13 @@ test('a member with no accounts has an empty Home', async () => {
   expect(await api.home.get({})).toMatchObject({ total: '0.00', accounts: [], activity: [] })
 })
 
-test('Home keeps what is owed apart, and totals what savings earned this financial year', async () => {
+test('Home keeps what is owed apart, and totals what savings earned this year and last', async () => {
   const { member, api } = await society.addMember()
   const thrift = await openAccount(member.id)
   const loan = await openAccount(member.id, { type: 'loan', schemeName: 'Surety Loan' })
   const today = todayIn('Asia/Kolkata', server.clock.now())
-  await post(thrift.id, '2025-03-31', '70', { category: 'interest' })
+  const endOfLastYear = addDays(rangeOf(yearPeriod(today, 4)).from!, -1)
+  await post(thrift.id, endOfLastYear, '70', { category: 'interest' })
   await post(thrift.id, today, '30.25', { category: 'interest' })
   await post(thrift.id, today, '12', { category: 'dividend' })
   await post(loan.id, today, '-5000')
@@ -60,5 +61,6 @@ test('Home keeps what is owed apart, and totals what savings earned this financi
     total: '112.25',
     owed: '5050.00',
     earnedThisYear: { interest: '30.25', dividend: '12.00' },
+    earnedLastYear: { interest: '70.00', dividend: '0.00' },
   })
 })

@@ -1,12 +1,14 @@
 import type { Account, Home } from '@coop/contracts'
 import {
   accountRules,
+  addDays,
   rangeOf,
   sumMoney,
   toDecimal,
   toMinor,
   yearPeriod,
   type AccountType,
+  type DateRange,
   type Decimal,
 } from '@coop/domain'
 import { todayFor, type Context } from '../../platform/context'
@@ -26,13 +28,12 @@ const sumOf = (amounts: Decimal[]): bigint => sumMoney(amounts.map(toMinor))
 const isSavings = ({ type }: Account): boolean => accountRules[type].isSavings
 
 /** Closed accounts count too: a deposit that matured this year earned this year. */
-async function earnedThisYear(
+async function earnedIn(
   db: Db,
-  context: Context,
-  accounts: Account[]
+  societyId: string,
+  accounts: Account[],
+  year: DateRange
 ): Promise<Home['earnedThisYear']> {
-  const { societyId, society } = context.caller
-  const year = rangeOf(yearPeriod(todayFor(context), society.yearStarts))
   const figures = []
   for (const { id } of accounts.filter(isSavings)) {
     figures.push((await periodTotals(db, { societyId, id }, year)).byCategory)
@@ -64,6 +65,8 @@ export function getHome(context: Context): Promise<Home> {
   const { caller } = context
   const { societyId, member, society } = caller
   const holder = { societyId, memberId: member.id }
+  const thisYear = rangeOf(yearPeriod(todayFor(context), society.yearStarts))
+  const lastYear = rangeOf(yearPeriod(addDays(thisYear.from!, -1), society.yearStarts))
   return context.db.snapshot(async (db) => {
     const rows = await selectOwnAccounts(db, { ...holder, ...EVERY_ACCOUNT })
     const accounts = await withStandings(db, context, rows.map(toAccount))
@@ -72,7 +75,8 @@ export function getHome(context: Context): Promise<Home> {
       society,
       accounts,
       ...totalsOf(accounts),
-      earnedThisYear: await earnedThisYear(db, context, accounts),
+      earnedThisYear: await earnedIn(db, societyId, accounts, thisYear),
+      earnedLastYear: await earnedIn(db, societyId, accounts, lastYear),
       ...(await latestActivity(db, caller, ACTIVITY_ROWS)),
       waitingApplications: await selectAskedAbout(db, holder),
       news: await latestHeadlines(db, caller),
