@@ -93,7 +93,7 @@ test('check 11, New news item: a refresh raises a notification, and the item top
   expect(notified).toEqual([])
   await app.button('Refresh').click()
   await expect(app.page.getByRole('button', { name: / item/ })).toHaveText([
-    /^New item.*On 24 Jan 2031, 10:30 am/,
+    /^New item.*On 24 Jan 2031, 10:30\sam/,
     /^Old item/,
   ])
   await expect.poll(() => notified).toEqual(['New event: New item'])

@@ -130,5 +130,5 @@ test('a member sees Payments offline and their own rows by month, and the board 
   await app.fill({ 'Search rows': 'first' })
   await expect(app.text('No rows match')).toBeVisible()
   if (!app.isWide()) await app.button('Back').click()
-  await expect(app.row(/₹600.00 outstanding\s₹500.00 advance/)).toBeVisible()
+  await expect(app.row(/Was ₹600.00 short\s₹500.00 advance/)).toBeVisible()
 })

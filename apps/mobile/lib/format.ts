@@ -37,7 +37,7 @@ const clock = zoneFormat('en-US', { hour: 'numeric', minute: '2-digit' })
 
 export function createFormats({ moneyStyle, dateOrder, timeZone }: Society): Formats {
   const time = (instant: Instant): string =>
-    clock(timeZone, new Date(instant).getTime()).toLowerCase().replace(/\s/, ' ')
+    clock(timeZone, new Date(instant).getTime()).toLowerCase().replace(/\s/, '\u00a0')
   const dayOf = (instant: Instant): CalendarDate => todayIn(timeZone, new Date(instant).getTime())
   const dateOf = (instant: Instant): string => formatDate(dayOf(instant), dateOrder)
   const dateTime = (instant: Instant): string => `${dateOf(instant)}, ${time(instant)}`

@@ -24,7 +24,7 @@ import { entryFilterName } from './EntryChoices'
 import type { Filters } from './useFilters'
 
 const pillLook = (isSet: boolean): string =>
-  `max-w-full flex-row items-center rounded-sheet border ${isSet ? 'border-link bg-selected' : 'border-line bg-transparent'}`
+  `-my-px max-w-full flex-row items-center rounded-sheet border ${isSet ? 'border-link bg-selected' : 'border-line bg-transparent'}`
 
 interface PillProps {
   /** For a screen reader. */
@@ -83,7 +83,7 @@ function PeriodPill({ filters: { period, choose }, lifetime }: ControlsProps): R
     )
   }
   return (
-    <View className={`-my-px ${pillLook(period.kind !== 'all')}`}>
+    <View className={pillLook(period.kind !== 'all')}>
       {hasArrows && arrow(-1)}
       <Pill
         name={`Period: ${formatPeriod(period, dateOrder)}`}
@@ -114,12 +114,14 @@ export function HistoryControls(props: ControlsProps): ReactElement {
     <>
       <View className="flex-row flex-wrap items-center gap-2">
         <PeriodPill {...props} />
-        <Pill
-          name={`Show: ${entryFilterName(entries, props.type)}`}
-          label={entryFilterName(entries, props.type)}
-          className={`px-3.5 ${pillLook(Object.keys(entries).length > 0)}`}
-          onPress={() => choose({ openSheet: 'entries' })}
-        />
+        <View className={pillLook(Object.keys(entries).length > 0)}>
+          <Pill
+            name={`Show: ${entryFilterName(entries, props.type)}`}
+            label={entryFilterName(entries, props.type)}
+            className="rounded-sheet px-3.5"
+            onPress={() => choose({ openSheet: 'entries' })}
+          />
+        </View>
         {isWide ? (
           <Stretch from={168}>{field}</Stretch>
         ) : (

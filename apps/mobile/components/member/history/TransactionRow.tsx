@@ -22,7 +22,7 @@ export interface TransactionRowProps {
   isNew: boolean
   /** Names the account, in a list that mixes several. */
   schemeName?: string
-  /** Said after the date and the kind. */
+  /** Said on a line of its own. */
   more?: string[]
 }
 
@@ -39,10 +39,11 @@ export function TransactionRow(props: TransactionRowProps): ReactElement {
   // Beside an account's name, a recent date leaves out its year to keep to one line.
   const isBrief = schemeName !== undefined && daysBetween(row.date, format.today()) < RECENT_DAYS
   const date = isBrief ? format.day(row.date) : format.date(row.date)
-  const subtitle = [date, ...(about === title ? [] : [about]), ...more].join(' · ')
+  const subtitle = [date, ...(about === title ? [] : [about])].join(' · ')
   return (
     <ListRow
       {...{ title, subtitle, tone, marks }}
+      status={more.length > 0 ? { label: more.join(' · '), tone: 'muted' } : undefined}
       href={transactionHref(base, row.accountId, row.id)}
       label={sentenceOf(row, type, look, format, schemeName ? [schemeName, ...more] : more)}
       icon={useSlimPane() ? undefined : icon}

@@ -36,8 +36,9 @@ const words = {
   loan: {
     opening: 'Owed at the start',
     closing: 'Owed at the end',
-    short: ['Repaid', 'Added'],
-    long: ['Repaid', 'Lent and charged'],
+    // Not "Repaid": the hero uses that word for the loan alone, and this figure has its interest.
+    short: ['Paid', 'Added'],
+    long: ['Paid, with interest', 'Lent and charged'],
   },
 } as const
 

@@ -5,6 +5,7 @@ import { formatMonth } from '@coop/domain'
 import { BehindNote } from '@/components/member/history/BehindNote'
 import { ListRow, Money, PagedList, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
+import { useSlimPane } from '@/hooks/ui/usePane'
 import { paymentsKey, usePayments } from '@/hooks/data/usePayments'
 import { useKeptInStep } from '@/hooks/data/useRecentHistory'
 import { useScreenData, type Loadable } from '@/hooks/data/useScreenData'
@@ -46,7 +47,8 @@ function PaymentRow(props: PaymentRowProps): ReactElement {
   const figures = [amount && format.money(amount), note].filter(Boolean).join(' ')
   return (
     <ListRow
-      {...{ icon, tone, note, href }}
+      {...{ tone, note, href }}
+      icon={useSlimPane() ? undefined : icon}
       title={formatMonth(month)}
       subtitle={words}
       value={amount === null ? undefined : <Money strong amount={amount} />}

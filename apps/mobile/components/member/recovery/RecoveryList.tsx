@@ -17,7 +17,8 @@ function summaryOf(sheet: OwnSheet, format: Formats): string {
   if (sheet.unansweredRows > 0) return 'To be deducted'
   // One account can be short while another is ahead, and only both explain the totals.
   const gaps: string[] = []
-  if (!isZero(sheet.shortfall)) gaps.push(outstandingWords(sheet.shortfall, format))
+  // A later month may have made it up, so it is not called outstanding here.
+  if (!isZero(sheet.shortfall)) gaps.push(`Was ${format.money(sheet.shortfall)} short`)
   if (!isZero(sheet.advance)) gaps.push(outstandingWords(`-${sheet.advance}`, format))
   if (sheet.leftOut.length > 0) gaps.push(`${countOf(sheet.leftOut.length, 'account')} left out`)
   return gaps.join('\n') || 'Recovered in full'

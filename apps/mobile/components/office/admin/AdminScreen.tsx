@@ -24,7 +24,7 @@ function Figures({ overview }: { overview: Overview }): ReactElement {
       <Hero
         label={owes ? 'Total savings' : 'Total in all accounts'}
         amount={overview.total}
-        caption={countOf(active, 'active account')}
+        badge={countOf(active, 'active account')}
         figures={owes ? [{ label: 'Owed on loans', amount: overview.owed }] : undefined}
       />
       <Waiting overview={overview} />

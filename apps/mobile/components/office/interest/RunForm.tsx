@@ -110,7 +110,7 @@ export function RunForm({ schemes, runs, earlier, onPreview }: RunFormProps): Re
         hint="An account that has its own rate keeps it."
       />
       <SelectField control={control} name="method" label="Worked out on" options={methodOptions} />
-      {dayLabel && <CountField control={control} name="day" label={dayLabel} />}
+      {dayLabel && <CountField control={control} name="day" label={dayLabel} unit="of the month" />}
       {method && (
         <Notice
           message={explainMethod(

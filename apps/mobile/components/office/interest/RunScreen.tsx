@@ -15,7 +15,7 @@ import { useRecordId } from '@/hooks/ui/useRecordPaths'
 import { Recalculation } from './Recalculation'
 import { RunLineRow } from './RunLines'
 import { RunSummary } from './RunSummary'
-import { RUNS } from './runWords'
+import { runCategoryNames, RUNS } from './runWords'
 
 function Actions({ run }: { run: InterestRun }): ReactElement {
   const [recalculating, setRecalculating] = useState(false)
@@ -69,12 +69,14 @@ function Overview({ run }: { run: InterestRun }): ReactElement {
 
 export function RunScreen(): ReactElement {
   const id = useRecordId()
+  const query = useRun(id)
+  const title = query.data ? `${runCategoryNames[query.data.category]} run` : 'Run'
   return (
-    <Screen title="Run" back={RUNS} scroll={false}>
+    <Screen title={title} back={RUNS} scroll={false}>
       <PagedList
         query={useRunEntries(id)}
         keyOf={(entry) => entry.transactionId}
-        header={<QueryState query={useRun(id)}>{(run) => <Overview run={run} />}</QueryState>}
+        header={<QueryState query={query}>{(run) => <Overview run={run} />}</QueryState>}
         headingOf={() => 'Entries'}
         renderRow={(entry) => (
           <RunLineRow

@@ -7,18 +7,22 @@ import { useSchemes } from '@/hooks/data/useSchemes'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { runCategoryNames } from './runWords'
 
-/** A run's total, over its terms in one line. */
+/** A run's total, over its terms. */
 export function RunSummary({ run }: { run: InterestRun | RunOutcome }): ReactElement {
   const format = useFormat()
   const scheme = useSchemes().data?.find(({ id }) => id === run.schemeId)
-  const { name } = methodWords[run.method]
-  const basis = `${name.toLowerCase()}${run.day ? ` (day ${run.day})` : ''}`
+  const { name, day } = methodWords[run.method]
+  const terms = [
+    `${formatRate(run.ratePercent)} on ${name.toLowerCase()}.`,
+    day && run.day && `${day} ${run.day}.`,
+    `Dated ${format.date(run.date)}.`,
+  ]
   return (
     <Hero
       label={[runCategoryNames[run.category], scheme?.name].filter(Boolean).join(' on ')}
       badge={formatMonthSpan(run)}
       amount={run.total}
-      caption={`${formatRate(run.ratePercent)} on ${basis}. Dated ${format.date(run.date)}.`}
+      caption={terms.filter(Boolean).join(' ')}
     />
   )
 }

@@ -2,15 +2,17 @@ import { router } from 'expo-router'
 import Percent from 'lucide-react-native/icons/percent'
 import type { ReactElement } from 'react'
 import type { InterestRun } from '@coop/contracts'
-import { formatRate } from '@coop/domain'
+import { formatMonthSpan } from '@coop/domain'
 import { Screen, TwoPane } from '@/components/layout'
 import { AddButton, ListRow, Money, PagedList } from '@/components/ui'
 import { useRuns } from '@/hooks/data/useInterest'
+import { useSchemes } from '@/hooks/data/useSchemes'
 import { RUNS } from './runWords'
 
 const hrefOf = ({ id }: InterestRun): string => `${RUNS}/${id}`
 
 function RunList(): ReactElement {
+  const schemes = useSchemes().data
   return (
     <Screen
       title="Interest"
@@ -26,8 +28,9 @@ function RunList(): ReactElement {
         renderRow={(run) => (
           <ListRow
             href={hrefOf(run)}
-            title={run.batch.title}
-            subtitle={formatRate(run.ratePercent)}
+            title={schemes?.find(({ id }) => id === run.schemeId)?.name ?? run.batch.title}
+            subtitle={formatMonthSpan(run)}
+            note={`${Number(run.ratePercent)}% ${run.category}`}
             badge={run.batch.undoneAt ? { label: 'Undone', tone: 'warning' } : undefined}
             value={<Money strong amount={run.total} />}
           />

@@ -16,10 +16,10 @@ import { fileRules } from '@/lib/pickedFile'
 import { UploadReview } from './UploadReview'
 
 const columns = [
-  { name: 'membershipNo', hint: "The member's number, with any leading zeros" },
-  { name: 'accountNo', hint: 'The number of the savings account or loan' },
-  { name: 'due', hint: 'What was to be deducted this month' },
-  { name: 'recovered', hint: 'What was deducted. Enter 0 for nothing' },
+  { name: 'Membership number', hint: 'As in your register. 0073 is not 73.' },
+  { name: 'Account number', hint: 'The number of the savings account or loan' },
+  { name: 'Due', hint: 'What was to be deducted this month' },
+  { name: 'Recovered', hint: 'What was deducted. Enter 0 for nothing' },
 ]
 
 /** The month after the newest sheet. A first sheet is most likely prepared now, or uploaded late. */

@@ -11,7 +11,7 @@ import type { DateInputProps } from './dateInputProps'
 import { inputBox } from './Input'
 
 const typing =
-  'min-h-12 w-full min-w-0 rounded-control bg-transparent px-3 font-regular text-base text-ink outline-none placeholder:text-muted'
+  'w-full min-w-0 self-stretch rounded-control bg-transparent px-3 font-regular text-base text-ink outline-none placeholder:text-muted'
 
 function CalendarButton({ label, value, onChange, min, max }: DateInputProps): ReactElement {
   const picker = useRef<HTMLInputElement>(null)
