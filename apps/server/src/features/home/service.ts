@@ -1,7 +1,9 @@
 import type { Account, Home } from '@coop/contracts'
 import {
   accountRules,
-  addDays,
+  addMonths,
+  firstDayOf,
+  monthOf,
   rangeOf,
   sumMoney,
   toDecimal,
@@ -65,8 +67,9 @@ export function getHome(context: Context): Promise<Home> {
   const { caller } = context
   const { societyId, member, society } = caller
   const holder = { societyId, memberId: member.id }
-  const thisYear = rangeOf(yearPeriod(todayFor(context), society.yearStarts))
-  const lastYear = rangeOf(yearPeriod(addDays(thisYear.from!, -1), society.yearStarts))
+  const month = monthOf(todayFor(context))
+  const yearOf = (monthsBack: number): DateRange =>
+    rangeOf(yearPeriod(firstDayOf(addMonths(month, -monthsBack)), society.yearStarts))
   return context.db.snapshot(async (db) => {
     const rows = await selectOwnAccounts(db, { ...holder, ...EVERY_ACCOUNT })
     const accounts = await withStandings(db, context, rows.map(toAccount))
@@ -75,8 +78,8 @@ export function getHome(context: Context): Promise<Home> {
       society,
       accounts,
       ...totalsOf(accounts),
-      earnedThisYear: await earnedIn(db, societyId, accounts, thisYear),
-      earnedLastYear: await earnedIn(db, societyId, accounts, lastYear),
+      earnedThisYear: await earnedIn(db, societyId, accounts, yearOf(0)),
+      earnedLastYear: await earnedIn(db, societyId, accounts, yearOf(12)),
       ...(await latestActivity(db, caller, ACTIVITY_ROWS)),
       waitingApplications: await selectAskedAbout(db, holder),
       news: await latestHeadlines(db, caller),
