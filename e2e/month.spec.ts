@@ -128,7 +128,7 @@ test('posting settles each doubt on screen, and can be corrected and undone @tab
   await expect(app.button('Post')).toBeDisabled()
   await app.page.getByRole('radio', { name: 'Shares · SC-1' }).click()
   await expect(app.text(/row is blocked/)).toBeHidden()
-  await app.answer('Match them all')
+  await app.answer('Match it')
   await app.answer('Add with nothing recovered')
   await expect(app.text('1 deduction will be matched')).toBeVisible()
   await app.expectAccessible()

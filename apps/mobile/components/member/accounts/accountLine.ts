@@ -20,6 +20,8 @@ export function accountLine(
     return { label: `Matured ${format.date(maturesOn)}`, tone: 'credit' }
   }
   if (maturesOn) return { label: `Matures ${format.date(maturesOn)}`, tone: 'muted' }
+  if (behind?.startsWith('-'))
+    return { label: `${format.money(behind.slice(1))} ahead`, tone: 'credit' }
   if (behind) return { label: 'Up to date', tone: 'credit' }
   return ratePercent ? { label: formatRate(ratePercent), tone: 'muted' } : undefined
 }

@@ -10,7 +10,7 @@ import { paymentsKey, usePayments } from '@/hooks/data/usePayments'
 import { useKeptInStep } from '@/hooks/data/useRecentHistory'
 import { useScreenData, type Loadable } from '@/hooks/data/useScreenData'
 import type { Formats } from '@/lib/format'
-import { isZero, lookOf } from './paymentLooks'
+import { asideOf, isZero, lookOf } from './paymentLooks'
 import { StandingCard } from './StandingCard'
 
 interface PaymentsTabProps {
@@ -43,6 +43,7 @@ function PaymentRow(props: PaymentRowProps): ReactElement {
   const { payment, href } = props
   const { month } = payment
   const { icon, tone, words } = lookOf(payment, format)
+  const aside = asideOf(payment, format)
   const [amount, note] = figuresOf(props, format)
   const figures = [amount && format.money(amount), note].filter(Boolean).join(' ')
   return (
@@ -51,8 +52,9 @@ function PaymentRow(props: PaymentRowProps): ReactElement {
       icon={useSlimPane() ? undefined : icon}
       title={formatMonth(month)}
       subtitle={words}
+      status={aside ? { label: aside, tone: 'muted' } : undefined}
       value={amount === null ? undefined : <Money strong amount={amount} />}
-      label={[formatMonth(month), words, figures].filter(Boolean).join(', ')}
+      label={[formatMonth(month), words, aside, figures].filter(Boolean).join(', ')}
     />
   )
 }

@@ -77,7 +77,8 @@ function unmatchedWords({ creditedOn, isHistory }: Payment, format: Formats): st
   return `Recovered · the same amount came in${creditedOn ? ` ${format.day(creditedOn)}` : ''}`
 }
 
-function statusLook(payment: Payment, format: Formats): PaymentLook {
+/** What became of a month, in a member's words. */
+export function lookOf(payment: Payment, format: Formats): PaymentLook {
   const { due, outstanding, creditedOn, isReversed } = payment
   switch (payment.status) {
     case 'credited':
@@ -92,14 +93,8 @@ function statusLook(payment: Payment, format: Formats): PaymentLook {
       const words = joined('Advance', extra || creditedWords(payment, format))
       return { icon: CheckCheck, tone: 'credit', words }
     }
-    case 'recovered_not_credited': {
-      const rest = isPositive(outstanding) && shortWords(payment, format)
-      return {
-        icon: Hourglass,
-        tone: 'link',
-        words: joined('Recovered but not yet credited', rest),
-      }
-    }
+    case 'recovered_not_credited':
+      return { icon: Hourglass, tone: 'link', words: 'Recovered but not yet credited' }
     case 'not_recovered':
       if (due === null)
         return { icon: Minus, tone: 'muted', words: 'Not on this month’s salary list' }
@@ -116,29 +111,22 @@ function statusLook(payment: Payment, format: Formats): PaymentLook {
     case 'no_sheet':
       return { icon: Clock, tone: 'link', words: 'Waiting for the salary list' }
     case 'money_in': {
-      if (due !== null) {
-        const rest = isPositive(outstanding) && shortWords(payment, format)
-        return {
-          icon: ArrowDownLeft,
-          tone: 'link',
-          words: joined(unmatchedWords(payment, format), rest),
-        }
-      }
+      if (due !== null)
+        return { icon: ArrowDownLeft, tone: 'link', words: unmatchedWords(payment, format) }
       const words = `Paid in${creditedOn ? ` ${format.day(creditedOn)}` : ''}`
       return { icon: ArrowDownLeft, tone: 'credit', words }
     }
   }
 }
 
-/** What became of a month, in a member's words. */
-export function lookOf(payment: Payment, format: Formats): PaymentLook {
-  const { byHand, recovered, otherIn, excess } = payment
-  const look = statusLook(payment, format)
-  const words = joined(
-    look.words,
+/** What else there is to say of a month, for a line of its own. It is mostly empty. */
+export function asideOf(payment: Payment, format: Formats): string {
+  const { status, byHand, recovered, outstanding, otherIn, excess } = payment
+  const isWaiting = status === 'recovered_not_credited' || status === 'money_in'
+  return joined(
+    isWaiting && isPositive(outstanding) && `${format.money(outstanding)} less than was due`,
     isPositive(byHand) && byHand !== recovered && `${format.money(byHand)} paid at the office`,
     isPositive(excess) && `${format.money(excess)} was not owed, and went to your savings`,
-    isPositive(otherIn) && `${format.money(otherIn)} more paid in`
+    isPositive(otherIn) && `Also paid in: ${format.money(otherIn)}`
   )
-  return { ...look, words }
 }

@@ -90,7 +90,7 @@ export function LoanTerms({ control, scheme, account }: LoanTermsProps): ReactEl
           label="Date of the balance"
           optional
           max={today}
-          hint="Then give what was owed on this date, and the instalments that were left."
+          hint="Set “Opened on” to the day it was lent. Below, give what was owed on this date, and the instalments that were left."
         />
       )}
       <AmountField

@@ -26,7 +26,10 @@ export function Matching({ seen, posting, onChange }: ChoicesProps): ReactElemen
         listing={alreadyThere}
         heading={
           <Notice kind="warning" message={doubt}>
-            <Offer label="Match them all" onPress={() => onChange({ match: true })} />
+            <Offer
+              label={alreadyThere.count > 1 ? 'Match them all' : 'Match it'}
+              onPress={() => onChange({ match: true })}
+            />
           </Notice>
         }
         renderRow={(note) => (

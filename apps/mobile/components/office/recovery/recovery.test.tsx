@@ -55,3 +55,16 @@ test('Payments is still there after a restart offline', async () => {
   await press(/^March 2026, Part paid · ₹1,000.00 short, ₹1,500.00 of ₹2,500.00/)
   await see('Sheet 2026-03')
 })
+
+test('a month whose amount came in by another way does not read as uncredited', async () => {
+  const society = await server.addSociety()
+  const member = await society.addMember({ membershipNo: '1' })
+  const { id } = await society.openAccount(member.member.id, { accountNo: 'TD-1' })
+  await society.post(id, '2026-03-31', '1500')
+  await sheetsOf(society).upload('2026-03', ['1,TD-1,2500,1500'])
+  await society.admin.api.accounts.update({ params: { id }, body: { status: 'closed' } })
+  await openApp({ as: member, path: `/accounts/${id}` })
+  await press('Payments')
+  await see(/^Recovered · the same amount came in 31 Mar/)
+  await see('₹1,000.00 less than was due')
+})
