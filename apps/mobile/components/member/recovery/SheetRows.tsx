@@ -86,7 +86,7 @@ export function OwnRows({ sheet, header }: { sheet: OwnSheet; header: ReactNode 
 
 export const noRowMatches: EmptyStateProps = {
   icon: SearchX,
-  title: 'No rows match',
+  title: 'No deductions match',
   message: 'Try a name, a member or an account number.',
 }
 
@@ -117,7 +117,7 @@ export function AllRows({ sheetId, header, onOpen }: AllRowsProps): ReactElement
           <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
             <Stretch from={224}>
               <SearchField
-                label="Search rows"
+                label="Search by name or number"
                 value={filter.q}
                 onChange={(q) => setFilter((now) => ({ ...now, q }))}
               />

@@ -23,7 +23,7 @@ function BehindRow({ account }: { account: BehindAccount }): ReactElement {
       title={fullName}
       subtitle={`${accountNo} · ${schemeName}`}
       value={<Money strong amount={behind} />}
-      note={shortMonths > 1 ? `${shortMonths} months, from ${oldest}` : oldest}
+      note={shortMonths > 1 ? `${shortMonths} months, from ${oldest}` : `for ${oldest}`}
     />
   )
 }
@@ -52,7 +52,7 @@ export function BehindScreen(): ReactElement {
           <>
             {!!firstPage?.count && (
               <Hero
-                label="Behind in all"
+                label="Total behind"
                 amount={firstPage.total}
                 caption={countOf(firstPage.count, 'account')}
               />
