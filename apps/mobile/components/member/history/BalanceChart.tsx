@@ -66,10 +66,9 @@ const Chart = memo(function Chart(props: Shape & { summary: Summary }): ReactEle
       : `Balance chart: from ${said(first)} to ${said(last)}. Its highest point is ${said(highest)}.`
   const reading = steps[index]
   const end = last.date === format.today() ? 'Today' : format.day(last.date)
-  const summed =
-    hasAxes || isLarge
-      ? [`Highest ${said(highest)}`]
-      : [format.date(first.date), `Highest ${format.money(highest.balance)}`, end]
+  // It has no date, because a step can fall some days after the entry that reached this balance.
+  const top = `Highest ${format.money(highest.balance)}`
+  const summed = hasAxes || isLarge ? [top] : [format.date(first.date), top, end]
   return (
     <View className="gap-1 pt-2" style={{ width }}>
       <View className="items-end" style={{ height: blockHeight(hasAxes) }}>
