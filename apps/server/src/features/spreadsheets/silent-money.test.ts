@@ -35,6 +35,15 @@ test.each([
   expect(topicsOf(await readAccounts(file))).toEqual(['unread_column'])
 })
 
+test("a note in a money column's heading is asked about, unless it is only the currency", async () => {
+  const askedFor = async (note: string) =>
+    topicsOf(await readAccounts(accountsWith(`Opening Balance (${note})`, ['125'])))
+  for (const note of ["in '000", 'Rs. in lakhs', '000']) {
+    expect(await askedFor(note), note).toEqual(['unread_column'])
+  }
+  for (const note of ['₹', 'in Rs.', 'INR']) expect(await askedFor(note), note).toEqual([])
+})
+
 test('serial numbers, dates and addresses are no column of money', async () => {
   const rests = ['01,1.4.2020,12 Main Road', '02,2.4.2020,"4, Hill Street"']
   expect((await readAccounts(accountsWith('Sl,Born,Address', rests))).asked).toEqual([])

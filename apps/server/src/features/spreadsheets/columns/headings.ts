@@ -40,6 +40,15 @@ function keyOf(heading: string): string {
   return wordKeyOf(spelledOut)
 }
 
+/** In brackets: a currency or a side, such as "in Rs." or "Dr", or a date. */
+const PLAIN_NOTE = /^\W*(in\b)?\W*(\p{L}{0,3}|rupees)\W*$|\d\W+\w+\W+\d\d/iu
+
+/** Any other note, such as "in '000", may change what the figures mean, so the office must look. */
+function isQualified(heading: string): boolean {
+  const note = /[([](.*)[)\]]/.exec(heading)?.[1]
+  return note !== undefined && !PLAIN_NOTE.test(note)
+}
+
 /** What each heading usually means. A heading that stands twice gets its meaning twice. */
 export function usualUses(
   texts: readonly string[],
@@ -56,7 +65,10 @@ export function usualUses(
     const text = wordKeyOf(texts[place] ?? '')
     const exact = schemes.filter(({ schemeName }) => wordKeyOf(schemeName) === text)
     const [scheme, twin] = exact[0] ? exact : schemes.filter((s) => keyOf(s.schemeName) === key)
-    return fields.get(key) ?? (key && scheme && !twin ? scheme : null)
+    const field = fields.get(key)
+    const isMoney = field ? layout.columns[field]?.type === 'amount' : !exact[0]
+    if (isMoney && isQualified(texts[place] ?? '')) return null
+    return field ?? (key && scheme && !twin ? scheme : null)
   })
 }
 
