@@ -128,7 +128,6 @@ export const leftOutLoanSchema = z.object({
   ...holder,
   dueAmount: moneyValue,
 })
-export type LeftOutLoan = z.infer<typeof leftOutLoanSchema>
 
 export const rowDifferenceSchema = z.object({
   change: z.enum(sheetChanges),

@@ -1,6 +1,6 @@
 import { accountRules, type AccountType } from './account-types'
 import { mapCategories, type Category, type MovementCategory } from './categories'
-import { toDecimal, type Decimal } from './money'
+import { toDecimal, toWholeMinor, type Decimal } from './money'
 import { countOf } from './text'
 import type { PeriodFigures } from './totals'
 
@@ -19,7 +19,7 @@ export type Figures = Pick<PeriodFigures<Decimal>, 'opening' | 'byCategory' | 'c
 
 /** For amounts with two decimals, as the server writes them. Exact at any size. */
 export function sumDecimals(amounts: Decimal[], sign: 1 | -1 = 1): Decimal {
-  const sum = amounts.reduce((units, amount) => units + BigInt(amount.replace('.', '')), 0n)
+  const sum = amounts.reduce((units, amount) => units + toWholeMinor(amount), 0n)
   return toDecimal(BigInt(sign) * sum)
 }
 

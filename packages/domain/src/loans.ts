@@ -32,7 +32,7 @@ export const NO_DEBT: Debt = { owed: 0, charges: 0 }
 export const principalOf = ({ owed, charges }: Debt): MinorUnits => owed - charges
 
 /** A payment clears unpaid charges first. Money beyond what is owed is not the loan's. */
-export function afterPayment({ owed, charges }: Debt, amount: MinorUnits): Debt {
+function afterPayment({ owed, charges }: Debt, amount: MinorUnits): Debt {
   return { owed: Math.max(owed - amount, 0), charges: Math.max(charges - amount, 0) }
 }
 

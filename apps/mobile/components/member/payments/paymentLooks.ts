@@ -37,7 +37,7 @@ export function outstandingWords(outstanding: Decimal, format: Formats): string 
 }
 
 /** "July", or "July 2025" where the year is not that of the month beside it. */
-export function nameBeside(month: Month, beside: Month): string {
+function nameBeside(month: Month, beside: Month): string {
   return month.slice(0, 4) === beside.slice(0, 4) ? monthName(month) : formatMonth(month)
 }
 

@@ -10,7 +10,7 @@ const SHOWN_CELLS = 3
 
 export const titleOf = ({ letter, heading }: MatchedColumn): string => heading || `Column ${letter}`
 
-export function labelOfUse(use: ColumnUse, fields: ColumnMatch['fields']): string {
+function labelOfUse(use: ColumnUse, fields: ColumnMatch['fields']): string {
   if (typeof use !== 'string') return `${accountRules[use.type].name}: ${use.schemeName}`
   return fields.find(({ name }) => name === use)?.label ?? 'Not read'
 }

@@ -1,11 +1,11 @@
 import { addDays, dateAt, endOfDay, signedAmount, startOfDay } from '@coop/domain'
 import type { Db } from '../../platform/database/database'
 import { forEachPaced } from '../../platform/pacing'
-import type { LedgerChange } from '../ledger/service'
+import type { Posting as LedgerPosting } from '../ledger/service'
 import type { IndexedAccount } from '../spreadsheets/service'
 import { countTwins, selectSheetCredits, type Probe } from './queries'
 
-export type Posting = Extract<LedgerChange, { action: 'post' }> & {
+export type Posting = LedgerPosting & {
   line: number
   account: IndexedAccount
   /** What the file says the balance is after it. */

@@ -2,7 +2,7 @@ import { dateAt, groupBy, monthName, type CalendarDate, type MinorUnits } from '
 import type { Db } from '../../platform/database/database'
 import type { SheetRecord, TransactionRow } from '../../platform/database/tables'
 import { forEachPaced } from '../../platform/pacing'
-import { entryOf, type LedgerChange, type LedgerEntry } from '../ledger/service'
+import { entryOf, type LedgerChange, type LedgerEntry, type Posting } from '../ledger/service'
 import { selectSheetEntries } from './entry-queries'
 import type { Line } from './line-queries'
 import type { RowEdit } from './line-writes'
@@ -50,8 +50,6 @@ export async function readEntries(
   })
   return entries
 }
-
-type Posting = Extract<LedgerChange, { action: 'post' }>
 
 function wantedFor(line: Line, date: CalendarDate): Partial<Record<keyof Entries, Posting>> {
   const { month, sheetId, interest, recovered, excess } = line

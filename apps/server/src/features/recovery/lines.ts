@@ -23,10 +23,7 @@ export const isLoan = (type: TermsAccount['type'] | null): boolean =>
   type !== null && !accountRules[type].isSavings
 
 /** A loan from older books has counted every month before its first one here. */
-export function isHistoryFor(
-  { type, balanceDate, firstMonth }: TermsAccount,
-  month: Month
-): boolean {
+function isHistoryFor({ type, balanceDate, firstMonth }: TermsAccount, month: Month): boolean {
   return isLoan(type) && balanceDate !== null && month < (firstMonth ?? '')
 }
 

@@ -4,7 +4,7 @@ import {
   outstandingOf,
   rowStatusOf,
   toDecimal,
-  type Decimal,
+  toWholeMinor,
   type Recovery,
   type RowState,
 } from '@coop/domain'
@@ -36,12 +36,11 @@ export function totalsAfter(
   totals: SheetTotals,
   edits: readonly { before: Counted | null; after: Counted | null }[]
 ): SheetTotals {
-  const exact = (amount: Decimal): bigint => BigInt(amount.replace('.', ''))
   let { rowCount, unansweredRows, outstandingRows } = totals
   let [due, recovered, shortfall] = [
-    exact(totals.dueAmount),
-    exact(totals.recoveredAmount),
-    exact(totals.shortfall),
+    toWholeMinor(totals.dueAmount),
+    toWholeMinor(totals.recoveredAmount),
+    toWholeMinor(totals.shortfall),
   ]
   function count(row: Counted | null, sign: 1 | -1): void {
     if (!row) return
