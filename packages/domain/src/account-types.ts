@@ -51,6 +51,11 @@ export const accountRules: Record<AccountType, AccountRules> = {
   },
 }
 
+/** Null stands for a number on a sheet that is no account. */
+export function isLoan(type: AccountType | null): boolean {
+  return type !== null && !accountRules[type].isSavings
+}
+
 export function allowsBalance(type: AccountType, balance: MinorUnits): boolean {
   const { lowest, highest } = accountRules[type]
   return balance >= lowest && balance <= highest

@@ -1,4 +1,4 @@
-import { accountRules } from './account-types'
+import { isLoan } from './account-types'
 import { addDays, addMonths, monthOf, type CalendarDate, type Month } from './calendar'
 import { maturityDate } from './terms'
 import type { LoanTerms } from './loans'
@@ -42,7 +42,7 @@ export function monthlyTermsOf(account: StoredTerms): MonthlyTerms | null {
   const { firstMonth, principal, instalments, repayment, roundTo, termMonths } = account
   const { monthlyAmount, ratePercent } = termsInForce(account)
   if (!firstMonth) return null
-  if (!accountRules[account.type].isSavings) {
+  if (isLoan(account.type)) {
     if (!principal || !instalments || !repayment || !ratePercent) return null
     return { principal, ratePercent, instalments, firstMonth, repayment, roundTo }
   }
@@ -71,7 +71,7 @@ export function salarySpanOf(
   const terms = monthlyTermsOf(account)
   const [from] = [firstRow, terms?.firstMonth].flatMap((month) => month ?? []).sort()
   if (!from) return null
-  const isPaidOff = !accountRules[account.type].isSavings && account.balance === 0
+  const isPaidOff = isLoan(account.type) && account.balance === 0
   if (account.status === 'closed' || isPaidOff) return lastRow ? { from, to: lastRow } : null
   const end = terms && !isLoanTerms(terms) ? terms.lastMonth : null
   return { from, to: end && laterMonth(end, lastRow ?? end) }

@@ -1,4 +1,4 @@
-import { accountRules, type AccountType } from './account-types'
+import { accountRules, isLoan, type AccountType } from './account-types'
 import { addMonths, lastDayOf, monthOf, type CalendarDate } from './calendar'
 import type { MinorUnits } from './money'
 import type { Rate } from './rates'
@@ -16,7 +16,7 @@ interface OwnTerms {
 
 /** A loan or a term deposit copies its scheme's rate when it is opened, and keeps it. */
 export function keepsItsRate({ type, termMonths }: Pick<OwnTerms, 'type' | 'termMonths'>): boolean {
-  return !accountRules[type].isSavings || termMonths !== null
+  return isLoan(type) || termMonths !== null
 }
 
 /** An account's own terms come before its scheme's. An own monthly amount of zero means none. */

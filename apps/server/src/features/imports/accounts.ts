@@ -1,4 +1,4 @@
-import { accountRules, type MinorUnits, type NumberIndex } from '@coop/domain'
+import { isLoan, type MinorUnits, type NumberIndex } from '@coop/domain'
 import type { Context } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import { forEachPaced } from '../../platform/pacing'
@@ -41,7 +41,7 @@ function signedBalance(row: Row<'accounts'>, { problems }: OwnJob): MinorUnits |
   const { line, openingBalance: balance, side, type } = row
   if (!balance || !side) return balance
   if (side === 'debit') return -Math.abs(balance)
-  if (balance < 0 || (type && !accountRules[type].isSavings)) {
+  if (balance < 0 || isLoan(type)) {
     problems.add(line, 'side', 'This balance is owed by the member, so it must be Dr')
   }
   return balance

@@ -1,6 +1,13 @@
 import { accountNoField, type ImportTotals, type SampleRow } from '@coop/contracts'
-import { accountRules, allowsBalance, formatDate, termsProblem, toDecimal } from '@coop/domain'
-import type { AccountType, CalendarDate, DateOrder, MinorUnits } from '@coop/domain'
+import {
+  accountRules,
+  allowsBalance,
+  formatDate,
+  isLoan,
+  termsProblem,
+  toDecimal,
+} from '@coop/domain'
+import type { CalendarDate, DateOrder, MinorUnits } from '@coop/domain'
 import { todayFor } from '../../platform/context'
 import type { AccountRow } from '../../platform/database/tables'
 import { forEachPaced } from '../../platform/pacing'
@@ -26,8 +33,6 @@ export interface Opening {
 }
 
 const LISTED_SCHEMES = 30
-
-const isLoan = (type: AccountType): boolean => !accountRules[type].isSavings
 
 function balanceOf({ scheme, balance }: Opening): MinorUnits {
   return balance && isLoan(scheme.type) ? -Math.abs(balance) : (balance ?? 0)

@@ -1,5 +1,5 @@
 import { limits } from '@coop/contracts'
-import { accountRules, countOf, fold, initialsPrefix, type NumberIndex } from '@coop/domain'
+import { accountRules, countOf, fold, initialsPrefix, isLoan, type NumberIndex } from '@coop/domain'
 import { forEachPaced } from '../../platform/pacing'
 import { Refusal } from '../../platform/refusal'
 import type { SchemeBook, SchemeRecord } from '../schemes/service'
@@ -37,7 +37,7 @@ function schemeColumns({ table }: RegisterJob, book: SchemeBook): SchemeColumn[]
     const both = `${first?.name} and ${scheme.name} would both number their accounts ${prefix}…`
     throw refuse(`${both} Give one of them another number prefix.`)
   }
-  const loans = columns.filter(({ scheme }) => !accountRules[scheme.type].isSavings)
+  const loans = columns.filter(({ scheme }) => isLoan(scheme.type))
   if (loans.length !== 1 && termColumns.some((name) => table.columns.includes(name))) {
     throw refuse(
       "A register's rate and instalments belong to its one loan column, but it has " +

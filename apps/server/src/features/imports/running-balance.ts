@@ -1,4 +1,4 @@
-import { accountRules, formatFigure, signedAmount, startOfDay, toDecimal } from '@coop/domain'
+import { formatFigure, isLoan, signedAmount, startOfDay, toDecimal } from '@coop/domain'
 import type { Posting } from './lookalikes'
 import type { Job } from './plan'
 
@@ -24,10 +24,10 @@ function firstDifference(
     const before = balances.has(key) ? balances.get(key) : startOf(posting)
     const reached = before === undefined ? undefined : before + signedAmount(entry)
     // A loan's ledger shows what is owed with or without a minus sign.
-    const isLoan = !accountRules[account.type].isSavings
-    const said = balance !== null && isLoan ? -Math.abs(balance) : balance
+    const isOwed = isLoan(account.type)
+    const said = balance !== null && isOwed ? -Math.abs(balance) : balance
     if (said !== null && reached !== undefined && said !== reached) {
-      return isLoan ? { line, said: -said, reached: -reached } : { line, said, reached }
+      return isOwed ? { line, said: -said, reached: -reached } : { line, said, reached }
     }
     balances.set(key, reached ?? said ?? undefined)
   }

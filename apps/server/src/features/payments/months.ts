@@ -1,9 +1,9 @@
 import { monthField, type PageQuery, type PaymentPage } from '@coop/contracts'
 import {
-  accountRules,
   addMonths,
   dateAt,
   isInSpan,
+  isLoan,
   laterMonth,
   monthOf,
   salarySpanOf,
@@ -72,7 +72,7 @@ async function readPayments(
   const sheets = (await selectSheetMonths(db, caller)).map((sheet) => sheet.month)
   const span = await readSpan(db, context, account, sheets[0])
   const [byHand, otherIn] = [new Map<Month, MoneyIn>(), new Map<Month, MoneyIn>()]
-  const withTransfers = !accountRules[account.type].isSavings
+  const withTransfers = isLoan(account.type)
   for (const money of await selectMoneyIn(db, account, { withTransfers })) {
     if (money.forMonth) byHand.set(money.forMonth, money)
     else otherIn.set(monthOf(dateAt(money.position)), money)

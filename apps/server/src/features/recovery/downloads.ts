@@ -1,6 +1,7 @@
 import {
   addMonths,
   groupBy,
+  isLoan,
   monthlyTermsOf,
   sumMoney,
   toDecimal,
@@ -14,7 +15,7 @@ import type { Download } from '../../platform/download'
 import { forEachPaced, mapPaced, pause } from '../../platform/pacing'
 import { selectAllTermsAccounts } from '../standing/service'
 import { selectAllLines, type Line } from './line-queries'
-import { byText, demandedLines, isLoan } from './lines'
+import { byText, demandedLines } from './lines'
 import { requireSheet } from './reading'
 import { selectHolders } from './sheet-queries'
 import { totalsByScheme } from './view'

@@ -2,6 +2,7 @@ import {
   fold,
   formatMoney,
   groupBy,
+  isLoan,
   isNearMiss,
   nearMissHint,
   numberKeyOf,
@@ -18,7 +19,7 @@ import type { RowProblems } from '../spreadsheets/service'
 import { selectAllTermsAccounts, type TermsAccount } from '../standing/service'
 import type { FileRow } from './sheet-file'
 import type { Line } from './line-queries'
-import { askedOf, byText, isLoan, newLine, readDemands, withAnswer, withDue } from './lines'
+import { askedOf, byText, newLine, readDemands, withAnswer, withDue } from './lines'
 import { selectHolders, type Holder } from './sheet-queries'
 
 /** All that a file's rows are read against. */

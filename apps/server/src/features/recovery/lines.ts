@@ -1,9 +1,9 @@
 import {
-  accountRules,
   arrearsIn,
   demandFor,
   dueOf,
   isAsked,
+  isLoan,
   numberKeyOf,
   searchTextOf,
   type Demand,
@@ -18,9 +18,6 @@ import { found } from '../../platform/refusal'
 import { readBooks, type TermsAccount } from '../standing/service'
 import type { Line } from './line-queries'
 import { selectHolders, type Holder } from './sheet-queries'
-
-export const isLoan = (type: TermsAccount['type'] | null): boolean =>
-  type !== null && !accountRules[type].isSavings
 
 /** A loan from older books has counted every month before its first one here. */
 function isHistoryFor({ type, balanceDate, firstMonth }: TermsAccount, month: Month): boolean {

@@ -1,5 +1,5 @@
 import type { ErrorCode, SheetPosting } from '@coop/contracts'
-import { formatMoney, toDecimal, type CalendarDate, type Demand } from '@coop/domain'
+import { formatMoney, isLoan, toDecimal, type CalendarDate, type Demand } from '@coop/domain'
 import type { Caller } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import type { SheetRecord } from '../../platform/database/tables'
@@ -10,7 +10,7 @@ import { selectTermsAccounts, type TermsAccount } from '../standing/service'
 import { accountIdsOf, changesOfRow, readEntries, type Entries, type IsOwn } from './entries'
 import type { Line } from './line-queries'
 import type { RowEdit } from './line-writes'
-import { isLoan, readDemands } from './lines'
+import { readDemands } from './lines'
 import { findLookalikes, type Candidate } from './lookalikes'
 
 /** A change to the ledger, and the row that calls for it. */

@@ -2,6 +2,7 @@ import type { NewRow, RowChanges, SheetOutcome, SheetStep } from '@coop/contract
 import {
   dueOf,
   fixedPartOf,
+  isLoan,
   isLoanTerms,
   lastMonthOf,
   monthlyTermsOf,
@@ -15,7 +16,7 @@ import { fieldRefusal, found, Refusal } from '../../platform/refusal'
 import { selectTermsAccounts, type TermsAccount } from '../standing/service'
 import { selectLastPlace, selectLineBy, type Line } from './line-queries'
 import { changesRow } from './line-writes'
-import { isLoan, newLine, placedAfter, readDemands, withAnswer, withDue } from './lines'
+import { newLine, placedAfter, readDemands, withAnswer, withDue } from './lines'
 import { removedFrom } from './prepare'
 import { reviseSheet } from './revise'
 import { selectHolders } from './sheet-queries'

@@ -1,5 +1,5 @@
 import type { NewScheme, Scheme, SchemeChanges } from '@coop/contracts'
-import { accountRules, nameKeyOf, searchTextOf, toOptionalMinor } from '@coop/domain'
+import { isLoan, nameKeyOf, searchTextOf, toOptionalMinor } from '@coop/domain'
 import { withChanges } from '../../platform/changes'
 import type { Context } from '../../platform/context'
 import { isStillReferenced } from '../../platform/database/failures'
@@ -20,7 +20,7 @@ function withTerms(scheme: queries.SchemeRecord, changes: SchemeChanges): querie
     monthlyAmount: toOptionalMinor(monthlyAmount),
     compulsory: compulsory === undefined ? undefined : Number(compulsory),
   })
-  if (!accountRules[changed.type].isSavings) {
+  if (isLoan(changed.type)) {
     const field = (['compulsory', 'monthlyAmount', 'method'] as const).find((name) => changed[name])
     if (field) throw fieldRefusal('refused', field, 'This is only for a savings scheme')
   }
