@@ -66,6 +66,17 @@ export const heldAccountSchema = accountSchema.extend({
 export type HeldAccount = z.infer<typeof heldAccountSchema>
 export type HeldAccountFacts = Omit<HeldAccount, keyof typeof standingSchema.shape>
 
+/** An edit sets the account's own terms, and not those that it takes from its scheme. */
+export function withOwnTerms<Shown extends AccountFacts>(account: Shown): Shown {
+  return {
+    ...account,
+    monthlyAmount: account.ownMonthlyAmount,
+    ratePercent: account.ownRatePercent,
+    maturesOn: account.ownMaturesOn,
+    maturityValue: account.ownMaturityValue,
+  }
+}
+
 export const accountNoField = line('Account number', 40)
 
 const MAX_MONTHS = 600

@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { withOwnTerms } from '@coop/contracts'
 import type { AccountChanges, AccountSearch, HeldAccount, NewAccount } from '@coop/contracts'
 import { fold } from '@coop/domain'
 import { api } from './api'
@@ -46,17 +47,6 @@ export async function lookUpAccount(number: string): Promise<HeldAccount | undef
 
 export function readAccount(id: string): Promise<HeldAccount> {
   return api.accounts.get({ params: { id } })
-}
-
-/** An edit sets the account's own terms, and not those that it takes from its scheme. */
-export function withOwnTerms(account: HeldAccount): HeldAccount {
-  return {
-    ...account,
-    monthlyAmount: account.ownMonthlyAmount,
-    ratePercent: account.ownRatePercent,
-    maturesOn: account.ownMaturesOn,
-    maturityValue: account.ownMaturityValue,
-  }
 }
 
 /** For one form, which opens one account or edits the one given. */

@@ -1,8 +1,8 @@
 import type { Control } from 'react-hook-form'
 import { z } from 'zod'
+import { withOwnTerms } from '@coop/contracts'
 import { accountChangesSchema, newAccountSchema, type HeldAccount } from '@coop/contracts'
 import type { CalendarDate } from '@coop/domain'
-import { withOwnTerms } from '@/hooks/data/useOfficeAccounts'
 
 export const accountFormSchema = newAccountSchema.extend({
   memberId: z.string().min(1, 'Choose a member'),

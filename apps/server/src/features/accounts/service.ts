@@ -1,3 +1,4 @@
+import { withOwnTerms } from '@coop/contracts'
 import type {
   Account,
   AccountChanges,
@@ -120,18 +121,6 @@ export function openAccount(
   })
 }
 
-/** An edit sets the account's own terms, so those are what it is compared with. */
-function asEdited(row: queries.AccountRecord): AccountFacts {
-  const account = toAccount(row)
-  return {
-    ...account,
-    monthlyAmount: account.ownMonthlyAmount,
-    ratePercent: account.ownRatePercent,
-    maturesOn: account.ownMaturesOn,
-    maturityValue: account.ownMaturityValue,
-  }
-}
-
 export function updateAccount(
   context: Context,
   id: string,
@@ -147,7 +136,7 @@ export function updateAccount(
     if (keepsItsRate(row) && !keepsItsRate(current)) row.ratePercent ??= scheme.ratePercent
     refuseIfStale(
       changes,
-      { before: asEdited(current), after: asEdited(row) },
+      { before: withOwnTerms(toAccount(current)), after: withOwnTerms(toAccount(row)) },
       { memberId: `The holder was changed to ${current.memberName}` }
     )
     // A first month that nobody chose is found afresh for a loan's first terms, or a later opening.
