@@ -1,11 +1,11 @@
 import { writeAnswers } from '@coop/contracts'
 import type { Answers, CodeBatch, CodeBatches, ImportKind } from '@coop/contracts'
 import type { ImportOutcome, ImportProgress, PastImport, SignedLink } from '@coop/contracts'
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query'
 import { useId } from 'react'
 import { api } from './api'
-import { checked, choicesIn, type Checked } from './fileChecks'
+import { useFilePreview, type Checked } from './fileChecks'
 import { usePagedQuery, type Paged } from './usePagedQuery'
 import type { MatchedFile } from './useTableFile'
 import { useWrite, type Write } from './useWrite'
@@ -27,18 +27,9 @@ export function usePastImport(id: string): UseQueryResult<PastImport> {
 export function useImportPreview(
   kind: ImportKind,
   file: MatchedFile,
-  { answers, enabled }: { answers: Answers; enabled: boolean }
+  options: { answers: Answers; enabled: boolean }
 ): UseQueryResult<Checked<ImportOutcome>> {
-  const query = { ...file, dryRun: true, answers: choicesIn(answers) }
-  return useQuery({
-    queryKey: ['importPreview', kind, query],
-    queryFn: ({ signal }) => checked(api.imports[kind]({ query, signal })),
-    enabled,
-    placeholderData: keepPreviousData,
-    retry: false,
-    staleTime: Infinity,
-    gcTime: 0,
-  })
+  return useFilePreview(['importPreview', kind], file, options, api.imports[kind])
 }
 
 export function useSaveImport(

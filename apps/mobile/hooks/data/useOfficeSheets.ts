@@ -1,11 +1,11 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { writeAnswers } from '@coop/contracts'
 import type { Answers, OfficeSheet, OfficeSheetDetail, SheetOutcome } from '@coop/contracts'
 import type { SheetPosting, SignedLink, UploadOutcome } from '@coop/contracts'
 import { isCalendarDate, type CalendarDate, type Month } from '@coop/domain'
 import { keptOffline } from '@/lib/queryClient'
 import { api } from './api'
-import { checked, choicesIn, type Checked } from './fileChecks'
+import { useFilePreview, type Checked } from './fileChecks'
 import { usePagedQuery, type Paged } from './usePagedQuery'
 import { useRemoval } from './useRemoval'
 import type { MatchedFile } from './useTableFile'
@@ -58,18 +58,9 @@ export type SheetFile = MatchedFile & { month: Month }
 
 export function useUploadPreview(
   file: SheetFile,
-  { answers, enabled }: { answers: Answers; enabled: boolean }
+  options: { answers: Answers; enabled: boolean }
 ): UseQueryResult<Checked<UploadOutcome>> {
-  const query = { ...file, dryRun: true, answers: choicesIn(answers) }
-  return useQuery({
-    queryKey: ['sheetPreview', 'upload', query],
-    queryFn: ({ signal }) => checked(api.recovery.upload({ query, signal })),
-    enabled,
-    placeholderData: keepPreviousData,
-    retry: false,
-    staleTime: Infinity,
-    gcTime: 0,
-  })
+  return useFilePreview(['sheetPreview', 'upload'], file, options, api.recovery.upload)
 }
 
 export function useSaveUpload(file: SheetFile): Write<Consent<UploadOutcome>, UploadOutcome> {
