@@ -1,7 +1,7 @@
 import type { Control } from 'react-hook-form'
 import { z } from 'zod'
-import { withOwnTerms } from '@coop/contracts'
-import { accountChangesSchema, newAccountSchema, type HeldAccount } from '@coop/contracts'
+import { accountChangesSchema, newAccountSchema, withOwnTerms } from '@coop/contracts'
+import type { HeldAccount } from '@coop/contracts'
 import type { CalendarDate } from '@coop/domain'
 
 export const accountFormSchema = newAccountSchema.extend({
