@@ -1,8 +1,8 @@
-import { accountTypes, bookOf, fold, type Book, type CalendarDate } from '@coop/domain'
+import { accountTypes, bookOf, type Book, type CalendarDate } from '@coop/domain'
 import { sql } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
-import { contains } from '../../platform/database/expressions'
+import { hasWords } from '../../platform/database/search'
 import type { AccountRow, MemberRow } from '../../platform/database/tables'
 
 export type Holder = Pick<MemberRow, 'id' | 'numberKey' | 'membershipNo' | 'fullName'>
@@ -20,7 +20,7 @@ export interface HolderFilter extends Scope {
   q?: string
 }
 
-function holders(db: Db, { societyId, to, book, q = '' }: HolderFilter) {
+function holders(db: Db, { societyId, to, book, q }: HolderFilter) {
   const types = accountTypes.filter((type) => !book || bookOf(type) === book)
   const held = db
     .selectFrom('accounts')
@@ -29,13 +29,11 @@ function holders(db: Db, { societyId, to, book, q = '' }: HolderFilter) {
     .where('accounts.memberId', '=', sql.ref<string>('members.id'))
     .where('openedOn', '<=', to)
     .where('type', 'in', types)
-  const words = fold(q).split(/\s+/).filter(Boolean)
   return db
     .selectFrom('members')
     .where('members.societyId', '=', societyId)
-    .where(({ and, exists }) =>
-      and([...words.map((word) => contains('searchText', word)), exists(held)])
-    )
+    .where(hasWords(q, ['members.searchText']))
+    .where(({ exists }) => exists(held))
 }
 
 export async function countHolders(db: Db, filter: HolderFilter): Promise<number> {

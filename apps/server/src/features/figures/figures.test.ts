@@ -77,6 +77,7 @@ test('the list of members is paged in number order, and can be searched', async 
   const numbers = [...first.items, ...second.items].map((line) => line.membershipNo)
   expect([numbers, second.nextCursor]).toEqual([['7', '0042'], null])
   expect((await audit.members({ query: { ...YEAR, q: 'saver' } })).items).toEqual(second.items)
+  expect((await audit.members({ query: { ...YEAR, q: 'Sáver' } })).items).toEqual(second.items)
 })
 
 test('the files total savings and loans apart, and keep text as text', async () => {
