@@ -83,7 +83,7 @@ test('whichever screen first sees a change, the others follow @phone', async ({ 
   await expect(app.text(/ · Closed$/)).toBeVisible()
   await app.tab('Payments').press('Enter')
   await expect(app.tab('Payments')).toBeFocused()
-  await expect(app.text(/^This list is from .* The balance above is newer/)).toBeVisible()
+  await expect(app.text(/^This list is from .* The balance is newer/)).toBeVisible()
   await app.page.unroute('**/payments?*')
   await app.row('Try again').click()
   await expect(app.row('March 2025')).toContainText('₹600.00')

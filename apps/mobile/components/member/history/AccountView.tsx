@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
+import { Animated, View } from 'react-native'
 import type { Account, HeldAccount } from '@coop/contracts'
 import { AccountHero } from '@/components/member/accounts/AccountHero'
 import { accountStatusNames, isSavings } from '@/components/member/accounts/accountLooks'
@@ -8,6 +9,7 @@ import { PaymentsTab } from '@/components/member/payments/PaymentsTab'
 import { StatementButton } from '@/components/member/statements/StatementButton'
 import { QueryState, SegmentedTabs, Skeleton, SkeletonRows } from '@/components/ui'
 import { useHistoryRows } from '@/hooks/data/useHistoryRows'
+import { useBreakpoint } from '@/hooks/ui/useBreakpoint'
 import { useTextRoom } from '@/hooks/ui/usePane'
 import { usePeriodSummary } from '@/hooks/data/usePeriodSummary'
 import { useRecentHistory, type AccountState } from '@/hooks/data/useRecentHistory'
@@ -17,6 +19,7 @@ import { WIDE_PANE } from './HistoryList'
 import { HistoryTab } from './HistoryTab'
 import { transactionHref } from './TransactionRow'
 import { useFilters, type Filters } from './useFilters'
+import { useGlide } from './useGlide'
 
 /** More letters than two lines of a phone's header hold beside a labelled button. */
 const LONG_NAME = 28
@@ -49,24 +52,32 @@ function AccountBody({ account, recent, filters, base, above }: AccountBodyProps
   )
   // On a phone, a search needs all the room above the keyboard.
   const makesRoom = !isWide && tab === 'history' && hasHistory && filters.searching
+  // On a phone, Payments opens on its own answer instead of the balance.
+  const isPhone = !useBreakpoint().isWide
+  const isFolded = makesRoom || (isPhone && tab === 'payments')
+  const glide = useGlide(isFolded)
 
   const header = (
     <>
       {!makesRoom && above}
-      {!makesRoom && (
-        <AccountHero
-          account={account}
-          chart={hasHistory && isSavings(account) ? summary : undefined}
-          isWide={isWide}
+      <Animated.View style={glide.style}>
+        {!isFolded && (
+          <View onLayout={glide.onHeroLayout}>
+            <AccountHero
+              account={account}
+              chart={hasHistory && isSavings(account) ? summary : undefined}
+              isWide={isWide}
+            />
+          </View>
+        )}
+        <SegmentedTabs
+          label="Account"
+          options={tabs}
+          value={tab}
+          onChange={setTab}
+          autoFocus={chosenTab !== undefined}
         />
-      )}
-      <SegmentedTabs
-        label="Account"
-        options={tabs}
-        value={tab}
-        onChange={setTab}
-        autoFocus={chosenTab !== undefined}
-      />
+      </Animated.View>
     </>
   )
   if (tab === 'payments') {

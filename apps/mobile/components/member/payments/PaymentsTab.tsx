@@ -73,7 +73,7 @@ export function PaymentsTab({ account, balance, header, hrefOf }: PaymentsTabPro
         <>
           {header}
           {revision < account.revision && (
-            <BehindNote older="This list" newer="The balance above" query={payments} />
+            <BehindNote older="This list" newer="The balance" query={payments} />
           )}
           {revision > account.revision && (
             <BehindNote older="The balance" newer="The list below" query={balance} />
