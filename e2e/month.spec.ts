@@ -73,6 +73,8 @@ test('a month with five exceptions is closed in under twenty presses @phone', as
     await app.page.keyboard.type(accountNo)
     await app.page.getByRole('dialog').getByRole('button', { name: accountNo }).click()
     await expect(app.field('Recovered')).toBeFocused()
+    await app.page.keyboard.press('Enter')
+    await expect(app.text('Enter an amount, or 0 if nothing was recovered')).toBeVisible()
     await app.page.keyboard.type(recovered)
     await app.answer('Save')
   }
@@ -216,6 +218,8 @@ test('a member sees what is behind, what was made up and a loan’s schedule, of
   await app.row('Thrift Deposit').click()
   await app.tab('Payments').click()
   await expect(app.heading('₹1,000.00 behind')).toBeVisible()
+  const isTablet = (app.page.viewportSize()?.width ?? 0) >= 720
+  await expect(app.text(/^Opened /)).toBeVisible({ visible: isTablet })
   await expect(app.text('Due: ₹1,500.00 + ₹1,000.00')).toBeVisible()
   await expect(app.text(`Made up in ${monthName(second)}`)).toBeVisible()
   await app.expectAccessible()

@@ -10,6 +10,8 @@ import { useSaveRow } from '@/hooks/data/useSheetRowWrites'
 import { useZodForm } from '@/hooks/ui/useZodForm'
 import { EXCESS_LABEL, SavingsChoice } from './SavingsChoice'
 
+const NO_ANSWER = 'Enter an amount, or 0 if nothing was recovered'
+
 const amountOrEmpty = z
   .string()
   .transform((text) => text || undefined)
@@ -61,8 +63,7 @@ export function RowForm({ sheet, row, onSaved, footer }: RowFormProps): ReactEle
     }
     const changesDemand = row && !row.answered && (entry.dueAmount ?? entry.interest)
     if (row && !entry.recoveredAmount && !changesDemand) {
-      const message = 'Enter what was recovered, or 0 for nothing'
-      form.setError('recoveredAmount', { message }, { shouldFocus: true })
+      form.setError('recoveredAmount', { message: NO_ANSWER }, { shouldFocus: true })
       return NOT_SENT
     }
     if (isPosted) {
@@ -82,6 +83,7 @@ export function RowForm({ sheet, row, onSaved, footer }: RowFormProps): ReactEle
         optional={!row && !isPosted}
         autoFocus={!!row}
         selectTextOnFocus
+        emptyError={NO_ANSWER}
         hint={`Type 0 if nothing was deducted.${isPosted ? ' The account is corrected by the difference.' : ''}`}
       />
       <AmountField

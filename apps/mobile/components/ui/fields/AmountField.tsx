@@ -23,10 +23,16 @@ function useFitting(text: string): InputProps {
     : {}
 }
 
+type AmountFieldProps<Values extends FieldValues> = TextFieldProps<Values> & {
+  /** The error for an empty field, where "Enter an amount" would not say enough. */
+  emptyError?: string
+}
+
 /** Takes an amount as people type it ("1,25,000.5") and gives the form a decimal ("125000.50"). */
-export function AmountField<Values extends FieldValues>(
-  props: TextFieldProps<Values>
-): ReactElement {
+export function AmountField<Values extends FieldValues>({
+  emptyError,
+  ...props
+}: AmountFieldProps<Values>): ReactElement {
   const style = useIdentity().society.moneyStyle
   const { field, error, wiring } = useTypedField(props)
   const value: string = field.value ?? ''
@@ -34,6 +40,7 @@ export function AmountField<Values extends FieldValues>(
   const text = typed.value === value ? typed.text : value.replace('.', style.decimalMark)
   const reading = readAmount(text, style)
   const fitting = useFitting(text)
+  const fault = (text.trim() === '' && emptyError) || (reading.ok ? error : reading.message)
 
   const onChangeText = (next: string): void => {
     const read = readAmount(next, style)
@@ -47,7 +54,7 @@ export function AmountField<Values extends FieldValues>(
       label={props.label}
       hint={props.hint}
       optional={props.optional}
-      error={error !== undefined && !reading.ok ? reading.message : error}
+      error={error === undefined ? undefined : fault}
     >
       <Input
         inputMode="decimal"
