@@ -70,7 +70,7 @@ test('matured deposits are paid out and renewed from one list @tablet', async ({
     await post((await openAccount(admin.member.id, terms)).id, '2024-01-31', '100000')
   }
   await app.signIn(admin, '/admin')
-  await app.row('Maturing soon').click()
+  await app.row(/deposits? maturing soon/).click()
   await app.button('Pay out FD-1').click()
   await expect(app.field('Interest to credit')).toHaveValue('8774.80')
   await app.answer('Pay out and close')

@@ -17,7 +17,7 @@ async function addAndManageMember(app: App, society: TestSociety) {
         activationCode,
       },
     })
-  await app.row('Add, edit and let in').click()
+  await app.row('Add, edit and give access').click()
   await app.button('Add member').click()
   await app.fill({ 'Membership number': 'admin', 'Full name': 'Sample Saver' })
   await app.button('Save member').click()

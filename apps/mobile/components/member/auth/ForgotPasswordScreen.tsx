@@ -46,7 +46,7 @@ function AskForCode({ onNext }: { onNext: (request: Request) => void }): ReactEl
       title="Forgot password"
       intro={
         noMail
-          ? "Your society's office can help you back in."
+          ? "Your society's office can help you to sign in again."
           : 'We will send a 6-digit code to the e-mail address that your society has for you.'
       }
     >

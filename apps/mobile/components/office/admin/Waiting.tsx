@@ -34,7 +34,7 @@ export function Waiting({ overview }: { overview: Overview }): ReactElement {
     maturing > 0 && {
       href: '/admin/maturing',
       icon: CalendarClock,
-      title: `Maturing soon: ${countOf(maturing, 'deposit')}`,
+      title: `${countOf(maturing, 'deposit')} maturing soon`,
     },
     pendingMembers > 0 && {
       href: '/admin/members?status=pending',

@@ -31,7 +31,7 @@ const link = (path: string, icon: Icon, title: string, subtitle: string): AdminL
 
 export const adminSections: Record<string, AdminLink[]> = {
   'Members and accounts': [
-    link('members', Users, 'Members', 'Add, edit and let in'),
+    link('members', Users, 'Members', 'Add, edit and give access'),
     link('accounts', Wallet, 'Accounts', 'Open, close and correct'),
     link('schemes', Layers, 'Schemes', 'Monthly amounts and rates'),
     link('imports', FileUp, 'Import', 'Bring in your spreadsheets'),

@@ -46,7 +46,7 @@ function BatchRow({ batch }: { batch: Batch }): ReactElement {
               <Text variant="caption" tone="muted">
                 {total.schemeName}
               </Text>
-              <Text variant="caption" className="shrink">
+              <Text variant="caption" className="ml-auto shrink text-right">
                 {movementsOf(total, format).join(', ')}
               </Text>
             </View>

@@ -33,7 +33,7 @@ export function ImportStart({ kind, onPick }: ImportStartProps): ReactElement {
           anything is saved.
         </Text>
       </Card>
-      <SectionLabel title="Columns, under any headings" />
+      <SectionLabel title="Columns that the file can have" />
       <ColumnGuide columns={columns} />
     </>
   )

@@ -31,7 +31,7 @@ export const importGuides: Record<ImportKind, ImportGuide> = {
       { name: 'Name', hint: 'The name that the member will see' },
       { name: 'E-mail', hint: 'For the activation code and forgotten passwords', optional: true },
       { name: 'Phone', hint: 'With or without the country code', optional: true },
-      { name: 'Employee number', hint: 'By which payroll knows the member', optional: true },
+      { name: 'Employee number', hint: 'The member’s number in payroll', optional: true },
       {
         name: 'A column for each scheme',
         hint: 'The balance, or what is owed on a loan',
