@@ -25,8 +25,6 @@ const CACHED_STATEMENTS = 400
 const CACHE_KIB = 32_000
 // A restore fills indexes out of order, and a page that does not fit is encrypted at each change.
 const FILLING_CACHE_KIB = 128_000
-// For a writer that is never idle. Ten times the default, so a busy page is copied only once.
-const CHECKPOINT_PAGES = 10_000
 const KEPT_LOG_BYTES = 64 * 1024 * 1024
 
 /** ChaCha20-Poly1305 checks each page as it is read, so damage is an error and never a figure. */
@@ -42,7 +40,7 @@ function pragmasFor({ writable, journal = 'wal' }: SqliteFile): string {
     pragma journal_mode = ${journal};
     pragma synchronous = full;
     pragma foreign_keys = on;
-    pragma wal_autocheckpoint = ${CHECKPOINT_PAGES};
+    pragma wal_autocheckpoint = 0;
     pragma journal_size_limit = ${KEPT_LOG_BYTES}`
 }
 

@@ -5,10 +5,18 @@ export type ThreadRequest = { sql: string; parameters: readonly unknown[] } | 'c
 export type ThreadReply = { result: StatementResult } | { message: string; code: unknown }
 
 const IDLE_MS = 100
+/** For a writer that is never idle, whose log would otherwise grow without end. */
+const LONGEST_UNCOPIED_MS = 2000
 
 const file = workerData as SqliteFile
 let connection: SqliteConnection | undefined
 let idleCheckpoint: NodeJS.Timeout | undefined
+let uncopiedSince: number | undefined
+
+function checkpoint(): void {
+  uncopiedSince = undefined
+  connection?.checkpoint()
+}
 
 function answer(sql: string, parameters: readonly unknown[]): ThreadReply {
   try {
@@ -28,8 +36,9 @@ parentPort?.on('message', (request: ThreadRequest) => {
     return
   }
   parentPort?.postMessage(answer(request.sql, request.parameters))
-  // A checkpoint takes as long as the write did, so it is made while nobody is waiting.
-  if (file.writable && request.sql === 'commit') {
-    idleCheckpoint = setTimeout(() => connection?.checkpoint(), IDLE_MS)
-  }
+  if (!file.writable || request.sql !== 'commit') return
+  // A checkpoint takes half as long as the write did, so it waits until the queue behind it is served.
+  uncopiedSince ??= performance.now()
+  if (performance.now() - uncopiedSince > LONGEST_UNCOPIED_MS) checkpoint()
+  else idleCheckpoint = setTimeout(checkpoint, IDLE_MS)
 })
