@@ -1,12 +1,5 @@
 import type { HistoryFilter } from '@coop/contracts'
-import {
-  netNames,
-  type Category,
-  type HistorySearch,
-  type Position,
-  type Totals,
-  type TransactionKind,
-} from '@coop/domain'
+import { netNames, type HistorySearch, type Position, type Totals } from '@coop/domain'
 import { sql } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
@@ -21,7 +14,6 @@ export type AccountScope = Scope & { accountId: string }
 export type Stretch = AccountScope & { after: Position; before: Position; limit: number }
 
 type StretchQuery<Args> = (db: Db, args: Args) => Promise<ShownTransactionRow[]>
-type KindStretch = Stretch & { kind: TransactionKind }
 
 const rowsOf = (db: Db, { societyId, accountId }: AccountScope) =>
   db
@@ -40,50 +32,33 @@ export const selectNewest: StretchQuery<Stretch> = prepared((db, stretch: Stretc
   rowsIn(db, stretch).orderBy('position', 'desc')
 )
 
-// The positions come from a subquery that the kind's index covers. Asked directly, SQLite prefers
-// to walk the whole account.
-export const selectNewestOfKind: StretchQuery<KindStretch> = prepared((db, stretch: KindStretch) =>
-  rowsOf(db, stretch)
-    .select(transactionColumns)
-    .where(
-      'position',
-      'in',
-      db
-        .selectFrom('transactions')
-        .select('position')
-        .where('accountId', '=', stretch.accountId)
-        .where('kind', '=', stretch.kind)
-        .where('position', '>', stretch.after)
-        .where('position', '<', stretch.before)
-        .orderBy('position', 'desc')
-        .limit(stretch.limit)
-    )
-    .orderBy('position', 'desc')
-)
-
-/** Spelled as in the index of these categories, which is used only for these very words. */
+// Spelled as in their indexes, which are used only for these very words.
+const DEBITS = sql<boolean>`kind = 'debit'`
 const NOT_EVERYDAY = sql<boolean>`category not in ('payment', 'withdrawal')`
 
-export function selectNewestOfCategory(
+/**
+ * Most entries are credits and payments, so only the others have an index. The positions come from
+ * a subquery, since SQLite would otherwise walk the whole account.
+ */
+export function selectNewestFiltered(
   db: Db,
   stretch: Stretch,
-  category: Category,
-  kind: TransactionKind | undefined
+  { kind, category }: HistoryFilter
 ): Promise<ShownTransactionRow[]> {
   let positions = db
     .selectFrom('transactions')
     .select('position')
     .where('accountId', '=', stretch.accountId)
-    .where('category', '=', category)
     .where('position', '>', stretch.after)
     .where('position', '<', stretch.before)
     .orderBy('position', 'desc')
     .limit(stretch.limit)
   if (kind) positions = positions.where('kind', '=', kind)
-  positions =
-    category === 'payment' || category === 'withdrawal'
-      ? positions.where('kind', '=', category === 'payment' ? 'credit' : 'debit')
-      : positions.where(NOT_EVERYDAY)
+  if (category) positions = positions.where('category', '=', category)
+  if (category === 'withdrawal' || kind === 'debit') positions = positions.where(DEBITS)
+  if (category && category !== 'payment' && category !== 'withdrawal') {
+    positions = positions.where(NOT_EVERYDAY)
+  }
   return rowsOf(db, stretch)
     .select(transactionColumns)
     .where('position', 'in', positions)

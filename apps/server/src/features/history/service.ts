@@ -51,12 +51,10 @@ export async function listTransactions(
   const account = await requireAccount(db.read, caller, accountId)
   const stretch = stretchOf(account, query)
   const search = readHistorySearch(query.q ?? '', caller.society.moneyStyle)
-  const { kind, category } = query
 
   function select(reader: Db): Promise<ShownTransactionRow[]> {
     if (search) return queries.selectNewestFound(reader, stretch, search, query)
-    if (category) return queries.selectNewestOfCategory(reader, stretch, category, kind)
-    if (kind) return queries.selectNewestOfKind(reader, { ...stretch, kind })
+    if (query.kind || query.category) return queries.selectNewestFiltered(reader, stretch, query)
     return queries.selectNewest(reader, stretch)
   }
 

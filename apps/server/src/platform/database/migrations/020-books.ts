@@ -124,6 +124,7 @@ from imports cross join transactions as brought
 where imports.kind = 'accounts' and brought."importId" = imports.id
   and position = (select min(position) from transactions where "accountId" = brought."accountId");
 
+drop index transactions_by_kind;
 drop index transactions_by_import;
 drop index transactions_by_sheet;
 alter table transactions rename column "importId" to "batchId";
@@ -166,7 +167,9 @@ create index transactions_by_batch on transactions ("batchId", "accountId", posi
   where "batchId" is not null;
 create index transactions_by_sheet on transactions ("sheetId", "accountId")
   where "sheetId" is not null;
--- The two everyday categories are found through the index by kind.
+-- Most entries are payments. Leaving them out of these spares a sheet or a run a page for each account.
+create index transactions_debits on transactions ("accountId", position, category)
+  where kind = 'debit';
 create index transactions_by_category on transactions ("accountId", category, position)
   where category not in ('payment', 'withdrawal');
 create index transactions_by_change on transactions ("accountId", "changedIn", position);
