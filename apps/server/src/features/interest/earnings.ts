@@ -84,9 +84,12 @@ export async function earningsOf(db: Db, run: InterestRunRow): Promise<Earning[]
     before: endOfDay(lastDay),
   }
   const paidTo = await paidSoFar(db, run)
-  const earnings: Earning[] = []
+  const all = await accountsOf(db, run, paidTo)
+  const earnings = new Map<string, Earning>()
+  // Read in the order that their entries are stored, and given back in number order.
+  const byId = all.toSorted((left, right) => (left.id < right.id ? -1 : 1))
   const atOnce = Math.ceil(ACCOUNT_MONTHS_AT_ONCE / calendar.length)
-  for (const accounts of chunks(await accountsOf(db, run, paidTo), atOnce)) {
+  for (const accounts of chunks(byId, atOnce)) {
     const ids = accounts.map((account) => account.id)
     const before = await balances.selectBalancesBefore(db, ids, bounds)
     const starts = new Map(before.map(({ id, balance }) => [id, balance ?? 0]))
@@ -99,7 +102,7 @@ export async function earningsOf(db: Db, run: InterestRunRow): Promise<Earning[]
       const rule = { method, day, ratePercent, roundTo }
       const working = workOutInterest(rule, calendar, { before: starts.get(id) ?? 0, changes })
       const figures = writeFigures({ basis: method, day, ratePercent, roundTo, accountNo }, working)
-      earnings.push({
+      earnings.set(id, {
         account,
         ratePercent,
         paid,
@@ -108,5 +111,5 @@ export async function earningsOf(db: Db, run: InterestRunRow): Promise<Earning[]
       })
     }
   }
-  return earnings
+  return all.flatMap(({ id }) => earnings.get(id) ?? [])
 }

@@ -21,7 +21,9 @@ export async function* sliceByAccount(changes: readonly LedgerChange[]): AsyncGe
     else all.set(accountIdOf(change), [[index, change]])
   })
   let [slice, size]: [Slice, number] = [new Map(), 0]
-  for (const [accountId, own] of all) {
+  // Entries are stored in the order of their accounts' ids, so each page is then written once.
+  for (const accountId of [...all.keys()].sort()) {
+    const own = all.get(accountId) ?? []
     slice.set(accountId, own)
     size += own.length
     if (size < SLICE_CHANGES) continue
