@@ -102,12 +102,8 @@ async function prepare<Outcome>(
     source ? selectBatchOf(reader, context.caller, source.id) : undefined
   const earlier = await readBatch(db)
   const record = recordOf(context, plan, earlier)
-  const undo =
-    undoes && !plan.listsEach
-      ? source?.kind === 'import'
-        ? 'undo_import'
-        : 'undo_batch'
-      : undefined
+  const undoAction = source?.kind === 'import' ? 'undo_import' : 'undo_batch'
+  const undo = undoes && !plan.listsEach ? undoAction : undefined
   const posting = await ledger.planChanges(db, context, plan.changes, {
     ...{ reason, undo, newAccounts, batchId: record?.id },
     dryRun: dryRun || !questions.areAnswered,

@@ -19,7 +19,7 @@ import type { Plan } from '../batches/service'
 import { planChanges, refuseProblems, selectChangedAccounts, type Posting } from '../ledger/service'
 import { selectSchemeAccounts, type SchemeAccount } from './balance-queries'
 import { earningsOf, type Earning } from './earnings'
-import { selectOverlapping, selectPaidBy } from './queries'
+import { selectOverlapping, selectPaidBy, type RunRecord } from './queries'
 import { refusePaidMonths } from './terms'
 
 /** A new run, or a recalculation of one. Either pays what is earned and not yet paid. */
@@ -92,9 +92,13 @@ function postingOf(
   return { action: 'post', id: newId(), accountId, entry }
 }
 
-async function sortEarnings(db: Db, step: Step, earnings: Earning[]): Promise<Sorted> {
+async function sortEarnings(
+  db: Db,
+  step: Step,
+  earnings: Earning[],
+  overlapping: RunRecord[]
+): Promise<Sorted> {
   const { run } = step
-  const overlapping = await selectOverlapping(db, run)
   const paidElsewhere = await selectPaidBy(
     db,
     overlapping.map(({ id }) => id),
@@ -145,9 +149,10 @@ function workingOf(run: InterestRunRow, { earning, posting }: Payment): WorkingR
 
 export async function planStep(db: Db, context: Context, step: Step): Promise<Plan<RunOutcome>> {
   const { run, isNew, dryRun } = step
-  refusePaidMonths(run, await selectOverlapping(db, run))
+  const overlapping = await selectOverlapping(db, run)
+  refusePaidMonths(run, overlapping)
   const earnings = await earningsOf(db, run)
-  const all = await sortEarnings(db, step, earnings)
+  const all = await sortEarnings(db, step, earnings, overlapping)
   const { payments, skipped } = isNew ? all : await skipRefused(db, context, all)
   const total = toDecimal(sumMoney(payments.map(({ earning }) => earning.due)))
   if (step.expectedTotal !== undefined && step.expectedTotal !== total) {
