@@ -86,6 +86,7 @@ test('check 9, Password change', async ({ app, otherApp, society }) => {
   await otherApp.page.goto('/')
   await logIn(otherApp, society.code, 'asha')
   await expect(otherApp.heading('Asha Rao')).toBeVisible()
+  await otherApp.close()
 
   await app.signIn(asha, '/more')
   await expect(app.row('Profile')).toBeVisible()
@@ -107,7 +108,7 @@ test('check 9, Password change', async ({ app, otherApp, society }) => {
   await expect(app.text('Password changed')).toBeVisible()
   await expect(asha.api.auth.me()).resolves.toBeDefined()
 
-  await otherApp.page.reload()
+  await otherApp.page.goto('/')
   await expect(otherApp.text('You were signed out')).toBeVisible()
   await logIn(otherApp, society.code, 'asha')
   await expect(otherApp.text(WRONG_LOGIN)).toBeVisible()
@@ -175,11 +176,12 @@ test('a disabled member is signed out at the next request @tablet', async ({ app
   await app.signIn(asha, '/admin')
   await expect(app.heading('Asha Rao')).toBeVisible()
   await expect(app.tab('Admin')).toBeHidden()
+  await app.close()
   await society.admin.api.members.update({
     params: { id: asha.member.id },
     body: { status: 'disabled' },
   })
-  await app.page.reload()
+  await app.page.goto('/')
   await expect(app.text('Your sign-in has been disabled')).toBeVisible()
   await expect.poll(async () => (await storedText(app)).tab).toEqual({})
 })

@@ -11,6 +11,7 @@ export function driveApp(page: Page) {
   const showing = (locator: Locator) => locator.filter({ visible: true })
   const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true })
   const field = (label: string) => showing(page.getByLabel(label, { exact: true }))
+  const close = () => page.goto('/api/health')
 
   return {
     page,
@@ -41,9 +42,12 @@ export function driveApp(page: Page) {
     answer: (name: string) =>
       page.getByRole('dialog').getByRole('button', { name, exact: true }).click(),
 
+    /** Keeps what the tab has stored. An open app asks the server at times of its own. */
+    close,
+
     /** Opens the app already signed in, in place of anyone who was. */
     async signIn({ token, member, society }: Session, path = '/') {
-      await page.goto('/api/health')
+      await close()
       const session = JSON.stringify({ token, member, society, cacheKey: 'c0'.repeat(32) })
       await page.evaluate((stored) => {
         sessionStorage.clear()
