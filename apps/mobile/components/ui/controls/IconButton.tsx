@@ -9,6 +9,8 @@ import type { Icon } from '../display/icon'
 interface IconButtonProps extends Omit<ButtonProps, 'variant' | 'submits' | 'accessibilityLabel'> {
   icon: Icon
   tone?: Tone
+  /** -1 where the keyboard has a quicker way to do the same. */
+  tabIndex?: -1
 }
 
 export function IconButton(props: IconButtonProps): ReactElement {
@@ -22,6 +24,7 @@ export function IconButton(props: IconButtonProps): ReactElement {
       aria-label={offline ? `${label}. ${messages.needsInternet}` : label}
       aria-busy={busy}
       disabled={disabled}
+      tabIndex={props.tabIndex}
       onPress={() => busy || props.onPress()}
       className={`h-11 w-11 items-center justify-center rounded-full active:bg-selected ${className}`}
     >

@@ -13,7 +13,9 @@ import { inputBox } from './Input'
 const typing =
   'w-full min-w-0 self-stretch rounded-control bg-transparent px-3 font-regular text-base text-ink outline-none placeholder:text-muted'
 
-function CalendarButton({ label, value, onChange, min, max }: DateInputProps): ReactElement {
+/** The keyboard stays in the date's box, where Enter saves the form and Tab goes to the next field. */
+function CalendarButton(props: DateInputProps & { onOpen: () => void }): ReactElement {
+  const { label, value, onChange, min, max } = props
   const picker = useRef<HTMLInputElement>(null)
   return (
     <View>
@@ -30,7 +32,11 @@ function CalendarButton({ label, value, onChange, min, max }: DateInputProps): R
       <IconButton
         icon={Calendar}
         label={`${label}: open the calendar`}
-        onPress={() => picker.current?.showPicker()}
+        tabIndex={-1}
+        onPress={() => {
+          props.onOpen()
+          picker.current?.showPicker()
+        }}
       />
     </View>
   )
@@ -44,6 +50,7 @@ export function DateInput(props: DateInputProps): ReactElement {
   const { label, value, onChange, mode = 'date', invalid, onEnter } = props
   const { society } = useIdentity()
   const format = useFormat()
+  const box = useRef<HTMLInputElement>(null)
   const [focused, setFocused] = useState(false)
   const [typed, setTyped] = useState<{ text: string; value: string }>()
   const isDate = mode === 'date'
@@ -56,6 +63,7 @@ export function DateInput(props: DateInputProps): ReactElement {
     <View className="gap-1">
       <View className={inputBox({ invalid, focused })}>
         <input
+          ref={box}
           type={isDate ? 'text' : 'time'}
           autoComplete="off"
           aria-label={label}
@@ -78,7 +86,7 @@ export function DateInput(props: DateInputProps): ReactElement {
           }}
           className={typing}
         />
-        {isDate && <CalendarButton {...props} />}
+        {isDate && <CalendarButton {...props} onOpen={() => box.current?.focus()} />}
       </View>
       {isCalendarDate(value) && (
         <Text variant="caption" tone="muted" aria-hidden>

@@ -30,6 +30,8 @@ interface AccountFinderProps {
   finding: Finding
   onChange: (finding: Finding) => void
   onDone: () => void
+  /** Enter was pressed with nothing typed. */
+  onEmpty: () => void
   inputRef: Ref<TextInput>
 }
 
@@ -38,7 +40,7 @@ interface AccountFinderProps {
  * depends on the network. It takes only the row that the arrows marked, or the number as typed.
  */
 export function AccountFinder(props: AccountFinderProps): ReactElement {
-  const { finding, onChange, onDone, inputRef } = props
+  const { finding, onChange, onDone, onEmpty, inputRef } = props
   const search = finding.text.trim()
   const query = useAccountSuggestions(search)
   const account = useFoundAccount(finding)
@@ -56,7 +58,8 @@ export function AccountFinder(props: AccountFinderProps): ReactElement {
   }
   const onEnter = (): void => {
     if (marked) pick(marked)
-    else if (search !== '') onDone()
+    else if (search === '') onEmpty()
+    else onDone()
   }
   const onKeyPress = (event: TextInputKeyPressEvent): void => {
     const { key, shiftKey }: { key: string; shiftKey?: boolean } = event.nativeEvent
@@ -108,7 +111,7 @@ export function AccountFinder(props: AccountFinderProps): ReactElement {
           blurOnSubmit={false}
           maxLength={LONGEST_SEARCH}
           autoComplete="off"
-          autoFocus
+          autoFocus={!finding.left}
           enterKeyHint="next"
           invalid={error !== undefined}
           leading={<Search size={18} color={colors.muted} />}

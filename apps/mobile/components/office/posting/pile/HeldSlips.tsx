@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { Button, confirm, RowGroup, SectionLabel, Text } from '@/components/ui'
 import { UNANSWERED } from '../EntryFields'
 import { SlipRow } from './SlipRow'
-import type { Doubt, Slip } from './slips'
+import { nameOf, type Doubt, type Slip } from './slips'
 import type { Pile } from './usePile'
 
 const agreements: Record<Doubt, string> = { belowZero: 'Go below zero', repeat: 'Post it again' }
@@ -23,7 +23,7 @@ function HeldSlip({ slip, pile, onChange }: HeldProps & { slip: Slip }): ReactEl
   }
   const action = (label: string): { label: string; accessibilityLabel: string } => ({
     label,
-    accessibilityLabel: `${label}: the slip for ${slip.number}`,
+    accessibilityLabel: `${label}: ${nameOf(slip)}`,
   })
   return (
     <View>

@@ -44,14 +44,16 @@ function tallyOf(slips: Slip[]): string | undefined {
 export function PostScreen(): ReactElement {
   const form = useZodForm(entryFormSchema, blankEntry(useFormat().today()))
   const [finding, setFinding] = useState<Finding>({ text: '' })
+  const [unread, setUnread] = useState<string[]>([])
   const pile = usePile()
-  const isTyping = useWatch({ control: form.control, name: 'amount' }) !== ''
+  const isTyping = useWatch({ control: form.control, name: 'amount' }) !== '' || unread.length > 0
   useLeaveGuard(riskOf(pile.slips, isTyping))
 
   const change = async (slip: Slip): Promise<void> => {
-    const question = { title: 'Replace the slip that is in the form?', confirmLabel: 'Replace' }
+    const question = { title: 'Replace what is in the form?', confirmLabel: 'Replace' }
     if (isTyping && !(await confirm(question))) return
     pile.remove(slip)
+    setUnread([])
     // The month was chosen for an account that may now be changed.
     form.reset({ ...slip.values, forMonth: null }, { keepFieldsRef: true })
     setFinding({ text: slip.number, picked: slip.account, left: true })
@@ -67,7 +69,12 @@ export function PostScreen(): ReactElement {
         left={
           <>
             {!beside && held}
-            <SlipForm form={form} finding={finding} onFinding={setFinding} onSlip={pile.add} />
+            <SlipForm
+              {...{ form, finding, unread }}
+              onFinding={setFinding}
+              onUnread={setUnread}
+              onSlip={pile.add}
+            />
           </>
         }
         right={

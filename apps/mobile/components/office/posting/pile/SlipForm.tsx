@@ -1,17 +1,24 @@
 import { useRef, useState, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { View, type TextInput } from 'react-native'
+import { readAmount, toDecimal } from '@coop/domain'
 import { Button } from '@/components/ui'
 import { FormContext } from '@/components/ui/fields/Form'
+import { useIdentity } from '@/hooks/data/useIdentity'
 import { EntryFields } from '../EntryFields'
 import type { EntryFormState } from '../entryValues'
 import { AccountFinder, useFoundAccount, type Finding } from './AccountFinder'
+import { GapQuestion } from './GapQuestion'
+import { GAP, type Reading } from './gaps'
 import type { TypedSlip } from './slips'
 
 interface SlipFormProps {
   form: EntryFormState
   finding: Finding
   onFinding: (finding: Finding) => void
+  /** The words that wait on a question about a gap. */
+  unread: string[]
+  onUnread: (words: string[]) => void
   onSlip: (slip: TypedSlip) => void
 }
 
@@ -19,56 +26,85 @@ interface SlipFormProps {
  * Enter hands the slip over and clears the form before the next key arrives. It does so for a
  * faulty slip too: left in the form, it would take in the next slip's keys.
  */
-export function SlipForm({ form, finding, onFinding, onSlip }: SlipFormProps): ReactElement {
+export function SlipForm(props: SlipFormProps): ReactElement {
+  const { form, finding, onFinding, unread, onUnread } = props
+  const { moneyStyle } = useIdentity().society
   const accountInput = useRef<TextInput>(null)
   const [fields] = useState(() => new Map<string, (() => void) | undefined>())
   const account = useFoundAccount(finding)
   const kind = useWatch({ control: form.control, name: 'kind' })
+  const number = finding.text.trim()
   const leaveAccount = (): void => onFinding({ ...finding, left: true })
   const focusAmount = (): void => fields.get('amount')?.()
 
-  const submit = (): void => {
-    const [number, values] = [finding.text.trim(), form.getValues()]
+  const clear = (): void => {
+    const blanks = { amount: '', reference: '', forMonth: null }
+    form.reset({ ...form.getValues(), ...blanks }, { keepFieldsRef: true })
+  }
+  const post = (): void => {
+    const values = form.getValues()
     if (number === '') {
       leaveAccount()
       return accountInput.current?.focus()
     }
-    // A second press of Enter must not end the slip, or its amount would be read as an account.
     if (values.amount === '') {
       form.setError('amount', { message: 'Enter an amount' })
       return focusAmount()
     }
-    onSlip({ number, account, values })
-    form.reset({ ...values, amount: '', reference: '', forMonth: null }, { keepFieldsRef: true })
+    props.onSlip({ number, account, values })
+    clear()
     onFinding({ text: '' })
     accountInput.current?.focus()
   }
+  const onEnter = (): void =>
+    number !== '' && form.getValues('amount') === '' ? onUnread([number, GAP]) : post()
+
+  const onAnswer = ({ pairs, rest }: Reading): void => {
+    for (const [typedNumber, typedAmount] of pairs) {
+      const read = readAmount(typedAmount, moneyStyle)
+      const amount = read.ok ? toDecimal(read.units) : typedAmount
+      props.onSlip({ number: typedNumber, values: { ...form.getValues(), amount } })
+      clear()
+    }
+    const asksAgain = rest.includes(GAP)
+    const text = (!asksAgain && rest[0]) || ''
+    onUnread(asksAgain ? rest : [])
+    onFinding({ text, left: text !== '' })
+  }
 
   return (
-    <FormContext value={{ submit, fields }}>
+    <FormContext value={{ submit: onEnter, fields }}>
       <View className="w-full max-w-form gap-4">
-        <AccountFinder
-          inputRef={accountInput}
-          finding={finding}
-          onChange={onFinding}
-          onDone={focusAmount}
-        />
-        <EntryFields
-          form={form}
-          account={account}
-          amountInput={{
-            onFocus: leaveAccount,
-            onSubmitEditing: submit,
-            onChange: () => form.clearErrors('amount'),
-          }}
-        />
-        <Button
-          label={`Post ${kind}`}
-          needsInternet
-          submits
-          onPress={submit}
-          className="min-h-12"
-        />
+        {unread.length > 0 ? (
+          <GapQuestion words={unread} onWords={onUnread} onAnswer={onAnswer} />
+        ) : (
+          <>
+            <AccountFinder
+              inputRef={accountInput}
+              finding={finding}
+              onChange={onFinding}
+              onDone={focusAmount}
+              onEmpty={() => onUnread([GAP])}
+            />
+            <EntryFields
+              form={form}
+              account={account}
+              amountInput={{
+                autoFocus: finding.left,
+                onFocus: leaveAccount,
+                onSubmitEditing: onEnter,
+                onChange: () => form.clearErrors('amount'),
+              }}
+            />
+            <Button
+              label={`Post ${kind}`}
+              needsInternet
+              submits
+              onPress={post}
+              className="min-h-12"
+            />
+          </>
+        )}
       </View>
     </FormContext>
   )

@@ -26,7 +26,7 @@ export function SlipRow({ slip, ...row }: SlipRowProps): ReactElement {
   return (
     <ListRow
       {...row}
-      title={account?.memberName ?? `Account ${number}`}
+      title={account?.memberName ?? (number ? `Account ${number}` : 'No account')}
       subtitle={
         [
           account?.accountNo,

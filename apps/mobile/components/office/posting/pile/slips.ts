@@ -34,6 +34,9 @@ export interface Slip extends TypedSlip {
   outcome: Outcome
 }
 
+export const nameOf = ({ number }: TypedSlip): string =>
+  number ? `the slip for ${number}` : 'the slip with no account'
+
 const stopped = (message: string, doubt?: Doubt): Outcome => ({ state: 'stopped', message, doubt })
 
 /** Read afresh, since a slip ahead of this one in the pile may have made a month up. */
@@ -46,6 +49,7 @@ async function monthNow(account: HeldAccount, { category }: EntryInput): Promise
 export async function postSlip(slip: Slip, format: Formats): Promise<Slip> {
   let { account, values, wasSent } = slip
   const attempt = async (): Promise<Outcome> => {
+    if (slip.number === '') return stopped('It has no account number')
     account ??= await lookUpAccount(slip.number)
     if (!account) return stopped(NO_SUCH_NUMBER)
     if (values.forMonth === null) values = { ...values, forMonth: await monthNow(account, values) }

@@ -3,7 +3,7 @@ import { toast } from '@/components/ui'
 import { useWrite } from '@/hooks/data/useWrite'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { randomId } from '@/lib/device/random'
-import { postSlip, type Slip, type TypedSlip } from './slips'
+import { nameOf, postSlip, type Slip, type TypedSlip } from './slips'
 
 export interface Pile {
   /** In the order in which they were typed. */
@@ -29,7 +29,7 @@ export function usePile(): Pile {
       await before
       const done = await save(slip)
       replace(done)
-      if (done.outcome.state !== 'posted') toast(`Check the slip for ${slip.number}`, 'error')
+      if (done.outcome.state !== 'posted') toast(`Check ${nameOf(slip)}`, 'error')
     })()
   }
 

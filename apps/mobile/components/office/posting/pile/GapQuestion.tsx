@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from 'react'
+import type { TextInputKeyPressEvent } from 'react-native'
+import { Button, Card, FieldFrame, Input, Notice, Text, verbatim } from '@/components/ui'
+import { GAP, readWords, type Reading } from './gaps'
+
+interface ReadingProps {
+  label: string
+  reading: Reading
+  onChoose: (reading: Reading) => void
+}
+
+function ReadingCard({ label, reading, onChoose }: ReadingProps): ReactElement {
+  const { pairs, rest } = reading
+  const lines = pairs.map(
+    ([number, amount]) =>
+      `${number ? `Account ${number}` : 'No account'}: ${amount ? `amount ${amount}` : 'no amount'}`
+  )
+  const [next, ...later] = rest
+  if (later.length > 0) lines.push(`Still to check: ${rest.filter(Boolean).join(', ')}`)
+  else if (next) lines.push(`Account ${next}: you type its amount next`)
+  return (
+    <Card className="gap-2">
+      <Button label={label} variant="secondary" onPress={() => onChoose(reading)} />
+      <Text>{lines.join('\n') || 'Nothing to post'}</Text>
+    </Card>
+  )
+}
+
+interface GapQuestionProps {
+  /** What was typed from the slip with the gap on, a word for each Enter. */
+  words: string[]
+  onWords: (words: string[]) => void
+  onAnswer: (reading: Reading) => void
+}
+
+/** Takes the form's place, and keeps the keys of a clerk who has not looked up yet. */
+export function GapQuestion({ words, onWords, onAnswer }: GapQuestionProps): ReactElement {
+  const [text, setText] = useState('')
+  const typed = text.trim() ? [...words, text.trim()] : words
+  const endWord = (): void => {
+    // A key that is held down makes one gap.
+    onWords(text.trim() || words.at(-1) === GAP ? typed : [...words, GAP])
+    setText('')
+  }
+  const onKeyPress = (event: TextInputKeyPressEvent): void => {
+    const { key, shiftKey }: { key: string; shiftKey?: boolean } = event.nativeEvent
+    if (key !== 'Tab' || shiftKey || text === '') return
+    event.preventDefault()
+    endWord()
+  }
+  const answer = (reading: Reading): void => {
+    setText('')
+    onAnswer(reading)
+  }
+  const [missing, where] = words[0] ? ['amount', ` for ${words[0]}`] : ['account', '']
+  const label = 'Anything more that you type waits too'
+  return (
+    <>
+      <Notice
+        kind="error"
+        message={`Not posted: Enter was pressed with no ${missing}${where}. Choose what you meant, and the slips under it are posted.`}
+      />
+      <ReadingCard
+        label="I pressed Enter twice"
+        reading={readWords(typed, 'pressedTwice')}
+        onChoose={answer}
+      />
+      <ReadingCard
+        label={`I left out the ${missing}`}
+        reading={readWords(typed, 'leftOut')}
+        onChoose={answer}
+      />
+      <FieldFrame label={label}>
+        <Input
+          {...verbatim}
+          aria-label={label}
+          value={text}
+          onChangeText={setText}
+          onKeyPress={onKeyPress}
+          onSubmitEditing={endWord}
+          blurOnSubmit={false}
+          autoComplete="off"
+          autoFocus
+        />
+      </FieldFrame>
+      <Button
+        label="Remove these slips"
+        variant="quiet"
+        onPress={() => answer({ pairs: [], rest: [] })}
+      />
+    </>
+  )
+}
