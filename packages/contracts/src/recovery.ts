@@ -136,6 +136,14 @@ export const recoveryEndpoints = defineEndpoints({
     query: sheetStepSchema.pick({ version: true }),
     reply: sheetOutcomeSchema,
   },
+  undoAllRecovered: {
+    method: 'DELETE',
+    path: '/admin/recovery-sheets/:id/all-recovered',
+    summary: 'Before posting, take back the answer of every row that was recovered in full',
+    access: 'admin',
+    query: sheetStepSchema.pick({ version: true }),
+    reply: sheetOutcomeSchema,
+  },
   addRow: {
     method: 'POST',
     path: '/admin/recovery-sheets/:id/rows',

@@ -27,3 +27,8 @@ test.each([
   const last = postedOn ? { month: '2026-01', postedOn } : undefined
   expect(suggestPostingDate('2026-02', last, today)).toBe(date)
 })
+
+test('the end of February suggests the end of March', () => {
+  const last = { month: '2026-02', postedOn: '2026-02-28' }
+  expect(suggestPostingDate('2026-03', last, '2026-06-15')).toBe('2026-03-31')
+})

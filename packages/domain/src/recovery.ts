@@ -1,5 +1,5 @@
 import type { SettledMonth } from './arrears'
-import { addMonths, lastDayOf, type CalendarDate, type Month } from './calendar'
+import { addMonths, lastDayOf, monthOf, type CalendarDate, type Month } from './calendar'
 import type { MinorUnits } from './money'
 
 export const paymentStatuses = [
@@ -70,7 +70,10 @@ export function shareOut(total: MinorUnits, dues: readonly MinorUnits[]): MinorU
   })
 }
 
-/** The same day, counted from the salary month, as the last sheet was posted on. */
+/**
+ * The same day, counted from the salary month, as the last sheet was posted on. After the last day
+ * of a month comes the last day of the next.
+ */
 export function suggestPostingDate(
   month: Month,
   last: { month: Month; postedOn: CalendarDate } | undefined,
@@ -78,7 +81,9 @@ export function suggestPostingDate(
 ): CalendarDate {
   const lag = [0, 1].find((months) => last?.postedOn.startsWith(addMonths(last.month, months)))
   const postingMonth = addMonths(month, lag ?? 0)
-  const usual = last && lag !== undefined ? postingMonth + last.postedOn.slice(7) : today
+  const wasMonthEnd = last && last.postedOn === lastDayOf(monthOf(last.postedOn))
+  const usual =
+    last && lag !== undefined && !wasMonthEnd ? postingMonth + last.postedOn.slice(7) : today
   return [usual, lastDayOf(postingMonth), today].sort()[0] ?? today
 }
 

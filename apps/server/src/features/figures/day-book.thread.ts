@@ -76,6 +76,7 @@ function drawDays(paper: Paper, { days, batches }: DayBookInput): void {
   drawTable(paper, {
     columns: [...wordColumns, ...amountColumns],
     rows: [...rows, totalRow('', 'Total for the period', days)],
+    isSigned: true,
   })
 }
 

@@ -6,6 +6,7 @@ import { refusalOf, useServer } from '../../../test/use-server'
 import { memberWithYear, YEAR } from '../../../test/year-society'
 import { applyChanges } from '../ledger/service'
 import { authenticate } from '../sessions/service'
+import renderFigures from './figures.thread'
 
 const server = await useServer()
 const society = await server.addSociety()
@@ -148,3 +149,16 @@ test('a day book with a very busy day has each entry once, in order', async () =
   const listed = [...first.items, ...rest.items].map((entry) => entry.reference)
   expect(listed).toEqual(references.slice(0, 6))
 }, 60_000)
+
+test('the signature is never on a page without figures', async () => {
+  const line = { ...sumFigures([]), names: ['Sample'] }
+  const issue = { society: society.admin.society, issuedAt: server.clock.now(), period: YEAR }
+  const report = { ...issue, title: 'Figures', headings: ['Scheme'], laterStarts: 0 }
+  for (let count = 10; count <= 22; count++) {
+    for (const loans of [[], [line]]) {
+      const lines = { savings: Array.from({ length: count }, () => line), loans }
+      const pages = await pdfPages(renderFigures({ ...report, lines }))
+      expect(pages.at(-1)).toMatch(/Sample 0\.00.*Total.*Authorised signatory/s)
+    }
+  }
+})

@@ -10,6 +10,9 @@ export interface FiguresInput extends Issue, FigureReport {
   period: ReportPeriod
 }
 
+/** A title, the headings, one line, its total and the signature. */
+const SHORTEST_SIGNED_TABLE = 190
+
 export default function renderFigures(input: FiguresInput): Buffer {
   const { society, title, period, headings, lines, laterStarts } = input
   const paper = new Paper(input, { title, landscape: true })
@@ -19,8 +22,10 @@ export default function renderFigures(input: FiguresInput): Buffer {
   const used = books.filter((book) => lines[book].length > 0)
   if (used.length === 0) paper.note('No account had been opened by the end of this period.')
   for (const book of used) {
+    const isSigned = book === used.at(-1)
+    if (isSigned) paper.makeRoom(SHORTEST_SIGNED_TABLE)
     paper.section(`${bookNames[book]}, in ${society.currency}`)
-    drawFigureTable(paper, { book, headings, lines: lines[book] })
+    drawFigureTable(paper, { book, headings, lines: lines[book], isSigned })
   }
   paper.signature()
   return paper.finish()

@@ -39,13 +39,15 @@ async function editsToPrepare(db: Db, sheet: SheetRecord): Promise<RowEdit[]> {
   return edits.concat(added.map((after) => ({ before: null, after })))
 }
 
+function refuseIfPosted({ month, postedOn }: SheetRecord): void {
+  const message = `${formatMonth(month)} is already posted. Edit its rows, or undo the posting.`
+  if (postedOn) throw new Refusal('already_exists', message)
+}
+
 export async function prepareSheet(context: Context, month: Month): Promise<OfficeSheetDetail> {
   const { id } = await runBatch(context, {}, async (db, questions) => {
     const sheet = await sheetForMonth(db, context, month)
-    if (sheet.postedOn) {
-      const message = `${formatMonth(month)} is already posted. Edit its rows, or undo the posting.`
-      throw new Refusal('already_exists', message)
-    }
+    refuseIfPosted(sheet)
     const revision = { sheet, edits: await editsToPrepare(db, sheet), cause: 'prepared' }
     return planRevision({ db, context, questions, step: {} }, revision)
   })
@@ -64,5 +66,22 @@ export function markAllRecovered(
       after: withAnswer(before, before.due),
     }))
     return { edits, cause: 'answered' }
+  })
+}
+
+/** The exceptions keep their answers, and the other rows wait for payroll again. */
+export function undoAllRecovered(
+  context: Context,
+  id: string,
+  step: Partial<SheetStep>
+): Promise<SheetOutcome> {
+  return reviseSheet(context, id, step, async (db, sheet) => {
+    refuseIfPosted(sheet)
+    const full = (await selectAllLines(db, sheet)).filter((line) => line.recovered === line.due)
+    const edits = await mapPaced(full, (before): RowEdit => ({
+      before,
+      after: { ...before, recovered: 0, answered: 0 },
+    }))
+    return { edits, cause: 'reopened' }
   })
 }

@@ -22,6 +22,9 @@ export const recoveryRoutes: Route[] = [
   route(endpoints.allRecovered, (context, { params, query }) =>
     recovery.markAllRecovered(context, params.id, query)
   ),
+  route(endpoints.undoAllRecovered, (context, { params, query }) =>
+    recovery.undoAllRecovered(context, params.id, query)
+  ),
   route(endpoints.addRow, (context, { params, query, body, reply }) => {
     if (query.dryRun) reply.code(200)
     return recovery.addRow(context, params.id, body, query)

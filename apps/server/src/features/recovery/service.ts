@@ -3,7 +3,7 @@ export { selectOwnLines, selectRowMonths, type CreditedLine } from './line-queri
 export { loanChargeOf, type LoanCharge } from './loan-charge'
 export { findUnmatchedMoney } from './lookalikes'
 export { deleteSheet, postSheet, redateSheet, undoPosting } from './posting'
-export { markAllRecovered, prepareSheet } from './prepare'
+export { markAllRecovered, prepareSheet, undoAllRecovered } from './prepare'
 export { getOfficeSheet, getSheet, listOfficeSheets, listRows, listSheets } from './reading'
 export { addRow, editRow, removeRow } from './rows'
 export { countSheetsToPost, selectHolders, selectSheetMonths } from './sheet-queries'

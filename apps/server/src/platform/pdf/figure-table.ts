@@ -6,14 +6,14 @@ import {
   type MovementCategory,
 } from '@coop/domain'
 import type { Paper } from './paper'
-import { drawTable, type Column } from './table'
+import { drawTable, type Column, type Table } from './table'
 
 export interface FigureLine extends Figures {
   /** What the line is about, a cell for each heading. */
   names: string[]
 }
 
-interface FigureTable {
+interface FigureTable extends Pick<Table, 'isSigned'> {
   book: Book
   headings: string[]
   lines: FigureLine[]
@@ -22,7 +22,8 @@ interface FigureTable {
 }
 
 /** Lines that run from an opening to a closing figure, and their total. */
-export function drawFigureTable(paper: Paper, { book, headings, lines, keep }: FigureTable): void {
+export function drawFigureTable(paper: Paper, table: FigureTable): void {
+  const { book, headings, lines, keep, isSigned } = table
   const figures = figureColumns(book, lines, keep)
   const amountsOf = (line: Figures): string[] => figures.map(({ of }) => paper.amount(of(line)))
   const total = [
@@ -31,6 +32,7 @@ export function drawFigureTable(paper: Paper, { book, headings, lines, keep }: F
     ...amountsOf(sumFigures(lines)),
   ]
   drawTable(paper, {
+    isSigned,
     columns: [
       ...headings.map((heading): Column => ({ heading, holds: 'words' })),
       ...figures.map(({ heading }): Column => ({ heading, holds: 'amount' })),

@@ -23,7 +23,7 @@ export const MARGIN = 40
 const LABEL_WIDTH = 84
 const COLUMN_GAP = 20
 const FOOTER_HEIGHT = 62
-const SIGNATURE = { width: 190, height: 84 }
+export const SIGNATURE = { width: 190, height: 84 }
 
 /** Documents on the society's letterhead, written from the top down. One file may hold many. */
 export class Paper {

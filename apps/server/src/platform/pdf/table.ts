@@ -1,4 +1,4 @@
-import { MARGIN, type Paper } from './paper'
+import { MARGIN, SIGNATURE, type Paper } from './paper'
 import type { Line, TextStyle } from './pdf'
 
 export interface Column {
@@ -22,6 +22,8 @@ export interface Table {
   rows: readonly TableRow[]
   /** The line that carries a row's running figures from one page to the next. */
   carry?: (label: string, row: TableRow) => TableRow
+  /** The signature comes next, and the last rows stay on its page. */
+  isSigned?: boolean
 }
 
 interface SetRow {
@@ -33,6 +35,7 @@ const SIZE = 8.5
 const LEADING = 12
 const PADDING = 6
 const GAP = 10
+const SPACE_BELOW = 14
 const ROW_HEIGHT = LEADING + PADDING
 /** However long the other cells are, a column of words keeps this much. */
 const LEAST_FOR_WORDS = 64
@@ -113,7 +116,10 @@ export function drawTable(paper: Paper, table: Table): void {
     // Totals stay with the row above them, and a line is kept free to carry a balance forward.
     let below = 0
     while (rows[index + below + 1]?.isSum) below++
-    const reserved = Math.max(below, carry && !row.isSum ? 1 : 0) * ROW_HEIGHT
+    const isSigned = table.isSigned && index + below + 1 === rows.length
+    const reserved =
+      Math.max(below, carry && !row.isSum ? 1 : 0) * ROW_HEIGHT +
+      (isSigned ? SPACE_BELOW + SIGNATURE.height : 0)
     if (before && !paper.hasRoomFor(ready.height + reserved)) {
       if (carry) draw(set(carry('Carried forward', before)), 'tint')
       paper.nextPage()
@@ -122,5 +128,5 @@ export function drawTable(paper: Paper, table: Table): void {
     }
     draw(ready, row.isSum ? 'tint' : undefined)
   })
-  paper.y += 14
+  paper.y += SPACE_BELOW
 }

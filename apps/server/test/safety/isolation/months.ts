@@ -17,6 +17,7 @@ export const monthsExpectations: Record<string, Expectation> = {
   'GET /admin/behind/link': ['admin'],
   'POST /admin/recovery-sheets/prepare': ['admin', () => ({ body: { month: unusedMonth() } })],
   'POST /admin/recovery-sheets/:id/all-recovered': ['admin', ({ sheet }) => ({ ids: [sheet] })],
+  'DELETE /admin/recovery-sheets/:id/all-recovered': ['admin', ({ sheet }) => ({ ids: [sheet] })],
   'POST /admin/recovery-sheets/:id/undo': ['admin', ({ postedSheet }) => ({ ids: [postedSheet] })],
   'GET /admin/recovery-sheets/:id/payroll/link': ['admin', ({ sheet }) => ({ ids: [sheet] })],
   'POST /admin/recovery-sheets/:id/rows': [
