@@ -3,12 +3,12 @@ import { View } from 'react-native'
 import type { Account } from '@coop/contracts'
 import { accountRules, formatRate, shownBalance } from '@coop/domain'
 import { BalanceChart } from '@/components/member/history/BalanceChart'
-import { LoanProgress } from '@/components/member/loans/LoanProgress'
 import { LargeMoney } from '@/components/ui'
 import { HERO_MARGINS, HeroCard, HeroLine } from '@/components/ui/display/Hero'
 import type { PeriodSummary } from '@/hooks/data/usePeriodSummary'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { usePaneWidth } from '@/hooks/ui/usePane'
+import { HeroProgress, isFixedDeposit } from './HeroProgress'
 
 const CHART_SHARE = 0.56
 const GAP = 16
@@ -21,7 +21,8 @@ interface AccountHeroProps {
 }
 
 /** The balance with its chart: under it on a phone, and beside it in a wide pane. */
-export function AccountHero({ account, chart, isWide }: AccountHeroProps): ReactElement {
+export function AccountHero({ account, isWide, ...props }: AccountHeroProps): ReactElement {
+  const chart = isFixedDeposit(account) ? undefined : props.chart
   const { type, ratePercent } = account
   const label =
     accountRules[type].balanceLabel + (ratePercent ? ` · ${formatRate(ratePercent)}` : '')
@@ -36,6 +37,7 @@ export function AccountHero({ account, chart, isWide }: AccountHeroProps): React
           <HeroLine parts={[label]} />
           <LargeMoney amount={amount} width={width - chartWidth - GAP} />
           <HeroLine parts={[opened]} />
+          <HeroProgress account={account} />
         </View>
         <BalanceChart {...chart} width={chartWidth} hasAxes />
       </HeroCard>
@@ -46,7 +48,7 @@ export function AccountHero({ account, chart, isWide }: AccountHeroProps): React
       <HeroLine parts={[label, opened]} />
       <LargeMoney amount={amount} width={width} />
       {chart && <BalanceChart {...chart} width={width} hasAxes={false} />}
-      <LoanProgress account={account} />
+      <HeroProgress account={account} />
     </HeroCard>
   )
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import type { Account } from '@coop/contracts'
-import { countOf, daysBetween } from '@coop/domain'
-import { DetailRow, Money, ProgressBar, RowGroup, Text } from '@/components/ui'
+import { countOf } from '@coop/domain'
+import { DetailRow, Money, RowGroup } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 
 const DAYS_IN_A_MONTH = 365 / 12
@@ -19,20 +18,12 @@ export function timeToMaturity(days: number): string {
 /** When a deposit with a term matures, and what it will be worth. */
 export function MaturityCard({ account }: { account: Account }): ReactNode {
   const format = useFormat()
-  const { openedOn, maturesOn, maturityValue, termMonths, monthlyAmount, status } = account
+  const { maturesOn, maturityValue, termMonths, monthlyAmount, status } = account
   if (maturesOn === null || termMonths === null) return null
-  const left = daysBetween(format.today(), maturesOn)
-  const isOpen = status === 'active'
   return (
     <RowGroup>
-      {isOpen && (
-        <View className="gap-2.5 p-3.5">
-          <Text variant="title">{timeToMaturity(left)}</Text>
-          <ProgressBar label="Term so far" value={1 - left / daysBetween(openedOn, maturesOn)} />
-        </View>
-      )}
       <DetailRow label="Maturity date" value={format.date(maturesOn)} />
-      {isOpen && maturityValue !== null && (
+      {status === 'active' && maturityValue !== null && (
         <DetailRow
           label={monthlyAmount === null ? 'Expected value' : 'Expected, if every month is paid'}
           value={<Money strong amount={maturityValue} />}
