@@ -14,7 +14,6 @@ export function AskAboutEntryButton({ transactionId }: { transactionId: string }
       label="Ask about this entry"
       needsInternet
       onPress={() => router.push({ pathname: '/applications/new', params })}
-      className="grow"
     />
   )
 }

@@ -18,10 +18,15 @@ import {
 } from '@coop/domain'
 import { IconButton, SearchField, Stretch, Text, type Icon } from '@/components/ui'
 import { useIdentity } from '@/hooks/data/useIdentity'
-import { useSlimPane } from '@/hooks/ui/usePane'
+import { usePaneWidth, useSlimPane } from '@/hooks/ui/usePane'
 import { colors } from '@/lib/theme'
 import { entryFilterName } from './EntryChoices'
 import type { Filters } from './useFilters'
+
+/** With less, a period's arrows and "All entries" would push the search to a line of its own. */
+const ROOM_FOR_BOTH = 380
+
+const isStepped = ({ kind }: Period): boolean => kind === 'month' || kind === 'year'
 
 const pillLook = (isSet: boolean): string =>
   `-my-px max-w-full flex-row items-center rounded-sheet border ${isSet ? 'border-link bg-selected' : 'border-line bg-transparent'}`
@@ -69,7 +74,7 @@ interface ControlsProps {
 /** A month or a year has arrows, which step to the next. */
 function PeriodPill({ filters: { period, choose }, lifetime }: ControlsProps): ReactElement {
   const { dateOrder } = useIdentity().society
-  const hasArrows = period.kind === 'month' || period.kind === 'year'
+  const hasArrows = isStepped(period)
   const hasIcon = !useSlimPane() && !hasArrows
   const arrow = (step: -1 | 1): ReactElement => {
     const next = stepPeriod(period, step, lifetime)
@@ -102,6 +107,9 @@ function PeriodPill({ filters: { period, choose }, lifetime }: ControlsProps): R
 export function HistoryControls(props: ControlsProps): ReactElement {
   const { filters, isWide } = props
   const { entries, searching, choose } = filters
+  const isFiltered = Object.keys(entries).length > 0
+  const isTight = usePaneWidth() < ROOM_FOR_BOTH && isStepped(filters.period)
+  const shown = entryFilterName(entries, props.type)
   const field = (
     <SearchField
       label="Search history"
@@ -114,10 +122,10 @@ export function HistoryControls(props: ControlsProps): ReactElement {
     <>
       <View className="flex-row flex-wrap items-center gap-2">
         <PeriodPill {...props} />
-        <View className={pillLook(Object.keys(entries).length > 0)}>
+        <View className={pillLook(isFiltered)}>
           <Pill
-            name={`Show: ${entryFilterName(entries, props.type)}`}
-            label={entryFilterName(entries, props.type)}
+            name={`Show: ${shown}`}
+            label={isTight && !isFiltered ? 'All' : shown}
             className="rounded-sheet px-3.5"
             onPress={() => choose({ openSheet: 'entries' })}
           />

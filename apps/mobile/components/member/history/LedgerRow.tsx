@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react'
+import { View } from 'react-native'
 import type { Transaction } from '@coop/contracts'
 import {
   accountRules,
@@ -32,15 +33,17 @@ export function ledgerColumns(
     const longest = amounts.reduce((a, b) => (b.length > a.length ? b : a), '0.00')
     return Math.max(LEAST_MONEY_WIDTH, Math.ceil(format.money(longest).length * DIGIT_WIDTH))
   }
-  const amount = widthFor(rows.map((row) => row.amount))
-  const balance = widthFor(rows.map((row) => row.balanceAfter))
-  if (DATE_WIDTH + 2 * amount + balance + OTHER_WIDTH > room) return null
+  const widthOf = (kind: TransactionKind): number =>
+    widthFor(rows.filter((row) => row.kind === kind).map((row) => row.amount))
+  const [debit, credit] = [widthOf('debit'), widthOf('credit')]
+  const balance = widthFor(rows.map((row) => shownBalance(type, row.balanceAfter)))
+  if (DATE_WIDTH + debit + credit + balance + OTHER_WIDTH > room) return null
   const { isSavings } = accountRules[type]
   return [
     { title: 'Date', width: DATE_WIDTH },
     { title: 'Details' },
-    { title: isSavings ? 'Debit' : 'Added', width: amount, align: 'right' },
-    { title: isSavings ? 'Credit' : 'Repaid', width: amount, align: 'right' },
+    { title: isSavings ? 'Debit' : 'Added', width: debit, align: 'right' },
+    { title: isSavings ? 'Credit' : 'Repaid', width: credit, align: 'right' },
     { title: isSavings ? 'Balance' : 'Owed', width: balance, align: 'right' },
   ]
 }
@@ -57,17 +60,19 @@ function TableLine(
   const details = (
     <>
       <look.icon size={16} color={colors[look.tone]} />
-      <Text className="min-w-20 flex-1">
-        {look.title}
-        {more.length > 0 && (
-          <Text variant="caption" tone="muted">
-            {`\n${more.join(' · ')}`}
-          </Text>
-        )}
-      </Text>
-      {look.marks.map((mark) => (
-        <Badge key={mark.label} {...mark} />
-      ))}
+      <View className="min-w-20 flex-1 flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
+        <Text className="shrink">
+          {look.title}
+          {more.length > 0 && (
+            <Text variant="caption" tone="muted">
+              {`\n${more.join(' · ')}`}
+            </Text>
+          )}
+        </Text>
+        {look.marks.map((mark) => (
+          <Badge key={mark.label} {...mark} />
+        ))}
+      </View>
     </>
   )
   const balance = <Money strong amount={shownBalance(type, row.balanceAfter)} />

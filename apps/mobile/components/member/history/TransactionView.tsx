@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react'
-import { View } from 'react-native'
 import { messages, type Account, type Transaction, type TransactionDetail } from '@coop/contracts'
 import { accountRules, formatMonth, shownBalance } from '@coop/domain'
 import { Screen } from '@/components/layout'
@@ -15,7 +14,6 @@ import {
   Money,
   QueryState,
   RowGroup,
-  SectionLabel,
   Skeleton,
   Text,
 } from '@/components/ui'
@@ -98,22 +96,10 @@ function Trail({ detail, loading }: { detail?: TransactionDetail; loading: boole
     return !online && <Text tone="muted">{note}</Text>
   }
   return (
-    <>
-      <RowGroup>
-        <DetailRow label="Posted by" value={detail.postedByName ?? 'A former administrator'} />
-        <DetailRow label="Posted on" value={format.dateTime(detail.postedAt)} />
-      </RowGroup>
-      {detail.corrections.length > 0 && (
-        <View className="gap-3">
-          <SectionLabel title="Corrections" />
-          <RowGroup>
-            {detail.corrections.map((correction) => (
-              <CorrectionRow key={correction.id} correction={correction} />
-            ))}
-          </RowGroup>
-        </View>
-      )}
-    </>
+    <RowGroup>
+      <DetailRow label="Posted by" value={detail.postedByName ?? 'A former administrator'} />
+      <DetailRow label="Posted on" value={format.dateTime(detail.postedAt)} />
+    </RowGroup>
   )
 }
 
@@ -149,13 +135,16 @@ export function TransactionView(props: TransactionViewProps): ReactElement {
             {detail && children?.(detail)}
             <LinkedEntries row={entry.row} pairedAccount={detail?.pairedAccount} base={base} />
             <HowWorkedOut row={entry.row} accountNo={entry.account.accountNo} />
+            {!!detail?.corrections.length && (
+              <RowGroup>
+                {detail.corrections.map((correction) => (
+                  <CorrectionRow key={correction.id} correction={correction} />
+                ))}
+              </RowGroup>
+            )}
             <Facts {...entry} />
             <ReceiptButton transaction={entry.row} />
-            {isOwn && !children && (
-              <View className="flex-row">
-                <AskAboutEntryButton transactionId={transactionId} />
-              </View>
-            )}
+            {isOwn && !children && <AskAboutEntryButton transactionId={transactionId} />}
             <Trail detail={detail} loading={isFetching} />
           </>
         )}

@@ -4,7 +4,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
 import Coins from 'lucide-react-native/icons/coins'
 import Flag from 'lucide-react-native/icons/flag'
 import Percent from 'lucide-react-native/icons/percent'
-import Receipt from 'lucide-react-native/icons/receipt'
+import Tag from 'lucide-react-native/icons/tag'
 import Undo from 'lucide-react-native/icons/undo-2'
 import type { Transaction } from '@coop/contracts'
 import {
@@ -25,7 +25,7 @@ export const categoryIcons: Record<Category, Icon> = {
   withdrawal: ArrowUpRight,
   interest: Percent,
   dividend: Coins,
-  fee: Receipt,
+  fee: Tag,
   transfer: ArrowLeftRight,
   reversal: Undo,
 }
