@@ -16,6 +16,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   return (
     <View className="flex-1 justify-center bg-page">
       <EmptyState
+        isPage
         icon={TriangleAlert}
         tone="warning"
         title="Something went wrong"

@@ -12,6 +12,7 @@ export function NotFoundScreen(): ReactElement {
     <Screen>
       <View className="grow justify-center">
         <EmptyState
+          isPage
           icon={SearchX}
           title="Page not found"
           message="The link may be old or mistyped."

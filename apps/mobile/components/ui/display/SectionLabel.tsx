@@ -9,7 +9,7 @@ interface SectionLabelProps {
 
 export function SectionLabel({ title, action }: SectionLabelProps): ReactElement {
   return (
-    <View className="min-h-5 flex-row items-center justify-between gap-3">
+    <View className="-mb-1 mt-1 min-h-5 flex-row items-center justify-between gap-3">
       <Text
         role="heading"
         aria-level={2}

@@ -49,7 +49,7 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
     // The list places rows only to within a point, so each reaches that far under the next.
     const bottom = last ? 'rounded-b-card border-b' : '-mb-px pb-px'
     return (
-      <View className={`gap-2 px-4 ${last ? 'pb-3' : ''}`}>
+      <View className={`gap-3 px-4 ${last ? 'pb-3' : ''}`}>
         {heading !== undefined && <SectionLabel title={heading} />}
         <View className={`overflow-hidden border-x border-line bg-card ${top} ${bottom}`}>
           {index === 0 && tableHeader}

@@ -14,18 +14,25 @@ export interface EmptyStateProps {
   icon?: Icon
   tone?: Tone
   action?: ButtonProps
+  /** Where it is all that the screen shows, so that its title is the screen's heading. */
+  isPage?: boolean
 }
 
 export function EmptyState(props: EmptyStateProps): ReactElement {
-  const { title, message, icon = Inbox, tone, action } = props
+  const { title, message, icon = Inbox, tone, action, isPage } = props
   return (
     <View className="w-full max-w-sm items-center gap-2 self-center px-4 py-10">
       <IconTile icon={icon} tone={tone} size={56} />
-      <Text variant="large" strong className="mt-2 text-center">
+      <Text
+        {...(isPage && { role: 'heading', 'aria-level': 1 })}
+        variant="large"
+        strong
+        className="mt-2 text-center"
+      >
         {title}
       </Text>
       {message !== undefined && (
-        <Text tone="muted" className="text-center">
+        <Text tone="muted" textBreakStrategy="balanced" className="text-center web:text-balance">
           {message}
         </Text>
       )}
