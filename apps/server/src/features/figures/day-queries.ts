@@ -38,31 +38,29 @@ export async function selectDaySums(db: Db, span: Span): Promise<DaySum[]> {
   return rows
 }
 
-/** An entry's place in the day book. */
-export type DayKey = [day: Position, numberKey: string, position: Position]
+export type EntryKey = [numberKey: string, position: Position]
 
 export interface DayEntryRow extends Omit<DayEntry, 'date' | 'amount'> {
-  day: Position
   numberKey: string
   position: Position
   amount: MinorUnits
 }
 
-/** No index has this order, so each call sorts its whole span: keep the span short. */
+/** Account by account, which is the day book's order within one day. */
 export async function selectDayEntries(
   db: Db,
   span: Span,
-  { afterKey: [day, numberKey, position] = [0, '', 0], limit }: { afterKey?: DayKey; limit: number }
+  { afterKey: [numberKey, position] = ['', 0], limit }: { afterKey?: EntryKey; limit: number }
 ): Promise<DayEntryRow[]> {
   const { rows } = await sql<DayEntryRow>`
     select entry.*, members."membershipNo", members."fullName" from (
-      select ${DAY} as day, a."numberKey", t.position, t.id, t."accountId", a."accountNo",
-        a."schemeName", a.type, a."memberId", t.category, t.kind, t.amount, t.description,
-        t.reference
-      from ${movements(span)} and (${DAY}, a."numberKey", t.position) > (${day}, ${numberKey}, ${position})
-      order by 1, 2, 3 limit ${sql.lit(limit)}
+      select a."numberKey", t.position, t.id, t."accountId", a."accountNo", a."schemeName", a.type,
+        a."memberId", t.category, t.kind, t.amount, t.description, t.reference
+      from ${movements(span)} and a."numberKey" >= ${numberKey}
+        and (a."numberKey" > ${numberKey} or t.position > ${position})
+      order by 1, 2 limit ${sql.lit(limit)}
     ) as entry cross join members
     where members.id = entry."memberId"
-    order by entry.day, entry."numberKey", entry.position`.execute(db)
+    order by entry."numberKey", entry.position`.execute(db)
   return rows
 }

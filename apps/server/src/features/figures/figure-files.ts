@@ -10,6 +10,7 @@ import {
 } from '@coop/domain'
 import type { CsvRow, CsvTable } from '../../platform/csv'
 import type { Db } from '../../platform/database/database'
+import { mapPaced } from '../../platform/pacing'
 import type { FigureLine } from '../../platform/pdf/figure-table'
 import {
   accountsIn,
@@ -64,11 +65,13 @@ function figureCells({ opening, byCategory, closing }: Figures): CsvRow {
 
 /** In the ledger's signs, so that a spreadsheet can add each row across. */
 export function figuresCsv({ headings, lines }: FigureReport): CsvTable {
-  const batches = books
-    .filter((book) => lines[book].length > 0)
-    .map((book) => [
-      ...lines[book].map((line) => [bookNames[book], ...line.names, ...figureCells(line)]),
-      [`Total ${book}`, ...headings.map(() => null), ...figureCells(sumFigures(lines[book]))],
-    ])
-  return { header: ['Book', ...headings, ...figureHeader], batches }
+  async function* batches(): AsyncGenerator<CsvRow[]> {
+    for (const book of books.filter((book) => lines[book].length > 0)) {
+      yield mapPaced(lines[book], (line) => [bookNames[book], ...line.names, ...figureCells(line)])
+      yield [
+        [`Total ${book}`, ...headings.map(() => null), ...figureCells(sumFigures(lines[book]))],
+      ]
+    }
+  }
+  return { header: ['Book', ...headings, ...figureHeader], batches: batches() }
 }

@@ -12,7 +12,8 @@ const server = await useServer()
 const society = await server.addSociety()
 await memberWithYear(society, '=Sample Saver')
 const other = await society.addPendingMember({ membershipNo: '7', fullName: 'Other Holder' })
-await society.post((await society.openAccount(other.id)).id, '2025-08-01', '0.34')
+const { id: otherId } = await society.openAccount(other.id, { accountNo: 'TD-X' })
+await society.post(otherId, '2025-08-01', '0.34')
 const { audit, reports } = society.admin.api
 
 const query = YEAR

@@ -61,7 +61,7 @@ export async function holdingsOf(
     const { id } = account
     const figures = periodFigures(atStart.get(id) ?? NO_TOTALS, atEnd.get(id) ?? NO_TOTALS)
     const startsOn = laterStartOf(account, scope) ?? booksStartAfter(account, scope.to)
-    return { ...account, ...mapFigures(figures, toDecimal), startsOn }
+    return Object.assign(account, mapFigures(figures, toDecimal), { startsOn })
   })
   const byHolder = groupBy(lines, ({ memberId }) => memberId)
   return holders.map((holder) => ({ ...holder, accounts: byHolder.get(holder.id) ?? [] }))
@@ -95,10 +95,11 @@ export async function figuresByScheme(db: Db, scope: ReportScope): Promise<Schem
   let laterStarts = 0
   for await (const holdings of allHoldings(db, scope)) {
     laterStarts += countLaterStarts(holdings)
-    for (const account of holdings.flatMap(({ accounts }) => accounts)) {
-      const { schemeId, schemeName, type } = account
+    const accounts = holdings.flatMap((holding) => holding.accounts)
+    for (const [schemeId, own] of groupBy(accounts, (account) => account.schemeId)) {
+      const [{ schemeName, type }] = own as [AccountFigures]
       const soFar = lines.get(schemeId)
-      const figures = sumFigures(soFar ? [soFar, account] : [account])
+      const figures = sumFigures(soFar ? [soFar, ...own] : own)
       lines.set(schemeId, { schemeId, schemeName, type, ...figures })
     }
   }
