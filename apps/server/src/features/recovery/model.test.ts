@@ -103,6 +103,9 @@ async function runTwoYears(plans: MonthPlan[]) {
         behind: toDecimal(account.behind()),
       })
     }
+    const late = (await office.api.payments.behind()).items.map(({ accountId }) => accountId)
+    const expected = accounts.filter((account) => account.behind() > 0)
+    expect(late.sort()).toEqual(expected.map(({ saved }) => saved.id).sort())
   }
 
   for (const [index, { shares, postsAtOnce, mishaps }] of plans.entries()) {

@@ -89,6 +89,7 @@ test('a row whose credit is reversed recovers nothing, and no longer changes', a
   await api.ledger.reverse({ params: { id }, body: { date: '2026-06-20', reason: 'Refunded' } })
 
   expect(await read(thrift)).toMatchObject({ balance: '0.00', behind: '1500.00' })
+  expect(await api.payments.behind()).toMatchObject({ count: 1, total: '1500.00' })
   expect(await paymentIn(thrift, '2026-05')).toMatchObject({
     status: 'not_recovered',
     isReversed: true,

@@ -45,12 +45,33 @@ export async function selectTermsAccounts(
   return rows.filter((row) => row.societyId === societyId)
 }
 
-export async function selectAllTermsAccounts(db: Db, scope: Scope): Promise<TermsAccount[]> {
+export async function selectAllTermsAccounts(
+  db: Db,
+  scope: Scope,
+  only = sql<boolean>`true`
+): Promise<TermsAccount[]> {
   const accounts: TermsAccount[] = []
-  const query = termsAccounts(db).where('societyId', '=', scope.societyId)
+  const query = termsAccounts(db).where('societyId', '=', scope.societyId).where(only)
   for await (const page of inPages(query, 'id')) accounts.push(...page)
   return accounts
 }
+
+/** Spelled as in the index of these rows, which is used only for these very words. */
+const IS_UNSETTLED = sql<boolean>`(posted = 0 or recovered - excess <> due - arrears)`
+
+/**
+ * A sieve that every account which is behind passes: its rows fall short in all, or money for one
+ * of its months was taken back. Other money can only lower what it is behind.
+ */
+export const MAY_BE_BEHIND = sql<boolean>`status = 'active' and ((
+    select sum(due - arrears - recovered + excess) from "recoveryRows"
+    where "accountId" = accounts.id and month >= "firstMonth" and ${IS_UNSETTLED}
+      and answered = 1 and "isHistory" = 0
+  ) > 0 or exists (
+    select 1 from transactions
+    where "accountId" = accounts.id and "forMonth" is not null and "sheetId" is null
+      and category = 'reversal'
+  ))`
 
 // Every id below has come through a query that took the caller's scope.
 
@@ -66,7 +87,7 @@ export function selectUnsettledRows(db: Db, ids: string[]): Promise<UnsettledRow
     .selectFrom('recoveryRows')
     .select(rowColumns)
     .where('accountId', 'in', textSet(db, ids))
-    .where(sql<boolean>`(posted = 0 or recovered - excess <> due - arrears)`)
+    .where(IS_UNSETTLED)
     .where('isHistory', '=', 0)
     .execute()
 }

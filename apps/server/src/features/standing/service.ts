@@ -19,7 +19,12 @@ import { selectLastMonths, selectTermsAccounts, type TermsAccount } from './quer
 export { readBooks } from './books'
 export { splitEarlierRows } from './earlier-rows'
 export { readFirstMonthRule, setFirstMonths } from './first-months'
-export { selectAllTermsAccounts, selectTermsAccounts, type TermsAccount } from './queries'
+export {
+  MAY_BE_BEHIND,
+  selectAllTermsAccounts,
+  selectTermsAccounts,
+  type TermsAccount,
+} from './queries'
 
 export interface Prospect {
   account: TermsAccount
@@ -38,8 +43,9 @@ export async function readProspects(
   const accounts = await selectTermsAccounts(db, context.caller, ids)
   const allBooks = await readBooks(db, accounts)
   if (allBooks.size === 0) return prospects
+  const byId = new Map(accounts.map((account) => [account.id, account]))
   for (const last of await selectLastMonths(db, context.caller, [...allBooks.keys()])) {
-    const [account, books] = [accounts.find(({ id }) => id === last.id), allBooks.get(last.id)]
+    const [account, books] = [byId.get(last.id), allBooks.get(last.id)]
     if (!account || !books) continue
     // Until sheets begin, an old savings account's first month may be years ago.
     const isIdle = !last.lastPosted && !last.lastRow && !isLoanTerms(books.terms)
@@ -93,5 +99,5 @@ export async function withStandings<Shown extends { id: string; firstMonth: Mont
 ): Promise<(Shown & AccountStanding)[]> {
   const ids = accounts.flatMap(({ id, firstMonth }) => (firstMonth ? id : []))
   const prospects = await readProspects(db, context, ids)
-  return accounts.map((account) => ({ ...account, ...toStanding(prospects.get(account.id)) }))
+  return accounts.map((account) => Object.assign(account, toStanding(prospects.get(account.id))))
 }
