@@ -1,11 +1,17 @@
 import type { RowSearch } from '@coop/contracts'
-import { searchWords, type AccountType, type Month, type Position } from '@coop/domain'
+import {
+  searchWords,
+  type AccountType,
+  type MinorUnits,
+  type Month,
+  type Position,
+} from '@coop/domain'
 import { sql, type RawBuilder } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
-import { contains, firstTwoFields } from '../../platform/database/expressions'
+import { contains, exactSum, firstTwoFields } from '../../platform/database/expressions'
 import { prepared } from '../../platform/database/prepared'
-import { BATCH_ROWS, inBatches, rowSet } from '../../platform/database/row-sets'
+import { BATCH_ROWS, inBatches, rowSet, textSet } from '../../platform/database/row-sets'
 import type { SheetRecord, SheetRowRecord } from '../../platform/database/tables'
 import { isFromSheet } from './entry-queries'
 
@@ -115,6 +121,25 @@ export async function selectAllLines(db: Db, sheet: SheetRecord): Promise<Line[]
     all.push(...(await stretch.execute()))
   }
   return all
+}
+
+/** One or more rows of a scheme. A sum is digits, since it can outgrow a safe integer. */
+export type SchemePart = Pick<Line, 'schemeId' | 'schemeName'> &
+  Record<'due' | 'recovered' | 'interest', MinorUnits | string | null> & { rowCount?: number }
+
+/** The rows with these ids count as recovering nothing. */
+export async function selectSchemeParts(
+  db: Db,
+  sheet: SheetRecord,
+  reversedIds: string[]
+): Promise<SchemePart[]> {
+  const { rows } = await sql<SchemePart>`
+    select "schemeId", "schemeName", count(*) as "rowCount", ${exactSum('due')} as due,
+      ${exactSum('interest')} as interest,
+      cast(sum(recovered) filter (where own.id not in ${textSet(db, reversedIds)}) as text) as recovered
+    from "recoveryRows" as own left join accounts on accounts.id = own."accountId"
+    where "sheetId" = ${sheet.id} group by "schemeId", "schemeName"`.execute(db)
+  return rows
 }
 
 export function selectLineBy(

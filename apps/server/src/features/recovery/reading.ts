@@ -26,7 +26,7 @@ import { integerKey, readCursor, toPage } from '../../platform/paging'
 import { found } from '../../platform/refusal'
 import { selectTermsAccounts } from '../standing/service'
 import { selectPostings } from './entry-queries'
-import { searchLines, selectAllLines, selectOwnLines, selectRowMonths } from './line-queries'
+import { searchLines, selectOwnLines, selectRowMonths, selectSchemeParts } from './line-queries'
 import * as queries from './sheet-queries'
 import { asCounted, toRow, totalsAfter, totalsByScheme, totalsOf } from './view'
 
@@ -156,8 +156,7 @@ export function getOfficeSheet(context: Context, id: string): Promise<OfficeShee
   return context.db.scan(async (db) => {
     const sheet = await requireSheet(db, caller, id)
     const reversed = await reversedIn(db, [sheet])
-    const reversedIds = new Set(reversed.map((row) => row.id))
-    const lines = await selectAllLines(db, sheet)
+    const reversedIds = reversed.map((row) => row.id)
     const earlier = (await queries.selectSheetMonths(db, caller)).filter(
       ({ month }) => month < sheet.month
     )
@@ -168,9 +167,7 @@ export function getOfficeSheet(context: Context, id: string): Promise<OfficeShee
       postings: (await selectPostings(db, sheet)).map(({ day, credits, amount }) => {
         return { date: dateAt(day), credits, amount: toDecimal(BigInt(amount)) }
       }),
-      schemes: await totalsByScheme(
-        lines.map((line) => (reversedIds.has(line.id) ? { ...line, recovered: 0 } : line))
-      ),
+      schemes: await totalsByScheme(await selectSchemeParts(db, sheet, reversedIds)),
       suggestedDate: suggestPostingDate(sheet.month, posted.at(-1), todayFor(context)),
       unpostedBefore: earlier.filter(({ postedOn }) => !postedOn).map(({ month }) => month),
     }

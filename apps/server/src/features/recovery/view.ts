@@ -9,7 +9,7 @@ import {
   type RowState,
 } from '@coop/domain'
 import { forEachPaced } from '../../platform/pacing'
-import type { CreditedLine, Line } from './line-queries'
+import type { CreditedLine, Line, SchemePart } from './line-queries'
 
 const LISTED_ROWS = 200
 
@@ -77,14 +77,14 @@ const EMPTY_TALLY = { rowCount: 0, due: 0n, recovered: 0n, interest: 0n }
 type Tally = Pick<SheetScheme, 'schemeId' | 'schemeName'> & typeof EMPTY_TALLY
 
 /** By the schemes' names, and last the numbers that are no account. */
-export async function totalsByScheme(lines: readonly Line[]): Promise<SheetScheme[]> {
+export async function totalsByScheme(parts: readonly SchemePart[]): Promise<SheetScheme[]> {
   const tallies = new Map<string | null, Tally>()
-  await forEachPaced(lines, ({ schemeId, schemeName, due, recovered, interest }) => {
+  await forEachPaced(parts, ({ schemeId, schemeName, rowCount = 1, due, recovered, interest }) => {
     const tally = tallies.get(schemeId) ?? { schemeId, schemeName, ...EMPTY_TALLY }
     tallies.set(schemeId, tally)
-    tally.rowCount++
-    tally.due += BigInt(due)
-    tally.recovered += BigInt(recovered)
+    tally.rowCount += rowCount
+    tally.due += BigInt(due ?? 0)
+    tally.recovered += BigInt(recovered ?? 0)
     tally.interest += BigInt(interest ?? 0)
   })
   const schemes = [...tallies.values()].map(({ due, recovered, interest, ...scheme }) => ({
