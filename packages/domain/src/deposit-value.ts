@@ -17,6 +17,9 @@ export interface DepositTerms {
   roundTo: Rounding
 }
 
+// A cube root takes a millisecond, and a society has few rates.
+const monthlyGrowths = new Map<Rate, Decimal>()
+
 function growthOf({ isMonthly, ratePercent, termMonths: months }: DepositTerms): Decimal {
   const rate = new Exact(ratePercent).div(100)
   const quarter = rate.div(4).plus(1)
@@ -30,7 +33,8 @@ function growthOf({ isMonthly, ratePercent, termMonths: months }: DepositTerms):
   }
   if (rate.isZero()) return new Exact(months)
   // The sum of month^k for k from 1 to `months`.
-  const month = quarter.cbrt()
+  const month = monthlyGrowths.get(ratePercent) ?? quarter.cbrt()
+  monthlyGrowths.set(ratePercent, month)
   return month.times(month.pow(months).minus(1)).div(month.minus(1))
 }
 

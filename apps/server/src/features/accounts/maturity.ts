@@ -22,7 +22,7 @@ export function maturesOnOf({
   termMonths,
   maturesOn,
   openedOn,
-}: AccountRecord): CalendarDate | null {
+}: Pick<AccountRecord, 'termMonths' | 'maturesOn' | 'openedOn'>): CalendarDate | null {
   return termMonths === null ? null : (maturesOn ?? maturityDate(openedOn, termMonths))
 }
 

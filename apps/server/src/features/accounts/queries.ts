@@ -26,11 +26,10 @@ export interface AccountRecord extends AccountRow {
 
 export type HeldAccountRow = AccountRecord & { memberName: string; membershipNo: string }
 
-type AccountRecords = SelectQueryBuilder<Tables, 'accounts' | 'schemes', AccountRecord>
+type HeldAccounts = SelectQueryBuilder<Tables, 'accounts' | 'schemes' | 'members', HeldAccountRow>
 type OwnPage = Scope & { memberId: string; afterId: string; limit: number }
 
-/** The society's accounts as `AccountRecord`s. */
-export const accountRecords = (db: Db, { societyId }: Scope): AccountRecords =>
+const accountRecords = (db: Db, { societyId }: Scope) =>
   db
     .selectFrom('accounts')
     .innerJoin('schemes', 'schemes.id', 'accounts.schemeId')
@@ -48,7 +47,7 @@ export const selectOwnAccounts: (db: Db, page: OwnPage) => Promise<AccountRecord
       .limit(page.limit)
 )
 
-const heldAccounts = (db: Db, scope: Scope) =>
+export const heldAccounts = (db: Db, scope: Scope): HeldAccounts =>
   accountRecords(db, scope)
     .innerJoin('members', 'members.id', 'accounts.memberId')
     .select(['members.fullName as memberName', 'members.membershipNo'])
@@ -72,7 +71,7 @@ function filteredAccounts(
   db: Db,
   scope: Scope,
   { status, memberId, schemeId }: AccountSearch
-): ReturnType<typeof heldAccounts> {
+): HeldAccounts {
   let query = heldAccounts(db, scope)
   if (status) query = query.where('accounts.status', '=', status)
   if (schemeId) query = query.where('accounts.schemeId', '=', schemeId)

@@ -38,7 +38,7 @@ import {
 
 export { checkDetails } from './checks'
 export { depositTermsOf, maturesOnOf, maturityValueOf } from './maturity'
-export { accountRecords, selectFirstPosition, selectOwnAccounts } from './queries'
+export { heldAccounts, selectFirstPosition, selectOwnAccounts } from './queries'
 export { selectAccountByNumber } from './queries'
 export type { AccountRecord, HeldAccountRow } from './queries'
 export { addAccounts, newAccountRow, removeAccounts, requireAccount, saveAccount } from './records'

@@ -1,18 +1,27 @@
 import { POSTINGS_PER_ACCOUNT, type Position } from '@coop/domain'
+import { sql } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
-import { sql } from 'kysely'
-import { accountRecords, type HeldAccountRow } from '../accounts/service'
+import { textSet } from '../../platform/database/row-sets'
+import type { AccountRow } from '../../platform/database/tables'
+import { heldAccounts, type HeldAccountRow } from '../accounts/service'
 
 /** Spelled as in the index of these accounts, which is used only for these very words. */
 const OPEN_WITH_A_TERM = sql<boolean>`accounts."termMonths" is not null and accounts.status = 'active'`
 
-export function selectOpenDeposits(db: Db, scope: Scope): Promise<HeldAccountRow[]> {
-  return accountRecords(db, scope)
-    .innerJoin('members', 'members.id', 'accounts.memberId')
-    .select(['members.fullName as memberName', 'members.membershipNo'])
+type Term = Pick<AccountRow, 'id' | 'openedOn' | 'termMonths' | 'maturesOn'>
+
+export function selectOpenTerms(db: Db, { societyId }: Scope): Promise<Term[]> {
+  return db
+    .selectFrom('accounts')
+    .select(['id', 'openedOn', 'termMonths', 'maturesOn'])
+    .where('societyId', '=', societyId)
     .where(OPEN_WITH_A_TERM)
     .execute()
+}
+
+export function selectDeposits(db: Db, scope: Scope, ids: string[]): Promise<HeldAccountRow[]> {
+  return heldAccounts(db, scope).where('accounts.id', 'in', textSet(db, ids)).execute()
 }
 
 export async function selectNewestPosition(

@@ -1,5 +1,18 @@
-import type { HeldAccount, Payout, PayoutPreview, Renewal } from '@coop/contracts'
-import { addDays, paidInto, toDecimal, toOptionalDecimal, type CalendarDate } from '@coop/domain'
+import {
+  limits,
+  type HeldAccount,
+  type Payout,
+  type PayoutPreview,
+  type Renewal,
+} from '@coop/contracts'
+import {
+  addDays,
+  chunks,
+  paidInto,
+  toDecimal,
+  toOptionalDecimal,
+  type CalendarDate,
+} from '@coop/domain'
 import { todayFor, type Context } from '../../platform/context'
 import type { Tx } from '../../platform/database/database'
 import { createOnce } from '../../platform/idempotency'
@@ -8,7 +21,7 @@ import * as accounts from '../accounts/service'
 import { requireScheme } from '../schemes/service'
 import { withStandings } from '../standing/service'
 import { closeDeposit, presetOf, requireDeposit } from './closing'
-import { selectOpenDeposits } from './queries'
+import { selectDeposits, selectOpenTerms } from './queries'
 
 const SOON_DAYS = 60
 
@@ -19,11 +32,16 @@ export function listMaturing(
 ): Promise<{ items: HeldAccount[] }> {
   const last = by ?? addDays(todayFor(context), SOON_DAYS)
   return context.db.scan(async (db) => {
-    const items = (await selectOpenDeposits(db, context.caller))
-      .filter((row) => (accounts.maturesOnOf(row) ?? '') <= last)
-      .map(accounts.toHeldAccount)
-      .sort((left, right) => (left.maturesOn ?? '').localeCompare(right.maturesOn ?? ''))
-    return { items: await withStandings(db, context, items) }
+    const ids = (await selectOpenTerms(db, context.caller))
+      .filter((term) => (accounts.maturesOnOf(term) ?? '') <= last)
+      .map(({ id }) => id)
+    const items: HeldAccount[] = []
+    for (const batch of chunks(ids, limits.maxPageRows)) {
+      const rows = await selectDeposits(db, context.caller, batch)
+      items.push(...(await withStandings(db, context, rows.map(accounts.toHeldAccount))))
+    }
+    items.sort((left, right) => (left.maturesOn ?? '').localeCompare(right.maturesOn ?? ''))
+    return { items }
   })
 }
 
