@@ -29,11 +29,14 @@ export function monthPeriod(date: CalendarDate): Period {
   return { kind: 'month', month: monthOf(date) }
 }
 
-/** The financial year that holds a date. `yearStarts` is its first month, 1 to 12. */
-export function yearPeriod(date: CalendarDate, yearStarts: number): Period {
+/** Of the financial year that holds a date. `yearStarts` is that month's number, 1 to 12. */
+export function firstMonthOfYear(date: CalendarDate, yearStarts: number): Month {
   const { year, month } = dateParts(date)
-  const first = calendarDate(month < yearStarts ? year - 1 : year, yearStarts, 1)
-  return { kind: 'year', first: monthOf(first) }
+  return monthOf(calendarDate(month < yearStarts ? year - 1 : year, yearStarts, 1))
+}
+
+export function yearPeriod(date: CalendarDate, yearStarts: number): Period {
+  return { kind: 'year', first: firstMonthOfYear(date, yearStarts) }
 }
 
 export function rangeOf(period: Period): DateRange {

@@ -11,9 +11,10 @@ import {
 import { readHistorySearch, signedAmount, toDecimal, type DateRange } from '@coop/domain'
 import { todayFor, type Context } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
+import type { TransactionRow } from '../../platform/database/tables'
 import { integerKey, readCursor, toPage } from '../../platform/paging'
 import { Refusal } from '../../platform/refusal'
-import { requireAccount, showAccount } from '../accounts/service'
+import { requireAccount, showAccount, type HeldAccountRow } from '../accounts/service'
 import {
   listCorrections,
   requireTransaction,
@@ -107,10 +108,19 @@ async function accountOfPair(
   }
 }
 
-export async function getTransaction(context: Context, id: string): Promise<TransactionDetail> {
-  const { db, caller } = context
+/** An entry that the caller may see, with its account. */
+export async function requireVisibleEntry(
+  { db, caller }: Context,
+  id: string
+): Promise<{ row: TransactionRow; account: HeldAccountRow }> {
   const row = await requireTransaction(db.read, caller, id)
   const account = await requireAccount(db.read, caller, row.accountId).catch(asMissingTransaction)
+  return { row, account }
+}
+
+export async function getTransaction(context: Context, id: string): Promise<TransactionDetail> {
+  const { db, caller } = context
+  const { row, account } = await requireVisibleEntry(context, id)
   const poster = await findMemberById(db.read, caller, row.postedBy)
   const page = { limit: limits.maxPageRows }
   return {

@@ -3,47 +3,36 @@ import {
   accountRules,
   addMonths,
   firstDayOf,
-  monthOf,
-  rangeOf,
+  firstMonthOfYear,
+  startOfDay,
   sumMoney,
   toDecimal,
   toMinor,
-  yearPeriod,
   type AccountType,
-  type DateRange,
   type Decimal,
 } from '@coop/domain'
 import { todayFor, type Context } from '../../platform/context'
-import type { Db } from '../../platform/database/database'
 import { selectOwnAccounts, toAccount } from '../accounts/service'
 import { latestActivity } from '../activity/service'
-import { periodTotals } from '../history/service'
 import { latestHeadlines } from '../news/service'
 import { withStandings } from '../standing/service'
-import { selectAskedAbout } from './queries'
+import { selectAskedAbout, selectEarnings, type Earnings } from './queries'
 
 /** The total must count every account, so they are not paged. */
 const EVERY_ACCOUNT = { afterId: '', limit: Number.MAX_SAFE_INTEGER }
 const ACTIVITY_ROWS = 5
 
 const sumOf = (amounts: Decimal[]): bigint => sumMoney(amounts.map(toMinor))
-const isSavings = ({ type }: Account): boolean => accountRules[type].isSavings
+const isSavings = ({ type }: Pick<Account, 'type'>): boolean => accountRules[type].isSavings
 
 /** Closed accounts count too: a deposit that matured this year earned this year. */
-async function earnedIn(
-  db: Db,
-  societyId: string,
-  accounts: Account[],
-  year: DateRange
-): Promise<Home['earnedThisYear']> {
-  const figures = []
-  for (const { id } of accounts.filter(isSavings)) {
-    figures.push((await periodTotals(db, { societyId, id }, year)).byCategory)
+function earnedBetween(start: Earnings[], end: Earnings[]): Home['earnedThisYear'] {
+  const growthOf = (net: 'interestNet' | 'dividendNet'): Decimal => {
+    const sumAt = (rows: Earnings[]): bigint =>
+      sumMoney(rows.filter(isSavings).map((row) => row[net]))
+    return toDecimal(sumAt(end) - sumAt(start))
   }
-  return {
-    interest: toDecimal(sumOf(figures.map(({ interest }) => interest))),
-    dividend: toDecimal(sumOf(figures.map(({ dividend }) => dividend))),
-  }
+  return { interest: growthOf('interestNet'), dividend: growthOf('dividendNet') }
 }
 
 function totalsOf(accounts: Account[]): Pick<Home, 'total' | 'owed' | 'totalsByType'> {
@@ -67,10 +56,13 @@ export function getHome(context: Context): Promise<Home> {
   const { caller } = context
   const { societyId, member, society } = caller
   const holder = { societyId, memberId: member.id }
-  const month = monthOf(todayFor(context))
-  const yearOf = (monthsBack: number): DateRange =>
-    rangeOf(yearPeriod(firstDayOf(addMonths(month, -monthsBack)), society.yearStarts))
+  const yearStart = firstMonthOfYear(todayFor(context), society.yearStarts)
   return context.db.snapshot(async (db) => {
+    const earnedBefore = (monthsOn: number): Promise<Earnings[]> => {
+      const before = startOfDay(firstDayOf(addMonths(yearStart, monthsOn)))
+      return selectEarnings(db, { societyId, memberId: member.id, before })
+    }
+    const atYearStart = await earnedBefore(0)
     const rows = await selectOwnAccounts(db, { ...holder, ...EVERY_ACCOUNT })
     const accounts = await withStandings(db, context, rows.map(toAccount))
     return {
@@ -78,8 +70,8 @@ export function getHome(context: Context): Promise<Home> {
       society,
       accounts,
       ...totalsOf(accounts),
-      earnedThisYear: await earnedIn(db, societyId, accounts, yearOf(0)),
-      earnedLastYear: await earnedIn(db, societyId, accounts, yearOf(12)),
+      earnedThisYear: earnedBetween(atYearStart, await earnedBefore(12)),
+      earnedLastYear: earnedBetween(await earnedBefore(-12), atYearStart),
       ...(await latestActivity(db, caller, ACTIVITY_ROWS)),
       waitingApplications: await selectAskedAbout(db, holder),
       news: await latestHeadlines(db, caller),

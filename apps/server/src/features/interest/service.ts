@@ -16,8 +16,8 @@ import type { Db } from '../../platform/database/database'
 import { readCursor, textKey, toPage } from '../../platform/paging'
 import { found, Refusal } from '../../platform/refusal'
 import { entriesOf, runBatch, toBatch } from '../batches/service'
-import { getTransaction } from '../history/service'
-import { refuseProblems, requireTransaction } from '../ledger/service'
+import { requireVisibleEntry } from '../history/service'
+import { refuseProblems } from '../ledger/service'
 import { loanChargeOf } from '../recovery/service'
 import { planStep, termsOf } from './plan'
 import * as queries from './queries'
@@ -124,9 +124,9 @@ export async function listRunEntries(
 
 export async function getWorking(context: Context, id: string): Promise<EntryWorking | null> {
   const { db, caller } = context
-  const { account } = await getTransaction(context, id)
-  const row = await queries.selectWorking(db.read, caller, id)
-  if (row) return toWorking(row)
-  const charge = await loanChargeOf(db.read, await requireTransaction(db.read, caller, id))
+  const { row, account } = await requireVisibleEntry(context, id)
+  const saved = await queries.selectWorking(db.read, caller, id)
+  if (saved) return toWorking(saved)
+  const charge = await loanChargeOf(db.read, row)
   return charge && toLoanWorking(charge, account.accountNo)
 }

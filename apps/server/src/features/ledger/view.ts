@@ -26,6 +26,7 @@ export function toEntry(entry: LedgerEntry): Entry {
 }
 
 export function toTransaction(row: ShownTransactionRow): Transaction {
+  const postedAt = toInstant(row.postedAt)
   return {
     id: row.id,
     accountId: row.accountId,
@@ -43,8 +44,8 @@ export function toTransaction(row: ShownTransactionRow): Transaction {
     pairedId: row.pairedId,
     reversesId: row.reversesId,
     reversedById: row.reversedById,
-    postedAt: toInstant(row.postedAt),
-    changedAt: toInstant(row.changedAt),
+    postedAt,
+    changedAt: row.changedAt === row.postedAt ? postedAt : toInstant(row.changedAt),
     changedIn: row.changedIn,
   }
 }
