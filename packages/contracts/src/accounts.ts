@@ -111,7 +111,7 @@ export const accountChangesSchema = newAccountSchema
   .partial()
 export type AccountChanges = z.infer<typeof accountChangesSchema>
 
-export const accountSearchSchema = pageQuerySchema.extend({
+const accountSearchSchema = pageQuerySchema.extend({
   q: searchField,
   status: choice(accountStatuses).optional(),
   memberId: idField.optional(),

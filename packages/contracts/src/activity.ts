@@ -9,7 +9,7 @@ export const activityEntrySchema = transactionSchema.extend({
 })
 export type ActivityEntry = z.infer<typeof activityEntrySchema>
 
-export const activityPageSchema = pageOf(activityEntrySchema).extend({
+const activityPageSchema = pageOf(activityEntrySchema).extend({
   /** The sum of the revisions of the member's accounts. */
   revision: z.int(),
 })

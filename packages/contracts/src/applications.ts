@@ -32,7 +32,7 @@ const applicationTextSchema = z.object({
 })
 export type ApplicationText = z.infer<typeof applicationTextSchema>
 
-export const applicationStepSchema = z.object({
+const applicationStepSchema = z.object({
   action: z.enum(applicationActions),
   /** The status after this step. */
   status: z.enum(applicationStatuses),
@@ -48,7 +48,7 @@ export const applicationStepSchema = z.object({
 export type ApplicationStep = z.infer<typeof applicationStepSchema>
 
 /** An entry as it was when the member asked about it, and what has become of it since. */
-export const askedEntrySchema = z.object({
+const askedEntrySchema = z.object({
   accountId: z.string(),
   accountNo: z.string(),
   schemeName: z.string(),
@@ -62,13 +62,13 @@ export const askedEntrySchema = z.object({
 })
 export type AskedEntry = z.infer<typeof askedEntrySchema>
 
-export const applicationAttachmentSchema = attachmentSchema.extend({
+const applicationAttachmentSchema = attachmentSchema.extend({
   /** The `Idempotency-Key` that it was sent under, or one made for it. */
   uploadKey: z.string(),
 })
 export type ApplicationAttachment = z.infer<typeof applicationAttachmentSchema>
 
-export const applicationSchema = applicationTextSchema.extend({
+const applicationSchema = applicationTextSchema.extend({
   id: z.string(),
   memberId: z.string(),
   memberName: z.string(),
@@ -106,7 +106,7 @@ export type NewApplication = z.infer<typeof newApplicationSchema>
 /** The `question` that the member has read. If the office now asks another, nothing is saved. */
 const answering = z.string('Expected text').nullable().optional()
 
-export const applicationChangesSchema = newApplicationSchema
+const applicationChangesSchema = newApplicationSchema
   .omit({ transactionId: true })
   .partial()
   .extend({ seen: seenField, answering })
@@ -122,7 +122,7 @@ export const remarkSchema = z.object({
 })
 export type Remark = z.infer<typeof remarkSchema>
 
-export const decisionSchema = remarkSchema.extend({ status: choice(decisions) })
+const decisionSchema = remarkSchema.extend({ status: choice(decisions) })
 export type NewDecision = z.infer<typeof decisionSchema>
 
 /** Why this remark won't do for this status, if it won't. */
@@ -134,10 +134,10 @@ export function remarkProblem(status: ApplicationStatus, remark?: string | null)
 }
 
 /** `waiting` is submitted or under review. */
-export const reviewFilters = ['waiting', ...applicationStatuses] as const
+const reviewFilters = ['waiting', ...applicationStatuses] as const
 export type ReviewFilter = (typeof reviewFilters)[number]
 
-export const reviewQuerySchema = pageQuerySchema.extend({
+const reviewQuerySchema = pageQuerySchema.extend({
   status: choice(reviewFilters).optional(),
 })
 export type ReviewQuery = z.infer<typeof reviewQuerySchema>

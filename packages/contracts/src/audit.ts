@@ -22,35 +22,35 @@ const figuresSchema = z.object({
   closing: moneyValue,
 })
 
-export const schemeLineSchema = figuresSchema.extend({
+const schemeLineSchema = figuresSchema.extend({
   schemeId: z.string(),
   schemeName: z.string(),
   type: z.enum(accountTypes),
 })
 export type SchemeLine = z.infer<typeof schemeLineSchema>
 
-export const schemesReportSchema = z.object({
+const schemesReportSchema = z.object({
   items: z.array(schemeLineSchema),
   /** How many accounts' books start after the period does. Their earlier figures are not known. */
   laterStarts: z.int(),
 })
 export type SchemesReport = z.infer<typeof schemesReportSchema>
 
-export const memberLineSchema = figuresSchema.extend({
+const memberLineSchema = figuresSchema.extend({
   memberId: z.string(),
   membershipNo: z.string(),
   fullName: z.string(),
 })
 export type MemberLine = z.infer<typeof memberLineSchema>
 
-export const membersReportQuerySchema = pageQuerySchema
+const membersReportQuerySchema = pageQuerySchema
   .extend({ ...dateRangeFields, book: choice(books).default('savings'), q: searchField })
   .check(datesInOrder)
 export type MembersReportQuery = z.output<typeof membersReportQuerySchema>
 
 const turnoverSchema = z.object({ debits: moneyValue, credits: moneyValue })
 
-export const bookDaySchema = z.object({
+const bookDaySchema = z.object({
   date: dateValue,
   entries: z.int(),
   savings: turnoverSchema,
@@ -58,7 +58,7 @@ export const bookDaySchema = z.object({
 })
 export type BookDay = z.infer<typeof bookDaySchema>
 
-export const dayEntrySchema = z.object({
+const dayEntrySchema = z.object({
   id: z.string(),
   date: dateValue,
   accountId: z.string(),
@@ -76,7 +76,7 @@ export const dayEntrySchema = z.object({
 })
 export type DayEntry = z.infer<typeof dayEntrySchema>
 
-export const dayEntriesQuerySchema = pageQuerySchema.extend({ date: dateField })
+const dayEntriesQuerySchema = pageQuerySchema.extend({ date: dateField })
 export type DayEntriesQuery = z.output<typeof dayEntriesQuerySchema>
 
 const file = {

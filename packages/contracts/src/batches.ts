@@ -23,7 +23,7 @@ export const batchTotalSchema = z.object({
 })
 export type BatchTotal = z.infer<typeof batchTotalSchema>
 
-export const batchKinds = ['import', 'sheet', 'interest'] as const
+const batchKinds = ['import', 'sheet', 'interest'] as const
 export type BatchKind = (typeof batchKinds)[number]
 
 export const batchSchema = z.object({

@@ -12,7 +12,7 @@ import {
 } from './fields'
 import { pageOf, pageQuerySchema } from './paging'
 
-export const directorSchema = z.object({
+const directorSchema = z.object({
   id: z.string(),
   name: z.string(),
   position: z.string(),
@@ -49,10 +49,10 @@ export const newDirectorSchema = detailsSchema.refine(isTermInOrder, {
 })
 export type NewDirector = z.infer<typeof newDirectorSchema>
 
-export const directorChangesSchema = detailsSchema.extend({ seen: seenField }).partial()
+const directorChangesSchema = detailsSchema.extend({ seen: seenField }).partial()
 export type DirectorChanges = z.infer<typeof directorChangesSchema>
 
-export const directorMoveSchema = z.object({ direction: choice(['up', 'down']) })
+const directorMoveSchema = z.object({ direction: choice(['up', 'down']) })
 export type DirectorMove = z.infer<typeof directorMoveSchema>
 
 export const boardEndpoints = defineEndpoints({

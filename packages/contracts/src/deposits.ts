@@ -5,10 +5,10 @@ import { amountOrZeroField, clearable, dateField, idField, moneyValue, rateField
 import { newTransactionSchema } from './ledger'
 
 /** Why the interest cannot be worked out, and must be typed. */
-export const typedInterestReasons = ['early', 'behind', 'no_rate', 'taken_out', 'added_to'] as const
+const typedInterestReasons = ['early', 'behind', 'no_rate', 'taken_out', 'added_to'] as const
 export type TypedInterestReason = (typeof typedInterestReasons)[number]
 
-export const payoutPreviewSchema = z.object({
+const payoutPreviewSchema = z.object({
   balance: moneyValue,
   paidIn: moneyValue,
   interestCredited: moneyValue,

@@ -20,7 +20,7 @@ export function tabOf(category: DocumentCategory): DocumentTab {
   return category === 'financial_report' || category === 'receipt' ? 'reports' : 'forms'
 }
 
-export const documentSchema = z.object({
+const documentSchema = z.object({
   id: z.string(),
   /** These three are null for a document of the whole society. */
   memberId: z.string().nullable(),
@@ -50,10 +50,10 @@ export type NewDocument = z.infer<typeof newDocumentSchema>
 export const documentChangesSchema = newDocumentSchema.extend({ seen: seenField }).partial()
 export type DocumentChanges = z.infer<typeof documentChangesSchema>
 
-export const documentListSchema = pageQuerySchema.extend({ tab: choice(documentTabs).optional() })
+const documentListSchema = pageQuerySchema.extend({ tab: choice(documentTabs).optional() })
 export type DocumentList = z.infer<typeof documentListSchema>
 
-export const documentSearchSchema = pageQuerySchema.extend({ q: searchField })
+const documentSearchSchema = pageQuerySchema.extend({ q: searchField })
 export type DocumentSearch = z.infer<typeof documentSearchSchema>
 
 export const documentEndpoints = defineEndpoints({

@@ -8,7 +8,7 @@ import { pageOf, pageQuerySchema } from './paging'
 
 export const dateRangeSchema = z.object(dateRangeFields).check(datesInOrder)
 
-export const historyQuerySchema = pageQuerySchema
+const historyQuerySchema = pageQuerySchema
   .extend({
     ...dateRangeFields,
     kind: choice(transactionKinds).optional(),
@@ -22,10 +22,10 @@ export type HistoryFilter = Pick<HistoryQuery, 'from' | 'to' | 'kind' | 'categor
 /** The account's revision that a reply was read at. Replies with the same one agree. */
 const revision = z.int()
 
-export const historyPageSchema = pageOf(transactionSchema).extend({ revision })
+const historyPageSchema = pageOf(transactionSchema).extend({ revision })
 export type HistoryPage = z.infer<typeof historyPageSchema>
 
-export const periodTotalsSchema = z.object({
+const periodTotalsSchema = z.object({
   /** An opening entry in the period is counted here, and never as money in or out. */
   opening: moneyValue,
   credits: moneyValue,
@@ -38,7 +38,7 @@ export type PeriodTotals = z.infer<typeof periodTotalsSchema>
 
 const datedBalance = z.object({ date: dateValue, balance: moneyValue })
 
-export const summarySchema = periodTotalsSchema.extend({
+const summarySchema = periodTotalsSchema.extend({
   /** Set where the period asked for begins before the opening balance, and so starts on this day. */
   startsOn: dateValue.nullable(),
   /** The balance at the end of evenly spaced days, oldest first. */
@@ -49,7 +49,7 @@ export const summarySchema = periodTotalsSchema.extend({
 })
 export type Summary = z.infer<typeof summarySchema>
 
-export const recentHistorySchema = pageOf(transactionSchema).extend({
+const recentHistorySchema = pageOf(transactionSchema).extend({
   account: heldAccountSchema,
   /** For all time. */
   summary: summarySchema,
@@ -57,7 +57,7 @@ export const recentHistorySchema = pageOf(transactionSchema).extend({
 })
 export type RecentHistory = z.infer<typeof recentHistorySchema>
 
-export const transactionDetailSchema = transactionSchema.extend({
+const transactionDetailSchema = transactionSchema.extend({
   balanceBefore: moneyValue,
   /** Null once that administrator has been deleted. */
   postedByName: z.string().nullable(),

@@ -19,7 +19,7 @@ export type Unseen = z.infer<typeof unseenSchema>
 
 const earnedSchema = z.object({ interest: moneyValue, dividend: moneyValue })
 
-export const homeSchema = identitySchema.extend({
+const homeSchema = identitySchema.extend({
   /** Across active accounts, as are `owed` and `totalsByType`. It leaves loans out. */
   total: moneyValue,
   /** On loans, as a positive figure. */

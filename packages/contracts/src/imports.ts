@@ -12,7 +12,7 @@ export const importKinds = ['members', 'accounts', 'transactions'] as const
 export type ImportKind = (typeof importKinds)[number]
 
 /** The control totals: what to compare with the society's own books. */
-export const importTotalsSchema = z.object({
+const importTotalsSchema = z.object({
   rowCount: z.int(),
   /** How many members the accounts belong to, or how many accounts the transactions go to. */
   holders: z.int(),
@@ -32,7 +32,7 @@ export const importTotalsSchema = z.object({
 })
 export type ImportTotals = z.infer<typeof importTotalsSchema>
 
-export const sampleRowSchema = z.object({
+const sampleRowSchema = z.object({
   line: z.int(),
   title: z.string(),
   /** Any date in it has its month as a word. */
@@ -44,7 +44,7 @@ export type SampleRow = z.infer<typeof sampleRowSchema>
 
 const fileSchema = importTotalsSchema.extend({ kind: z.enum(importKinds), fileName: z.string() })
 
-export const importOutcomeSchema = fileSchema.extend({
+const importOutcomeSchema = fileSchema.extend({
   /** Null in a preview. */
   id: z.string().nullable(),
   sample: z.array(sampleRowSchema),
@@ -56,7 +56,7 @@ export const importOutcomeSchema = fileSchema.extend({
 })
 export type ImportOutcome = z.infer<typeof importOutcomeSchema>
 
-export const pastImportSchema = fileSchema.extend({
+const pastImportSchema = fileSchema.extend({
   id: z.string(),
   importedBy: z.string(),
   importedAt: instantValue,
@@ -69,7 +69,7 @@ export const importOptionsSchema = batchOptionsSchema.extend(fileOptionsSchema.s
 export type ImportOptions = z.infer<typeof importOptionsSchema>
 
 /** Rows done of all. Each stage counts from nothing again. */
-export const importProgressSchema = z.object({
+const importProgressSchema = z.object({
   stage: z.enum(['reading', 'checking', 'saving']),
   done: z.int(),
   total: z.int(),
@@ -77,7 +77,7 @@ export const importProgressSchema = z.object({
 export type ImportProgress = z.infer<typeof importProgressSchema>
 
 /** Codes that were made together. That of a member import has the import's id. */
-export const codeBatchSchema = z.object({
+const codeBatchSchema = z.object({
   id: z.string(),
   members: z.int(),
   madeAt: instantValue,
@@ -85,7 +85,7 @@ export const codeBatchSchema = z.object({
 })
 export type CodeBatch = z.infer<typeof codeBatchSchema>
 
-export const codeBatchesSchema = z.object({
+const codeBatchesSchema = z.object({
   pendingMembers: z.int(),
   /** Those that can still be downloaded, newest first. */
   batches: z.array(codeBatchSchema),

@@ -38,10 +38,10 @@ export const newRunSchema = z.object({
 })
 export type NewRun = z.infer<typeof newRunSchema>
 
-export const recalculationSchema = z.object({ date: dateField, expectedTotal })
+const recalculationSchema = z.object({ date: dateField, expectedTotal })
 export type Recalculation = z.infer<typeof recalculationSchema>
 
-export const runLineSchema = z.object({
+const runLineSchema = z.object({
   accountId: z.string(),
   accountNo: z.string(),
   memberName: z.string(),
@@ -64,7 +64,7 @@ const termsSchema = z.object({
   payToSchemeId: z.string().nullable(),
 })
 
-export const runOutcomeSchema = termsSchema.extend({
+const runOutcomeSchema = termsSchema.extend({
   /** Null in the preview of a new run. */
   id: z.string().nullable(),
   /** What this step posts. For a recalculation or an undo it may be below zero. */
@@ -77,7 +77,7 @@ export const runOutcomeSchema = termsSchema.extend({
 })
 export type RunOutcome = z.infer<typeof runOutcomeSchema>
 
-export const interestRunSchema = termsSchema.extend({
+const interestRunSchema = termsSchema.extend({
   id: z.string(),
   /** With every recalculation since. */
   total: moneyValue,
@@ -85,19 +85,14 @@ export const interestRunSchema = termsSchema.extend({
 })
 export type InterestRun = z.infer<typeof interestRunSchema>
 
-export const runEntrySchema = runLineSchema.extend({ transactionId: z.string() })
+const runEntrySchema = runLineSchema.extend({ transactionId: z.string() })
 export type RunEntry = z.infer<typeof runEntrySchema>
 
 /** A run's method, a deposit's term of either kind, or a month of a loan. */
-export const workingBases = [
-  ...interestMethods,
-  'single_deposit',
-  'monthly_deposit',
-  'loan',
-] as const
+const workingBases = [...interestMethods, 'single_deposit', 'monthly_deposit', 'loan'] as const
 export type WorkingBasis = (typeof workingBases)[number]
 
-export const workingSchema = z.object({
+const workingSchema = z.object({
   basis: z.enum(workingBases),
   day: z.int().nullable(),
   ratePercent: z.string(),

@@ -55,7 +55,7 @@ export const transactionSchema = entrySchema.extend({
 })
 export type Transaction = z.infer<typeof transactionSchema>
 
-export const correctionActions = ['edit', 'delete', 'undo_import', 'undo_batch', 'unlock'] as const
+const correctionActions = ['edit', 'delete', 'undo_import', 'undo_batch', 'unlock'] as const
 
 export const correctionSchema = z.object({
   id: z.string(),
@@ -92,7 +92,7 @@ export const newTransactionSchema = z.object({
 })
 export type NewTransaction = z.infer<typeof newTransactionSchema>
 
-export const postingOptionsSchema = z.object({
+const postingOptionsSchema = z.object({
   /** Answers `confirmation_required` if the account has an entry that looks the same. */
   askIfRepeated: flagField,
 })
@@ -104,7 +104,7 @@ export const transactionChangesSchema = newTransactionSchema
   .extend({ version: versionField, reason: reasonField })
 export type TransactionChanges = z.infer<typeof transactionChangesSchema>
 
-export const transactionRemovalSchema = z.object({
+const transactionRemovalSchema = z.object({
   version: z.coerce
     .number<number>('Give the version that this change started from')
     .pipe(versionField),
@@ -117,7 +117,7 @@ export const newTransferSchema = newTransactionSchema
   .extend({ fromAccountId: idField, toAccountId: idField })
 export type NewTransfer = z.infer<typeof newTransferSchema>
 
-export const transferSchema = z.object({ from: transactionSchema, to: transactionSchema })
+const transferSchema = z.object({ from: transactionSchema, to: transactionSchema })
 export type Transfer = z.infer<typeof transferSchema>
 
 export const newReversalSchema = z.object({ date: dateField, reason: line('Reason', 200) })
@@ -131,7 +131,7 @@ export const lockSchema = z.object({
 })
 export type LockChange = z.infer<typeof lockSchema>
 
-export const outlookQuerySchema = z.object({
+const outlookQuerySchema = z.object({
   date: dateField,
   /** The transaction that is being edited or deleted. */
   replacing: idField.optional(),
@@ -140,7 +140,7 @@ export type OutlookQuery = z.infer<typeof outlookQuerySchema>
 
 const datedBalanceSchema = z.object({ date: dateValue, balance: moneyValue })
 
-export const outlookSchema = z.object({
+const outlookSchema = z.object({
   balance: moneyValue,
   before: moneyValue,
   lowestPassed: datedBalanceSchema.nullable(),

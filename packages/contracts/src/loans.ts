@@ -12,14 +12,14 @@ import {
   rateField,
 } from './fields'
 
-export const instalmentSchema = z.object({
+const instalmentSchema = z.object({
   month: z.string(),
   interest: moneyValue,
   due: moneyValue,
   owedAfter: moneyValue,
 })
 
-export const scheduleSchema = z.object({
+const scheduleSchema = z.object({
   items: z.array(instalmentSchema),
   /** The interest of these months together. */
   totalInterest: moneyValue,

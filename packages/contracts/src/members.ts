@@ -30,7 +30,7 @@ export const memberSchema = z.object({
 export type Member = z.infer<typeof memberSchema>
 
 /** The code is stored hashed, so this reply is the only time that it can be read. */
-export const invitedMemberSchema = memberSchema.extend({ activationCode: z.string() })
+const invitedMemberSchema = memberSchema.extend({ activationCode: z.string() })
 export type InvitedMember = z.infer<typeof invitedMemberSchema>
 
 export const membershipNoField = line('Membership number', 40)
@@ -53,12 +53,12 @@ export const joiningSchema = newMemberSchema.extend({
 })
 export type Joining = z.infer<typeof joiningSchema>
 
-export const memberChangesSchema = detailsSchema
+const memberChangesSchema = detailsSchema
   .extend({ role: choice(roles), status: choice(memberStatuses), seen: seenField })
   .partial()
 export type MemberChanges = z.infer<typeof memberChangesSchema>
 
-export const memberSearchSchema = pageQuerySchema.extend({
+const memberSearchSchema = pageQuerySchema.extend({
   q: searchField,
   status: choice(memberStatuses).optional(),
 })

@@ -20,7 +20,7 @@ export const headlineSchema = z.object({
 })
 export type Headline = z.infer<typeof headlineSchema>
 
-export const newsItemSchema = headlineSchema.extend({
+const newsItemSchema = headlineSchema.extend({
   body: z.string(),
   authorId: z.string(),
   attachment: attachmentSchema.nullable(),
@@ -45,7 +45,7 @@ export const newNewsItemSchema = z.object({
 })
 export type NewNewsItem = z.infer<typeof newNewsItemSchema>
 
-export const newsChangesSchema = newNewsItemSchema.extend({ seen: seenField }).partial()
+const newsChangesSchema = newNewsItemSchema.extend({ seen: seenField }).partial()
 export type NewsChanges = z.infer<typeof newsChangesSchema>
 
 export const newsEndpoints = defineEndpoints({

@@ -5,7 +5,7 @@ import { choice, dateValue, idField, moneyValue } from './fields'
 import { signedLinkSchema } from './files'
 import { pageOf, pageQuerySchema } from './paging'
 
-export const paymentSchema = z.object({
+const paymentSchema = z.object({
   /** The salary month, which may be earlier than the month of `creditedOn`. */
   month: z.string(),
   /** Null, like `outstanding`, `arrears` and `interest`, where no sheet has a row. */
@@ -40,13 +40,13 @@ export const paymentSchema = z.object({
 })
 export type Payment = z.infer<typeof paymentSchema>
 
-export const paymentPageSchema = pageOf(paymentSchema).extend({
+const paymentPageSchema = pageOf(paymentSchema).extend({
   /** The account's revision that the page was read at. */
   revision: z.int(),
 })
 export type PaymentPage = z.infer<typeof paymentPageSchema>
 
-export const behindAccountSchema = z.object({
+const behindAccountSchema = z.object({
   accountId: z.string(),
   accountNo: z.string(),
   schemeName: z.string(),
@@ -59,7 +59,7 @@ export const behindAccountSchema = z.object({
 })
 export type BehindAccount = z.infer<typeof behindAccountSchema>
 
-export const behindFilterSchema = z.object({
+const behindFilterSchema = z.object({
   /** The largest amount first, or the oldest short month. */
   order: choice(['amount', 'age']).default('amount'),
   schemeId: idField.optional(),
@@ -67,7 +67,7 @@ export const behindFilterSchema = z.object({
 export type BehindFilter = z.output<typeof behindFilterSchema>
 
 /** `count` and `total` cover every page. */
-export const behindPageSchema = pageOf(behindAccountSchema).extend({
+const behindPageSchema = pageOf(behindAccountSchema).extend({
   count: z.int(),
   total: moneyValue,
 })

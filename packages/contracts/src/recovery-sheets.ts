@@ -39,7 +39,7 @@ export const recoveryRowSchema = z.object({
 })
 export type RecoveryRow = z.infer<typeof recoveryRowSchema>
 
-export const sheetTotalsSchema = z.object({
+const sheetTotalsSchema = z.object({
   rowCount: z.int(),
   /** A sheet cannot be posted while it has any. They count as outstanding. */
   unansweredRows: z.int(),
@@ -54,7 +54,7 @@ export const sheetTotalsSchema = z.object({
 export type SheetTotals = z.infer<typeof sheetTotalsSchema>
 
 /** Its totals cover the rows that the caller may see. */
-export const recoverySheetSchema = sheetTotalsSchema.extend({
+const recoverySheetSchema = sheetTotalsSchema.extend({
   id: z.string(),
   month: z.string(),
   version: z.int(),
@@ -78,7 +78,7 @@ export const officeSheetSchema = recoverySheetSchema.extend({ waiting: z.boolean
 export type OfficeSheet = z.infer<typeof officeSheetSchema>
 
 /** The scheme is null for the numbers that are no account. */
-export const sheetSchemeSchema = z.object({
+const sheetSchemeSchema = z.object({
   schemeId: z.string().nullable(),
   schemeName: z.string().nullable(),
   rowCount: z.int(),
@@ -109,7 +109,7 @@ function listingOf<Item extends z.ZodType>(
   return z.object({ count: z.int(), items: z.array(item) })
 }
 
-export const rowNoteSchema = z.object({
+const rowNoteSchema = z.object({
   rowId: z.string(),
   line: z.int(),
   memberId: z.string(),
@@ -120,16 +120,16 @@ export const rowNoteSchema = z.object({
 export type RowNote = z.infer<typeof rowNoteSchema>
 
 /** With `needsDeposit`, the remedy is to give the row an `excessAccountId`. */
-export const blockedRowSchema = rowNoteSchema.extend({ needsDeposit: z.boolean() })
+const blockedRowSchema = rowNoteSchema.extend({ needsDeposit: z.boolean() })
 export type BlockedRow = z.infer<typeof blockedRowSchema>
 
-export const leftOutLoanSchema = z.object({
+const leftOutLoanSchema = z.object({
   accountId: z.string(),
   ...holder,
   dueAmount: moneyValue,
 })
 
-export const rowDifferenceSchema = z.object({
+const rowDifferenceSchema = z.object({
   change: z.enum(sheetChanges),
   ...holder,
   before: z.object(amounts).nullable(),
@@ -138,7 +138,7 @@ export const rowDifferenceSchema = z.object({
 export type RowDifference = z.infer<typeof rowDifferenceSchema>
 
 /** What a step does to the accounts, or in a preview would do. */
-export const ledgerEffectSchema = z.object({
+const ledgerEffectSchema = z.object({
   creditsAdded: z.int(),
   creditsChanged: z.int(),
   creditsRemoved: z.int(),

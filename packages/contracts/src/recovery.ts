@@ -23,7 +23,7 @@ import {
 } from './recovery-sheets'
 import { fileOptionsSchema } from './spreadsheets'
 
-export const rowSearchSchema = pageQuerySchema.extend({
+const rowSearchSchema = pageQuerySchema.extend({
   q: searchField,
   outstandingOnly: flagField,
   /** Only the answered rows that recovered more or less than was due. */
@@ -35,28 +35,28 @@ export type RowSearch = z.output<typeof rowSearchSchema>
 /** The version of the sheet that a preview was made from. With it, a later change is a 409. */
 const previewedVersion = z.coerce.number<number>().pipe(versionField).optional()
 
-export const sheetStepSchema = batchOptionsSchema.extend({
+const sheetStepSchema = batchOptionsSchema.extend({
   version: previewedVersion,
   reason: reasonField,
 })
 export type SheetStep = z.output<typeof sheetStepSchema>
 
-export const sheetUploadSchema = sheetStepSchema.extend({
+const sheetUploadSchema = sheetStepSchema.extend({
   ...fileOptionsSchema.shape,
   month: monthField,
   replace: flagField,
 })
 export type SheetUpload = z.output<typeof sheetUploadSchema>
 
-export const sheetRemovalSchema = sheetStepSchema.pick({ version: true, reason: true })
+const sheetRemovalSchema = sheetStepSchema.pick({ version: true, reason: true })
 
-export const postingDateSchema = z.object({ date: dateField })
+const postingDateSchema = z.object({ date: dateField })
 
 /** `from` picks the credits to move where a sheet was posted more than once. */
-export const redatingSchema = postingDateSchema.extend({ from: dateField.optional() })
+const redatingSchema = postingDateSchema.extend({ from: dateField.optional() })
 export type Redating = z.output<typeof redatingSchema>
 
-export const sheetPostingSchema = postingDateSchema.extend({
+const sheetPostingSchema = postingDateSchema.extend({
   /** Matches the rows that seem to be credited already, all or by row id, and credits the rest. */
   match: z.union([z.boolean(), z.array(idField)], 'Give true, or a list of row ids').optional(),
   /** Adds each loan that the sheet leaves out, with nothing recovered, so that it is charged. */
@@ -73,11 +73,11 @@ const rowAmounts = {
 }
 
 /** What is left out is what preparing would give. A posted sheet needs `recoveredAmount`. */
-export const newRowSchema = z.object({ accountId: idField, ...rowAmounts })
+const newRowSchema = z.object({ accountId: idField, ...rowAmounts })
 export type NewRow = z.output<typeof newRowSchema>
 
 /** With the `version` of the row or of its sheet, a later change to this row is a 409. */
-export const rowChangesSchema = z.object({ ...rowAmounts, version: versionField.optional() })
+const rowChangesSchema = z.object({ ...rowAmounts, version: versionField.optional() })
 export type RowChanges = z.output<typeof rowChangesSchema>
 
 export const recoveryEndpoints = defineEndpoints({

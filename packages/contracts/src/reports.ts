@@ -5,7 +5,7 @@ import { dateField, dateRangeFields, datesInOrder, moneyValue } from './fields'
 import { signedLinkSchema } from './files'
 import { correctionFilterSchema } from './ledger'
 
-export const schemeTotalSchema = z.object({
+const schemeTotalSchema = z.object({
   schemeId: z.string(),
   schemeName: z.string(),
   type: z.enum(accountTypes),
@@ -16,7 +16,7 @@ export const schemeTotalSchema = z.object({
 })
 export type SchemeTotal = z.infer<typeof schemeTotalSchema>
 
-export const overviewSchema = z.object({
+const overviewSchema = z.object({
   /** Of savings. `owed` is what the loans owe, as a positive figure. */
   total: moneyValue,
   owed: moneyValue,
@@ -28,8 +28,8 @@ export const overviewSchema = z.object({
 })
 export type Overview = z.infer<typeof overviewSchema>
 
-export const balancesReportSchema = z.object({ date: dateField })
-export const transactionsReportSchema = z.object(dateRangeFields).check(datesInOrder)
+const balancesReportSchema = z.object({ date: dateField })
+const transactionsReportSchema = z.object(dateRangeFields).check(datesInOrder)
 
 export const reportEndpoints = defineEndpoints({
   overview: {

@@ -12,7 +12,7 @@ import {
   seenField,
 } from './fields'
 
-export const schemeSchema = z.object({
+const schemeSchema = z.object({
   id: z.string(),
   name: z.string(),
   type: z.enum(accountTypes),
@@ -49,7 +49,7 @@ export const newSchemeSchema = z.object({
 })
 export type NewScheme = z.infer<typeof newSchemeSchema>
 
-export const schemeChangesSchema = newSchemeSchema.extend({ seen: seenField }).partial()
+const schemeChangesSchema = newSchemeSchema.extend({ seen: seenField }).partial()
 export type SchemeChanges = z.infer<typeof schemeChangesSchema>
 
 export const schemeEndpoints = defineEndpoints({

@@ -62,7 +62,7 @@ export const newSocietySchema = settingsSchema.extend({
 })
 export type NewSociety = z.infer<typeof newSocietySchema>
 
-export const mailStatusSchema = z.object({
+const mailStatusSchema = z.object({
   configured: z.boolean(),
   /** The newest failures of the last 30 days. */
   failures: z.array(

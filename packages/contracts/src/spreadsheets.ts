@@ -6,7 +6,7 @@ import { limits } from './limits'
 import { newSchemeSchema, schemeNameField } from './schemes'
 
 /** What a file is read as. */
-export const tableKinds = ['members', 'accounts', 'transactions', 'recovery'] as const
+const tableKinds = ['members', 'accounts', 'transactions', 'recovery'] as const
 export type TableKind = (typeof tableKinds)[number]
 
 /** A column that has each member's amount in one scheme. */
@@ -26,7 +26,7 @@ const columnUseSchema = z.union([z.string(), schemeColumnSchema])
 export type ColumnUse = z.infer<typeof columnUseSchema>
 
 /** How to read a file. Whatever it leaves out is preset from the file's headings. */
-export const mappingSchema = z.strictObject({
+const mappingSchema = z.strictObject({
   tabs: z.array(z.string()).optional(),
   /** Zero says that the file has no headings. */
   headingRow: z.int().min(0).max(limits.tableTitleRows).optional(),
@@ -58,7 +58,7 @@ export const fileOptionsSchema = z.object({
 })
 export type FileOptions = z.infer<typeof fileOptionsSchema>
 
-export const matchedColumnSchema = z.object({
+const matchedColumnSchema = z.object({
   letter: z.string(),
   heading: z.string(),
   /** The first cells under the heading. */
@@ -70,7 +70,7 @@ export const matchedColumnSchema = z.object({
 export type MatchedColumn = z.infer<typeof matchedColumnSchema>
 
 /** The top of a file, with what each column is taken for. */
-export const columnMatchSchema = z.object({
+const columnMatchSchema = z.object({
   /** The workbook's tabs, none for a text file. None is read while several would do. */
   tabs: z.array(z.object({ name: z.string(), isRead: z.boolean() })),
   headingRow: z.int(),
@@ -88,7 +88,7 @@ export const columnMatchSchema = z.object({
 })
 export type ColumnMatch = z.infer<typeof columnMatchSchema>
 
-export const heldFileSchema = z.object({ id: z.string(), name: z.string() })
+const heldFileSchema = z.object({ id: z.string(), name: z.string() })
 export type HeldFile = z.infer<typeof heldFileSchema>
 
 export const spreadsheetEndpoints = defineEndpoints({

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { moneyValue } from './fields'
 
-export const deductionSchema = z.object({
+const deductionSchema = z.object({
   month: z.string(),
   /** All that will be asked for, the arrears and the interest included. */
   amount: moneyValue,
@@ -11,7 +11,7 @@ export const deductionSchema = z.object({
   isPrepared: z.boolean(),
 })
 
-export const loanProgressSchema = z.object({
+const loanProgressSchema = z.object({
   /** How much of the principal is paid back. */
   repaid: moneyValue,
   instalmentsLeft: z.int(),

@@ -12,7 +12,7 @@ export const statementQuerySchema = z
   .check(datesInOrder)
 export type StatementQuery = z.output<typeof statementQuerySchema>
 
-export const yearStatementQuerySchema = z
+const yearStatementQuerySchema = z
   .object({ ...dateRangeFields, memberId: idField.optional() })
   .check(datesInOrder)
 export type YearStatementQuery = z.output<typeof yearStatementQuerySchema>
