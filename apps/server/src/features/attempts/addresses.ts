@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises'
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises'
 import type { Platform } from '../../platform/context'
 import { Refusal } from '../../platform/refusal'
 import { Turns } from '../../platform/turns'
@@ -41,6 +41,8 @@ export function throttleAddress<Result>(
     const pauseMs = allowedAt - performance.now()
     if (pauseMs > 0) {
       if (allowedAt > arrivedAt + LONGEST_PAUSE_MS) {
+        // Hundreds may be waiting, and refusing them all in one turn would hold up everyone else.
+        await nextTurn()
         const message = 'Many wrong tries have come from this network. Try again in a few seconds.'
         throw new Refusal('too_many_requests', message)
       }
