@@ -4,6 +4,7 @@ import { withChanges } from '../../platform/changes'
 import type { Context } from '../../platform/context'
 import { isStillReferenced } from '../../platform/database/failures'
 import { createOnce } from '../../platform/idempotency'
+import { mapPaced } from '../../platform/pacing'
 import { fieldRefusal, Refusal } from '../../platform/refusal'
 import { refuseIfStale } from '../../platform/stale-edits'
 import { setFirstMonths, splitEarlierRows } from '../standing/service'
@@ -73,7 +74,7 @@ export function updateScheme(
       throw fieldRefusal('refused', 'type', "A scheme's type can't change once it has accounts")
     }
     await queries.updateSchemeRow(tx, scheme)
-    const refreshed = accounts.map(({ id, accountNo }) => {
+    const refreshed = await mapPaced(accounts, ({ id, accountNo }) => {
       return { id, searchText: searchTextOf(accountNo, scheme.name) }
     })
     await queries.refreshAccounts(tx, scheme.name, refreshed)
