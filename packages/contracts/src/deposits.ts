@@ -3,6 +3,7 @@ import { accountNoField, heldAccountSchema, termMonthsField } from './accounts'
 import { defineEndpoints } from './endpoint'
 import { amountOrZeroField, clearable, dateField, idField, moneyValue, rateField } from './fields'
 import { newTransactionSchema } from './ledger'
+import { pageOf, pageQuerySchema } from './paging'
 
 /** Why the interest cannot be worked out, and must be typed. */
 const typedInterestReasons = ['early', 'behind', 'no_rate', 'taken_out', 'added_to'] as const
@@ -40,14 +41,21 @@ export const renewalSchema = closingSchema.extend({
 })
 export type Renewal = z.infer<typeof renewalSchema>
 
+const maturingQuerySchema = pageQuerySchema.extend({ by: dateField.optional() })
+export type MaturingQuery = z.output<typeof maturingQuerySchema>
+
+/** `count` covers every page. */
+const maturingPageSchema = pageOf(heldAccountSchema).extend({ count: z.int() })
+export type MaturingPage = z.infer<typeof maturingPageSchema>
+
 export const depositEndpoints = defineEndpoints({
   maturing: {
     method: 'GET',
     path: '/admin/deposits/maturing',
     summary: 'Open deposits that mature by a date, soonest first; by default within 60 days',
     access: 'admin',
-    query: z.object({ by: dateField.optional() }),
-    reply: z.object({ items: z.array(heldAccountSchema) }),
+    query: maturingQuerySchema,
+    reply: maturingPageSchema,
   },
   payoutPreview: {
     method: 'GET',

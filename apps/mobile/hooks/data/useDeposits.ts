@@ -1,13 +1,14 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
-import type { HeldAccount, Payout, PayoutPreview, Renewal } from '@coop/contracts'
+import type { HeldAccount, MaturingPage, Payout, PayoutPreview, Renewal } from '@coop/contracts'
 import { isCalendarDate } from '@coop/domain'
 import { api } from './api'
+import { usePagedQuery, type Paged } from './usePagedQuery'
 import { useOnceOnly, type OnceOnly } from './usePosting'
 
-export function useMaturing(): UseQueryResult<HeldAccount[]> {
-  return useQuery({
+export function useMaturing(): Paged<HeldAccount> & { firstPage?: MaturingPage } {
+  return usePagedQuery({
     queryKey: ['maturing'],
-    queryFn: async ({ signal }) => (await api.deposits.maturing({ signal })).items,
+    fetchPage: ({ cursor, signal }) => api.deposits.maturing({ query: { cursor }, signal }),
   })
 }
 

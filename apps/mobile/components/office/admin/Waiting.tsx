@@ -13,7 +13,7 @@ import { useMaturing } from '@/hooks/data/useDeposits'
 
 export function Waiting({ overview }: { overview: Overview }): ReactElement {
   const { applicationsToDecide, sheetsToPost, pendingMembers, mail, schemes } = overview
-  const maturing = useMaturing().data?.length ?? 0
+  const maturing = useMaturing().firstPage?.count ?? 0
   const rows = [
     schemes.length === 0 && {
       href: '/admin/imports',

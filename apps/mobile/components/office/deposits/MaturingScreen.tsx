@@ -6,9 +6,8 @@ import { daysBetween } from '@coop/domain'
 import { Screen } from '@/components/layout'
 import { timeToMaturity } from '@/components/member/interest/MaturityCard'
 import { officeAccountHref } from '@/components/office/accounts/OfficeAccountRow'
-import { CardList, EmptyState, ListRow, Money, NoData } from '@/components/ui'
+import { ListRow, Money, PagedList } from '@/components/ui'
 import { useMaturing } from '@/hooks/data/useDeposits'
-import { useScreenData } from '@/hooks/data/useScreenData'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { DepositActions } from './DepositActions'
 
@@ -35,22 +34,15 @@ function MaturingRow({ account }: { account: HeldAccount }): ReactElement {
 
 function MaturingList(): ReactElement {
   const query = useMaturing()
-  useScreenData(query)
   const message =
     'A deposit with a term is listed here from 60 days before it matures, until it is paid out or renewed.'
   return (
-    <CardList
-      items={query.data ?? []}
+    <PagedList
+      query={query}
       keyOf={({ id }) => id}
       // A recycled row must not hand its open form to another deposit.
       renderRow={(account) => <MaturingRow key={account.id} account={account} />}
-      placeholder={
-        query.data ? (
-          <EmptyState icon={CalendarCheck} title="Nothing matures soon" message={message} />
-        ) : (
-          <NoData query={query} />
-        )
-      }
+      empty={{ icon: CalendarCheck, title: 'Nothing matures soon', message }}
     />
   )
 }

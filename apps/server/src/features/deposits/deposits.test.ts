@@ -137,3 +137,15 @@ test('renewing opens a new term with the whole value, or changes nothing', async
   expect(await soon('2027-07-31')).toContain(renewed.id)
   expect(await soon('2027-07-31')).not.toContain(params.id)
 })
+
+test('maturing deposits are paged, soonest first, and counted on every page', async () => {
+  const { admin, openAccount } = await server.addSociety()
+  const numbers = []
+  for (const termMonths of [24, 6, 12, 600])
+    numbers.push((await openAccount(admin.member.id, { termMonths })).accountNo)
+  const first = await admin.api.deposits.maturing({ query: { limit: 2 } })
+  const rest = await admin.api.deposits.maturing({ query: { cursor: first.nextCursor! } })
+  const listed = [...first.items, ...rest.items].map(({ accountNo }) => accountNo)
+  expect(listed).toEqual([numbers[1], numbers[2], numbers[0]])
+  expect([first.count, rest.count, rest.nextCursor]).toEqual([3, 3, null])
+})

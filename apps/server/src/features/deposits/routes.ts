@@ -3,7 +3,7 @@ import { route, type Route } from '../../http/route'
 import * as deposits from './service'
 
 export const depositRoutes: Route[] = [
-  route(endpoints.maturing, (context, { query }) => deposits.listMaturing(context, query.by)),
+  route(endpoints.maturing, (context, { query }) => deposits.listMaturing(context, query)),
   route(endpoints.payoutPreview, (context, { params, query }) =>
     deposits.previewPayout(context, params.id, query.date)
   ),

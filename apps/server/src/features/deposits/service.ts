@@ -1,21 +1,17 @@
-import {
-  limits,
-  type HeldAccount,
-  type Payout,
-  type PayoutPreview,
-  type Renewal,
+import type {
+  HeldAccount,
+  MaturingPage,
+  MaturingQuery,
+  Payout,
+  PayoutPreview,
+  Renewal,
 } from '@coop/contracts'
-import {
-  addDays,
-  chunks,
-  paidInto,
-  toDecimal,
-  toOptionalDecimal,
-  type CalendarDate,
-} from '@coop/domain'
+import { addDays, paidInto, toDecimal, toOptionalDecimal, type CalendarDate } from '@coop/domain'
 import { todayFor, type Context } from '../../platform/context'
 import type { Tx } from '../../platform/database/database'
 import { createOnce } from '../../platform/idempotency'
+import { mapPaced } from '../../platform/pacing'
+import { readCursor, textKey, toPage } from '../../platform/paging'
 import { fieldRefusal } from '../../platform/refusal'
 import * as accounts from '../accounts/service'
 import { requireScheme } from '../schemes/service'
@@ -28,20 +24,27 @@ const SOON_DAYS = 60
 /** Those that have matured and are still open come first. */
 export function listMaturing(
   context: Context,
-  by?: CalendarDate
-): Promise<{ items: HeldAccount[] }> {
-  const last = by ?? addDays(todayFor(context), SOON_DAYS)
+  { by = addDays(todayFor(context), SOON_DAYS), cursor, limit }: MaturingQuery
+): Promise<MaturingPage> {
+  const afterKey = readCursor(cursor, textKey) ?? ''
   return context.db.scan(async (db) => {
-    const ids = (await selectOpenTerms(db, context.caller))
-      .filter((term) => (accounts.maturesOnOf(term) ?? '') <= last)
-      .map(({ id }) => id)
-    const items: HeldAccount[] = []
-    for (const batch of chunks(ids, limits.maxPageRows)) {
-      const rows = await selectDeposits(db, context.caller, batch)
-      items.push(...(await withStandings(db, context, rows.map(accounts.toHeldAccount))))
-    }
-    items.sort((left, right) => (left.maturesOn ?? '').localeCompare(right.maturesOn ?? ''))
-    return { items }
+    const terms = await mapPaced(await selectOpenTerms(db, context.caller), (term) => {
+      const date = accounts.maturesOnOf(term) ?? ''
+      return { id: term.id, date, key: date + term.id }
+    })
+    const maturing = terms.filter(({ date }) => date <= by)
+    const rest = maturing.filter(({ key }) => key > afterKey)
+    rest.sort((left, right) => (left.key < right.key ? -1 : 1))
+    const { items: ids, nextCursor } = toPage(
+      rest,
+      limit,
+      ({ key }) => key,
+      ({ id }) => id
+    )
+    const rows = await selectDeposits(db, context.caller, ids)
+    rows.sort((left, right) => ids.indexOf(left.id) - ids.indexOf(right.id))
+    const items = await withStandings(db, context, rows.map(accounts.toHeldAccount))
+    return { items, nextCursor, count: maturing.length }
   })
 }
 
