@@ -78,7 +78,14 @@ test('a month with five exceptions is closed in under twenty presses @phone', as
     await app.page.keyboard.type(recovered)
     await app.answer('Save')
   }
-  await app.button(/^The other [\d,]+ were recovered in full$/).click()
+  const rest = app.button(/^The other [\d,]+ were recovered in full$/)
+  await rest.click()
+  await expect(app.field('Posting date')).toBeVisible()
+  // The way back is not counted among the presses.
+  for (const name of ['Close', 'Change exceptions', 'Undo “recovered in full”']) {
+    await app.button(name).press('Enter')
+  }
+  await rest.press('Enter')
   await postAndCheck(app, society)
 
   await app.button('Back').click()
@@ -151,7 +158,7 @@ test('posting settles each doubt on screen, and can be corrected and undone @tab
   await app.answer('Remove')
   await expect(app.row(/SC-1/)).toBeHidden()
 
-  await app.button('Undo the posting').click()
+  await app.button('Undo posting').click()
   await app.answer('Undo posting')
   await expect(app.button('Post to accounts')).toBeVisible()
   expect(await balances()).toEqual(['1500.00', '0.00', '-1000.00', '-12000.00'])

@@ -9,7 +9,7 @@ const textOf = async (app: App, button: string) => String((await download(app, b
 const pagesOf = async (app: App, button: string) => pdfPages((await download(app, button)).bytes)
 
 async function choosePeriod(app: App, { from, to }: typeof YEAR) {
-  await choose(app, 'Other period')
+  await choose(app, 'Other')
   await app.fill({ From: from, To: to })
   await app.answer('Show these dates')
 }

@@ -44,7 +44,11 @@ export function choice<const Values extends readonly [string, ...string[]]>(
 
 export const idField = z.guid('Choose one from the list').toLowerCase()
 export const dateField = z.string('Enter a date').refine(isCalendarDate, 'Enter a real date')
-export const monthField = z.string('Choose a month').refine(isMonth, 'Give the month as YYYY-MM')
+export const monthField = z
+  .string('Choose a month')
+  .refine(isMonth, {
+    error: ({ input }) => (input ? 'Give the month as YYYY-MM' : 'Choose a month'),
+  })
 export const versionField = z.int('Give the version that this change started from').min(1)
 /** What an edit's author last read. If one of these has changed since, the edit is refused. */
 export const seenField = valuesSchema.optional()

@@ -48,6 +48,10 @@ export function useAllRecovered(id: string): Write<void, SheetOutcome> {
   return useWrite(() => api.recovery.allRecovered({ params: { id }, timeoutMs }))
 }
 
+export function useUndoAllRecovered(id: string): Write<void, SheetOutcome> {
+  return useWrite(() => api.recovery.undoAllRecovered({ params: { id }, timeoutMs }))
+}
+
 /** Agrees only to what a preview showed: anything new since then is refused. */
 export interface Consent<Outcome = SheetOutcome> {
   seen: Outcome

@@ -6,7 +6,7 @@ import { Chips, Notice, Sheet, Text } from '@/components/ui'
 import { useIdentity } from '@/hooks/data/useIdentity'
 import { useYearChoices } from '@/hooks/ui/useYearChoices'
 
-const OTHER = 'Other period'
+const OTHER = 'Other'
 
 export const hasBegun = ({ from }: DateRange, today: CalendarDate): boolean =>
   isInRange(today, { from })

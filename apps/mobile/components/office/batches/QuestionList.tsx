@@ -17,6 +17,11 @@ export function areAnswered(questions: readonly Question[], answers: Answers): b
   return questions.every(({ id }) => id in answers)
 }
 
+/** Until each choice is made, a preview's totals are those of only one reading. */
+export function hasOneReading(questions: readonly Question[]): boolean {
+  return questions.every(({ choices, answer }) => !choices || answer !== null)
+}
+
 function QuestionRows({ rows }: Pick<Question, 'rows'>): ReactElement {
   const [showsAll, setShowsAll] = useState(false)
   return (

@@ -2,15 +2,14 @@ import type { Answers, ImportKind, ImportOutcome } from '@coop/contracts'
 import { router } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { Screen } from '@/components/layout'
-import { areAnswered, QuestionList } from '@/components/office/batches/QuestionList'
+import { areAnswered, hasOneReading, QuestionList } from '@/components/office/batches/QuestionList'
 import { ChosenTable } from '@/components/office/tables/ChosenTable'
-import { RowErrorList } from '@/components/office/tables/RowErrorList'
-import { Button, FileChooser, Notice, SectionLabel } from '@/components/ui'
+import { RefusedFile } from '@/components/office/tables/RefusedFile'
+import { Button, Notice, SectionLabel } from '@/components/ui'
 import { useImportPreview, useSaveImport } from '@/hooks/data/useImports'
 import type { MatchedFile, TableFile } from '@/hooks/data/useTableFile'
 import { useBreakpoint } from '@/hooks/ui/useBreakpoint'
 import { messageOf } from '@/lib/errors'
-import { fileRules } from '@/lib/pickedFile'
 import { contentsOf, IMPORTS } from './importGuides'
 import { ImportPreview } from './ImportPreview'
 import { ImportProgressCard } from './ImportProgressCard'
@@ -73,32 +72,14 @@ export function ImportReview({ kind, file, matched, frame }: ImportReviewProps):
   )
   if (refusal && refusal.code !== 'confirmation_required' && !isChecking) {
     return (
-      <Screen {...frame} narrow scroll={false}>
-        <RowErrorList
-          message={refusal.message}
-          rows={refusal.rows}
-          columns={file.columns.data?.columns}
-          header={
-            <>
-              {top}
-              <FileChooser
-                label="Choose file again"
-                rules={fileRules.table}
-                onPick={file.choose}
-                needsInternet
-              />
-              {refusal.code === 'already_imported' && !isWide && (
-                <Button label="See past imports" onPress={() => router.dismissTo(IMPORTS)} />
-              )}
-            </>
-          }
-        />
-      </Screen>
+      <RefusedFile {...{ frame, file, refusal }} header={top}>
+        {refusal.code === 'already_imported' && !isWide && (
+          <Button label="See past imports" onPress={() => router.dismissTo(IMPORTS)} />
+        )}
+      </RefusedFile>
     )
   }
 
-  // Until each choice is made, the totals are those of only one reading.
-  const isSettled = questions.every(({ choices, answer }) => !choices || answer !== null)
   return (
     <Screen {...frame} narrow subtitle={saving.isIdle ? 'Nothing is saved yet' : undefined}>
       {top}
@@ -113,7 +94,7 @@ export function ImportReview({ kind, file, matched, frame }: ImportReviewProps):
           />
         </Notice>
       )}
-      {!isChecking && preview && isSettled && (
+      {!isChecking && preview && hasOneReading(questions) && (
         <ImportPreview preview={preview}>
           <SaveImport {...{ preview, answers, saving }} />
         </ImportPreview>

@@ -29,6 +29,7 @@ import {
 } from '@/components/ui'
 import { useIdentity } from '@/hooks/data/useIdentity'
 import { useFormat } from '@/hooks/ui/useFormat'
+import { useIsLocked } from '@/hooks/ui/useIsLocked'
 import { useZodForm } from '@/hooks/ui/useZodForm'
 import { explainMethod, runCategoryNames } from './runWords'
 import { lastRunOf, suggestedRun } from './suggestedRun'
@@ -50,22 +51,30 @@ interface RunFormProps {
 
 export function RunForm({ schemes, runs, earlier, onPreview }: RunFormProps): ReactElement {
   const format = useFormat()
-  const { yearStarts, lockedThrough } = useIdentity().society
+  const { yearStarts } = useIdentity().society
+  const isLocked = useIsLocked()
   const today = format.today()
   const thisYear = monthOf(rangeOf(yearPeriod(today, yearStarts)).from ?? today)
   const lastOver = addMonths(monthOf(today), today === lastDayOf(monthOf(today)) ? 0 : -1)
   // The period's last day is the usual posting date, unless the books are locked by then.
   const dateFor = (month: string): string =>
-    lastDayOf(month) > (lockedThrough ?? '') ? lastDayOf(month) : today
-  const first =
-    schemes.find((scheme) => scheme.method) ??
-    schemes.reduce((most, next) => (next.activeAccounts > most.activeAccounts ? next : most))
+    month && !isLocked(lastDayOf(month)) ? lastDayOf(month) : today
   const lastYear = { fromMonth: addMonths(thisYear, -12), toMonth: addMonths(thisYear, -1) }
   const suggest = (scheme: Scheme): NewRun => {
     const run = suggestedRun(scheme, lastRunOf(scheme.id, runs), { lastYear, lastOver })
     return { ...run, date: dateFor(run.toMonth) }
   }
-  const form = useZodForm(newRunSchema, earlier ?? suggest(first))
+  // The likeliest is a scheme with months to pay, then one with a method, then the largest.
+  const likeliest = [...schemes]
+    .sort(
+      (one, other) =>
+        Number(!!other.method) - Number(!!one.method) || other.activeAccounts - one.activeAccounts
+    )
+    .map(suggest)
+  const form = useZodForm(
+    newRunSchema,
+    earlier ?? likeliest.find(({ toMonth }) => toMonth) ?? likeliest[0] ?? {}
+  )
   const { control } = form
   const [schemeId, method, day, ratePercent] = useWatch({
     control,

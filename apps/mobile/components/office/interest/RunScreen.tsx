@@ -11,6 +11,7 @@ import { BatchTotals } from '@/components/office/batches/BatchTotals'
 import { Button, Notice, PagedList, QueryState, Sheet } from '@/components/ui'
 import { useRun, useRunEntries, useUndoRun } from '@/hooks/data/useInterest'
 import { useFormat } from '@/hooks/ui/useFormat'
+import { useIsLocked } from '@/hooks/ui/useIsLocked'
 import { useRecordId } from '@/hooks/ui/useRecordPaths'
 import { Recalculation } from './Recalculation'
 import { RunLineRow } from './RunLines'
@@ -19,6 +20,8 @@ import { runCategoryNames, RUNS } from './runWords'
 
 function Actions({ run }: { run: InterestRun }): ReactElement {
   const [recalculating, setRecalculating] = useState(false)
+  const isLocked = useIsLocked()
+  const undo = useUndoRun(run.id)
   const close = (): void => setRecalculating(false)
   return (
     <View className="flex-row flex-wrap gap-3">
@@ -30,13 +33,15 @@ function Actions({ run }: { run: InterestRun }): ReactElement {
         onPress={() => setRecalculating(true)}
         className="grow"
       />
-      <ConfirmButton
-        icon={Undo}
-        label="Undo run"
-        title="Undo this run?"
-        message="Its entries are deleted, and each member sees that as a correction. These months can then be paid again."
-        write={useUndoRun(run.id)}
-      />
+      {!isLocked(run.date) && (
+        <ConfirmButton
+          icon={Undo}
+          label="Undo run"
+          title="Undo this run?"
+          message="Its entries are deleted, and each member sees that as a correction. These months can then be paid again."
+          write={undo}
+        />
+      )}
       <Sheet title="Recalculate" visible={recalculating} onClose={close} scroll={false}>
         <Recalculation run={run} onDone={close} />
       </Sheet>

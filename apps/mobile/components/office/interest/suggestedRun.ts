@@ -7,11 +7,11 @@ export function lastRunOf(schemeId: string, runs: InterestRun[]): InterestRun | 
     .sort((one, other) => other.toMonth.localeCompare(one.toMonth))[0]
 }
 
-/** As many months again, once they are over. */
+/** As many months again once they are over, and until then none. */
 function spanAfter({ fromMonth, toMonth }: MonthSpan, lastOver: Month): MonthSpan {
   const end = addMonths(toMonth, calendarOf({ fromMonth, toMonth }).length)
   return end > lastOver
-    ? { fromMonth, toMonth }
+    ? { fromMonth: '', toMonth: '' }
     : { fromMonth: addMonths(toMonth, 1), toMonth: end }
 }
 

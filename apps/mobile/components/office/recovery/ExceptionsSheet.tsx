@@ -6,7 +6,7 @@ import { countOf } from '@coop/domain'
 import { SheetRow } from '@/components/member/recovery/SheetRow'
 import { noRowMatches } from '@/components/member/recovery/SheetRows'
 import { Button, PagedList, SearchField, Sheet } from '@/components/ui'
-import { useAllRecovered } from '@/hooks/data/useOfficeSheets'
+import { useAllRecovered, useUndoAllRecovered } from '@/hooks/data/useOfficeSheets'
 import { useSheetRows } from '@/hooks/data/useRecovery'
 import { RowSheet } from './RowSheet'
 
@@ -36,6 +36,7 @@ export function ExceptionsSheet({ sheet, onClose, onDone }: ExceptionsProps): Re
   const [row, setRow] = useState<RecoveryRow>()
   const rows = useSheetRows(sheet.id, q ? { q } : { q, only: 'exceptionsOnly' })
   const rest = useAllRecovered(sheet.id)
+  const undo = useUndoAllRecovered(sheet.id)
   if (row) {
     const back = (): void => setRow(undefined)
     const next = (): void => {
@@ -62,7 +63,7 @@ export function ExceptionsSheet({ sheet, onClose, onDone }: ExceptionsProps): Re
         )}
       />
       {q === '' && (
-        <View className="border-t border-line p-4">
+        <View className="gap-2 border-t border-line p-4">
           <Button
             label={restLabel(sheet)}
             needsInternet
@@ -71,6 +72,15 @@ export function ExceptionsSheet({ sheet, onClose, onDone }: ExceptionsProps): Re
             onPress={() => void rest.run().then((done) => done && onDone())}
             className="min-h-12"
           />
+          {sheet.unansweredRows === 0 && (
+            <Button
+              variant="quiet"
+              label="Undo “recovered in full”"
+              needsInternet
+              busy={undo.busy}
+              onPress={() => void undo.run()}
+            />
+          )}
         </View>
       )}
     </Sheet>

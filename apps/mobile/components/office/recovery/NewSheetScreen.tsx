@@ -86,20 +86,14 @@ export function NewSheetScreen(): ReactElement {
   const choices = (
     <>
       <FieldFrame {...{ label, hint }}>
-        <MonthInput
-          label={label}
-          value={chosen}
-
-          to={addMonths(now, 1)}
-          onChange={setMonth}
-        />
+        <MonthInput label={label} value={chosen} to={addMonths(now, 1)} onChange={setMonth} />
       </FieldFrame>
       <ChosenTable file={file} />
     </>
   )
   if (file.matched) {
     const matched = { ...file.matched, month: chosen }
-    return <UploadReview {...{ frame, choices }} file={matched} onPick={file.choose} />
+    return <UploadReview {...{ frame, choices, file, matched }} />
   }
   if (file.picked) {
     return (

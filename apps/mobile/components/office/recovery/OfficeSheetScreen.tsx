@@ -21,6 +21,7 @@ import {
 } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { nextSheetLink, useOfficeSheet } from '@/hooks/data/useOfficeSheets'
+import { useIsLocked } from '@/hooks/ui/useIsLocked'
 import { isGone } from '@/lib/errors'
 import { AllRows } from '@/components/member/recovery/SheetRows'
 import { SheetTotalsCard } from '@/components/member/recovery/SheetTotalsCard'
@@ -41,18 +42,24 @@ function NextStep({ sheet, onStep }: SheetPartProps): ReactNode {
     : 'No money has moved yet. Members see these rows as not yet credited.'
   return (
     <Notice kind="warning" message={message}>
-      <Button
-        label="Post to accounts"
-        needsInternet
-        onPress={() => onStep({ name: 'post' })}
-        className="self-start"
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <Button label="Post to accounts" needsInternet onPress={() => onStep({ name: 'post' })} />
+        {!sheet.postedOn && (
+          <Button
+            variant="secondary"
+            label="Change exceptions"
+            needsInternet
+            onPress={() => onStep({ name: 'exceptions' })}
+          />
+        )}
+      </View>
     </Notice>
   )
 }
 
 function Postings({ sheet, onStep }: SheetPartProps): ReactNode {
   const format = useFormat()
+  const isLocked = useIsLocked()
   if (sheet.postings.length === 0) return null
   return (
     <RowGroup>
@@ -64,12 +71,14 @@ function Postings({ sheet, onStep }: SheetPartProps): ReactNode {
           title={`Posted ${format.date(date)}`}
           subtitle={`${countOf(credits, 'credit')} · ${format.money(amount)}`}
           actions={
-            <IconButton
-              icon={CalendarClock}
-              label={`Change the posting date of ${format.date(date)}`}
-              needsInternet
-              onPress={() => onStep({ name: 'redate', from: date })}
-            />
+            !isLocked(date) && (
+              <IconButton
+                icon={CalendarClock}
+                label={`Change the posting date of ${format.date(date)}`}
+                needsInternet
+                onPress={() => onStep({ name: 'redate', from: date })}
+              />
+            )
           }
         />
       ))}
@@ -101,8 +110,7 @@ function Actions({ sheet, onStep }: SheetPartProps): ReactElement {
       {postedOn && (
         <Button
           {...shared}
-          label="Undo"
-          accessibilityLabel="Undo the posting"
+          label="Undo posting"
           icon={Undo}
           variant="caution"
           onPress={() => onStep({ name: 'undo' })}
@@ -110,7 +118,7 @@ function Actions({ sheet, onStep }: SheetPartProps): ReactElement {
       )}
       <Button
         {...shared}
-        label="Delete"
+        label="Delete sheet"
         icon={Trash}
         variant="caution"
         onPress={() => onStep({ name: 'delete' })}
@@ -122,6 +130,7 @@ function Actions({ sheet, onStep }: SheetPartProps): ReactElement {
 function OfficeSheetView({ sheet }: { sheet: OfficeSheetDetail }): ReactElement {
   const [step, onStep] = useState<Step | null>(null)
   const part = { sheet, onStep }
+  const isLocked = useIsLocked()(sheet.postedOn)
   const header = (
     <>
       <SheetTotalsCard
@@ -132,16 +141,26 @@ function OfficeSheetView({ sheet }: { sheet: OfficeSheetDetail }): ReactElement 
       <NextStep {...part} />
       <Postings {...part} />
       <SchemeSums schemes={sheet.schemes} isAnswered={sheet.unansweredRows === 0} />
-      <Actions {...part} />
+      {isLocked ? (
+        <Notice message="The books are locked for this sheet. To put a credit right, open it and reverse it on a later date." />
+      ) : (
+        <Actions {...part} />
+      )}
       <SectionLabel
         title="Deductions"
-        action={{ label: 'Add a row', onPress: () => onStep({ name: 'add' }) }}
+        action={
+          isLocked ? undefined : { label: 'Add a row', onPress: () => onStep({ name: 'add' }) }
+        }
       />
     </>
   )
   return (
     <>
-      <AllRows sheetId={sheet.id} header={header} onOpen={(row) => onStep({ name: 'row', row })} />
+      <AllRows
+        sheetId={sheet.id}
+        header={header}
+        onOpen={isLocked ? undefined : (row) => onStep({ name: 'row', row })}
+      />
       {step && <StepSheet {...part} step={step} />}
     </>
   )

@@ -2,29 +2,29 @@ import { router } from 'expo-router'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import type { Answers, UploadOutcome } from '@coop/contracts'
 import { Screen } from '@/components/layout'
-import { areAnswered, QuestionList } from '@/components/office/batches/QuestionList'
-import { RowErrorList } from '@/components/office/tables/RowErrorList'
+import { areAnswered, hasOneReading, QuestionList } from '@/components/office/batches/QuestionList'
+import { RefusedFile } from '@/components/office/tables/RefusedFile'
 import { WorkCard } from '@/components/office/tables/WorkCard'
-import { FileChooser, NoData, toast } from '@/components/ui'
+import { NoData, toast } from '@/components/ui'
 import { useSaveUpload, useUploadPreview, type SheetFile } from '@/hooks/data/useOfficeSheets'
+import type { TableFile } from '@/hooks/data/useTableFile'
 import { messageOf } from '@/lib/errors'
-import { fileRules, type PickedFile } from '@/lib/pickedFile'
 import { UploadPreview } from './UploadPreview'
 
 interface UploadReviewProps {
-  file: SheetFile
+  file: TableFile
+  matched: SheetFile
   frame: { title: string; back: string }
   /** The month and the file, as chosen. */
   choices: ReactNode
-  onPick: (file: PickedFile) => void
 }
 
 /** What a matched file would do: its questions, then its errors or its preview. */
-export function UploadReview({ file, frame, choices, onPick }: UploadReviewProps): ReactElement {
+export function UploadReview({ file, matched, frame, choices }: UploadReviewProps): ReactElement {
   const [answers, setAnswers] = useState<Answers>({})
   const [isSaving, setSaving] = useState(false)
-  const { save } = useSaveUpload(file)
-  const checking = useUploadPreview(file, { answers, enabled: !isSaving })
+  const { save } = useSaveUpload(matched)
+  const checking = useUploadPreview(matched, { answers, enabled: !isSaving })
   const isSettled = !isSaving && !checking.isFetching && !checking.error
   const { preview, refusal } = (isSettled && checking.data) || {}
   const questions = (checking.data?.preview ?? checking.data?.refusal)?.questions ?? []
@@ -45,24 +45,8 @@ export function UploadReview({ file, frame, choices, onPick }: UploadReviewProps
     )
   }
   if (refusal && refusal.code !== 'confirmation_required') {
-    const again = { label: 'Choose file again', rules: fileRules.table, onPick }
-    return (
-      <Screen {...frame} narrow scroll={false}>
-        <RowErrorList
-          message={refusal.message}
-          rows={refusal.rows}
-          header={
-            <>
-              {top}
-              <FileChooser {...again} needsInternet />
-            </>
-          }
-        />
-      </Screen>
-    )
+    return <RefusedFile {...{ frame, file, refusal }} header={top} />
   }
-  // Until each choice is made, the totals are those of only one reading.
-  const hasOneReading = questions.every(({ choices, answer }) => !choices || answer !== null)
   return (
     <Screen {...frame} narrow>
       {top}
@@ -70,7 +54,7 @@ export function UploadReview({ file, frame, choices, onPick }: UploadReviewProps
       {!isSaving && !preview && !refusal && (
         <NoData query={checking} skeleton={<WorkCard label="Checking every row…" />} />
       )}
-      {preview && hasOneReading && (
+      {preview && hasOneReading(questions) && (
         <UploadPreview
           preview={preview}
           isAnswered={areAnswered(questions, answers)}

@@ -4,6 +4,7 @@ import { statementFormats } from '@coop/contracts'
 import type { DateRange } from '@coop/domain'
 import { DownloadButton } from '@/components/member/files/DownloadButton'
 import { auditFile, type AuditReport } from '@/hooks/data/useReports'
+import { useBreakpoint } from '@/hooks/ui/useBreakpoint'
 
 export interface ReportTabProps {
   range: DateRange
@@ -19,13 +20,15 @@ interface AuditDownloadsProps {
 }
 
 export function AuditDownloads({ report, range, children }: AuditDownloadsProps): ReactElement {
+  const { isWide } = useBreakpoint()
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       {children}
-      <View className="ml-auto max-w-full flex-row flex-wrap gap-2">
+      <View className="max-w-full grow flex-row flex-wrap justify-end gap-2">
         {statementFormats.map((format) => (
           <DownloadButton
             key={format}
+            className={isWide ? '' : 'grow'}
             label={format.toUpperCase()}
             file={auditFile(report, range, format)}
           />

@@ -1,5 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { figureColumns, type Book, type FigureColumn, type Figures } from '@coop/domain'
+import {
+  figureColumns,
+  sumDecimals,
+  type Book,
+  type FigureColumn,
+  type Figures,
+} from '@coop/domain'
 import {
   DetailRow,
   ListRow,
@@ -27,15 +33,29 @@ export interface FigureLine extends Figures {
 
 const TEXT_SIZE = 14
 const CELL_GAP = 12
-/** For the names, the side rail, and the margins of the screen and the card. */
-const ROOM_BESIDE_AMOUNTS = 280
+/** For the names, and the margins of the screen and the card. */
+const ROOM_BESIDE_AMOUNTS = 220
 
 interface LineProps {
   line: FigureLine
   figures: FigureColumn[]
 }
 
-function WideRow({ line, figures, columns }: LineProps & { columns: Column[] }): ReactElement {
+/** The opening and the closing, with all that came between them as one figure. */
+function inBrief(figures: FigureColumn[]): FigureColumn[] {
+  const [opening, closing] = [figures[0], figures.at(-1)]
+  if (!opening || !closing) return figures
+  const of = (line: Figures): string =>
+    sumDecimals([closing.of(line), sumDecimals([opening.of(line)], -1)])
+  return [opening, { heading: 'Change', of }, closing]
+}
+
+interface WideRowProps extends LineProps {
+  columns: Column[]
+  onPress?: () => void
+}
+
+function WideRow({ line, figures, columns, onPress }: WideRowProps): ReactElement {
   const format = useFormat()
   const name = [line.name, line.caption].filter(Boolean).join(' · ')
   const said = figures.map(({ heading, of }) => `${heading} ${format.money(of(line))}`)
@@ -47,7 +67,7 @@ function WideRow({ line, figures, columns }: LineProps & { columns: Column[] }):
       <Money key={heading} strong={line.isTotal} amount={of(line)} />
     )),
   ]
-  return <TableRow columns={columns} cells={cells} label={[name, ...said].join(', ')} />
+  return <TableRow {...{ columns, cells, onPress }} label={[name, ...said].join(', ')} />
 }
 
 function Working({ line, figures }: LineProps): ReactElement {
@@ -73,20 +93,27 @@ interface FigureListProps {
   empty: EmptyStateProps
 }
 
-/** A table where all its columns fit. Otherwise each line shows its closing, and opens the rest. */
+/** Shows every figure, three of them or only the closing, as room allows. A line opens the rest. */
 export function FigureList({ book, title, query, header, empty }: FigureListProps): ReactElement {
   const format = useFormat()
   const [opened, setOpened] = useState<FigureLine>()
   const lines = query.items ?? []
   const figures = figureColumns(book, lines)
-  const amounts = figures.map(({ heading, of }) => {
+  const room = useTextRoom() - ROOM_BESIDE_AMOUNTS
+  const widthOf = ({ heading, of }: FigureColumn): number => {
     const texts = [heading, ...lines.map((line) => format.money(of(line)))]
-    const ems = texts.reduce((most, text) => Math.max(most, widthInEms(text)), 0)
-    return { title: heading, width: Math.ceil(ems * TEXT_SIZE), align: 'right' } as const
-  })
-  const needed = amounts.reduce((sum, { width }) => sum + width + CELL_GAP, ROOM_BESIDE_AMOUNTS)
-  const isWide = useTextRoom() >= needed
+    return Math.ceil(TEXT_SIZE * texts.reduce((most, text) => Math.max(most, widthInEms(text)), 0))
+  }
+  const shown = [figures, inBrief(figures)].find(
+    (some) => some.reduce((sum, figure) => sum + widthOf(figure) + CELL_GAP, 0) <= room
+  )
+  const amounts = (shown ?? []).map((figure): Column => ({
+    title: figure.heading,
+    width: widthOf(figure),
+    align: 'right',
+  }))
   const columns = [{ title }, ...amounts]
+  const opens = shown !== figures
   const closing = figures.at(-1)
   const narrowRow = (line: FigureLine): ReactElement => (
     <ListRow
@@ -103,7 +130,7 @@ export function FigureList({ book, title, query, header, empty }: FigureListProp
       <PagedList
         {...{ query, header, empty }}
         footer={
-          !isWide &&
+          opens &&
           lines.length > 0 && (
             <Text variant="caption" tone="muted">
               Open a line to see how it adds up.
@@ -111,9 +138,17 @@ export function FigureList({ book, title, query, header, empty }: FigureListProp
           )
         }
         keyOf={({ key }) => key}
-        tableHeader={isWide && <TableHeader columns={columns} />}
+        tableHeader={shown && <TableHeader columns={columns} />}
         renderRow={(line) =>
-          isWide ? <WideRow {...{ line, figures, columns }} /> : narrowRow(line)
+          shown ? (
+            <WideRow
+              {...{ line, columns }}
+              figures={shown}
+              onPress={opens ? () => setOpened(line) : undefined}
+            />
+          ) : (
+            narrowRow(line)
+          )
         }
       />
       <Sheet title={opened?.name ?? ''} visible={!!opened} onClose={() => setOpened(undefined)}>

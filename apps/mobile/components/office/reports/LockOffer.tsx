@@ -2,19 +2,19 @@ import Lock from 'lucide-react-native/icons/lock'
 import type { ReactNode } from 'react'
 import { financialYearName, rangeOf, type Period } from '@coop/domain'
 import { Button, confirm, Notice } from '@/components/ui'
-import { useIdentity } from '@/hooks/data/useIdentity'
 import { useSetLock } from '@/hooks/data/useOffice'
 import { useFormat } from '@/hooks/ui/useFormat'
+import { useIsLocked } from '@/hooks/ui/useIsLocked'
 
 /** For a financial year that is over, and whose figures can still change. */
 export function LockOffer({ period }: { period: Period }): ReactNode {
-  const { lockedThrough } = useIdentity().society
+  const isLocked = useIsLocked()
   const format = useFormat()
   const setLock = useSetLock()
   const { to: through = '' } = rangeOf(period)
   if (period.kind !== 'year' || through >= format.today()) return null
   const year = financialYearName(period.first)
-  if (lockedThrough && lockedThrough >= through) {
+  if (isLocked(through)) {
     return <Notice kind="success" message={`${year} is locked, so these figures cannot change.`} />
   }
   const lock = async (): Promise<void> => {

@@ -12,7 +12,7 @@ import { FilesTab } from './FilesTab'
 import { LockOffer } from './LockOffer'
 
 /** With less, the tabs' names would break inside a word. */
-const ROOM_FOR_TABS = 360
+const ROOM_FOR_TABS = 310
 
 const tabs = [
   { label: 'Schemes', Tab: SchemesTab },

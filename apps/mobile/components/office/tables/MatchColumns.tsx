@@ -2,15 +2,15 @@ import { SKIP, type ColumnMatch, type ColumnUse } from '@coop/contracts'
 import { countOf, isCalendarDate } from '@coop/domain'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
-import { Button, DateInput, FieldFrame, FileChooser, Notice } from '@/components/ui'
+import { Button, DateInput, FieldFrame, Notice } from '@/components/ui'
 import { SectionLabel, Stretch, Text } from '@/components/ui'
 import type { TableFile } from '@/hooks/data/useTableFile'
 import { useTextRoom } from '@/hooks/ui/usePane'
 import { useToday } from '@/hooks/ui/useToday'
 import { isPassing, messageOf } from '@/lib/errors'
-import { fileRules } from '@/lib/pickedFile'
 import { ColumnCard } from './ColumnCard'
 import { ColumnChooser } from './ColumnChooser'
+import { ChooseAgain } from './RefusedFile'
 import { HeadingRowChoice, TabChoice } from './TablePlace'
 import { UploadProgress } from './UploadProgress'
 
@@ -133,12 +133,7 @@ export function MatchColumns({ file }: { file: TableFile }): ReactElement {
           {isPassing(error) && (
             <Button variant="secondary" label="Try again" needsInternet onPress={retry} />
           )}
-          <FileChooser
-            label="Choose file again"
-            rules={fileRules.table}
-            onPick={file.choose}
-            needsInternet
-          />
+          <ChooseAgain file={file} />
         </View>
       </Notice>
     )

@@ -13,7 +13,7 @@ interface SegmentedTabsProps<Value> extends ChoiceProps<Value> {
 }
 
 export function SegmentedTabs<Value>(props: SegmentedTabsProps<Value>): ReactElement {
-  const isLarge = useTextScale() > 1
+  const isTight = useTextScale() > 1 || props.options.length > 3
   return (
     <View role="tablist" aria-label={props.label} className="flex-row border-b border-line">
       {props.options.map(({ value, label }) => {
@@ -27,8 +27,8 @@ export function SegmentedTabs<Value>(props: SegmentedTabsProps<Value>): ReactEle
             aria-selected={selected}
             onPress={choose}
             {...pressOnSpace(choose)}
-            // Equal, unless large text makes a name need more than its share.
-            style={{ flexBasis: isLarge ? 'auto' : 0 }}
+            // Equal, unless large text or a fourth tab makes a name need more than its share.
+            style={{ flexBasis: isTight ? 'auto' : 0 }}
             className={`-mb-px min-h-11 shrink grow items-center justify-center border-b-2 px-1 active:opacity-70 ${selected ? 'border-link' : 'border-transparent'}`}
           >
             <Text
