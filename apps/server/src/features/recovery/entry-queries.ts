@@ -54,10 +54,14 @@ export function selectLookalikes(db: Db, wanted: Wanted[]): Promise<TransactionR
       where entry."accountId" = wanted."accountId" and entry.kind = wanted.kind
         and entry.category = wanted.category and entry.amount = wanted.amount
         and "sheetId" is null and "reversedById" is null`
+    // Without the subquery, SQLite reads the account's whole history for the month's entries.
     const { rows } = await sql<TransactionRow>`
       with wanted as ${rowSet(db, batch)}
       ${alike} and "forMonth" is null and position > wanted."after" and position < wanted."before"
-      union all ${alike} and "forMonth" = wanted.month`.execute(db)
+      union all ${alike} and "forMonth" = wanted.month and position in (
+        select position from transactions
+        where "accountId" = wanted."accountId" and "forMonth" = wanted.month and "sheetId" is null
+      )`.execute(db)
     return rows
   })
 }
