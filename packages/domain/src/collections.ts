@@ -4,9 +4,9 @@ export function* chunks<Item>(items: readonly Item[], size: number): Generator<I
 
 export function groupBy<Item, Key>(
   items: Iterable<Item>,
-  keyOf: (item: Item) => Key
+  keyOf: (item: Item) => Key,
+  groups = new Map<Key, Item[]>()
 ): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>()
   for (const item of items) {
     const key = keyOf(item)
     const group = groups.get(key)

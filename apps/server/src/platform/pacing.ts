@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
+import { groupBy } from '@coop/domain'
 
 const SLICE_MS = 10
 
@@ -36,6 +37,15 @@ export async function mapPaced<Item, Result>(
   const results: Result[] = []
   await forEachPaced(items, (item, index) => results.push(change(item, index)))
   return results
+}
+
+export async function groupPaced<Item, Key>(
+  items: Iterable<Item>,
+  keyOf: (item: Item) => Key
+): Promise<Map<Key, Item[]>> {
+  const groups = new Map<Key, Item[]>()
+  await forEachPaced(items, (item) => groupBy([item], keyOf, groups))
+  return groups
 }
 
 /** Asks for each item while the one before is in use, so that the database works meanwhile. */

@@ -60,7 +60,8 @@ function workOut(draft: AccountDraft, totalsAt: TotalsAt): WorkedAccount {
   const added = plan.added.map(({ step, totals }) => setTotals(step.row, totals))
   const first = added.find((row) => !allowsBalance(account.type, row.balanceAfter))
   const bad = first && { position: first.position, balance: first.balanceAfter }
-  return { ...draft, totals: addTotals(account, plan.change), added, shifts: plan.shifts, bad }
+  const totals = addTotals(account, plan.change)
+  return Object.assign(draft, { totals, added, shifts: plan.shifts, bad })
 }
 
 /** No balance is above all that ever came in, or below all that ever went out. */

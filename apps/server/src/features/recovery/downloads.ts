@@ -1,6 +1,5 @@
 import {
   addMonths,
-  groupBy,
   isLoan,
   monthlyTermsOf,
   sumMoney,
@@ -12,7 +11,7 @@ import { csvStream, type CsvCell, type CsvRow, type CsvTable } from '../../platf
 import type { Db } from '../../platform/database/database'
 import type { SheetRecord } from '../../platform/database/tables'
 import type { Download } from '../../platform/download'
-import { forEachPaced, mapPaced, pause } from '../../platform/pacing'
+import { forEachPaced, groupPaced, mapPaced } from '../../platform/pacing'
 import { selectAllTermsAccounts } from '../standing/service'
 import { selectAllLines, type Line } from './line-queries'
 import { byText, demandedLines } from './lines'
@@ -27,8 +26,7 @@ const dueOfAll = (lines: Line[]): CsvCell => money(sumMoney(lines.map((line) => 
 async function payrollTable(db: Db, sheet: SheetRecord): Promise<CsvTable> {
   const lines = await selectAllLines(db, sheet)
   const schemes = await totalsByScheme(lines)
-  await pause()
-  const byMember = groupBy(lines, (line) => line.memberId)
+  const byMember = await groupPaced(lines, (line) => line.memberId)
   const holders = [...(await selectHolders(db, lines)).values()]
   holders.sort((left, right) => byText(left.numberKey, right.numberKey))
   const rows: CsvRow[] = []

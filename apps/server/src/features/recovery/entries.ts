@@ -1,7 +1,7 @@
-import { dateAt, groupBy, monthName, type CalendarDate, type MinorUnits } from '@coop/domain'
+import { dateAt, monthName, type CalendarDate, type MinorUnits } from '@coop/domain'
 import type { Db } from '../../platform/database/database'
 import type { SheetRecord, TransactionRow } from '../../platform/database/tables'
-import { forEachPaced } from '../../platform/pacing'
+import { forEachPaced, groupPaced } from '../../platform/pacing'
 import { entryOf, type LedgerChange, type LedgerEntry, type Posting } from '../ledger/service'
 import { selectSheetEntries } from './entry-queries'
 import type { Line } from './line-queries'
@@ -34,7 +34,7 @@ export async function readEntries(
 ): Promise<Map<string, Entries>> {
   const posted = lines.filter((line) => line.posted)
   const rows = await selectSheetEntries(db, sheet, await accountIdsOf(posted))
-  const byAccount = groupBy(rows, (row): string | null => row.accountId)
+  const byAccount = await groupPaced(rows, (row): string | null => row.accountId)
   // Each is taken once: two loans may have sent the same excess to one deposit.
   function take(id: string | null, fits: (row: TransactionRow) => boolean): Entries['credit'] {
     const at = byAccount.get(id)?.findIndex(fits) ?? -1

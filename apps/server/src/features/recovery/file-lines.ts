@@ -1,7 +1,6 @@
 import {
   fold,
   formatMoney,
-  groupBy,
   isLoan,
   isNearMiss,
   nearMissHint,
@@ -13,7 +12,7 @@ import {
 } from '@coop/domain'
 import type { Db } from '../../platform/database/database'
 import type { SheetRecord } from '../../platform/database/tables'
-import { forEachPaced } from '../../platform/pacing'
+import { forEachPaced, groupPaced } from '../../platform/pacing'
 import { found } from '../../platform/refusal'
 import type { RowProblems } from '../spreadsheets/service'
 import { selectAllTermsAccounts, type TermsAccount } from '../standing/service'
@@ -55,9 +54,9 @@ export async function readRegister(
   await forEachPaced(accounts, (account) => byNumber.set(fold(account.accountNo), account))
   return {
     ...{ ...given, savedByKey, byNumber },
-    byHolder: groupBy(accounts, (account) => account.memberId),
+    byHolder: await groupPaced(accounts, (account) => account.memberId),
     holders: await selectHolders(db, rows),
-    saved: groupBy(saved, (line) => line.memberId),
+    saved: await groupPaced(saved, (line) => line.memberId),
     demands: await readDemands(db, withoutRow, given.sheet.month),
   }
 }

@@ -87,8 +87,11 @@ async function gather(db: Db, request: Request): Promise<Work[]> {
 
 /** A loan's row that was made before the loan had terms gets its interest as it is posted. */
 async function fillInterest(db: Db, sheet: SheetRecord, works: Work[]): Promise<void> {
-  const lacking = works.filter(({ after }) => after && !after.posted && after.interest === null)
-  const loans = lacking.flatMap(({ account }) => (account && isLoan(account.type) ? account : []))
+  const lacking = works.filter(
+    ({ after, account }) =>
+      account && isLoan(account.type) && after?.interest === null && !after.posted
+  )
+  const loans = lacking.flatMap(({ account }) => account ?? [])
   const demands: Map<string | null, Demand> = await readDemands(db, loans, sheet.month)
   for (const work of lacking) {
     const demand = work.after && demands.get(work.after.accountId)
