@@ -1,13 +1,7 @@
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
-import { transactionSchema } from './ledger'
 import { pageOf, pageQuerySchema } from './paging'
-
-export const activityEntrySchema = transactionSchema.extend({
-  /** Posted or corrected since the member last looked. */
-  isNew: z.boolean(),
-})
-export type ActivityEntry = z.infer<typeof activityEntrySchema>
+import { activityEntrySchema } from './records/transaction'
 
 const activityPageSchema = pageOf(activityEntrySchema).extend({
   /** The sum of the revisions of the member's accounts. */

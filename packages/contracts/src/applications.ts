@@ -10,20 +10,10 @@ import {
 import { z } from 'zod'
 import { attachmentSchema } from './attachments'
 import { defineEndpoints } from './endpoint'
-import {
-  choice,
-  clearable,
-  dateValue,
-  idField,
-  instantValue,
-  line,
-  moneyValue,
-  prose,
-  seenField,
-  versionField,
-} from './fields'
+import { choice, clearable, idField, line, prose, seenField, versionField } from './fields'
 import { signedLinkSchema } from './files'
 import { pageOf, pageQuerySchema } from './paging'
+import { dateValue, instantValue, moneyValue } from './records/values'
 
 const applicationTextSchema = z.object({
   type: z.enum(applicationTypes),

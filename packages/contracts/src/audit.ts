@@ -1,18 +1,11 @@
 import { accountTypes, books, categories, movementCategories, transactionKinds } from '@coop/domain'
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
-import {
-  choice,
-  dateField,
-  dateRangeFields,
-  datesInOrder,
-  dateValue,
-  moneyValue,
-  searchField,
-} from './fields'
+import { choice, dateField, dateRangeFields, datesInOrder, searchField } from './fields'
 import { signedLinkSchema } from './files'
 import { dateRangeSchema } from './history'
 import { pageOf, pageQuerySchema } from './paging'
+import { dateValue, moneyValue } from './records/values'
 import { statementQuerySchema } from './statements'
 
 /** In the ledger's signs: `opening` and each category's credits less debits add up to `closing`. */

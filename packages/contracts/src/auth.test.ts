@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { sessionSchema } from './auth'
+import { sessionSchema } from './records/identity'
 
 test('a session that the 0.1.0 app saved is still one, so an update signs nobody out', () => {
   const createdAt = '2026-01-01T00:00:00.000Z'

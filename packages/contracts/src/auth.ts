@@ -2,14 +2,8 @@ import { z } from 'zod'
 import { newPasswordField, passwordField, societyCodeField, usernameField } from './credentials'
 import { defineEndpoints } from './endpoint'
 import { clearable, line } from './fields'
-import { memberSchema, membershipNoField } from './members'
-import { societySchema } from './societies'
-
-export const identitySchema = z.object({ member: memberSchema, society: societySchema })
-export type Identity = z.infer<typeof identitySchema>
-
-export const sessionSchema = identitySchema.extend({ token: z.string() })
-export type Session = z.infer<typeof sessionSchema>
+import { membershipNoField } from './members'
+import { memberSchema, identitySchema, sessionSchema } from './records/identity'
 
 export const registrationSchema = z.object({
   societyCode: societyCodeField,

@@ -1,8 +1,9 @@
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
-import { flagField, instantValue, moneyValue } from './fields'
+import { flagField } from './fields'
 import { pageOf, pageQuerySchema } from './paging'
 import { answersField } from './questions'
+import { instantValue, moneyValue } from './records/values'
 
 /** The query of every step that can be previewed. */
 export const batchOptionsSchema = z.object({

@@ -1,16 +1,8 @@
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
-import {
-  choice,
-  clearable,
-  dateField,
-  dateValue,
-  emailField,
-  line,
-  phoneField,
-  seenField,
-} from './fields'
+import { choice, clearable, dateField, emailField, line, phoneField, seenField } from './fields'
 import { pageOf, pageQuerySchema } from './paging'
+import { dateValue } from './records/values'
 
 const directorSchema = z.object({
   id: z.string(),

@@ -1,9 +1,11 @@
 import { z } from 'zod'
-import { accountNoField, heldAccountSchema, termMonthsField } from './accounts'
+import { accountNoField, termMonthsField } from './accounts'
 import { defineEndpoints } from './endpoint'
-import { amountOrZeroField, clearable, dateField, idField, moneyValue, rateField } from './fields'
+import { amountOrZeroField, clearable, dateField, idField, rateField } from './fields'
 import { newTransactionSchema } from './ledger'
 import { pageOf, pageQuerySchema } from './paging'
+import { heldAccountSchema } from './records/account'
+import { moneyValue } from './records/values'
 
 /** Why the interest cannot be worked out, and must be typed. */
 const typedInterestReasons = ['early', 'behind', 'no_rate', 'taken_out', 'added_to'] as const

@@ -1,8 +1,9 @@
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
-import { choice, clearable, idField, instantValue, line, searchField, seenField } from './fields'
+import { choice, clearable, idField, line, searchField, seenField } from './fields'
 import { signedLinkSchema } from './files'
 import { pageOf, pageQuerySchema } from './paging'
+import { instantValue } from './records/values'
 
 export const documentCategories = [
   'financial_report',

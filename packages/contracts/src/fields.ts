@@ -44,11 +44,9 @@ export function choice<const Values extends readonly [string, ...string[]]>(
 
 export const idField = z.guid('Choose one from the list').toLowerCase()
 export const dateField = z.string('Enter a date').refine(isCalendarDate, 'Enter a real date')
-export const monthField = z
-  .string('Choose a month')
-  .refine(isMonth, {
-    error: ({ input }) => (input ? 'Give the month as YYYY-MM' : 'Choose a month'),
-  })
+export const monthField = z.string('Choose a month').refine(isMonth, {
+  error: ({ input }) => (input ? 'Give the month as YYYY-MM' : 'Choose a month'),
+})
 export const versionField = z.int('Give the version that this change started from').min(1)
 /** What an edit's author last read. If one of these has changed since, the edit is refused. */
 export const seenField = valuesSchema.optional()
@@ -90,11 +88,6 @@ export const rateField = z
   .refine(isRate, 'Enter a rate from 0 to 100, with at most four decimals')
 
 export const searchField = boundedText('A search', 100, NOT_IN_A_LINE).optional()
-
-/** In replies: "1234.50", "2026-03-31", and an ISO 8601 instant. */
-export const moneyValue = z.string().regex(/^-?\d+\.\d\d$/)
-export const dateValue = z.string()
-export const instantValue = z.string()
 
 export const dateRangeFields = { from: dateField.optional(), to: dateField.optional() }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { instantValue } from './fields'
+import { instantValue } from './records/values'
 
 /** The reply of every endpoint whose path ends in `/link`. */
 export const signedLinkSchema = z.object({

@@ -1,10 +1,12 @@
 import { categories, movementCategories, transactionKinds } from '@coop/domain'
 import { z } from 'zod'
-import { heldAccountSchema } from './accounts'
 import { defineEndpoints } from './endpoint'
-import { choice, dateRangeFields, datesInOrder, dateValue, moneyValue, searchField } from './fields'
-import { correctionSchema, transactionSchema } from './ledger'
+import { choice, dateRangeFields, datesInOrder, searchField } from './fields'
+import { correctionSchema } from './ledger'
 import { pageOf, pageQuerySchema } from './paging'
+import { heldAccountSchema } from './records/account'
+import { transactionSchema } from './records/transaction'
+import { dateValue, moneyValue } from './records/values'
 
 export const dateRangeSchema = z.object(dateRangeFields).check(datesInOrder)
 

@@ -1,11 +1,11 @@
 import { accountTypes } from '@coop/domain'
 import { z } from 'zod'
-import { accountSchema } from './accounts'
-import { activityEntrySchema } from './activity'
-import { identitySchema } from './auth'
 import { defineEndpoints } from './endpoint'
-import { instantValue, moneyValue } from './fields'
-import { headlineSchema } from './news'
+import { accountSchema } from './records/account'
+import { headlineSchema } from './records/headline'
+import { identitySchema } from './records/identity'
+import { activityEntrySchema } from './records/transaction'
+import { instantValue, moneyValue } from './records/values'
 
 const unseenSchema = z.object({
   /** Entries posted or corrected since the member last looked, up to `limits.newEntriesCounted`. */

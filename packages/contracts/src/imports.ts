@@ -2,10 +2,11 @@ import { transactionKinds } from '@coop/domain'
 import { z } from 'zod'
 import { batchOptionsSchema } from './batches'
 import { defineEndpoints, type Endpoint } from './endpoint'
-import { choice, dateValue, instantValue, moneyValue } from './fields'
+import { choice } from './fields'
 import { signedLinkSchema } from './files'
 import { pageOf, pageQuerySchema } from './paging'
 import { questionSchema } from './questions'
+import { dateValue, instantValue, moneyValue } from './records/values'
 import { fileOptionsSchema } from './spreadsheets'
 
 export const importKinds = ['members', 'accounts', 'transactions'] as const

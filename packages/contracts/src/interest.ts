@@ -2,18 +2,10 @@ import { interestMethods, roundings } from '@coop/domain'
 import { z } from 'zod'
 import { batchOptionsSchema, batchSchema, batchTotalSchema } from './batches'
 import { defineEndpoints } from './endpoint'
-import {
-  choice,
-  clearable,
-  dateField,
-  dateValue,
-  idField,
-  moneyValue,
-  monthField,
-  rateField,
-} from './fields'
+import { choice, clearable, dateField, idField, monthField, rateField } from './fields'
 import { reasonField } from './ledger'
 import { pageOf, pageQuerySchema } from './paging'
+import { dateValue, moneyValue } from './records/values'
 import { dayField } from './schemes'
 
 export const runCategories = ['interest', 'dividend'] as const

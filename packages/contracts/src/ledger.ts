@@ -1,4 +1,4 @@
-import { categories, chosenCategories, transactionKinds } from '@coop/domain'
+import { chosenCategories, transactionKinds } from '@coop/domain'
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
 import {
@@ -8,52 +8,16 @@ import {
   dateField,
   dateRangeFields,
   datesInOrder,
-  dateValue,
   flagField,
   idField,
-  instantValue,
   line,
-  moneyValue,
   monthField,
   searchField,
   versionField,
 } from './fields'
 import { pageOf, pageQuerySchema } from './paging'
-
-/** What an administrator enters, and what a correction keeps the old and new values of. */
-export const entrySchema = z.object({
-  date: dateValue,
-  kind: z.enum(transactionKinds),
-  amount: moneyValue,
-  reference: z.string().nullable(),
-  description: z.string().nullable(),
-  category: z.enum(categories),
-  /** The salary month that a payment is for. */
-  forMonth: z.string().nullable(),
-})
-export type Entry = z.infer<typeof entrySchema>
-
-export const transactionSchema = entrySchema.extend({
-  id: z.string(),
-  accountId: z.string(),
-  balanceAfter: moneyValue,
-  /** Starts at 1 and rises with each edit, so a row above 1 is shown as "Corrected". */
-  version: z.int(),
-  /** The recovery sheet that it came from, and through which it is changed. */
-  sheetId: z.string().nullable(),
-  /** The category that it is totalled under: its own or, for a reversal, its original's. */
-  countsAs: z.enum(categories).exclude(['reversal']),
-  /** The other entry of a transfer, or of a transfer's reversal. */
-  pairedId: z.string().nullable(),
-  reversesId: z.string().nullable(),
-  reversedById: z.string().nullable(),
-  postedAt: instantValue,
-  /** When it was posted or last corrected. */
-  changedAt: instantValue,
-  /** The account's revision in which that happened. */
-  changedIn: z.int(),
-})
-export type Transaction = z.infer<typeof transactionSchema>
+import { entrySchema, transactionSchema } from './records/transaction'
+import { dateValue, instantValue, moneyValue } from './records/values'
 
 const correctionActions = ['edit', 'delete', 'undo_import', 'undo_batch', 'unlock'] as const
 

@@ -7,10 +7,10 @@ import {
   countField,
   dateField,
   idField,
-  moneyValue,
   monthField,
   rateField,
 } from './fields'
+import { moneyValue } from './records/values'
 
 const instalmentSchema = z.object({
   month: z.string(),

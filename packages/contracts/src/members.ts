@@ -1,33 +1,9 @@
 import { memberStatuses, roles } from '@coop/domain'
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
-import {
-  choice,
-  clearable,
-  emailField,
-  instantValue,
-  line,
-  phoneField,
-  searchField,
-  seenField,
-} from './fields'
+import { choice, clearable, emailField, line, phoneField, searchField, seenField } from './fields'
 import { pageOf, pageQuerySchema } from './paging'
-
-export const memberSchema = z.object({
-  id: z.string(),
-  societyId: z.string(),
-  membershipNo: z.string(),
-  /** The number by which payroll knows them. A session saved by an older app lacks it. */
-  employeeNo: z.string().nullable().default(null),
-  fullName: z.string(),
-  email: z.string().nullable(),
-  phone: z.string().nullable(),
-  username: z.string().nullable(),
-  role: z.enum(roles),
-  status: z.enum(memberStatuses),
-  createdAt: instantValue,
-})
-export type Member = z.infer<typeof memberSchema>
+import { memberSchema } from './records/identity'
 
 /** The code is stored hashed, so this reply is the only time that it can be read. */
 const invitedMemberSchema = memberSchema.extend({ activationCode: z.string() })

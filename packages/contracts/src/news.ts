@@ -2,23 +2,10 @@ import { isCalendarDate } from '@coop/domain'
 import { z } from 'zod'
 import { attachmentSchema } from './attachments'
 import { defineEndpoints } from './endpoint'
-import { choice, clearable, instantValue, line, prose, seenField } from './fields'
+import { choice, clearable, line, prose, seenField } from './fields'
 import { signedLinkSchema } from './files'
 import { pageOf, pageQuerySchema } from './paging'
-
-export const newsTypes = ['news', 'event', 'announcement'] as const
-export type NewsType = (typeof newsTypes)[number]
-
-export const headlineSchema = z.object({
-  /** A later item has a greater id. */
-  id: z.string(),
-  type: z.enum(newsTypes),
-  title: z.string(),
-  /** Midnight in the society's time zone stands for the whole day. */
-  eventDate: instantValue.nullable(),
-  publishedAt: instantValue,
-})
-export type Headline = z.infer<typeof headlineSchema>
+import { newsTypes, headlineSchema } from './records/headline'
 
 const newsItemSchema = headlineSchema.extend({
   body: z.string(),

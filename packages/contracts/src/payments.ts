@@ -1,9 +1,10 @@
 import { paymentStatuses } from '@coop/domain'
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
-import { choice, dateValue, idField, moneyValue } from './fields'
+import { choice, idField } from './fields'
 import { signedLinkSchema } from './files'
 import { pageOf, pageQuerySchema } from './paging'
+import { dateValue, moneyValue } from './records/values'
 
 const paymentSchema = z.object({
   /** The salary month, which may be earlier than the month of `creditedOn`. */

@@ -1,8 +1,8 @@
 import { accountTypes, paymentStatuses, sheetChanges } from '@coop/domain'
 import { z } from 'zod'
 import { batchTotalSchema } from './batches'
-import { dateValue, instantValue, moneyValue } from './fields'
 import { questionSchema } from './questions'
+import { dateValue, instantValue, moneyValue } from './records/values'
 
 const amounts = { dueAmount: moneyValue, recoveredAmount: moneyValue }
 const holder = { membershipNo: z.string(), fullName: z.string(), accountNo: z.string() }

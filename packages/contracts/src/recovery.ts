@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { defineEndpoints } from './endpoint'
 import { batchOptionsSchema } from './batches'
+import { defineEndpoints } from './endpoint'
 import {
   amountOrZeroField,
   idField,

@@ -1,9 +1,10 @@
 import { accountTypes } from '@coop/domain'
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
-import { dateField, dateRangeFields, datesInOrder, moneyValue } from './fields'
+import { dateField, dateRangeFields, datesInOrder } from './fields'
 import { signedLinkSchema } from './files'
 import { correctionFilterSchema } from './ledger'
+import { moneyValue } from './records/values'
 
 const schemeTotalSchema = z.object({
   schemeId: z.string(),

@@ -1,16 +1,8 @@
 import { accountTypes, interestMethods, roundings } from '@coop/domain'
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
-import {
-  amountField,
-  choice,
-  clearable,
-  countField,
-  line,
-  moneyValue,
-  rateField,
-  seenField,
-} from './fields'
+import { amountField, choice, clearable, countField, line, rateField, seenField } from './fields'
+import { moneyValue } from './records/values'
 
 const schemeSchema = z.object({
   id: z.string(),

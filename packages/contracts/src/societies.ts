@@ -1,37 +1,9 @@
-import { dateOrders } from '@coop/domain'
 import { z } from 'zod'
 import { newPasswordField, societyCodeField, usernameField } from './credentials'
 import { defineEndpoints } from './endpoint'
-import { clearable, dateValue, emailField, instantValue, line, prose, seenField } from './fields'
-
-/** A phone keeps this with its session, so a new field needs a default or it signs people out. */
-export const societySchema = z.object({
-  id: z.string(),
-  code: z.string(),
-  name: z.string(),
-  /** These two are printed under the name on statements, receipts and reports. */
-  address: z.string().nullable().default(null),
-  registrationNo: z.string().nullable().default(null),
-  currency: z.string(),
-  locale: z.string(),
-  timeZone: z.string(),
-  /** The month, 1 to 12, that starts the financial year. */
-  yearStarts: z.int(),
-  activationRequired: z.boolean(),
-  /** No entry dated on or before this day can change. */
-  lockedThrough: dateValue.nullable().default(null),
-  moneyStyle: z.object({
-    currency: z.string(),
-    prefix: z.string(),
-    suffix: z.string(),
-    groupMark: z.string(),
-    decimalMark: z.string(),
-    upperGroupSize: z.int().min(1),
-  }),
-  dateOrder: z.enum(dateOrders),
-  createdAt: instantValue,
-})
-export type Society = z.infer<typeof societySchema>
+import { clearable, emailField, line, prose, seenField } from './fields'
+import { societySchema } from './records/identity'
+import { instantValue } from './records/values'
 
 const MONTH_MESSAGE = 'Choose a month, 1 to 12'
 

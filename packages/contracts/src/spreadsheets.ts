@@ -1,8 +1,9 @@
 import { accountTypes } from '@coop/domain'
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
-import { choice, dateField, dateValue, idField } from './fields'
+import { choice, dateField, idField } from './fields'
 import { limits } from './limits'
+import { dateValue } from './records/values'
 import { newSchemeSchema, schemeNameField } from './schemes'
 
 /** What a file is read as. */

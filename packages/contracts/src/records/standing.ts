@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { moneyValue } from './fields'
+import { moneyValue } from './values'
 
 const deductionSchema = z.object({
   month: z.string(),
