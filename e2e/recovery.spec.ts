@@ -122,7 +122,7 @@ test('a member sees Payments offline and their own rows by month, and the board 
   await app.signIn(director, `/recovery/${id}`)
   await expect(row(/LOAN-2/)).toBeVisible()
   await app.expectAccessible()
-  await app.page.getByRole('radio', { name: 'Outstanding only' }).click()
+  await app.page.getByRole('radio', { name: 'Outstanding' }).click()
   await expect(row(/LOAN-2/)).toHaveCount(0)
   await app.button('Previous month').click()
   await expect(row(/LOAN-2.*₹600.00 outstanding/)).toBeVisible()

@@ -5,7 +5,7 @@ import { usePullToRefresh } from '@/components/ui/lists/usePullToRefresh'
 import { useBreakpoint } from '@/hooks/ui/useBreakpoint'
 import { IdentityContext } from '@/hooks/data/useIdentity'
 import { ButtonsOffContext } from '@/hooks/ui/useOfflineNote'
-import { usePane } from '@/hooks/ui/usePane'
+import { PaneWidthContext, usePane, usePaneWidth } from '@/hooks/ui/usePane'
 import { useReturnFocus } from '@/hooks/ui/useReturnFocus'
 import { ScreenDataContext, useScreenSources } from '@/hooks/data/useScreenData'
 import { DataBanner } from './DataBanner'
@@ -23,6 +23,7 @@ export interface ScreenFrameProps extends Partial<HeaderProps> {
 // One element, so that it is drawn once however often its screen is.
 const glow = <Glow />
 
+const NARROW_WIDTH = 592
 const NARROW = 'w-full max-w-[592px] self-center'
 
 function Scroller({ narrow, children }: ScreenFrameProps): ReactElement {
@@ -46,6 +47,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
   const { title, scroll = true, narrow, children, ...header } = props
   const insets = useSafeAreaInsets()
   const pane = usePane()
+  const width = Math.min(usePaneWidth(), narrow ? NARROW_WIDTH : Infinity)
   const returnFocus = useReturnFocus()
   const data = useScreenSources()
   const [buttonsOff, setButtonsOff] = useState(0)
@@ -70,11 +72,13 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
             <View className={narrow ? NARROW : ''}>
               {title !== undefined && <Header title={title} {...header} />}
             </View>
-            {scroll ? (
-              <Scroller narrow={narrow}>{children}</Scroller>
-            ) : (
-              <View className={`flex-1 ${narrow ? NARROW : ''}`}>{children}</View>
-            )}
+            <PaneWidthContext value={width}>
+              {scroll ? (
+                <Scroller narrow={narrow}>{children}</Scroller>
+              ) : (
+                <View className={`flex-1 ${narrow ? NARROW : ''}`}>{children}</View>
+              )}
+            </PaneWidthContext>
           </ButtonsOffContext>
         </View>
       </KeyboardAvoidingView>

@@ -6,6 +6,7 @@ import { Screen, TwoPane } from '@/components/layout'
 import { isZero, outstandingWords } from '@/components/member/payments/paymentLooks'
 import { PagedList } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
+import { useIdentity } from '@/hooks/data/useIdentity'
 import { useSheets } from '@/hooks/data/useRecovery'
 import type { Formats } from '@/lib/format'
 import { SheetListRow } from './SheetListRow'
@@ -27,6 +28,10 @@ function summaryOf(sheet: OwnSheet, format: Formats): string {
 function RecoveryList(): ReactElement {
   const sheets = useSheets()
   const format = useFormat()
+  // The board sees everyone's totals, in which nearly every month has someone short.
+  const isOwn = useIdentity().member.role === 'member'
+  const wasShort = (sheet: OwnSheet): boolean =>
+    isOwn && sheet.outstandingRows > 0 && sheet.unansweredRows === 0
   return (
     <Screen title="Recovery sheets" scroll={false} back="/more">
       <PagedList
@@ -38,7 +43,7 @@ function RecoveryList(): ReactElement {
             sheet={sheet}
             href={hrefOf(sheet)}
             subtitle={summaryOf(sheet, format)}
-            tone={sheet.outstandingRows > 0 && sheet.unansweredRows === 0 ? 'warning' : 'link'}
+            {...(wasShort(sheet) && { tone: 'warning', subtitleTone: 'warning' })}
           />
         )}
         empty={{

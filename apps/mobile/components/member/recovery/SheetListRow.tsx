@@ -9,7 +9,7 @@ import { useSlimPane } from '@/hooks/ui/usePane'
 
 type SheetListRowProps = { sheet: RecoverySheet } & Pick<
   ComponentProps<typeof ListRow>,
-  'href' | 'subtitle' | 'badge' | 'tone'
+  'href' | 'subtitle' | 'subtitleTone' | 'badge' | 'tone'
 >
 
 export function SheetListRow({ sheet, ...rest }: SheetListRowProps): ReactElement {

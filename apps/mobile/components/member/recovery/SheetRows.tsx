@@ -27,7 +27,7 @@ const fitsColumns = ({ dueAmount, recoveredAmount }: RecoveryRow): boolean =>
 
 const filters = [
   { value: undefined, label: 'All' },
-  { value: 'outstandingOnly', label: 'Outstanding only' },
+  { value: 'outstandingOnly', label: 'Outstanding' },
 ] as const
 
 const officeFilters = [...filters, { value: 'exceptionsOnly', label: 'Exceptions' }] as const

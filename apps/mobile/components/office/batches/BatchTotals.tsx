@@ -5,11 +5,15 @@ import { ListRow, RowGroup } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import type { Formats } from '@/lib/format'
 
-/** "₹500.00 credited" and "₹20.00 debited", without a side that is zero. */
+/** "₹500.00 credited" and "₹20.00 debited", without a side that is zero. An undoing has less. */
 export function movementsOf({ credits, debits }: BatchTotal, format: Formats): string[] {
   return Object.entries({ credited: credits, debited: debits })
     .filter(([, amount]) => amount !== '0.00')
-    .map(([side, amount]) => `${format.money(amount)} ${side}`)
+    .map(([side, amount]) =>
+      amount.startsWith('-')
+        ? `${format.money(amount.slice(1))} less ${side}`
+        : `${format.money(amount)} ${side}`
+    )
 }
 
 /** What a batch posts to each scheme. */
@@ -20,7 +24,10 @@ export function BatchTotals({ totals }: { totals: readonly BatchTotal[] }): Reac
     <RowGroup>
       {totals.map((total) => {
         const [value, note] = movementsOf(total, format)
-        const subtitle = countOf(total.entries, 'entry', 'entries')
+        const count = countOf(Math.abs(total.entries), 'entry', 'entries')
+        // Corrections add no entry.
+        const subtitle =
+          total.entries < 0 ? `${count} removed` : total.entries > 0 ? count : undefined
         return (
           <ListRow key={total.schemeId} title={total.schemeName} {...{ subtitle, value, note }} />
         )

@@ -9,9 +9,10 @@ interface QuestionListProps {
   questions: readonly Question[]
   answers: Answers
   onChange: (answers: Answers) => void
-  /** What saying yes does, such as "Import them anyway". */
-  yesLabel?: string
 }
+
+/** In place of its label, on a button that waits for the answers. */
+export const ANSWER_FIRST = 'Answer the questions above first'
 
 export function areAnswered(questions: readonly Question[], answers: Answers): boolean {
   return questions.every(({ id }) => id in answers)
@@ -44,8 +45,7 @@ function QuestionRows({ rows }: Pick<Question, 'rows'>): ReactElement {
 }
 
 /** What a preview asks. An answer is kept under its question's id, and so lapses if that changes. */
-export function QuestionList(props: QuestionListProps): ReactElement {
-  const { questions, answers, onChange, yesLabel = 'Yes, go ahead' } = props
+export function QuestionList({ questions, answers, onChange }: QuestionListProps): ReactElement {
   const answer = (id: string, value: string | undefined): void => {
     const { [id]: _old, ...others } = answers
     onChange(value === undefined ? others : { ...others, [id]: value })
@@ -54,7 +54,7 @@ export function QuestionList(props: QuestionListProps): ReactElement {
     <>
       {questions.map(({ id, message, rows, choices }) => (
         <Notice key={id} kind={id in answers ? 'info' : 'warning'} message={message}>
-          {rows.length > 0 && <QuestionRows rows={rows} />}
+          {rows.some((row) => !message.startsWith(row.message)) && <QuestionRows rows={rows} />}
           {choices ? (
             <Chips<string | undefined>
               label="Your answer"
@@ -64,7 +64,7 @@ export function QuestionList(props: QuestionListProps): ReactElement {
             />
           ) : (
             <SwitchRow
-              label={yesLabel}
+              label="Yes, go ahead"
               value={answers[id] === YES}
               onChange={(isYes) => answer(id, isYes ? YES : undefined)}
             />

@@ -17,6 +17,7 @@ import {
 import { usePayOut, useRenew } from '@/hooks/data/useDeposits'
 import { useSchemes } from '@/hooks/data/useSchemes'
 import { useFormat } from '@/hooks/ui/useFormat'
+import { useIsLocked } from '@/hooks/ui/useIsLocked'
 import { useZodForm } from '@/hooks/ui/useZodForm'
 import { ClosingFields } from './ClosingFields'
 
@@ -60,10 +61,12 @@ function PayOutForm({ deposit, onDone }: ClosingProps): ReactElement {
 
 function RenewForm({ deposit, onDone }: ClosingProps): ReactElement {
   const today = useFormat().today()
+  const isLocked = useIsLocked()
+  const { maturesOn } = deposit
   const scheme = useSchemes().data?.find(({ id }) => id === deposit.schemeId)
   const form = useZodForm(renewalSchema, {
     // The new term usually starts on the day that the old one ended.
-    date: deposit.maturesOn && deposit.maturesOn < today ? deposit.maturesOn : today,
+    date: maturesOn && maturesOn < today && !isLocked(maturesOn) ? maturesOn : today,
     interest: '',
     accountNo: '',
     termMonths: deposit.termMonths ?? undefined,

@@ -12,6 +12,7 @@ export function CodeBatchCard({ batch }: { batch: CodeBatch }): ReactElement {
   const button = (label: string, as: 'csv' | 'pdf'): ReactElement => (
     <DownloadButton
       label={label}
+      variant={as === 'pdf' ? 'primary' : undefined}
       file={{ key: `activation-codes/${batch.id}/${as}`, getLink: () => codesLink(batch.id, as) }}
     />
   )

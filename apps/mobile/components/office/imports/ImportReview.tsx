@@ -2,7 +2,12 @@ import type { Answers, ImportKind, ImportOutcome } from '@coop/contracts'
 import { router } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { Screen } from '@/components/layout'
-import { areAnswered, hasOneReading, QuestionList } from '@/components/office/batches/QuestionList'
+import {
+  ANSWER_FIRST,
+  areAnswered,
+  hasOneReading,
+  QuestionList,
+} from '@/components/office/batches/QuestionList'
 import { ChosenTable } from '@/components/office/tables/ChosenTable'
 import { RefusedFile } from '@/components/office/tables/RefusedFile'
 import { Button, Notice, SectionLabel } from '@/components/ui'
@@ -40,7 +45,7 @@ function SaveImport({ preview, answers, saving }: SaveProps): ReactElement {
         <Notice kind="error" message={`${messageOf(saving.error)} No file is imported twice.`} />
       )}
       <Button
-        label={isReady ? `Import ${contents}` : 'Answer the questions above first'}
+        label={isReady ? `Import ${contents}` : ANSWER_FIRST}
         disabled={!isReady}
         needsInternet
         submits

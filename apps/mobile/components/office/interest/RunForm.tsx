@@ -64,17 +64,12 @@ export function RunForm({ schemes, runs, earlier, onPreview }: RunFormProps): Re
     const run = suggestedRun(scheme, lastRunOf(scheme.id, runs), { lastYear, lastOver })
     return { ...run, date: dateFor(run.toMonth) }
   }
-  // The likeliest is a scheme with months to pay, then one with a method, then the largest.
-  const likeliest = [...schemes]
-    .sort(
-      (one, other) =>
-        Number(!!other.method) - Number(!!one.method) || other.activeAccounts - one.activeAccounts
-    )
-    .map(suggest)
-  const form = useZodForm(
-    newRunSchema,
-    earlier ?? likeliest.find(({ toMonth }) => toMonth) ?? likeliest[0] ?? {}
+  const largest = schemes.reduce((most, next) =>
+    next.activeAccounts > most.activeAccounts ? next : most
   )
+  const usual = schemes.filter(({ id, method }) => method ?? lastRunOf(id, runs)).map(suggest)
+  const likeliest = usual.find(({ toMonth }) => toMonth) ?? usual[0] ?? suggest(largest)
+  const form = useZodForm(newRunSchema, earlier ?? likeliest)
   const { control } = form
   const [schemeId, method, day, ratePercent] = useWatch({
     control,

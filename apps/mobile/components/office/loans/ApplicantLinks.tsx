@@ -8,10 +8,10 @@ import { officeAccountHref } from '@/components/office/accounts/OfficeAccountRow
 import { SheetButton } from '@/components/office/admin/SheetButton'
 import { ListRow, RowGroup } from '@/components/ui'
 
-/** From a loan application to what its member holds and owes, and once it is approved, to the loan. */
+/** From a request for money to what its member holds and owes, and from an approved loan to its form. */
 export function ApplicantLinks({ application }: { application: Application }): ReactNode {
   const { type, status, memberId: id, memberName: fullName, membershipNo } = application
-  if (type !== 'loan') return null
+  if (type !== 'loan' && type !== 'withdrawal') return null
   return (
     <>
       <RowGroup>
@@ -22,7 +22,7 @@ export function ApplicantLinks({ application }: { application: Application }): R
           subtitle={`What ${fullName} holds and owes`}
         />
       </RowGroup>
-      {status === 'approved' && (
+      {type === 'loan' && status === 'approved' && (
         <SheetButton title="Open the loan" label="Open the loan" icon={HandCoins} variant="primary">
           {(close) => (
             <AccountForm

@@ -16,7 +16,12 @@ export function NotToday({ date, onChange }: NotTodayProps): ReactNode {
   if (date === today || !isCalendarDate(date)) return null
   return (
     <Notice kind="warning" message={`The date is ${format.date(date)}, which is not today.`}>
-      <Button variant="secondary" label="Use today’s date" onPress={() => onChange(today)} />
+      <Button
+        className="self-start"
+        variant="secondary"
+        label="Use today’s date"
+        onPress={() => onChange(today)}
+      />
     </Notice>
   )
 }

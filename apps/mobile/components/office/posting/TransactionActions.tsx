@@ -30,11 +30,7 @@ function useObstacle(row: TransactionDetail): Obstacle | undefined {
       message: `The books are locked through ${format.date(lockedThrough)}, so this can’t be edited or deleted.`,
     }
   }
-  if (reversedById) {
-    const href = `/admin/accounts/${account.id}/transactions/${reversedById}`
-    const message = 'This has been reversed. To change it, first delete its reversal.'
-    return { message, way: { label: 'Open the reversal', href } }
-  }
+  if (reversedById) return { message: 'To change this, first delete its reversal.' }
   if (!sheetId) return undefined
   const message = 'This came from a recovery sheet, and is changed through that sheet.'
   return { message, way: { label: 'Open the sheet', href: `/admin/recovery/${sheetId}` } }

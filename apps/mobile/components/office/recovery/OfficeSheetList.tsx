@@ -1,3 +1,4 @@
+import { router } from 'expo-router'
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactElement } from 'react'
@@ -10,6 +11,8 @@ import { useSlimPane } from '@/hooks/ui/usePane'
 import { useBehind } from '@/hooks/data/useBehind'
 import { useOfficeSheets } from '@/hooks/data/useOfficeSheets'
 import { SheetListRow } from '@/components/member/recovery/SheetListRow'
+
+const NEW_SHEET = '/admin/recovery/new'
 
 const hrefOf = (sheet: OfficeSheet): string => `/admin/recovery/${sheet.id}`
 
@@ -54,7 +57,7 @@ function OfficeSheetList(): ReactElement {
       title="Recovery"
       scroll={false}
       back="/admin"
-      actions={<AddButton label="New" name="New sheet" href="/admin/recovery/new" />}
+      actions={<AddButton label="New" name="New sheet" href={NEW_SHEET} />}
     >
       <PagedList
         query={sheets}
@@ -65,7 +68,8 @@ function OfficeSheetList(): ReactElement {
         empty={{
           icon: CalendarCheck,
           title: 'No recovery sheets yet',
-          message: "Press New to prepare or upload a month's salary deductions.",
+          message: 'A sheet lists one month’s salary deductions. Prepare it here, or upload it.',
+          action: { label: 'Start a month', onPress: () => router.push(NEW_SHEET) },
         }}
       />
     </Screen>

@@ -86,26 +86,23 @@ function Postings({ sheet, onStep }: SheetPartProps): ReactNode {
   )
 }
 
-function Actions({ sheet, onStep }: SheetPartProps): ReactElement {
+function Actions({
+  sheet,
+  onStep,
+  isLocked,
+}: SheetPartProps & { isLocked: boolean }): ReactElement {
   const { id, month, postedOn, unansweredRows } = sheet
   const shared = { needsInternet: true, className: 'grow' }
-  return (
-    <View className="flex-row flex-wrap items-start gap-2">
+  const changes = (
+    <>
       {unansweredRows === 0 && (
-        <>
-          <DownloadButton
-            label={`Template for ${monthName(addMonths(month, 1))}`}
-            className="grow"
-            file={{ key: `next-sheet-${id}`, getLink: () => nextSheetLink(id) }}
-          />
-          <Button
-            {...shared}
-            label="Replace"
-            icon={Replace}
-            variant="secondary"
-            onPress={() => router.push(uploadHref(month))}
-          />
-        </>
+        <Button
+          {...shared}
+          label="Replace"
+          icon={Replace}
+          variant="secondary"
+          onPress={() => router.push(uploadHref(month))}
+        />
       )}
       {postedOn && (
         <Button
@@ -123,6 +120,18 @@ function Actions({ sheet, onStep }: SheetPartProps): ReactElement {
         variant="caution"
         onPress={() => onStep({ name: 'delete' })}
       />
+    </>
+  )
+  return (
+    <View className="flex-row flex-wrap items-start gap-2">
+      {unansweredRows === 0 && (
+        <DownloadButton
+          label={`Template for ${monthName(addMonths(month, 1))}`}
+          className="grow"
+          file={{ key: `next-sheet-${id}`, getLink: () => nextSheetLink(id) }}
+        />
+      )}
+      {!isLocked && changes}
     </View>
   )
 }
@@ -140,12 +149,11 @@ function OfficeSheetView({ sheet }: { sheet: OfficeSheetDetail }): ReactElement 
       />
       <NextStep {...part} />
       <Postings {...part} />
-      <SchemeSums schemes={sheet.schemes} isAnswered={sheet.unansweredRows === 0} />
-      {isLocked ? (
+      {isLocked && (
         <Notice message="The books are locked for this sheet. To put a credit right, open it and reverse it on a later date." />
-      ) : (
-        <Actions {...part} />
       )}
+      <SchemeSums schemes={sheet.schemes} isAnswered={sheet.unansweredRows === 0} />
+      <Actions {...part} isLocked={isLocked} />
       <SectionLabel
         title="Deductions"
         action={

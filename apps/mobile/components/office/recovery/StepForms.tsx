@@ -24,7 +24,10 @@ interface StepPreviewProps extends StepProps, Pick<ButtonProps, 'label' | 'varia
   choices?: (seen: SheetOutcome) => ReactNode
 }
 
-const CREDIT_AS_WELL = { message: 'Or is it other money, to be credited as well?', rows: [] }
+const CREDIT_AS_WELL = {
+  message: 'Are the deductions that you did not match other money, to be credited as well?',
+  rows: [],
+}
 
 const dateFaultOf = (error: Error | null): string | undefined =>
   error instanceof ApiError ? error.fields.date : undefined

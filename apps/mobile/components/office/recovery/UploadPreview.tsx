@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import type { RowDifference, UploadOutcome } from '@coop/contracts'
 import { countOf, formatMonth } from '@coop/domain'
+import { ANSWER_FIRST } from '@/components/office/batches/QuestionList'
 import { Button, confirm, ListRow, Notice, SectionLabel } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { EffectSummary } from './EffectSummary'
@@ -92,6 +93,7 @@ interface UploadPreviewProps {
 
 export function UploadPreview({ preview, isAnswered, onSave }: UploadPreviewProps): ReactElement {
   const month = formatMonth(preview.month)
+  const label = replacesAnswers(preview) ? 'Replace sheet' : 'Save sheet'
   const badge = isSame(preview) ? 'Already saved' : 'Not saved yet'
   return (
     <>
@@ -103,7 +105,7 @@ export function UploadPreview({ preview, isAnswered, onSave }: UploadPreviewProp
       <SchemeSums schemes={preview.schemes} isAnswered />
       <EffectSummary effect={preview} />
       <Button
-        label={replacesAnswers(preview) ? 'Replace sheet' : 'Save sheet'}
+        label={isAnswered ? label : ANSWER_FIRST}
         needsInternet
         submits
         disabled={preview.blocked.count > 0 || !isAnswered}

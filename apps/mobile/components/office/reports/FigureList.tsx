@@ -33,6 +33,7 @@ export interface FigureLine extends Figures {
 
 const TEXT_SIZE = 14
 const CELL_GAP = 12
+const MOST_PADDING = 32
 /** For the names, and the margins of the screen and the card. */
 const ROOM_BESIDE_AMOUNTS = 220
 
@@ -104,12 +105,13 @@ export function FigureList({ book, title, query, header, empty }: FigureListProp
     const texts = [heading, ...lines.map((line) => format.money(of(line)))]
     return Math.ceil(TEXT_SIZE * texts.reduce((most, text) => Math.max(most, widthInEms(text)), 0))
   }
-  const shown = [figures, inBrief(figures)].find(
-    (some) => some.reduce((sum, figure) => sum + widthOf(figure) + CELL_GAP, 0) <= room
-  )
+  const spareBeside = (some: FigureColumn[]): number =>
+    some.reduce((left, figure) => left - widthOf(figure) - CELL_GAP, room)
+  const shown = [figures, inBrief(figures)].find((some) => spareBeside(some) >= 0)
+  const padding = shown ? Math.min(MOST_PADDING, spareBeside(shown) / (shown.length + 3)) : 0
   const amounts = (shown ?? []).map((figure): Column => ({
     title: figure.heading,
-    width: widthOf(figure),
+    width: widthOf(figure) + padding,
     align: 'right',
   }))
   const columns = [{ title }, ...amounts]

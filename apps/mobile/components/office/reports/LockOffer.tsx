@@ -27,7 +27,7 @@ export function LockOffer({ period }: { period: Period }): ReactNode {
     if (agreed) await setLock.run({ through })
   }
   return (
-    <Notice message={`Have you finished ${year}? Lock it, so that these figures stay as they are.`}>
+    <Notice message={`Finished with ${year}? Lock it, so that these figures cannot change.`}>
       <Button
         variant="secondary"
         className="self-start"

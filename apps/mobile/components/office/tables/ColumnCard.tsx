@@ -53,7 +53,7 @@ export function ColumnCard({ column, fields, onPress }: ColumnCardProps): ReactE
         ))}
       </View>
       <View
-        className="min-h-11 flex-row items-center gap-1 border-t border-line px-3 py-2"
+        className="min-h-12 flex-row items-center gap-1 border-t border-line px-3 py-0.5"
         style={tone !== 'muted' && { backgroundColor: tint(tone) }}
       >
         <Text strong={tone !== 'muted'} tone={tone} className="flex-1">

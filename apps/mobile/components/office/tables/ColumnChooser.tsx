@@ -48,7 +48,7 @@ function NewScheme({ column, onChoose }: ColumnChooserProps): ReactElement {
         {...verbatim}
         control={form.control}
         name="numberPrefix"
-        label="Number prefix"
+        label="Account numbers start with"
         hint="Each account's number is this, followed by the membership number."
       />
     </Form>
@@ -84,7 +84,7 @@ export function ColumnChooser(props: ColumnChooserProps): ReactElement {
     </>
   )
   return (
-    <Sheet title={`What is "${titleOf(column)}"?`} visible onClose={onClose}>
+    <Sheet title={`What is “${titleOf(column)}”?`} visible onClose={onClose}>
       {isAdding ? (
         <NewScheme {...props} />
       ) : (

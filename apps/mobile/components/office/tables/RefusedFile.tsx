@@ -2,7 +2,7 @@ import type { RowError } from '@coop/contracts'
 import { useMemo, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Screen } from '@/components/layout'
-import { CardList, FileChooser, Notice, Text } from '@/components/ui'
+import { CardList, FileChooser, Notice, SectionLabel, Text } from '@/components/ui'
 import type { TableFile } from '@/hooks/data/useTableFile'
 import { fileRules } from '@/lib/pickedFile'
 
@@ -56,10 +56,12 @@ export function RefusedFile(props: RefusedFileProps): ReactElement {
         renderRow={({ row }) => <ErrorRow {...row} column={headingOf(row.column)} />}
         header={
           <>
+            <Notice kind="error" message={message}>
+              <ChooseAgain file={file} />
+              {props.children}
+            </Notice>
             {props.header}
-            <ChooseAgain file={file} />
-            {props.children}
-            <Notice kind="error" message={message} />
+            {rows.length > 0 && <SectionLabel title="Problems" />}
           </>
         }
       />

@@ -20,7 +20,7 @@ function ReadingCard({ label, reading, onChoose }: ReadingProps): ReactElement {
   else if (next) lines.push(`Account ${next}: you type its amount next`)
   return (
     <Card className="gap-2">
-      <Button label={label} variant="secondary" onPress={() => onChoose(reading)} />
+      <Button label={label} onPress={() => onChoose(reading)} />
       <Text>{lines.join('\n') || 'Nothing to post'}</Text>
     </Card>
   )
@@ -58,17 +58,7 @@ export function GapQuestion({ words, onWords, onAnswer }: GapQuestionProps): Rea
     <>
       <Notice
         kind="error"
-        message={`Not posted: Enter was pressed with no ${missing}${where}. Choose what you meant, and the slips under it are posted.`}
-      />
-      <ReadingCard
-        label="I pressed Enter twice"
-        reading={readWords(typed, 'pressedTwice')}
-        onChoose={answer}
-      />
-      <ReadingCard
-        label={`I left out the ${missing}`}
-        reading={readWords(typed, 'leftOut')}
-        onChoose={answer}
+        message={`Not posted: Enter was pressed with no ${missing}${where}. Choose what you meant. The slips under that button are then posted.`}
       />
       <FieldFrame label={label}>
         <Input
@@ -83,6 +73,16 @@ export function GapQuestion({ words, onWords, onAnswer }: GapQuestionProps): Rea
           autoFocus
         />
       </FieldFrame>
+      <ReadingCard
+        label="I pressed Enter twice"
+        reading={readWords(typed, 'pressedTwice')}
+        onChoose={answer}
+      />
+      <ReadingCard
+        label={`I left out the ${missing}`}
+        reading={readWords(typed, 'leftOut')}
+        onChoose={answer}
+      />
       <Button
         label="Remove these slips"
         variant="quiet"
