@@ -2,7 +2,7 @@ import type { SampleRow } from '@coop/contracts'
 import { countOf, fold, formatFigure, toDecimal } from '@coop/domain'
 import { isStillReferenced } from '../../platform/database/failures'
 import { newId } from '../../platform/ids'
-import { forEachPaced } from '../../platform/pacing'
+import { forEachPaced, mapPaced } from '../../platform/pacing'
 import { keepCodeBatch } from '../activation-codes/service'
 import { addMembers, mailInvitations } from '../members/service'
 import { SchemeBook } from '../schemes/service'
@@ -109,7 +109,8 @@ async function plan(job: OwnJob): Promise<Plan> {
     async before(tx) {
       invitations = []
       await saveInParts(job, added, async (part) => {
-        const members = part.map(
+        const members = await mapPaced(
+          part,
           ({ row, member }) => ({ ...row, ...member, role: 'member' }) as const
         )
         const made = await addMembers(

@@ -1,5 +1,6 @@
 import { accountRules, categoryFits, chosenCategories, countOf, wordKeyOf } from '@coop/domain'
 import type { ChosenCategory, Movement } from '@coop/domain'
+import { forEachPaced } from '../../platform/pacing'
 import type { Row } from '../spreadsheets/service'
 import type { Job } from './plan'
 
@@ -30,14 +31,16 @@ function sideOf(row: Line, columns: string[]): [column: string, Line['kind'], nu
 }
 
 /** Asks what the file's signs leave in doubt, and gives the way to read each row's money. */
-export function movementReader(job: Job<'transactions'>): (row: Line) => MovementReading {
+export async function movementReader(
+  job: Job<'transactions'>
+): Promise<(row: Line) => MovementReading> {
   const { table, questions, problems } = job
   const { rows, columns, fingerprint: covers } = table
   const [minus, plain]: [number[], number[]] = [[], []]
-  for (const row of rows) {
+  await forEachPaced(rows, (row) => {
     const [, kind, figure] = sideOf(row, columns)
     if (kind === 'debit' && figure) (figure < 0 ? minus : plain).push(row.line)
-  }
+  })
   // Among plain debits, one with a minus sign may be meant to undo another.
   const minusIsDebit = minus.length > 0 && plain.length === 0
   if (minusIsDebit) {

@@ -21,7 +21,7 @@ interface Read {
 async function readPostings(job: OwnJob): Promise<Read> {
   const { db, context, table, problems } = job
   const accounts = await indexAccounts(db, context.caller)
-  const movementOf = movementReader(job)
+  const movementOf = await movementReader(job)
   const read: Read = { postings: [], unsure: new Set(), zeroLines: [] }
   const oddCategories: Row<'transactions'>[] = []
   const leaveOut = ({ line, accountNo }: { line: number; accountNo?: string }): void => {

@@ -2,6 +2,7 @@ import { countOf, dateAt, formatDate, formatMonth } from '@coop/domain'
 import type { Context } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import type { ImportRow, TransactionRow } from '../../platform/database/tables'
+import { forEachPaced, mapPaced } from '../../platform/pacing'
 import { Refusal } from '../../platform/refusal'
 import { requireAccount } from '../accounts/service'
 import { dropCodeBatch } from '../activation-codes/service'
@@ -37,12 +38,14 @@ export async function planUndo(
   const entries = await entriesOf(db, context.caller, id)
   if (!entries) return { source: null, changes: [], conclude: () => undefined }
   const own = await importer.undo?.(db, context, id)
-  refuseMatchedRows(entries)
-  await refuseEditedRows(db, context, entries)
+  const touched: TransactionRow[] = []
+  await forEachPaced(entries, (row) => (row.sheetId || row.version > 1) && touched.push(row))
+  refuseMatchedRows(touched)
+  await refuseEditedRows(db, context, touched)
   return {
     source: { kind: 'import', id, title: fileName },
     undoes: `${countOf(own?.removes ?? entries.length, kind.slice(0, -1))} from ${fileName}`,
-    changes: entries.map((row) => ({ action: 'delete', row })),
+    changes: await mapPaced(entries, (row) => ({ action: 'delete', row }) as const),
     conclude({ problems: [first] }) {
       if (first) throw new Refusal(first.code, cannotUndo(first.message).message)
     },

@@ -55,7 +55,8 @@ export async function planChanges(
   const ids = new Array<string>(changes.length)
   const basis: LedgerPlan['basis'] = { lockedThrough, accounts: [] }
   const plan: LedgerPlan = { ids, problems: [], totals: [], basis, writes: [] }
-  const unsaved = new Map(options.newAccounts?.map((account) => [account.id, account]))
+  const unsaved = new Map<string, AccountRow>()
+  await forEachPaced(options.newAccounts ?? [], (account) => unsaved.set(account.id, account))
   const tally = new SchemeTally()
   let done = 0
 
