@@ -2,7 +2,8 @@ import Calculator from 'lucide-react-native/icons/calculator'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import type { EntryWorking, Transaction } from '@coop/contracts'
-import { formatMonthSpan, toDecimal, toMinor } from '@coop/domain'
+import { toDecimal, toMinor } from '@coop/domain'
+import { MonthTable } from '@/components/member/loans/MonthTable'
 import {
   Button,
   DetailRow,
@@ -11,8 +12,6 @@ import {
   QueryState,
   RowGroup,
   Sheet,
-  TableHeader,
-  TableRow,
   Text,
 } from '@/components/ui'
 import { useWorking } from '@/hooks/data/useInterest'
@@ -28,34 +27,6 @@ interface EntryProps {
 }
 
 type WorkingProps = EntryProps & { working: EntryWorking }
-
-function Months({
-  working,
-  row,
-  balanceTitle,
-}: WorkingProps & { balanceTitle: string }): ReactElement {
-  const columns = [
-    { title: 'Month', width: 68 },
-    { title: balanceTitle, align: 'right' },
-    { title: row.category === 'dividend' ? 'Dividend' : 'Interest', width: 84, align: 'right' },
-  ] as const
-  return (
-    <RowGroup>
-      <TableHeader columns={columns} />
-      {working.months.map(({ month, balance, interest }) => (
-        <TableRow
-          key={month}
-          columns={columns}
-          cells={[
-            formatMonthSpan({ fromMonth: month, toMonth: month }),
-            <Money key="balance" amount={balance} />,
-            <Money key="interest" amount={interest} />,
-          ]}
-        />
-      ))}
-    </RowGroup>
-  )
-}
 
 /** Where the entry is not simply the total: paid into another account, or paid in parts. */
 function Sums({ working, accountNo }: WorkingProps): ReactElement {
@@ -82,6 +53,10 @@ function Explanation(props: WorkingProps): ReactElement {
   const { working, row, accountNo } = props
   const format = useFormat()
   const words = wordsFor(working, accountNo, format)
+  const figures = [
+    ['balance', words.column],
+    ['interest', row.category === 'dividend' ? 'Dividend' : 'Interest'],
+  ] as const
   const left = toMinor(working.total) - toMinor(working.paidBefore)
   return (
     <>
@@ -97,7 +72,7 @@ function Explanation(props: WorkingProps): ReactElement {
       {words.example && <Text tone="muted">{words.example}</Text>}
       {/* A keyboard needs somewhere to stand, to scroll the sheet. */}
       <View tabIndex={0}>
-        <Months {...props} balanceTitle={words.column} />
+        <MonthTable items={working.months} figures={figures} main="interest" />
       </View>
       {words.rounding && (
         <Text variant="caption" tone="muted">
