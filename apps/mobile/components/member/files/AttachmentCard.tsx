@@ -1,3 +1,4 @@
+import FileText from 'lucide-react-native/icons/file-text'
 import Picture from 'lucide-react-native/icons/image'
 import type { ReactElement } from 'react'
 import type { Attachment } from '@coop/contracts'
@@ -15,7 +16,7 @@ export function AttachmentCard({ attachment, file }: AttachmentCardProps): React
   return (
     <DownloadCard
       file={{ ...file, sizeBytes }}
-      icon={mimeType.startsWith('image/') ? Picture : undefined}
+      icon={mimeType.startsWith('image/') ? Picture : FileText}
       title={name}
       subtitle={formatFileSize(sizeBytes)}
     />

@@ -1,10 +1,10 @@
-import FileText from 'lucide-react-native/icons/file-text'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { Button, confirm, ListRow, RowGroup, Stretch, Text } from '@/components/ui'
 import type { Icon } from '@/components/ui/display/icon'
 import { useDownload, type Download } from '@/hooks/data/useDownload'
 import { useFormat } from '@/hooks/ui/useFormat'
+import { useSlimPane } from '@/hooks/ui/usePane'
 import type { RemoteFile } from '@/lib/downloads'
 import { DownloadButton } from './DownloadButton'
 
@@ -57,12 +57,13 @@ function SavedCopy({ download, name }: { download: Download; name: string }): Re
 
 /** A file with its button, and what the device holds of it. */
 export function DownloadCard(props: DownloadCardProps): ReactElement {
-  const { file, title, subtitle, icon = FileText } = props
+  const { file, title, subtitle, icon } = props
   const download = useDownload(file)
   return (
     <RowGroup>
       <ListRow
-        {...{ title, subtitle, icon }}
+        {...{ title, subtitle }}
+        icon={useSlimPane() ? undefined : icon}
         actions={<DownloadButton file={file} name={title} />}
       />
       {file.version !== undefined && download.copy && (

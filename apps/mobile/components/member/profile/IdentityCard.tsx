@@ -16,9 +16,9 @@ export function IdentityCard(): ReactElement {
           {member.fullName}
         </Text>
         <Text variant="caption" tone="muted">
-          {society.name} · No. {member.membershipNo}
+          {society.name}
         </Text>
-        <Badge label={roleNames[member.role]} />
+        <Badge label={`${roleNames[member.role]} · No. ${member.membershipNo}`} />
       </View>
     </Card>
   )

@@ -31,14 +31,14 @@ const societyRows = [
     title: 'Applications',
     subtitle: 'Apply, and follow the answer',
   },
-  { href: '/board', icon: Users, title: 'Board', subtitle: 'The directors, and how to reach them' },
+  { href: '/board', icon: Users, title: 'Board', subtitle: 'Call or write to a director' },
 ]
 
 async function askToSignOut(): Promise<void> {
   const agreed = await confirm({
     title: 'Sign out?',
     message:
-      'Your saved balances and downloads will be removed from this device. You will need internet to sign in again.',
+      'This device will forget its copies of your figures and downloads. You will need internet to sign in again.',
     confirmLabel: 'Sign out',
     destructive: true,
   })

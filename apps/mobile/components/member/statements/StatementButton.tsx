@@ -1,5 +1,6 @@
 import Download from 'lucide-react-native/icons/download'
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet'
+import FileText from 'lucide-react-native/icons/file-text'
 import { useState, type ReactElement } from 'react'
 import type { Account } from '@coop/contracts'
 import { lifetimeOf, rangeOf, type DateRange, type Period } from '@coop/domain'
@@ -18,7 +19,7 @@ function StatementFiles({ account, range }: StatementProps): ReactElement {
   const files = useStatementFiles(account, range)
   return (
     <>
-      <DownloadCard file={files.pdf} title="PDF" subtitle="To print or share" />
+      <DownloadCard file={files.pdf} title="PDF" subtitle="To print or share" icon={FileText} />
       <DownloadCard
         file={files.csv}
         title="CSV"

@@ -1,16 +1,14 @@
 import FileBadge from 'lucide-react-native/icons/file-badge'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import type { Account } from '@coop/contracts'
 import { formatRange, rangeOf } from '@coop/domain'
 import { DownloadCard } from '@/components/member/files/DownloadCard'
-import { ListRow, RowGroup, Sheet, Text } from '@/components/ui'
+import { SheetRow, Text } from '@/components/ui'
 import { useIdentity } from '@/hooks/data/useIdentity'
 import { useYearStatementFile } from '@/hooks/data/useStatements'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { useYearChoices } from '@/hooks/ui/useYearChoices'
 import { soFar } from './PeriodChips'
-
-const TITLE = 'Statement of the year'
 
 interface YearStatementProps {
   /** One member's, and at least one. */
@@ -40,20 +38,13 @@ function Years({ accounts }: YearStatementProps): ReactElement {
 }
 
 export function YearStatement(props: YearStatementProps): ReactElement {
-  const [open, setOpen] = useState(false)
   return (
-    <>
-      <RowGroup>
-        <ListRow
-          icon={FileBadge}
-          title={TITLE}
-          subtitle="With the interest certificate"
-          onPress={() => setOpen(true)}
-        />
-      </RowGroup>
-      <Sheet title={TITLE} visible={open} onClose={() => setOpen(false)}>
-        <Years {...props} />
-      </Sheet>
-    </>
+    <SheetRow
+      icon={FileBadge}
+      title="Statement of the year"
+      subtitle="With the interest certificate"
+    >
+      {() => <Years {...props} />}
+    </SheetRow>
   )
 }

@@ -1,10 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock'
 import LockOpen from 'lucide-react-native/icons/lock-open'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { clearable, dateField, lockSchema } from '@coop/contracts'
 import { addDays, firstDayOf, isCalendarDate, monthOf, rangeOf, yearPeriod } from '@coop/domain'
-import { Chips, DateField, Form, ListRow, RowGroup, Sheet, Text, TextField } from '@/components/ui'
+import { Chips, DateField, Form, SheetRow, Text, TextField } from '@/components/ui'
 import { useIdentity } from '@/hooks/data/useIdentity'
 import { useSetLock } from '@/hooks/data/useOffice'
 import { useFormat } from '@/hooks/ui/useFormat'
@@ -62,26 +62,18 @@ function LockForm({ onDone }: { onDone: () => void }): ReactElement {
 export function BooksLock(): ReactElement {
   const { lockedThrough } = useIdentity().society
   const format = useFormat()
-  const [open, setOpen] = useState(false)
   return (
-    <>
-      <RowGroup>
-        <ListRow
-          icon={lockedThrough ? Lock : LockOpen}
-          title={
-            lockedThrough ? `Books locked through ${format.date(lockedThrough)}` : 'Lock the books'
-          }
-          subtitle={
-            lockedThrough
-              ? 'No entry up to that day can change'
-              : 'Keep a checked period from changing'
-          }
-          onPress={() => setOpen(true)}
-        />
-      </RowGroup>
-      <Sheet title="Lock the books" visible={open} onClose={() => setOpen(false)}>
-        <LockForm onDone={() => setOpen(false)} />
-      </Sheet>
-    </>
+    <SheetRow
+      icon={lockedThrough ? Lock : LockOpen}
+      title={
+        lockedThrough ? `Books locked through ${format.date(lockedThrough)}` : 'Lock the books'
+      }
+      subtitle={
+        lockedThrough ? 'No entry up to that day can change' : 'Keep a checked period from changing'
+      }
+      sheetTitle="Lock the books"
+    >
+      {(close) => <LockForm onDone={close} />}
+    </SheetRow>
   )
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import type { Control, FieldValues, Path } from 'react-hook-form'
 import { monthNames } from '@coop/domain'
-import { SelectField, TextField, verbatim } from '@/components/ui'
+import { SectionLabel, SelectField, TextField, verbatim } from '@/components/ui'
 
 const months = monthNames.map((label, index) => ({ label, value: index + 1 }))
 
@@ -22,6 +22,7 @@ export function RegionFields<Values extends Region>(props: {
   })
   return (
     <>
+      <SectionLabel title="Money and dates" />
       <TextField
         {...verbatim}
         {...field('currency')}
@@ -33,7 +34,7 @@ export function RegionFields<Values extends Region>(props: {
         {...verbatim}
         {...field('locale')}
         label="Number and date format"
-        hint="en-IN writes 1,25,000.50, en-US 125,000.50 and de-DE 125.000,50"
+        hint="en-IN writes 1,25,000.50 and puts the day before the month. en-US writes 125,000.50 and puts the month first. de-DE writes 125.000,50."
       />
       <TextField
         {...verbatim}

@@ -2,7 +2,15 @@ import { useFocusEffect } from 'expo-router'
 import { useCallback, type ReactElement } from 'react'
 import { societyChangesSchema, type Society, type SocietyChanges } from '@coop/contracts'
 import { Screen } from '@/components/layout'
-import { DetailRow, Form, RowGroup, SwitchField, TextField, verbatim } from '@/components/ui'
+import {
+  DetailRow,
+  Form,
+  RowGroup,
+  SectionLabel,
+  SwitchField,
+  TextField,
+  verbatim,
+} from '@/components/ui'
 import { UntilEdited } from '@/components/ui/fields/UntilEdited'
 import { useHome } from '@/hooks/data/useHome'
 import { useIdentity } from '@/hooks/data/useIdentity'
@@ -22,6 +30,7 @@ function SettingsForm({ society }: { society: Society }): ReactElement {
   const { save } = useChangeSociety(society)
   return (
     <Form form={form} submitLabel="Save settings" onSubmit={save}>
+      <SectionLabel title="The society" />
       <TextField control={form.control} name="name" label="Society name" autoCapitalize="words" />
       <TextField
         control={form.control}
@@ -39,6 +48,7 @@ function SettingsForm({ society }: { society: Society }): ReactElement {
         {...verbatim}
       />
       <RegionFields control={form.control} />
+      <SectionLabel title="Registering" />
       <SwitchField
         control={form.control}
         name="activationRequired"

@@ -10,9 +10,9 @@ import { Text } from '../display/Text'
 
 const variants = {
   primary: { box: 'border-primary bg-primary', tone: 'ink' },
-  secondary: { box: 'border-line bg-card', tone: 'ink' },
+  secondary: { box: 'border-outline/50 bg-card', tone: 'ink' },
   danger: { box: 'border-danger bg-danger', tone: 'ink' },
-  caution: { box: 'border-line bg-card', tone: 'debit' },
+  caution: { box: 'border-outline/50 bg-card', tone: 'debit' },
   quiet: { box: 'border-transparent', tone: 'link' },
 } as const
 

@@ -17,7 +17,7 @@ export function IconButton(props: IconButtonProps): ReactElement {
   const { icon: Glyph, label, tone = 'link', busy = false, className = '' } = props
   const offline = !useOnline() && props.needsInternet === true
   const disabled = offline || props.disabled === true
-  const color = disabled ? colors.outline : colors[tone]
+  const color = disabled ? `${colors.outline}80` : colors[tone]
   return (
     <Pressable
       role="button"

@@ -36,7 +36,7 @@ export function Input(props: InputProps): ReactElement {
           setFocused(false)
           onBlur?.(event)
         }}
-        className={`min-w-0 flex-1 self-stretch rounded-control px-3 py-2.5 font-regular text-[1rem] web:outline-none ${rest.readOnly ? 'text-muted' : 'text-ink'} ${rest.multiline ? 'min-h-32' : ''}`}
+        className={`min-w-0 flex-1 self-stretch rounded-control px-3 py-2.5 font-regular text-[1rem] web:outline-none ${rest.readOnly ? 'text-muted' : 'text-ink'} ${rest.multiline ? 'min-h-32 web:max-h-96 web:[field-sizing:content]' : ''}`}
         {...rest}
       />
       {trailing}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useBreakpoint } from '@/hooks/ui/useBreakpoint'
 import { SheetGuardContext } from '@/hooks/ui/useLeaveGuard'
 import { ButtonsOffContext, OFFLINE_NOTE } from '@/hooks/ui/useOfflineNote'
+import { PaneWidthContext } from '@/hooks/ui/usePane'
 import { dismissToast, useOverlays } from '@/store/overlays'
 import { useSession } from '@/store/session'
 import { FullModal, SheetRootContext } from './FullModal'
@@ -24,9 +25,10 @@ interface SheetProps {
 
 /** The second half of a double press lands on the backdrop of the sheet that the first opened. */
 const DOUBLE_PRESS_MS = 500
+const MOST_WIDTH = 560
 
 function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): ReactElement {
-  const { isWide } = useBreakpoint()
+  const { isWide, width } = useBreakpoint()
   const insets = useSafeAreaInsets()
   const mayLeave = useRef<() => Promise<boolean>>(null)
   const id = useId()
@@ -64,8 +66,8 @@ function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): Rea
             onResponderRelease={() => void close()}
           />
           <View
-            className={`w-full max-w-form shrink overflow-hidden border border-line bg-bar ${isWide ? 'rounded-sheet' : 'rounded-t-sheet'} ${scroll ? '' : 'h-[640px]'}`}
-            style={{ paddingBottom: isWide ? 0 : insets.bottom }}
+            className={`w-full shrink overflow-hidden border border-line bg-bar ${isWide ? 'rounded-sheet' : 'rounded-t-sheet'} ${scroll ? '' : 'h-[640px]'}`}
+            style={{ maxWidth: MOST_WIDTH, paddingBottom: isWide ? 0 : insets.bottom }}
           >
             <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
               <Text role="heading" aria-level={2} variant="title" compact className="flex-1">
@@ -80,16 +82,18 @@ function OpenSheet({ title, onClose, scroll = true, children }: SheetProps): Rea
             )}
             <SheetGuardContext value={mayLeave}>
               <ButtonsOffContext value={setButtonsOff}>
-                {scroll ? (
-                  <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerClassName="gap-3 px-4 pb-5"
-                  >
-                    {children}
-                  </ScrollView>
-                ) : (
-                  <View className="flex-1">{children}</View>
-                )}
+                <PaneWidthContext value={Math.min(width, MOST_WIDTH)}>
+                  {scroll ? (
+                    <ScrollView
+                      keyboardShouldPersistTaps="handled"
+                      contentContainerClassName="gap-3 px-4 pb-5"
+                    >
+                      {children}
+                    </ScrollView>
+                  ) : (
+                    <View className="flex-1">{children}</View>
+                  )}
+                </PaneWidthContext>
               </ButtonsOffContext>
             </SheetGuardContext>
             <ToastBar host={id} />
