@@ -5,6 +5,7 @@ import { accountRules, formatRate, shownBalance } from '@coop/domain'
 import { BalanceChart } from '@/components/member/history/BalanceChart'
 import { LargeMoney } from '@/components/ui'
 import { HERO_MARGINS, HeroCard, HeroLine } from '@/components/ui/display/Hero'
+import { useIdentity } from '@/hooks/data/useIdentity'
 import type { PeriodSummary } from '@/hooks/data/usePeriodSummary'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { usePaneWidth } from '@/hooks/ui/usePane'
@@ -24,8 +25,11 @@ interface AccountHeroProps {
 export function AccountHero({ account, isWide, ...props }: AccountHeroProps): ReactElement {
   const chart = isFixedDeposit(account) ? undefined : props.chart
   const { type, ratePercent } = account
+  const isOwn = useIdentity().member.id === account.memberId
+  const { isSavings, balanceLabel } = accountRules[type]
   const label =
-    accountRules[type].balanceLabel + (ratePercent ? ` · ${formatRate(ratePercent)}` : '')
+    (isOwn || isSavings ? balanceLabel : 'Owed') +
+    (ratePercent ? ` · ${formatRate(ratePercent)}` : '')
   const amount = shownBalance(type, account.balance)
   const opened = `Opened ${useFormat().date(account.openedOn)}`
   const width = usePaneWidth() - HERO_MARGINS

@@ -1,4 +1,4 @@
-import BellOff from 'lucide-react-native/icons/bell-off'
+import Bell from 'lucide-react-native/icons/bell'
 import type { ReactElement } from 'react'
 import type { ActivityEntry } from '@coop/contracts'
 import { Screen } from '@/components/layout'
@@ -29,7 +29,7 @@ export function ActivityScreen(): ReactElement {
         headingOf={headingOf}
         renderRow={(row) => <ActivityRow row={row} accounts={home?.accounts ?? []} />}
         empty={{
-          icon: BellOff,
+          icon: Bell,
           title: 'Nothing yet',
           message: 'Money in and out will show here once the office posts it.',
         }}

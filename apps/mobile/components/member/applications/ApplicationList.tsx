@@ -61,7 +61,7 @@ function ApplicationList({ view, ...frame }: ApplicationListProps): ReactElement
             {...{ icon, tone }}
             title={application.subject}
             subtitle={subtitleOf(application)}
-            badge={{ label, tone }}
+            status={{ label, tone }}
             href={href}
           />
         )

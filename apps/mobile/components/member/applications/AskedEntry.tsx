@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import type { Application, AskedEntry as Entry } from '@coop/contracts'
+import { kindNames } from '@/components/member/history/entryLooks'
 import { ListRow, Money, Notice, RowGroup, SectionLabel } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { usePane } from '@/hooks/ui/usePane'
@@ -17,13 +18,13 @@ interface EntryCardProps {
 export function EntryCard({ entry, href }: EntryCardProps): ReactElement {
   const format = useFormat()
   const { date, kind, amount, description, reference, schemeName, accountNo } = entry
-  const words = [description, reference].filter(Boolean).join(' · ')
   return (
     <RowGroup>
       <ListRow
         href={href}
-        title={words || (kind === 'credit' ? 'Credit' : 'Debit')}
+        title={description ?? kindNames[kind]}
         subtitle={`${schemeName} · ${accountNo}`}
+        status={reference ? { label: `Ref. ${reference}`, tone: 'muted' } : undefined}
         value={<Money strong amount={amount} kind={kind} />}
         note={format.date(date)}
       />

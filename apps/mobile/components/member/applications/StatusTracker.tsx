@@ -31,7 +31,7 @@ function wordsOf({ action, remark, reply, earlierText }: ApplicationStep): strin
 const stepsAhead: Partial<Record<ApplicationStatus, string[]>> = {
   submitted: ['Review by the office', 'Decision'],
   under_review: ['Decision'],
-  info_requested: ["The member's reply", 'Decision'],
+  info_requested: ['Reply to the office', 'Decision'],
 }
 
 function TrackerStep({ step, isLast }: { step: Step; isLast: boolean }): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import type { SocietyDocument } from '@coop/contracts'
 import { DownloadCard } from '@/components/member/files/DownloadCard'
 import { DeleteButton, RecordActions, RecordScreen, useRecordId } from '@/components/layout/records'
-import { DetailRow, RowGroup, Text } from '@/components/ui'
+import { DetailRow, RowGroup } from '@/components/ui'
 import { documentFile, useDeleteDocument, useDocument } from '@/hooks/data/useDocuments'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { formatFileSize } from '@/lib/fileSize'
@@ -14,9 +14,6 @@ function DocumentDetails({ document }: { document: SocietyDocument }): ReactElem
   const { name, icon } = categoryLooks[category]
   return (
     <>
-      <Text role="heading" aria-level={2} variant="title" selectable>
-        {document.title}
-      </Text>
       <DownloadCard
         file={documentFile(document)}
         icon={icon}
@@ -36,7 +33,7 @@ function DocumentDetails({ document }: { document: SocietyDocument }): ReactElem
 export function DocumentScreen({ actions }: { actions?: ReactNode }): ReactElement {
   const query = useDocument(useRecordId())
   return (
-    <RecordScreen title="Document" query={query}>
+    <RecordScreen title={query.data?.title ?? 'Document'} query={query}>
       {(document) => (
         <>
           <DocumentDetails document={document} />

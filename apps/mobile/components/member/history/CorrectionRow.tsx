@@ -8,7 +8,7 @@ import type { Correction, Entry } from '@coop/contracts'
 import { accountRules, formatMonth } from '@coop/domain'
 import { IconTile, RowFrame, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
-import { useRoomForIcon } from '@/hooks/ui/usePane'
+import { useRoomForIcon, useSlimPane } from '@/hooks/ui/usePane'
 import type { Formats } from '@/lib/format'
 import { kindNames } from './entryLooks'
 
@@ -61,11 +61,12 @@ export function CorrectionRow({ correction, href, showAccount }: CorrectionRowPr
   const format = useFormat()
   const { name, icon, tone } = actionLooks[action]
   const [row, ...changes] = linesOf(correction, format)
+  const isSlim = useSlimPane()
   const byline = [correctedBy, format.dateTime(correctedAt)]
   const account = [correction.memberName, accountNo].filter(Boolean).join(' · ')
   return (
     <RowFrame href={href} className="flex-row gap-3 px-3.5 py-3">
-      {useRoomForIcon() && <IconTile icon={icon} tone={tone} />}
+      {useRoomForIcon() && !isSlim && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1 gap-1">
         <Text strong>{before ? `${name}: ${titleOf(before)}` : name}</Text>
         {showAccount && account !== '' && <Text>{account}</Text>}

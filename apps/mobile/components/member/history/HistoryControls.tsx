@@ -29,7 +29,7 @@ const ROOM_FOR_BOTH = 380
 const isStepped = ({ kind }: Period): boolean => kind === 'month' || kind === 'year'
 
 const pillLook = (isSet: boolean): string =>
-  `-my-px max-w-full flex-row items-center rounded-sheet border ${isSet ? 'border-link bg-selected' : 'border-line bg-transparent'}`
+  `-my-px max-w-full flex-row items-center rounded-sheet border ${isSet ? 'border-link bg-selected' : 'border-outline/50 bg-transparent'}`
 
 interface PillProps {
   /** For a screen reader. */

@@ -38,11 +38,11 @@ function Article({ item }: { item: NewsItem }): ReactElement {
             </View>
           </View>
         )}
-        <Text variant="caption" tone="muted">
-          Published {format.dateTime(item.publishedAt)}
-        </Text>
         <Text variant="large" selectable>
           {item.body}
+        </Text>
+        <Text variant="caption" tone="muted">
+          Published {format.dateTime(item.publishedAt)}
         </Text>
       </Card>
       {attachment && (

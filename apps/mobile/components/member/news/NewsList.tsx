@@ -10,11 +10,13 @@ import { NewsRow } from './NewsRow'
 
 const icons = { news: Newspaper, event: CalendarDays, announcement: Megaphone }
 
-function NewsList({ whenEmpty, ...header }: ListHeader & { whenEmpty: string }): ReactElement {
+function NewsList({
+  whenEmpty,
+  ...header
+}: ListHeader & { title: string; whenEmpty: string }): ReactElement {
   return (
     <RecordList
       {...header}
-      title="News & Events"
       query={useNewsList()}
       empty={{ icon: Newspaper, title: 'No news yet', message: whenEmpty }}
       renderRow={(item, href) => <NewsRow item={item} href={href} icon={icons[item.type]} />}
@@ -23,14 +25,21 @@ function NewsList({ whenEmpty, ...header }: ListHeader & { whenEmpty: string }):
 }
 
 export function NewsLayout(): ReactElement {
-  const list = <NewsList whenEmpty="Announcements and events will show here." />
+  const list = (
+    <NewsList title="News & Events" whenEmpty="Announcements and events will show here." />
+  )
   return <TwoPane base="/news" list={list} />
 }
 
 export function AdminNewsLayout(): ReactElement {
   const add = <AddButton label="New" name="New post" href="/admin/news/new" />
   const list = (
-    <NewsList back="/admin" actions={add} whenEmpty="Choose New to tell the members something." />
+    <NewsList
+      title="News"
+      back="/admin"
+      actions={add}
+      whenEmpty="Choose New to tell the members something."
+    />
   )
   return <TwoPane base="/admin/news" list={list} />
 }

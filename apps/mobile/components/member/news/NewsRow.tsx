@@ -19,7 +19,7 @@ export function NewsRow({ item, href, icon }: NewsRowProps): ReactElement {
   return (
     <ListRow
       {...{ title, href, icon }}
-      subtitle={`${newsTypeNames[type]} · ${format.dateOf(publishedAt)}`}
+      subtitle={`${newsTypeNames[type]} · ${eventDate ? 'published ' : ''}${format.dateOf(publishedAt)}`}
       badge={eventDate ? { label: `On ${eventText(eventDate, timeZone, format)}` } : undefined}
     />
   )

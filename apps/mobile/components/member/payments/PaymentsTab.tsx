@@ -52,6 +52,7 @@ function PaymentRow(props: PaymentRowProps): ReactElement {
       icon={useSlimPane() ? undefined : icon}
       title={formatMonth(month)}
       subtitle={words}
+      subtitleTone={tone === 'warning' || tone === 'debit' ? tone : 'muted'}
       status={aside ? { label: aside, tone: 'muted' } : undefined}
       value={amount === null ? undefined : <Money strong amount={amount} />}
       label={[formatMonth(month), words, aside, figures].filter(Boolean).join(', ')}

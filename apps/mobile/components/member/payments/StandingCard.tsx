@@ -36,7 +36,7 @@ function explanationOf(account: Account, payments: Payment[], format: Formats): 
   }
   if (next) {
     const arrears = isPositive(next.arrears)
-      ? `, with ${format.money(next.arrears)} of arrears`
+      ? `, including ${format.money(next.arrears)} of arrears`
       : ''
     const verb = next.isPrepared ? 'is' : 'will be'
     sentences.push(

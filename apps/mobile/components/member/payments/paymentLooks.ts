@@ -74,7 +74,7 @@ function madeUpWords({ month, madeUpIn }: Payment): string {
 /** Only the office can say whether that money was this deduction. */
 function unmatchedWords({ creditedOn, isHistory }: Payment, format: Formats): string {
   if (isHistory) return 'Recovered · may be in the opening balance'
-  return `Recovered · the same amount came in${creditedOn ? ` ${format.day(creditedOn)}` : ''}`
+  return `Recovered · the same amount came in${creditedOn ? ` on ${format.day(creditedOn)}` : ''}`
 }
 
 /** What became of a month, in a member's words. */
@@ -113,7 +113,7 @@ export function lookOf(payment: Payment, format: Formats): PaymentLook {
     case 'money_in': {
       if (due !== null)
         return { icon: ArrowDownLeft, tone: 'link', words: unmatchedWords(payment, format) }
-      const words = `Paid in${creditedOn ? ` ${format.day(creditedOn)}` : ''}`
+      const words = `Paid in${creditedOn ? ` on ${format.day(creditedOn)}` : ''}`
       return { icon: ArrowDownLeft, tone: 'credit', words }
     }
   }

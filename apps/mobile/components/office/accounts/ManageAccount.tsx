@@ -91,7 +91,7 @@ function Endings({
 export function ManageAccount({ account }: { account: HeldAccount }): ReactElement {
   const { memberId: id, memberName: fullName, membershipNo } = account
   return (
-    <SheetButton title="Edit account" label="Edit account" icon={Pencil} className="grow">
+    <SheetButton title="Edit account" label="Edit" icon={Pencil} className="grow">
       {(done) => (
         <AccountForm
           account={account}

@@ -7,7 +7,7 @@ import type { RowAction } from '@/components/ui/lists/RowFrame'
 
 export const OFFICE_ACCOUNTS = '/admin/accounts'
 
-export const officeAccountHref = ({ id }: HeldAccount): string => `${OFFICE_ACCOUNTS}/${id}`
+export const officeAccountHref = ({ id }: { id: string }): string => `${OFFICE_ACCOUNTS}/${id}`
 
 /** An account among those of many members, so it leads with its holder. */
 export function OfficeAccountRow({

@@ -7,7 +7,7 @@ import { adminSections, type AdminLink } from './sections'
 
 function Tile({ href, icon: Glyph, title, subtitle }: AdminLink): ReactElement {
   // Two to a row, or one where the text needs the room.
-  const style = { flexBasis: 150 * useTextScale(), minWidth: '40%' } as const
+  const style = { flexBasis: 140 * useTextScale(), minWidth: '40%' } as const
   return (
     <View
       style={style}

@@ -33,26 +33,26 @@ export const adminSections: Record<string, AdminLink[]> = {
   'Members and accounts': [
     link('members', Users, 'Members', 'Add, edit and give access'),
     link('accounts', Wallet, 'Accounts', 'Open, close and correct'),
-    link('schemes', Layers, 'Schemes', 'Monthly amounts and rates'),
-    link('imports', FileUp, 'Import', 'Bring in your spreadsheets'),
+    link('schemes', Layers, 'Schemes', 'Amounts and rates'),
+    link('imports', FileUp, 'Import', 'From spreadsheets'),
   ],
   'Payments and interest': [
-    link('recovery', CalendarCheck, 'Recovery sheets', 'Close a month, and see who is behind'),
+    link('recovery', CalendarCheck, 'Recovery sheets', 'Close a month'),
     link('interest', Percent, 'Interest', 'Pay interest and dividends'),
   ],
   'For members': [
-    link('applications', Send, 'Applications', 'Approve, reject or ask for more'),
-    link('news', Newspaper, 'News', 'Announcements and events'),
-    link('documents', FileText, 'Documents', 'Reports, receipts and forms'),
-    link('board', Landmark, 'Board', 'Directors and their terms'),
+    link('applications', Send, 'Applications', 'Review and decide'),
+    link('news', Newspaper, 'News', 'Notices and events'),
+    link('documents', FileText, 'Documents', 'Reports and forms'),
+    link('board', Landmark, 'Board', 'Directors and terms'),
   ],
   'For the auditor': [
-    link('reports', FileSpreadsheet, 'Reports', 'For the auditor, and the year’s end'),
-    link('batches', ListChecks, 'Posted in bulk', 'Imports, sheets and runs'),
+    link('reports', FileSpreadsheet, 'Reports', 'For the auditor'),
+    link('batches', ListChecks, 'Posted in bulk', 'Imports, sheets, runs'),
     link('corrections', PencilLine, 'Corrections', 'Every edit and deletion'),
   ],
   Society: [
-    link('settings', Settings, 'Settings', 'Name, currency and registration'),
-    link('mail', Mail, 'Mail', 'Whether codes are being sent'),
+    link('settings', Settings, 'Settings', 'Name, money, dates'),
+    link('mail', Mail, 'Mail', 'Codes sent by e-mail'),
   ],
 }

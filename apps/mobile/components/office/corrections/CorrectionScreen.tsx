@@ -10,12 +10,12 @@ import { useFormat } from '@/hooks/ui/useFormat'
 import { useCorrection } from '@/hooks/data/useOffice'
 import { CORRECTIONS } from './CorrectionsLayout'
 
-function EntryCard({ title, entry }: { title: string; entry: Entry | null }): ReactNode {
+function EntryCard({ entry }: { entry: Entry | null }): ReactNode {
   const format = useFormat()
   if (!entry) return null
   return (
     <>
-      <SectionLabel title={title} />
+      <SectionLabel title="The entry as it was" />
       <RowGroup>
         {Object.entries(fieldsOf(entry, format, (text) => text ?? 'None')).map(([label, value]) => (
           <DetailRow key={label} label={label} value={value} />
@@ -43,8 +43,7 @@ export function CorrectionScreen(): ReactElement {
                 />
               )}
             </RowGroup>
-            <EntryCard title="Before" entry={correction.before} />
-            <EntryCard title="After" entry={correction.after} />
+            <EntryCard entry={correction.before} />
           </>
         )}
       </QueryState>

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import type { HeldAccount, Member } from '@coop/contracts'
 import { accountRules, toDecimal, toMinor } from '@coop/domain'
-import { isActive } from '@/components/member/accounts/accountLooks'
+import { activeAccounts, isActive } from '@/components/member/accounts/accountLooks'
 import { AccountRow } from '@/components/member/accounts/AccountRow'
 import { YearStatement } from '@/components/member/statements/YearStatement'
 import { SheetButton } from '@/components/office/admin/SheetButton'
@@ -40,7 +40,7 @@ export function MemberAccounts({ member }: { member: Member }): ReactElement {
             <Text tone="muted">No scheme accounts yet.</Text>
           ) : (
             <RowGroup>
-              {rows.map((account) => (
+              {[...activeAccounts(rows), ...rows.filter((row) => !isActive(row))].map((account) => (
                 <AccountRow key={account.id} account={account} href={officeAccountHref(account)} />
               ))}
             </RowGroup>

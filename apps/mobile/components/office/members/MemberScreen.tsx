@@ -48,7 +48,7 @@ export function MemberScreen(): ReactElement {
   return (
     <Screen
       title={member?.fullName ?? 'Member'}
-      subtitle={member && `Membership number ${member.membershipNo}`}
+      subtitle={member && `Member ${member.membershipNo}`}
       back="/admin/members"
       narrow
       actions={
