@@ -1,5 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import type { ReactElement, ReactNode } from 'react'
+import { useWindowDimensions } from 'react-native'
 import type { Account, Payment } from '@coop/contracts'
 import { formatMonth } from '@coop/domain'
 import { BehindNote } from '@/components/member/history/BehindNote'
@@ -12,6 +13,9 @@ import { useScreenData, type Loadable } from '@/hooks/data/useScreenData'
 import type { Formats } from '@/lib/format'
 import { asideOf, isZero, lookOf } from './paymentLooks'
 import { StandingCard } from './StandingCard'
+
+/** About how tall the header, the tabs, the standing and the bar are, and a month's row. */
+const HEIGHTS = { above: 340, row: 61 }
 
 interface PaymentsTabProps {
   account: Account
@@ -66,10 +70,12 @@ export function PaymentsTab({ account, balance, header, hrefOf }: PaymentsTabPro
   const { revision = account.revision } = payments.firstPage ?? {}
   useKeptInStep(paymentsKey(account.id), revision, account)
   useScreenData(balance)
+  const { height } = useWindowDimensions()
   const [newest] = payments.items ?? []
   return (
     <PagedList
       query={payments}
+      firstRows={Math.max(1, Math.ceil((height - HEIGHTS.above) / HEIGHTS.row))}
       header={
         <>
           {header}
