@@ -33,6 +33,9 @@ test('Home shows four accounts at once, and the eye hides every amount @phone', 
   await expect(app.row(/^Surety Loan/)).toContainText('••••••')
   await app.button('Show balances').click()
   await expect(app.row(/^Surety Loan/)).toContainText('₹600.00')
+
+  await app.row(/^Fixed Deposit/).click()
+  await expect(app.text(/^Matures in \d+ months$/)).toBeVisible()
 })
 
 test('last year’s interest stands in until this year has some, and a loan is listed last @phone', async ({

@@ -23,6 +23,17 @@ function lostTexts({ page }: App) {
   })
 }
 
+async function shrinkTo320(app: App, textSize: string) {
+  await app.page.setViewportSize({ width: 320, height: 844 })
+  await app.page.addInitScript((size) => {
+    addEventListener(
+      'readystatechange',
+      () => (document.documentElement.style.fontSize = size),
+      true
+    )
+  }, textSize)
+}
+
 const cases = [
   { name: '200% text', textSize: '200%' },
   { name: 'usual text', textSize: '100%' },
@@ -47,14 +58,7 @@ for (const { name, textSize } of cases) {
     const director = await society.admin.api.board.create({
       body: { name: fullName, position: 'Chair', termFrom: '2025-04-01' },
     })
-    await app.page.setViewportSize({ width: 320, height: 844 })
-    await app.page.addInitScript((size) => {
-      addEventListener(
-        'readystatechange',
-        () => (document.documentElement.style.fontSize = size),
-        true
-      )
-    }, textSize)
+    await shrinkTo320(app, textSize)
 
     const screens = {
       '/': 'Salary recovery',
@@ -69,5 +73,21 @@ for (const { name, textSize } of cases) {
       await expect(app.text(shown)).toBeVisible()
       await expect.poll(() => lostTexts(app), path).toEqual([])
     }
+  })
+
+  test(`an entry’s working fits 320 wide with ${name} @phone`, async ({ app, society }) => {
+    const member = await society.addMember()
+    const { id, schemeId } = await society.openAccount(member.member.id)
+    await society.post(id, '2025-04-01', '136395.17')
+    const span = { fromMonth: '2025-04', toMonth: '2025-09', date: '2025-09-30' }
+    await society.admin.api.interest.run({
+      body: { ...span, schemeId, category: 'interest', ratePercent: '7.25', method: 'daily' },
+    })
+    await shrinkTo320(app, textSize)
+    await app.signIn(member)
+    await app.row(/^Interest, /).click()
+    await app.button('How was this worked out?').click()
+    await expect(app.page.getByRole('group', { name: /^May 2025/ })).toBeVisible()
+    await expect.poll(() => lostTexts(app)).toEqual([])
   })
 }

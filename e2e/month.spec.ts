@@ -237,7 +237,7 @@ test('a member sees what is behind, what was made up and a loan’s schedule, of
   await app.tab('Details').click()
   await expect(app.heading('9 instalments left')).toBeVisible()
   await expect(
-    app.page.getByRole('group', { name: '₹1,090.00 to pay, Interest ₹90.00 · ₹8,000.00 left' })
+    app.page.getByRole('group', { name: 'Interest ₹90.00, To pay ₹1,090.00, Left ₹8,000.00' })
   ).toBeVisible()
   await app.expectAccessible()
 })

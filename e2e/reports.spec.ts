@@ -23,7 +23,7 @@ test('the auditor reads a year by scheme, by member and by day, and takes its fi
 }) => {
   await memberWithYear(society)
   await app.signIn(society.admin, '/admin')
-  await app.row('For the auditor').click()
+  await app.row('Totals and files').click()
   await choosePeriod(app, YEAR)
   await expect(app.text('₹12,402.66')).toBeVisible()
   await expect(app.text('₹17,702.66')).toBeVisible()

@@ -21,7 +21,7 @@ export function line(label: string, max: number): z.ZodString {
 
 /** Required text that may have line breaks. */
 export function prose(label: string, max: number): z.ZodString {
-  return boundedText(label, max, NOT_IN_PROSE).min(1, `${label} is required`)
+  return boundedText(label, max, NOT_IN_PROSE).min(1, `${label} can't be left empty`)
 }
 
 /** Lets a field be left out (no change), or be null or blank (both mean none). */

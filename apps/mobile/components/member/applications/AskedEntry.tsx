@@ -22,11 +22,12 @@ export function EntryCard({ entry, href }: EntryCardProps): ReactElement {
     <RowGroup>
       <ListRow
         href={href}
-        title={description ?? kindNames[kind]}
-        subtitle={`${schemeName} · ${accountNo}`}
+        title={description ?? 'Entry'}
+        subtitle={`${format.date(date)}\n${schemeName} · ${accountNo}`}
         status={reference ? { label: `Ref. ${reference}`, tone: 'muted' } : undefined}
-        value={<Money strong amount={amount} kind={kind} />}
-        note={format.date(date)}
+        value={<Money strong amount={amount} tone={kind} />}
+        // A word in place of a sign, which would mislead on a loan.
+        note={kindNames[kind]}
       />
     </RowGroup>
   )

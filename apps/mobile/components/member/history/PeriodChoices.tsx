@@ -88,7 +88,7 @@ export function PeriodChoices(props: PeriodProps): ReactElement {
           <ChoiceRow
             key={title}
             title={title}
-            subtitle={captionOf(choice)}
+            subtitle={captionOf(choice) === title ? undefined : captionOf(choice)}
             chosen={nameOf(choice) === nameOf(period)}
             onPress={() => onChange(choice)}
           />

@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from 'react'
-import { messages, type Account, type Transaction, type TransactionDetail } from '@coop/contracts'
+import {
+  messages,
+  type Account,
+  type HeldAccount,
+  type Transaction,
+  type TransactionDetail,
+} from '@coop/contracts'
 import { accountRules, formatMonth, shownBalance } from '@coop/domain'
 import { Screen } from '@/components/layout'
 import { AskAboutEntryButton } from '@/components/member/applications/AskAboutEntryButton'
@@ -53,7 +59,8 @@ function Headline({ row, account: { type } }: EntryProps): ReactElement {
   )
 }
 
-function Facts({ row, account }: EntryProps): ReactElement {
+/** `holder` is for the office, which reads many members' entries. */
+function Facts({ row, account, holder }: EntryProps & { holder?: HeldAccount }): ReactElement {
   const format = useFormat()
   const { type, schemeName, accountNo } = account
   const { isSavings, categoryNames } = accountRules[type]
@@ -67,6 +74,9 @@ function Facts({ row, account }: EntryProps): ReactElement {
         <DetailRow label="Kind" value={kindNames[row.kind]} />
         <DetailRow label="Category" value={categoryNames[row.category]} />
         {row.forMonth && <DetailRow label="For salary month" value={formatMonth(row.forMonth)} />}
+        {holder && (
+          <DetailRow label="Member" value={`${holder.memberName} · ${holder.membershipNo}`} />
+        )}
         <DetailRow label="Account" value={`${schemeName} · ${accountNo}`} />
         {row.reference !== null && <DetailRow label="Reference" value={row.reference} />}
         {row.sheetId !== null && <DetailRow label="Source" value="Recovery sheet" />}
@@ -142,7 +152,7 @@ export function TransactionView(props: TransactionViewProps): ReactElement {
                 ))}
               </RowGroup>
             )}
-            <Facts {...entry} />
+            <Facts {...entry} holder={children && detail?.account} />
             <ReceiptButton transaction={entry.row} />
             {isOwn && !children && <AskAboutEntryButton transactionId={transactionId} />}
             <Trail detail={detail} loading={isFetching} />

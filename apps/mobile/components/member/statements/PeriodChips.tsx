@@ -1,11 +1,19 @@
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
-import { formatRange, isInRange, rangeOf, type CalendarDate, type DateRange } from '@coop/domain'
+import {
+  ALL_TIME,
+  formatRange,
+  isInRange,
+  rangeOf,
+  type CalendarDate,
+  type DateRange,
+} from '@coop/domain'
 import { PeriodChoices, type PeriodProps } from '@/components/member/history/PeriodChoices'
 import { Chips, Notice, Sheet, Text } from '@/components/ui'
 import { useIdentity } from '@/hooks/data/useIdentity'
 import { useYearChoices } from '@/hooks/ui/useYearChoices'
 
+const ALL = 'All time'
 const OTHER = 'Other'
 
 export const hasBegun = ({ from }: DateRange, today: CalendarDate): boolean =>
@@ -21,27 +29,29 @@ export function PeriodChips(props: PeriodProps): ReactElement {
   const { period, lifetime, onChange } = props
   const { dateOrder } = useIdentity().society
   const [choosing, setChoosing] = useState(false)
-  const years = new Map(useYearChoices(lifetime))
+  const usual = new Map(useYearChoices(lifetime))
+  // An account has a first day, and its statement opens on all of its time.
+  if (lifetime.from) usual.set(ALL, ALL_TIME)
   const range = rangeOf(period)
   const nameOf = (dates: DateRange): string => formatRange(dates, dateOrder)
   const [chosen = OTHER] =
-    [...years].find(([, year]) => nameOf(rangeOf(year)) === nameOf(range)) ?? []
+    [...usual].find(([, each]) => nameOf(rangeOf(each)) === nameOf(range)) ?? []
   const choose = (title: string): void => {
-    const year = years.get(title)
-    if (year) onChange(year)
+    const named = usual.get(title)
+    if (named) onChange(named)
     else setChoosing(true)
   }
   return (
     <View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
       <Chips
         label="Period"
-        options={[...years.keys(), OTHER].map((value) => ({ value, label: value }))}
+        options={[...usual.keys(), OTHER].map((value) => ({ value, label: value }))}
         value={chosen}
         onChange={choose}
       />
       {hasBegun(range, lifetime.to) ? (
         <Text variant="large" strong aria-live="polite" className="max-w-full">
-          {nameOf(soFar(range, lifetime.to))}
+          {nameOf(chosen === ALL ? lifetime : soFar(range, lifetime.to))}
         </Text>
       ) : (
         <View className="w-full">

@@ -42,12 +42,12 @@ export const adminSections: Record<string, AdminLink[]> = {
   ],
   'For members': [
     link('applications', Send, 'Applications', 'Review and decide'),
-    link('news', Newspaper, 'News', 'Notices and events'),
+    link('news', Newspaper, 'News', 'Tell the members'),
     link('documents', FileText, 'Documents', 'Reports and forms'),
     link('board', Landmark, 'Board', 'Directors and terms'),
   ],
   'For the auditor': [
-    link('reports', FileSpreadsheet, 'Reports', 'For the auditor'),
+    link('reports', FileSpreadsheet, 'Reports', 'Totals and files'),
     link('batches', ListChecks, 'Posted in bulk', 'Imports, sheets, runs'),
     link('corrections', PencilLine, 'Corrections', 'Every edit and deletion'),
   ],
