@@ -111,7 +111,11 @@ test('a transfer, a fee, the lock and a reversal are one action each, and all on
   await app.page.goto('/admin')
   await app.row('Lock the books').click()
   await app.fill({ 'Locked through': '31032026' })
+  // Turning the device keeps the form.
+  const size = app.page.viewportSize()!
+  await app.page.setViewportSize({ width: app.isWide() ? 600 : 844, height: 600 })
   await app.answer('Lock the books')
+  await app.page.setViewportSize(size)
   await expect(app.row('Books locked through 31 Mar 2026')).toBeVisible()
 
   await app.page.goto(`/admin/accounts/${thrift.id}`)

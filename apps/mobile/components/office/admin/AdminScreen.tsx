@@ -5,7 +5,7 @@ import type { Overview } from '@coop/contracts'
 import { accountRules, countOf } from '@coop/domain'
 import { Screen } from '@/components/layout'
 import { BooksLock } from '@/components/office/society/BooksLock'
-import { Button, Hero, QueryState, SectionLabel } from '@/components/ui'
+import { Button, Hero, QueryState } from '@/components/ui'
 import { useBreakpoint } from '@/hooks/ui/useBreakpoint'
 import { useIdentity } from '@/hooks/data/useIdentity'
 import { useOverview } from '@/hooks/data/useOffice'
@@ -37,6 +37,7 @@ export function AdminScreen(): ReactElement {
   const { society } = useIdentity()
   const { isWide } = useBreakpoint()
   const overview = useOverview()
+  const schemes = overview.data?.schemes ?? []
   return (
     <Screen
       title="Admin"
@@ -53,16 +54,13 @@ export function AdminScreen(): ReactElement {
     >
       <Columns
         left={<QueryState query={overview}>{(data) => <Figures overview={data} />}</QueryState>}
-        right={<SectionTiles />}
-        underLeft={
-          !!overview.data?.schemes.length && (
-            <>
-              <SectionLabel title="The books" />
-              <BooksLock />
-              <SchemeTotals schemes={overview.data.schemes} />
-            </>
-          )
+        right={
+          <>
+            <SectionTiles />
+            {schemes.length > 0 && <BooksLock />}
+          </>
         }
+        underLeft={schemes.length > 0 && <SchemeTotals schemes={schemes} />}
       />
     </Screen>
   )

@@ -11,7 +11,7 @@ export function useTwoColumns(): boolean {
 interface ColumnsProps {
   left: ReactNode
   right: ReactNode
-  /** In one column this comes last. */
+  /** In one column this comes last. It starts afresh as the device turns, so it holds no form. */
   underLeft?: ReactNode
 }
 
