@@ -49,6 +49,7 @@ test('when a file fails, the form says what has gone out and can take it back @p
   const { applications, news } = society.admin.api
   await app.signIn(society.admin, '/applications/new')
   await app.fill({ Subject: 'Roof repair', Details: 'I need 60,000' })
+  await app.page.getByRole('radio', { name: 'Loan' }).click()
   await app.chooseFile('quote.pdf', samplePdf())
   await app.button('Submit').click()
   await expect(app.button('Retry upload')).toBeVisible()

@@ -23,7 +23,10 @@ import { FormNotice } from './FormNotice'
 
 const typeOptions = applicationTypes.map((value) => ({ value, label: applicationTypeNames[value] }))
 
-const formSchema = newApplicationSchema.extend({ attachments: z.custom<AttachmentsDraft>() })
+const formSchema = newApplicationSchema.extend({
+  type: z.enum(applicationTypes, 'Choose a type'),
+  attachments: z.custom<AttachmentsDraft>(),
+})
 
 function roomLeft(details: string): string {
   const left = MAX_DETAILS_LENGTH - details.length
@@ -31,7 +34,7 @@ function roomLeft(details: string): string {
 }
 
 interface ApplicationFormProps {
-  start: NewApplication
+  start: Partial<NewApplication>
   /** The one that is being edited. */
   application?: Application
   /** Above the fields. */
@@ -95,7 +98,7 @@ export function NewApplicationScreen(): ReactElement {
       {transactionId ? (
         <EntryQuestion key={transactionId} transactionId={transactionId} />
       ) : (
-        <ApplicationForm start={{ type: 'loan', subject: '', details: '' }} />
+        <ApplicationForm start={{ subject: '', details: '' }} />
       )}
     </NewRecordScreen>
   )

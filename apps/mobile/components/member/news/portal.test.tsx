@@ -108,6 +108,7 @@ test('check 8, Application review: a rejection needs a remark, which the member 
   const society = await server.addSociety()
   const member = await society.addMember()
   await openApp({ as: member, path: '/applications/new' })
+  await press('Loan')
   await fill({ Subject: 'Roof repair', Details: 'Over two years.' })
   expect(camera.timesAsked).toBe(0)
   willPick({ name: 'IMG_1.png', mimeType: 'image/png', bytes: samplePhoto(3 * 2 ** 20) })
@@ -134,6 +135,7 @@ test('check 8, Application review: a rejection needs a remark, which the member 
 test('a refused camera still leaves PDF, and a lost answer doubles nothing', async () => {
   const member = await (await server.addSociety()).addMember()
   await openApp({ as: member, path: '/applications/new' })
+  await press('Loan')
   await fill({ Subject: 'New address', Details: 'I have moved.' })
   camera.allowed = false
   await press('Take photo')

@@ -37,7 +37,7 @@ export function Chips<Value>(props: ChoiceProps<Value> & { disabled?: boolean })
             className="min-h-11 max-w-full justify-center rounded-sheet py-1 active:opacity-70"
           >
             <View
-              className={`min-h-9 min-w-11 items-center justify-center rounded-sheet border px-3.5 py-1 ${checked ? 'border-primary bg-primary' : 'border-outline/50 bg-card'}`}
+              className={`min-h-9 min-w-11 items-center justify-center rounded-sheet border px-3 py-1 ${checked ? 'border-primary bg-primary' : 'border-outline/50 bg-card'}`}
             >
               <Text strong={checked} tone={props.disabled && !checked ? 'muted' : 'ink'}>
                 {label}
