@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
 import { writeAnswers } from '@coop/contracts'
 import type { Answers, OfficeSheet, OfficeSheetDetail, SheetOutcome } from '@coop/contracts'
 import type { SheetPosting, SignedLink, UploadOutcome } from '@coop/contracts'
@@ -39,9 +39,14 @@ export function payrollLink(id: string): Promise<SignedLink> {
 }
 
 export function usePrepareSheet(): Write<Month, OfficeSheetDetail> {
-  return useWrite((month: Month) => api.recovery.prepare({ body: { month }, timeoutMs }), {
-    done: 'Sheet prepared',
-  })
+  const client = useQueryClient()
+  const prepare = async (month: Month): Promise<OfficeSheetDetail> => {
+    const sheet = await api.recovery.prepare({ body: { month }, timeoutMs })
+    // Its screen opens next, and need not wait for the same answer again.
+    client.setQueryData(['officeSheets', sheet.id], sheet)
+    return sheet
+  }
+  return useWrite(prepare, { done: 'Sheet prepared' })
 }
 
 export function useAllRecovered(id: string): Write<void, SheetOutcome> {

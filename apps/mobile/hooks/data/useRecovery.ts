@@ -4,9 +4,10 @@ import {
   type InfiniteData,
   type UseQueryResult,
 } from '@tanstack/react-query'
+import { useEffect } from 'react'
 import type { OwnSheet, Page, RecoveryRow } from '@coop/contracts'
 import { api } from './api'
-import { usePagedQuery, type Paged } from './usePagedQuery'
+import { pagedOptions, usePagedQuery, type Paged, type PagedSource } from './usePagedQuery'
 
 const sheetsKey = ['recovery', 'list']
 
@@ -34,15 +35,27 @@ export interface RowFilter {
   only?: 'outstandingOnly' | 'exceptionsOnly'
 }
 
-export function useSheetRows(id: string, { q, only }: RowFilter): Paged<RecoveryRow> {
+function rowsSource(id: string, { q, only }: RowFilter): PagedSource<Page<RecoveryRow>> {
   const query = { q: q || undefined, ...(only && { [only]: true }) }
-  const rows = usePagedQuery({
+  return {
     queryKey: ['recovery', id, 'rows', query],
     persist: q === '',
     keepPrevious: true,
     fetchPage: ({ cursor, signal }) =>
       api.recovery.rows({ params: { id }, query: { ...query, cursor }, signal }),
-  })
+  }
+}
+
+/** Asks for the first rows together with their sheet, and not after it has been drawn. */
+export function useRowsAhead(id: string): void {
+  const client = useQueryClient()
+  useEffect(() => {
+    void client.prefetchInfiniteQuery(pagedOptions(rowsSource(id, { q: '' })))
+  }, [client, id])
+}
+
+export function useSheetRows(id: string, filter: RowFilter): Paged<RecoveryRow> {
+  const rows = usePagedQuery(rowsSource(id, filter))
   // Rows may stay while a search loads, but never under another month's heading.
   const ofAnotherSheet = rows.items?.[0] !== undefined && rows.items[0].sheetId !== id
   return ofAnotherSheet ? { ...rows, items: undefined, hasMore: false } : rows

@@ -21,6 +21,7 @@ import {
 } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import { nextSheetLink, useOfficeSheet } from '@/hooks/data/useOfficeSheets'
+import { useRowsAhead } from '@/hooks/data/useRecovery'
 import { useIsLocked } from '@/hooks/ui/useIsLocked'
 import { isGone } from '@/lib/errors'
 import { AllRows } from '@/components/member/recovery/SheetRows'
@@ -177,6 +178,7 @@ function OfficeSheetView({ sheet }: { sheet: OfficeSheetDetail }): ReactElement 
 export function OfficeSheetScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>()
   const query = useOfficeSheet(id)
+  useRowsAhead(id)
   const format = useFormat()
   const { data } = query
   return (
