@@ -129,6 +129,8 @@ test('after Enter on an empty box, nothing is posted until the clerk says what i
   const books = await openPile(app, society)
   // An amount left out, Enter twice after an amount and after a number, and a number left out.
   await app.page.keyboard.type('27\n\n127\n50\n\n277\n\n7\n\n27\n4210\n1,000\n7\n')
+  await app.page.keyboard.press('Shift+Tab')
+  await expect(app.button('Remove these slips')).toBeFocused()
   await expect(app.text('Not posted: Enter was pressed with no amount for 27')).toBeVisible()
   await expect(app.text('Account 27: amount 127')).toBeVisible()
   await expect(app.text('Account 127: amount 50')).toBeVisible()
@@ -145,6 +147,21 @@ test('after Enter on an empty box, nothing is posted until the clerk says what i
   await expect(app.text('Just posted: 4')).toBeVisible()
   await expect(app.text('To check: 2')).toBeVisible()
   expect(await books()).toEqual({ 7: ['8.00'], 127: ['50.00'], 277: ['7.00'], 4210: ['1000.00'] })
+})
+
+test('keys typed without looking never answer the question about an empty box @tablet', async ({
+  app,
+  society,
+}) => {
+  const { keyboard } = app.page
+  const books = await openPile(app, society)
+  await keyboard.type('27\n\n127\n50')
+  for (const key of ['Tab', 'Tab', 'Enter', 'Enter']) await keyboard.press(key)
+  await expect(app.field('Anything more that you type waits too')).toBeFocused()
+  await app.button('I left out the amount').dblclick()
+  await expect(app.text('Just posted: 1')).toBeVisible()
+  await expect(app.text('Not posted: Enter was pressed with no account')).toBeVisible()
+  expect(await books()).toEqual({ 127: ['50.00'] })
 })
 
 test('Tab goes from the account to the amount, with or without a list @tablet', async ({

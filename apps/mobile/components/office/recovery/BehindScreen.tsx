@@ -57,20 +57,22 @@ export function BehindScreen(): ReactElement {
                 caption={countOf(firstPage.count, 'account')}
               />
             )}
-            <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-              <Stretch from={200}>
-                <SchemeFilter
-                  value={filter.schemeId}
-                  onChange={(schemeId) => setFilter({ ...filter, schemeId })}
+            {(firstPage?.count !== 0 || !!filter.schemeId) && (
+              <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+                <Stretch from={200}>
+                  <SchemeFilter
+                    value={filter.schemeId}
+                    onChange={(schemeId) => setFilter({ ...filter, schemeId })}
+                  />
+                </Stretch>
+                <Chips
+                  label="Order"
+                  options={orders}
+                  value={filter.order}
+                  onChange={(order) => setFilter({ ...filter, order })}
                 />
-              </Stretch>
-              <Chips
-                label="Order"
-                options={orders}
-                value={filter.order}
-                onChange={(order) => setFilter({ ...filter, order })}
-              />
-            </View>
+              </View>
+            )}
           </>
         }
       />

@@ -6,7 +6,10 @@ import { useMembersReport, useSchemesReport, type AuditReport } from '@/hooks/da
 import { AuditDownloads, type ReportTabProps } from './AuditDownloads'
 import { FigureList, type FigureLine } from './FigureList'
 
-const NO_ACCOUNTS = { title: 'No accounts in this period', message: 'Choose a later period.' }
+const NO_ACCOUNTS = {
+  title: 'No accounts in this period',
+  message: 'Open or import accounts, or choose a later period.',
+}
 const bookOptions = books.map((value) => ({ value, label: bookNames[value] }))
 
 interface BookView {

@@ -1,15 +1,19 @@
-import { useState, type ReactElement } from 'react'
-import type { TextInputKeyPressEvent } from 'react-native'
+import { useRef, useState, type ReactElement } from 'react'
+import { View, type TextInput, type TextInputKeyPressEvent } from 'react-native'
 import { Button, Card, FieldFrame, Input, Notice, Text, verbatim } from '@/components/ui'
 import { GAP, readWords, type Reading } from './gaps'
 
+/** The second half of a double click must not answer the next question unseen. */
+const DOUBLE_CLICK_MS = 500
+
 interface ReadingProps {
+  disabled: boolean
   label: string
   reading: Reading
   onChoose: (reading: Reading) => void
 }
 
-function ReadingCard({ label, reading, onChoose }: ReadingProps): ReactElement {
+function ReadingCard({ reading, onChoose, ...button }: ReadingProps): ReactElement {
   const { pairs, rest } = reading
   const lines = pairs.map(
     ([number, amount]) =>
@@ -20,7 +24,7 @@ function ReadingCard({ label, reading, onChoose }: ReadingProps): ReactElement {
   else if (next) lines.push(`Account ${next}: you type its amount next`)
   return (
     <Card className="gap-2">
-      <Button label={label} onPress={() => onChoose(reading)} />
+      <Button {...button} onPress={() => onChoose(reading)} />
       <Text>{lines.join('\n') || 'Nothing to post'}</Text>
     </Card>
   )
@@ -36,6 +40,8 @@ interface GapQuestionProps {
 /** Takes the form's place, and keeps the keys of a clerk who has not looked up yet. */
 export function GapQuestion({ words, onWords, onAnswer }: GapQuestionProps): ReactElement {
   const [text, setText] = useState('')
+  const [justAnswered, setJustAnswered] = useState(false)
+  const input = useRef<TextInput>(null)
   const typed = text.trim() ? [...words, text.trim()] : words
   const endWord = (): void => {
     // A key that is held down makes one gap.
@@ -44,12 +50,15 @@ export function GapQuestion({ words, onWords, onAnswer }: GapQuestionProps): Rea
   }
   const onKeyPress = (event: TextInputKeyPressEvent): void => {
     const { key, shiftKey }: { key: string; shiftKey?: boolean } = event.nativeEvent
-    if (key !== 'Tab' || shiftKey || text === '') return
+    if (key !== 'Tab' || shiftKey) return
     event.preventDefault()
     endWord()
   }
   const answer = (reading: Reading): void => {
     setText('')
+    setJustAnswered(true)
+    setTimeout(() => setJustAnswered(false), DOUBLE_CLICK_MS)
+    input.current?.focus()
     onAnswer(reading)
   }
   const [missing, where] = words[0] ? ['amount', ` for ${words[0]}`] : ['account', '']
@@ -60,34 +69,42 @@ export function GapQuestion({ words, onWords, onAnswer }: GapQuestionProps): Rea
         kind="error"
         message={`Not posted: Enter was pressed with no ${missing}${where}. Choose what you meant. The slips under that button are then posted.`}
       />
-      <FieldFrame label={label}>
-        <Input
-          {...verbatim}
-          aria-label={label}
-          value={text}
-          onChangeText={setText}
-          onKeyPress={onKeyPress}
-          onSubmitEditing={endWord}
-          blurOnSubmit={false}
-          autoComplete="off"
-          autoFocus
-        />
-      </FieldFrame>
-      <ReadingCard
-        label="I pressed Enter twice"
-        reading={readWords(typed, 'pressedTwice')}
-        onChoose={answer}
-      />
-      <ReadingCard
-        label={`I left out the ${missing}`}
-        reading={readWords(typed, 'leftOut')}
-        onChoose={answer}
-      />
-      <Button
-        label="Remove these slips"
-        variant="quiet"
-        onPress={() => answer({ pairs: [], rest: [] })}
-      />
+      {/* The box is last in the Tab order, so Shift+Tab reaches the answers and Tab never does. */}
+      <View className="flex-col-reverse gap-4">
+        <View className="gap-4">
+          <ReadingCard
+            label="I pressed Enter twice"
+            reading={readWords(typed, 'pressedTwice')}
+            onChoose={answer}
+            disabled={justAnswered}
+          />
+          <ReadingCard
+            label={`I left out the ${missing}`}
+            reading={readWords(typed, 'leftOut')}
+            onChoose={answer}
+            disabled={justAnswered}
+          />
+          <Button
+            label="Remove these slips"
+            variant="quiet"
+            onPress={() => answer({ pairs: [], rest: [] })}
+          />
+        </View>
+        <FieldFrame label={label}>
+          <Input
+            {...verbatim}
+            inputRef={input}
+            aria-label={label}
+            value={text}
+            onChangeText={setText}
+            onKeyPress={onKeyPress}
+            onSubmitEditing={endWord}
+            blurOnSubmit={false}
+            autoComplete="off"
+            autoFocus
+          />
+        </FieldFrame>
+      </View>
     </>
   )
 }
