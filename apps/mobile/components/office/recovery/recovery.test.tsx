@@ -65,6 +65,6 @@ test('a month whose amount came in by another way does not read as uncredited', 
   await society.admin.api.accounts.update({ params: { id }, body: { status: 'closed' } })
   await openApp({ as: member, path: `/accounts/${id}` })
   await press('Payments')
-  await see(/^Recovered · the same amount came in 31 Mar/)
+  await see(/^Recovered · the same amount came in on 31 Mar/)
   await see('₹1,000.00 less than was due')
 })
