@@ -2,13 +2,14 @@ import { QueryClientProvider } from '@tanstack/react-query'
 import { Stack, ThemeProvider } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { EmptyState } from '@/components/ui/states/EmptyState'
 import { Overlays } from '@/components/ui/overlays/Overlays'
 import { ToastBar } from '@/components/ui/overlays/ToastBar'
 import { useAutoLock } from '@/hooks/ui/useAppLock'
 import { useStartUp } from '@/hooks/data/useStartUp'
+import { WindowContext } from '@/hooks/ui/useWindow'
 import { serverProblem } from '@/lib/serverUrl'
 import { useSession } from '@/store/session'
 import { Covered } from './Covered'
@@ -40,19 +41,21 @@ export function RootLayout(): ReactElement {
   return (
     <QueryClientProvider client={queryClient}>
       <ThemeProvider value={navigationTheme}>
-        <View className="flex-1 bg-page" style={{ paddingLeft: left, paddingRight: right }}>
-          <StatusBar style="light" />
-          <Covered
-            when={locked}
-            className="flex-1 justify-center"
-            style={{ opacity: locked ? 0 : 1 }}
-          >
-            {ready && <Routes />}
-          </Covered>
-          {signedOut && <ToastBar inset={bottom} />}
-          <LinkAfterSignIn />
-          <Overlays id="app" />
-        </View>
+        <WindowContext value={useWindowDimensions()}>
+          <View className="flex-1 bg-page" style={{ paddingLeft: left, paddingRight: right }}>
+            <StatusBar style="light" />
+            <Covered
+              when={locked}
+              className="flex-1 justify-center"
+              style={{ opacity: locked ? 0 : 1 }}
+            >
+              {ready && <Routes />}
+            </Covered>
+            {signedOut && <ToastBar inset={bottom} />}
+            <LinkAfterSignIn />
+            <Overlays id="app" />
+          </View>
+        </WindowContext>
       </ThemeProvider>
     </QueryClientProvider>
   )

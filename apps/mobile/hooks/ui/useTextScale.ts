@@ -1,6 +1,6 @@
-import { useWindowDimensions } from 'react-native'
+import { useWindow } from './useWindow'
 
 /** How much larger than usual the person has set their text: 2 for 200%. */
 export function useTextScale(): number {
-  return useWindowDimensions().fontScale
+  return useWindow().fontScale
 }

@@ -1,7 +1,6 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useMemo, type ReactElement, type ReactNode } from 'react'
-import { useWindowDimensions } from 'react-native'
 import type { Account } from '@coop/contracts'
 import { ALL_TIME } from '@coop/domain'
 import { Button, PagedList, TableHeader, type EmptyStateProps } from '@/components/ui'
@@ -9,6 +8,7 @@ import { useFormat } from '@/hooks/ui/useFormat'
 import type { HistoryRows } from '@/hooks/data/useHistoryRows'
 import { useHome } from '@/hooks/data/useHome'
 import { useTextRoom } from '@/hooks/ui/usePane'
+import { useWindow } from '@/hooks/ui/useWindow'
 import { ledgerColumns, LedgerRow } from './LedgerRow'
 import type { Filters } from './useFilters'
 
@@ -63,7 +63,7 @@ export function HistoryList(props: HistoryListProps): ReactElement {
   // Nothing is new in an account that is not the reader's own.
   const seen = useHome().data?.unseen.seenRevisions[id] ?? Infinity
   const room = useTextRoom()
-  const { height } = useWindowDimensions()
+  const { height } = useWindow()
   const columns = useMemo(
     () => (room >= WIDE_PANE ? ledgerColumns(items ?? [], type, room, format) : null),
     [items, type, room, format]

@@ -6,11 +6,14 @@ import { Text } from './Text'
 export function Badge({ label, tone = 'link' }: { label: string; tone?: Tone }): ReactElement {
   return (
     <View className="max-w-full flex-row">
-      <View className="shrink rounded-control px-2 py-0.5" style={{ backgroundColor: tint(tone) }}>
-        <Text variant="caption" tone={tone}>
-          {label}
-        </Text>
-      </View>
+      <Text
+        variant="caption"
+        tone={tone}
+        className="shrink rounded-control px-2 py-0.5"
+        style={{ backgroundColor: tint(tone) }}
+      >
+        {label}
+      </Text>
     </View>
   )
 }

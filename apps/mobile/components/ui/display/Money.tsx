@@ -13,10 +13,10 @@ interface MoneyProps extends Omit<TextProps, 'children'> {
   kind?: 'credit' | 'debit'
 }
 
-export function Money({ amount, kind, style, ...rest }: MoneyProps): ReactElement {
+export function Money({ amount, kind, ...rest }: MoneyProps): ReactElement {
   const format = useFormat()
   return (
-    <Text tone={kind} style={[{ fontVariant: ['tabular-nums'] }, style]} {...rest}>
+    <Text tone={kind} figures {...rest}>
       {kind ? format.signedMoney(amount, kind) : format.money(amount)}
     </Text>
   )

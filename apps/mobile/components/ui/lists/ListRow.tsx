@@ -99,7 +99,7 @@ export function ListRow(props: ListRowProps): ReactElement {
           <View className="ml-auto max-w-full items-end gap-0.5">
             {typeof value === 'string' ? <Text strong>{value}</Text> : value}
             {note !== undefined && (
-              <Text variant="caption" tone="muted" style={{ fontVariant: ['tabular-nums'] }}>
+              <Text variant="caption" tone="muted" figures>
                 {note}
               </Text>
             )}
