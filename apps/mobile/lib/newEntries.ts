@@ -1,4 +1,4 @@
-import { limits } from '@coop/contracts/limits'
+import { limits } from '@coop/contracts'
 import { countOf } from '@coop/domain'
 
 export function newEntriesText(count: number): string {

@@ -1,4 +1,4 @@
-import { limits } from '@coop/contracts/limits'
+import { limits } from '@coop/contracts'
 
 /** A file that someone has chosen, not yet sent. */
 export interface PickedFile {

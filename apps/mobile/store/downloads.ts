@@ -1,5 +1,5 @@
 import { create } from 'zustand'
-import { messages } from '@coop/contracts/messages'
+import { messages } from '@coop/contracts'
 import {
   readRecords,
   writeRecords,

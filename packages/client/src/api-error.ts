@@ -1,6 +1,4 @@
-import type { ErrorCode, ErrorReply } from '@coop/contracts'
-import { errorReplySchema } from '@coop/contracts/errors'
-import { messages } from '@coop/contracts/messages'
+import { errorReplySchema, messages, type ErrorCode, type ErrorReply } from '@coop/contracts'
 
 type Details = ErrorReply['error']
 

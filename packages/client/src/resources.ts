@@ -1,26 +1,28 @@
-export { accountEndpoints as accounts } from '@coop/contracts/accounts'
-export { authEndpoints as auth } from '@coop/contracts/auth'
-export { healthEndpoints as health } from '@coop/contracts/health'
-export { ledgerEndpoints as ledger } from '@coop/contracts/ledger'
-export { memberEndpoints as members } from '@coop/contracts/members'
-export { societyEndpoints as societies } from '@coop/contracts/societies'
-export { historyEndpoints as history } from '@coop/contracts/history'
-export { homeEndpoints as home } from '@coop/contracts/home'
-export { applicationEndpoints as applications } from '@coop/contracts/applications'
-export { boardEndpoints as board } from '@coop/contracts/board'
-export { newsEndpoints as news } from '@coop/contracts/news'
-export { reportEndpoints as reports } from '@coop/contracts/reports'
-export { documentEndpoints as documents } from '@coop/contracts/documents'
-export { statementEndpoints as statements } from '@coop/contracts/statements'
-export { auditEndpoints as audit } from '@coop/contracts/audit'
-export { importEndpoints as imports } from '@coop/contracts/imports'
-export { spreadsheetEndpoints as spreadsheets } from '@coop/contracts/spreadsheets'
-export { activationCodeEndpoints as activationCodes } from '@coop/contracts/imports'
-export { loanEndpoints as loans } from '@coop/contracts/loans'
-export { paymentEndpoints as payments } from '@coop/contracts/payments'
-export { recoveryEndpoints as recovery } from '@coop/contracts/recovery'
-export { batchEndpoints as batches } from '@coop/contracts/batches'
-export { schemeEndpoints as schemes } from '@coop/contracts/schemes'
-export { activityEndpoints as activity } from '@coop/contracts/activity'
-export { depositEndpoints as deposits } from '@coop/contracts/deposits'
-export { interestEndpoints as interest } from '@coop/contracts/interest'
+export {
+  accountEndpoints as accounts,
+  activationCodeEndpoints as activationCodes,
+  activityEndpoints as activity,
+  applicationEndpoints as applications,
+  auditEndpoints as audit,
+  authEndpoints as auth,
+  batchEndpoints as batches,
+  boardEndpoints as board,
+  depositEndpoints as deposits,
+  documentEndpoints as documents,
+  healthEndpoints as health,
+  historyEndpoints as history,
+  homeEndpoints as home,
+  importEndpoints as imports,
+  interestEndpoints as interest,
+  ledgerEndpoints as ledger,
+  loanEndpoints as loans,
+  memberEndpoints as members,
+  newsEndpoints as news,
+  paymentEndpoints as payments,
+  recoveryEndpoints as recovery,
+  reportEndpoints as reports,
+  schemeEndpoints as schemes,
+  societyEndpoints as societies,
+  spreadsheetEndpoints as spreadsheets,
+  statementEndpoints as statements,
+} from '@coop/contracts'

@@ -1,5 +1,4 @@
-import type { Endpoint, ParamsOf, ReplyOf } from '@coop/contracts'
-import { APP_VERSION_HEADER } from '@coop/contracts/endpoint'
+import { APP_VERSION_HEADER, type Endpoint, type ParamsOf, type ReplyOf } from '@coop/contracts'
 import { create, type AxiosResponse } from 'axios'
 import { ApiError } from './api-error'
 

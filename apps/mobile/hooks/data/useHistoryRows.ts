@@ -1,7 +1,6 @@
 import { useInfiniteQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query'
 import { useEffect, useEffectEvent, useMemo, useState } from 'react'
-import type { HistoryFilter, RecentHistory, Transaction } from '@coop/contracts'
-import { limits } from '@coop/contracts/limits'
+import { limits, type HistoryFilter, type RecentHistory, type Transaction } from '@coop/contracts'
 import { filterRows, isSaved } from '@/lib/savedHistory'
 import { api } from './api'
 import { useIdentity } from './useIdentity'

@@ -1,5 +1,5 @@
 import { createContext, use, useEffect } from 'react'
-import { messages } from '@coop/contracts/messages'
+import { messages } from '@coop/contracts'
 
 export const OFFLINE_NOTE = `${messages.needsInternet} to send or download`
 

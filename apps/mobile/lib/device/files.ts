@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system'
 import { startActivityAsync } from 'expo-intent-launcher'
 import { shareAsync } from 'expo-sharing'
 import { Platform } from 'react-native'
-import { messages } from '@coop/contracts/messages'
+import { messages } from '@coop/contracts'
 import { INTERRUPTED, type FilePlace, type Transfer } from '../downloads'
 import { messageOf } from '../errors'
 

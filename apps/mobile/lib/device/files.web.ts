@@ -1,5 +1,5 @@
 import { ApiError } from '@coop/client'
-import { messages } from '@coop/contracts/messages'
+import { messages } from '@coop/contracts'
 import { INTERRUPTED, type FilePlace, type Transfer } from '../downloads'
 
 // Office computers are shared, so the app's own copies stay in the tab's memory.

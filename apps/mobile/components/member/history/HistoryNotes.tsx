@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
-import type { Account } from '@coop/contracts'
-import { messages } from '@coop/contracts/messages'
+import { messages, type Account } from '@coop/contracts'
 import { Button, Notice } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import type { HistoryRows } from '@/hooks/data/useHistoryRows'

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { ActivityIndicator } from 'react-native'
-import { messages } from '@coop/contracts/messages'
+import { messages } from '@coop/contracts'
 import type { Paged } from '@/hooks/data/usePagedQuery'
 import { useOpenFirst } from '@/hooks/ui/usePane'
 import { useScreenData } from '@/hooks/data/useScreenData'
