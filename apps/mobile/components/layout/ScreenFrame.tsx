@@ -1,5 +1,5 @@
 import { use, useState, type ReactElement, type ReactNode } from 'react'
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView, Platform, ScrollView, View, type ViewProps } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { usePullToRefresh } from '@/components/ui/lists/usePullToRefresh'
 import { useBreakpoint } from '@/hooks/ui/useBreakpoint'
@@ -26,6 +26,11 @@ const glow = <Glow />
 const NARROW_WIDTH = 592
 const NARROW = 'w-full max-w-[592px] self-center'
 
+/** Apart from the frame, which would otherwise be drawn again each time it is covered or shown. */
+function Page(props: ViewProps): ReactElement {
+  return <View {...useReturnFocus()} {...props} />
+}
+
 function Scroller({ narrow, children }: ScreenFrameProps): ReactElement {
   const refreshControl = usePullToRefresh()
   const signedIn = use(IdentityContext) !== null
@@ -48,7 +53,6 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
   const insets = useSafeAreaInsets()
   const pane = usePane()
   const width = Math.min(usePaneWidth(), narrow ? NARROW_WIDTH : Infinity)
-  const returnFocus = useReturnFocus()
   const data = useScreenSources()
   const [buttonsOff, setButtonsOff] = useState(0)
   const { isWide } = useBreakpoint()
@@ -61,8 +65,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
         behavior="padding"
         style={{ flex: 1 }}
       >
-        <View
-          {...returnFocus}
+        <Page
           className="flex-1 overflow-hidden bg-page"
           style={{ paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom }}
         >
@@ -80,7 +83,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
               )}
             </PaneWidthContext>
           </ButtonsOffContext>
-        </View>
+        </Page>
       </KeyboardAvoidingView>
     </ScreenDataContext>
   )

@@ -79,7 +79,7 @@ export function MonthTable<Key extends string>(props: MonthTableProps<Key>): Rea
           cells={[
             formatShortMonth(item.month),
             ...figures.map(([key]) => (
-              <Text key={key} strong={key === main} style={{ fontVariant: ['tabular-nums'] }}>
+              <Text key={key} strong={key === main} figures>
                 {table.write(item[key])}
               </Text>
             )),
