@@ -64,7 +64,8 @@ export function useHistoryRows(
       enabled: start !== null && (reach !== undefined || (newest?.length ?? 0) < SCREENFUL),
     }),
     staleTime: 'static',
-    gcTime: FORGET_AFTER_MS,
+    // Nothing leads straight back to an earlier stretch, so it is let go at once.
+    gcTime: stretch ? 0 : FORGET_AFTER_MS,
   })
   useCatchUp(recentKey(id), revision, older.data?.pages.at(-1)?.revision)
 
