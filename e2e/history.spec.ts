@@ -15,7 +15,7 @@ const scrollerOf = (app: App) => chartOf(app).locator('xpath=ancestor::div[@tabi
 
 /** The line and the area under it fill the plot, and have only level and upright edges. */
 async function expectSteps(app: App) {
-  const paths = chartOf(app).locator('..').locator('path')
+  const paths = chartOf(app).locator('..').locator('svg').last().locator('path')
   await expect(paths).toHaveCount(2)
   const plot = (await chartOf(app).boundingBox())!
   const area = (await paths.first().boundingBox())!

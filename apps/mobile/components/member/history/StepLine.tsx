@@ -28,7 +28,8 @@ export const StepLine = memo(function StepLine(props: Plot & { filled: boolean }
       style={{ top: LIFT - EDGE, width, pointerEvents: 'none' }}
     >
       <LineChart
-        data={data}
+        // Each point of the first line gets three views for a label, so that line is a lone point.
+        dataSet={[{ data: data.slice(0, 1), thickness: 0 }, { data }]}
         stepChart
         areaChart={filled}
         width={width}
