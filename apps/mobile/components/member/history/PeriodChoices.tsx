@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check'
 import type { ReactElement } from 'react'
 import { z } from 'zod'
-import { dateRangeSchema } from '@coop/contracts/history'
+import { dateRangeSchema } from '@coop/contracts'
 import {
   ALL_TIME,
   firstDayOf,

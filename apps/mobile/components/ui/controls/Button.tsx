@@ -1,7 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactElement } from 'react'
 import { ActivityIndicator, Pressable } from 'react-native'
-import { messages } from '@coop/contracts/messages'
+import { messages } from '@coop/contracts'
 import { useOfflineNote } from '@/hooks/ui/useOfflineNote'
 import { colors } from '@/lib/theme'
 import { useOnline } from '@/store/connectivity'

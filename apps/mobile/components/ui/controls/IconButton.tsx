@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { ActivityIndicator, Pressable } from 'react-native'
-import { messages } from '@coop/contracts/messages'
+import { messages } from '@coop/contracts'
 import { colors, type Tone } from '@/lib/theme'
 import { useOnline } from '@/store/connectivity'
 import type { ButtonProps } from './Button'
