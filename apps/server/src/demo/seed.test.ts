@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
 import { createClient } from '@coop/client'
+import { todayIn } from '@coop/domain'
 import { PASSWORD, signIn } from '../../test/society'
 import { useServer } from '../../test/use-server'
 import { DAY_MS } from '../platform/clock'
@@ -19,12 +20,16 @@ test('the printed sign-ins work, and a later start adds only the days since', as
     'active',
     'active',
     'active',
-    'active',
     'closed',
+    'active',
     'active',
   ])
   expect(first[0]).toMatchObject({ behind: '1000.00', nextDeduction: { amount: '3500.00' } })
-  expect(first[3]).toMatchObject({ type: 'loan', behind: '0.00', principal: '120000.00' })
+  expect(first[4]).toMatchObject({ type: 'loan', behind: '0.00', principal: '120000.00' })
+  const { api } = await signIn(server.url, societyCode, 'member', password)
+  const { items } = await api.activity.list({ query: { limit: 200 } })
+  const postedOn = items.map(({ postedAt }) => todayIn('Asia/Kolkata', Date.parse(postedAt)))
+  expect(postedOn).toEqual(items.map(({ date }) => date))
 
   await seedDemo(server.platform)
   expect(await accountsOf('member')).toEqual(first)
