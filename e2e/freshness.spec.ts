@@ -84,8 +84,10 @@ test('whichever screen first sees a change, the others follow @phone', async ({ 
   await app.tab('Payments').press('Enter')
   await expect(app.tab('Payments')).toBeFocused()
   await expect(app.text(/^This list is from .* The balance is newer/)).toBeVisible()
-  await app.page.unroute('**/payments?*')
+  // The app may ask again by itself, and an answer to that would take the button away.
+  const release = await app.hold('**/payments?*')
   await app.row('Try again').click()
+  release()
   await expect(app.row('March 2025')).toContainText('₹600.00')
   await app.button('Back').click()
   await expect(app.heading('Closed accounts')).toBeVisible()

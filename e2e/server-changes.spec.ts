@@ -12,9 +12,7 @@ test('after a short cut the total is fetched again, under a banner until it come
   await expect(app.text(/^Offline/)).toBeVisible()
   await society.post(id, '2025-04-01', '250')
 
-  let release = () => {}
-  const released = new Promise<void>((resolve) => (release = resolve))
-  await app.page.route('**/api/home', (route) => released.then(() => route.continue()))
+  const release = await app.hold('**/api/home')
   await app.goOnline()
   await expect(app.text(/^(Updating|Slow connection) · Last updated/)).toBeVisible()
   release()

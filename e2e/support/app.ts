@@ -38,6 +38,14 @@ export function driveApp(page: Page) {
     loseNextAnswer: (url: string) =>
       page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 }),
 
+    /** Such requests wait until the function that this gives is called. */
+    async hold(url: string) {
+      let release = () => {}
+      const released = new Promise<void>((resolve) => (release = resolve))
+      await page.route(url, (route) => released.then(() => route.continue()))
+      return release
+    },
+
     /** Presses a button of the topmost dialog or sheet. */
     answer: (name: string) =>
       page.getByRole('dialog').getByRole('button', { name, exact: true }).click(),
