@@ -70,7 +70,8 @@ function Standing({ home }: { home: Home }): ReactElement {
 function Columns({ query }: { query: ReturnType<typeof useHome> }): ReactElement {
   const room = useTextRoom()
   const width = usePaneWidth()
-  const isSplit = room >= TWO_COLUMNS_FROM
+  // With nothing loaded and nothing on its way, a second column would be blank.
+  const isSplit = room >= TWO_COLUMNS_FROM && (query.data !== undefined || query.isLoading)
   const showsRest = useAfterPaint()
   const home = showsRest ? query.data : undefined
   const column = isSplit ? 'flex-1 gap-3' : 'gap-3'
@@ -87,6 +88,7 @@ function Columns({ query }: { query: ReturnType<typeof useHome> }): ReactElement
           {showsRest && <SectionTiles />}
         </View>
         <View className={column}>
+          {isSplit && showsRest && query.isLoading && <SkeletonRows count={5} />}
           {home && <RecentActivity home={home} rows={room >= TABLET_FROM ? 5 : 3} />}
           {home && <LatestNews news={home.news} />}
         </View>

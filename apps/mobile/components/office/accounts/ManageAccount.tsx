@@ -11,6 +11,7 @@ import { deleteOrOffer } from '@/components/office/admin/deleteOrOffer'
 import { SheetButton } from '@/components/office/admin/SheetButton'
 import { Button, confirm, toast } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
+import { useSlimPane } from '@/hooks/ui/usePane'
 import { useChangeAccount, useDeleteAccount } from '@/hooks/data/useOfficeAccounts'
 import { AccountForm } from './AccountForm'
 import { OFFICE_ACCOUNTS } from './OfficeAccountRow'
@@ -23,7 +24,7 @@ export function ReopenButton({ account }: { account: HeldAccount }): ReactElemen
   return (
     <Button
       variant="secondary"
-      icon={LockOpen}
+      icon={useSlimPane() ? undefined : LockOpen}
       label="Reopen"
       accessibilityLabel="Reopen account"
       needsInternet

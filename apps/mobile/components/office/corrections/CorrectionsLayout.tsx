@@ -35,7 +35,7 @@ function Dates(props: { period: Period; onChange: (period: Period) => void }): R
         chosen={formatPeriod(props.period, dateOrder)}
         onPress={() => setOpen(true)}
       />
-      <Sheet title="When the correction was made" visible={open} onClose={() => setOpen(false)}>
+      <Sheet title="Date of the correction" visible={open} onClose={() => setOpen(false)}>
         <CustomRange
           period={props.period}
           onChange={(period) => {

@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import type { HeldAccount } from '@coop/contracts'
 import { SheetButton } from '@/components/office/admin/SheetButton'
+import { useSlimPane } from '@/hooks/ui/usePane'
 import { EntryForm } from './EntryForm'
 import { usePostingForm } from './usePostingForm'
 
@@ -10,8 +11,9 @@ function PostForm({ account, onDone }: { account: HeldAccount; onDone: () => voi
 }
 
 export function PostButton({ account }: { account: HeldAccount }): ReactElement {
+  const icon = useSlimPane() ? undefined : Plus
   return (
-    <SheetButton title="Post a transaction" label="Post" icon={Plus} variant="primary">
+    <SheetButton title="Post a transaction" label="Post" icon={icon} variant="primary">
       {(close) => <PostForm account={account} onDone={close} />}
     </SheetButton>
   )
