@@ -106,6 +106,18 @@ const step = {
   reply: runOutcomeSchema,
 } as const
 
+const paidElsewhereSchema = z.object({
+  transactionId: z.string(),
+  /** The account that was paid. */
+  accountId: z.string(),
+  accountNo: z.string(),
+  category: z.enum(runCategories),
+  date: dateValue,
+  /** Below zero where a recalculation took some back. */
+  amount: moneyValue,
+})
+export type PaidElsewhere = z.infer<typeof paidElsewhereSchema>
+
 export const interestEndpoints = defineEndpoints({
   run: {
     ...step,
@@ -149,6 +161,13 @@ export const interestEndpoints = defineEndpoints({
     access: 'admin',
     query: pageQuerySchema,
     reply: pageOf(runEntrySchema),
+  },
+  paidElsewhere: {
+    method: 'GET',
+    path: '/accounts/:id/paid-elsewhere',
+    summary: 'The last five dividends or interest entries that it earned for another account',
+    access: 'member',
+    reply: z.object({ items: z.array(paidElsewhereSchema) }),
   },
   working: {
     method: 'GET',

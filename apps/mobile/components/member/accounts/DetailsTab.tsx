@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native'
 import type { Account } from '@coop/contracts'
 import { formatRate, rangeOf, toMinor, yearPeriod } from '@coop/domain'
 import { MaturityCard } from '@/components/member/interest/MaturityCard'
+import { PaidElsewhere } from '@/components/member/interest/PaidElsewhere'
 import { LoanDetails } from '@/components/member/loans/LoanDetails'
 import { DetailRow, RowGroup } from '@/components/ui'
 import { usePullToRefresh } from '@/components/ui/lists/usePullToRefresh'
@@ -16,6 +17,8 @@ import { accountLooks, accountStatusNames, isSavings } from './accountLooks'
 interface DetailsTabProps {
   account: Account
   recent: AccountState['recent']
+  /** The address of the list of accounts. */
+  base: string
   /** The hero and the tabs, which scroll with the details. */
   header: ReactNode
   /** A link to the account's corrections, if it has any. */
@@ -60,7 +63,7 @@ function Facts({ account }: { account: Account }): ReactElement {
 
 /** An account's terms, then the facts that every account has. It scrolls itself. */
 export function DetailsTab(props: DetailsTabProps): ReactElement {
-  const { account, recent, header, corrections } = props
+  const { account, recent, base, header, corrections } = props
   useScreenData(recent)
   return (
     <ScrollView
@@ -74,6 +77,7 @@ export function DetailsTab(props: DetailsTabProps): ReactElement {
       <LoanDetails account={account} />
       <Facts account={account} />
       {corrections}
+      {isSavings(account) && <PaidElsewhere accountId={account.id} base={base} />}
     </ScrollView>
   )
 }

@@ -84,9 +84,9 @@ function AccountBody({ account, recent, filters, base, above }: AccountBodyProps
     const hrefOf = (id: string): string => transactionHref(base, account.id, id)
     return <PaymentsTab account={account} balance={recent} header={header} hrefOf={hrefOf} />
   }
-  const shared = { account, recent, header, corrections }
+  const shared = { account, recent, base, header, corrections }
   if (tab === 'details') return <DetailsTab {...shared} />
-  return <HistoryTab {...shared} {...{ rows, summary, filters, base, hasHistory, isWide }} />
+  return <HistoryTab {...shared} {...{ rows, summary, filters, hasHistory, isWide }} />
 }
 
 export interface AccountViewProps {

@@ -130,6 +130,16 @@ test('the preview lists own rates, late openings and what it skips, and leaves o
     description: 'Dividend on B, Apr 2025 to Mar 2026',
     balanceAfter: '270.00',
   })
+
+  const paidFor = async (q: string) => {
+    const params = { id: (await api.accounts.search({ query: { q, schemeId } })).items[0]!.id }
+    return (await saver.api.interest.paidElsewhere({ params })).items
+  }
+  const [paid] = await paidFor('B')
+  expect(paid).toMatchObject({ accountId: payee.id, category: 'dividend', amount: '30.00' })
+  const reversal = { date: paid!.date, reason: 'Not due' }
+  await api.ledger.reverse({ params: { id: paid!.transactionId }, body: reversal })
+  expect(await paidFor('B')).toEqual([])
 })
 
 test('recalculating posts only the differences, and lists those that the ledger refuses', async () => {

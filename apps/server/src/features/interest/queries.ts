@@ -1,4 +1,5 @@
-import type { MinorUnits } from '@coop/domain'
+import type { RunCategory } from '@coop/contracts'
+import type { MinorUnits, Position } from '@coop/domain'
 import { sql } from 'kysely'
 import type { Scope } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
@@ -97,6 +98,28 @@ export function selectRunEntries(
     .orderBy('transactionId')
     .limit(page.limit)
     .execute()
+}
+
+interface PaidRow {
+  transactionId: string
+  accountId: string
+  accountNo: string
+  category: RunCategory
+  position: Position
+  amount: MinorUnits
+}
+
+/** Newest first, and as the entries stand now. */
+export async function selectPaidElsewhere(db: Db, id: string, limit: number): Promise<PaidRow[]> {
+  const { rows } = await sql<PaidRow>`
+    select "transactionId", entry."accountId", "accountNo", category, position,
+      case kind when 'credit' then entry.amount else -entry.amount end as amount
+    from workings cross join transactions as entry cross join accounts
+    where workings."accountId" = ${id} and workings."accountId" <> "paidToId"
+      and entry.id = "transactionId" and accounts.id = entry."accountId"
+      and "reversedById" is null and category in ('interest', 'dividend')
+    order by position desc limit ${limit}`.execute(db)
+  return rows
 }
 
 export function selectWorking(

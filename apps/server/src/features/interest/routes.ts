@@ -18,6 +18,9 @@ export const interestRoutes: Route[] = [
   route(endpoints.entries, (context, { params, query }) =>
     interest.listRunEntries(context, params.id, query)
   ),
+  route(endpoints.paidElsewhere, async (context, { params }) => ({
+    items: await interest.listPaidElsewhere(context, params.id),
+  })),
   route(endpoints.working, async (context, { params }) => ({
     working: await interest.getWorking(context, params.id),
   })),

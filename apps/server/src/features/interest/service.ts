@@ -6,15 +6,17 @@ import type {
   NewRun,
   Page,
   PageQuery,
+  PaidElsewhere,
   Recalculation,
   RunEntry,
   RunOutcome,
 } from '@coop/contracts'
-import { toDecimal, toWholeMinor, type Decimal } from '@coop/domain'
+import { dateAt, toDecimal, toWholeMinor, type Decimal } from '@coop/domain'
 import type { Context } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import { readCursor, textKey, toPage } from '../../platform/paging'
 import { found, Refusal } from '../../platform/refusal'
+import { requireAccount } from '../accounts/service'
 import { entriesOf, runBatch, toBatch } from '../batches/service'
 import { requireVisibleEntry } from '../history/service'
 import { refuseProblems } from '../ledger/service'
@@ -25,6 +27,8 @@ import { checkPostingDate, runOf } from './terms'
 import { toLoanWorking, toWorking } from './workings'
 
 export { writeFigures } from './workings'
+
+const PAYMENTS_SHOWN = 5
 
 function netOf(totals: BatchTotal[]): Decimal {
   const nets = totals.map(({ credits, debits }) => toWholeMinor(credits) - toWholeMinor(debits))
@@ -120,6 +124,17 @@ export async function listRunEntries(
       return { ...row, accountId: paidToId, amount: toDecimal(amount), note: null }
     }
   )
+}
+
+export async function listPaidElsewhere(
+  { db, caller }: Context,
+  accountId: string
+): Promise<PaidElsewhere[]> {
+  const { id } = await requireAccount(db.read, caller, accountId)
+  const rows = await queries.selectPaidElsewhere(db.read, id, PAYMENTS_SHOWN)
+  return rows.map(({ position, amount, ...row }) => {
+    return { ...row, date: dateAt(position), amount: toDecimal(amount) }
+  })
 }
 
 export async function getWorking(context: Context, id: string): Promise<EntryWorking | null> {

@@ -10,6 +10,7 @@ export const booksExpectations: Record<string, Expectation> = {
   'GET /admin/batches': ['admin'],
   'PUT /admin/lock': ['admin', () => ({ body: { through: '1990-01-01' } })],
   'GET /transactions/:id/working': ['ownerAndAdmin', ({ transaction }) => ({ ids: [transaction] })],
+  'GET /accounts/:id/paid-elsewhere': ['ownerAndAdmin', ({ account }) => ({ ids: [account] })],
   'GET /admin/interest-runs': ['admin'],
   'POST /admin/interest-runs': [
     'admin',

@@ -1,0 +1,3 @@
+export const script = `
+create index workings_paid_elsewhere on workings ("accountId") where "accountId" <> "paidToId";
+`
