@@ -2,6 +2,7 @@ import { Platform } from 'react-native'
 import {
   act,
   fill,
+  holdReplies,
   network,
   openApp,
   PASSWORD,
@@ -156,10 +157,11 @@ test('H7: a hung or failing server leaves the cached figure with its time; being
   await see(/^Couldn't load — try again · Last updated /)
   await see(ASHAS_BALANCE)
 
-  network.onReply = undefined
+  const answer = holdReplies()
   const params = { id: asha.member.id }
   await society.admin.api.members.update({ params, body: { status: 'disabled' } })
   await press('Try again')
+  await answer()
   await see(/Your sign-in has been disabled/)
   await waitFor(() => expect([...secrets.keys(), ...stored.keys()]).toEqual(['societyCode']))
 })
@@ -169,8 +171,10 @@ test('a demoted administrator leaves Admin at the first refusal, and keeps none 
   const clerk = await society.addMember({ role: 'admin', fullName: 'Sample Clerk' })
   await openApp({ as: clerk, path: '/admin/members' })
   await see('Asha Rao')
+  const answer = holdReplies()
   await society.admin.api.members.update({ params: clerk.member, body: { role: 'member' } })
   await press(/Asha Rao/)
+  await answer()
   await see(/The office has changed your role/)
   await see('No scheme accounts yet.')
   expect(timesShown('Asha Rao')).toBe(0)

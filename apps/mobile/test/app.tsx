@@ -9,12 +9,11 @@ import { endSession, startSession, useSession } from '@/store/session'
 import { reachServer } from '../../server/test/app-server'
 import { stored } from './fakes/asyncStorage'
 import { DateTimePickerAndroid } from './fakes/dateTimePicker'
-import { setConnected } from './fakes/network'
+import { network, setConnected } from './fakes/network'
 import { secrets } from './fakes/secureStore'
 
 export { PASSWORD } from '../../server/test/society'
-export { network } from './fakes/network'
-export { act, fireEvent, screen, secrets, stored, waitFor }
+export { act, fireEvent, network, screen, secrets, stored, waitFor }
 
 export const PHONE = { width: 390, height: 844 }
 export const TABLET = { width: 1180, height: 820 }
@@ -36,6 +35,14 @@ export function resize(size: typeof PHONE) {
 }
 
 export const setOnline = (online: boolean) => act(() => setConnected(online))
+
+/** The app hears no answer, even to what it asks by itself, until the function returned is called. */
+export function holdReplies() {
+  let release = () => {}
+  const held = new Promise<void>((resolve) => (release = resolve))
+  network.onReply = () => held
+  return () => act(async () => release())
+}
 
 let running: ReturnType<typeof render> | undefined
 

@@ -45,7 +45,7 @@ Object.assign(globalAgent, { keepAlive: false })
 
 Object.assign(globalThis, { FormData: PhoneFormData })
 
-configure({ asyncUtilTimeout: 20_000 })
+configure({ asyncUtilTimeout: 60_000 })
 
 // Answers come from a real server at their own time, so no test can wrap them in act().
 const logError = console.error

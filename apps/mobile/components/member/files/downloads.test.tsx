@@ -95,9 +95,11 @@ test('a download that is cut, cancelled or too big for the device leaves nothing
 
   disk.freeBytes = Infinity
   const release = holdDownload()
+  const pressedAt = Date.now()
   await press('Download March receipt')
-  // A double tap finds no Cancel under the finger.
-  expect(screen.queryByRole('button', { name: 'Cancel March receipt' })).toBeNull()
+  // A double tap finds no Cancel under the finger. A slow machine only makes the wait longer.
+  await offered('Cancel March receipt')
+  expect(Date.now() - pressedAt).toBeGreaterThan(600)
   await fileCountIs(1)
   expect(screen.getByRole('progressbar').props['aria-valuenow']).toBeLessThan(100)
   await press('Cancel March receipt')

@@ -6,6 +6,7 @@ import {
   act,
   fill,
   fireEvent,
+  holdReplies,
   network,
   openApp,
   pickDate,
@@ -100,13 +101,11 @@ test('a cold start with no network, or with a server that hangs, opens on what w
   await press(/^Locker rent/)
   await see('Balance before')
 
-  let answer = () => {}
-  const held = new Promise<void>((resolve) => (answer = resolve))
-  network.onReply = () => held
+  const answer = holdReplies()
   setOnline(true)
   await openApp()
   await see('₹960.00')
-  await act(async () => answer())
+  await answer()
 })
 
 test('what the device works out from its saved rows is what the server answers', async () => {
