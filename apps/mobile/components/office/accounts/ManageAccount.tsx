@@ -11,7 +11,6 @@ import { deleteOrOffer } from '@/components/office/admin/deleteOrOffer'
 import { SheetButton } from '@/components/office/admin/SheetButton'
 import { Button, confirm, toast } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
-import { useSlimPane } from '@/hooks/ui/usePane'
 import { useChangeAccount, useDeleteAccount } from '@/hooks/data/useOfficeAccounts'
 import { AccountForm } from './AccountForm'
 import { OFFICE_ACCOUNTS } from './OfficeAccountRow'
@@ -24,12 +23,13 @@ export function ReopenButton({ account }: { account: HeldAccount }): ReactElemen
   return (
     <Button
       variant="secondary"
-      icon={useSlimPane() ? undefined : LockOpen}
+      icon={LockOpen}
       label="Reopen"
       accessibilityLabel="Reopen account"
       needsInternet
       busy={change.busy}
       onPress={() => void reopen()}
+      className="grow"
     />
   )
 }

@@ -43,7 +43,7 @@ function OfficeBar({ account }: { account: HeldAccount }): ReactElement {
       </Stretch>
       <View className="max-w-full grow flex-row flex-wrap gap-2">
         <DepositActions account={account} />
-        {isActive(account) && <TransferButton from={account} />}
+        {isActive(account) ? <TransferButton from={account} /> : <ReopenButton account={account} />}
         <ManageAccount account={account} />
       </View>
     </View>
@@ -57,9 +57,7 @@ export function OfficeAccountScreen(): ReactElement {
       key={id}
       base={base}
       accountId={id}
-      actions={(account) =>
-        isActive(account) ? <PostButton account={account} /> : <ReopenButton account={account} />
-      }
+      actions={(account) => isActive(account) && <PostButton account={account} />}
       above={(account) => <OfficeBar account={account} />}
     />
   )
