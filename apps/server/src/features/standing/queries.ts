@@ -153,6 +153,16 @@ export interface LastMonths {
 }
 
 /** For each account, the month of its latest row and that of the society's latest posted sheet. */
+export async function selectUnpostedMonths(db: Db, { societyId }: Scope): Promise<Month[]> {
+  const sheets = await db
+    .selectFrom('recoverySheets')
+    .select('month')
+    .where('societyId', '=', societyId)
+    .where('postedOn', 'is', null)
+    .execute()
+  return sheets.map(({ month }) => month)
+}
+
 export async function selectLastMonths(db: Db, scope: Scope, ids: string[]): Promise<LastMonths[]> {
   const { rows } = await sql<LastMonths>`
     select id, ${lastPostedMonth(scope)} as "lastPosted", (

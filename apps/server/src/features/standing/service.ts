@@ -14,7 +14,12 @@ import {
 import { todayFor, type Context } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import { readBooks } from './books'
-import { selectLastMonths, selectTermsAccounts, type TermsAccount } from './queries'
+import {
+  selectLastMonths,
+  selectUnpostedMonths,
+  selectTermsAccounts,
+  type TermsAccount,
+} from './queries'
 
 export { readBooks } from './books'
 export { splitEarlierRows } from './earlier-rows'
@@ -29,7 +34,7 @@ export {
 export interface Prospect {
   account: TermsAccount
   books: AccountBooks
-  /** The first month for which it can still get a row. */
+  /** The first month to come that has no sheet yet. */
   open: Month
 }
 
@@ -44,6 +49,7 @@ export async function readProspects(
   const allBooks = await readBooks(db, accounts)
   if (allBooks.size === 0) return prospects
   const byId = new Map(accounts.map((account) => [account.id, account]))
+  const unposted = await selectUnpostedMonths(db, context.caller)
   for (const last of await selectLastMonths(db, context.caller, [...allBooks.keys()])) {
     const [account, books] = [byId.get(last.id), allBooks.get(last.id)]
     if (!account || !books) continue
@@ -53,7 +59,9 @@ export async function readProspects(
     const after = [last.lastRow, last.lastPosted].flatMap((month) =>
       month ? addMonths(month, 1) : []
     )
-    const open = [...earliest, ...after].reduce(laterMonth, books.terms.firstMonth)
+    let open = [...earliest, ...after].reduce(laterMonth, books.terms.firstMonth)
+    // A sheet that leaves the account out asks payroll for nothing, posted or not.
+    while (unposted.includes(open)) open = addMonths(open, 1)
     prospects.set(last.id, { account, books, open })
   }
   return prospects

@@ -40,6 +40,25 @@ test.each([
   expect((await rowOf(await prepare('2026-07'), thrift))?.dueAmount).toBe('1500.00')
 })
 
+test('a sheet that is not posted yet promises no deduction to an account that it leaves out', async () => {
+  const { api, openThrift, openLoan, closeMonth, prepare, read, paymentIn } = await setUp()
+  await openThrift()
+  await closeMonth('2026-05')
+  await prepare('2026-06')
+  const thrift = await openThrift({ accountNo: 'TD-2', firstMonth: '2026-06' })
+  const loan = await openLoan({ firstMonth: '2026-06' })
+  const nextMonths = async () => [
+    (await read(thrift)).nextDeduction?.month,
+    (await read(loan)).nextDeduction?.month,
+    (await api.loans.schedule({ params: loan })).items[0]?.month,
+  ]
+  expect(await paymentIn(thrift, '2026-06')).toMatchObject({ status: 'not_recovered', due: null })
+  expect(await nextMonths()).toEqual(['2026-07', '2026-07', '2026-07'])
+
+  await prepare('2026-06')
+  expect(await nextMonths()).toEqual(['2026-06', '2026-06', '2026-06'])
+})
+
 test('P3: a payment at the counter for the month clears it, until it is reversed', async () => {
   const { society, api, openThrift, closeMonth, prepare, rowOf, read, paymentIn } = await setUp()
   const thrift = await openThrift()
