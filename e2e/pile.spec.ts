@@ -131,16 +131,16 @@ test('after Enter on an empty box, nothing is posted until the clerk says what i
   await app.page.keyboard.type('27\n\n127\n50\n\n277\n\n7\n\n27\n4210\n1,000\n7\n')
   await app.page.keyboard.press('Shift+Tab')
   await expect(app.button('Remove these slips')).toBeFocused()
-  await expect(app.text('Not posted: Enter was pressed with no amount for 27')).toBeVisible()
+  await expect(app.text('Not posted: Enter or Tab was pressed with no amount for 27')).toBeVisible()
   await expect(app.text('Account 27: amount 127')).toBeVisible()
   await expect(app.text('Account 127: amount 50')).toBeVisible()
   await app.expectAccessible()
   expect(await books()).toEqual({})
 
   await app.button('I left out the amount').click()
-  await app.button('I pressed Enter twice').click()
+  await app.button('I pressed the key twice').click()
   await expect(app.text('no amount for 277')).toBeVisible()
-  await app.button('I pressed Enter twice').click()
+  await app.button('I pressed the key twice').click()
   await app.button('I left out the account').click()
   await expect(app.field('Amount')).toBeFocused()
   await app.page.keyboard.type('8\n')
@@ -160,7 +160,7 @@ test('keys typed without looking never answer the question about an empty box @t
   await expect(app.field('Anything more that you type waits too')).toBeFocused()
   await app.button('I left out the amount').dblclick()
   await expect(app.text('Just posted: 1')).toBeVisible()
-  await expect(app.text('Not posted: Enter was pressed with no account')).toBeVisible()
+  await expect(app.text('Not posted: Enter or Tab was pressed with no account')).toBeVisible()
   expect(await books()).toEqual({ 127: ['50.00'] })
 })
 
@@ -183,6 +183,35 @@ test('Tab goes from the account to the amount, with or without a list @tablet', 
   await keyboard.press('Enter')
   await expect(app.text('Just posted: 3')).toBeVisible()
   expect(await books()).toEqual({ 7: ['70.00'], 27: ['50.00'], 127: ['60.00'] })
+})
+
+test('a Tab too many loses no slip, and an empty form can still be tabbed through @tablet', async ({
+  app,
+  society,
+}) => {
+  const { keyboard } = app.page
+  const books = await openPile(app, society)
+  const type = async (keys: string) => {
+    for (const key of keys) await (key === '\t' ? keyboard.press('Tab') : keyboard.type(key))
+  }
+  const piles = ['\t27\n1\n7\n2\n', '\t27\t3\n7\t4\n', '27\t\t5\n7\t6\n', '27\n\t7\n7\n8\n']
+  for (const [index, keys] of piles.entries()) {
+    await type(keys)
+    await app.button('I pressed the key twice').click()
+    await expect(app.text(`Just posted: ${2 * index + 2}`)).toBeVisible()
+  }
+  expect(await books()).toEqual({
+    27: ['1.00', '3.00', '5.00', '7.00'],
+    7: ['2.00', '4.00', '6.00', '8.00'],
+  })
+
+  await type('\t0073\n9\n')
+  await expect(app.text('Account 0073: amount 9')).toBeVisible()
+  await app.button('Remove these slips').click()
+  await app.answer('Remove')
+  await expect(app.field('Account')).toBeFocused()
+  await type('\t\t')
+  await expect(app.field('Date')).toBeFocused()
 })
 
 test('a form left open overnight says that its date is not today @phone', async ({

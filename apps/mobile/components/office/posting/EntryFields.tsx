@@ -32,7 +32,10 @@ export interface EntryFieldsProps {
   /** The row being edited. */
   old?: Transaction
   unanswered?: boolean
-  amountInput?: Pick<InputProps, 'autoFocus' | 'onFocus' | 'onChange' | 'onSubmitEditing'>
+  amountInput?: Pick<
+    InputProps,
+    'autoFocus' | 'onFocus' | 'onChange' | 'onKeyPress' | 'onSubmitEditing'
+  >
 }
 
 /** The fields of a transaction, with what it will do to the balance. */

@@ -7,6 +7,7 @@ import { FieldFrame, Input, NoData, RowGroup, Text, verbatim } from '@/component
 import { useAccountSuggestions, withNumber } from '@/hooks/data/useOfficeAccounts'
 import { colors } from '@/lib/theme'
 import { Holder } from '../Holder'
+import { isForwardTab } from './keys'
 import { NO_SUCH_NUMBER } from './slips'
 
 const LONGEST_SEARCH = 100
@@ -62,13 +63,12 @@ export function AccountFinder(props: AccountFinderProps): ReactElement {
     else onDone()
   }
   const onKeyPress = (event: TextInputKeyPressEvent): void => {
-    const { key, shiftKey }: { key: string; shiftKey?: boolean } = event.nativeEvent
-    // Tab would stop on a row of the list, where the amount is lost and its Enter picks that row.
-    if (key === 'Tab' && !shiftKey && search !== '') {
+    // Tab would stop on a row or a button, where keys are lost and the next Enter presses it.
+    if (isForwardTab(event)) {
       event.preventDefault()
-      return onEnter()
+      return marked ? pick(marked) : onDone()
     }
-    const step = ARROW_STEPS[key]
+    const step = ARROW_STEPS[event.nativeEvent.key]
     if (!step || !answer) return
     event.preventDefault()
     setMarkedId((answer[answer.findIndex((each) => each === marked) + step] ?? marked)?.id)

@@ -1,7 +1,8 @@
 import { useRef, useState, type ReactElement } from 'react'
 import { View, type TextInput, type TextInputKeyPressEvent } from 'react-native'
-import { Button, Card, FieldFrame, Input, Notice, Text, verbatim } from '@/components/ui'
+import { Button, Card, confirm, FieldFrame, Input, Notice, Text, verbatim } from '@/components/ui'
 import { GAP, readWords, type Reading } from './gaps'
+import { isForwardTab } from './keys'
 
 /** The second half of a double click must not answer the next question unseen. */
 const DOUBLE_CLICK_MS = 500
@@ -49,8 +50,7 @@ export function GapQuestion({ words, onWords, onAnswer }: GapQuestionProps): Rea
     setText('')
   }
   const onKeyPress = (event: TextInputKeyPressEvent): void => {
-    const { key, shiftKey }: { key: string; shiftKey?: boolean } = event.nativeEvent
-    if (key !== 'Tab' || shiftKey) return
+    if (!isForwardTab(event)) return
     event.preventDefault()
     endWord()
   }
@@ -61,19 +61,25 @@ export function GapQuestion({ words, onWords, onAnswer }: GapQuestionProps): Rea
     input.current?.focus()
     onAnswer(reading)
   }
+  const remove = async (): Promise<void> => {
+    const question = { title: 'Remove these slips?', confirmLabel: 'Remove', destructive: true }
+    const message = `You typed: ${typed.filter(Boolean).join(', ')}`
+    if (!typed.some(Boolean) || (await confirm({ ...question, message })))
+      answer({ pairs: [], rest: [] })
+  }
   const [missing, where] = words[0] ? ['amount', ` for ${words[0]}`] : ['account', '']
   const label = 'Anything more that you type waits too'
   return (
     <>
       <Notice
         kind="error"
-        message={`Not posted: Enter was pressed with no ${missing}${where}. Choose what you meant. The slips under that button are then posted.`}
+        message={`Not posted: Enter or Tab was pressed with no ${missing}${where}. Choose what you meant. The slips under that button are then posted.`}
       />
       {/* The box is last in the Tab order, so Shift+Tab reaches the answers and Tab never does. */}
       <View className="flex-col-reverse gap-4">
         <View className="gap-4">
           <ReadingCard
-            label="I pressed Enter twice"
+            label="I pressed the key twice"
             reading={readWords(typed, 'pressedTwice')}
             onChoose={answer}
             disabled={justAnswered}
@@ -84,11 +90,7 @@ export function GapQuestion({ words, onWords, onAnswer }: GapQuestionProps): Rea
             onChoose={answer}
             disabled={justAnswered}
           />
-          <Button
-            label="Remove these slips"
-            variant="quiet"
-            onPress={() => answer({ pairs: [], rest: [] })}
-          />
+          <Button label="Remove these slips" variant="quiet" onPress={() => void remove()} />
         </View>
         <FieldFrame label={label}>
           <Input

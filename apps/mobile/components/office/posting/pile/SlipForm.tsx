@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
-import { View, type TextInput } from 'react-native'
+import { View, type TextInput, type TextInputKeyPressEvent } from 'react-native'
 import { readAmount, toDecimal } from '@coop/domain'
 import { Button } from '@/components/ui'
 import { FormContext } from '@/components/ui/fields/Form'
@@ -10,6 +10,7 @@ import type { EntryFormState } from '../entryValues'
 import { AccountFinder, useFoundAccount, type Finding } from './AccountFinder'
 import { GapQuestion } from './GapQuestion'
 import { GAP, type Reading } from './gaps'
+import { isForwardTab } from './keys'
 import type { TypedSlip } from './slips'
 
 interface SlipFormProps {
@@ -30,6 +31,8 @@ export function SlipForm(props: SlipFormProps): ReactElement {
   const { form, finding, onFinding, unread, onUnread } = props
   const { moneyStyle } = useIdentity().society
   const accountInput = useRef<TextInput>(null)
+  // The form holds 0073 as 73.00, and it may turn out to be an account number.
+  const amountText = useRef('')
   const [fields] = useState(() => new Map<string, (() => void) | undefined>())
   const account = useFoundAccount(finding)
   const kind = useWatch({ control: form.control, name: 'kind' })
@@ -38,6 +41,7 @@ export function SlipForm(props: SlipFormProps): ReactElement {
   const focusAmount = (): void => fields.get('amount')?.()
 
   const clear = (): void => {
+    amountText.current = ''
     const blanks = { amount: '', reference: '', forMonth: null }
     form.reset({ ...form.getValues(), ...blanks }, { keepFieldsRef: true })
   }
@@ -56,8 +60,18 @@ export function SlipForm(props: SlipFormProps): ReactElement {
     onFinding({ text: '' })
     accountInput.current?.focus()
   }
-  const onEnter = (): void =>
-    number !== '' && form.getValues('amount') === '' ? onUnread([number, GAP]) : post()
+  const hasAmount = (): boolean => form.getValues('amount') !== ''
+  const onEnter = (): void => {
+    if (number !== '') return hasAmount() ? post() : onUnread([number, GAP])
+    onUnread(hasAmount() ? [GAP, amountText.current || form.getValues('amount')] : [GAP])
+    clear()
+  }
+  /** Tab goes on to the date from a whole slip or an empty form, but never from half a slip. */
+  const onAmountKey = (event: TextInputKeyPressEvent): void => {
+    if (!isForwardTab(event) || hasAmount() === (number !== '')) return
+    event.preventDefault()
+    onEnter()
+  }
 
   const onAnswer = ({ pairs, rest }: Reading): void => {
     for (const [typedNumber, typedAmount] of pairs) {
@@ -93,7 +107,11 @@ export function SlipForm(props: SlipFormProps): ReactElement {
                 autoFocus: finding.left,
                 onFocus: leaveAccount,
                 onSubmitEditing: onEnter,
-                onChange: () => form.clearErrors('amount'),
+                onKeyPress: onAmountKey,
+                onChange: ({ nativeEvent }) => {
+                  amountText.current = nativeEvent.text
+                  form.clearErrors('amount')
+                },
               }}
             />
             <Button

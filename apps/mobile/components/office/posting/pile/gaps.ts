@@ -1,6 +1,6 @@
 /**
- * Enter on an empty box leaves a gap. It was either pressed twice, or something was left out, and
- * that decides which of the words after it are account numbers and which are amounts.
+ * Enter or Tab on an empty box leaves a gap. It was either pressed twice, or something was left
+ * out, and that decides which of the words after it are account numbers and which are amounts.
  */
 export const GAP = ''
 
