@@ -1,20 +1,14 @@
 import { useState, type ReactElement } from 'react'
-import { View } from 'react-native'
-import type { BookDay, DayEntry } from '@coop/contracts'
-import {
-  bookNames,
-  books,
-  countOf,
-  entryDetails,
-  sumDecimals,
-  type Book,
-  type CalendarDate,
-} from '@coop/domain'
-import { ListRow, Money, PagedList, RowGroup, Sheet, Text } from '@/components/ui'
+import type { DayEntry } from '@coop/contracts'
+import { entryDetails, type CalendarDate } from '@coop/domain'
+import { WIDE_PANE } from '@/components/member/history/HistoryList'
+import { ListRow, Money, PagedList, RowGroup, Sheet, TableHeader } from '@/components/ui'
 import { wholeList } from '@/hooks/data/usePagedQuery'
 import { useDayBook, useDayEntries } from '@/hooks/data/useReports'
 import { useFormat } from '@/hooks/ui/useFormat'
+import { useTextRoom } from '@/hooks/ui/usePane'
 import { AuditDownloads, type ReportTabProps } from './AuditDownloads'
+import { dayColumns, DaysRow } from './DaysRow'
 
 function entryRow(entry: DayEntry): ReactElement {
   const details = [entry.accountNo, entryDetails(entry.type, entry), entry.reference]
@@ -38,40 +32,11 @@ function DayEntries({ date }: { date: CalendarDate }): ReactElement {
   )
 }
 
-interface DaysRowProps {
-  title: string
-  days: BookDay[]
-  /** Whether each amount says which book it is in. */
-  hasLoans: boolean
-  onPress?: () => void
-}
-
-/** The credits and debits of some days. A side with nothing on it is left out. */
-function DaysRow({ title, days, hasLoans, onPress }: DaysRowProps): ReactElement {
-  const sidesOf = (book: Book): ReactElement[] =>
-    (['credit', 'debit'] as const).flatMap((kind) => {
-      const amount = sumDecimals(days.map((day) => day[book][`${kind}s`]))
-      if (amount === '0.00') return []
-      return (
-        <View key={book + kind} className="flex-row flex-wrap items-center justify-end gap-x-2">
-          {hasLoans && (
-            <Text variant="caption" tone="muted">
-              {bookNames[book]}
-            </Text>
-          )}
-          <Money strong amount={amount} kind={kind} />
-        </View>
-      )
-    })
-  const entries = days.reduce((sum, day) => sum + day.entries, 0)
-  const subtitle = countOf(entries, 'transaction')
-  return <ListRow {...{ title, subtitle, onPress }} value={books.flatMap(sidesOf)} />
-}
-
 export function DayBookTab({ range, header }: ReportTabProps): ReactElement {
   const format = useFormat()
   const dayBook = useDayBook(range)
   const [opened, setOpened] = useState<CalendarDate>()
+  const asTable = useTextRoom() >= WIDE_PANE
   const days = dayBook.data?.items
   const hasLoans = !!days?.some(({ loans }) => loans.credits !== '0.00' || loans.debits !== '0.00')
   return (
@@ -79,11 +44,12 @@ export function DayBookTab({ range, header }: ReportTabProps): ReactElement {
       <PagedList
         query={wholeList(dayBook, days)}
         keyOf={({ date }) => date}
+        tableHeader={asTable && <TableHeader columns={dayColumns} />}
         renderRow={(day) => (
           <DaysRow
             title={format.date(day.date)}
             days={[day]}
-            hasLoans={hasLoans}
+            {...{ hasLoans, asTable }}
             onPress={() => setOpened(day.date)}
           />
         )}
@@ -94,7 +60,7 @@ export function DayBookTab({ range, header }: ReportTabProps): ReactElement {
             <AuditDownloads report="dayBook" range={range} />
             {!!days?.length && (
               <RowGroup>
-                <DaysRow title="Total for the period" days={days} hasLoans={hasLoans} />
+                <DaysRow title="Total for the period" days={days} {...{ hasLoans, asTable }} />
               </RowGroup>
             )}
           </>
