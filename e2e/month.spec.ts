@@ -195,6 +195,10 @@ test('an approved application opens a loan, with its schedule previewed @tablet'
   await app.fill({ 'Amount lent': '90000' })
   await app.answer('Save')
   await expect(app.text('₹0.00 of ₹90,000.00 repaid')).toBeVisible()
+
+  await app.page.goto(`/admin/applications/${id}`)
+  await expect(app.row('The loan is opened')).toContainText('LN-7')
+  await expect(app.button('Open the loan')).toBeHidden()
 })
 
 test('a member sees what is behind, what was made up and a loan’s schedule, offline', async ({

@@ -56,10 +56,13 @@ export const newAccountSchema = z.object({
   principal: clearable(amountField),
   instalments: countField('The number of instalments', MAX_MONTHS).nullish(),
   repayment: choice(repayments).nullish(),
+  /** The approved application that this loan is opened for. Each has one loan. */
+  applicationId: idField.optional(),
 })
 export type NewAccount = z.infer<typeof newAccountSchema>
 
 export const accountChangesSchema = newAccountSchema
+  .omit({ applicationId: true })
   .extend({ status: choice(accountStatuses), seen: seenField })
   .partial()
 export type AccountChanges = z.infer<typeof accountChangesSchema>

@@ -72,6 +72,8 @@ const applicationSchema = applicationTextSchema.extend({
   transactionId: z.string().nullable(),
   /** Only for the member and the administrators: the board sees nobody else's accounts. */
   entry: askedEntrySchema.nullable(),
+  /** The loan that was opened for it. Only for the administrators. */
+  loan: z.object({ id: z.string(), accountNo: z.string() }).nullable(),
   submittedAt: instantValue,
   updatedAt: instantValue,
   /** Rises with every change. */

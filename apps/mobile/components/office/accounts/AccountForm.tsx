@@ -26,8 +26,8 @@ import { OwnTerms } from './OwnTerms'
 interface AccountFormProps {
   account?: HeldAccount
   holder?: PickedMember
-  /** Offers only loan schemes. */
-  loanOnly?: boolean
+  /** The application that it lends on, which leaves only loan schemes to choose. */
+  applicationId?: string
   onSaved: (account: HeldAccount) => void
   footer?: (edited: boolean) => ReactNode
 }
@@ -45,7 +45,7 @@ function withoutStrayTerms(values: NewAccount, isLoan: boolean, isNew: boolean):
 }
 
 function Fields(props: AccountFormProps & { schemes: Scheme[] }): ReactElement {
-  const { account, holder, schemes, onSaved, footer } = props
+  const { account, holder, applicationId, schemes, onSaved, footer } = props
   const today = useFormat().today()
   const form = useZodForm(accountFormSchema, {
     ...accountValues(account, today),
@@ -78,7 +78,9 @@ function Fields(props: AccountFormProps & { schemes: Scheme[] }): ReactElement {
       form={form}
       footer={footer?.(form.formState.isDirty)}
       submitLabel={account ? 'Save' : `Open ${isLoan ? 'loan' : 'account'}`}
-      onSubmit={(values) => save(withoutStrayTerms(values, isLoan, !account)).then(onSaved)}
+      onSubmit={(values) =>
+        save({ ...withoutStrayTerms(values, isLoan, !account), applicationId }).then(onSaved)
+      }
     >
       <MemberPicker
         control={control}
@@ -118,7 +120,7 @@ function Fields(props: AccountFormProps & { schemes: Scheme[] }): ReactElement {
   )
 }
 
-function FirstScheme({ loanOnly }: Pick<AccountFormProps, 'loanOnly'>): ReactElement {
+function FirstScheme({ loanOnly }: { loanOnly: boolean }): ReactElement {
   const message = loanOnly
     ? 'Every loan belongs to a scheme of the type Loan. Add one first.'
     : 'Every account belongs to a scheme, such as Thrift Deposit. Add one first.'
@@ -133,12 +135,13 @@ function FirstScheme({ loanOnly }: Pick<AccountFormProps, 'loanOnly'>): ReactEle
 
 /** Opens or edits an account. Its scheme decides whether it asks for a loan's terms. */
 export function AccountForm(props: AccountFormProps): ReactElement {
+  const loanOnly = props.applicationId !== undefined
   return (
     <QueryState query={useSchemes()}>
       {(all) => {
-        const schemes = props.loanOnly ? all.filter(({ type }) => type === 'loan') : all
+        const schemes = loanOnly ? all.filter(({ type }) => type === 'loan') : all
         return schemes.length === 0 ? (
-          <FirstScheme loanOnly={props.loanOnly} />
+          <FirstScheme loanOnly={loanOnly} />
         ) : (
           <Fields {...props} schemes={schemes} />
         )

@@ -10,11 +10,20 @@ import { ListRow, RowGroup } from '@/components/ui'
 
 /** From a request for money to what its member holds and owes, and from an approved loan to its form. */
 export function ApplicantLinks({ application }: { application: Application }): ReactNode {
-  const { type, status, memberId: id, memberName: fullName, membershipNo } = application
+  const { type, status, loan, memberId: id, memberName: fullName, membershipNo } = application
   if (type !== 'loan' && type !== 'withdrawal') return null
   return (
     <>
       <RowGroup>
+        {loan && (
+          <ListRow
+            icon={HandCoins}
+            tone="credit"
+            href={officeAccountHref(loan)}
+            title="The loan is opened"
+            subtitle={loan.accountNo}
+          />
+        )}
         <ListRow
           icon={Wallet}
           href={`/admin/members/${id}`}
@@ -22,15 +31,15 @@ export function ApplicantLinks({ application }: { application: Application }): R
           subtitle={`What ${fullName} holds and owes`}
         />
       </RowGroup>
-      {type === 'loan' && status === 'approved' && (
+      {type === 'loan' && status === 'approved' && !loan && (
         <SheetButton title="Open the loan" label="Open the loan" icon={HandCoins} variant="primary">
           {(close) => (
             <AccountForm
-              loanOnly
+              applicationId={application.id}
               holder={{ id, fullName, membershipNo }}
-              onSaved={(loan) => {
+              onSaved={(opened) => {
                 close()
-                router.push(officeAccountHref(loan))
+                router.push(officeAccountHref(opened))
               }}
             />
           )}

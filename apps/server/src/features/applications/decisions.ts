@@ -1,8 +1,8 @@
 import { remarkProblem, type Application, type NewDecision, type Remark } from '@coop/contracts'
-import { isDecidable, isDecision, type ApplicationStatus } from '@coop/domain'
+import { isDecidable, isDecision, isLoan, type ApplicationStatus } from '@coop/domain'
 import type { Caller, Context } from '../../platform/context'
 import type { Tx } from '../../platform/database/database'
-import type { ApplicationRow } from '../../platform/database/tables'
+import type { AccountRow, ApplicationRow } from '../../platform/database/tables'
 import { discardFile } from '../../platform/files/store'
 import { fieldRefusal, Refusal } from '../../platform/refusal'
 import { hasOtherActiveAdmin } from '../members/service'
@@ -88,4 +88,22 @@ export function deleteApplication(context: Context, id: string): Promise<void> {
     }
     await queries.deleteApplicationRow(tx, row)
   })
+}
+
+/** An approved application is lent on once, whoever else still has its form open. */
+export async function recordLoan(
+  tx: Tx,
+  caller: Caller,
+  id: string,
+  loan: AccountRow
+): Promise<void> {
+  const row = await requireApplication(tx, caller, id)
+  if (row.loanNo) {
+    throw new Refusal('already_exists', `${row.loanNo} is already opened for this application`)
+  }
+  if (row.status !== 'approved') throw new Refusal('refused', changedTo(row.status))
+  if (!isLoan(loan.type) || loan.memberId !== row.memberId) {
+    throw new Refusal('refused', `This application can open only a loan for ${row.memberName}`)
+  }
+  await queries.updateApplicationRow(tx, { ...row, loanId: loan.id })
 }

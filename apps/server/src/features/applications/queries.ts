@@ -9,7 +9,12 @@ import type {
   StoredFileRow,
 } from '../../platform/database/tables'
 
-export type NamedApplicationRow = ApplicationRow & { memberName: string; membershipNo: string }
+export type NamedApplicationRow = ApplicationRow & {
+  memberName: string
+  membershipNo: string
+  /** Null once the loan has been deleted. */
+  loanNo: string | null
+}
 export type AttachedFileRow = AttachmentRow &
   Pick<StoredFileRow, 'name' | 'extension' | 'sizeBytes'>
 
@@ -30,8 +35,13 @@ export function selectApplications(
   let query = db
     .selectFrom('applications as own')
     .innerJoin('members', 'members.id', 'own.memberId')
+    .leftJoin('accounts', 'accounts.id', 'own.loanId')
     .selectAll('own')
-    .select(['members.fullName as memberName', 'members.membershipNo'])
+    .select([
+      'members.fullName as memberName',
+      'members.membershipNo',
+      'accounts.accountNo as loanNo',
+    ])
     .where('own.societyId', '=', societyId)
   if (id) query = query.where('own.id', '=', id)
   if (memberId) query = query.where('own.memberId', '=', memberId)
@@ -94,10 +104,10 @@ export async function insertApplication(tx: Tx, row: Unflagged): Promise<void> {
 }
 
 export async function updateApplicationRow(tx: Tx, row: Unflagged): Promise<void> {
-  const { type, subject, details, status, version, updatedAt } = row
+  const { type, subject, details, status, version, updatedAt, loanId } = row
   await tx
     .updateTable('applications')
-    .set({ type, subject, details, status, version, updatedAt, waiting: waitingFlag(row) })
+    .set({ type, subject, details, status, version, updatedAt, loanId, waiting: waitingFlag(row) })
     .where('societyId', '=', row.societyId)
     .where('id', '=', row.id)
     .execute()

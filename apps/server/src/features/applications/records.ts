@@ -53,8 +53,9 @@ export async function presenterFor(
   const filesOf = groupBy(files, (file) => file.applicationId)
   const entries = new Map<string, AskedEntry | null>()
   for (const row of rows) entries.set(row.id, await readAskedEntry(db, caller, row))
+  const isAdmin = hasRole(caller.member.role, 'admin')
   return (row) => {
-    const { societyId: _societyId, waiting: _waiting, ...shown } = row
+    const { societyId: _societyId, waiting: _waiting, loanId, loanNo, ...shown } = row
     const history = stepsOf.get(row.id) ?? []
     return {
       ...shown,
@@ -63,6 +64,7 @@ export async function presenterFor(
       adminRemark: remarkOf(history),
       question: questionOf(row, history),
       entry: entries.get(row.id) ?? null,
+      loan: isAdmin && loanId && loanNo ? { id: loanId, accountNo: loanNo } : null,
       history: history.map(toStep),
       attachments: (filesOf.get(row.id) ?? []).map(toAttachment),
     }

@@ -17,7 +17,7 @@ import {
 
 export { editApplication, replyToOffice } from './answers'
 export { addAttachment, attachmentFile, removeAttachment } from './attachments'
-export { decideApplication, deleteApplication, editRemark } from './decisions'
+export { decideApplication, deleteApplication, editRemark, recordLoan } from './decisions'
 export { countWaiting as countApplicationsToDecide } from './queries'
 
 export function listApplications(
@@ -60,6 +60,7 @@ export function submitApplication(
         ...start,
         transactionId,
         entry,
+        loanId: null,
         id: newId(),
         societyId,
         memberId: member.id,

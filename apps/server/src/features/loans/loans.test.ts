@@ -187,3 +187,22 @@ test('bad terms get a message at their field, and a corrected principal moves th
   await api.ledger.lock({ body: { through: loanTerms.openedOn } })
   expect((await refusalOf(openLoan({ accountNo: 'LN-2' }))).fields).toHaveProperty('openedOn')
 })
+
+test('an application opens one loan, for its own member, once it is approved', async () => {
+  const { society, api, openLoan } = await setUp()
+  const applicant = await society.addMember({ membershipNo: '2' })
+  const params = await applicant.api.applications.create({
+    body: { type: 'loan', subject: 'House repair', details: 'For the roof.' },
+  })
+  const applicationId = params.id
+  const lend = (accountNo: string) =>
+    society.openAccount(applicant.member.id, { ...loanTerms, accountNo, applicationId })
+  expect((await refusalOf(lend('LN-2'))).status).toBe(422)
+  await api.applications.decide({ params, body: { status: 'approved' } })
+  expect((await refusalOf(openLoan({ applicationId }))).status).toBe(422)
+
+  const { id } = await lend('LN-2')
+  expect((await api.applications.get({ params })).loan).toEqual({ id, accountNo: 'LN-2' })
+  expect((await refusalOf(lend('LN-3'))).status).toBe(409)
+  expect((await api.accounts.search({ query: {} })).items).toHaveLength(1)
+})

@@ -64,6 +64,8 @@ export interface ApplicationRow {
   transactionId: string | null
   /** JSON: that entry as it was when the member asked. */
   entry: string | null
+  /** The loan that was opened for it. No foreign key, since that account may be deleted. */
+  loanId: string | null
 }
 
 export interface ApplicationStepRow {

@@ -1,0 +1,3 @@
+export const script = `
+alter table applications add column "loanId" text;
+`
