@@ -5,9 +5,9 @@ import { ListRow, RowGroup } from '@/components/ui'
 import { useFormat } from '@/hooks/ui/useFormat'
 import type { Formats } from '@/lib/format'
 
-/** "₹500.00 credited" and "₹20.00 debited", without a side that is zero. An undoing has less. */
+/** "₹500.00 in credits" and "₹20.00 in debits", without a side that is zero. An undoing has less. */
 export function movementsOf({ credits, debits }: BatchTotal, format: Formats): string[] {
-  return Object.entries({ credited: credits, debited: debits })
+  return Object.entries({ 'in credits': credits, 'in debits': debits })
     .filter(([, amount]) => amount !== '0.00')
     .map(([side, amount]) =>
       amount.startsWith('-')

@@ -60,7 +60,7 @@ function Details({ past }: { past: PastImport }): ReactElement {
     const undone = `Undone by ${past.undoneBy} on ${format.dateTime(past.undoneAt)}.`
     return (
       <>
-        <Notice kind="warning" message={`${undone} ${imported}`} />
+        <Notice kind="warning" message={`${undone}\n${imported}`} />
         <ControlTotals totals={past} />
       </>
     )

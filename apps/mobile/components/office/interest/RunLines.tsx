@@ -6,26 +6,32 @@ import type { RowAction } from '@/components/ui/lists/RowFrame'
 
 const SEARCHED_FROM = 12
 
-export function RunLineRow({ line, ...action }: { line: RunLine } & RowAction): ReactElement {
-  const { memberName, accountNo, note, amount } = line
+type Line = RunLine & { isLeftOut?: boolean }
+
+export function RunLineRow({ line, ...action }: { line: Line } & RowAction): ReactElement {
+  const { memberName, accountNo, note, amount, isLeftOut } = line
   return (
     <ListRow
       {...action}
       title={memberName}
       subtitle={note ? `${accountNo} · ${note}` : accountNo}
-      value={<Money strong amount={amount} />}
+      value={<Money strong={!isLeftOut} tone={isLeftOut ? 'muted' : undefined} amount={amount} />}
+      note={isLeftOut ? 'not posted' : undefined}
     />
   )
 }
 
 /** Those that need a look come first. */
-function grouped({ lines, skipped }: RunOutcome): (RunLine & { heading: string })[] {
-  const under = (title: string, rows: RunLine[]): (RunLine & { heading: string })[] => {
+function grouped({ lines, skipped }: RunOutcome): (Line & { heading: string })[] {
+  const under = (title: string, rows: Line[]): (Line & { heading: string })[] => {
     const heading = `${title}: ${countOf(rows.length, 'account')}`
     return rows.map((line) => ({ ...line, heading }))
   }
   return [
-    ...under('Left out', skipped),
+    ...under(
+      'Left out',
+      skipped.map((line) => ({ ...line, isLeftOut: true }))
+    ),
     ...under(
       'To post, with a note',
       lines.filter((line) => line.note)

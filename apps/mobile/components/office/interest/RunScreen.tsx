@@ -59,7 +59,7 @@ function Overview({ run }: { run: InterestRun }): ReactElement {
       {undoneAt ? (
         <Notice
           kind="warning"
-          message={`Undone by ${undoneBy} on ${format.dateTime(undoneAt)}. ${posted}`}
+          message={`Undone by ${undoneBy} on ${format.dateTime(undoneAt)}.\n${posted}`}
         />
       ) : (
         <>

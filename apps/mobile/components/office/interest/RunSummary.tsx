@@ -17,10 +17,11 @@ export function RunSummary({ run }: { run: InterestRun | RunOutcome }): ReactEle
     day && run.day && `${day} ${run.day}.`,
     `Dated ${format.date(run.date)}.`,
   ]
+  const isUndone = 'batch' in run && !!run.batch?.undoneAt
   return (
     <Hero
       label={[runCategoryNames[run.category], scheme?.name].filter(Boolean).join(' on ')}
-      badge={formatMonthSpan(run)}
+      badge={`${formatMonthSpan(run)}${isUndone ? ' · Undone' : ''}`}
       amount={run.total}
       caption={terms.filter(Boolean).join(' ')}
     />

@@ -83,6 +83,13 @@ export function LoanTerms({ control, scheme, account }: LoanTermsProps): ReactEl
   return (
     <>
       <SectionLabel title="The loan’s terms" />
+      {!account && !asksDate && (
+        <Button
+          variant="secondary"
+          label="This loan comes from older books"
+          onPress={() => setAsksDate(true)}
+        />
+      )}
       {asksDate && (
         <DateField
           control={control}
@@ -99,7 +106,12 @@ export function LoanTerms({ control, scheme, account }: LoanTermsProps): ReactEl
         label={balanceDate ? 'Owed on that date' : 'Amount lent'}
         hint={balanceDate && !account ? 'It is posted as the opening balance.' : payoutHint}
       />
-      <CountField control={control} name="instalments" label="Instalments" unit="months" />
+      <CountField
+        control={control}
+        name="instalments"
+        label={balanceDate ? 'Instalments left' : 'Instalments'}
+        unit="months"
+      />
       <RateField
         control={control}
         name="ratePercent"
@@ -118,13 +130,6 @@ export function LoanTerms({ control, scheme, account }: LoanTermsProps): ReactEl
         hint={repayment ? repaymentHints[repayment] : undefined}
       />
       <FirstMonthField control={control} />
-      {!account && !asksDate && (
-        <Button
-          variant="quiet"
-          label="This loan comes from older books"
-          onPress={() => setAsksDate(true)}
-        />
-      )}
       {!account && <SchedulePreview control={control} />}
     </>
   )

@@ -34,11 +34,11 @@ export function CategoryFields({ form, account }: CategoryFieldsProps): ReactNod
     .map((value) => ({ value, label: names[value] }))
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-4">
-      <Stretch from={160}>
+      <Stretch from={130}>
         <SelectField control={control} name="category" label="Category" options={options} />
       </Stretch>
       {account && category === 'payment' && (account.behind !== null || !!forMonth) && (
-        <Stretch from={160}>
+        <Stretch from={185}>
           <MonthField
             control={control}
             name="forMonth"
