@@ -9,6 +9,7 @@ import { Screen } from '@/components/layout'
 import { ListRow, PagedList, Text, type Icon } from '@/components/ui'
 import { useBatches } from '@/hooks/data/useInterest'
 import { useFormat } from '@/hooks/ui/useFormat'
+import { useSlimPane } from '@/hooks/ui/usePane'
 import { movementsOf } from './BatchTotals'
 
 const sources: Record<BatchKind, { icon: Icon; base: string }> = {
@@ -28,7 +29,7 @@ function BatchRow({ batch }: { batch: Batch }): ReactElement {
   return (
     <>
       <ListRow
-        icon={icon}
+        icon={useSlimPane() ? undefined : icon}
         title={batch.title}
         subtitle={`${batch.postedBy} · ${format.when(batch.postedAt)}`}
         badge={undone || undefined}

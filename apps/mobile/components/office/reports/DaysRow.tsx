@@ -6,8 +6,8 @@ import { ListRow, Money, TableRow, Text, type Column } from '@/components/ui'
 
 export const dayColumns: Column[] = [
   { title: 'Date' },
-  { title: 'Debit', width: 180, align: 'right' },
-  { title: 'Credit', width: 180, align: 'right' },
+  { title: 'Debit', width: 200, align: 'right' },
+  { title: 'Credit', width: 200, align: 'right' },
 ]
 
 interface DaysRowProps {

@@ -80,7 +80,8 @@ export function AccountFinder(props: AccountFinderProps): ReactElement {
   const below = (): ReactNode => {
     if (account && finding.left) return <Holder account={account} />
     if (search === '') return null
-    if (!query.data || query.isPaused) return <NoData query={query} skeleton={null} />
+    if (query.isPaused) return <Text tone="muted">Needs internet to find the account.</Text>
+    if (!query.data) return <NoData query={query} skeleton={null} />
     if (query.data.length === 0) return <Text tone="muted">No account matches.</Text>
     return (
       <RowGroup>
