@@ -7,6 +7,8 @@ import { DAY_MS } from '../platform/clock'
 import { seedDemo } from './seed'
 
 const server = await useServer()
+// In the morning, so that the society's day does not end during the test.
+server.clock.set('2027-01-06T04:00:00Z')
 
 test('the printed sign-ins work, and a later start adds only the days since', async () => {
   const { societyCode, password, people } = await seedDemo(server.platform)

@@ -68,7 +68,7 @@ beforeAll(async () => {
   expectRefusal(await restore(source.env), /Stop it first/)
   dataWhileRunning = await filesUnder(source.env.COOP_DATA_DIR!)
   await server.stop()
-}, 120_000)
+})
 
 async function allRows(env: Env) {
   const rows: Record<string, unknown[]> = {}

@@ -69,7 +69,7 @@ test('one backup is made each night, seven are kept, and Admin shows the last go
   expect(await lacking.status()).toMatchObject({ state: 'overdue' })
   expect(await readdir(dir)).toContain(tonight.replace('coop', 'incomplete'))
   await lacking.stop()
-}, 180_000)
+})
 
 /** Makes the server's ten-minute timer go off ten times a second. */
 const QUICK_TIMER = `const every = setInterval
@@ -106,4 +106,4 @@ test('a running server backs up each night, and tries again an hour after a fail
   await expect.poll(outcomes, SOON).toEqual(['Saved', 'not good', 'Saved'])
   await server.stop()
   expect((await readdir(nightly)).sort()).toEqual([lastNight, tonight])
-}, 180_000)
+})

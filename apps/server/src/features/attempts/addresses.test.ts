@@ -58,4 +58,4 @@ test('a burst of password changes takes its turns with the other tries from its 
 test('300 right passwords at once from one address all sign in', async () => {
   const replies = await many(300, () => logIn('127.0.0.5'))
   expect(replies.map(({ statusCode }) => statusCode)).toEqual(Array(300).fill(200))
-}, 120_000)
+})

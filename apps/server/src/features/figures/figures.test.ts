@@ -149,7 +149,7 @@ test('a day book with a very busy day has each entry once, in order', async () =
   const rest = await admin.api.audit.dayEntries({ query: { ...page, cursor } })
   const listed = [...first.items, ...rest.items].map((entry) => entry.reference)
   expect(listed).toEqual(references.slice(0, 6))
-}, 60_000)
+})
 
 test('the signature is never on a page without figures', async () => {
   const line = { ...sumFigures([]), names: ['Sample'] }

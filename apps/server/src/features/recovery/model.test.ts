@@ -155,4 +155,4 @@ test('two years of shortfalls, counter payments and corrections agree with a pla
     numRuns: 3,
     endOnFailure: true,
   })
-}, 180_000)
+})

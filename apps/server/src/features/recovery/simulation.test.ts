@@ -107,4 +107,4 @@ test('after any uploads, postings, replacements and deletions the ledger equals 
   })
   expect(tally.corrected).toBeGreaterThan(0)
   expect(tally.refused).toBeGreaterThan(0)
-}, 120_000)
+})

@@ -168,7 +168,7 @@ it('stops a PDF at its limit, and gives a CSV of one moment while someone posts'
   let balance = 0
   const wrong = rows.filter((row) => (balance += toMinor(row[4]!)) !== toMinor(row[5]!))
   expect(wrong).toEqual([])
-}, 60_000)
+})
 
 it('gives a receipt that shows a transaction, and that it was corrected', async () => {
   const { id, accountNo } = await society.openAccount(asha.member.id)

@@ -97,4 +97,4 @@ test("the office's file has a page for each member with an account, in number or
   expect(pages.map((page) => /Membership no\. (\d+)/.exec(page)?.[1])).toEqual(numbers)
   expect(pages.every((page) => page.endsWith('books. Page 1 of 1'))).toBe(true)
   expect(await admin.api.statements.everyYearProgress()).toEqual({ progress: null })
-}, 60_000)
+})
