@@ -33,7 +33,7 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
   const [isPastTop, setPastTop] = useState(false)
   const isFirstFrame = !useAfterPaint() && firstRows !== undefined && items.length > 0
   const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
-    keptPlace.onScroll()
+    keptPlace.onScroll(nativeEvent.layoutMeasurement.width)
     // Followed with no table too, since turning the device may bring one.
     const top = keptPlace.ref.current?.getFirstItemOffset() ?? Infinity
     setPastTop(nativeEvent.contentOffset.y > top)

@@ -7,28 +7,37 @@ const SETTLE_MS = 100
 
 interface KeptPlace<Item> {
   ref: RefObject<FlashListRef<Item> | null>
-  onScroll: () => void
+  onScroll: (listWidth: number) => void
 }
 
 /** Rows change height when the device turns, so a list keeps its top row, not its offset. */
 export function useKeptPlace<Item>(): KeptPlace<Item> {
   const ref = useRef<FlashListRef<Item>>(null)
-  const place = useRef({ index: 0, returning: false })
+  const place = useRef({ index: 0, returning: false, listWidth: 0 })
   const width = usePaneWidth()
 
   useLayoutEffect(() => {
     const kept = place.current
+    kept.listWidth = 0
     if (kept.index <= 0) return
     kept.returning = true
+    let turnedAgain = false
     const timer = setTimeout(async () => {
       await ref.current?.scrollToIndex({ index: kept.index, animated: false })
-      kept.returning = false
+      if (!turnedAgain) kept.returning = false
     }, SETTLE_MS)
-    return () => clearTimeout(timer)
+    return () => {
+      turnedAgain = true
+      clearTimeout(timer)
+    }
   }, [width])
 
-  const onScroll = (): void => {
-    if (!place.current.returning) place.current.index = ref.current?.getFirstVisibleIndex() ?? 0
+  const onScroll = (listWidth: number): void => {
+    const kept = place.current
+    if (kept.returning || kept.listWidth === 0) kept.listWidth = listWidth
+    // A browser scrolls the list as it resizes it, and may do so before the pane's width is known.
+    if (kept.returning || listWidth !== kept.listWidth) return
+    kept.index = ref.current?.getFirstVisibleIndex() ?? 0
   }
   return { ref, onScroll }
 }
