@@ -6,10 +6,10 @@ import { isConflict } from '../../platform/database/failures'
 import type { AccountRow, BatchRow } from '../../platform/database/tables'
 import { newId } from '../../platform/ids'
 import { pause } from '../../platform/pacing'
+import { Questions } from '../../platform/questions'
 import { Turns } from '../../platform/turns'
 import * as ledger from '../ledger/service'
 import { saveBatch, selectBatchOf } from './queries'
-import { Questions } from './questions'
 
 /** What the ledger makes of a plan. */
 export interface Review {

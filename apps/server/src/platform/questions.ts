@@ -7,7 +7,7 @@ import {
   type Question,
   type RowError,
 } from '@coop/contracts'
-import { Refusal } from '../../platform/refusal'
+import { Refusal } from './refusal'
 
 const SHOWN_ROWS = 50
 const ID_LENGTH = 10
