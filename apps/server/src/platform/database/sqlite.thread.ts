@@ -6,15 +6,15 @@ export type ThreadReply = { result: StatementResult } | { message: string; code:
 
 const IDLE_MS = 100
 /** For a writer that is never idle, whose log would otherwise grow without end. */
-const LONGEST_UNCOPIED_MS = 2000
+const MOST_UNCOPIED_COMMITS = 200
 
 const file = workerData as SqliteFile
 let connection: SqliteConnection | undefined
 let idleCheckpoint: NodeJS.Timeout | undefined
-let uncopiedSince: number | undefined
+let uncopiedCommits = 0
 
 function checkpoint(): void {
-  uncopiedSince = undefined
+  uncopiedCommits = 0
   connection?.checkpoint()
 }
 
@@ -38,7 +38,6 @@ parentPort?.on('message', (request: ThreadRequest) => {
   parentPort?.postMessage(answer(request.sql, request.parameters))
   if (!file.writable || request.sql !== 'commit') return
   // A checkpoint takes half as long as the write did, so it waits until the queue behind it is served.
-  uncopiedSince ??= performance.now()
-  if (performance.now() - uncopiedSince > LONGEST_UNCOPIED_MS) checkpoint()
+  if (++uncopiedCommits >= MOST_UNCOPIED_COMMITS) checkpoint()
   else idleCheckpoint = setTimeout(checkpoint, IDLE_MS)
 })
