@@ -95,3 +95,16 @@ test('an undo removes what is left after rows were deleted by hand, and frees th
   await undo(accounts)
   expect((await send('accounts', two)).rowCount).toBe(2)
 })
+
+test('an undo moves the entries between its own, even two that cancel each other', async () => {
+  const { send, undo, post, accountOf, balancesOf } = await officeWithAccount()
+  const rows = ['5/3/26,credit,1', '6/3/26,debit,2', '9/3/26,credit,4', '12/3/26,credit,8']
+  const moves = await send('transactions', MOVES + rows.map((row) => `TD-0073,${row},`).join('\n'))
+  const { id } = await accountOf('TD-0073')
+  await post(id, '2026-03-07', '50')
+  await post(id, '2026-03-08', '-50')
+  await post(id, '2026-03-10', '-30')
+  expect(await balancesOf('TD-0073')).toEqual([100, 101, 99, 149, 99, 103, 73, 81])
+  await undo(moves)
+  expect(await balancesOf('TD-0073')).toEqual([100, 150, 100, 70])
+})

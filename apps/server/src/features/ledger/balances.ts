@@ -6,6 +6,7 @@ import {
   NO_TOTALS,
   openingIn,
   planLedger,
+  totalsOfEntry,
   type Position,
   type Shift,
   type Totals,
@@ -14,7 +15,7 @@ import type { Caller } from '../../platform/context'
 import type { Db } from '../../platform/database/database'
 import type { TransactionRow } from '../../platform/database/tables'
 import { mapPaced } from '../../platform/pacing'
-import type { AccountDraft } from './draft'
+import type { AccountDraft, Step } from './draft'
 import * as queries from './queries'
 import { balanceProblem, LATE_OPENING, limitFault, type BadBalance } from './rules'
 
@@ -54,6 +55,25 @@ function setTotals(row: TransactionRow, totals: Totals): TransactionRow {
   return row
 }
 
+/** Any row between two others would have moved the balance or the credits. */
+function areNeighbours(earlier: TransactionRow, later: TransactionRow): boolean {
+  const { balance, credits } = totalsOfEntry(later)
+  return (
+    earlier.balanceAfter + balance === later.balanceAfter &&
+    earlier.creditsAfter + credits === later.creditsAfter
+  )
+}
+
+/** An undone import takes out whole runs of rows, with nothing between them to move. */
+function withoutEmptyShifts(shifts: Shift[], steps: Step[]): Shift[] {
+  const removals = steps.filter(({ action }) => action === 'remove')
+  const removed = new Map(removals.map(({ position, row }) => [position, row]))
+  return shifts.filter(({ after, before }) => {
+    const [earlier, later] = [removed.get(after), removed.get(before)]
+    return !earlier || !later || !areNeighbours(earlier, later)
+  })
+}
+
 function workOut(draft: AccountDraft, totalsAt: TotalsAt): WorkedAccount {
   const { account, steps } = draft
   const plan = planLedger(steps, account.lastPosition, (position) => totalsAt(draft, position))
@@ -61,7 +81,8 @@ function workOut(draft: AccountDraft, totalsAt: TotalsAt): WorkedAccount {
   const first = added.find((row) => !allowsBalance(account.type, row.balanceAfter))
   const bad = first && { position: first.position, balance: first.balanceAfter }
   const totals = addTotals(account, plan.change)
-  return Object.assign(draft, { totals, added, shifts: plan.shifts, bad })
+  const shifts = withoutEmptyShifts(plan.shifts, steps)
+  return Object.assign(draft, { totals, added, shifts, bad })
 }
 
 /** No balance is above all that ever came in, or below all that ever went out. */

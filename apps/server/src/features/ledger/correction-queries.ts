@@ -19,7 +19,7 @@ export type NamedCorrection = CorrectionRow & {
   membershipNo: string | null
 }
 
-/** Spelled as in the society's index, which is used only for these very words. */
+/** Spelled as in two indexes, which are used only for these very words. */
 const NO_ROWS_OF_UNDONE_BATCHES = sql<boolean>`(action not in ('undo_import', 'undo_batch') or "accountId" is null)`
 
 /** Newest first. The society's own list has an undone batch as one entry. */
@@ -39,7 +39,7 @@ export function selectCorrections(
   if (id) query = query.where('corrections.id', '=', id)
   if (accountId) query = query.where('accountId', '=', accountId)
   if (transactionId) query = query.where('transactionId', '=', transactionId)
-  if (!id && !accountId && !transactionId) query = query.where(NO_ROWS_OF_UNDONE_BATCHES)
+  if (!id && !accountId) query = query.where(NO_ROWS_OF_UNDONE_BATCHES)
   if (madeFrom !== undefined) query = query.where('correctedAt', '>=', madeFrom)
   if (madeBefore !== undefined) query = query.where('correctedAt', '<', madeBefore)
   if (page.beforeId) query = query.where('corrections.id', '<', page.beforeId)
