@@ -12,6 +12,8 @@ export default defineConfig({
     globalSetup: 'apps/server/test/build-server.ts',
     // Loading the server anew for each file would cost as much as its tests. No test mocks a module.
     isolate: false,
+    // Vitest would leave one core idle, which on two cores is half of them.
+    maxWorkers: '100%',
     // Generous, so that a busy machine fails no test.
     testTimeout: 180_000,
     hookTimeout: 180_000,
