@@ -6,15 +6,17 @@ export type ThreadReply = { result: StatementResult } | { message: string; code:
 
 const IDLE_MS = 100
 /** For a writer that is never idle, whose log would otherwise grow without end. */
-const MOST_UNCOPIED_COMMITS = 200
+const MOST_UNCOPIED_WRITES = 50
+/** A refused write keeps the writer from being idle, just as a saved one does. */
+const TRANSACTION_ENDS = ['commit', 'rollback']
 
 const file = workerData as SqliteFile
 let connection: SqliteConnection | undefined
 let idleCheckpoint: NodeJS.Timeout | undefined
-let uncopiedCommits = 0
+let uncopiedWrites = 0
 
 function checkpoint(): void {
-  uncopiedCommits = 0
+  uncopiedWrites = 0
   connection?.checkpoint()
 }
 
@@ -36,8 +38,8 @@ parentPort?.on('message', (request: ThreadRequest) => {
     return
   }
   parentPort?.postMessage(answer(request.sql, request.parameters))
-  if (!file.writable || request.sql !== 'commit') return
+  if (!file.writable || !TRANSACTION_ENDS.includes(request.sql)) return
   // A checkpoint takes half as long as the write did, so it waits until the queue behind it is served.
-  if (++uncopiedCommits >= MOST_UNCOPIED_COMMITS) checkpoint()
+  if (++uncopiedWrites >= MOST_UNCOPIED_WRITES) checkpoint()
   else idleCheckpoint = setTimeout(checkpoint, IDLE_MS)
 })
