@@ -7,7 +7,6 @@ import { readCursor, textKey, toPage } from '../../platform/paging'
 import { selectBatches, selectBatchOf, selectEntries } from './queries'
 
 export { selectBatchOf } from './queries'
-export { Questions, type Doubt } from '../../platform/questions'
 export { runBatch, type Plan, type Planner, type Review, type RunOptions } from './run'
 
 export function toBatch(row: BatchRow): Batch {

@@ -2,8 +2,9 @@ import type { ImportKind, ImportProgress, ImportTotals, SampleRow } from '@coop/
 import { chunks, countOf, fold, toDecimal, type CalendarDate, type Movement } from '@coop/domain'
 import type { Context } from '../../platform/context'
 import type { Db, Tx } from '../../platform/database/database'
+import type { Questions } from '../../platform/questions'
 import { Refusal } from '../../platform/refusal'
-import type { Plan as BatchPlan, Questions } from '../batches/service'
+import type { Plan as BatchPlan } from '../batches/service'
 import type { LedgerProblem } from '../ledger/service'
 import type { RowProblems, Table } from '../spreadsheets/service'
 

@@ -13,8 +13,9 @@ import {
   type Month,
 } from '@coop/domain'
 import type { Caller } from '../../platform/context'
+import type { Questions } from '../../platform/questions'
 import { found, Refusal } from '../../platform/refusal'
-import type { Questions, Review } from '../batches/service'
+import type { Review } from '../batches/service'
 import { isOnlyMatching, type LedgerChange } from '../ledger/service'
 import type { Line } from './line-queries'
 import type { Block, Move, Reconciled, Remark } from './reconcile'

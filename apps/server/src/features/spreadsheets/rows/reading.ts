@@ -1,6 +1,6 @@
 import { SKIP } from '@coop/contracts'
 import { readCell, textOf, type Cell, type CellHabits, type CellReading } from '@coop/domain'
-import type { Questions } from '../../batches/service'
+import type { Questions } from '../../../platform/questions'
 import type { Column, Layout } from '../columns/layout'
 import { isScheme, type Match } from '../columns/match'
 import { letterOf, type Line } from '../files/tab'
