@@ -42,7 +42,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{apps,packages}/**/*.{ts,tsx}'],
+    files: ['{apps,dev,packages}/**/*.{ts,tsx}'],
     ignores: tests,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

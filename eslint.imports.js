@@ -25,7 +25,8 @@ const features = readdirSync(join(root, SERVER, 'features'), { withFileTypes: tr
 const zones = [
   ...layers('packages', ['client', 'contracts', 'domain']),
   ...layers(APP, ['app', 'components', 'hooks', 'store', 'lib']),
-  ...layers(SERVER, ['commands', 'demo', 'features', 'platform']),
+  ...layers(SERVER, ['commands', 'features', 'platform']),
+  { target: ['apps', 'packages'], from: 'dev', message: 'The release must work without dev/.' },
   { target: 'packages', from: 'apps', message: 'A package never imports an app.' },
   { target: APP, from: 'apps/server', message: 'Apps never import each other.' },
   { target: 'apps/server', from: APP, message: 'Apps never import each other.' },
@@ -34,7 +35,7 @@ const zones = [
   ...features.map((name) => ({
     target: [
       ...features.filter((other) => other !== name).map((other) => `${SERVER}/features/${other}`),
-      ...['commands', 'demo', 'http'].map((folder) => `${SERVER}/${folder}`),
+      ...['commands', 'http'].map((folder) => `${SERVER}/${folder}`),
     ],
     from: `${SERVER}/features/${name}`,
     except: ['./service.ts'],

@@ -6,6 +6,8 @@ export default defineConfig({
       'packages/*/src/**/*.test.ts',
       'apps/server/{src,test}/**/*.test.ts',
       'apps/mobile/test/native/*.spec.ts',
+      'dev/*.test.ts',
+      'dev/sample/*.test.ts',
     ],
     // What only PostgreSQL can do is tested when the suite runs on it.
     exclude: process.env.TEST_DATABASE_URL ? [] : ['**/*.postgres.test.ts'],

@@ -116,26 +116,38 @@ test('check 9, Password change', async ({ app, otherApp, society }) => {
   await expect(otherApp.heading('Asha Rao')).toBeVisible()
 })
 
-test('a forgotten password is reset with a code @phone', async ({ app, society, server }) => {
-  const email = `asha@${society.code.toLowerCase()}.example.org`
-  await society.addMember({ username: 'asha', fullName: 'Asha Rao', email })
+test('without mail, a forgotten password is a matter for the office @phone', async ({ app }) => {
   await app.page.goto('/login')
+  await app.fill({ Username: 'asha' })
+  const release = await app.hold('**/api/auth/options')
+  await app.button('Forgot password').click()
+  await expect(app.heading('Forgot password')).toBeVisible()
+  await expect(app.text('We will send')).toBeHidden()
+  release()
+  await expect(app.text('does not send e-mail')).toBeVisible()
+  await expect(app.button('Send code')).toBeHidden()
+  await app.expectAccessible()
+  await app.button('Back to sign in').click()
+  await expect(app.field('Username')).toHaveValue('asha')
+})
+
+test('a forgotten password is reset with a code @phone', async ({ app, mailingServer: server }) => {
+  const email = 'asha@example.org'
+  const society = await server.addSociety()
+  await society.addMember({ username: 'asha', fullName: 'Asha Rao', email })
+  await app.page.goto(`${server.url}/login`)
   await logIn(app, society.code, 'asha', 'guess-123')
   await app.button('Forgot password').click()
   await expect(app.heading('Forgot password')).toBeVisible()
-  await expect(app.text('does not send e-mail')).toBeVisible()
-  await app.button('Ask for a code').click()
-  await expect(app.heading('Enter your code')).toBeVisible()
+  await app.button('Send code').click()
+  await expect(app.heading('Check your e-mail')).toBeVisible()
   await app.button('Back to sign in').click()
   await app.button('Forgot password').click()
   await app.button('I already have a code').click()
 
-  const body = (await server.mailsTo(email))
-    .at(-1)!
-    .split(/\r?\n\r?\n/)
-    .slice(1)
-    .join()
-  const code = /\b\d{6}\b/.exec(body)![0]
+  const mailedCode = () => /reset code is (\d{6})/.exec(server.mailsTo(email).join())?.[1]
+  await expect.poll(mailedCode).toBeDefined()
+  const code = mailedCode()!
   const twice = { 'New password': NEW_PASSWORD, 'Repeat new password': NEW_PASSWORD }
   await app.fill({ '6-digit code': code === '000000' ? '111111' : '000000', ...twice })
   await app.button('Set new password').click()

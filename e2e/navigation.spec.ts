@@ -98,13 +98,23 @@ test('a wrong address and a crash each have a way on @phone', async ({
   otherApp: app,
   society,
 }) => {
-  await app.page.route(/otherWebRoutes/, (route) => route.abort())
-  await app.signIn(await society.addMember(), '/nothing/here')
-  await expect(app.text('Something went wrong')).toBeVisible()
-  await app.expectAccessible()
-  await app.page.unrouteAll()
-  await app.button('Try again').click()
+  await app.signIn(await society.addMember({ fullName: 'Sample Member' }), '/nothing/here')
   await expect(app.text('Page not found')).toBeVisible()
   await app.button('Go to the start').click()
   await expect(app.text('No scheme accounts yet.')).toBeVisible()
+
+  await app.page.goto('/nothing/here')
+  // Until the page is loaded again, Home fails as it draws the member's initials.
+  await app.page.evaluate(() => {
+    const { toUpperCase } = String.prototype
+    String.prototype.toUpperCase = function () {
+      if (String(this) === 'SM') throw new Error('A fault while drawing')
+      return toUpperCase.call(this)
+    }
+  })
+  await app.button('Go to the start').click()
+  await expect(app.text('Something went wrong')).toBeVisible()
+  await app.expectAccessible()
+  await app.button('Try again').click()
+  await expect(app.text(/^(Page not found|No scheme accounts yet\.)$/)).toBeVisible()
 })

@@ -95,7 +95,7 @@ test('check 11, New news item: a refresh raises a notification, and the item top
 
   expect(notified).toEqual([])
   await app.button('Refresh').click()
-  await expect(app.page.getByRole('button', { name: / item/ })).toHaveText([
+  await app.expectRowOrder(app.page.getByRole('button', { name: / item/ }), [
     /^New item.*On 24 Jan 2031, 10:30\sam/,
     /^Old item/,
   ])
@@ -249,12 +249,12 @@ test('the office adds, orders, edits and deletes directors @tablet', async ({ ap
   await app.button('Save').click()
   await app.button('Move Sample Chair up').click()
   const rows = app.page.getByRole('button', { name: /^Sample (Chair|Treasurer)/ })
-  await expect(rows).toHaveText([/Chair.*1 Apr 2025 to 31\sMar\s2028/, /Treasurer/])
+  await app.expectRowOrder(rows, [/Chair.*1 Apr 2025 to 31\sMar\s2028/, /Treasurer/])
   await app.button('Edit').click()
   await app.fill({ Position: 'President' })
   await app.button('Save').click()
-  await expect(rows.first()).toContainText('President')
-  await rows.last().click()
+  await app.expectRowOrder(rows, [/Sample ChairPresident/, /Treasurer/])
+  await app.row(/^Sample Treasurer/).click()
   await expect(app.heading('Sample Treasurer')).toBeVisible()
   await app.button('Delete').click()
   await app.answer('Delete')

@@ -1,11 +1,10 @@
 import { spawn, spawnSync } from 'node:child_process'
 import { once } from 'node:events'
-import { join } from 'node:path'
 import { root } from './workspace.js'
 
 // The embedded database's driver is native code, which must match this computer and this Node.
 
-const folder = join(root, 'node_modules', 'better-sqlite3-multiple-ciphers')
+const DRIVER = 'better-sqlite3-multiple-ciphers'
 const PROGRESS_MS = 15_000
 
 const NEEDS = `
@@ -16,8 +15,8 @@ The database driver could not be compiled. It needs Python 3, make and a C++ com
 Install them, then run this command again.`
 
 function driverLoads() {
-  const trial = "require('./')(':memory:').close()"
-  return spawnSync(process.execPath, ['-e', trial], { cwd: folder }).status === 0
+  const trial = `require('${DRIVER}')(':memory:').close()`
+  return spawnSync(process.execPath, ['-e', trial], { cwd: root }).status === 0
 }
 
 /** Whether it is ready. Its own install step downloads a binary if there is one, or else compiles. */
@@ -29,7 +28,7 @@ export async function prepareDriver() {
   const progress = setInterval(report, PROGRESS_MS, 'Still compiling the database driver')
 
   const env = { JOBS: 'max', ...process.env }
-  const compiler = spawn('npm run install', { cwd: folder, shell: true, env })
+  const compiler = spawn(`pnpm rebuild ${DRIVER}`, { cwd: root, shell: true, env })
   const output = []
   for (const stream of [compiler.stdout, compiler.stderr]) {
     stream.on('data', (piece) => output.push(piece))

@@ -15,17 +15,17 @@ async function makeReady(steps = [build, prepareDriver]) {
 }
 
 /** A signal sent to npm ends only the shell in between, which would leave a server running. */
-async function serveWith(program) {
+async function serveWith(...modules) {
   const parent = process.ppid
   await makeReady()
   setInterval(() => process.ppid === parent || process.kill(process.pid), 500).unref()
-  await import(program)
+  for (const module of modules) await import(module)
 }
 
 const tasks = {
   serve: () => serveWith('../apps/server/dist/cli.mjs'),
-  demo: () => serveWith('../apps/server/dist/cli.mjs'),
-  phone: () => serveWith('./phone.js'),
+  dev: () => serveWith('tsx', '../dev/start.ts'),
+  phone: () => serveWith('tsx', '../dev/phone.ts'),
   build: makeReady,
   async test() {
     await makeReady([prepareDriver])

@@ -25,7 +25,6 @@ Object.assign(process.env, {
   EXPO_NO_TELEMETRY: '1',
   // Expo needs neither an account nor its own servers here.
   EXPO_OFFLINE: '1',
-  EXPO_UNSTABLE_HEADLESS: '1',
 })
 
 // Installing this package from a git URL passes on npm's settings, which are not meant for pnpm.

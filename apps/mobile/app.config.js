@@ -55,7 +55,6 @@ module.exports = {
   plugins: [
     // First, because the first plugin has the last word.
     './bundling/leastPermissions',
-    './bundling/downloadsOutOfBackups',
     // An app built with the iOS 27 SDK stops at launch unless it has adopted scenes.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],

@@ -1,7 +1,6 @@
 const { dirname, join } = require('node:path')
 
-const packageDir = (name) => dirname(require.resolve(`${name}/package.json`))
-const modulesDir = dirname(packageDir('react'))
+const iconsDir = dirname(require.resolve('lucide-react-native/icons/house'))
 
 function project(platform) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`)
@@ -16,12 +15,9 @@ function project(platform) {
     moduleNameMapper: {
       '\\.css$|^react-native-reanimated$': '<rootDir>/test/fakes/nothing.ts',
       '^@/(.*)$': '<rootDir>/$1',
-      '^lucide-react-native/icons/(.*)$': join(
-        modulesDir,
-        'lucide-react-native/dist/cjs/icons/$1.js'
-      ),
+      '^lucide-react-native/icons/(.*)$': join(iconsDir, '$1.js'),
       // Only its Node build makes real requests here.
-      '^axios$': join(packageDir('axios'), 'dist/node/axios.cjs'),
+      '^axios$': require.resolve('axios'),
       ...preset.moduleNameMapper,
     },
   }

@@ -4,28 +4,11 @@ const { colors, fonts } = require('./lib/theme')
 // Only text is in rem, so that large text grows the words and not the gaps between them.
 const inPixels = (size) => (size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size)
 
-const browserPage = {
-  'html, body, #root': { height: '100%' },
-  html: { colorScheme: 'dark', scrollbarColor: `${colors.outline} transparent` },
-  body: { overflow: 'hidden', backgroundColor: colors.page },
-  '#root': { display: 'flex' },
-  // Until the app has downloaded, which takes ten seconds on a poor signal.
-  '#root:empty::after': {
-    content: "'Loading…'",
-    margin: 'auto',
-    fontSize: '0.875rem',
-    color: colors.muted,
-  },
-  '[role=button], [role=tab], [role=radio], [role=switch]': { userSelect: 'none' },
-  ':focus-visible': { outline: `2px solid ${colors.ink}`, outlineOffset: '-2px' },
-}
-
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   presets: [require('nativewind/preset')],
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
   darkMode: 'class',
-  plugins: process.env.NATIVEWIND_OS === 'web' ? [({ addBase }) => addBase(browserPage)] : [],
   theme: {
     colors: { ...colors, transparent: 'transparent' },
     spacing: Object.fromEntries(Object.entries(spacing).map(([key, v]) => [key, inPixels(v)])),

@@ -1,4 +1,6 @@
-import { basename } from 'node:path'
+import { readFile, writeFile } from 'node:fs/promises'
+import { basename, join } from 'node:path'
+import subsetFont from 'subset-font'
 import { globSync } from 'tinyglobby'
 import { build } from 'tsdown'
 
@@ -14,3 +16,15 @@ await build({
   deps: { alwaysBundle: [/^@coop\//] },
   logLevel: 'warn',
 })
+
+// The font that src/platform/pdf/fonts.ts calls Plain.
+const LICENCE_NAME_IDS = [13, 14]
+for (const weight of ['400Regular', '600SemiBold']) {
+  const whole = import.meta.resolve(`@expo-google-fonts/arimo/${weight}/Arimo_${weight}.ttf`)
+  const plain = await subsetFont(await readFile(new URL(whole)), null, {
+    keepAllGlyphs: true,
+    dropTables: ['GDEF', 'GPOS', 'GSUB', 'kern'],
+    preserveNameIds: LICENCE_NAME_IDS,
+  })
+  await writeFile(join(cwd, 'dist', `Plain_${weight}.ttf`), plain)
+}

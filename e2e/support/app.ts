@@ -64,14 +64,26 @@ export function driveApp(page: Page) {
       await page.goto(path)
     },
 
-    /** Waits for the rest of the app to download, as it soon does by itself, and cuts the network. */
-    async goOffline() {
-      await page.waitForFunction(() =>
-        performance.getEntriesByType('resource').some(({ name }) => name.includes('otherWebRoutes'))
-      )
-      await page.context().setOffline(true)
-    },
+    goOffline: () => page.context().setOffline(true),
     goOnline: () => page.context().setOffline(false),
+
+    /** The rows stand in this order on the screen, and Tab goes through them in it. */
+    async expectRowOrder(rows: Locator, texts: RegExp[]) {
+      await expect(rows).toHaveCount(texts.length)
+      const [first, ...rest] = texts.map((hasText) => rows.filter({ hasText }))
+      const topOf = async (row: Locator) => (await row.boundingBox())!.y
+      let above = first!
+      for (const row of rest) {
+        await expect.poll(async () => (await topOf(row)) - (await topOf(above))).toBeGreaterThan(0)
+        await above.focus()
+        // A row may have two buttons of its own.
+        for (let stop = 0; stop < 3 && !(await row.and(page.locator(':focus')).count()); stop++) {
+          await page.keyboard.press('Tab')
+        }
+        await expect(row).toBeFocused()
+        above = row
+      }
+    },
 
     async expectAccessible() {
       // Loading axe takes longer than running it, so a page gets it once.

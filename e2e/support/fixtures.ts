@@ -1,7 +1,9 @@
 import { test as base, expect } from '@playwright/test'
-import { reachServer } from '../../apps/server/test/app-server'
+import { launchServer, reachServer } from '../../apps/server/test/app-server'
+import { startMailServer } from '../../apps/server/test/mail-server'
 import type { TestSociety } from '../../apps/server/test/society'
 import { driveApp, type App } from './app'
+import { serverDir } from './global-setup'
 
 export { PASSWORD } from '../../apps/server/test/society'
 export { expect, type App }
@@ -12,6 +14,8 @@ interface Fixtures {
   app: App
   /** The app in a second browser, for another person or device. */
   otherApp: App
+  /** A second server which, unlike the usual one, has a mail server. */
+  mailingServer: ReturnType<typeof reachServer> & { mailsTo: (address: string) => string[] }
 }
 
 export const test = base.extend<Fixtures, { server: ReturnType<typeof reachServer> }>({
@@ -27,6 +31,14 @@ export const test = base.extend<Fixtures, { server: ReturnType<typeof reachServe
     page.on('pageerror', (error) => crashes.push(error))
     await provide(driveApp(page))
     expect(crashes).toEqual([])
+  },
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
+  mailingServer: async ({}, provide) => {
+    const smtp = await startMailServer()
+    const { address, stop } = await launchServer(serverDir, smtp.url)
+    await provide({ ...reachServer(address), mailsTo: smtp.mailsTo })
+    await stop()
+    smtp.stop()
   },
   otherApp: async ({ browser }, provide) => {
     const context = await browser.newContext()

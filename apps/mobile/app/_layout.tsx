@@ -3,4 +3,3 @@ import '@/lib/zodSettings'
 
 export { CrashScreen as ErrorBoundary } from '@/components/layout/CrashScreen'
 export { RootLayout as default } from '@/components/layout/RootLayout'
-export { SuspenseFallback } from '@/components/layout/SuspenseFallback'

@@ -21,11 +21,6 @@ program
   .action(async () => (await import('./commands/serve')).serve())
 
 program
-  .command('demo')
-  .description('serve a sample society, from a folder of its own')
-  .action(async () => (await import('./commands/demo')).demo())
-
-program
   .command('society')
   .description('manage societies')
   .command('create')

@@ -16,8 +16,8 @@ export function buildServerIn(serverDir: string) {
   execSync('npm run --silent build', { cwd: serverDir, stdio: 'inherit' })
 }
 
-export async function launchServer(serverDir: string) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'test/serve-for-app.ts'], {
+export async function launchServer(serverDir: string, smtpUrl = '') {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'test/serve-for-app.ts', smtpUrl], {
     cwd: serverDir,
     stdio: ['pipe', 'pipe', 'inherit'],
   })
@@ -42,10 +42,5 @@ export function reachServer({ url, controlUrl }: ServerAddress, request = fetch)
     return enterSociety(url, details)
   }
 
-  async function mailsTo(address: string) {
-    const mails = (await (await request(`${controlUrl}/mails`)).json()) as string[]
-    return mails.filter((mail) => mail.includes(address))
-  }
-
-  return { url, addSociety, mailsTo }
+  return { url, addSociety }
 }

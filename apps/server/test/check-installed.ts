@@ -42,7 +42,7 @@ async function checkWebApp(url: string) {
     url
   )
   assert.ok(script.headers.get('content-encoding'), 'The script is sent compressed')
-  const loaded = [...(await script.text()).matchAll(/"(\/(?:assets|_expo)\/[^"]+\.(?:ttf|js))"/g)]
+  const loaded = [...(await script.text()).matchAll(/"(\/assets\/[^"]+\.woff2)"/g)]
   assert.ok(loaded.length > 0, 'The script names its fonts')
   for (const address of [...linked, ...loaded.map(([, name]) => name!)]) await fetchOk(address, url)
 }
@@ -72,14 +72,8 @@ async function checkSociety(env: Record<string, string>) {
 }
 
 try {
-  const env = { ...storageEnv, TEST_CLI: install(process.argv[2]), COOP_DEMO_DIR: root }
-  const demo = await spawnServer(env, 'demo')
-  await checkWebApp(demo.url)
-  await demo.stop()
-  await checkSociety(env)
-  console.log(
-    'The installed form works: demo, serve, the web app, a statement, an import, a backup.'
-  )
+  await checkSociety({ ...storageEnv, TEST_CLI: install(process.argv[2]) })
+  console.log('The installed form works: serve, the web app, a statement, an import, a backup.')
 } finally {
   killCommands()
   await remove()

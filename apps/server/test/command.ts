@@ -52,8 +52,8 @@ export async function createSocietyByCommand(env: Env, details: NewSociety) {
 }
 
 /** Resolves once the server listens, and rejects with its output if it ends first. */
-export async function spawnServer(env: Env, command: 'serve' | 'demo' = 'serve') {
-  const { child, printed, exited } = start([command], { PORT: '0', ...env })
+export async function spawnServer(env: Env) {
+  const { child, printed, exited } = start(['serve'], { PORT: '0', ...env })
   const output = () => printed.stdout + printed.stderr
 
   /** The match, as soon as it has been printed. */
@@ -74,6 +74,6 @@ export async function spawnServer(env: Env, command: 'serve' | 'demo' = 'serve')
     return exited
   }
 
-  const url = (await waitFor(/running at (\S+)\s/))[1]!
+  const url = (await waitFor(/Coop Portal is running at (\S+)\s/))[1]!
   return { url, process: child, output, waitFor, stop }
 }

@@ -22,7 +22,7 @@ export async function startMailServer(options: SMTPServerOptions = {}) {
   await once(smtp.listen(0, '127.0.0.1'), 'listening')
   const { port } = smtp.server.address() as AddressInfo
   const mailsTo = (address: string) => received.filter((mail) => mail.includes(`To: ${address}`))
-  return { port, mailsTo, stop: () => smtp.close() }
+  return { port, url: `smtp://127.0.0.1:${port}`, mailsTo, stop: () => smtp.close() }
 }
 
 /** Signed by itself, so it is trusted only where a test says so. */

@@ -7,16 +7,13 @@ import { startServer } from './server'
 
 // The app's tests run this as a child process (`node --import tsx`), after a server build. It
 // prints its addresses on one line, and stops when its input closes. The control port does
-// what the API cannot: POST /societies with a NewSociety, and GET /mails.
+// what the API cannot: POST /societies with a NewSociety. Its argument is a mail server's URL.
 
-const server = await startServer()
+const server = await startServer({ SMTP_URL: process.argv[2] ?? '' })
 const setupUrl = `${server.url}/setup?token=${await setupToken(server.platform)}`
 
 const control = createServer(async (request, response) => {
-  const result =
-    request.url === '/mails'
-      ? await server.mails()
-      : await createSociety(server.platform, (await json(request)) as NewSociety)
+  const result = await createSociety(server.platform, (await json(request)) as NewSociety)
   response.setHeader('content-type', 'application/json').end(JSON.stringify(result))
 })
 

@@ -1,6 +1,4 @@
 import { deepStrictEqual } from 'node:assert'
-import { readdir, readFile } from 'node:fs/promises'
-import { join } from 'node:path'
 import type { NewSociety } from '@coop/contracts'
 import type { FastifyInstance } from 'fastify'
 import { createSociety } from '../src/features/setup/service'
@@ -37,7 +35,7 @@ export async function startServer(env: Record<string, string> = {}) {
   const storage = await freshStorage()
   const clock = movableClock()
   const settings = readSettings({ ...storage.env, ...env })
-  const platform = await openPlatform(settings, { clock })
+  const platform = { ...(await openPlatform(settings)), clock }
   const app = await buildApp(platform)
   holdRepliesToContracts(app)
   const url = await app.listen({ host: '127.0.0.1', port: 0 })
@@ -48,15 +46,6 @@ export async function startServer(env: Record<string, string> = {}) {
     return enterSociety(url, details)
   }
 
-  /** Every mail in the outbox so far, oldest first, with its folded lines joined. */
-  async function mails() {
-    await platform.background.settled()
-    const outbox = join(settings.dataDir, 'outbox')
-    const names = await readdir(outbox).catch(() => [])
-    const texts = await Promise.all(names.sort().map((n) => readFile(join(outbox, n), 'utf8')))
-    return texts.map((text) => text.replace(/=\r?\n/g, ''))
-  }
-
   async function stop() {
     app.server.closeAllConnections()
     await app.close()
@@ -64,5 +53,5 @@ export async function startServer(env: Record<string, string> = {}) {
     await storage.remove()
   }
 
-  return { url, app, platform, clock, addSociety, mails, stop }
+  return { url, app, platform, clock, addSociety, stop }
 }

@@ -1,4 +1,10 @@
-import { APP_VERSION_HEADER, type Endpoint, type ParamsOf, type ReplyOf } from '@coop/contracts'
+import {
+  APP_VERSION_HEADER,
+  type Endpoint,
+  type InputOf,
+  type ParamsOf,
+  type ReplyOf,
+} from '@coop/contracts'
 import { create, type AxiosResponse } from 'axios'
 import { ApiError } from './api-error'
 
@@ -23,8 +29,6 @@ interface CallOptions {
   onProgress?: (share: number) => void
   timeoutMs?: number
 }
-
-type InputOf<Schema> = Schema extends { _zod: { input: infer Input } } ? Input : never
 
 export type CallInput<E extends Endpoint> = CallOptions &
   (keyof ParamsOf<E> extends never ? unknown : { params: ParamsOf<E> }) &

@@ -37,7 +37,7 @@ export function isTermInOrder(term: { termFrom: string; termTo?: string | null }
 
 export const newDirectorSchema = detailsSchema.refine(isTermInOrder, {
   path: ['termTo'],
-  message: TERM_BACKWARDS,
+  error: TERM_BACKWARDS,
 })
 export type NewDirector = z.infer<typeof newDirectorSchema>
 

@@ -32,6 +32,7 @@ type ParamNames<Path> = Path extends `${string}:${infer Rest}`
   : never
 
 export type ParamsOf<E extends Endpoint> = Record<ParamNames<E['path']>, string>
+export type InputOf<Schema> = Schema extends z.ZodType ? z.input<Schema> : never
 export type ReplyOf<E extends Endpoint> = E extends { reply: z.ZodType }
   ? z.output<E['reply']>
   : void

@@ -94,5 +94,5 @@ export const dateRangeFields = { from: dateField.optional(), to: dateField.optio
 /** Use as `.check(datesInOrder)` on any shape that has `dateRangeFields`. */
 export const datesInOrder = z.refine<{ from?: string; to?: string }>(
   ({ from, to }) => !from || !to || from <= to,
-  { path: ['to'], message: 'The end date is before the start date' }
+  { path: ['to'], error: 'The end date is before the start date' }
 )

@@ -1,4 +1,5 @@
 import { router, useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router'
+import { StackActions } from 'expo-router/react-navigation'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import { useCallback, type ReactNode } from 'react'
 import { BackHandler, Platform } from 'react-native'
@@ -22,7 +23,7 @@ function useReturnToSection(): () => boolean {
     const topScreen = (): string | undefined => navigation.getState()?.routes.at(-1)?.key
     const detail = topScreen()
     if (navigation.getState()?.index) navigation.goBack()
-    else navigation.dispatch({ type: 'REPLACE', payload: { name: 'index' } })
+    else navigation.dispatch(StackActions.replace('index'))
     // A form with typed text stays open, and in view, while it asks.
     if (topScreen() !== detail) tabs.goBack()
     return true

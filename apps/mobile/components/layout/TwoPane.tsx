@@ -1,4 +1,5 @@
 import { router, Stack } from 'expo-router'
+import { CommonActions } from 'expo-router/react-navigation'
 import { useMemo, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useBreakpoint } from '@/hooks/ui/useBreakpoint'
@@ -28,7 +29,7 @@ function replaceDetail(navigation: StackLayout['navigation'], href: string): voi
   const state = navigation.getState()
   const routes = state.routes.filter((route, at) => route.name === 'index' || at === state.index)
   if (routes.length < state.routes.length) {
-    navigation.dispatch({ type: 'RESET', payload: { ...state, routes, index: routes.length - 1 } })
+    navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }))
   }
   router.replace(href)
 }

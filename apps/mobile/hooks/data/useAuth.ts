@@ -60,13 +60,13 @@ export function requestResetCode(body: SignInName): Promise<void> {
   return api.auth.forgot({ body })
 }
 
-/** Undefined until the server has said. */
+/** Undefined while it is being asked. If that fails, asking for a code is still worth a try. */
 export function useSendsMail(): boolean | undefined {
   const options = useQuery({
     queryKey: ['auth-options'],
     queryFn: ({ signal }) => api.auth.options({ signal }),
   })
-  return options.data?.sendsMail
+  return options.isFetched ? (options.data?.sendsMail ?? true) : undefined
 }
 
 export async function setUpSociety(society: NewSociety, token: string): Promise<void> {

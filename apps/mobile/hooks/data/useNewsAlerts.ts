@@ -1,4 +1,4 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query'
+import { noop, useQueryClient, type QueryClient } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import { useEffect } from 'react'
 import type { Headline, NewsItem, Page } from '@coop/contracts'
@@ -47,7 +47,7 @@ async function catchUp(client: QueryClient, headlines: Headline[]): Promise<void
   const seen = client.getQueryData<string>(SEEN_KEY)
   if (seen === undefined) announce(client, headlines)
   if ((headlines[0]?.id ?? '') <= (seen ?? '')) return
-  await client.prefetchInfiniteQuery({ ...pagedOptions(newsSource(client)), staleTime: 0 })
+  await client.infiniteQuery({ ...pagedOptions(newsSource(client)), staleTime: 0 }).catch(noop)
   announce(client, headlines)
 }
 

@@ -31,7 +31,7 @@ export interface Paged<Item> extends Loadable {
   loadMore: () => void
 }
 
-/** The same query, as `prefetchInfiniteQuery` takes it. */
+/** The same query, as `client.infiniteQuery` takes it. */
 export function pagedOptions<Reply extends Page<unknown>>(
   source: PagedSource<Reply>
 ): UseInfiniteQueryOptions<Reply, Error, InfiniteData<Reply>, QueryKey, Cursor> {

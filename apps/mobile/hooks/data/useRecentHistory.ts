@@ -1,4 +1,5 @@
 import {
+  noop,
   useQuery,
   useQueryClient,
   type InfiniteData,
@@ -73,13 +74,13 @@ async function saveAccount(client: QueryClient, account: Account): Promise<void>
   const { id, revision } = account
   const saved = client.getQueryData<RecentHistory>(recentKey(id))
   if (saved?.account.revision !== revision) {
-    await client.prefetchQuery({ ...recentOptions(id), ...keptOffline, staleTime: 0 })
+    await client.query({ ...recentOptions(id), ...keptOffline, staleTime: 0 }).catch(noop)
   }
   const payments = client.getQueryData<InfiniteData<PaymentPage>>(paymentsKey(id))
   const staleTime = payments?.pages[0]?.revision === revision ? PAYMENTS_SAVED_FOR_MS : 0
-  await client.prefetchInfiniteQuery({ ...paymentsOptions(id), staleTime })
+  await client.infiniteQuery({ ...paymentsOptions(id), staleTime }).catch(noop)
   if (account.loanProgress?.endsIn) {
-    await client.prefetchQuery({ ...scheduleOptions(account), ...keptOffline, staleTime })
+    await client.query({ ...scheduleOptions(account), ...keptOffline, staleTime }).catch(noop)
   }
 }
 

@@ -1,4 +1,5 @@
 import {
+  noop,
   useQuery,
   useQueryClient,
   type InfiniteData,
@@ -50,7 +51,7 @@ function rowsSource(id: string, { q, only }: RowFilter): PagedSource<Page<Recove
 export function useRowsAhead(id: string): void {
   const client = useQueryClient()
   useEffect(() => {
-    void client.prefetchInfiniteQuery(pagedOptions(rowsSource(id, { q: '' })))
+    void client.infiniteQuery(pagedOptions(rowsSource(id, { q: '' }))).catch(noop)
   }, [client, id])
 }
 

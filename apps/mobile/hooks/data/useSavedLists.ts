@@ -1,4 +1,4 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query'
+import { noop, useQueryClient, type QueryClient } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import type { Application, Director, DocumentTab, Page, SocietyDocument } from '@coop/contracts'
 import { api } from './api'
@@ -43,7 +43,7 @@ async function saveIfMissing(
 ): Promise<void> {
   const { queryKey } = source
   if (client.getQueryData(queryKey) !== undefined) return
-  await client.prefetchInfiniteQuery(pagedOptions(source))
+  await client.infiniteQuery(pagedOptions(source)).catch(noop)
   // It is only a fallback: opening the list still asks the server.
   await client.invalidateQueries({ queryKey, refetchType: 'none' })
 }

@@ -1,4 +1,5 @@
-import { SplashScreen } from 'expo-router'
+import { noop } from '@tanstack/react-query'
+import * as SplashScreen from 'expo-splash-screen'
 import { useDeferredValue, useEffect, useState } from 'react'
 import { loadFonts } from '@/lib/device/fonts'
 import { warn } from '@/lib/errors'
@@ -12,7 +13,7 @@ void SplashScreen.preventAutoHideAsync()
 function askForHome(): void {
   const { session, queryClient } = useSession.getState()
   if (session && !queryClient.getQueryData(homeOptions.queryKey)) {
-    void queryClient.prefetchQuery(homeOptions)
+    void queryClient.query(homeOptions).catch(noop)
   }
 }
 

@@ -18,7 +18,7 @@ const NEARLY_FULL_BYTES = 5 * 2 ** 20
 /** A phone keeps a download to itself until it is opened. */
 export const handsOverAtOnce: boolean = false
 
-// bundling/downloadsOutOfBackups.js keeps the `downloads` folder out of iCloud.
+// modules/private-downloads keeps the `downloads` folder out of iCloud.
 const memberFolder = (memberId: string): Directory =>
   new Directory(Paths.document, 'downloads', memberId)
 const folderOf = ({ memberId, id }: FilePlace): Directory =>

@@ -1,7 +1,7 @@
 /** The server hands out the web app, so a fresh page is the newest version. */
 export const updateAction = { label: 'Reload', onPress: (): void => location.reload() }
 
-/** A screen whose download failed, as after an update of the server, needs a fresh page. */
+/** A fresh page also brings any newer version of the app. */
 export async function restart(): Promise<void> {
   location.reload()
 }

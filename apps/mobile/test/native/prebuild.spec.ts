@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process'
+import { execFileSync, execSync } from 'node:child_process'
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { createRequire } from 'node:module'
 import { tmpdir } from 'node:os'
@@ -19,7 +19,7 @@ const scratch = mkdtempSync(join(tmpdir(), 'coop-prebuild-'))
 const read = (path: string) => readFileSync(join(scratch, path), 'utf8')
 
 beforeAll(() => {
-  for (const name of ['package.json', 'app.config.js', 'assets', 'bundling']) {
+  for (const name of ['package.json', 'app.config.js', 'assets', 'bundling', 'modules']) {
     cpSync(join(appDir, name), join(scratch, name), { recursive: true })
   }
   symlinkSync(modulesDir, join(scratch, 'node_modules'), 'junction')
@@ -100,11 +100,23 @@ test('iOS explains each permission, has no entitlement, and runs on a tablet eit
   expect(project).toContain('TARGETED_DEVICE_FAMILY = "1,2"')
 })
 
-test('iOS adopts the scene life cycle, and keeps downloads out of its backups', () => {
+test('iOS adopts the scene life cycle', () => {
   const { UIApplicationSceneManifest: scenes } = plist.parse(read('ios/Thrift/Info.plist'))
   expect(scenes.UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1)
   const delegate = read('ios/Thrift/AppDelegate.swift')
   expect(delegate).toContain('ExpoReactNativeFactoryProvider')
   expect(delegate).not.toContain('UIWindow(frame:')
-  expect(delegate).toMatch(/"downloads"[^}]*isExcludedFromBackup = true/)
+})
+
+test('iOS links the module that keeps downloads out of its backups', () => {
+  const linked = execSync('npx --no -- expo-modules-autolinking resolve -p apple --json', {
+    cwd: appDir,
+  })
+  const { pods, appDelegateSubscribers } = JSON.parse(String(linked)).modules.find(
+    ({ packageName }: any) => packageName === 'private-downloads'
+  )
+  const [name] = appDelegateSubscribers
+  const source = readFileSync(join(pods[0].podspecDir, `${name}.swift`), 'utf8')
+  expect(source).toContain(`public class ${name}: ExpoAppDelegateSubscriber`)
+  expect(source).toMatch(/"downloads"[^}]*isExcludedFromBackup = true/)
 })

@@ -14,7 +14,7 @@ export interface Platform {
   keys: Keys
   clock: Clock
   log: Log
-  mailer: Mailer
+  mailer: Mailer | null
   background: Background
 }
 

@@ -27,10 +27,6 @@ export interface CheckedFile extends UploadedFile {
 const OLD_OFFICE_EXTENSIONS = ['doc', 'xls', 'ppt']
 const UTF16_MARKS = ['fffe', 'feff']
 
-export function asIncoming({ name, bytes }: UploadedFile): IncomingFile {
-  return { name, leastBytes: bytes.length, mostBytes: bytes.length, pieces: [bytes] }
-}
-
 export async function bytesOf(pieces: IncomingFile['pieces']): Promise<Buffer> {
   const all: Buffer[] = []
   for await (const piece of pieces) all.push(piece)

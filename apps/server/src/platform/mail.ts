@@ -1,6 +1,5 @@
 import { createTransport } from 'nodemailer'
 import { isLoopback } from './loopback'
-import { keepInOutbox } from './outbox'
 import type { Settings } from './settings'
 
 /** Plain text only, so that nothing a user typed can become markup. */
@@ -9,22 +8,18 @@ export interface Letter {
   to: string
   subject: string
   text: string
-  /** Without a mail server, a letter waits in the outbox until this time. Any other is dropped. */
-  outboxUntil?: number
 }
 
 export interface Mailer {
-  /** False while there is no mail server. */
-  configured: boolean
   send(letter: Letter): Promise<void>
 }
 
 const SMTP_TIMEOUT_MS = 15_000
 
-function senderAddress({ mailFrom, smtpUrl }: Settings): string {
-  const smtp = new URL(smtpUrl ?? 'smtp://localhost')
-  const user = decodeURIComponent(smtp.username)
-  return mailFrom ?? (user.includes('@') ? user : `no-reply@${smtp.hostname}`)
+function senderOf(smtpUrl: string): string {
+  const { username, hostname } = new URL(smtpUrl)
+  const user = decodeURIComponent(username)
+  return user.includes('@') ? user : `no-reply@${hostname}`
 }
 
 /** Verified TLS for any other machine, unless the URL makes that choice itself. */
@@ -34,32 +29,19 @@ export function smtpOptions(url: string): { url: string; requireTLS?: true } {
   return chosen || isLoopback(hostname) ? { url } : { url, requireTLS: true }
 }
 
-export function createMailer(settings: Settings): Mailer {
-  const { smtpUrl, dataDir } = settings
-  const address = senderAddress(settings)
-  const compose = ({ fromName, to, subject, text }: Letter): object => ({
-    to,
-    subject,
-    text,
-    from: { name: fromName, address },
+/** Null where no mail server is set up. */
+export function createMailer({ smtpUrl, mailFrom }: Settings): Mailer | null {
+  if (!smtpUrl) return null
+  const address = mailFrom ?? senderOf(smtpUrl)
+  const smtp = createTransport({
+    ...smtpOptions(smtpUrl),
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
   })
-
-  if (smtpUrl) {
-    const smtp = createTransport({
-      ...smtpOptions(smtpUrl),
-      connectionTimeout: SMTP_TIMEOUT_MS,
-      greetingTimeout: SMTP_TIMEOUT_MS,
-      socketTimeout: SMTP_TIMEOUT_MS,
-    })
-    return { configured: true, send: async (letter) => void (await smtp.sendMail(compose(letter))) }
-  }
-  const composer = createTransport({ streamTransport: true, buffer: true })
   return {
-    configured: false,
-    async send(letter) {
-      if (letter.outboxUntil === undefined) return
-      const { message } = await composer.sendMail(compose(letter))
-      await keepInOutbox(dataDir, message as Buffer, letter.outboxUntil)
+    async send({ fromName, to, subject, text }) {
+      await smtp.sendMail({ to, subject, text, from: { name: fromName, address } })
     },
   }
 }

@@ -110,24 +110,3 @@ test('settings that cannot work say what to do', async () => {
   await writeFile(join(root, 'a-file'), '')
   expectRefusal(await serve({ COOP_DATA_DIR: join(root, 'a-file') }), /Could not use a file/)
 })
-
-test('the demo keeps to its own folder, and its printed sign-ins work', async () => {
-  const { env, root } = await newStorage()
-  const demo = await spawnServer({ ...env, COOP_DEMO_DIR: join(root, 'demo') }, 'demo')
-  await demo.waitFor(/activation code \w{8}/)
-  const [, code, password] = await demo.waitFor(/society code (\S+) and the password (\S+)/)
-  const roles = []
-  for (const [, username] of demo.output().matchAll(/username (\S+)/g)) {
-    roles.push((await signIn(demo.url, code!, username!, password)).member.role)
-  }
-  expect(roles.sort()).toEqual(['admin', 'board', 'member'])
-  await demo.stop()
-  expect([env.COOP_DATA_DIR!, env.COOP_KEY_FILE!].filter(existsSync)).toEqual([])
-
-  const demoEnv = {
-    COOP_DATA_DIR: join(root, 'demo', 'sample-data'),
-    COOP_KEY_FILE: join(root, 'demo', 'sample.key'),
-    DATABASE_URL: '',
-  }
-  expect((await runCommand(['verify'], demoEnv)).stdout).toContain('Every balance agrees')
-})

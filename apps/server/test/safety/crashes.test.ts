@@ -21,7 +21,7 @@ async function withPlatform<Result>(
   access: 'read' | 'write',
   work: (platform: Awaited<ReturnType<typeof openPlatform>>) => Promise<Result>
 ) {
-  const platform = await openPlatform(readSettings(storage.env), { access })
+  const platform = await openPlatform(readSettings(storage.env), access)
   return work(platform).finally(() => closePlatform(platform))
 }
 

@@ -17,7 +17,7 @@ const formSchema = z
   })
   .refine(({ reply, attachments }) => !!reply || attachments.files.some(isPicked), {
     path: ['reply'],
-    message: 'Write your reply, or attach a file',
+    error: 'Write your reply, or attach a file',
   })
 
 function ReplyForm({ application }: { application: Application }): ReactElement {

@@ -7,7 +7,7 @@ import {
   type PasswordReset,
   type SignInName,
 } from '@coop/contracts'
-import { Button, Form, Notice, TextField, toast } from '@/components/ui'
+import { Button, Form, Notice, Skeleton, TextField, toast } from '@/components/ui'
 import { requestResetCode, resetPassword, useSendsMail } from '@/hooks/data/useAuth'
 import { useWrite } from '@/hooks/data/useWrite'
 import { useZodForm } from '@/hooks/ui/useZodForm'
@@ -21,7 +21,7 @@ import { repeatField, repeats } from './passwordTwice'
 const resetSchema = passwordResetSchema.extend(repeatField).check(repeats('newPassword'))
 
 const NO_MAIL =
-  "Your society's server does not send e-mail. Ask the office to reset your sign-in, then choose Register. A code that you ask for here goes only to whoever runs the server."
+  "Your society's server does not send e-mail. Ask the office to reset your sign-in, then choose Register."
 const ASK_THE_OFFICE =
   "No e-mail address, or no code? Ask your society's office to reset your sign-in."
 const HOW_OFTEN = `A code is sent at most once a minute and ${limits.resetCodesPerDay} times a day.`
@@ -32,30 +32,40 @@ interface Request {
   asked: boolean
 }
 
-function MailNotice(): ReactElement {
-  if (useSendsMail() === false) return <Notice kind="warning" message={NO_MAIL} />
-  return <Notice message={ASK_THE_OFFICE} />
+function Checking(): ReactElement {
+  return (
+    <AuthScreen title="Forgot password" intro="Checking how you can get back in…">
+      <Skeleton className="h-20" />
+      <BackToLogin getName={carriedName} />
+    </AuthScreen>
+  )
+}
+
+function AskTheOffice(): ReactElement {
+  return (
+    <AuthScreen
+      title="Forgot password"
+      intro="Your society's office can help you to sign in again."
+    >
+      <Notice message={NO_MAIL} />
+      <BackToLogin getName={carriedName} />
+    </AuthScreen>
+  )
 }
 
 function AskForCode({ onNext }: { onNext: (request: Request) => void }): ReactElement {
   const form = useZodForm(signInNameSchema, carriedName())
-  const noMail = useSendsMail() === false
   const haveCode = form.handleSubmit((name) => onNext({ name, asked: false }))
   return (
     <AuthScreen
       title="Forgot password"
-      intro={
-        noMail
-          ? "Your society's office can help you to sign in again."
-          : 'We will send a 6-digit code to the e-mail address that your society has for you.'
-      }
+      intro="We will send a 6-digit code to the e-mail address that your society has for you."
     >
-      <MailNotice />
+      <Notice message={ASK_THE_OFFICE} />
       <Form
         form={form}
         onSubmit={(name) => requestResetCode(name).then(() => onNext({ name, asked: true }))}
-        submitLabel={noMail ? 'Ask for a code' : 'Send code'}
-        submitVariant={noMail ? 'secondary' : undefined}
+        submitLabel="Send code"
         askBeforeLeaving={false}
         footer={
           <View>
@@ -74,7 +84,6 @@ function AskForCode({ onNext }: { onNext: (request: Request) => void }): ReactEl
 function ChooseNewPassword({ name, asked }: Request): ReactElement {
   const form = useZodForm(resetSchema, { ...name, code: '', newPassword: '', repeatPassword: '' })
   const [key] = useState(randomId)
-  const sendsMail = useSendsMail() !== false
   const resend = useWrite(requestResetCode, { done: `Asked again. ${HOW_OFTEN}`, changes: [] })
   const submit = async (reset: PasswordReset): Promise<void> => {
     await resetPassword(reset, key)
@@ -82,34 +91,31 @@ function ChooseNewPassword({ name, asked }: Request): ReactElement {
     goToLogin(name)
   }
   const lasts = `It lasts ${limits.resetCodeMinutes} minutes.`
-  const heading =
-    asked && sendsMail
-      ? {
-          title: 'Check your e-mail',
-          intro: `If ${name.username} has an e-mail address with the society, the code goes there. ${lasts} ${HOW_OFTEN}`,
-        }
-      : {
-          title: 'Enter your code',
-          intro: `If you have a code for ${name.username}, enter it here. ${lasts}`,
-        }
+  const heading = asked
+    ? {
+        title: 'Check your e-mail',
+        intro: `If ${name.username} has an e-mail address with the society, the code goes there. ${lasts} ${HOW_OFTEN}`,
+      }
+    : {
+        title: 'Enter your code',
+        intro: `If you have a code for ${name.username}, enter it here. ${lasts}`,
+      }
   return (
     <AuthScreen {...heading}>
-      <MailNotice />
+      <Notice message={ASK_THE_OFFICE} />
       <Form
         form={form}
         onSubmit={submit}
         submitLabel="Set new password"
         footer={
           <View>
-            {sendsMail && (
-              <Button
-                variant="quiet"
-                label="Send a new code"
-                needsInternet
-                busy={resend.busy}
-                onPress={() => void resend.run(name)}
-              />
-            )}
+            <Button
+              variant="quiet"
+              label="Send a new code"
+              needsInternet
+              busy={resend.busy}
+              onPress={() => void resend.run(name)}
+            />
             <BackToLogin getName={() => name} />
           </View>
         }
@@ -130,5 +136,8 @@ function ChooseNewPassword({ name, asked }: Request): ReactElement {
 
 export function ForgotPasswordScreen(): ReactElement {
   const [request, setRequest] = useState<Request>()
+  const sendsMail = useSendsMail()
+  if (sendsMail === undefined) return <Checking />
+  if (!sendsMail) return <AskTheOffice />
   return request ? <ChooseNewPassword {...request} /> : <AskForCode onNext={setRequest} />
 }

@@ -51,7 +51,7 @@ function SetupForm({ token }: { token: string }): ReactElement {
         name="adminEmail"
         label="E-mail"
         optional
-        hint="For a code if you forget your password"
+        hint="For a password reset code, if the server has mail set up"
         inputMode="email"
         autoComplete="email"
       />

@@ -10,6 +10,6 @@ export function repeats<Name extends string>(
 ): z.core.$ZodCheck<Record<Name | 'repeatPassword', string>> {
   return z.refine((values) => values.repeatPassword === values[name], {
     path: ['repeatPassword'],
-    message: "The two passwords don't match",
+    error: "The two passwords don't match",
   })
 }

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
-// The package's index would bring in its eight other kinds of chart.
-import { LineChart } from 'react-native-gifted-charts/dist/LineChart'
+import { LineChart } from 'react-native-gifted-charts'
 import { colors } from '@/lib/theme'
 
 export interface Plot {

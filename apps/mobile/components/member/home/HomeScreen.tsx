@@ -13,7 +13,7 @@ import {
 import { AccountRow } from '@/components/member/accounts/AccountRow'
 import { NoAccounts } from '@/components/member/accounts/NoAccounts'
 import { WaitingApplications } from '@/components/member/activity/WaitingApplications'
-import { ScreenFrame } from '@/components/layout/ScreenFrame'
+import { Screen } from '@/components/layout/Screen'
 import { LatestNews } from '@/components/member/news/LatestNews'
 import { IconButton } from '@/components/ui/controls/IconButton'
 import { Avatar } from '@/components/ui/display/Avatar'
@@ -123,11 +123,11 @@ export function HomeScreen(): ReactElement {
     </>
   )
   return (
-    <ScreenFrame overline={society.name} title={member.fullName} actions={actions}>
+    <Screen overline={society.name} title={member.fullName} actions={actions}>
       <AmountsHiddenContext value={hidden}>
         {/* It starts afresh with the first answer, so that the total is again drawn first. */}
         <Columns key={query.data ? 'loaded' : 'loading'} query={query} />
       </AmountsHiddenContext>
-    </ScreenFrame>
+    </Screen>
   )
 }

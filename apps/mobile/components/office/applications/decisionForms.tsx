@@ -35,7 +35,7 @@ const decisionFormSchema = remarkSchema
 
 const answerFormSchema = decisionFormSchema.refine(
   ({ status, remark }) => status !== 'approved' || !!remark,
-  { path: ['remark'], message: 'Write your answer to the member' }
+  { path: ['remark'], error: 'Write your answer to the member' }
 )
 
 interface PartProps {

@@ -30,7 +30,7 @@ const formSchema = newDocumentSchema
   })
   .refine(({ readers, memberId }) => readers !== 'member' || memberId, {
     path: ['memberId'],
-    message: 'Choose a member',
+    error: 'Choose a member',
   })
 
 const categories = documentCategories.map((value) => ({ value, label: categoryLooks[value].name }))

@@ -75,13 +75,15 @@ export function RunForm({ schemes, runs, earlier, onPreview }: RunFormProps): Re
     control,
     name: ['schemeId', 'method', 'day', 'ratePercent'],
   })
-  useEffect(
-    () =>
-      form.watch((values, { name }) => {
+  useEffect(() =>
+    form.subscribe({
+      formState: { values: true },
+      callback({ values, name }) {
         const scheme = name === 'schemeId' && schemes.find(({ id }) => id === values.schemeId)
         if (scheme) form.reset(suggest(scheme))
         if (name === 'toMonth' && values.toMonth) form.setValue('date', dateFor(values.toMonth))
-      }).unsubscribe
+      },
+    })
   )
   const months = { control, from: addMonths(lastOver, -MONTHS_OFFERED), to: lastOver }
   const last = lastRunOf(schemeId, runs)

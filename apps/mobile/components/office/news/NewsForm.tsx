@@ -15,7 +15,7 @@ const formSchema = newNewsItemSchema
   .extend({ eventDate: clearable(dateField), time: z.string(), file: z.custom<FormFile | null>() })
   .refine(({ eventDate, time }) => !time || !!eventDate, {
     path: ['eventDate'],
-    message: 'Choose the date too, or clear the time',
+    error: 'Choose the date too, or clear the time',
   })
   .transform(({ eventDate, time, ...rest }) => ({
     ...rest,

@@ -67,7 +67,11 @@ export function Form<Input extends FieldValues, Output>(
   useLeaveGuard(unsaved ? risk : undefined)
   useHoldItem(unsaved || isSubmitting)
   useEffect(
-    () => form.watch((_, { type }) => type === 'change' && setSaved(false)).unsubscribe,
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ type }) => type === 'change' && setSaved(false),
+      }),
     [form]
   )
 

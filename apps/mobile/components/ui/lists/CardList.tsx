@@ -4,6 +4,7 @@ import { View, type ScrollViewProps } from 'react-native'
 import { useAfterPaint } from '@/hooks/ui/useAfterPaint'
 import { Divider } from '../display/Card'
 import { SectionLabel } from '../display/SectionLabel'
+import { ListCell } from './ListCell'
 import { useKeptPlace } from './useKeptPlace'
 import { usePullToRefresh } from './usePullToRefresh'
 
@@ -78,6 +79,7 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
         data={isFirstFrame ? [] : items}
         keyExtractor={props.keyOf}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={header ? <View className="gap-3 px-4 pb-3">{header}</View> : null}
         ListEmptyComponent={withoutRows}
         ListFooterComponent={<View className="gap-3 px-4 pb-3">{props.footer}</View>}

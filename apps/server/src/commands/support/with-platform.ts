@@ -8,7 +8,7 @@ export async function withPlatform<Result>(
   access: Access,
   work: (platform: Platform) => Promise<Result>
 ): Promise<Result> {
-  const platform = await openPlatform(settings, { access })
+  const platform = await openPlatform(settings, access)
   try {
     return await work(platform)
   } finally {

@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest'
 import { PASSWORD, signIn } from '../../../test/society'
-import { refusalOf, useServer } from '../../../test/use-server'
+import { refusalOf, useMailingServer } from '../../../test/use-server'
 import { DAY_MS, MINUTE_MS } from '../../platform/clock'
 
-const server = await useServer()
+const server = await useMailingServer()
 const NEW_PASSWORD = 'remembered-9'
 
 async function forgetfulMember() {
@@ -15,9 +15,9 @@ async function forgetfulMember() {
     person,
     /** The code that this request mailed, if it mailed one. */
     async askForCode(username = name.username) {
-      const before = (await server.mails()).length
+      const before = (await server.mailsTo('member@example.org')).length
       await society.visitor.auth.forgot({ body: { ...name, username } })
-      return /code is (\d{6})/.exec((await server.mails())[before] ?? '')?.[1]
+      return /code is (\d{6})/.exec((await server.mailsTo('member@example.org'))[before] ?? '')?.[1]
     },
     reset: (code = '', newPassword = NEW_PASSWORD) =>
       society.visitor.auth.reset({ body: { ...name, code, newPassword } }),

@@ -46,11 +46,12 @@ async function issueCode(platform: Platform, name: SignInName): Promise<void> {
       'your password stays as it is.',
   ].join('\n\n')
   const subject = `Your password reset code for ${society.name}`
-  sendMail(platform, society, [{ to: known.row.email, subject, text, outboxUntil: expiresAt }])
+  sendMail(platform, society, [{ to: known.row.email, subject, text }])
 }
 
 /** All of it happens after the reply, so not even the time taken shows whether the name exists. */
 export function requestResetCode(platform: Platform, name: SignInName): void {
+  if (!platform.mailer) return
   platform.background.run('issue a reset code', () => issueCode(platform, name))
 }
 

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest'
 import { PASSWORD, signIn } from '../../../test/society'
-import { refusalOf, useServer } from '../../../test/use-server'
+import { refusalOf, useMailingServer } from '../../../test/use-server'
 
-const server = await useServer()
+const server = await useMailingServer()
 const society = await server.addSociety()
 const { code: societyCode, visitor } = society
 const newPassword = 'another-1'
@@ -22,7 +22,7 @@ test('Set new password succeeds again under its key, and ends no later session',
   await society.addMember({ username: 'forgetful', email: 'member@example.org' })
   const name = { societyCode, username: 'forgetful' }
   await visitor.auth.forgot({ body: name })
-  const code = /code is (\d{6})/.exec((await server.mails()).join())![1]!
+  const code = /code is (\d{6})/.exec((await server.mailsTo('member@example.org')).join())![1]!
   const send = (idempotencyKey: string) =>
     visitor.auth.reset({ body: { ...name, code, newPassword }, idempotencyKey })
   await send('key')

@@ -11,7 +11,7 @@ export const authRoutes: Route[] = [
   route(endpoints.login, (platform, { body, request }) =>
     throttleAddress(platform, request.ip, () => signIn(platform, body))
   ),
-  route(endpoints.options, async ({ mailer }) => ({ sendsMail: mailer.configured })),
+  route(endpoints.options, async ({ mailer }) => ({ sendsMail: mailer !== null })),
   route(endpoints.forgot, async (platform, { body }) => requestResetCode(platform, body)),
   route(endpoints.reset, (platform, { body, request, idempotencyKey }) =>
     throttleAddress(platform, request.ip, () => resetPassword(platform, body, idempotencyKey))

@@ -9,7 +9,6 @@ import { signIn } from '../../../test/society'
 import { fileForm, samplePdf } from '../../../test/uploads'
 import { refusalOf, useServer } from '../../../test/use-server'
 import { HOUR_MS, MINUTE_MS } from '../../platform/clock'
-import { asIncoming } from '../../platform/file-kinds'
 import { filesDir, writeEncrypted } from '../../platform/files/folder'
 import { sweepFiles, writeWithFile } from '../../platform/files/store'
 import { authenticate } from '../sessions/service'
@@ -209,7 +208,8 @@ describe('the file store', () => {
     // A server that dies between the file and its record runs none of its own clearing up.
     const background = { run: () => undefined } as never
     const dying = { ...platform, background, caller: await authenticate(platform, admin.token) }
-    const file = asIncoming({ name: 'a', bytes: samplePdf() })
+    const pdf = samplePdf()
+    const file = { name: 'a', leastBytes: pdf.length, mostBytes: pdf.length, pieces: [pdf] }
     const die = () => Promise.reject(new Error('Died'))
     await expect(writeWithFile(dying, file, documentKinds, die)).rejects.toThrow('Died')
 

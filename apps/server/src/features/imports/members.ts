@@ -63,7 +63,7 @@ async function findPeople(job: OwnJob): Promise<{ people: Person[]; lookalikes: 
 
 function mailNote({ context }: OwnJob, added: Person[]): string[] {
   const count = added.reduce((sum, { row }) => sum + Number(row.email !== null), 0)
-  if (count === 0 || !context.mailer.configured) return []
+  if (count === 0 || !context.mailer) return []
   return [`${countOf(count, 'member')} will be sent their activation code by e-mail.`]
 }
 

@@ -12,7 +12,7 @@ const FAILURES_KEPT_MS = 30 * DAY_MS
 async function deliver(platform: Platform, society: Society, letter: SocietyLetter): Promise<void> {
   const { mailer, db, clock, log } = platform
   try {
-    await mailer.send({ ...letter, fromName: society.name })
+    await mailer?.send({ ...letter, fromName: society.name })
   } catch (error) {
     log.error({ err: error }, 'Could not send a mail')
     const failure = {
@@ -33,6 +33,7 @@ export function sendMail(
   society: Society,
   letters: Iterable<SocietyLetter>
 ): void {
+  if (!platform.mailer) return
   platform.background.run('send mail', async () => {
     for (const letter of letters) await deliver(platform, society, letter)
   })
@@ -41,7 +42,7 @@ export function sendMail(
 export async function mailStatus({ db, caller, clock, mailer }: Context): Promise<MailStatus> {
   const failures = await selectFailures(db.read, caller, clock.now() - FAILURES_KEPT_MS)
   return {
-    configured: mailer.configured,
+    configured: mailer !== null,
     failures: failures.map((row) => ({ ...row, failedAt: toInstant(row.failedAt) })),
   }
 }

@@ -81,5 +81,5 @@ export function mailInvitations(
   society: Society,
   invitations: Invitation[]
 ): void {
-  if (platform.mailer.configured) sendMail(platform, society, lettersTo(society, invitations))
+  sendMail(platform, society, lettersTo(society, invitations))
 }

@@ -63,6 +63,13 @@ test.each(['utf8', 'windows-1252'])('a lone accent far down a file in %s is kept
   expect((await read(iconv.encode(file, as))).rows.at(-1)?.description).toBe('Zoë')
 })
 
+test('a workbook from Excel 95 keeps its quotes and currency signs', async () => {
+  const [blank, typed] = ['##########', 'D’Souza €5']
+  const file = bookOf({ Ledger: [HEADINGS, ['A', DAY, 5, blank]] }, 'biff5')
+  iconv.encode(typed, 'windows-1252').copy(file, file.indexOf(blank))
+  expect((await read(file)).cells('description')).toEqual([[typed]])
+})
+
 test('a file has one decimal mark', async () => {
   const amountsIn = (...cells: string[]) =>
     read([HEAD, ...cells.map((cell) => `A,${DAY},"${cell}"`)].join('\n'))

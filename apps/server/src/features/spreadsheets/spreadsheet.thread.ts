@@ -23,9 +23,6 @@ export interface Refused {
   refusal: Pick<Refusal, 'code' | 'message' | 'details'>
 }
 
-// SheetJS prints remarks on number formats, which mean nothing to an operator, and has no switch.
-console.error = () => undefined
-
 const PIECE_ROWS = 1000
 
 function toRefused(error: unknown): Refused {

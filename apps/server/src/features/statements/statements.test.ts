@@ -87,6 +87,13 @@ describe('a PDF statement', () => {
     expect(marked).toContain('□ stands for a character that cannot be printed')
   })
 
+  it('prints a letter that carries two marks', async () => {
+    const holder = await society.addMember({ fullName: 'Sample Ọ̀ṣun' })
+    const [page] = await pagesOf((await society.openAccount(holder.member.id)).id, {}, holder)
+    expect(page?.replaceAll(' ', '')).toContain('SampleỌ̀ṣun')
+    expect(page).not.toContain('□')
+  })
+
   it('refuses a period that has not begun, and ends a running one today', async () => {
     const { id } = await society.openAccount(asha.member.id)
     const today = todayIn('Asia/Kolkata', server.platform.clock.now())

@@ -21,11 +21,11 @@ export async function needsConversion(path: string): Promise<boolean> {
   return header[RESERVED_BYTES_AT] === 0
 }
 
-function runOnOldFile({ path, encryptionKey, writable }: SqliteFile, statement: string): unknown {
+function pragmaOnOldFile({ path, encryptionKey, writable }: SqliteFile, pragma: string): unknown {
   const db = new Sqlite(path, { readonly: !writable })
   try {
     db.exec(`${OLD_CIPHER}; pragma key = '${encryptionKey}'; pragma synchronous = full`)
-    return db.prepare(statement).pluck().get()
+    return db.pragma(pragma, { simple: true })
   } finally {
     db.close()
   }
@@ -33,9 +33,9 @@ function runOnOldFile({ path, encryptionKey, writable }: SqliteFile, statement: 
 
 function emptyTheLog(file: SqliteFile): void {
   // A writer with the wrong key would spoil the file as it closed, so a reader goes first.
-  const verdict = runOnOldFile({ ...file, writable: false }, 'pragma integrity_check(1)')
+  const verdict = pragmaOnOldFile({ ...file, writable: false }, 'integrity_check(1)')
   if (verdict !== 'ok') throw new Sqlite.SqliteError(String(verdict), 'SQLITE_CORRUPT')
-  const busy = runOnOldFile(file, 'pragma wal_checkpoint(truncate)')
+  const busy = pragmaOnOldFile(file, 'wal_checkpoint(truncate)')
   if (busy) throw new OperatorError(`Another program is reading ${file.path}. Let it finish first.`)
 }
 

@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
-import { create, type Font, type Glyph, type GlyphRun } from 'fontkit'
+import { join } from 'node:path'
+import { create, type Font } from 'fontkit'
+import { serverPackageDir } from '../paths'
 
 const { resolve } = createRequire(import.meta.url)
 
@@ -10,50 +12,30 @@ export const indianScripts = [
   ...['Malayalam', 'Oriya', 'Tamil', 'Telugu'],
 ] as const
 
-export type Face = 'Inter' | (typeof indianScripts)[number]
+/**
+ * Arimo's figures are all one width, so amounts line up. `Plain` is a copy of it that build.js makes
+ * without shaping tables, which pdfkit sets several times as fast.
+ */
+export type Face = 'Plain' | 'Arimo' | (typeof indianScripts)[number]
 
-function fileOf(face: Face, strong: boolean): string {
-  const weight = strong ? '600SemiBold' : '400Regular'
+function findFile(face: Face, weight: string): string {
+  if (face === 'Plain') return join(serverPackageDir, 'dist', `Plain_${weight}.ttf`)
   const [name, family] =
-    face === 'Inter' ? ['inter', face] : [`noto-sans-${face.toLowerCase()}`, `NotoSans${face}`]
+    face === 'Arimo' ? ['arimo', face] : [`noto-sans-${face.toLowerCase()}`, `NotoSans${face}`]
   return resolve(`@expo-google-fonts/${name}/${weight}/${family}_${weight}.ttf`)
 }
 
-/**
- * Shaping in Inter is so slow that a long statement would take over a minute. Only a letter with
- * a mark needs it. Other text is one glyph for each letter, with figures of one width.
- */
-function letterByLetter(shape: Font['layout']): (text: string) => GlyphRun {
-  const known = new Map<string, Glyph[]>()
-  const glyphsOf = (letter: string): Glyph[] => {
-    const glyphs = known.get(letter) ?? shape(letter, /\d/.test(letter) ? ['tnum'] : []).glyphs
-    known.set(letter, glyphs)
-    return glyphs
-  }
-  return (text) => {
-    if (/\p{M}/u.test(text)) return shape(text)
-    const run = shape('')
-    for (const letter of text) run.glyphs.push(...glyphsOf(letter))
-    run.positions = run.glyphs.map(({ advanceWidth: xAdvance }) => {
-      return { xAdvance, yAdvance: 0, xOffset: 0, yOffset: 0 }
-    })
-    return run
-  }
+// A file is asked for with every piece of text.
+const files: Record<string, string> = {}
+
+export function fontFile(face: Face, strong = false): string {
+  const weight = strong ? '600SemiBold' : '400Regular'
+  return (files[face + weight] ??= findFile(face, weight))
 }
 
-// Reading a font's tables takes longer than setting a short statement, so they are kept.
-const opened = new Map<string, Font>()
+const opened: Partial<Record<Face, Font>> = {}
 
-export function openFont(face: Face, strong = false): Font {
-  const key = `${face} ${strong}`
-  let font = opened.get(key)
-  if (!font) {
-    font = create(readFileSync(fileOf(face, strong))) as Font
-    const shape = font.layout.bind(font)
-    if (face === 'Inter') font.layout = letterByLetter(shape)
-    // fontkit gives a vowel sign its start-of-word form inside a word too, which leaves a gap.
-    if (face === 'Bengali') font.layout = (text: string) => shape(text, { init: false })
-    opened.set(key, font)
-  }
-  return font
+export function hasLetter(face: Face, letter: string): boolean {
+  opened[face] ??= create(readFileSync(fontFile(face))) as Font
+  return opened[face].hasGlyphForCodePoint(letter.codePointAt(0) ?? 0)
 }

@@ -1,5 +1,5 @@
-import { CopyableDocument } from './document'
-import { openFont } from './fonts'
+import PDFDocument from 'pdfkit'
+import { fontFile } from './fonts'
 import { MISSING_MARK, runsOf, type Run } from './runs'
 
 /** In points, from the top left corner. */
@@ -48,35 +48,38 @@ type Page = (() => void)[]
 
 const graphemes = new Intl.Segmenter()
 
-// pdfkit keeps every word that it has laid out, unless features are named. Inter needs no such
-// help, and a long file has very many different amounts.
+// fontkit gives a Bengali vowel sign its start-of-word form inside a word too, which leaves a gap.
+// pdfkit's guide turns a feature off like this, though its types allow only a list.
+const NO_INITIAL_FORMS = { init: false } as unknown as PDFKit.Mixins.OpenTypeFeatures[]
+
 const optionsFor = ({ face }: Run): PDFKit.Mixins.TextOptions => ({
   lineBreak: false,
   baseline: 'alphabetic',
-  features: face === 'Inter' ? [] : undefined,
+  features: face === 'Bengali' ? NO_INITIAL_FORMS : undefined,
 })
 
-/** A4 pages of text, fills and rules. Use it only in a worker: see `renderPdf`. */
+/** A4 pages of text, fills and rules. It is slow, so a request uses it through `renderPdf`. */
 export class Pdf {
   readonly size: { width: number; height: number }
   /** Whether the open pages show any character as `MISSING_MARK`. */
   missedCharacters = false
 
-  readonly #document: CopyableDocument
+  readonly #document: PDFKit.PDFDocument
   /** What is drawn waits here until the pages are closed, so that a footer can count the pages. */
   #pages: Page[] = []
   #page: Page = []
 
   constructor({ title, author, landscape }: PdfOptions) {
     this.size = landscape ? { width: A4.height, height: A4.width } : A4
-    this.#document = new CopyableDocument({
+    this.#document = new PDFDocument({
       size: [this.size.width, this.size.height],
       autoFirstPage: false,
       pdfVersion: '1.5',
       displayTitle: true,
       lang: 'en',
-      // pdfkit takes an opened font, though its types do not say so yet.
-      font: openFont('Inter') as unknown as string,
+      font: fontFile('Plain'),
+      // Keeping every word, and so every amount, would take gigabytes in a long file.
+      fontLayoutCache: false,
       info: { Title: title, Author: author, Creator: 'Coop Portal' },
     })
   }
@@ -96,7 +99,7 @@ export class Pdf {
   }
 
   #inFont({ face }: Run, { strong, size }: TextStyle): PDFKit.PDFDocument {
-    return this.#document.font(openFont(face, strong) as unknown as string, size)
+    return this.#document.font(fontFile(face, strong), size)
   }
 
   line(text: string, style: TextStyle): Line {
@@ -146,9 +149,11 @@ export class Pdf {
       this.#document.fillColor(inks[style.ink ?? 'text'])
       let x = left
       for (const run of runs) {
-        this.#document.typed = run.face === 'Inter' ? undefined : run.text
+        // Indian scripts join and reorder their letters, so copying needs the text as it was typed.
+        const isShaped = run.face !== 'Plain' && run.face !== 'Arimo'
+        if (isShaped) this.#document.markContent('Span', { actual: run.text })
         this.#inFont(run, style).text(run.text, x, y, optionsFor(run))
-        this.#document.typed = undefined
+        if (isShaped) this.#document.endMarkedContent()
         x += run.width * style.size
       }
     })

@@ -1,8 +1,12 @@
 import { limits } from '@coop/contracts'
 import { UNCOMPUTED_FORMULA, type Cell } from '@coop/domain'
 import * as XLSX from '@e965/xlsx'
+import * as codePages from '@e965/xlsx/dist/cpexcel.full.mjs'
 import { Refusal } from '../../../platform/refusal'
 import { isBlank, MOST_LINES, tooManyRows, tooWide, type Line, type Tab } from './tab'
+
+// Workbooks from before Excel 97 are not in Unicode. This is how SheetJS says to read them.
+XLSX.set_cptable(codePages)
 
 /** Quoted text, an escaped character, a digit's place, or a mark that stands for itself. */
 const PATTERN_PIECE = /"[^"]*"|\\.|[0 /-]/g

@@ -9,14 +9,14 @@ import {
   type MinorUnits,
   type Month,
 } from '@coop/domain'
-import { searchAccounts } from '../features/accounts/service'
+import { searchAccounts } from '../../apps/server/src/features/accounts/service'
 import {
   applyChanges,
   editTransaction,
   postTransaction,
   type LedgerEntry,
-} from '../features/ledger/service'
-import type { Context } from '../platform/context'
+} from '../../apps/server/src/features/ledger/service'
+import type { Context } from '../../apps/server/src/platform/context'
 import { demoAccounts, OPENED_ON, type DemoAccount } from './society'
 import type { DemoSpan, DemoStep } from './timeline'
 

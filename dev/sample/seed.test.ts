@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest'
 import { createClient } from '@coop/client'
 import { todayIn } from '@coop/domain'
-import { PASSWORD, signIn } from '../../test/society'
-import { useServer } from '../../test/use-server'
-import { DAY_MS } from '../platform/clock'
+import { PASSWORD, signIn } from '../../apps/server/test/society'
+import { useServer } from '../../apps/server/test/use-server'
+import { DAY_MS } from '../../apps/server/src/platform/clock'
 import { seedDemo } from './seed'
 
 const server = await useServer()

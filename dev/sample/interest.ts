@@ -1,12 +1,16 @@
 import type { NewRun } from '@coop/contracts'
 import { addMonths, lastDayOf, monthOf, type CalendarDate, type Month } from '@coop/domain'
-import { openAccount } from '../features/accounts/service'
-import { payOut } from '../features/deposits/service'
-import { postRun } from '../features/interest/service'
-import { postTransaction } from '../features/ledger/service'
-import { addScheme, listSchemes, updateScheme } from '../features/schemes/service'
-import type { Context } from '../platform/context'
-import { found } from '../platform/refusal'
+import { openAccount } from '../../apps/server/src/features/accounts/service'
+import { payOut } from '../../apps/server/src/features/deposits/service'
+import { postRun } from '../../apps/server/src/features/interest/service'
+import { postTransaction } from '../../apps/server/src/features/ledger/service'
+import {
+  addScheme,
+  listSchemes,
+  updateScheme,
+} from '../../apps/server/src/features/schemes/service'
+import type { Context } from '../../apps/server/src/platform/context'
+import { found } from '../../apps/server/src/platform/refusal'
 import { OPENED_ON } from './society'
 import type { DemoSpan, DemoStep } from './timeline'
 

@@ -1,16 +1,14 @@
 import type { NewDocument } from '@coop/contracts'
 import { addMonths, financialYearName, monthOf, rangeOf, yearPeriod } from '@coop/domain'
-import { listOwnAccounts } from '../features/accounts/service'
-import { addDocument } from '../features/documents/service'
-import { listTransactions } from '../features/history/service'
-import { describeReceipt } from '../features/statements/service'
-import { todayFor, type Context } from '../platform/context'
-import { asIncoming } from '../platform/file-kinds'
-import { renderPdf } from '../platform/pdf/render'
-import { found } from '../platform/refusal'
-import type { SamplePaper } from './sample-paper.thread'
+import { listOwnAccounts } from '../../apps/server/src/features/accounts/service'
+import { addDocument } from '../../apps/server/src/features/documents/service'
+import { listTransactions } from '../../apps/server/src/features/history/service'
+import { describeReceipt } from '../../apps/server/src/features/statements/service'
+import { todayFor, type Context } from '../../apps/server/src/platform/context'
+import { found } from '../../apps/server/src/platform/refusal'
+import { pdfUpload, samplePaper } from './paper'
 
-type Sample = NewDocument & Pick<SamplePaper, 'paragraphs'>
+type Sample = NewDocument & { paragraphs: string[] }
 
 const blank = (label: string): string => `${label} ${'.'.repeat(80)}`
 
@@ -53,16 +51,13 @@ async function addLatestReceipt(admin: Context, member: Context): Promise<void> 
   await addDocument(
     admin,
     () => ({ title, category: 'receipt', memberId: account.memberId }),
-    asIncoming({ name: `${receipt.name}.pdf`, bytes: (await receipt.content()) as Buffer })
+    pdfUpload(receipt.name, (await receipt.content()) as Buffer)
   )
 }
 
 export async function addDemoDocuments(admin: Context, member: Context): Promise<void> {
   for (const { paragraphs, ...details } of [...formsAndNotices, ...annualReports(admin)]) {
-    const { title } = details
-    const paper: SamplePaper = { society: admin.caller.society.name, title, paragraphs }
-    const bytes = await renderPdf('sample-paper', paper)
-    await addDocument(admin, () => details, asIncoming({ name: `${title}.pdf`, bytes }))
+    await addDocument(admin, () => details, samplePaper(admin, details.title, paragraphs))
   }
   await addLatestReceipt(admin, member)
 }

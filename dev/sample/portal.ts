@@ -1,22 +1,17 @@
 import type { NewApplication, NewDecision, NewNewsItem } from '@coop/contracts'
 import { addDays, dateParts } from '@coop/domain'
+import sharp from 'sharp'
 import {
   addAttachment,
   decideApplication,
   submitApplication,
-} from '../features/applications/service'
-import { addDirector, setDirectorPhoto } from '../features/board/service'
-import { attachToNews, publishNews } from '../features/news/service'
-import { todayFor, type Context } from '../platform/context'
-import { asIncoming, type IncomingFile, type UploadedFile } from '../platform/file-kinds'
-import { renderPdf } from '../platform/pdf/render'
-import type { SamplePaper } from './sample-paper.thread'
+} from '../../apps/server/src/features/applications/service'
+import { addDirector, setDirectorPhoto } from '../../apps/server/src/features/board/service'
+import { attachToNews, publishNews } from '../../apps/server/src/features/news/service'
+import { todayFor, type Context } from '../../apps/server/src/platform/context'
+import type { UploadedFile } from '../../apps/server/src/platform/file-kinds'
+import { samplePaper } from './paper'
 import { daysAgo } from './timeline'
-
-async function paper(admin: Context, title: string, paragraphs: string[]): Promise<IncomingFile> {
-  const sample: SamplePaper = { society: admin.caller.society.name, title, paragraphs }
-  return asIncoming({ name: `${title}.pdf`, bytes: await renderPdf('sample-paper', sample) })
-}
 
 const olderNews: (NewNewsItem & { age: number })[] = [
   {
@@ -48,12 +43,11 @@ async function addNews(admin: Context): Promise<void> {
     eventDate: `${addDays(todayFor(admin), 18)}T10:30`,
   })
   const agenda = ['1. Minutes of the last meeting', '2. Audited accounts', '3. Questions']
-  await attachToNews(admin, id, await paper(admin, 'Agenda', agenda))
+  await attachToNews(admin, id, samplePaper(admin, 'Agenda', agenda))
 }
 
 /** A faceless figure, so that nobody takes it for a real person. */
 async function figure(hue: number): Promise<UploadedFile> {
-  const { default: sharp } = await import('sharp')
   const drawing = `<svg xmlns="http://www.w3.org/2000/svg" width="224" height="224">
     <rect width="224" height="224" fill="hsl(${hue}, 70%, 84%)"/>
     <ellipse cx="112" cy="226" rx="82" ry="80" fill="hsl(${hue}, 50%, 36%)"/>
@@ -110,7 +104,7 @@ async function addApplications(admin: Context, member: Context): Promise<void> {
     subject: 'Roof repair before the rains',
     details: "I would like to repay over 24 months. The builder's estimate is attached.",
   })
-  await addAttachment(yesterday, id, await paper(admin, 'Estimate', ['Tiles, timber and labour.']))
+  await addAttachment(yesterday, id, samplePaper(admin, 'Estimate', ['Tiles, timber and labour.']))
 }
 
 export async function addDemoPortal(admin: Context, member: Context): Promise<void> {

@@ -1,6 +1,6 @@
 import { daysBetween, type CalendarDate } from '@coop/domain'
-import { DAY_MS } from '../platform/clock'
-import { todayFor, type Context } from '../platform/context'
+import { DAY_MS } from '../../apps/server/src/platform/clock'
+import { todayFor, type Context } from '../../apps/server/src/platform/context'
 
 /** The days that still need sample history: those after `after`, up to `today`. */
 export interface DemoSpan {

@@ -1,1 +1,0 @@
-export const routes = require.context('../app', true, /\.tsx$/)

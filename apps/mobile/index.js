@@ -1,1 +1,0 @@
-import './bundling/start'

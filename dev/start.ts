@@ -1,0 +1,3 @@
+import { serveSample } from './serve-sample'
+
+await serveSample(process.env)
